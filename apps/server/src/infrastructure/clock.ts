@@ -1,0 +1,22 @@
+export interface Timer {
+  cancel(): void;
+}
+
+/** Source of all time-dependent behaviour. Tests supply one that they advance. */
+export interface Clock {
+  getTimeMs(): number;
+  startTimeout(delayMs: number, callback: () => void): Timer;
+  startInterval(intervalMs: number, callback: () => void): Timer;
+}
+
+export const systemClock: Clock = {
+  getTimeMs: () => Date.now(),
+  startTimeout(delayMs, callback) {
+    const handle = setTimeout(callback, delayMs);
+    return { cancel: () => clearTimeout(handle) };
+  },
+  startInterval(intervalMs, callback) {
+    const handle = setInterval(callback, intervalMs);
+    return { cancel: () => clearInterval(handle) };
+  },
+};

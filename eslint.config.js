@@ -1,0 +1,100 @@
+import eslint from '@eslint/js';
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const UNTYPED_FILES = ['**/test/**', 'e2e/**', '**/*.{js,cjs,mjs}', '**/vitest*.config.ts'];
+const REACT_FILES = ['apps/mobile/**/*.{ts,tsx}', 'dev/**/*.tsx'];
+
+const TOOLING_IMPORTS = {
+  regex: '^@sdc/(dev|e2e|bench)(/|$)|^(\\.\\./)+(dev|e2e|bench|test)(/|$)',
+  message: 'Production source must not import development, test or benchmark code.',
+};
+
+function restrictImports(files, ...patterns) {
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING_IMPORTS, ...patterns] }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/coverage/',
+    '**/.expo/',
+    '**/.cache/',
+    '**/*_pb.ts',
+    '**/expo-env.d.ts',
+    'apps/mobile/{ios,android}/',
+    'e2e/{test-results,playwright-report}/',
+  ]),
+  {
+    files: REACT_FILES,
+    extends: [expoConfig],
+    rules: {
+      // The type checker covers these rules, which parse every imported package.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  eslint.configs.recommended,
+  typescript.configs.strictTypeChecked,
+  {
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      eqeqeq: 'error',
+      'no-undef': 'off',
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: UNTYPED_FILES,
+    extends: [typescript.configs.disableTypeChecked],
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  restrictImports(['packages/*/src/**'], {
+    regex: '^(@sdc/(server|mobile)|react|expo|node:)|/apps/',
+    message: 'A package must not import an app, React or a platform API.',
+  }),
+  restrictImports(['apps/server/src/**'], {
+    regex: '^@sdc/mobile',
+    message: 'The server must not import the app.',
+  }),
+  restrictImports(['apps/server/src/{modules,bridge,realtime}/**'], {
+    regex: '^@sdc/mobile|^\\.\\./.*\\.(repository|routes)$',
+    message: 'Use another module only through its service, and do not import the app.',
+  }),
+  restrictImports(['apps/mobile/index.ts', 'apps/mobile/src/**'], {
+    regex: '^@sdc/server|/features/[^/]+/.',
+    message: 'Use a feature only through its index, and do not import the server.',
+  }),
+  restrictImports(['apps/mobile/src/features/*/*'], {
+    regex: '^@sdc/server|^\\.\\./[^./][^/]*/.',
+    message: 'Use another feature only through its index, and do not import the server.',
+  }),
+  restrictImports(['apps/mobile/src/features/*/*/*'], {
+    regex: '^@sdc/server|^\\.\\./\\.\\./[^./][^/]*/.',
+    message: 'Use another feature only through its index, and do not import the server.',
+  }),
+  restrictImports(['apps/mobile/src/{services,ui}/**'], {
+    regex: '^@sdc/server|/features/',
+    message: 'Services and shared components must not import a feature or the server.',
+  }),
+);

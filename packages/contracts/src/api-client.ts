@@ -1,0 +1,103 @@
+import type { Endpoint, EndpointInput, EndpointResult } from './api/endpoint';
+import { endpoints, type EndpointName, type Endpoints } from './api/endpoints';
+import { errorResponseSchema, type ErrorCode, type ErrorResponse } from './api/errors';
+
+/** A request that the server refused, or that did not reach it (`server_unreachable`). */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: ErrorCode | 'server_unreachable';
+  readonly userMessage: string;
+  /** Null if there was no HTTP response. */
+  readonly status: number | null;
+
+  constructor(status: number | null, response: ErrorResponse, options?: ErrorOptions) {
+    super(response.detail, options);
+    this.status = status;
+    this.code = response.code as ApiError['code'];
+    this.userMessage = response.message;
+  }
+}
+
+type EndpointMethod<Target extends Endpoint> = keyof EndpointInput<Target> extends never
+  ? () => EndpointResult<Target>
+  : (input: EndpointInput<Target>) => EndpointResult<Target>;
+
+export type ApiClient = { [Name in EndpointName]: EndpointMethod<Endpoints[Name]> };
+
+export interface ApiRequest {
+  endpoint: Endpoint;
+  /** Path and query, relative to the server's URL. */
+  path: string;
+  init: { method: string; headers: Record<string, string>; body?: string };
+}
+
+interface RequestInput {
+  params?: Record<string, string>;
+  query?: Record<string, string | number | undefined>;
+  body?: unknown;
+}
+
+export function buildApiRequest(endpoint: Endpoint, input: RequestInput = {}): ApiRequest {
+  const { params = {}, query = {}, body } = input;
+  const pathname = endpoint.path.replace(/:(\w+)/g, (_placeholder, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  const searchParams = new URLSearchParams();
+  for (const [name, value] of Object.entries(query)) {
+    if (value !== undefined) searchParams.append(name, String(value));
+  }
+  const search = searchParams.toString();
+  const { method } = endpoint;
+  return {
+    endpoint,
+    path: search === '' ? pathname : `${pathname}?${search}`,
+    init:
+      body === undefined
+        ? { method, headers: {} }
+        : { method, headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) },
+  };
+}
+
+/** Sends a request; the caller supplies the server's URL, the access token and the timeout. */
+export type RequestSender = (request: ApiRequest) => Promise<Response>;
+
+/** Sends `request` and reads a successful response with `readBody`. Throws only `ApiError`. */
+export async function executeApiRequest<Result>(
+  sendRequest: RequestSender,
+  request: ApiRequest,
+  readBody: (response: Response) => Promise<Result>,
+): Promise<Result> {
+  let status: number | null = null;
+  try {
+    const response = await sendRequest(request);
+    status = response.status;
+    if (response.ok) return await readBody(response);
+    throw new ApiError(status, errorResponseSchema.parse(await response.json()));
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    // A response outside the contract comes from a proxy or a captive portal, not from the server.
+    const { method, path } = request.endpoint;
+    throw new ApiError(
+      status,
+      {
+        code: 'server_unreachable',
+        message: "Can't reach the server",
+        detail: `No valid response: method=${method}, path=${path}, status=${String(status)}`,
+      },
+      { cause: error },
+    );
+  }
+}
+
+/** Creates one typed method per endpoint. */
+export function createApiClient(sendRequest: RequestSender): ApiClient {
+  const methods = Object.entries<Endpoint>(endpoints).map(([name, endpoint]) => [
+    name,
+    (input?: RequestInput) =>
+      executeApiRequest(sendRequest, buildApiRequest(endpoint, input), async (response) => {
+        const text = await response.text();
+        return endpoint.response === undefined ? undefined : (JSON.parse(text) as unknown);
+      }),
+  ]);
+  return Object.fromEntries(methods) as ApiClient;
+}

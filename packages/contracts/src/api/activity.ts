@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { idSchema, nodePathSchema, timestampSchema } from './fields';
+import { paramValueSchema, shareTermsSchema } from './nodes';
+
+export const activityDetailSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('param.changed'),
+    deviceName: z.string().describe('Config name of a device or a service.'),
+    param: z.string(),
+    value: paramValueSchema.describe('For a service, the written value, such as scene operations.'),
+  }),
+  z.object({ type: z.enum(['node.added', 'node.online', 'node.offline', 'share.left']) }),
+  z.object({
+    type: z.enum(['share.requested', 'share.accepted', 'share.updated']),
+    email: z.string().describe('The secondary user.'),
+    terms: shareTermsSchema,
+  }),
+  z.object({
+    type: z.enum([
+      'share.declined',
+      'share.cancelled',
+      'share.removed',
+      'share.expired',
+      'transfer.requested',
+      'transfer.accepted',
+    ]),
+    email: z.string().describe('The party other than the current primary user.'),
+  }),
+]);
+export type ActivityDetail = z.infer<typeof activityDetailSchema>;
+
+export const activityEntrySchema = z.object({
+  id: idSchema,
+  nodeId: idSchema,
+  createdAt: timestampSchema,
+  actor: z
+    .object({ userId: idSchema, email: z.string().nullable().describe('Null once deleted.') })
+    .nullable()
+    .describe('Null for a change at the device or by the server.'),
+  detail: activityDetailSchema,
+});
+export type ActivityEntry = z.infer<typeof activityEntrySchema>;
+
+export const activityPageSchema = z.object({
+  entries: z.array(activityEntrySchema).describe('Newest first.'),
+  nextCursor: z.string().nullable(),
+});
+export type ActivityPage = z.infer<typeof activityPageSchema>;
+
+const activityQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,18}$/)
+    .optional(),
+  limit: z.coerce.number<number>().int().min(1).max(200).default(50),
+});
+
+export const activityEndpoints = {
+  listActivity: {
+    method: 'GET',
+    path: '/api/activity',
+    summary: 'List the activity of all accessible nodes',
+    query: activityQuerySchema,
+    successStatus: 200,
+    response: activityPageSchema,
+  },
+  listNodeActivity: {
+    method: 'GET',
+    path: '/api/nodes/:nodeId/activity',
+    summary: 'List the activity of one node',
+    params: nodePathSchema,
+    query: activityQuerySchema,
+    successStatus: 200,
+    response: activityPageSchema,
+  },
+} as const satisfies EndpointTable;

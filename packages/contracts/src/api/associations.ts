@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { idPathSchema, idSchema } from './fields';
+
+export const associationSchema = z.object({
+  id: idSchema,
+  nodeId: idSchema.nullable().describe('Null until a challenge has been answered.'),
+  status: z.enum(['pending', 'confirmed', 'conflict', 'expired']),
+});
+export type Association = z.infer<typeof associationSchema>;
+
+export const associationEndpoints = {
+  createAssociation: {
+    method: 'POST',
+    path: '/api/associations',
+    summary: 'Start adding a node to the account',
+    body: z.discriminatedUnion('method', [
+      z.object({
+        method: z.literal('secret'),
+        nodeId: idSchema,
+        secretKey: z.string().min(1).max(128),
+      }),
+      z.object({ method: z.literal('challenge') }),
+    ]),
+    successStatus: 201,
+    response: associationSchema.extend({ challenge: z.string().optional() }),
+  },
+  submitChallengeResponse: {
+    method: 'POST',
+    path: '/api/associations/:id/response',
+    summary: "Submit the node's signature of the challenge",
+    params: idPathSchema,
+    body: z.object({ nodeId: idSchema, signature: z.hex().min(2).max(2048) }),
+    successStatus: 200,
+    response: associationSchema,
+  },
+  getAssociation: {
+    method: 'GET',
+    path: '/api/associations/:id',
+    summary: 'Get the status of an association',
+    params: idPathSchema,
+    successStatus: 200,
+    response: associationSchema,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+
+/** One HTTP route. Server validation, the OpenAPI document and the API client derive from it. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  /** A route without this flag requires an access token. */
+  isPublic?: true;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  successStatus: 200 | 201 | 202 | 204;
+  response?: z.ZodType;
+}
+
+type RequestPart = 'params' | 'query' | 'body';
+
+/** The request as a client supplies it. */
+export type EndpointInput<Target extends Endpoint> = {
+  [Part in keyof Target & RequestPart]: z.input<Target[Part]>;
+};
+
+/** The request after validation and normalization. */
+export type ParsedEndpointInput<Target extends Endpoint> = {
+  [Part in keyof Target & RequestPart]: z.output<Target[Part]>;
+};
+
+export type EndpointResult<Target extends Endpoint> = Target extends { response: z.ZodType }
+  ? Promise<z.output<Target['response']>>
+  : Promise<void>;
+
+export type EndpointTable = Record<string, Endpoint>;

@@ -1,0 +1,28 @@
+import { accountEndpoints } from './account';
+import { activityEndpoints } from './activity';
+import { associationEndpoints } from './associations';
+import { authEndpoints } from './auth';
+import { claimEndpoints } from './claims';
+import { historyEndpoints } from './history';
+import { nodeEndpoints } from './nodes';
+import { notificationEndpoints } from './notifications';
+import { serverInfoEndpoints } from './server-info';
+import { sharingEndpoints } from './sharing';
+import { writeEndpoints } from './writes';
+
+export const endpoints = {
+  ...serverInfoEndpoints,
+  ...authEndpoints,
+  ...accountEndpoints,
+  ...claimEndpoints,
+  ...associationEndpoints,
+  ...nodeEndpoints,
+  ...writeEndpoints,
+  ...historyEndpoints,
+  ...sharingEndpoints,
+  ...notificationEndpoints,
+  ...activityEndpoints,
+};
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;

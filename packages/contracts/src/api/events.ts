@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { activityEntrySchema } from './activity';
+import { idSchema, timestampSchema } from './fields';
+import { nodeSchema, paramValuesSchema } from './nodes';
+import { notificationSchema } from './notifications';
+import { pendingShareRequestsSchema, shareRequestSchema } from './sharing';
+import { paramWriteSchema } from './writes';
+
+export const EVENTS_PATH = '/api/events';
+
+export const EVENT_CLOSE_CODES = {
+  invalidMessage: 4400,
+  /** The access token is invalid or its session was revoked. */
+  unauthenticated: 4401,
+  authenticationTimeout: 4408,
+  /** The client may have missed events; it reconnects for a new snapshot. */
+  resynchronize: 4409,
+} as const;
+
+export const clientMessageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('authenticate'), accessToken: z.string() }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientMessage = z.infer<typeof clientMessageSchema>;
+
+export const serverEventSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('snapshot'),
+    nodes: z.array(nodeSchema),
+    shareRequests: pendingShareRequestsSchema,
+    notifications: z.array(notificationSchema),
+  }),
+  z.object({
+    type: z.literal('params.reported'),
+    nodeId: idSchema,
+    stateVersion: z.int(),
+    values: paramValuesSchema,
+    reportedAt: timestampSchema,
+  }),
+  z.object({ type: z.literal('node.updated'), node: nodeSchema }),
+  z.object({ type: z.literal('node.removed'), nodeId: idSchema }),
+  z.object({ type: z.literal('write.updated'), write: paramWriteSchema }),
+  z.object({ type: z.literal('shareRequest.updated'), shareRequest: shareRequestSchema }),
+  z.object({ type: z.literal('notification.created'), notification: notificationSchema }),
+  z.object({ type: z.literal('notifications.read'), ids: z.array(idSchema) }),
+  z.object({ type: z.literal('activity.updated'), entry: activityEntrySchema }),
+  z.object({ type: z.literal('pong') }),
+]);
+export type ServerEvent = z.infer<typeof serverEventSchema>;
+export type ServerEventOfType<Type extends ServerEvent['type']> = Extract<
+  ServerEvent,
+  { type: Type }
+>;

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { nodePathSchema, timestampSchema } from './fields';
+
+export const MAX_HISTORY_POINT_COUNT = 500;
+
+export const historyQuerySchema = z.object({
+  deviceName: z.string(),
+  param: z.string(),
+  startTime: timestampSchema,
+  endTime: timestampSchema,
+  format: z.enum(['json', 'csv']).default('json').describe('`csv` streams the raw samples.'),
+});
+export type HistoryQuery = Omit<z.infer<typeof historyQuerySchema>, 'format'>;
+
+export const historyPointSchema = z.object({
+  timestamp: timestampSchema,
+  value: z.number().describe('Mean of the samples; false counts as 0 and true as 1.'),
+  min: z.number(),
+  max: z.number(),
+});
+export type HistoryPoint = z.infer<typeof historyPointSchema>;
+
+export const historySchema = z.object({
+  points: z.array(historyPointSchema).describe('In ascending time order.'),
+  previousValue: z.number().nullable().describe('Last value before `startTime`.'),
+  offlineIntervals: z.array(z.object({ startTime: timestampSchema, endTime: timestampSchema })),
+});
+export type History = z.infer<typeof historySchema>;
+
+export const historyEndpoints = {
+  getHistory: {
+    method: 'GET',
+    path: '/api/nodes/:nodeId/history',
+    summary: 'Get the history of a numeric or boolean device param',
+    params: nodePathSchema,
+    query: historyQuerySchema,
+    successStatus: 200,
+    response: historySchema,
+  },
+} as const satisfies EndpointTable;

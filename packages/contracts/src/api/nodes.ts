@@ -1,0 +1,156 @@
+import { z } from 'zod';
+import type { EndpointTable } from './endpoint';
+import { idSchema, labelSchema, nodePathSchema, timestampSchema } from './fields';
+
+export type ParamValue =
+  null | boolean | number | string | ParamValue[] | { [key: string]: ParamValue };
+
+/** Values by device or service name, then by param name. Any name is valid, also `__proto__`. */
+export type ParamValues = Record<string, Record<string, ParamValue>>;
+
+export function isJsonObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+// z.json() and z.record() copy their input and drop the key `__proto__`, so these two schemas
+// pass parsed JSON through unchanged.
+export const paramValueSchema = z
+  .unknown()
+  .refine((value) => value !== undefined, 'Enter a value') as z.ZodType<ParamValue, ParamValue>;
+
+export const paramValuesSchema = z
+  .unknown()
+  .refine((values) => isJsonObject(values) && Object.values(values).every(isJsonObject))
+  .describe('Values by device name, then by param name.') as z.ZodType<ParamValues, ParamValues>;
+
+export const boundsSchema = z.object({
+  min: z.number(),
+  max: z.number(),
+  step: z.number().describe('0 for a float that is not snapped.'),
+});
+export type Bounds = z.infer<typeof boundsSchema>;
+
+export const paramSchema = z.object({
+  name: z.string(),
+  type: z.string().nullable().describe('RainMaker param type, such as `esp.param.power`.'),
+  dataType: z.enum(['bool', 'int', 'float', 'string', 'object', 'array']),
+  uiType: z.enum([
+    'toggle',
+    'slider',
+    'stepper',
+    'text',
+    'dropdown',
+    'label',
+    'hue',
+    'pushButton',
+    'trigger',
+    'hidden',
+  ]),
+  properties: z.array(z.enum(['read', 'write'])),
+  bounds: boundsSchema.nullable(),
+  validStrs: z.array(z.string()).nullable(),
+  maxItemCount: z.int().nullable().describe('Entry limit of an array param.'),
+  value: paramValueSchema.describe('Null until the node reports a value.'),
+  updatedAt: timestampSchema.nullable(),
+});
+export type Param = z.infer<typeof paramSchema>;
+export type DataType = Param['dataType'];
+export type UiType = Param['uiType'];
+
+export const attributeSchema = z.object({ name: z.string(), value: z.string() });
+export type Attribute = z.infer<typeof attributeSchema>;
+
+export const serviceSchema = z.object({
+  name: z.string().describe('Name in the node config; the key for writes and reports.'),
+  type: z.string(),
+  attributes: z.array(attributeSchema),
+  params: z.array(paramSchema),
+});
+export type Service = z.infer<typeof serviceSchema>;
+
+export const deviceSchema = serviceSchema.extend({
+  nodeId: idSchema,
+  displayName: z.string(),
+  primaryParam: z.string().nullable(),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const accessLevelSchema = z.enum(['control', 'view']);
+export type AccessLevel = z.infer<typeof accessLevelSchema>;
+
+export const shareTermsSchema = z.object({
+  accessLevel: accessLevelSchema,
+  accessExpiresAt: timestampSchema.nullable(),
+});
+export type ShareTerms = z.infer<typeof shareTermsSchema>;
+
+export const nodeAccessSchema = shareTermsSchema.extend({ role: z.enum(['primary', 'secondary']) });
+export type NodeAccess = z.infer<typeof nodeAccessSchema>;
+
+export const shareSchema = shareTermsSchema.extend({ userId: idSchema, email: z.string() });
+export type Share = z.infer<typeof shareSchema>;
+
+export const nodeSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  room: z.string().nullable(),
+  type: z.string(),
+  model: z.string(),
+  fwVersion: z.string(),
+  configVersion: z.string(),
+  online: z.boolean(),
+  onlineChangedAt: timestampSchema,
+  createdAt: timestampSchema,
+  stateVersion: z.int().describe('Increases with every change; clients ignore lower versions.'),
+  primaryUserId: idSchema,
+  primaryEmail: z.string(),
+  secondaryUserIds: z.array(idSchema),
+  shares: z.array(shareSchema).describe('Empty unless the caller is the primary user.'),
+  access: nodeAccessSchema.describe("The caller's access."),
+  isOfflineAlertEnabled: z.boolean().describe("The caller's preference."),
+  attributes: z.array(attributeSchema),
+  devices: z.array(deviceSchema),
+  services: z.array(serviceSchema).describe('Only the services that the caller may read.'),
+});
+export type Node = z.infer<typeof nodeSchema>;
+
+export const nodeChangesSchema = z.object({
+  name: labelSchema.optional(),
+  room: labelSchema.nullable().optional(),
+  devices: z.array(z.object({ name: z.string(), displayName: labelSchema })).optional(),
+});
+export type NodeChanges = z.infer<typeof nodeChangesSchema>;
+
+export const nodeEndpoints = {
+  listNodes: {
+    method: 'GET',
+    path: '/api/nodes',
+    summary: 'List owned and shared nodes',
+    successStatus: 200,
+    response: z.object({ nodes: z.array(nodeSchema) }),
+  },
+  getNode: {
+    method: 'GET',
+    path: '/api/nodes/:nodeId',
+    summary: 'Get a node',
+    params: nodePathSchema,
+    successStatus: 200,
+    response: nodeSchema,
+  },
+  updateNode: {
+    method: 'PATCH',
+    path: '/api/nodes/:nodeId',
+    summary: 'Rename a node or its devices, or set its room',
+    params: nodePathSchema,
+    body: nodeChangesSchema,
+    successStatus: 200,
+    response: nodeSchema,
+  },
+  removeNode: {
+    method: 'DELETE',
+    path: '/api/nodes/:nodeId',
+    summary: 'Remove a node with its shares, history and activity',
+    params: nodePathSchema,
+    successStatus: 204,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { paramValuesSchema } from '../api/nodes';
+
+// Entries of the firmware's schedule and scene services. The field names are the firmware's.
+
+export const MAX_AUTOMATION_ID_BYTES = 8;
+export const MAX_AUTOMATION_NAME_BYTES = 32;
+const MAX_SCHEDULE_INFO_BYTES = 128;
+const MAX_SCENE_INFO_BYTES = 100;
+
+function createByteLimitedSchema(maxByteCount: number, message: string) {
+  return z
+    .string()
+    .refine((text) => new TextEncoder().encode(text).length <= maxByteCount, message);
+}
+
+const automationIdSchema = createByteLimitedSchema(
+  MAX_AUTOMATION_ID_BYTES,
+  'This id is too long',
+).min(1);
+
+export const automationNameSchema = createByteLimitedSchema(
+  MAX_AUTOMATION_NAME_BYTES,
+  'This name is too long',
+).min(1, 'Enter a name');
+
+export const scheduleTriggerSchema = z.object({
+  m: z.int().min(0).max(1439).optional().describe('Minutes after local midnight.'),
+  d: z.int().min(0).max(127).optional().describe('Weekday mask: Monday 1, Sunday 64; 0 runs once.'),
+  dd: z.int().min(1).max(31).optional().describe('Day of the month.'),
+  mm: z.int().min(0).max(4095).optional().describe('Month mask: January 1.'),
+  yy: z.int().min(0).max(9999).optional().describe('Year.'),
+  r: z.union([z.int(), z.boolean()]).optional().describe('Repeats every year.'),
+  rsec: z.int32().min(1).optional().describe('Runs once, after this many seconds.'),
+  sr: z.int32().optional().describe('Minutes from sunrise.'),
+  ss: z.int32().optional().describe('Minutes from sunset.'),
+  lat: z.number().min(-90).max(90).optional(),
+  lon: z.number().min(-180).max(180).optional(),
+  ts: z.number().optional().describe('Next run in epoch seconds, reported by the node.'),
+});
+export type ScheduleTrigger = z.infer<typeof scheduleTriggerSchema>;
+
+export const sceneSchema = z.object({
+  id: automationIdSchema,
+  name: automationNameSchema,
+  action: paramValuesSchema,
+  info: createByteLimitedSchema(MAX_SCENE_INFO_BYTES, 'This note is too long').optional(),
+  flags: z.int32().optional(),
+});
+export type Scene = z.infer<typeof sceneSchema>;
+
+const scheduleDefinitionSchema = sceneSchema.extend({
+  triggers: z.array(scheduleTriggerSchema).min(1),
+  info: createByteLimitedSchema(MAX_SCHEDULE_INFO_BYTES, 'This note is too long').optional(),
+  validity: z.object({ start: z.int().optional(), end: z.int().optional() }).optional(),
+});
+
+export const scheduleSchema = scheduleDefinitionSchema.extend({ enabled: z.boolean() });
+export type Schedule = z.infer<typeof scheduleSchema>;
+
+// `add` requires `action`: without it the node persists and reports invalid JSON.
+export const sceneOperationSchema = z.discriminatedUnion('operation', [
+  sceneSchema.extend({ operation: z.literal('add') }),
+  sceneSchema.partial().extend({ id: automationIdSchema, operation: z.literal('edit') }),
+  z.object({ id: automationIdSchema, operation: z.enum(['remove', 'activate', 'deactivate']) }),
+]);
+export type SceneOperation = z.infer<typeof sceneOperationSchema>;
+
+export const scheduleOperationSchema = z.discriminatedUnion('operation', [
+  scheduleDefinitionSchema.extend({ operation: z.literal('add') }),
+  scheduleDefinitionSchema
+    .partial()
+    .extend({ id: automationIdSchema, operation: z.literal('edit') }),
+  z.object({ id: automationIdSchema, operation: z.enum(['remove', 'enable', 'disable']) }),
+]);
+export type ScheduleOperation = z.infer<typeof scheduleOperationSchema>;

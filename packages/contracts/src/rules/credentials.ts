@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const VERIFICATION_CODE_LENGTH = 6;
+export const CODE_RESEND_COOLDOWN_MS = 60_000;
+const MAX_EMAIL_LENGTH = 254;
+
+export function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+/** Applies NFKC so that different keyboards produce the same password. Spaces are significant. */
+export function normalizePassword(password: string): string {
+  return password.normalize('NFKC');
+}
+
+/** Returns the user-facing reason why `password` is refused, or null if it is acceptable. */
+export function validatePassword(password: string): string | null {
+  const normalizedPassword = normalizePassword(password);
+  const codePointCount = Array.from(normalizedPassword).length;
+  if (codePointCount < MIN_PASSWORD_LENGTH) return `Use at least ${MIN_PASSWORD_LENGTH} characters`;
+  if (codePointCount > MAX_PASSWORD_LENGTH) return `Use at most ${MAX_PASSWORD_LENGTH} characters`;
+  if (!/\p{L}/u.test(normalizedPassword)) return 'Include at least one letter';
+  if (!/\p{Nd}/u.test(normalizedPassword)) return 'Include at least one digit';
+  return null;
+}
+
+/** Removes the separators of a pasted code such as "004 217". Leading zeros are significant. */
+export function normalizeVerificationCode(code: string): string {
+  return code.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+}
+
+const INVALID_EMAIL_MESSAGE = 'Enter a valid e-mail address';
+
+export const emailSchema = z
+  .string(INVALID_EMAIL_MESSAGE)
+  .overwrite(normalizeEmail)
+  .max(MAX_EMAIL_LENGTH, { error: INVALID_EMAIL_MESSAGE, abort: true })
+  .regex(z.regexes.html5Email, { error: INVALID_EMAIL_MESSAGE, abort: true })
+  .regex(/@.+\./, INVALID_EMAIL_MESSAGE);
+
+/** A password that is compared with a stored hash; the strength rules do not apply. */
+export const currentPasswordSchema = z
+  .string('Enter your password')
+  .overwrite(normalizePassword)
+  .min(1, 'Enter your password');
+
+export const newPasswordSchema = z
+  .string('Enter a password')
+  .overwrite(normalizePassword)
+  .superRefine((password, context) => {
+    const message = validatePassword(password);
+    if (message !== null) context.addIssue({ code: 'custom', message });
+  });
+
+const INVALID_CODE_MESSAGE = `Enter the ${VERIFICATION_CODE_LENGTH}-digit code`;
+
+export const verificationCodeSchema = z
+  .string(INVALID_CODE_MESSAGE)
+  .overwrite(normalizeVerificationCode)
+  .regex(new RegExp(`^\\d{${VERIFICATION_CODE_LENGTH}}$`), INVALID_CODE_MESSAGE);

@@ -1,0 +1,28 @@
+const ES_MODULE_PACKAGE_PREFIXES = [
+  '@expo',
+  '@hookform',
+  '@legendapp',
+  '@noble',
+  '@orbital-systems',
+  '@react-native',
+  '@scure',
+  'd3-',
+  'expo',
+  'internmap',
+  'react-native',
+  'standard-navigation',
+];
+
+/** @type {import('jest').Config} */
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/mock-native-modules.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join('|')})`,
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+  // With a cold cache, the first test of a file waits for React Native to be transformed.
+  testTimeout: 60_000,
+};

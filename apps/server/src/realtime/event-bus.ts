@@ -17,8 +17,14 @@ export interface EventBus {
   addListener<Message>(channel: Channel<Message>, listener: (message: Message) => void): () => void;
 }
 
+/** A message as it travels between processes. */
+export interface BusEnvelope {
+  channelName: string;
+  message: unknown;
+}
+
 /**
- * Published within one process after its link to the other processes was interrupted. Messages may
- * have been lost, so listeners discard whatever they derived from earlier messages.
+ * Published when a link between processes was interrupted. Messages may have been lost, so
+ * listeners discard whatever they derived from earlier messages.
  */
 export const busInterruptionChannel = defineChannel<null>('bus-interruption');

@@ -1,0 +1,45 @@
+import type { Logger } from 'pino';
+import type { EventBus } from './event-bus';
+import { InProcessEventBus } from './in-process-event-bus';
+import { connectOperatorLink } from './operator-link';
+import type { RedisLink } from './redis-link';
+
+export interface ConnectedEventBus extends EventBus {
+  close(): Promise<void>;
+}
+
+interface EventBusOptions {
+  databaseUrl: string;
+  redisUrl: string | undefined;
+  logger: Logger;
+}
+
+/** Creates the bus of a server process, linked to the operator CLI and to any other processes. */
+export async function connectEventBus(options: EventBusOptions): Promise<ConnectedEventBus> {
+  const { databaseUrl, redisUrl, logger } = options;
+  const localBus = new InProcessEventBus(logger);
+  const operatorLink = await connectOperatorLink({ databaseUrl, localBus, logger });
+  let redisLink: RedisLink | undefined;
+  try {
+    if (redisUrl !== undefined) {
+      // Imported on demand, so that a single process does not hold ioredis in memory.
+      const { connectRedisLink } = await import('./redis-link');
+      redisLink = await connectRedisLink({ redisUrl, localBus, logger });
+    }
+  } catch (error) {
+    await operatorLink.close();
+    throw error;
+  }
+
+  return {
+    publishMessage(channel, message) {
+      // Sent first, so that a message published by a local listener follows it in every process.
+      redisLink?.sendEnvelope({ channelName: channel.name, message });
+      localBus.publishMessage(channel, message);
+    },
+    addListener: (channel, listener) => localBus.addListener(channel, listener),
+    async close() {
+      await Promise.all([operatorLink.close(), redisLink?.close()]);
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { sql, type QueryExecutorProvider } from 'kysely';
+import { busInterruptionChannel, type BusEnvelope, type Channel, type EventBus } from './event-bus';
+import { OPERATOR_CHANNEL_SQL } from './operator-link';
+
+/** PostgreSQL refuses a NOTIFY payload of this size or larger. */
+const NOTIFY_PAYLOAD_LIMIT_BYTES = 8000;
+
+function serializeEnvelope<Message>(channel: Channel<Message>, message: Message): string {
+  return JSON.stringify({ channelName: channel.name, message } satisfies BusEnvelope);
+}
+
+/** The bus of the operator CLI. It reaches every server process through PostgreSQL NOTIFY. */
+export class OperatorEventBus implements EventBus {
+  private readonly pendingPayloads: string[] = [];
+
+  constructor(private readonly database: QueryExecutorProvider) {}
+
+  publishMessage<Message>(channel: Channel<Message>, message: Message): void {
+    const payload = serializeEnvelope(channel, message);
+    this.pendingPayloads.push(
+      Buffer.byteLength(payload) < NOTIFY_PAYLOAD_LIMIT_BYTES
+        ? payload
+        : serializeEnvelope(busInterruptionChannel, null),
+    );
+  }
+
+  /** Ignores the listener: the CLI has no connections or caches to keep current. */
+  addListener(): () => void {
+    return () => undefined;
+  }
+
+  /** Sends the published messages. The CLI calls this before it exits. */
+  async flushMessages(): Promise<void> {
+    for (const payload of this.pendingPayloads.splice(0)) {
+      await sql`select pg_notify(${sql.raw(OPERATOR_CHANNEL_SQL)}, ${payload})`.execute(
+        this.database,
+      );
+    }
+  }
+}

@@ -1,0 +1,76 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { busInterruptionChannel, type BusEnvelope, type EventBus } from './event-bus';
+
+/** NOTIFY channels span the database, so the name includes the schema of this installation. */
+export const OPERATOR_CHANNEL_SQL = `'operator_events_' || md5(current_schema())`;
+
+const RECONNECT_DELAY_MS = 1000;
+const CONNECTION_TIMEOUT_MS = 5000;
+const TCP_KEEPALIVE_DELAY_MS = 5000;
+
+interface OperatorLinkOptions {
+  databaseUrl: string;
+  /** Receives the messages of the operator CLI. */
+  localBus: EventBus;
+  logger: Logger;
+}
+
+async function connectListener({ databaseUrl, localBus, logger }: OperatorLinkOptions) {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: TCP_KEEPALIVE_DELAY_MS,
+  });
+  client.on('error', (error) => logger.warn({ err: error }, 'LISTEN connection failed'));
+  client.on('notification', ({ payload = '' }) => {
+    const { channelName, message } = JSON.parse(payload) as BusEnvelope;
+    localBus.publishMessage({ name: channelName }, message);
+  });
+  try {
+    await client.connect();
+    await client.query(`do $$ begin execute format('listen %I', ${OPERATOR_CHANNEL_SQL}); end $$`);
+    return client;
+  } catch (error) {
+    await client.end();
+    throw error;
+  }
+}
+
+/** Receives the messages of `OperatorEventBus` on a dedicated, reconnecting connection. */
+export async function connectOperatorLink(options: OperatorLinkOptions) {
+  const closeController = new AbortController();
+  const { signal } = closeController;
+  let client = await connectListener(options);
+  let reconnection = Promise.resolve();
+
+  async function reconnectListener(): Promise<void> {
+    while (!signal.aborted) {
+      try {
+        await waitForTimeout(RECONNECT_DELAY_MS, undefined, { signal });
+        client = await connectListener(options);
+        client.once('end', startReconnection);
+        options.localBus.publishMessage(busInterruptionChannel, null);
+        return;
+      } catch (error) {
+        options.logger.debug({ err: error }, 'LISTEN connection was not restored');
+      }
+    }
+  }
+
+  function startReconnection(): void {
+    reconnection = reconnectListener();
+  }
+
+  client.once('end', startReconnection);
+  return {
+    async close(): Promise<void> {
+      closeController.abort();
+      await reconnection;
+      await client.end();
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { Redis } from 'ioredis';
+import type { Logger } from 'pino';
+import { busInterruptionChannel, type BusEnvelope, type EventBus } from './event-bus';
+
+const TCP_KEEPALIVE_DELAY_MS = 5000;
+const PUBLISH_REPLY_TIMEOUT_MS = 10_000;
+
+export interface RedisLink {
+  sendEnvelope(envelope: BusEnvelope): void;
+  close(): Promise<void>;
+}
+
+interface RedisLinkOptions {
+  redisUrl: string;
+  /** Receives the messages of the other processes. */
+  localBus: EventBus;
+  logger: Logger;
+}
+
+/** Exchanges bus messages with the other server processes through Redis publish/subscribe. */
+export async function connectRedisLink(options: RedisLinkOptions): Promise<RedisLink> {
+  const { redisUrl, localBus, logger } = options;
+  // No command is queued or resent, because a delayed message could carry an expired param write.
+  const subscriber = new Redis(redisUrl, {
+    lazyConnect: true,
+    enableOfflineQueue: false,
+    autoResendUnfulfilledCommands: false,
+    autoResubscribe: false,
+    maxRetriesPerRequest: 0,
+    keepAlive: TCP_KEEPALIVE_DELAY_MS,
+  });
+  const publisher = subscriber.duplicate({ socketTimeout: PUBLISH_REPLY_TIMEOUT_MS });
+  const clients = [subscriber, publisher];
+  // Publish/subscribe ignores the database number, so the name separates two installations.
+  const redisChannelName = `sdc:events:${subscriber.options.db ?? 0}`;
+  const senderId = randomUUID();
+
+  function sendEnvelope(envelope: BusEnvelope): void {
+    if (publisher.status !== 'ready') return;
+    publisher.publish(redisChannelName, senderId + JSON.stringify(envelope)).catch(logFailure);
+  }
+
+  function receivePayload(payload: string): void {
+    if (payload.startsWith(senderId)) return;
+    const { channelName, message } = JSON.parse(payload.slice(senderId.length)) as BusEnvelope;
+    localBus.publishMessage({ name: channelName }, message);
+  }
+
+  function reportInterruption(): void {
+    localBus.publishMessage(busInterruptionChannel, null);
+  }
+
+  async function restoreLink(): Promise<void> {
+    if (clients.some((client) => client.status !== 'ready')) return;
+    await subscriber.subscribe(redisChannelName);
+    reportInterruption();
+    // The other processes did not receive what this process published during the outage.
+    sendEnvelope({ channelName: busInterruptionChannel.name, message: null });
+  }
+
+  function logFailure(error: unknown): void {
+    logger.warn({ err: error }, 'Redis link of the event bus failed');
+  }
+
+  async function close(): Promise<void> {
+    subscriber.off('close', reportInterruption);
+    await Promise.allSettled(clients.map((client) => client.quit()));
+    for (const client of clients) client.disconnect();
+  }
+
+  for (const client of clients) client.on('error', logFailure);
+  subscriber.on('message', (_redisChannelName, payload) => receivePayload(payload));
+  try {
+    await Promise.all(clients.map((client) => client.connect()));
+    await subscriber.subscribe(redisChannelName);
+  } catch (error) {
+    await close();
+    const { host, port } = subscriber.options;
+    throw new Error(`Cannot connect to REDIS_URL: host=${String(host)}, port=${String(port)}`, {
+      cause: error,
+    });
+  }
+  // Each failed reconnection attempt also emits `close`, which limits the age of derived state.
+  subscriber.on('close', reportInterruption);
+  for (const client of clients) client.on('ready', () => void restoreLink().catch(logFailure));
+  return { sendEnvelope, close };
+}

@@ -10,21 +10,23 @@ export interface ConnectedEventBus extends EventBus {
 
 interface EventBusOptions {
   databaseUrl: string;
-  redisUrl: string | undefined;
+  redisUrl: string | null;
+  /** The database schema. It separates installations that share a database or a Redis server. */
+  namespace: string;
   logger: Logger;
 }
 
 /** Creates the bus of a server process, linked to the operator CLI and to any other processes. */
 export async function connectEventBus(options: EventBusOptions): Promise<ConnectedEventBus> {
-  const { databaseUrl, redisUrl, logger } = options;
+  const { databaseUrl, redisUrl, namespace, logger } = options;
   const localBus = new InProcessEventBus(logger);
-  const operatorLink = await connectOperatorLink({ databaseUrl, localBus, logger });
+  const operatorLink = await connectOperatorLink({ databaseUrl, namespace, localBus, logger });
   let redisLink: RedisLink | undefined;
   try {
-    if (redisUrl !== undefined) {
+    if (redisUrl !== null) {
       // Imported on demand, so that a single process does not hold ioredis in memory.
       const { connectRedisLink } = await import('./redis-link');
-      redisLink = await connectRedisLink({ redisUrl, localBus, logger });
+      redisLink = await connectRedisLink({ redisUrl, namespace, localBus, logger });
     }
   } catch (error) {
     await operatorLink.close();

@@ -1,6 +1,5 @@
 import { sql, type QueryExecutorProvider } from 'kysely';
 import { busInterruptionChannel, type BusEnvelope, type Channel, type EventBus } from './event-bus';
-import { OPERATOR_CHANNEL_SQL } from './operator-link';
 
 /** PostgreSQL refuses a NOTIFY payload of this size or larger. */
 const NOTIFY_PAYLOAD_LIMIT_BYTES = 8000;
@@ -13,7 +12,10 @@ function serializeEnvelope<Message>(channel: Channel<Message>, message: Message)
 export class OperatorEventBus implements EventBus {
   private readonly pendingPayloads: string[] = [];
 
-  constructor(private readonly database: QueryExecutorProvider) {}
+  constructor(
+    private readonly database: QueryExecutorProvider,
+    private readonly namespace: string,
+  ) {}
 
   publishMessage<Message>(channel: Channel<Message>, message: Message): void {
     const payload = serializeEnvelope(channel, message);
@@ -32,9 +34,7 @@ export class OperatorEventBus implements EventBus {
   /** Sends the published messages. The CLI calls this before it exits. */
   async flushMessages(): Promise<void> {
     for (const payload of this.pendingPayloads.splice(0)) {
-      await sql`select pg_notify(${sql.raw(OPERATOR_CHANNEL_SQL)}, ${payload})`.execute(
-        this.database,
-      );
+      await sql`select pg_notify(${this.namespace}, ${payload})`.execute(this.database);
     }
   }
 }

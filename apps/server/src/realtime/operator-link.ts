@@ -3,21 +3,20 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { busInterruptionChannel, type BusEnvelope, type EventBus } from './event-bus';
 
-/** NOTIFY channels span the database, so the name includes the schema of this installation. */
-export const OPERATOR_CHANNEL_SQL = `'operator_events_' || md5(current_schema())`;
-
 const RECONNECT_DELAY_MS = 1000;
 const CONNECTION_TIMEOUT_MS = 5000;
 const TCP_KEEPALIVE_DELAY_MS = 5000;
 
 interface OperatorLinkOptions {
   databaseUrl: string;
+  /** Name of the NOTIFY channel. */
+  namespace: string;
   /** Receives the messages of the operator CLI. */
   localBus: EventBus;
   logger: Logger;
 }
 
-async function connectListener({ databaseUrl, localBus, logger }: OperatorLinkOptions) {
+async function connectListener({ databaseUrl, namespace, localBus, logger }: OperatorLinkOptions) {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -32,7 +31,7 @@ async function connectListener({ databaseUrl, localBus, logger }: OperatorLinkOp
   });
   try {
     await client.connect();
-    await client.query(`do $$ begin execute format('listen %I', ${OPERATOR_CHANNEL_SQL}); end $$`);
+    await client.query(`listen ${pg.escapeIdentifier(namespace)}`);
     return client;
   } catch (error) {
     await client.end();

@@ -13,6 +13,7 @@ export interface RedisLink {
 
 interface RedisLinkOptions {
   redisUrl: string;
+  namespace: string;
   /** Receives the messages of the other processes. */
   localBus: EventBus;
   logger: Logger;
@@ -20,7 +21,7 @@ interface RedisLinkOptions {
 
 /** Exchanges bus messages with the other server processes through Redis publish/subscribe. */
 export async function connectRedisLink(options: RedisLinkOptions): Promise<RedisLink> {
-  const { redisUrl, localBus, logger } = options;
+  const { redisUrl, namespace, localBus, logger } = options;
   // No command is queued or resent, because a delayed message could carry an expired param write.
   const subscriber = new Redis(redisUrl, {
     lazyConnect: true,
@@ -32,8 +33,7 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
   });
   const publisher = subscriber.duplicate({ socketTimeout: PUBLISH_REPLY_TIMEOUT_MS });
   const clients = [subscriber, publisher];
-  // Publish/subscribe ignores the database number, so the name separates two installations.
-  const redisChannelName = `sdc:events:${subscriber.options.db ?? 0}`;
+  const redisChannelName = `${namespace}:events`;
   const senderId = randomUUID();
 
   function sendEnvelope(envelope: BusEnvelope): void {

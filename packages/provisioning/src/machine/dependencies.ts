@@ -1,0 +1,52 @@
+import type { ApiClient, Node } from '@sdc/contracts';
+import type { DeviceConnector, RandomBytesGenerator, TransportType } from '../device-connector';
+import type { ProvisioningErrorCode } from '../provisioning-error';
+import type { PendingAssociation } from './pending-association';
+
+/** The server calls of the flow. They reject with `ApiError` and have their own timeout. */
+export interface ProvisioningBackend extends Pick<
+  ApiClient,
+  | 'getClaimReadiness'
+  | 'initiateClaim'
+  | 'verifyClaim'
+  | 'createAssociation'
+  | 'submitChallengeResponse'
+  | 'getAssociation'
+  | 'getNode'
+> {
+  /** Resolves as soon as the server is reachable. After `signal` aborts the result is ignored. */
+  waitUntilReachable(signal: AbortSignal): Promise<void>;
+}
+
+/** Keeps one user's unfinished associations across app restarts, one per `nodeId`. */
+export interface PendingAssociationStore {
+  listAssociations(): Promise<PendingAssociation[]>;
+  saveAssociation(association: PendingAssociation): Promise<void>;
+  removeAssociation(nodeId: string): Promise<void>;
+}
+
+export type ProvisioningStep =
+  'connecting' | 'secured' | 'scanning' | 'sending' | 'applying' | 'associating' | 'confirming';
+
+/** Analytics event. It has no field that could hold a device name, SSID, password or code. */
+export type ProvisioningAnalyticsEvent = { transport: TransportType } & (
+  | { type: 'provisioning_step'; step: ProvisioningStep | 'done' }
+  | { type: 'provisioning_failed'; step: ProvisioningStep; errorCode: ProvisioningErrorCode }
+);
+
+/** What the user chose for the node before it existed. */
+export interface NodeSettings {
+  name?: string;
+  room?: string;
+}
+
+export interface ProvisioningDependencies {
+  userId: string;
+  connector: DeviceConnector;
+  backend: ProvisioningBackend;
+  associationStore: PendingAssociationStore;
+  getRandomBytes: RandomBytesGenerator;
+  /** Sets time zone, name and room after association. A rejection does not fail the flow. */
+  configureNode: (node: Node, settings: NodeSettings) => Promise<void>;
+  trackEvent: (event: ProvisioningAnalyticsEvent) => void;
+}

@@ -1,0 +1,63 @@
+import type { MessageInitShape } from '@bufbuild/protobuf';
+import { x25519 } from '@noble/curves/ed25519.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import type { ProvisioningTransport } from '../device-connector';
+import {
+  HandshakeMessageType,
+  SessionMessageSchema,
+  type Security1Message,
+  type Security1MessageSchema,
+} from '../messages/session_pb';
+import { exchangeMessage, requirePayload } from '../protocol/message-exchange';
+import { encodeUtf8 } from '../utf8';
+import { createCtrCipher, type SessionCipher } from './ciphers';
+import {
+  PRIVATE_KEY_LENGTH,
+  throwProofRejection,
+  verifyDeviceProof,
+  type HandshakeOptions,
+} from './handshake';
+import { xorBytes } from './xor-bytes';
+
+/** The same function serves both peers, each with its own private key. */
+export function deriveSecurity1Key(
+  privateKey: Uint8Array,
+  peerPublicKey: Uint8Array,
+  pop: string,
+): Uint8Array {
+  const sharedSecret = x25519.getSharedSecret(privateKey, peerPublicKey);
+  return pop === '' ? sharedSecret : xorBytes(sharedSecret, sha256(encodeUtf8(pop)));
+}
+
+async function exchangeSecurity1Message(
+  transport: ProvisioningTransport,
+  request: MessageInitShape<typeof Security1MessageSchema>,
+): Promise<Security1Message> {
+  const response = await exchangeMessage(transport, 'prov-session', SessionMessageSchema, {
+    securityVersion: 1,
+    payload: { case: 'security1', value: request },
+  });
+  return requirePayload(response, 'security1');
+}
+
+export async function runSecurity1Handshake(options: HandshakeOptions): Promise<SessionCipher> {
+  const { transport, pop, getRandomBytes } = options;
+  const privateKey = getRandomBytes(PRIVATE_KEY_LENGTH);
+  const clientPublicKey = x25519.getPublicKey(privateKey);
+
+  const startResponse = await exchangeSecurity1Message(transport, {
+    type: HandshakeMessageType.START_REQUEST,
+    payload: { case: 'startRequest', value: { clientPublicKey } },
+  });
+  const { devicePublicKey, deviceRandom } = requirePayload(startResponse, 'startResponse');
+  const key = deriveSecurity1Key(privateKey, devicePublicKey, pop);
+  const cipher = createCtrCipher(key, deviceRandom);
+
+  const verifyResponse = await exchangeSecurity1Message(transport, {
+    type: HandshakeMessageType.VERIFY_REQUEST,
+    payload: { case: 'verifyRequest', value: { clientProof: cipher.encrypt(devicePublicKey) } },
+  }).catch(throwProofRejection);
+  const { deviceProof } = requirePayload(verifyResponse, 'verifyResponse', 'handshake_failed');
+  verifyDeviceProof(cipher.decrypt(deviceProof), clientPublicKey);
+  return cipher;
+}

@@ -1,0 +1,38 @@
+import {
+  canPerformNodeAction,
+  type Device,
+  type Node,
+  type NodeAction,
+  type Param,
+} from '@sdc/contracts';
+import type { DeviceAddress, NodeStoreState, ParamAddress } from './node-store';
+
+export function getParamKey({ nodeId, deviceName, param }: ParamAddress): string {
+  return JSON.stringify([nodeId, deviceName, param]);
+}
+
+export function findByName<Item extends { name: string }>(
+  items: readonly Item[] | undefined,
+  name: string,
+): Item | undefined {
+  return items?.find((item) => item.name === name);
+}
+
+export function selectDevice(state: NodeStoreState, address: DeviceAddress): Device | undefined {
+  return findByName(state.nodesById.get(address.nodeId)?.devices, address.deviceName);
+}
+
+export function selectParam(state: NodeStoreState, address: ParamAddress): Param | undefined {
+  const deviceOrService =
+    selectDevice(state, address) ??
+    findByName(state.nodesById.get(address.nodeId)?.services, address.deviceName);
+  return findByName(deviceOrService?.params, address.param);
+}
+
+export function isNodeActionAllowed(node: Node | undefined, action: NodeAction): boolean {
+  return canPerformNodeAction(node?.access ?? null, action, Date.now());
+}
+
+export function selectUnreadCount(state: NodeStoreState): number {
+  return state.notifications.filter((notification) => !notification.isRead).length;
+}

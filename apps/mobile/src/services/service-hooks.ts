@@ -1,0 +1,55 @@
+import type { Device, Node, NodeAction, Param } from '@sdc/contracts';
+import { useStore } from 'zustand';
+import type { AuthState } from './auth/auth-service';
+import {
+  getParamKey,
+  isNodeActionAllowed,
+  selectDevice,
+  selectParam,
+} from './nodes/node-selectors';
+import type { DeviceAddress, NodeStoreState, ParamAddress, PendingWrite } from './nodes/node-store';
+import type { ServerState } from './server/server-service';
+import { useServices } from './services';
+
+export function useServerState(): ServerState {
+  return useStore(useServices().serverService.state);
+}
+
+export function useAuthState(): AuthState {
+  return useStore(useServices().authService.state);
+}
+
+/** `selector` must return a stable value; wrap one that builds an object in `useShallow`. */
+export function useNodeStore<Selection>(selector: (state: NodeStoreState) => Selection): Selection {
+  return useStore(useServices().nodeStore.state, selector);
+}
+
+/** Re-renders on every report of the node; a tile uses `useDevice` and `useIsNodeOnline`. */
+export function useNode(nodeId: string): Node | undefined {
+  return useNodeStore((state) => state.nodesById.get(nodeId));
+}
+
+export function useDevice(address: DeviceAddress): Device | undefined {
+  return useNodeStore((state) => selectDevice(state, address));
+}
+
+export function useParam(address: ParamAddress): Param | undefined {
+  return useNodeStore((state) => selectParam(state, address));
+}
+
+export function usePendingWrite(address: ParamAddress): PendingWrite | undefined {
+  const paramKey = getParamKey(address);
+  return useNodeStore((state) => state.pendingWrites.get(paramKey));
+}
+
+export function useIsNodeOnline(nodeId: string): boolean {
+  return useNodeStore((state) => state.nodesById.get(nodeId)?.online ?? false);
+}
+
+export function useIsServerReachable(): boolean {
+  return useNodeStore((state) => state.isServerReachable);
+}
+
+export function useCanPerformNodeAction(nodeId: string, action: NodeAction): boolean {
+  return useNodeStore((state) => isNodeActionAllowed(state.nodesById.get(nodeId), action));
+}

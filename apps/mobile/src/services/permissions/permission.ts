@@ -3,7 +3,7 @@
  *
  * - `undetermined`, `denied`: `requestAccess` shows the system prompt (for `denied`, again).
  * - `blocked`: the prompt no longer appears; only the settings can grant access.
- * - `bluetoothOff`, `wifiOff`, `locationOff`: access is granted, but a system switch is off.
+ * - `bluetoothOff`, `wifiOff`, `locationOff`: that system switch is off.
  * - `unsupported`: this browser or hardware lacks the capability.
  * - `insecureOrigin`: the browser offers the capability only on HTTPS or localhost.
  */

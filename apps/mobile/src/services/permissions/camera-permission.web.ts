@@ -1,0 +1,47 @@
+import { createFixedPermission } from './fixed-permission';
+import type { Permission, PermissionStatus } from './permission';
+
+function queryCameraPermission() {
+  return navigator.permissions.query({ name: 'camera' });
+}
+
+/** Uses the browser's API, because expo-camera reports a missing camera as a refusal. */
+export function createCameraPermission(): Permission {
+  if (!globalThis.isSecureContext) return createFixedPermission('insecureOrigin');
+
+  // The state remains `prompt` after a dismissed prompt and, in Safari, after a grant.
+  let lastRequestStatus: PermissionStatus = 'undetermined';
+
+  async function getStatus(): Promise<PermissionStatus> {
+    const devices = await navigator.mediaDevices.enumerateDevices();
+    if (!devices.some((device) => device.kind === 'videoinput')) return 'unsupported';
+    const { state } = await queryCameraPermission();
+    if (state === 'prompt') return lastRequestStatus;
+    return state === 'granted' ? 'available' : 'blocked';
+  }
+
+  return {
+    getStatus,
+
+    async requestAccess() {
+      try {
+        const stream = await navigator.mediaDevices.getUserMedia({ video: true });
+        stream.getTracks().forEach((track) => track.stop());
+        lastRequestStatus = 'available';
+      } catch {
+        lastRequestStatus = 'denied';
+      }
+      return getStatus();
+    },
+
+    openSettings: null,
+
+    subscribeToChanges(listener) {
+      const controller = new AbortController();
+      void queryCameraPermission().then((permission) =>
+        permission.addEventListener('change', listener, { signal: controller.signal }),
+      );
+      return () => controller.abort();
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { createWebBluetoothConnector as createDeviceConnector } from './web-bluetooth/web-bluetooth-connector';

@@ -1,0 +1,71 @@
+import { ProvisioningError, type DeviceConnector } from '@sdc/provisioning';
+
+import { ExclusiveRadio } from '../radio-operation';
+import { NativeLink, SCAN_CALL_OPTIONS, type PlatformDriver } from './native-link';
+import {
+  PREFERRED_SECURITY_VERSION,
+  rethrowNativeError,
+  type NativeProvisioningModule,
+} from './native-module';
+
+/** A search closes an open session, because it makes the native module forget every device. */
+export function createPhoneConnector(
+  nativeModule: NativeProvisioningModule,
+  driver: PlatformDriver,
+): DeviceConnector {
+  const radio = new ExclusiveRadio();
+
+  async function scanAllDevices() {
+    try {
+      return await nativeModule
+        .searchESPDevices('', 'ble', PREFERRED_SECURITY_VERSION)
+        .catch(rethrowNativeError);
+    } catch (error) {
+      if (error instanceof ProvisioningError && error.code === 'device_not_found') return [];
+      throw error;
+    }
+  }
+
+  return {
+    async searchDevices(prefix, signal) {
+      const operation = radio.startOperation(() => nativeModule.stopESPDevicesSearch());
+      const devices = await operation.runAbortableTask(signal, () =>
+        operation.runCall('searchESPDevices', scanAllDevices, SCAN_CALL_OPTIONS),
+      );
+      // Android's own prefix filter is case-sensitive.
+      return devices
+        .filter(({ name }) => name.toLowerCase().startsWith(prefix.trim().toLowerCase()))
+        .map(({ name }) => ({ name }))
+        .sort((first, second) => first.name.localeCompare(second.name));
+    },
+
+    openSession(target, signal) {
+      let { name } = target;
+      const operation = radio.startOperation(() => {
+        if (target.transport === 'ble') nativeModule.stopESPDevicesSearch();
+        nativeModule.disconnect(name);
+      });
+
+      return operation.runAbortableTask(signal, async () => {
+        if (target.isHotspotJoined) {
+          name = await operation.runCall('getJoinedHotspotName', () =>
+            driver.getJoinedHotspotName(),
+          );
+        }
+        const link = new NativeLink(nativeModule, operation, { ...target, name });
+        return {
+          capabilities: await driver.establishSession(link),
+          sendRequest: (endpoint, request) =>
+            link.sendRequest(endpoint, request, 'connection_lost'),
+          close() {
+            operation.close();
+            return Promise.resolve();
+          },
+        };
+      });
+    },
+
+    requiresUserGesture: (target) => target.transport === 'softap' && !target.isHotspotJoined,
+    blocksServerAccess: (transport) => transport === 'softap',
+  };
+}

@@ -1,0 +1,33 @@
+import { activity } from './activity';
+import { auth } from './auth';
+import { batch } from './batch';
+import { common } from './common';
+import { controls } from './controls';
+import { devices } from './devices';
+import { history } from './history';
+import { nodes } from './nodes';
+import { notifications } from './notifications';
+import { provisioning } from './provisioning';
+import { scenes } from './scenes';
+import { schedules } from './schedules';
+import { settings } from './settings';
+import { sharing } from './sharing';
+import { shell } from './shell';
+
+export const en = {
+  activity,
+  auth,
+  batch,
+  common,
+  controls,
+  devices,
+  history,
+  nodes,
+  notifications,
+  provisioning,
+  scenes,
+  schedules,
+  settings,
+  sharing,
+  shell,
+};

@@ -1,0 +1,52 @@
+export { Notice } from './feedback/notice';
+export { OrbitIllustration, Rings } from './feedback/orbit-illustration';
+export { ListSkeleton, Skeleton, SkeletonGroup } from './feedback/skeleton';
+export { EmptyState, ErrorState, IconIllustration } from './feedback/state-views';
+
+export { formatDate, formatDateTime, formatTime } from './formatting/date-time';
+export { getErrorMessage } from './formatting/error-message';
+export { useTimeAgo, useTimeUntil } from './formatting/relative-time';
+export { matchesSearchQuery } from './formatting/search-query';
+
+export { Chip } from './inputs/chip';
+export { DateTimeField } from './inputs/date-time-field';
+export { FormTextField } from './inputs/form-text-field';
+export type { Option } from './inputs/option';
+export { SearchField } from './inputs/search-field';
+export { SegmentedControl } from './inputs/segmented-control';
+export { Select } from './inputs/select';
+export { CheckboxRow, RadioRow, SwitchRow } from './inputs/selection-rows';
+export { Slider } from './inputs/slider';
+export { Stepper } from './inputs/stepper';
+export { Switch } from './inputs/switch';
+export { TextField } from './inputs/text-field';
+export { useZodForm } from './inputs/use-zod-form';
+
+export { ButtonRow } from './layout/button-row';
+export { Card, ListCard } from './layout/card';
+export { ListRow } from './layout/list-row';
+export { navigateBack } from './layout/navigate-back';
+export { Screen, ScreenBannerContext } from './layout/screen';
+export { ScreenHeader } from './layout/screen-header';
+export { Section } from './layout/section';
+export { useColumnStyle } from './layout/use-column-style';
+
+export { ConfirmationDialog } from './overlays/confirmation-dialog';
+export { Dialog } from './overlays/dialog';
+export { OptionDialog } from './overlays/option-dialog';
+export { SnackbarProvider, useSnackbar } from './overlays/snackbar';
+
+export { AppMark } from './primitives/app-mark';
+export { Avatar } from './primitives/avatar';
+export { Button } from './primitives/button';
+export { Icon, type IconName } from './primitives/icon';
+export { IconButton } from './primitives/icon-button';
+export { IconDisc } from './primitives/icon-disc';
+export { bindKeyboardActions } from './primitives/keyboard-actions';
+export { Spinner } from './primitives/spinner';
+export { StatusBadge } from './primitives/status-badge';
+export { Tag } from './primitives/tag';
+export { Text } from './primitives/text';
+export { Touchable } from './primitives/touchable';
+
+export * from './theme';

@@ -1,0 +1,140 @@
+import type { Bounds } from '@sdc/contracts';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { IconName } from '../primitives/icon';
+import { bindKeyboardActions } from '../primitives/keyboard-actions';
+import { createThemedStyles, radii } from '../theme';
+import {
+  addSteps,
+  convertRatioToValue,
+  convertValueToRatio,
+  getPageStepCount,
+} from './slider-math';
+import { FillTrack, HANDLE_WIDTH_BY_VARIANT, HueTrack } from './slider-tracks';
+
+const DRAG_THRESHOLD = 6;
+const SCROLL_THRESHOLD = 14;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface SliderProps {
+  /** The accessible name. */
+  label: string;
+  value: number;
+  /** The value as a screen reader announces it, such as "72%". */
+  valueText?: string;
+  bounds: Bounds;
+  /** Called with each new snapped value, also during a drag. */
+  onValueChange: (value: number) => void;
+  onDraggingChange?: (isDragging: boolean) => void;
+  variant?: 'fill' | 'hue';
+  icon?: IconName;
+  fillColor?: string;
+  disabled?: boolean;
+}
+
+/** During a drag the handle follows the pointer and ignores `value`. */
+export function Slider({
+  label,
+  value,
+  valueText,
+  bounds,
+  onValueChange,
+  onDraggingChange,
+  variant = 'fill',
+  icon,
+  fillColor,
+  disabled = false,
+}: SliderProps) {
+  const styles = useStyles();
+  const [trackWidth, setTrackWidth] = useState(0);
+  const [dragValue, setDragValue] = useState<number | null>(null);
+  const displayedValue = dragValue ?? value;
+  const ratio = convertValueToRatio(displayedValue, bounds);
+  const pageStepCount = getPageStepCount(bounds);
+
+  function getValueAt(x: number) {
+    const handleWidth = HANDLE_WIDTH_BY_VARIANT[variant];
+    return convertRatioToValue((x - handleWidth / 2) / (trackWidth - handleWidth), bounds);
+  }
+
+  function changeValue(newValue: number) {
+    if (!disabled && newValue !== displayedValue) onValueChange(newValue);
+  }
+
+  function moveBySteps(stepCount: number) {
+    changeValue(addSteps(value, stepCount, bounds));
+  }
+
+  function dragHandle({ x }: { x: number }) {
+    setDragValue(getValueAt(x));
+    changeValue(getValueAt(x));
+  }
+
+  const panGesture = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(!disabled)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
+    .onStart((event) => {
+      onDraggingChange?.(true);
+      dragHandle(event);
+    })
+    .onUpdate(dragHandle)
+    .onEnd(() => {
+      setDragValue(null);
+      onDraggingChange?.(false);
+    });
+
+  const tapGesture = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(!disabled)
+    .maxDistance(SCROLL_THRESHOLD)
+    .onStart(({ x }) => onValueChange(getValueAt(x)));
+
+  return (
+    <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        tabIndex={disabled ? -1 : 0}
+        aria-label={label}
+        aria-disabled={disabled}
+        aria-valuetext={valueText ?? String(displayedValue)}
+        // React Native accepts only integers for these three.
+        {...(Platform.OS === 'web' && {
+          'aria-valuemin': bounds.min,
+          'aria-valuemax': bounds.max,
+          'aria-valuenow': displayedValue,
+        })}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          moveBySteps(nativeEvent.actionName === 'increment' ? pageStepCount : -pageStepCount)
+        }
+        {...bindKeyboardActions({
+          ArrowRight: () => moveBySteps(1),
+          ArrowUp: () => moveBySteps(1),
+          ArrowLeft: () => moveBySteps(-1),
+          ArrowDown: () => moveBySteps(-1),
+          PageUp: () => moveBySteps(pageStepCount),
+          PageDown: () => moveBySteps(-pageStepCount),
+          Home: () => changeValue(bounds.min),
+          End: () => changeValue(bounds.max),
+        })}
+        onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+        style={[styles.slider, !disabled && styles.enabledSlider]}
+      >
+        {variant === 'hue' ? (
+          <HueTrack ratio={ratio} disabled={disabled} />
+        ) : (
+          <FillTrack ratio={ratio} disabled={disabled} icon={icon} fillColor={fillColor} />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  slider: { borderRadius: radii.field, outlineColor: colors.primary, outlineOffset: 2 },
+  enabledSlider: { cursor: 'pointer' },
+}));

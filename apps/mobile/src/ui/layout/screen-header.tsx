@@ -1,0 +1,74 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { IconButton } from '../primitives/icon-button';
+import { Text } from '../primitives/text';
+import { spacing } from '../theme';
+import { navigateBack } from './navigate-back';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** `tab` has a large title and no button; `pane` is for a pane beside another screen. */
+  variant?: 'back' | 'close' | 'tab' | 'pane';
+  /** Where Back or Close leads when there is no history. Defaults to Devices. */
+  parentHref?: Href;
+  /** Replaces the navigation of Back or Close. */
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  variant = 'back',
+  parentHref,
+  onBack = () => navigateBack(parentHref),
+  actions,
+}: ScreenHeaderProps) {
+  const isTab = variant === 'tab';
+  return (
+    <View style={[styles.header, isTab && styles.tabHeader]}>
+      {(variant === 'back' || variant === 'close') && (
+        <View style={styles.backButton}>
+          <IconButton
+            icon={variant === 'back' ? 'arrow-left' : 'close'}
+            label={t(`common.${variant}`)}
+            onPress={onBack}
+          />
+        </View>
+      )}
+      <View style={styles.titles}>
+        <Text
+          headingLevel={variant === 'pane' ? 2 : 1}
+          variant={isTab ? 'headlineMedium' : 'titleLarge'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="labelMedium" color="onSurfaceVariant" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  tabHeader: { flexWrap: 'wrap', alignContent: 'center' },
+  backButton: { marginLeft: -spacing.md },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

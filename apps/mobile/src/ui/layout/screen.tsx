@@ -1,0 +1,95 @@
+import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, sizes, spacing } from '../theme';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { useColumnStyle, type ColumnWidth } from './use-column-style';
+import { useDocumentTitle } from './use-document-title';
+
+/** App-wide status that every screen shows under its header. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+interface ScreenProps extends ScreenHeaderProps {
+  width?: ColumnWidth;
+  /**
+   * False for a screen with its own list. The children then fill the screen's whole width, and the
+   * list takes its `contentContainerStyle` from `useColumnStyle`.
+   */
+  isScrollable?: boolean;
+  isHeaderHidden?: boolean;
+  isBannerHidden?: boolean;
+  /** Pinned under the header, such as tabs or a progress indicator. */
+  subheader?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function Screen({
+  width = 'content',
+  isScrollable = true,
+  isHeaderHidden,
+  isBannerHidden,
+  subheader,
+  footer,
+  children,
+  ...headerProps
+}: PropsWithChildren<ScreenProps>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const columnStyle = useColumnStyle(width);
+  const banner = use(ScreenBannerContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useDocumentTitle(headerProps.title);
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top,
+          paddingRight: insets.right,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+        },
+      ]}
+    >
+      <View style={columnStyle}>
+        {!isHeaderHidden && <ScreenHeader {...headerProps} />}
+        {!isBannerHidden && banner}
+        {subheader && <View style={styles.subheader}>{subheader}</View>}
+      </View>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          // Leaves room under the focused field for its error.
+          bottomOffset={(footer ? footerHeight : 0) + sizes.field}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[columnStyle, styles.content]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.staticContent}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={[columnStyle, styles.footer]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  subheader: { gap: spacing.sm, paddingBottom: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.xxl },
+  staticContent: { flex: 1 },
+  footer: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.background },
+}));

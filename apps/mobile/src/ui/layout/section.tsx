@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../primitives/text';
+import { spacing } from '../theme';
+
+interface SectionProps {
+  title: string;
+  /** A small text button at the end of the title line. */
+  action?: ReactNode;
+}
+
+/** A titled group. Without children it is a header for a virtualized list. */
+export function Section({ title, action, children }: PropsWithChildren<SectionProps>) {
+  return (
+    <View style={styles.section}>
+      <View style={[styles.titleLine, !action && styles.plainTitleLine]}>
+        <Text headingLevel={2} variant="labelLarge" color="onSurfaceVariant" style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  titleLine: { flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.sm },
+  plainTitleLine: { marginTop: spacing.sm, marginBottom: 0 },
+  title: { flex: 1 },
+});

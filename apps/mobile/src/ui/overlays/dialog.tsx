@@ -1,0 +1,122 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { t } from '../../i18n';
+import { IconButton } from '../primitives/icon-button';
+import { Text } from '../primitives/text';
+import { createThemedStyles, radii, sizes, spacing, useWindowLayout } from '../theme';
+
+interface DialogProps {
+  title: string;
+  /** Called for Close, the backdrop, Escape and Android's Back. */
+  onClose: () => void;
+  /** Pinned under the content: a `Button` or a `ButtonRow`. */
+  actions?: ReactNode;
+  /** False for rows, which bring their own side padding. */
+  isPadded?: boolean;
+}
+
+/**
+ * A bottom sheet in a compact window, otherwise a centred dialog. It is open while it is mounted,
+ * so a form inside it starts from its default values each time.
+ */
+export function Dialog({
+  title,
+  onClose,
+  actions,
+  isPadded = true,
+  children,
+}: PropsWithChildren<DialogProps>) {
+  const styles = useStyles();
+  const { isCompact } = useWindowLayout();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      // react-native-web sets the dialog role and traps the focus only after an animation ends.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* A modal is a separate native window, with its own gesture root and insets. */}
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+            <SafeAreaView
+              edges={['top']}
+              style={[styles.layer, isCompact ? styles.sheetLayer : styles.dialogLayer]}
+            >
+              <View
+                style={StyleSheet.absoluteFill}
+                onStartShouldSetResponder={() => true}
+                onResponderRelease={onClose}
+              />
+              <SafeAreaView
+                edges={isCompact ? ['bottom'] : []}
+                onAccessibilityEscape={onClose}
+                style={[styles.surface, !isCompact && styles.dialogSurface]}
+              >
+                <View style={styles.header}>
+                  <Text
+                    headingLevel={2}
+                    variant="titleLarge"
+                    numberOfLines={3}
+                    style={styles.title}
+                  >
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon="close"
+                    label={t('common.close')}
+                    color="onSurfaceVariant"
+                    onPress={onClose}
+                  />
+                </View>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  alwaysBounceVertical={false}
+                  contentContainerStyle={isPadded && styles.paddedContent}
+                >
+                  {children}
+                </ScrollView>
+                <View style={[styles.footer, Boolean(actions) && styles.actions]}>{actions}</View>
+              </SafeAreaView>
+            </SafeAreaView>
+          </KeyboardAvoidingView>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  layer: { flex: 1 },
+  sheetLayer: { justifyContent: 'flex-end', paddingTop: spacing.xxl },
+  dialogLayer: { alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  surface: {
+    flexShrink: 1,
+    width: '100%',
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialogSurface: { maxWidth: sizes.formMaxWidth, borderRadius: radii.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingRight: spacing.sm,
+    paddingLeft: spacing.xl,
+  },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  paddedContent: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  footer: { paddingBottom: spacing.xl },
+  actions: { gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
+}));

@@ -1,0 +1,45 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  fontFamilies,
+  typography,
+  useTheme,
+  type ColorName,
+  type FontWeightName,
+  type TextVariant,
+} from '../theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Overrides the weight of `variant`. */
+  weight?: FontWeightName;
+  align?: 'center' | 'right';
+  headingLevel?: 1 | 2 | 3;
+}
+
+const variantStyles = StyleSheet.create(typography);
+
+export function Text({
+  variant = 'bodyLarge',
+  color = 'onSurface',
+  weight,
+  align,
+  headingLevel,
+  style,
+  ...textProps
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      style={[
+        variantStyles[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+export { getHueColor, type ColorName, type DevicePalette, type PaletteName } from './colors';
+export { useDeviceAppearance, type DeviceAppearance } from './device-appearance';
+export { opacities, radii, sizes, spacing } from './scales';
+export { createThemedStyles, useTheme } from './theme';
+export { DarkThemeProvider, ThemeProvider } from './theme-provider';
+export {
+  fontFamilies,
+  typography,
+  useAppFonts,
+  type FontWeightName,
+  type TextVariant,
+} from './typography';
+export { useWindowLayout } from './use-window-layout';

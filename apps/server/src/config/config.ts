@@ -1,0 +1,66 @@
+import { urlToHttpOptions } from 'node:url';
+import { parseSettings, type Environment } from './parse-settings';
+
+export interface DatabaseConfig {
+  url: string;
+  /** Also the namespace of Redis keys and event bus channels. */
+  schema: string;
+}
+
+export interface Config {
+  database: DatabaseConfig;
+  appSecret: string;
+  /** An origin, without a trailing slash. */
+  publicUrl: string;
+  publicHost: string;
+  host: string;
+  port: number;
+  httpsPort: number | null;
+  trustProxy: boolean | string[];
+  mqttPort: number;
+  mqttPublicHost: string;
+  mqttPublicPort: number;
+  tlsFiles: { certificatePath: string; keyPath: string } | null;
+  mail: { smtpUrl: string; from: string } | null;
+  /** Lower-case addresses and `@domains`; null admits everybody. */
+  signupAllowlist: string[] | null;
+  redisUrl: string | null;
+  analytics: { posthogKey: string; posthogHost: string } | null;
+  expoAccessToken: string | null;
+  metricsToken: string | null;
+  logLevel: string;
+  webAppDirectory: string | null;
+}
+
+/** Throws a `ConfigError` that names every invalid setting. */
+export function loadConfig(environment: Environment): Config {
+  const settings = parseSettings(environment);
+  const { TLS_CERT_FILE: certificatePath, TLS_KEY_FILE: keyPath } = settings;
+  const { SMTP_URL: smtpUrl, MAIL_FROM: from } = settings;
+  const { POSTHOG_KEY: posthogKey, POSTHOG_HOST: posthogHost } = settings;
+  const publicUrl = settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`;
+  // Unlike URL.hostname, this omits the brackets of an IPv6 address.
+  const publicHost = String(urlToHttpOptions(new URL(publicUrl)).hostname);
+  return {
+    database: { url: settings.DATABASE_URL, schema: settings.DATABASE_SCHEMA },
+    appSecret: settings.APP_SECRET,
+    publicUrl,
+    publicHost,
+    host: settings.HOST,
+    port: settings.PORT,
+    httpsPort: settings.HTTPS_PORT ?? null,
+    trustProxy: settings.TRUST_PROXY,
+    mqttPort: settings.MQTT_PORT,
+    mqttPublicHost: settings.MQTT_PUBLIC_HOST ?? publicHost,
+    mqttPublicPort: settings.MQTT_PUBLIC_PORT ?? settings.HTTPS_PORT ?? settings.MQTT_PORT,
+    tlsFiles: certificatePath && keyPath ? { certificatePath, keyPath } : null,
+    mail: smtpUrl && from ? { smtpUrl, from } : null,
+    signupAllowlist: settings.SIGNUP_ALLOWLIST ?? null,
+    redisUrl: settings.REDIS_URL ?? null,
+    analytics: posthogKey ? { posthogKey, posthogHost } : null,
+    expoAccessToken: settings.EXPO_ACCESS_TOKEN ?? null,
+    metricsToken: settings.METRICS_TOKEN ?? null,
+    logLevel: settings.LOG_LEVEL,
+    webAppDirectory: settings.WEB_APP_DIRECTORY ?? null,
+  };
+}

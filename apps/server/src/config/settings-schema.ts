@@ -1,0 +1,101 @@
+import { emailSchema, normalizeEmail } from '@sdc/contracts';
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+const PORT_MESSAGE = 'must be an integer from 0 to 65535';
+
+function splitList(text: string): string[] {
+  return text.split(/[\s,;]+/).filter((entry) => entry !== '');
+}
+
+function defineUrlSchema(...protocols: string[]) {
+  const prefixes = protocols.map((protocol) => `${protocol}://`).join(' or ');
+  const pattern = new RegExp(`^(${protocols.join('|')})://`, 'i');
+  return z.string('is required').refine((url) => pattern.test(url) && URL.canParse(url), {
+    error: `must be a URL that starts with ${prefixes}`,
+    abort: true,
+  });
+}
+
+const portSchema = z.coerce
+  .number(PORT_MESSAGE)
+  .refine((port) => Number.isInteger(port) && port >= 0 && port <= 65535, PORT_MESSAGE);
+
+const hostSchema = z
+  .string()
+  .toLowerCase()
+  .refine(
+    (host) => z.union([z.hostname(), z.ipv6()]).safeParse(host).success,
+    'must be a host name or an IP address, without scheme or port',
+  );
+
+const originSchema = defineUrlSchema('http', 'https')
+  .refine((url) => new URL(url).pathname === '/', 'must not have a path')
+  .transform((url) => new URL(url).origin);
+
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const TRUST_PROXY_MESSAGE = 'must be true, false or a list of proxy IP addresses and CIDR ranges';
+const trustProxySchema = z.union(
+  [
+    z.stringbool(),
+    z
+      .string()
+      .transform(splitList)
+      .refine((list) => z.array(proxyAddressSchema).safeParse(list).success, TRUST_PROXY_MESSAGE),
+  ],
+  TRUST_PROXY_MESSAGE,
+);
+
+const allowlistSchema = z
+  .string()
+  .transform((text) => splitList(text).map(normalizeEmail))
+  .refine(
+    (entries) => entries.every((entry) => emailSchema.safeParse(entry.replace(/^@/, 'a@')).success),
+    'must be a list of e-mail addresses and @domains',
+  );
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
+
+export const settingsSchema = z.object({
+  DATABASE_URL: defineUrlSchema('postgres', 'postgresql'),
+  DATABASE_SCHEMA: z
+    .string()
+    .regex(/^[a-z_][a-z0-9_]{0,62}$/, 'must be an identifier of a-z, 0-9 and _')
+    .default('public'),
+  APP_SECRET: z
+    .string('is required; generate one with `openssl rand -hex 32`')
+    .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  PUBLIC_URL: originSchema.optional(),
+  HOST: hostSchema.default('0.0.0.0'),
+  PORT: portSchema.default(8080),
+  HTTPS_PORT: portSchema.optional(),
+  TRUST_PROXY: trustProxySchema.default(false),
+  MQTT_PORT: portSchema.default(8883),
+  MQTT_PUBLIC_HOST: hostSchema.optional(),
+  MQTT_PUBLIC_PORT: portSchema.optional(),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  SMTP_URL: defineUrlSchema('smtp', 'smtps').optional(),
+  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address').optional(),
+  SIGNUP_ALLOWLIST: allowlistSchema.optional(),
+  REDIS_URL: defineUrlSchema('redis', 'rediss').optional(),
+  POSTHOG_KEY: z.string().optional(),
+  POSTHOG_HOST: defineUrlSchema('http', 'https').default('https://us.i.posthog.com'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
+    .default('info'),
+  WEB_APP_DIRECTORY: z.string().optional(),
+});
+
+export type Settings = z.output<typeof settingsSchema>;

@@ -1,0 +1,69 @@
+import type { Socket } from 'node:net';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DatabaseConfig } from '../config/config';
+
+const MAX_CONNECTION_COUNT = 10;
+const CONNECTION_TIMEOUT_MS = 4000;
+const STATEMENT_TIMEOUT_MS = 60_000;
+const INACTIVITY_TIMEOUT_MS = 1500;
+const PROBE_TIMEOUT_MS = 3000;
+
+async function isDatabaseReachable(connectionString: string): Promise<boolean> {
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: PROBE_TIMEOUT_MS });
+  try {
+    await client.connect();
+    await client.end();
+    return true;
+  } catch (error) {
+    return error instanceof pg.DatabaseError;
+  }
+}
+
+/**
+ * Fails the running queries within seconds when the network drops packets. A connection without
+ * traffic may also be running a slow statement, so a new connection tells the two cases apart.
+ */
+function monitorReachability(pool: pg.Pool, url: string): void {
+  const sockets = new Set<Socket>();
+  let isProbing = false;
+
+  async function probeDatabase(): Promise<void> {
+    if (isProbing) return;
+    isProbing = true;
+    if (!(await isDatabaseReachable(url))) sockets.forEach((socket) => socket.destroy());
+    isProbing = false;
+  }
+
+  // pg declares the socket as a Duplex, which lacks setTimeout().
+  const getSocket = (client: pg.PoolClient) => client.connection.stream as Socket;
+  pool.on('connect', (client) => {
+    const socket = getSocket(client);
+    sockets.add(socket);
+    socket.on('timeout', () => void probeDatabase()).once('close', () => sockets.delete(socket));
+  });
+  pool.on('acquire', (client) => getSocket(client).setTimeout(INACTIVITY_TIMEOUT_MS));
+  pool.on('release', (_error, client) => getSocket(client).setTimeout(0));
+}
+
+export function createConnectionPool({ url, schema }: DatabaseConfig, logger: Logger): pg.Pool {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString: url,
+    options: `-c search_path=${schema}`,
+    application_name: 'smart-device-control',
+    types,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
+  pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection failed'));
+  // A connection in use reports its failure to the running query and also emits it, which would
+  // end the process if the event had no listener.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  monitorReachability(pool, url);
+  return pool;
+}

@@ -1,0 +1,19 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import type { Pool } from 'pg';
+import Cursor from 'pg-cursor';
+import type { AccountTables } from './tables/account-tables';
+import type { IdentityTables } from './tables/identity-tables';
+
+export interface Tables extends AccountTables, IdentityTables {
+  migrations: { name: string };
+}
+
+/** The database, or one of its transactions. Names are camelCase here and snake_case in SQL. */
+export type Database = Kysely<Tables>;
+
+export function createDatabase(pool: Pool): Database {
+  return new Kysely({
+    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,48 @@
+import { sql, type Migration } from 'kysely';
+import { ConfigError } from '../config/config-error';
+import { acquireAdvisoryLock } from './advisory-lock';
+import type { Database } from './database';
+import * as accounts from './migrations/001-accounts';
+import * as identities from './migrations/002-identities';
+
+const MIGRATIONS = new Map<string, Migration>([
+  ['001-accounts', accounts],
+  ['002-identities', identities],
+]);
+
+async function createMigrationTable(transaction: Database, schema: string): Promise<void> {
+  // CREATE SCHEMA IF NOT EXISTS requires the CREATE privilege even if the schema exists.
+  const { rows } = await sql`SELECT FROM pg_namespace WHERE nspname = ${schema}`.execute(
+    transaction,
+  );
+  if (rows.length === 0) await transaction.schema.createSchema(schema).execute();
+  await sql`CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)`.execute(transaction);
+}
+
+/**
+ * Creates `schema` and applies the pending migrations in one transaction.
+ *
+ * Kysely's Migrator is unsuitable: it inspects the tables of every schema in the database, and
+ * fails if one of those schemas is dropped meanwhile.
+ */
+export async function migrateDatabase(database: Database, schema: string): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await sql`SET LOCAL statement_timeout = 0`.execute(transaction);
+    await acquireAdvisoryLock(transaction, `migrations:${schema}`);
+    await createMigrationTable(transaction, schema);
+
+    const rows = await transaction.selectFrom('migrations').select('name').execute();
+    const appliedNames = rows.map(({ name }) => name);
+    const unknownName = appliedNames.find((name) => !MIGRATIONS.has(name));
+    if (unknownName !== undefined) {
+      throw new ConfigError([
+        `DATABASE_URL names a database of a newer server version: migration=${unknownName}`,
+      ]);
+    }
+    for (const [name, migration] of MIGRATIONS) {
+      if (appliedNames.includes(name)) continue;
+      await migration.up(transaction);
+      await transaction.insertInto('migrations').values({ name }).execute();
+    }
+  });
+}

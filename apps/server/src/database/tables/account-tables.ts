@@ -1,0 +1,30 @@
+import type { Generated } from 'kysely';
+
+export type CodePurpose = 'signUp' | 'passwordReset';
+
+export interface AccountTables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    passwordHash: string;
+    createdAt: Date;
+  };
+  sessions: {
+    id: Generated<string>;
+    userId: string;
+    refreshTokenHash: Buffer;
+    clientName: string | null;
+    pushToken: string | null;
+    createdAt: Date;
+    lastUsedAt: Date;
+  };
+  verificationCodes: {
+    id: Generated<number>;
+    email: string;
+    purpose: CodePurpose;
+    /** Null once used. The row remains, because it counts towards the hourly and daily limits. */
+    codeHash: Buffer | null;
+    attemptCount: Generated<number>;
+    createdAt: Date;
+  };
+}

@@ -1,0 +1,54 @@
+import { fastify } from 'fastify';
+import type { Infrastructure } from '../infrastructure/infrastructure';
+import { ServiceError } from '../infrastructure/service-error';
+import { registerApiReference } from './api-reference';
+import { registerAuthentication, type AccessTokenAuthenticator } from './authentication';
+import { sendError } from './error-handler';
+import { registerJsonBodyParser } from './json-body-parser';
+import { registerMetrics } from './metrics';
+import type { HttpApp } from './register-endpoint';
+import { RequestLogController } from './request-log';
+import { registerSecurityHeaders } from './security-headers';
+import { registerWebApp } from './web-app';
+
+const MAX_BODY_BYTE_COUNT = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Creates the app with the behaviour that all routes share, and with no route. */
+export async function createHttpApp(
+  { config, logger }: Infrastructure,
+  authenticateAccessToken: AccessTokenAuthenticator,
+): Promise<HttpApp> {
+  const loggerInstance: HttpApp['log'] = logger;
+  const app = fastify({
+    loggerInstance,
+    logController: new RequestLogController(),
+    trustProxy: config.trustProxy,
+    bodyLimit: MAX_BODY_BYTE_COUNT,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    exposeHeadRoutes: false,
+    // The schemas of the endpoints limit the length of path parameters.
+    routerOptions: { maxParamLength: Number.MAX_SAFE_INTEGER },
+    frameworkErrors: sendError,
+    // The layers run until the last request has ended, so none has to be refused.
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(({ method, url }) => {
+    throw new ServiceError('route_not_found', `Route not found: method=${method}, url=${url}`);
+  });
+  registerJsonBodyParser(app);
+  registerAuthentication(app, authenticateAccessToken);
+  await registerSecurityHeaders(app, config);
+  return app;
+}
+
+/** Adds the routes that belong to no layer. */
+export async function registerServerRoutes(
+  app: HttpApp,
+  { config, metrics }: Infrastructure,
+): Promise<void> {
+  registerApiReference(app);
+  if (config.metricsToken !== null) registerMetrics(app, metrics, config.metricsToken);
+  if (config.webAppDirectory !== null) await registerWebApp(app, config.webAppDirectory);
+}

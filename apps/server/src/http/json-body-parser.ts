@@ -1,0 +1,28 @@
+import type { FastifyInstance } from 'fastify';
+import { exceedsJsonDepth, MAX_JSON_DEPTH } from '../infrastructure/json-depth';
+import { ServiceError } from '../infrastructure/service-error';
+
+/**
+ * Replaces Fastify's parsers, which refuse the key `__proto__` and have no depth limit. Accepting
+ * only JSON also means that a form on another site cannot post to the API.
+ */
+export function registerJsonBodyParser(app: FastifyInstance): void {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (_, body, done) => {
+    // trim() also removes a byte order mark.
+    const text = body.toString().trim();
+    if (exceedsJsonDepth(text)) {
+      done(new ServiceError('invalid_request', `body: Nesting exceeds ${MAX_JSON_DEPTH} levels`));
+      return;
+    }
+    let value: unknown;
+    try {
+      value = text === '' ? undefined : JSON.parse(text);
+    } catch {
+      // The message of the SyntaxError quotes the body, which may hold a password.
+      done(new ServiceError('invalid_request', 'body: Invalid JSON'));
+      return;
+    }
+    done(null, value);
+  });
+}

@@ -1,0 +1,109 @@
+import type { Database } from '../../database/database';
+
+export interface StoredCertificate {
+  certificatePem: string;
+  certificateFingerprint: string;
+}
+
+export interface OwnerAssignment {
+  nodeIds: readonly string[];
+  userId: string;
+}
+
+interface NewIdentity {
+  id: string;
+  claimedAt: Date;
+}
+
+export class IdentityRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns the claimant's existing node id for the MAC address, or else the id of `claim`. */
+  async upsertClaim(claim: NewIdentity & { claimantUserId: string; macAddress: string }) {
+    const { id } = await this.database
+      .insertInto('nodeIdentities')
+      .values(claim)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['claimantUserId', 'macAddress'])
+          .doUpdateSet({ claimedAt: claim.claimedAt }),
+      )
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return id;
+  }
+
+  async insertIdentity(identity: NewIdentity & StoredCertificate): Promise<void> {
+    await this.database.insertInto('nodeIdentities').values(identity).execute();
+  }
+
+  /** Returns false unless `userId` is the claimant of the node. */
+  async replaceCertificate(nodeId: string, userId: string, certificate: StoredCertificate) {
+    const { numUpdatedRows } = await this.database
+      .updateTable('nodeIdentities')
+      .set(certificate)
+      .where('id', '=', nodeId)
+      .where('claimantUserId', '=', userId)
+      .executeTakeFirst();
+    return numUpdatedRows > 0;
+  }
+
+  async clearOtherClaimants(transaction: Database, { nodeIds, userId }: OwnerAssignment) {
+    await transaction
+      .updateTable('nodeIdentities')
+      .set({ claimantUserId: null })
+      .where((builder) => builder('id', '=', builder.fn.any(builder.val(nodeIds))))
+      .where('claimantUserId', '<>', userId)
+      .execute();
+  }
+
+  async revokeIdentity(nodeId: string, revokedAt: Date): Promise<boolean> {
+    const { numUpdatedRows } = await this.database
+      .updateTable('nodeIdentities')
+      .set({ revokedAt, claimantUserId: null, certificatePem: null, certificateFingerprint: null })
+      .where('id', '=', nodeId)
+      .executeTakeFirst();
+    return numUpdatedRows > 0;
+  }
+
+  /** Returns the node id of each fingerprint, or null, in the same order. */
+  async findNodeIds(fingerprints: readonly string[]): Promise<(string | null)[]> {
+    const identities = await this.database
+      .selectFrom('nodeIdentities')
+      .select(['id', 'certificateFingerprint'])
+      .where((builder) =>
+        builder('certificateFingerprint', '=', builder.fn.any(builder.val(fingerprints))),
+      )
+      .execute();
+    const nodeIds = new Map(identities.map((row) => [row.certificateFingerprint, row.id]));
+    return fingerprints.map((fingerprint) => nodeIds.get(fingerprint) ?? null);
+  }
+
+  async findCertificatePem(nodeId: string): Promise<string | null> {
+    const identity = await this.database
+      .selectFrom('nodeIdentities')
+      .select('certificatePem')
+      .where('id', '=', nodeId)
+      .executeTakeFirst();
+    return identity?.certificatePem ?? null;
+  }
+
+  /** Omits unfinished claims. */
+  listIdentities() {
+    return this.database
+      .selectFrom('nodeIdentities')
+      .select(['id', 'macAddress', 'revokedAt'])
+      .where((builder) => builder('certificatePem', 'is not', null).or('revokedAt', 'is not', null))
+      .orderBy('claimedAt')
+      .execute();
+  }
+
+  async deleteUnfinishedClaims(cutoffTime: Date): Promise<void> {
+    await this.database
+      .deleteFrom('nodeIdentities')
+      .where('certificatePem', 'is', null)
+      .where('revokedAt', 'is', null)
+      .where('claimedAt', '<=', cutoffTime)
+      .execute();
+  }
+}

@@ -1,0 +1,120 @@
+import { randomBytes, X509Certificate, type KeyObject } from 'node:crypto';
+import type { TLSSocket } from 'node:tls';
+import DataLoader from 'dataloader';
+import type { Database } from '../../database/database';
+import type { Clock } from '../../infrastructure/clock';
+import { DAY_MS } from '../../infrastructure/durations';
+import { ServiceError } from '../../infrastructure/service-error';
+import { defineChannel, type EventBus } from '../../realtime/event-bus';
+import type { CertificateService, KeyAndCertificate } from '../certificates/certificates.service';
+import type {
+  IdentityRepository,
+  OwnerAssignment,
+  StoredCertificate,
+} from './identities.repository';
+
+/** The open connections of this node use a certificate that is no longer valid. */
+export const certificateRevocationChannel = defineChannel<{ nodeId: string }>(
+  'certificate-revocation',
+);
+
+const UNFINISHED_CLAIM_RETENTION_MS = DAY_MS;
+
+export interface NodeCredentials extends KeyAndCertificate {
+  nodeId: string;
+}
+
+function generateNodeId(): string {
+  return randomBytes(11).toString('hex');
+}
+
+function describeCertificate(certificatePem: string): StoredCertificate {
+  const certificateFingerprint = new X509Certificate(certificatePem).fingerprint256;
+  return { certificatePem, certificateFingerprint };
+}
+
+/** Binds each node id to one valid certificate. Ownership is a separate record. */
+export class IdentityService {
+  /** Nodes that reconnect in the same turn of the event loop share one query. */
+  private readonly nodeIdLoader = new DataLoader<string, string | null>(
+    (fingerprints) => this.identityRepository.findNodeIds(fingerprints),
+    { cache: false, batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch) },
+  );
+
+  constructor(
+    private readonly identityRepository: IdentityRepository,
+    private readonly certificateService: CertificateService,
+    private readonly eventBus: EventBus,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Nothing proves a MAC address, so it selects only among the user's own identities. */
+  reserveNodeId(userId: string, macAddress: string): Promise<string> {
+    return this.identityRepository.upsertClaim({
+      id: generateNodeId(),
+      claimantUserId: userId,
+      macAddress,
+      claimedAt: new Date(this.clock.getTimeMs()),
+    });
+  }
+
+  /** Signs the request for a node id reserved by `userId`, and revokes the previous certificate. */
+  async issueCertificate(userId: string, csrPem: string): Promise<string> {
+    const subject = await this.certificateService.parseCertificateRequest(csrPem);
+    const nodeId = subject.commonName;
+    const certificate = describeCertificate(await this.certificateService.signCertificate(subject));
+    if (!(await this.identityRepository.replaceCertificate(nodeId, userId, certificate))) {
+      throw new ServiceError('forbidden', `Caller may not claim this node: commonName=${nodeId}`);
+    }
+    this.eventBus.publishMessage(certificateRevocationChannel, { nodeId });
+    return certificate.certificatePem;
+  }
+
+  /** Creates an identity for a board that is flashed instead of claimed. Its key is not stored. */
+  async createCredentials(): Promise<NodeCredentials> {
+    const nodeId = generateNodeId();
+    const credentials = await this.certificateService.issueCredentials({ commonName: nodeId });
+    await this.identityRepository.insertIdentity({
+      id: nodeId,
+      claimedAt: new Date(this.clock.getTimeMs()),
+      ...describeCertificate(credentials.certificatePem),
+    });
+    return { nodeId, ...credentials };
+  }
+
+  /** Returns the node id of the client certificate, or null if it is unknown or revoked. */
+  async authenticateSocket(socket: TLSSocket): Promise<string | null> {
+    const certificate = socket.getPeerX509Certificate();
+    return certificate ? this.nodeIdLoader.load(certificate.fingerprint256) : null;
+  }
+
+  async findPublicKey(nodeId: string): Promise<KeyObject | null> {
+    const certificatePem = await this.identityRepository.findCertificatePem(nodeId);
+    return certificatePem === null ? null : new X509Certificate(certificatePem).publicKey;
+  }
+
+  /**
+   * Belongs in every transaction that starts an ownership. Once another user has owned a node, its
+   * claimant must never get a certificate for it again.
+   */
+  recordOwner(transaction: Database, assignment: OwnerAssignment): Promise<void> {
+    return this.identityRepository.clearOtherClaimants(transaction, assignment);
+  }
+
+  /** Permanently bars the node id from connecting. Returns false if it is unknown. */
+  async revokeIdentity(nodeId: string): Promise<boolean> {
+    const now = new Date(this.clock.getTimeMs());
+    const isKnown = await this.identityRepository.revokeIdentity(nodeId, now);
+    if (isKnown) this.eventBus.publishMessage(certificateRevocationChannel, { nodeId });
+    return isKnown;
+  }
+
+  listIdentities(): Promise<{ id: string; macAddress: string | null; revokedAt: Date | null }[]> {
+    return this.identityRepository.listIdentities();
+  }
+
+  deleteUnfinishedClaims(now: Date): Promise<void> {
+    const cutoffTime = new Date(now.getTime() - UNFINISHED_CLAIM_RETENTION_MS);
+    return this.identityRepository.deleteUnfinishedClaims(cutoffTime);
+  }
+}

@@ -1,0 +1,54 @@
+import { jwtVerify, SignJWT } from 'jose';
+import type { Clock } from '../../infrastructure/clock';
+import { deriveKey } from '../../infrastructure/derive-key';
+import { MINUTE_MS } from '../../infrastructure/durations';
+import { getErrorMessage } from '../../infrastructure/error-message';
+import { ServiceError } from '../../infrastructure/service-error';
+
+const ACCESS_TOKEN_LIFETIME_MS = 30 * MINUTE_MS;
+const ALGORITHM = 'HS256';
+
+/** The authenticated caller. */
+export interface Principal {
+  userId: string;
+  sessionId: string;
+}
+
+export interface VerifiedToken {
+  principal: Principal;
+  expiresAtMs: number;
+}
+
+export class AccessTokenCodec {
+  private readonly key: Uint8Array;
+
+  constructor(
+    appSecret: string,
+    private readonly clock: Clock,
+  ) {
+    this.key = deriveKey(appSecret, 'access-token');
+  }
+
+  signToken({ userId, sessionId }: Principal): Promise<string> {
+    return new SignJWT({ sub: userId, sid: sessionId })
+      .setProtectedHeader({ alg: ALGORITHM })
+      .setIssuedAt(new Date(this.clock.getTimeMs()))
+      .setExpirationTime(new Date(this.clock.getTimeMs() + ACCESS_TOKEN_LIFETIME_MS))
+      .sign(this.key);
+  }
+
+  async verifyToken(accessToken: string): Promise<VerifiedToken> {
+    try {
+      const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(
+        accessToken,
+        this.key,
+        { algorithms: [ALGORITHM], currentDate: new Date(this.clock.getTimeMs()) },
+      );
+      const principal = { userId: payload.sub, sessionId: payload.sid };
+      return { principal, expiresAtMs: payload.exp * 1000 };
+    } catch (error) {
+      const detail = `Access token is invalid: reason=${getErrorMessage(error)}`;
+      throw new ServiceError('unauthenticated', detail);
+    }
+  }
+}

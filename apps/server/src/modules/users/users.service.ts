@@ -1,0 +1,100 @@
+import type { User } from '@sdc/contracts';
+import type { Clock } from '../../infrastructure/clock';
+import { MINUTE_MS } from '../../infrastructure/durations';
+import type { RateLimiter, RateLimiterFactory } from '../../infrastructure/rate-limiter';
+import type { SessionService } from '../sessions/sessions.service';
+import { hashPassword, verifyPassword } from './password-hashing';
+import type { UserCredentials, UserRecord, UserRepository } from './users.repository';
+
+export type { UserCredentials, UserRecord };
+
+const PASSWORD_FAILURE_LIMIT = { name: 'password-failures', limit: 10, windowMs: 15 * MINUTE_MS };
+
+type DeletionHook = (userId: string) => Promise<void>;
+
+interface AttemptSource {
+  email: string;
+  ipAddress: string;
+}
+
+function getFailureKey({ email, ipAddress }: AttemptSource): string {
+  return `${email} ${ipAddress}`;
+}
+
+export function formatUser({ id, email, createdAt }: UserRecord, pushToken: string | null): User {
+  return { id, email, createdAt: createdAt.toISOString(), pushToken };
+}
+
+/** Verified accounts. E-mail addresses and passwords arrive normalized by the contract's schemas. */
+export class UserService {
+  private readonly deletionHooks: DeletionHook[] = [];
+  private readonly failureLimiter: RateLimiter;
+
+  constructor(
+    private readonly userRepository: UserRepository,
+    private readonly sessionService: SessionService,
+    private readonly clock: Clock,
+    createRateLimiter: RateLimiterFactory,
+  ) {
+    this.failureLimiter = createRateLimiter(PASSWORD_FAILURE_LIMIT);
+  }
+
+  /** Returns undefined if `email` is already registered. */
+  async createUser(email: string, password: string): Promise<UserCredentials | undefined> {
+    const passwordHash = await hashPassword(password);
+    const createdAt = new Date(this.clock.getTimeMs());
+    return this.userRepository.insertUser({ email, passwordHash, createdAt });
+  }
+
+  findUserById(userId: string): Promise<UserRecord | undefined> {
+    return this.userRepository.findUser('id', userId);
+  }
+
+  findUserByEmail(email: string): Promise<UserRecord | undefined> {
+    return this.userRepository.findUser('email', email);
+  }
+
+  listUsers(): Promise<UserRecord[]> {
+    return this.userRepository.listUsers();
+  }
+
+  /** Returns undefined for a wrong password and for an unknown address, and limits both. */
+  async verifyCredentials(
+    attempt: AttemptSource & { password: string },
+  ): Promise<UserCredentials | undefined> {
+    const failureKey = getFailureKey(attempt);
+    await this.failureLimiter.requireQuota(failureKey);
+    const credentials = await this.userRepository.findCredentials(attempt.email);
+    if (!(await verifyPassword(credentials?.passwordHash, attempt.password))) {
+      await this.failureLimiter.consumeQuota(failureKey);
+      return undefined;
+    }
+    // Parallel guesses all pass the first check; those that end after the limit reveal nothing.
+    await this.failureLimiter.requireQuota(failureKey);
+    return credentials;
+  }
+
+  resetFailureCount(source: AttemptSource): Promise<void> {
+    return this.failureLimiter.resetQuota(getFailureKey(source));
+  }
+
+  /** Also revokes every session of the user, except `retainedSessionId`. */
+  async setPassword(userId: string, password: string, retainedSessionId?: string): Promise<void> {
+    const passwordHash = await hashPassword(password);
+    await this.sessionService.revokeUserSessions({ userId, retainedSessionId }, (transaction) =>
+      this.userRepository.updatePasswordHash(transaction, userId, passwordHash),
+    );
+  }
+
+  /** `hook` runs before a user is deleted, and before the hooks of lower layers. */
+  addDeletionHook(hook: DeletionHook): void {
+    this.deletionHooks.unshift(hook);
+  }
+
+  async deleteUser(userId: string): Promise<void> {
+    for (const hook of this.deletionHooks) await hook(userId);
+    await this.sessionService.revokeUserSessions({ userId }, (transaction) =>
+      this.userRepository.deleteUser(transaction, userId),
+    );
+  }
+}

@@ -1,0 +1,25 @@
+import type { Socket } from 'node:net';
+import type { Server } from 'node:tls';
+import { getExtensionData, readTlsClientHello } from 'read-tls-client-hello';
+import { HANDSHAKE_TIMEOUT_MS, MQTT_ALPN_PROTOCOLS } from './tls-servers';
+
+/**
+ * Selects the TLS server by the ALPN protocols of the ClientHello. This precedes the handshake, so
+ * browsers are never asked for a client certificate.
+ */
+export async function routeConnection(
+  socket: Socket,
+  { mqttServer, httpsServer }: { mqttServer: Server; httpsServer: Server },
+): Promise<void> {
+  const timeout = setTimeout(() => socket.destroy(), HANDSHAKE_TIMEOUT_MS);
+  try {
+    const protocols = getExtensionData(await readTlsClientHello(socket), 'alpn')?.protocols ?? [];
+    const isMqtt = protocols.some((protocol) => MQTT_ALPN_PROTOCOLS.includes(protocol));
+    (isMqtt ? mqttServer : httpsServer).emit('connection', socket);
+  } catch {
+    // The client does not speak TLS, or has disconnected.
+    socket.destroy();
+  } finally {
+    clearTimeout(timeout);
+  }
+}

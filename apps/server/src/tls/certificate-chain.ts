@@ -1,0 +1,25 @@
+import { X509Certificate } from 'node:crypto';
+
+const CERTIFICATE_PATTERN = /-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g;
+
+export function parseCertificateChain(pem: string): X509Certificate[] {
+  return Array.from(pem.matchAll(CERTIFICATE_PATTERN), ([block]) => new X509Certificate(block));
+}
+
+function isSignedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
+  return issuer.ca && certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
+}
+
+function isWithinValidity({ validFrom, validTo }: X509Certificate): boolean {
+  return Date.parse(validFrom) <= Date.now() && Date.now() <= Date.parse(validTo);
+}
+
+/** True if `chain`, leaf first, leads through unexpired certificates to one of `roots`. */
+export function isChainTrusted(chain: X509Certificate[], roots: X509Certificate[]): boolean {
+  const [certificate, issuer] = chain;
+  if (certificate === undefined || !isWithinValidity(certificate)) return false;
+  if (roots.some((root) => isSignedBy(certificate, root))) return true;
+  return (
+    issuer !== undefined && isSignedBy(certificate, issuer) && isChainTrusted(chain.slice(1), roots)
+  );
+}

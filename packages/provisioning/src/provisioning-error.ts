@@ -15,6 +15,7 @@ export type ProvisioningErrorCode =
   | 'unsupported_device'
   | 'invalid_response'
   // Claiming
+  | 'claim_declined'
   | 'claim_failed'
   | 'claim_requires_server'
   // Wi-Fi
@@ -50,4 +51,8 @@ export function toProvisioningError(
   return error instanceof ProvisioningError
     ? error
     : new ProvisioningError(fallbackCode, String(error), { cause: error });
+}
+
+export function hasErrorCode(error: unknown, ...codes: ProvisioningErrorCode[]): boolean {
+  return error instanceof ProvisioningError && codes.includes(error.code);
 }

@@ -45,6 +45,11 @@ export interface ProvisioningDependencies {
   connector: DeviceConnector;
   backend: ProvisioningBackend;
   associationStore: PendingAssociationStore;
+  /**
+   * Devices that were claimed but have not finished the flow; one set for the app's lifetime. They
+   * still advertise claiming until they reboot, but a second claim would crash them.
+   */
+  claimedDeviceNames: Set<string>;
   getRandomBytes: RandomBytesGenerator;
   /** Sets time zone, name and room after association. A rejection does not fail the flow. */
   configureNode: (node: Node, settings: NodeSettings) => Promise<void>;

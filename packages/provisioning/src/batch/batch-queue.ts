@@ -1,0 +1,197 @@
+import { normalizeLabel } from '@sdc/contracts';
+import type { ProvisioningTarget } from '../device-connector';
+import type { NodeSettings, ProvisioningDependencies } from '../machine/dependencies';
+import { selectIsRadioInUse, selectPrompt, type ProvisioningPrompt } from '../machine/selectors';
+import type { WifiCredentials } from '../protocol/wifi-credentials';
+import type { ProvisioningErrorCode } from '../provisioning-error';
+import { MAX_BATCH_ROW_COUNT } from './batch-limits';
+import { BatchRow, type BatchRowSnapshot } from './batch-row';
+import { formatNodeName } from './name-pattern';
+
+export interface BatchSettings {
+  /** Null lets the user choose from the networks that the first device finds. */
+  credentials: WifiCredentials | null;
+  /** Empty keeps the firmware's names. */
+  namePattern: string;
+  /** Empty assigns no room. */
+  room: string;
+}
+
+export interface BatchSnapshot {
+  rows: BatchRowSnapshot[];
+  /** While there is a prompt, the queue is paused. */
+  prompt: (Exclude<ProvisioningPrompt, { type: 'pop' }> & { deviceName: string }) | null;
+}
+
+export type AddTargetResult = 'added' | 'duplicate' | 'limit_reached';
+
+function getDismissalCode(prompt: ProvisioningPrompt): ProvisioningErrorCode {
+  if (prompt.type === 'credentials') return prompt.errorCode ?? 'wifi_network_not_found';
+  return prompt.type === 'pop' ? 'pop_required' : 'claim_declined';
+}
+
+/** Schedules one provisioning actor per device on a single radio. */
+export class BatchQueue {
+  private readonly rowsByName = new Map<string, BatchRow>();
+  private readonly listeners = new Set<() => void>();
+  private snapshot: BatchSnapshot = { rows: [], prompt: null };
+  /** The row that started last; no other row can hold the radio or wait at a prompt. */
+  private activeRow: BatchRow | null = null;
+  private credentials: WifiCredentials | null;
+  private sequenceNumber = 0;
+  private isClaimConfirmed = false;
+  private isUpdateScheduled = false;
+
+  constructor(
+    private readonly dependencies: ProvisioningDependencies,
+    private readonly settings: BatchSettings,
+  ) {
+    this.credentials = settings.credentials;
+  }
+
+  readonly getSnapshot = (): BatchSnapshot => this.snapshot;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  addTarget(target: ProvisioningTarget): AddTargetResult {
+    if (this.rowsByName.has(target.name)) return 'duplicate';
+    if (this.rowsByName.size >= MAX_BATCH_ROW_COUNT) return 'limit_reached';
+    const nodeSettings = this.createNodeSettings(target.name);
+    const row = new BatchRow(target, nodeSettings, this.dependencies, () => this.scheduleUpdate());
+    this.rowsByName.set(target.name, row);
+    this.scheduleUpdate();
+    return 'added';
+  }
+
+  /** Has no effect on a running row. */
+  removeRow(deviceName: string): void {
+    if (this.rowsByName.get(deviceName)?.getStatus() === 'running') return;
+    this.rowsByName.delete(deviceName);
+    this.scheduleUpdate();
+  }
+
+  /** Starts the row with the status `awaitingGesture`. Call it from the tap's handler. */
+  startNextRow(): void {
+    const row = this.findNextRow();
+    if (row === undefined) return;
+    this.activeRow = row;
+    row.startAttempt(this.credentials);
+  }
+
+  retryRow(deviceName: string, pop?: string): void {
+    this.rowsByName.get(deviceName)?.enqueueRetry(pop);
+    this.scheduleUpdate();
+  }
+
+  retryFailedRows(): void {
+    for (const deviceName of this.rowsByName.keys()) this.retryRow(deviceName);
+  }
+
+  /** Answers the `credentials` prompt, for this and all later devices. */
+  submitCredentials(credentials: WifiCredentials): void {
+    this.credentials = credentials;
+    this.activeRow?.actor.send({ type: 'submitCredentials', credentials });
+  }
+
+  rescanNetworks(): void {
+    this.activeRow?.actor.send({ type: 'rescan' });
+  }
+
+  /** Answers the `claimConfirmation` prompt, for this and all later devices. */
+  confirmClaim(): void {
+    this.isClaimConfirmed = true;
+    this.activeRow?.actor.send({ type: 'confirmClaim' });
+  }
+
+  /** Fails the device that waits at the prompt, so that the next one starts. */
+  dismissPrompt(): void {
+    const prompt = this.getActivePrompt();
+    if (prompt === null) return;
+    this.activeRow?.actor.send({ type: 'dismissPrompt', code: getDismissalCode(prompt) });
+  }
+
+  /** Disconnects and discards all rows. */
+  clearRows(): void {
+    for (const row of this.rowsByName.values()) row.actor.stop();
+    this.rowsByName.clear();
+    this.activeRow = null;
+    this.scheduleUpdate();
+  }
+
+  private createNodeSettings(deviceName: string): NodeSettings {
+    const sequenceNumber = ++this.sequenceNumber;
+    const pattern = normalizeLabel(this.settings.namePattern);
+    const room = normalizeLabel(this.settings.room);
+    return {
+      ...(pattern !== '' && { name: formatNodeName(pattern, { sequenceNumber, deviceName }) }),
+      ...(room !== '' && { room }),
+    };
+  }
+
+  private findRows(status: BatchRowSnapshot['status']): BatchRow[] {
+    return [...this.rowsByName.values()].filter((row) => row.getStatus() === status);
+  }
+
+  private getActivePrompt() {
+    if (this.activeRow === null) return null;
+    const prompt = selectPrompt(this.activeRow.actor.getSnapshot());
+    return prompt && { ...prompt, deviceName: this.activeRow.target.name };
+  }
+
+  /** One online device proves the credentials and the route from the network to the server. */
+  private isNetworkVerified(): boolean {
+    return this.findRows('online').length > 0;
+  }
+
+  private requiresGesture(row: BatchRow): boolean {
+    return this.dependencies.connector.requiresUserGesture(row.target);
+  }
+
+  /** Returns the row that may start now. Rows that need no tap go first. */
+  private findNextRow(): BatchRow | undefined {
+    const { activeRow } = this;
+    if (activeRow !== null && selectIsRadioInUse(activeRow.actor.getSnapshot())) return undefined;
+    if (activeRow?.getStatus() === 'running' && !this.isNetworkVerified()) return undefined;
+    const queuedRows = this.findRows('queued');
+    return queuedRows.find((row) => !this.requiresGesture(row)) ?? queuedRows[0];
+  }
+
+  /** Answers the prompts that concern one device or that the user has answered before. */
+  private resolvePrompt(): void {
+    const prompt = this.getActivePrompt();
+    if (prompt?.type === 'claimConfirmation' && this.isClaimConfirmed) this.confirmClaim();
+    if (prompt?.type === 'pop') this.dismissPrompt();
+    if (prompt?.type !== 'credentials') return;
+    if (this.isNetworkVerified()) this.dismissPrompt();
+    // A rejected password must not reach further devices, also if this one is skipped.
+    else if (prompt.errorCode === 'wifi_authentication_failed') this.credentials = null;
+  }
+
+  /** Coalesces changes in a microtask, which also keeps updates from re-entering each other. */
+  private scheduleUpdate(): void {
+    if (this.isUpdateScheduled) return;
+    this.isUpdateScheduled = true;
+    void Promise.resolve().then(() => {
+      this.isUpdateScheduled = false;
+      this.resolvePrompt();
+      const nextRow = this.findNextRow();
+      if (nextRow !== undefined && !this.requiresGesture(nextRow)) this.startNextRow();
+      this.publishSnapshot();
+    });
+  }
+
+  private publishSnapshot(): void {
+    const nextRow = this.findNextRow();
+    const prompt = this.getActivePrompt();
+    this.snapshot = {
+      rows: [...this.rowsByName.values()].map((row) =>
+        row === nextRow ? { ...row.getSnapshot(), status: 'awaitingGesture' } : row.getSnapshot(),
+      ),
+      prompt: prompt?.type === 'pop' ? null : prompt,
+    };
+    for (const listener of this.listeners) listener();
+  }
+}

@@ -1,0 +1,99 @@
+import { createActor } from 'xstate';
+import type { ProvisioningTarget, TransportType } from '../device-connector';
+import type {
+  NodeSettings,
+  ProvisioningDependencies,
+  ProvisioningStep,
+} from '../machine/dependencies';
+import { provisioningMachine, type ProvisioningActor } from '../machine/provisioning-machine';
+import { selectState } from '../machine/selectors';
+import type { WifiCredentials } from '../protocol/wifi-credentials';
+import type { ProvisioningErrorCode } from '../provisioning-error';
+
+/** `added` means associated, but not online when the confirmation timed out. */
+export type BatchRowStatus =
+  'queued' | 'awaitingGesture' | 'running' | 'online' | 'added' | 'failed';
+
+export interface BatchRowSnapshot {
+  /** Unique in a batch. */
+  deviceName: string;
+  transport: TransportType;
+  /** From the name pattern. */
+  nodeName: string | null;
+  status: BatchRowStatus;
+  /** The current step, or the one that failed. */
+  step: ProvisioningStep;
+  errorCode: ProvisioningErrorCode | null;
+  nodeId: string | null;
+  fwVersion: string | null;
+  /** Start of the latest attempt, in epoch milliseconds. */
+  startedAtMs: number | null;
+  /** Null until the latest attempt has ended. */
+  durationMs: number | null;
+}
+
+/** One device of a batch, with its own provisioning actor. */
+export class BatchRow {
+  readonly actor: ProvisioningActor;
+  private startedAtMs: number | null = null;
+  private durationMs: number | null = null;
+
+  constructor(
+    public target: ProvisioningTarget,
+    private readonly nodeSettings: NodeSettings,
+    dependencies: ProvisioningDependencies,
+    onChange: () => void,
+  ) {
+    this.actor = createActor(provisioningMachine, { input: dependencies }).start();
+    this.actor.subscribe(() => {
+      if (this.startedAtMs !== null && this.getStatus() !== 'running') {
+        this.durationMs ??= Date.now() - this.startedAtMs;
+      }
+      onChange();
+    });
+  }
+
+  getStatus(): BatchRowStatus {
+    if (this.startedAtMs === null) return 'queued';
+    const snapshot = this.actor.getSnapshot();
+    const state = selectState(snapshot);
+    if (state === 'done') return snapshot.context.node?.online === true ? 'online' : 'added';
+    return state === 'failed' ? 'failed' : 'running';
+  }
+
+  getSnapshot(): BatchRowSnapshot {
+    const { step, error, association, node } = this.actor.getSnapshot().context;
+    const status = this.getStatus();
+    return {
+      deviceName: this.target.name,
+      transport: this.target.transport,
+      nodeName: this.nodeSettings.name ?? null,
+      status,
+      step,
+      errorCode: status === 'failed' ? (error?.code ?? null) : null,
+      nodeId: association?.nodeId ?? null,
+      fwVersion: node?.fwVersion ?? null,
+      startedAtMs: this.startedAtMs,
+      durationMs: this.durationMs,
+    };
+  }
+
+  /** Continues from the failed step where the machine allows it, otherwise from the beginning. */
+  startAttempt(credentials: WifiCredentials | null): void {
+    const { actor, target, nodeSettings } = this;
+    this.startedAtMs = Date.now();
+    if (actor.getSnapshot().can({ type: 'retry' })) {
+      actor.send({ type: 'retry', pop: target.pop, credentials });
+    } else {
+      actor.send({ type: 'cancel' });
+      actor.send({ type: 'start', target, credentials, nodeSettings });
+    }
+  }
+
+  enqueueRetry(pop = this.target.pop): void {
+    if (this.getStatus() !== 'failed') return;
+    this.target = { ...this.target, pop };
+    this.startedAtMs = null;
+    this.durationMs = null;
+  }
+}

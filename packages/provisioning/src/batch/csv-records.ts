@@ -1,0 +1,44 @@
+import Papa from 'papaparse';
+
+/** A PEM certificate, the only multi-line cell of a manufacturing file, has about 20 lines. */
+const MAX_RECORD_LINE_COUNT = 64;
+
+export interface CsvRecord {
+  /** The line on which the record starts. */
+  lineNumber: number;
+  /** Null if the record's quotes are malformed. */
+  cells: string[] | null;
+}
+
+function parseRecord(text: string, delimiter: string) {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: 1 });
+  return errors.length === 0 ? (data[0] ?? []) : null;
+}
+
+export function splitCsvLine(line: string, delimiter: string): string[] {
+  return parseRecord(line, delimiter) ?? [];
+}
+
+/**
+ * Yields the non-empty records from `lines[startIndex]` on. Each is parsed separately, so that an
+ * unclosed quote invalidates its own line instead of consuming the rows after it.
+ */
+export function* readCsvRecords(
+  lines: string[],
+  startIndex: number,
+  delimiter: string,
+): Generator<CsvRecord> {
+  let nextIndex = startIndex;
+  for (const [index, line] of lines.entries()) {
+    if (index < nextIndex || isBlankLine(line)) continue;
+    const text = lines.slice(index, index + MAX_RECORD_LINE_COUNT).join('\n');
+    const cells = parseRecord(text, delimiter);
+    nextIndex = index + (cells ?? []).join('').split('\n').length;
+    yield { lineNumber: index + 1, cells: cells?.map((cell) => cell.trim()) ?? null };
+  }
+}
+
+/** Spreadsheets save an empty row as its delimiters. */
+export function isBlankLine(line: string): boolean {
+  return /^[\s,;|"]*$/.test(line);
+}

@@ -1,0 +1,87 @@
+import type { ProvisioningTarget, TransportType } from '../device-connector';
+import { parseQrPayload } from '../qr-payload';
+import { splitCsvLine } from './csv-records';
+
+export const CSV_DELIMITERS = [',', ';', '\t', '|'];
+const MAX_HEADER_LINE_NUMBER = 20;
+
+type Column = 'qrCode' | 'name' | 'pop' | 'transport' | 'username';
+
+/** `qrcode` is the column of Espressif's `values.csv` and `node_certs.csv`. */
+const COLUMN_BY_KEYWORD = new Map<string, Column>([
+  ['qrcode', 'qrCode'],
+  ['qr', 'qrCode'],
+  ['qrpayload', 'qrCode'],
+  ['name', 'name'],
+  ['devicename', 'name'],
+  ['pop', 'pop'],
+  ['proofofpossession', 'pop'],
+  ['code', 'pop'],
+  ['transport', 'transport'],
+  ['username', 'username'],
+]);
+
+const TRANSPORT_BY_KEYWORD = new Map<string, TransportType>([
+  ['', 'ble'],
+  ['ble', 'ble'],
+  ['bluetooth', 'ble'],
+  ['softap', 'softap'],
+  ['hotspot', 'softap'],
+]);
+
+export type RowProblem = 'invalid_qr_code' | 'missing_name' | 'unknown_transport' | 'malformed_row';
+
+export interface TableHeader {
+  lineIndex: number;
+  delimiter: string;
+  /** Undefined for a column that is ignored. */
+  columns: (Column | undefined)[];
+}
+
+function normalizeKeyword(text: string): string {
+  return text.toLowerCase().replace(/[\s_"-]/g, '');
+}
+
+export function parseColumns(cells: string[]): TableHeader['columns'] {
+  return cells.map((cell) => COLUMN_BY_KEYWORD.get(normalizeKeyword(cell)));
+}
+
+export function listKnownColumns({ columns }: Pick<TableHeader, 'columns'>): Column[] {
+  return columns.filter((column) => column !== undefined);
+}
+
+/** The header also determines the delimiter; a statistical guess fails on title rows and JSON. */
+export function findTableHeader(lines: string[]): TableHeader | undefined {
+  return lines
+    .slice(0, MAX_HEADER_LINE_NUMBER)
+    .flatMap((line, lineIndex) =>
+      CSV_DELIMITERS.map((delimiter) => {
+        const columns = parseColumns(splitCsvLine(line, delimiter));
+        return { lineIndex, delimiter, columns };
+      }),
+    )
+    .filter(({ columns }) => columns.includes('qrCode') || columns.includes('name'))
+    .sort((left, right) => listKnownColumns(right).length - listKnownColumns(left).length)[0];
+}
+
+export function parseTableRow(
+  cells: string[],
+  { columns }: TableHeader,
+): ProvisioningTarget | RowProblem {
+  const getCell = (column: Column) => cells[columns.indexOf(column)] ?? '';
+
+  if (getCell('qrCode') !== '' || !columns.includes('name')) {
+    return parseQrPayload(getCell('qrCode')) ?? 'invalid_qr_code';
+  }
+  // An unquoted delimiter has shifted the cells, so the PoP could be cut short.
+  if (cells.slice(columns.length).some((cell) => cell !== '')) return 'malformed_row';
+  if (getCell('name') === '') return 'missing_name';
+  const transport = TRANSPORT_BY_KEYWORD.get(normalizeKeyword(getCell('transport')));
+  if (transport === undefined) return 'unknown_transport';
+  return {
+    name: getCell('name'),
+    transport,
+    pop: getCell('pop') || null,
+    username: getCell('username') || undefined,
+  };
+}

@@ -1,0 +1,96 @@
+import { ApiError } from '@sdc/contracts';
+import { assign, enqueueActions, setup } from 'xstate';
+import {
+  hasErrorCode,
+  ProvisioningError,
+  toProvisioningError,
+  type ProvisioningErrorCode,
+} from '../provisioning-error';
+import { requireValue } from '../require-value';
+import { isServerUnreachable } from '../steps/server-access';
+import { POLL_INTERVAL_MS, TIMEOUTS_MS } from '../timing';
+import { actors } from './actors';
+import type { ProvisioningContext, ProvisioningEvent } from './context';
+import type { ProvisioningDependencies, ProvisioningStep } from './dependencies';
+
+/** Storage only serves a later app start, so its failure must not stop this attempt. */
+function ignoreStorageFailure(operation: Promise<void>): void {
+  void Promise.allSettled([operation]);
+}
+
+function getTransport({ target }: ProvisioningContext) {
+  return requireValue(target, 'target').transport;
+}
+
+/** The rejection of an invoked actor, whose event type is not part of `ProvisioningEvent`. */
+function getActorError(event: object): unknown {
+  return 'error' in event ? event.error : undefined;
+}
+
+export const machineSetup = setup({
+  types: {} as {
+    context: ProvisioningContext;
+    events: ProvisioningEvent;
+    input: ProvisioningDependencies;
+    tags: 'usesRadio';
+  },
+  actors,
+  delays: { ...TIMEOUTS_MS, pollInterval: POLL_INTERVAL_MS },
+  guards: {
+    hasErrorCode: ({ event }, codes: ProvisioningErrorCode[]) =>
+      hasErrorCode(getActorError(event), ...codes),
+    isServerUnreachable: ({ event }) => isServerUnreachable(getActorError(event)),
+    isServerBlocked: ({ context }) =>
+      context.dependencies.connector.blocksServerAccess(getTransport(context)),
+    isWifiConnected: ({ context }) => context.isWifiConnected,
+    // A device on Wi-Fi accepts no session, so a refused association cannot be repeated.
+    canRetry: ({ context: { error, isWifiConnected } }) =>
+      isWifiConnected
+        ? !hasErrorCode(error, 'association_conflict', 'association_expired', 'server_mismatch')
+        : !hasErrorCode(error, 'unsupported_device'),
+  },
+  actions: {
+    enterStep: enqueueActions(({ context, enqueue }, step: ProvisioningStep) => {
+      const transport = getTransport(context);
+      enqueue.assign({ step });
+      enqueue(() =>
+        context.dependencies.trackEvent({ type: 'provisioning_step', step, transport }),
+      );
+    }),
+    trackCompletion: ({ context }) => {
+      const transport = getTransport(context);
+      context.dependencies.trackEvent({ type: 'provisioning_step', step: 'done', transport });
+    },
+    trackFailure: ({ context }) => {
+      context.dependencies.trackEvent({
+        type: 'provisioning_failed',
+        step: context.step,
+        errorCode: requireValue(context.error, 'error').code,
+        transport: getTransport(context),
+      });
+    },
+    storeActorError: assign(({ event }) => {
+      const error = getActorError(event);
+      const fallbackCode = error instanceof ApiError ? 'server_rejected' : 'unexpected_error';
+      return { error: toProvisioningError(error, fallbackCode) };
+    }),
+    storeErrorCode: assign(({ context, event }, code: ProvisioningErrorCode) => ({
+      error: new ProvisioningError(code, `Step failed: step=${context.step}, event=${event.type}`),
+    })),
+    saveAssociation: ({ context: { dependencies, association } }) => {
+      const store = dependencies.associationStore;
+      ignoreStorageFailure(store.saveAssociation(requireValue(association, 'association')));
+    },
+    removeAssociation: ({ context: { dependencies, association } }) => {
+      if (association === null) return;
+      ignoreStorageFailure(dependencies.associationStore.removeAssociation(association.nodeId));
+    },
+    // The record must not outlive the provisioning service: Arduino examples share one name.
+    removeClaimRecord: ({ context: { dependencies, target, isWifiConnected } }) => {
+      if (!isWifiConnected) return;
+      dependencies.claimedDeviceNames.delete(requireValue(target, 'target').name);
+    },
+  },
+});
+
+export const FAILURE_TRANSITION = { target: '#failed', actions: 'storeActorError' } as const;

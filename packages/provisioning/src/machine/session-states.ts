@@ -1,0 +1,110 @@
+import { and, assign } from 'xstate';
+import { requireValue } from '../require-value';
+import { isChallengeUsable } from '../steps/association-steps';
+import { selectContext } from './actors';
+import { FAILURE_TRANSITION, machineSetup } from './machine-setup';
+
+export const connectingState = machineSetup.createStateConfig({
+  id: 'connecting',
+  entry: { type: 'enterStep', params: 'connecting' },
+  initial: 'checkingTransport',
+  states: {
+    checkingTransport: {
+      always: [
+        {
+          guard: and(['isServerBlocked', ({ context }) => !isChallengeUsable(context.challenge)]),
+          target: 'prefetchingChallenge',
+        },
+        { target: 'openingSession' },
+      ],
+    },
+    // Best effort: whether the device needs a challenge is unknown until it is connected.
+    prefetchingChallenge: {
+      tags: 'usesRadio',
+      invoke: {
+        src: 'prefetchChallenge',
+        input: selectContext,
+        onDone: {
+          target: 'openingSession',
+          actions: assign({ challenge: ({ event }) => event.output }),
+        },
+        onError: 'openingSession',
+      },
+      after: { challengePrefetch: 'openingSession' },
+    },
+    openingSession: {
+      tags: 'usesRadio',
+      invoke: {
+        src: 'connectDevice',
+        input: selectContext,
+        onDone: {
+          target: '#secured',
+          actions: assign({ capabilities: ({ event }) => event.output }),
+        },
+        onError: [
+          { guard: { type: 'hasErrorCode', params: ['pop_required'] }, target: 'awaitingPop' },
+          FAILURE_TRANSITION,
+        ],
+      },
+    },
+    awaitingPop: {
+      on: {
+        submitPop: {
+          target: 'checkingTransport',
+          actions: assign(({ context, event: { pop } }) => ({
+            target: { ...requireValue(context.target, 'target'), pop },
+          })),
+        },
+      },
+    },
+  },
+});
+
+export const securedState = machineSetup.createStateConfig({
+  id: 'secured',
+  tags: 'usesRadio',
+  entry: { type: 'enterStep', params: 'secured' },
+  initial: 'checkingIdentity',
+  states: {
+    checkingIdentity: {
+      always: [
+        {
+          guard: ({ context: { capabilities, dependencies, target } }) =>
+            capabilities?.requiresClaim === true &&
+            !dependencies.claimedDeviceNames.has(requireValue(target, 'target').name),
+          target: 'checkingClaimReadiness',
+        },
+        { target: 'claimed' },
+      ],
+    },
+    checkingClaimReadiness: {
+      invoke: {
+        src: 'fetchClaimReadiness',
+        input: selectContext,
+        onDone: [
+          { guard: ({ event }) => event.output.problems.length === 0, target: 'claiming' },
+          {
+            target: 'awaitingClaimConfirmation',
+            actions: assign({ claimReadiness: ({ event }) => event.output }),
+          },
+        ],
+        onError: FAILURE_TRANSITION,
+      },
+    },
+    awaitingClaimConfirmation: { on: { confirmClaim: 'claiming' } },
+    claiming: {
+      invoke: {
+        src: 'claimDevice',
+        input: selectContext,
+        onDone: 'claimed',
+        onError: FAILURE_TRANSITION,
+      },
+    },
+    claimed: { type: 'final' },
+  },
+  onDone: [
+    { guard: ({ context }) => context.credentials !== null, target: '#sending' },
+    { guard: ({ context }) => context.capabilities?.canScanWifi === true, target: '#scanning' },
+    { target: '#scanning.awaitingCredentials' },
+  ],
+});

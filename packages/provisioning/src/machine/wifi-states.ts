@@ -1,0 +1,145 @@
+import { assign } from 'xstate';
+import { selectContext } from './actors';
+import { FAILURE_TRANSITION, machineSetup } from './machine-setup';
+
+export const scanningState = machineSetup.createStateConfig({
+  id: 'scanning',
+  tags: 'usesRadio',
+  entry: { type: 'enterStep', params: 'scanning' },
+  initial: 'fetchingNetworks',
+  states: {
+    fetchingNetworks: {
+      invoke: {
+        src: 'fetchNetworks',
+        input: selectContext,
+        onDone: {
+          target: 'awaitingCredentials',
+          actions: assign({ networks: ({ event }) => event.output }),
+        },
+        onError: FAILURE_TRANSITION,
+      },
+    },
+    awaitingCredentials: {
+      // Rejected credentials stay available to the form, but a retry must not resend them.
+      exit: assign({ credentials: null, error: null }),
+      on: {
+        rescan: {
+          guard: ({ context }) => context.capabilities?.canScanWifi === true,
+          target: 'fetchingNetworks',
+        },
+        submitCredentials: {
+          target: '#sending',
+          actions: assign({ credentials: ({ event }) => event.credentials }),
+        },
+      },
+    },
+  },
+});
+
+export const sendingState = machineSetup.createStateConfig({
+  id: 'sending',
+  tags: 'usesRadio',
+  entry: { type: 'enterStep', params: 'sending' },
+  initial: 'preparingAssociation',
+  states: {
+    preparingAssociation: {
+      invoke: {
+        src: 'prepareAssociation',
+        input: selectContext,
+        onDone: {
+          target: 'checkingTransport',
+          actions: [assign({ association: ({ event }) => event.output }), 'saveAssociation'],
+        },
+        onError: FAILURE_TRANSITION,
+      },
+    },
+    checkingTransport: {
+      always: [
+        { guard: 'isServerBlocked', target: 'sendingCredentials' },
+        { target: 'registeringAssociation' },
+      ],
+    },
+    // Once registered, the association finishes without the phone, and a refusal arrives while the
+    // device can still be provisioned.
+    registeringAssociation: {
+      invoke: {
+        src: 'registerAssociation',
+        input: selectContext,
+        onDone: {
+          target: 'sendingCredentials',
+          actions: [assign({ association: ({ event }) => event.output }), 'saveAssociation'],
+        },
+        onError: [
+          { guard: 'isServerUnreachable', target: 'sendingCredentials' },
+          {
+            target: '#failed',
+            actions: ['storeActorError', 'removeAssociation', assign({ association: null })],
+          },
+        ],
+      },
+    },
+    sendingCredentials: {
+      invoke: {
+        src: 'sendCredentials',
+        input: selectContext,
+        onDone: '#applying',
+        onError: FAILURE_TRANSITION,
+      },
+    },
+  },
+});
+
+export const applyingState = machineSetup.createStateConfig({
+  id: 'applying',
+  tags: 'usesRadio',
+  entry: { type: 'enterStep', params: 'applying' },
+  initial: 'pollingDevice',
+  states: {
+    pollingDevice: {
+      invoke: {
+        src: 'waitForWifiConnection',
+        input: selectContext,
+        onDone: { target: '#associating', actions: assign({ isWifiConnected: true }) },
+        onError: [
+          {
+            guard: {
+              type: 'hasErrorCode',
+              params: ['wifi_authentication_failed', 'wifi_network_not_found'],
+            },
+            target: '#scanning.awaitingCredentials',
+            actions: ['storeActorError', 'removeAssociation', assign({ association: null })],
+          },
+          // Joining the router often ends the link, so the server is asked for the result.
+          { guard: { type: 'hasErrorCode', params: ['connection_lost'] }, target: '#associating' },
+          FAILURE_TRANSITION,
+        ],
+      },
+      after: {
+        wifiApply: {
+          target: '#failed',
+          actions: { type: 'storeErrorCode', params: 'wifi_timeout' },
+        },
+      },
+    },
+    // Entered by a retry: a device that has joined in the meantime accepts no session.
+    queryingServer: {
+      entry: assign({ challenge: null }),
+      invoke: {
+        src: 'fetchWifiResult',
+        input: selectContext,
+        onDone: { target: 'checkingResult', actions: assign(({ event }) => event.output) },
+        onError: [
+          {
+            guard: { type: 'hasErrorCode', params: ['association_conflict', 'server_mismatch'] },
+            target: '#failed',
+            actions: ['storeActorError', 'removeAssociation', assign({ association: null })],
+          },
+          { target: '#connecting' },
+        ],
+      },
+    },
+    checkingResult: {
+      always: [{ guard: 'isWifiConnected', target: '#associating' }, { target: '#connecting' }],
+    },
+  },
+});

@@ -1,0 +1,48 @@
+export const TIMEOUTS_MS = {
+  connect: 20_000,
+  disconnect: 5_000,
+  deviceRequest: 10_000,
+  /** A blocking Wi-Fi scan, or a claim request that generates a CSR. */
+  slowDeviceRequest: 30_000,
+  challengePrefetch: 5_000,
+  /** From leaving a device's hotspot until the phone is back on its own network. */
+  networkSwitch: 20_000,
+  wifiApply: 60_000,
+  association: 30_000,
+  onlineConfirmation: 90_000,
+  nodeConfiguration: 5_000,
+} as const;
+
+export const POLL_INTERVAL_MS = 1_000;
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error('Operation was aborted');
+}
+
+export async function raceWithTimeout<Result>(
+  operation: Promise<Result>,
+  timeoutMs: number,
+  createError: () => Error = () => new Error(`Operation timed out: timeoutMs=${timeoutMs}`),
+): Promise<Result> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => reject(createError()), timeoutMs);
+  });
+  try {
+    return await Promise.race([operation, timeout]);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Calls `checkCondition` at once and then at the poll interval. Rejects once `signal` aborts. */
+export async function pollUntil(
+  checkCondition: () => Promise<boolean>,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!(await checkCondition())) {
+    await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    throwIfAborted(signal);
+  }
+}

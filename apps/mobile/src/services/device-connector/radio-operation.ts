@@ -29,6 +29,7 @@ export interface CallOptions {
  */
 export class RadioOperation {
   private isClosed = false;
+  private hasStartedCall = false;
   private readonly closeListeners = new Set<() => void>();
 
   constructor(private readonly releaseRadio: () => void) {}
@@ -58,6 +59,7 @@ export class RadioOperation {
           clearTimeout(timer);
           this.closeListeners.delete(rejectAsClosed);
         };
+        this.hasStartedCall = true;
         startCall().then(resolve, reject);
       });
     } catch (error) {
@@ -87,7 +89,8 @@ export class RadioOperation {
     if (this.isClosed) return;
     this.isClosed = true;
     this.closeListeners.forEach((listener) => listener());
-    this.releaseRadio();
+    // Stopping a scan before any has started crashes the iOS library.
+    if (this.hasStartedCall) this.releaseRadio();
   }
 }
 

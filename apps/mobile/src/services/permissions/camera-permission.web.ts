@@ -13,11 +13,11 @@ export function createCameraPermission(): Permission {
   let lastRequestStatus: PermissionStatus = 'undetermined';
 
   async function getStatus(): Promise<PermissionStatus> {
+    const { state } = await queryCameraPermission();
+    if (state === 'denied') return 'blocked';
     const devices = await navigator.mediaDevices.enumerateDevices();
     if (!devices.some((device) => device.kind === 'videoinput')) return 'unsupported';
-    const { state } = await queryCameraPermission();
-    if (state === 'prompt') return lastRequestStatus;
-    return state === 'granted' ? 'available' : 'blocked';
+    return state === 'granted' ? 'available' : lastRequestStatus;
   }
 
   return {

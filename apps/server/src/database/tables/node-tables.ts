@@ -1,0 +1,108 @@
+import type { AccessLevel, NodeAccess, ParamValue, ParamWrite } from '@sdc/contracts';
+import type { ColumnType, Generated } from 'kysely';
+
+/** State of a node that has connected or been associated, with or without an owner. */
+interface NodeStatesTable {
+  nodeId: string;
+  /** The current ownership, repeated here so that storing a report needs no join. */
+  ownershipId: number | null;
+  stateVersion: Generated<number>;
+  isOnline: Generated<boolean>;
+  onlineChangedAt: Date;
+  /** The server process that accepted the node's latest connection. */
+  processId: number | null;
+}
+
+interface ParamValuesTable {
+  nodeId: string;
+  /** Result of `computeParamKey`. */
+  paramKey: number;
+  value: ColumnType<ParamValue, string, string>;
+  updatedAtMs: number;
+}
+
+interface NodeConfigsTable {
+  nodeId: string;
+  configHash: string;
+  /** The config as the node sent it. */
+  document: string;
+}
+
+interface OwnershipsTable {
+  id: Generated<number>;
+  nodeId: string;
+  /** Null only for an ended ownership whose user has been deleted. */
+  primaryUserId: string | null;
+  name: string | null;
+  room: string | null;
+  deviceNames: ColumnType<[deviceName: string, displayName: string][], never, string>;
+  createdAt: Date;
+  /** Null for a current ownership. An ended one can be restored until this time. */
+  retainedUntil: Date | null;
+}
+
+interface SharesTable {
+  ownershipId: number;
+  userId: string;
+  accessLevel: AccessLevel;
+  accessExpiresAt: Date | null;
+}
+
+/** Primary and secondary users of the current ownerships, including expired shares. */
+interface NodeAccessesView extends SharesTable {
+  nodeId: string;
+  role: NodeAccess['role'];
+}
+
+/** A row means that the user asked to be notified when the node stays offline. */
+interface OfflineAlertsTable {
+  ownershipId: number;
+  userId: string;
+  lastSentAt: Date | null;
+}
+
+interface AssociationsTable {
+  id: string;
+  userId: string;
+  nodeId: string | null;
+  secretHash: string | null;
+  challenge: string | null;
+  status: 'pending' | 'confirmed' | 'conflict';
+  expiresAt: Date;
+}
+
+/** Association secrets that nodes have published. */
+interface ReportedSecretsTable {
+  id: Generated<number>;
+  nodeId: string;
+  secretHash: string;
+  isUsed: Generated<boolean>;
+  expiresAt: Date;
+}
+
+interface ParamWritesTable {
+  id: string;
+  nodeId: string;
+  ownershipId: number;
+  userId: string;
+  deviceName: string;
+  param: string;
+  value: ColumnType<ParamValue, string, never>;
+  status: Generated<ParamWrite['status']>;
+  /** The server process that delivers and settles the write. */
+  processId: number;
+  createdAt: Date;
+}
+
+export interface NodeTables {
+  nodeStates: NodeStatesTable;
+  paramValues: ParamValuesTable;
+  nodeConfigs: NodeConfigsTable;
+  ownerships: OwnershipsTable;
+  shares: SharesTable;
+  nodeAccesses: NodeAccessesView;
+  offlineAlerts: OfflineAlertsTable;
+  associations: AssociationsTable;
+  reportedSecrets: ReportedSecretsTable;
+  paramWrites: ParamWritesTable;
+}

@@ -1,0 +1,55 @@
+import type { Node } from '@sdc/contracts';
+import type { Database } from '../../database/database';
+import type { Clock } from '../../infrastructure/clock';
+import type { NodeAccessService } from './node-access.service';
+import type { NodeConfigService } from './node-configs.service';
+import { buildNodeContent, buildNodeView } from './node-view';
+import { NodeViewRepository } from './node-views.repository';
+
+export interface NodeView {
+  ownershipId: number;
+  node: Node;
+}
+
+export interface NodeLabel {
+  name: string;
+  deviceNames: string[];
+}
+
+interface NodeViewDependencies {
+  database: Database;
+  clock: Clock;
+  nodeAccessService: NodeAccessService;
+  nodeConfigService: NodeConfigService;
+}
+
+export class NodeViewService {
+  private readonly repository: NodeViewRepository;
+
+  constructor(private readonly dependencies: NodeViewDependencies) {
+    this.repository = new NodeViewRepository(dependencies.database);
+  }
+
+  /** Returns the nodes that `userId` may read, oldest first, limited to `nodeIds` if given. */
+  async loadNodeViews(userId: string, nodeIds?: string[]): Promise<NodeView[]> {
+    const { clock, nodeAccessService, nodeConfigService } = this.dependencies;
+    const rows = await this.repository.listUserNodes(userId, nodeIds);
+    const nodes = await nodeConfigService.attachConfigs(rows);
+    return nodeAccessService.selectPermittedRows(nodes, 'read').map((node) => ({
+      ownershipId: node.ownershipId,
+      node: buildNodeView(node, clock.getTimeMs()),
+    }));
+  }
+
+  /** Returns the display names of the owned nodes among `nodeIds`, with no access check. */
+  async loadNodeLabels(nodeIds: string[]): Promise<Map<string, NodeLabel>> {
+    const rows = await this.repository.listOwnedNodes(nodeIds);
+    const nodes = await this.dependencies.nodeConfigService.attachConfigs(rows);
+    return new Map(
+      nodes.map((node) => {
+        const { name, devices } = buildNodeContent(node, { canManage: false });
+        return [node.nodeId, { name, deviceNames: devices.map(({ displayName }) => displayName) }];
+      }),
+    );
+  }
+}

@@ -1,0 +1,116 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+
+export interface Ownership {
+  nodeId: string;
+  ownershipId: number;
+}
+
+interface OwnershipLabels {
+  name: string | null;
+  room: string | null;
+  deviceNames: [deviceName: string, displayName: string][];
+}
+
+export class OwnershipRepository {
+  constructor(private readonly database: Database) {}
+
+  async insertOwnerships(nodeIds: string[], userId: string, createdAt: Date): Promise<Ownership[]> {
+    const { rows } = await sql<Ownership>`
+      with inserted as (
+        insert into ownerships (node_id, primary_user_id, created_at)
+        select unnest(${nodeIds}::text[]), ${userId}, ${createdAt}
+        returning id, node_id
+      )
+      update node_states set ownership_id = inserted.id
+      from inserted where node_states.node_id = inserted.node_id
+      returning node_states.node_id, ownership_id
+    `.execute(this.database);
+    return rows;
+  }
+
+  /** Makes the retained ownership of `userId` current again, if there is one. */
+  async restoreOwnerships(nodeId: string, userId: string, currentTime: Date): Promise<Ownership[]> {
+    const { rows } = await sql<Ownership>`
+      with restored as (
+        update ownerships set retained_until = null
+        where id = (
+          select max(id) from ownerships
+          where primary_user_id = ${userId} and node_id = ${nodeId}
+            and retained_until > ${currentTime}
+        )
+        returning id
+      )
+      update node_states set ownership_id = restored.id
+      from restored where node_id = ${nodeId}
+      returning node_id, ownership_id
+    `.execute(this.database);
+    return rows;
+  }
+
+  /** Ends the ownerships and their shares. Returns the users who lost access. */
+  async endOwnerships(ownerships: Ownership[], retainedUntil: Date): Promise<string[]> {
+    const ids = ownerships.map(({ ownershipId }) => ownershipId);
+    const nodeIds = ownerships.map(({ nodeId }) => nodeId);
+    const { rows } = await sql<{ userId: string }>`
+      with ended as (
+        update ownerships set retained_until = ${retainedUntil} where id = any(${ids})
+        returning primary_user_id as user_id
+      ),
+      deleted_shares as (delete from shares where ownership_id = any(${ids}) returning user_id),
+      deleted_alerts as (delete from offline_alerts where ownership_id = any(${ids})),
+      released as (update node_states set ownership_id = null where node_id = any(${nodeIds}))
+      select user_id from ended union select user_id from deleted_shares
+    `.execute(this.database);
+    return rows.map(({ userId }) => userId);
+  }
+
+  listCurrentOwnerships(userId: string) {
+    return this.database
+      .selectFrom('ownerships')
+      .select(['nodeId', 'room'])
+      .where('primaryUserId', '=', userId)
+      .where('retainedUntil', 'is', null)
+      .execute();
+  }
+
+  /** Serializes the transactions that choose a room for nodes of `userId`. */
+  async lockRooms(userId: string): Promise<void> {
+    await sql`select pg_advisory_xact_lock(hashtext(${`rooms:${userId}`}))`.execute(this.database);
+  }
+
+  getLabels(nodeId: string): Promise<OwnershipLabels> {
+    return this.database
+      .selectFrom('ownerships')
+      .select(['name', 'room', 'deviceNames'])
+      .where('nodeId', '=', nodeId)
+      .where('retainedUntil', 'is', null)
+      .executeTakeFirstOrThrow();
+  }
+
+  async updateLabels(nodeId: string, labels: OwnershipLabels): Promise<void> {
+    await this.database
+      .updateTable('ownerships')
+      .set({ ...labels, deviceNames: JSON.stringify(labels.deviceNames) })
+      .where('nodeId', '=', nodeId)
+      .where('retainedUntil', 'is', null)
+      .execute();
+  }
+
+  async listUnrestorableIds(currentTime: Date): Promise<number[]> {
+    const rows = await this.database
+      .selectFrom('ownerships')
+      .select('id')
+      .where(sql<boolean>`retained_until <= ${currentTime} or primary_user_id is null`)
+      .execute();
+    return rows.map(({ id }) => id);
+  }
+
+  async deleteOwnership(ownershipId: number): Promise<void> {
+    await this.database
+      .deleteFrom('ownerships')
+      .where('id', '=', ownershipId)
+      .where('retainedUntil', 'is not', null)
+      .execute();
+  }
+}

@@ -10,6 +10,7 @@ export { matchesSearchQuery } from './formatting/search-query';
 
 export { Chip } from './inputs/chip';
 export { DateTimeField } from './inputs/date-time-field';
+export { Form, UsernameHint } from './inputs/form';
 export { FormTextField } from './inputs/form-text-field';
 export type { Option } from './inputs/option';
 export { SearchField } from './inputs/search-field';

@@ -1,1 +1,67 @@
-export const auth = {} as const;
+export const auth = {
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordConfirmation: 'Confirm password',
+  passwordHint: 'At least {{minLength}} characters, with a letter and a digit',
+  passwordMismatch: "The passwords don't match",
+  unreachable: "Can't reach sign-in",
+  mailUnavailable: "This server can't send e-mail",
+  backToSignIn: 'Back to sign in',
+  signIn: {
+    title: 'Sign in',
+    tagline: 'Set up, control and share your devices.',
+    forgotPassword: 'Forgot password?',
+    newUser: 'New here?',
+    sessionExpired: 'You were signed out. Sign in again to continue.',
+  },
+  signUp: {
+    title: 'Sign up',
+    heading: 'Create your account',
+    introduction: "We'll e-mail you a code to confirm your address.",
+    codeSent:
+      'Enter the code we sent to {{email}}. If you already have an account, sign in instead.',
+    confirm: 'Confirm',
+    mailUnavailable: 'Ask the person who runs it to create an account for you.',
+  },
+  reset: {
+    title: 'Forgot password',
+    heading: 'Reset your password',
+    introduction: "We'll e-mail you a code to set a new one.",
+    sendCode: 'Send code',
+    codeSent: "If {{email}} has an account, we've sent it a code.",
+    submit: 'Reset password',
+    done: 'Password changed. Sign in with your new password.',
+    mailUnavailable: 'Ask the person who runs it to reset your password.',
+  },
+  code: {
+    heading: 'Check your e-mail',
+    label: 'Verification code',
+    hint: "It has {{length}} digits. If it doesn't arrive, look in your spam folder.",
+    resend: 'Resend code',
+    resendLater: 'Resend code in {{seconds}} s',
+    resent: 'New code sent',
+  },
+  server: {
+    label: 'Server',
+    title: 'Choose your server',
+    introduction:
+      'Type its address, or scan the code that a signed-in person finds under Settings.',
+    address: 'Server address',
+    placeholder: 'home.example.com',
+    addressRequired: 'Enter the address of your server',
+    connect: 'Connect',
+    scan: 'Scan code',
+    stopScan: 'Stop scanning',
+    cameraPreview: 'Camera preview. Point it at the server code.',
+    cameraUnavailable:
+      "The camera isn't available. Allow it in your phone's settings, or type the address.",
+    errors: {
+      invalid_address: 'Enter an address such as home.example.com or 192.168.1.20:3000',
+      insecure_address:
+        'A server outside your home network needs an address that starts with https://',
+      server_unreachable: "Can't reach this server. Check the address and your connection.",
+      unrecognized_server: "This address isn't a Smart Device Control server",
+    },
+  },
+} as const;

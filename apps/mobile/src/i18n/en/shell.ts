@@ -10,9 +10,19 @@ export const shell = {
     cachedAt: 'Showing your devices as of {{time}}',
     reconnecting: 'Trying to reach your server',
   },
+  writeFailure: {
+    turnOn: "Couldn't turn on {{name}}. {{reason}}",
+    turnOff: "Couldn't turn off {{name}}. {{reason}}",
+    change: "Couldn't change {{name}}. {{reason}}",
+    reasons: {
+      not_confirmed: "The device didn't confirm.",
+      node_offline: 'The device is offline.',
+      server_unreachable: "The server can't be reached.",
+      forbidden: "You don't have permission to control this device.",
+    },
+  },
   notFound: {
     title: 'Page not found',
-    heading: 'Nothing here',
     message: 'The link may be incomplete or out of date.',
     action: 'Go to Devices',
   },

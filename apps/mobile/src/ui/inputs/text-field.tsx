@@ -30,6 +30,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   icon?: IconName | null;
   /** A unit shown after the text. */
   suffix?: string;
+  /** Makes the return key a Next key that keeps the keyboard open. */
+  onNext?: () => void;
   ref?: Ref<TextInput>;
 }
 
@@ -43,6 +45,7 @@ export function TextField({
   type = 'text',
   icon = ICON_BY_TYPE[type],
   suffix,
+  onNext,
   onFocus,
   onBlur,
   ...inputProps
@@ -77,6 +80,11 @@ export function TextField({
             onBlur?.(event);
           }}
           {...INPUT_PROPS_BY_TYPE[type]}
+          {...(onNext && {
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: onNext,
+          })}
           {...inputProps}
         />
         {suffix !== undefined && <Text color="onSurfaceVariant">{suffix}</Text>}

@@ -12,6 +12,7 @@ interface ZodFormOptions<Input extends FieldValues, Output> {
   onSubmit: (values: Output) => unknown;
   /** Server refusals to show under a field instead of in `submitError`. */
   fieldByErrorCode?: Partial<Record<ApiError['code'], FieldPath<NoInfer<Input>>>>;
+  describeError?: (error: unknown) => string;
 }
 
 /** react-hook-form with a zod schema and the state of the submission. */
@@ -20,6 +21,7 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
   defaultValues,
   onSubmit,
   fieldByErrorCode,
+  describeError = getErrorMessage,
 }: ZodFormOptions<Input, Output>) {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const [submitError, setSubmitError] = useState<string | null>(null);
@@ -29,7 +31,7 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
     try {
       await onSubmit(values);
     } catch (error) {
-      const message = getErrorMessage(error);
+      const message = describeError(error);
       const fieldName = error instanceof ApiError ? fieldByErrorCode?.[error.code] : undefined;
       if (fieldName === undefined) setSubmitError(message);
       else form.setError(fieldName, { message }, { shouldFocus: true });

@@ -1,0 +1,1 @@
+export { RootLayout as default, CrashScreen as ErrorBoundary } from '../features/shell';

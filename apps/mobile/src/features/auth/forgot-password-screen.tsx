@@ -1,0 +1,54 @@
+import { resetRequestSchema } from '@sdc/contracts';
+import { useState } from 'react';
+import { t } from '../../i18n';
+import { useServerState, useServices } from '../../services';
+import { Button, FormTextField, Notice, useZodForm } from '../../ui';
+import { getAuthErrorMessage } from './auth-error-message';
+import { AuthStep } from './auth-step';
+import { useEmailDraft } from './email-draft';
+import { MailUnavailableScreen } from './mail-unavailable-screen';
+import { NewPasswordStep } from './new-password-step';
+
+export function ForgotPasswordScreen() {
+  const { authService } = useServices();
+  const serverInfo = useServerState().info;
+  const [emailDraft, setEmailDraft] = useEmailDraft();
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const form = useZodForm({
+    schema: resetRequestSchema,
+    defaultValues: { email: emailDraft },
+    onSubmit: async ({ email }) => {
+      await authService.requestPasswordReset({ email });
+      setEmailDraft(email);
+      setIsCodeSent(true);
+    },
+    describeError: getAuthErrorMessage,
+  });
+
+  if (serverInfo?.canSendEmail === false) return <MailUnavailableScreen flow="reset" />;
+  if (isCodeSent) return <NewPasswordStep email={emailDraft} onBack={() => setIsCodeSent(false)} />;
+
+  return (
+    <AuthStep
+      title={t('auth.reset.title')}
+      heading={t('auth.reset.heading')}
+      introduction={t('auth.reset.introduction')}
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        type="email"
+        autoComplete="username"
+        label={t('auth.email')}
+        enterKeyHint="send"
+        onSubmitEditing={form.submitForm}
+      />
+      <Notice tone="error" message={form.submitError} />
+      <Button
+        label={t('auth.reset.sendCode')}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </AuthStep>
+  );
+}

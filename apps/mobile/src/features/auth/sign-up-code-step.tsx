@@ -1,0 +1,50 @@
+import { verifyRequestSchema } from '@sdc/contracts';
+import { t } from '../../i18n';
+import { useServices, type Credentials } from '../../services';
+import { Button, FormTextField, Notice, useZodForm } from '../../ui';
+import { getAuthErrorMessage } from './auth-error-message';
+import { AuthStep } from './auth-step';
+import { CODE_FIELD_PROPS } from './code-field';
+import { ResendCodeButton } from './resend-code-button';
+
+const codeFormSchema = verifyRequestSchema.pick({ code: true });
+
+interface SignUpCodeStepProps {
+  credentials: Credentials;
+  onBack: () => void;
+}
+
+export function SignUpCodeStep({ credentials, onBack }: SignUpCodeStepProps) {
+  const { authService } = useServices();
+  const form = useZodForm({
+    schema: codeFormSchema,
+    defaultValues: { code: '' },
+    onSubmit: ({ code }) => authService.verifySignUp({ ...credentials, code }),
+    fieldByErrorCode: { invalid_code: 'code' },
+    describeError: getAuthErrorMessage,
+  });
+
+  return (
+    <AuthStep
+      title={t('auth.signUp.title')}
+      heading={t('auth.code.heading')}
+      introduction={t('auth.signUp.codeSent', { email: credentials.email })}
+      onBack={onBack}
+    >
+      <FormTextField
+        {...CODE_FIELD_PROPS}
+        control={form.control}
+        name="code"
+        enterKeyHint="go"
+        onSubmitEditing={form.submitForm}
+      />
+      <Notice tone="error" message={form.submitError} />
+      <Button
+        label={t('auth.signUp.confirm')}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <ResendCodeButton sendCode={() => authService.signUp(credentials)} />
+    </AuthStep>
+  );
+}

@@ -1,0 +1,75 @@
+import { signUpRequestSchema } from '@sdc/contracts';
+import { useState } from 'react';
+import { z } from 'zod';
+import { t } from '../../i18n';
+import { useServerState, useServices, type Credentials } from '../../services';
+import { Button, FormTextField, Notice, useZodForm } from '../../ui';
+import { getAuthErrorMessage } from './auth-error-message';
+import { AuthStep } from './auth-step';
+import { useEmailDraft } from './email-draft';
+import { MailUnavailableScreen } from './mail-unavailable-screen';
+import { NEW_PASSWORD_FIELD_PROPS, requirePasswordConfirmation } from './password-fields';
+import { SignUpCodeStep } from './sign-up-code-step';
+
+const signUpFormSchema = signUpRequestSchema
+  .extend({ confirmation: z.string() })
+  .check(requirePasswordConfirmation());
+
+export function SignUpScreen() {
+  const { authService } = useServices();
+  const serverInfo = useServerState().info;
+  const [emailDraft] = useEmailDraft();
+  const [credentials, setCredentials] = useState<Credentials | null>(null);
+  const form = useZodForm({
+    schema: signUpFormSchema,
+    defaultValues: { email: emailDraft, password: '', confirmation: '' },
+    onSubmit: async ({ email, password }) => {
+      await authService.signUp({ email, password });
+      setCredentials({ email, password });
+    },
+    describeError: getAuthErrorMessage,
+  });
+
+  if (serverInfo?.canSendEmail === false) return <MailUnavailableScreen flow="signUp" />;
+  if (credentials)
+    return <SignUpCodeStep credentials={credentials} onBack={() => setCredentials(null)} />;
+
+  return (
+    <AuthStep
+      title={t('auth.signUp.title')}
+      heading={t('auth.signUp.heading')}
+      introduction={t('auth.signUp.introduction')}
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        type="email"
+        autoComplete="username"
+        label={t('auth.email')}
+        onNext={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...NEW_PASSWORD_FIELD_PROPS}
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        onNext={() => form.setFocus('confirmation')}
+      />
+      <FormTextField
+        control={form.control}
+        name="confirmation"
+        type="password"
+        autoComplete="new-password"
+        label={t('auth.passwordConfirmation')}
+        enterKeyHint="go"
+        onSubmitEditing={form.submitForm}
+      />
+      <Notice tone="error" message={form.submitError} />
+      <Button
+        label={t('auth.signUp.title')}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </AuthStep>
+  );
+}

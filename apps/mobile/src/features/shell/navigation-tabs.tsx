@@ -1,0 +1,83 @@
+import { router, usePathname } from 'expo-router';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { t } from '../../i18n';
+import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../../ui';
+
+const DEVICES_TAB = {
+  name: 'devices',
+  href: '/',
+  icon: 'view-grid-outline',
+  activeIcon: 'view-grid',
+} as const;
+
+const OTHER_TABS = [
+  { name: 'scenes', href: '/scenes', icon: 'creation-outline', activeIcon: 'creation' },
+  { name: 'activity', href: '/activity', icon: 'history', activeIcon: 'history' },
+  { name: 'settings', href: '/settings', icon: 'cog-outline', activeIcon: 'cog' },
+] as const;
+
+const INDICATOR_SIZE = { width: 60, height: 32 };
+
+function openTab(href: string) {
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
+
+export function NavigationTabs({ tabStyle }: { tabStyle?: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  const pathname = usePathname();
+  const activeTab = OTHER_TABS.find(({ href }) => pathname.startsWith(href)) ?? DEVICES_TAB;
+
+  return [DEVICES_TAB, ...OTHER_TABS].map((tab) => {
+    const isActive = tab === activeTab;
+    return (
+      <Touchable
+        key={tab.name}
+        role="tab"
+        aria-selected={isActive}
+        onPress={() => openTab(tab.href)}
+        style={[styles.tab, tabStyle]}
+        stateLayerStyle={styles.stateLayer}
+      >
+        <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+          <Icon
+            name={isActive ? tab.activeIcon : tab.icon}
+            color={isActive ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+          />
+        </View>
+        <Text
+          variant="labelMedium"
+          weight={isActive ? 'semibold' : 'medium'}
+          color={isActive ? 'onSurface' : 'onSurfaceVariant'}
+          maxFontSizeMultiplier={1.5}
+        >
+          {t(`shell.tabs.${tab.name}`)}
+        </Text>
+      </Touchable>
+    );
+  });
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tab: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    outlineOffset: -3,
+  },
+  indicator: {
+    ...INDICATOR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.full,
+  },
+  activeIndicator: { backgroundColor: colors.primaryContainer },
+  stateLayer: {
+    ...INDICATOR_SIZE,
+    top: spacing.sm,
+    left: '50%',
+    marginLeft: -INDICATOR_SIZE.width / 2,
+  },
+}));

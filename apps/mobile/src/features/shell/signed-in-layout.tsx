@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { ScreenBannerContext, useWindowLayout } from '../../ui';
+import { ConnectionBanner } from './connection-banner';
+import { ConsumedInset } from './consumed-inset';
+import { NavigationRail } from './navigation-bars';
+import { SessionProviders } from './session-providers';
+import { usePushNavigation } from './use-push-navigation';
+import { useWriteFailureSnackbar } from './use-write-failure-snackbar';
+
+const connectionBanner = <ConnectionBanner />;
+
+function SignedInNavigator() {
+  const { isCompact } = useWindowLayout();
+  usePushNavigation();
+  useWriteFailureSnackbar();
+
+  return (
+    <View style={styles.row}>
+      {!isCompact && <NavigationRail />}
+      <View style={styles.screens}>
+        <ConsumedInset edge="left" isConsumed={!isCompact}>
+          <Stack screenOptions={{ headerShown: false }}>
+            {/* The first declared screen is the initial one. Other routes need no declaration. */}
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </ConsumedInset>
+      </View>
+    </View>
+  );
+}
+
+export function SignedInLayout() {
+  return (
+    <SessionProviders>
+      <ScreenBannerContext value={connectionBanner}>
+        <SignedInNavigator />
+      </ScreenBannerContext>
+    </SessionProviders>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  screens: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import { act, screen } from '@testing-library/react-native';
+import { advanceTimers } from './advance-timers';
+
+const LIST_SIZE = { width: 390, height: 2000 };
+const ROW_SIZE = { width: 390, height: 80 };
+const LIST_SETTLE_TIME_MS = 500;
+
+function emitLayout(element, size) {
+  act(() => element.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...size } } }));
+}
+
+function findMeasuredViews(root, type) {
+  return root.findAll((element) => element.type === type && element.props.onLayout);
+}
+
+/** LegendList renders rows and accepts presses only after it and its rows have been measured. */
+export async function measureLists() {
+  for (const list of findMeasuredViews(screen.root, 'RCTScrollView')) {
+    emitLayout(list, LIST_SIZE);
+    await advanceTimers(0);
+    for (const row of findMeasuredViews(list, 'View')) emitLayout(row, ROW_SIZE);
+  }
+  await advanceTimers(LIST_SETTLE_TIME_MS);
+}

@@ -10,7 +10,7 @@ async function renderRoutes(
   { initialUrl = '/', overrideServices = () => ({}), ...fakeOptions },
 ) {
   jest.useFakeTimers();
-  const fakes = await createFakeServices(fakeOptions);
+  const fakes = createFakeServices(fakeOptions);
   const services = { ...fakes.services, ...overrideServices(fakes.services) };
   const view = renderRouter(routes, {
     initialUrl,

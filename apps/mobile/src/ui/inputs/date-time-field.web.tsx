@@ -24,8 +24,8 @@ export function DateTimeField({
 
   function changeText(text: string) {
     setDraftText(text);
-    const { date, time } = { ...inputValues, [mode]: text };
-    const newValue = new Date(`${date}T${time}`);
+    const parts = { ...inputValues, [mode]: text };
+    const newValue = new Date(`${parts.date}T${parts.time}`);
     if (!Number.isNaN(newValue.getTime())) onValueChange(newValue);
   }
 

@@ -1,11 +1,20 @@
+import type {
+  DeviceConnector,
+  PendingAssociationStore,
+  ProvisioningBackend,
+  RandomBytesGenerator,
+} from '@sdc/provisioning';
 import { createContext, use } from 'react';
 import type { ActivityService } from './activity/activity-service';
+import type { Analytics } from './analytics/analytics';
 import type { AuthService } from './auth/auth-service';
 import type { FileService } from './files/file-service';
 import type { HistoryService } from './history/history-service';
 import type { NodeStore } from './nodes/node-store';
 import type { NotificationService } from './notifications/notification-service';
 import type { Permission, TransportPermissions } from './permissions/permission';
+import type { SearchPrefixStore } from './provisioning/search-prefix-store';
+import type { WifiCredentialStore } from './provisioning/wifi-credential-store';
 import type { PushService } from './push/push-service';
 import type { ServerService } from './server/server-service';
 import type { SharingService } from './sharing/sharing-service';
@@ -21,6 +30,15 @@ export interface Services {
   historyService: HistoryService;
   pushService: PushService;
   fileService: FileService;
+  analytics: Analytics;
+  provisioningBackend: ProvisioningBackend;
+  associationStore: PendingAssociationStore;
+  wifiCredentialStore: WifiCredentialStore;
+  searchPrefixStore: SearchPrefixStore;
+  /** Boards claimed since the app started, which advertise claiming until they reboot. */
+  claimedDeviceNames: Set<string>;
+  getRandomBytes: RandomBytesGenerator;
+  deviceConnector: DeviceConnector;
   transportPermissions: TransportPermissions;
   cameraPermission: Permission;
 }

@@ -52,6 +52,8 @@ export interface NodeStoreState {
   dataStatus: DataStatus;
   /** True at start; false from a failed connection attempt until the next snapshot. */
   isServerReachable: boolean;
+  /** When data that is not live was last known to be current; null without data. */
+  syncedAt: string | null;
   /** Reported state. An unchanged node, device or param keeps its object identity. */
   nodesById: ReadonlyMap<string, Node>;
   /** In display order: oldest node first. */
@@ -84,6 +86,7 @@ export interface WriteOptions {
 
 export interface WriteFailureEvent {
   address: ParamAddress;
+  value: ParamValue;
   failure: WriteFailure;
 }
 

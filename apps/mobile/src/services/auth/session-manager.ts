@@ -1,0 +1,117 @@
+import { userSchema, type SignInResponse } from '@sdc/contracts';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { createAccessTokenProvider } from '../gateway/access-token-provider';
+import { createHttpGateway, type HttpSession } from '../gateway/http-gateway';
+import { createServerClient } from '../gateway/request-sender';
+import type { ReadonlyStore } from '../observable';
+import type { AppPlatform } from '../platform/app-platform';
+import { createSessionScope, type SessionScope } from '../session/session-scope';
+import {
+  createAccountStorage,
+  getAccountKey,
+  removeAllAccountData,
+} from '../storage/account-storage';
+import { createStoredValue } from '../storage/stored-value';
+import type { AuthState } from './auth-service';
+import { sessionCredentialSchema } from './revocation-queue';
+
+const SESSION_KEY = 'session';
+
+const sessionRecordSchema = sessionCredentialSchema.extend({
+  user: userSchema.omit({ pushToken: true }),
+});
+type SessionRecord = z.infer<typeof sessionRecordSchema>;
+
+/** Owns the local side of the session: its stored record, its resources and `AuthState`. */
+export interface SessionManager {
+  state: ReadonlyStore<AuthState>;
+  sessionScope: SessionScope<HttpSession>;
+  getRecord: () => SessionRecord | null;
+  /** Activates the stored session if it belongs to `serverUrl`. Needs no network. */
+  restoreSession: (serverUrl: string | null) => Promise<void>;
+  startSession: (serverUrl: string, response: SignInResponse) => Promise<void>;
+  /** Removes the session and all account data from this client. */
+  endSession: (cause: { isSessionExpired: boolean }) => Promise<void>;
+}
+
+export function createSessionManager(platform: AppPlatform): SessionManager {
+  const { fetch, storage } = platform;
+  const state = createStore<AuthState>(() => ({ status: 'restoring', user: null }));
+  const sessionScope = createSessionScope<HttpSession>();
+  const storedRecord = createStoredValue(
+    platform.secureStorage ?? storage,
+    SESSION_KEY,
+    sessionRecordSchema,
+  );
+  let activeSession: { record: SessionRecord; lifetime: AbortController } | null = null;
+
+  function activateSession(record: SessionRecord, initialAccessToken: string | null) {
+    const { serverUrl, user, refreshToken } = record;
+    const lifetime = new AbortController();
+    activeSession?.lifetime.abort();
+    activeSession = { record, lifetime };
+
+    const tokenProvider = createAccessTokenProvider({
+      initialAccessToken,
+      requestAccessToken: () =>
+        createServerClient({ fetch, serverUrl }).refreshAccessToken({ body: { refreshToken } }),
+      onSessionRevoked() {
+        if (!lifetime.signal.aborted) void endSession({ isSessionExpired: true });
+      },
+    });
+    const accountKey = getAccountKey(serverUrl, user.id);
+    sessionScope.setSession({
+      userId: user.id,
+      accountKey,
+      gateway: createHttpGateway(platform, serverUrl, tokenProvider),
+      storage: createAccountStorage(storage, accountKey, lifetime.signal),
+    });
+    state.setState({ status: 'signedIn', user, serverUrl }, true);
+  }
+
+  function deactivateSession(cause: { isSessionExpired: boolean }) {
+    activeSession?.lifetime.abort();
+    activeSession = null;
+    sessionScope.setSession(null);
+    state.setState({ status: 'signedOut', user: null, ...cause }, true);
+  }
+
+  async function endSession(cause: { isSessionExpired: boolean }) {
+    deactivateSession(cause);
+    await Promise.all([storedRecord.saveValue(null), removeAllAccountData(storage)]);
+  }
+
+  // Tabs share one cookie, so each follows a sign-in or sign-out in another.
+  async function adoptStoredSession() {
+    const record = await storedRecord.loadValue();
+    if (record !== null) {
+      activateSession(record, null);
+      return;
+    }
+    deactivateSession({ isSessionExpired: false });
+    await removeAllAccountData(storage);
+  }
+
+  platform.subscribeToStorageChanges((key) => {
+    if (key === SESSION_KEY || key === null) void adoptStoredSession();
+  });
+
+  return {
+    state,
+    sessionScope,
+    getRecord: () => activeSession?.record ?? null,
+    endSession,
+    async restoreSession(serverUrl) {
+      const record = await storedRecord.loadValue();
+      // The iOS keychain outlives an uninstall, unlike the stored server address.
+      if (record?.serverUrl === serverUrl) activateSession(record, null);
+      else await endSession({ isSessionExpired: false });
+    },
+    async startSession(serverUrl, { accessToken, refreshToken, user }) {
+      const record = sessionRecordSchema.parse({ serverUrl, refreshToken, user });
+      await storedRecord.saveValue(record);
+      activateSession(record, accessToken);
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { nodeSchema, notificationSchema, pendingShareRequestsSchema } from '@sdc/contracts';
+import { z } from 'zod';
+
+// Nodes are stored in pages, in display order. The first page holds all that the first screen
+// needs, so a warm start takes the same time for any number of devices.
+
+export const NODES_PER_PAGE = 24;
+
+export const pageSchema = z.object({ nodes: z.array(nodeSchema) });
+export type Page = z.infer<typeof pageSchema>;
+
+export const firstPageSchema = pageSchema.extend({
+  pageCount: z.int(),
+  syncedAt: z.string().nullable(),
+  rooms: z.array(z.string()).readonly(),
+  summary: z.object({ deviceCount: z.int(), poweredOnCount: z.int(), offlineCount: z.int() }),
+  shareRequests: pendingShareRequestsSchema,
+  notifications: z.array(notificationSchema).readonly(),
+});
+export type FirstPage = z.infer<typeof firstPageSchema>;
+
+export function getPageKey(pageIndex: number): string {
+  return `nodes/${pageIndex}`;
+}

@@ -1,0 +1,48 @@
+import type { Node } from '@sdc/contracts';
+import { isNodeActionAllowed } from '../nodes/node-selectors';
+import { replaceNodes, type NodeStateStore } from '../nodes/node-state';
+import type { DataStatus } from '../nodes/node-store';
+import { createStoredValue, type KeyValueStorage } from '../storage/stored-value';
+import { waitForDelay } from '../wait-for-delay';
+import { firstPageSchema, getPageKey, pageSchema, type Page } from './cache-format';
+
+/** Lets the first screen render before the other pages compete for the thread. */
+export const REMAINING_PAGES_DELAY_MS = 500;
+
+/** A share may have ended since the page was saved. */
+function getReadableNodes(page: Page | null): Node[] {
+  return page?.nodes.filter((node) => isNodeActionAllowed(node, 'read')) ?? [];
+}
+
+/** Fills an empty store from the cache, unless a snapshot arrives or `signal` aborts first. */
+export async function restoreCache(
+  store: NodeStateStore,
+  storage: KeyValueStorage,
+  signal: AbortSignal,
+): Promise<void> {
+  const hasStatus = (status: DataStatus) =>
+    !signal.aborted && store.getState().dataStatus === status;
+
+  const firstPage = await createStoredValue(storage, getPageKey(0), firstPageSchema).loadValue();
+  if (firstPage === null || !hasStatus('loading')) return;
+  const { pageCount, syncedAt, rooms, summary, shareRequests, notifications } = firstPage;
+  store.setState((state) => ({
+    ...replaceNodes(state, getReadableNodes(firstPage)),
+    ...(pageCount > 1 ? { dataStatus: 'partial', rooms, summary } : { dataStatus: 'cached' }),
+    syncedAt,
+    shareRequests,
+    notifications,
+  }));
+
+  const remainingNodes: Node[] = [];
+  for (let pageIndex = 1; pageIndex < pageCount && hasStatus('partial'); pageIndex++) {
+    await waitForDelay(pageIndex === 1 ? REMAINING_PAGES_DELAY_MS : 0);
+    const page = await createStoredValue(storage, getPageKey(pageIndex), pageSchema).loadValue();
+    remainingNodes.push(...getReadableNodes(page));
+  }
+  if (!hasStatus('partial')) return;
+  store.setState((state) => ({
+    ...replaceNodes(state, [...remainingNodes, ...state.nodesById.values()]),
+    dataStatus: 'cached',
+  }));
+}

@@ -1,0 +1,38 @@
+import { createPostHogAnalytics } from './analytics/posthog-analytics';
+import { createHttpAuthService } from './auth/http-auth-service';
+import { createSessionManager } from './auth/session-manager';
+import { startNodeCache } from './cache/node-cache';
+import { createNodeServices } from './create-node-services';
+import { createNodeStateStore } from './nodes/node-state';
+import type { AppPlatform } from './platform/app-platform';
+import { createAssociationStore } from './provisioning/association-store';
+import { createProvisioningBackend } from './provisioning/provisioning-backend';
+import { createWifiCredentialStore } from './provisioning/wifi-credential-store';
+import { createHttpServerService } from './server/http-server-service';
+
+/** Builds the services that depend on the selected server, and restores the stored session. */
+export function createServerServices(platform: AppPlatform) {
+  const { subscribeToLifecycle } = platform;
+  const { restoreServer, ...serverService } = createHttpServerService(platform);
+  const sessionManager = createSessionManager(platform);
+  const { sessionScope } = sessionManager;
+  const nodeStateStore = createNodeStateStore();
+  sessionScope.addEffect(({ storage }) =>
+    startNodeCache(nodeStateStore, storage, subscribeToLifecycle),
+  );
+
+  const services = {
+    ...createNodeServices(nodeStateStore, sessionScope, subscribeToLifecycle),
+    serverService,
+    authService: createHttpAuthService(platform, serverService.state, sessionManager),
+    analytics: createPostHogAnalytics(platform, serverService.state, sessionScope),
+    provisioningBackend: createProvisioningBackend(sessionScope),
+    associationStore: createAssociationStore(sessionScope),
+    wifiCredentialStore: createWifiCredentialStore(platform.secureStorage, sessionScope),
+  };
+
+  void restoreServer().then(() =>
+    sessionManager.restoreSession(serverService.state.getState().url),
+  );
+  return { services, sessionScope };
+}

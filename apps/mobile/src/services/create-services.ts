@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { resumePendingAssociations } from '@sdc/provisioning';
+import { getRandomValues } from 'expo-crypto';
+import { createServerServices } from './create-server-services';
+import { createDeviceConnector } from './device-connector/create-device-connector';
+import { createFileService } from './files/create-file-service';
+import { ignoreError } from './ignore-error';
+import { createCameraPermission } from './permissions/camera-permission';
+import { createTransportPermissions } from './permissions/transport-permissions';
+import { getHostEnvironment } from './platform/host-environment';
+import { observeLifecycle } from './platform/observe-lifecycle';
+import { buildProvisioningDependencies } from './provisioning/provisioning-dependencies';
+import { createSearchPrefixStore } from './provisioning/search-prefix-store';
+import { createPushService } from './push/create-push-service';
+import type { Services } from './services';
+
+export function createServices(): Services {
+  const subscribeToLifecycle = observeLifecycle();
+  const { services: serverServices, sessionScope } = createServerServices({
+    ...getHostEnvironment(),
+    storage: AsyncStorage,
+    subscribeToLifecycle,
+    fetch: (url, init) => fetch(url, init),
+    createWebSocket: (url) => new WebSocket(url),
+    loadPostHog: () => import('posthog-react-native'),
+  });
+
+  const services: Services = {
+    ...serverServices,
+    pushService: createPushService(sessionScope, subscribeToLifecycle),
+    fileService: createFileService(),
+    searchPrefixStore: createSearchPrefixStore(AsyncStorage),
+    // expo-crypto's own getRandomBytes can fall back to Math.random in a development build.
+    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    claimedDeviceNames: new Set(),
+    deviceConnector: createDeviceConnector(),
+    transportPermissions: createTransportPermissions(),
+    cameraPermission: createCameraPermission(),
+  };
+
+  sessionScope.addEffect(({ userId }) => {
+    const lifetime = new AbortController();
+    const dependencies = buildProvisioningDependencies(services, userId);
+    resumePendingAssociations(dependencies, lifetime.signal).catch(ignoreError);
+    return () => {
+      lifetime.abort();
+      services.claimedDeviceNames.clear();
+    };
+  });
+
+  return services;
+}

@@ -1,0 +1,31 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { decodeText } from './decode-text';
+import { exportCsvFile, openPickedFile } from './file-access';
+import type { FileService } from './file-service';
+
+/** Excel reads a CSV file as UTF-8 only if it starts with this mark. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** `name` may contain a device name, which must not select a directory or hide the file. */
+function sanitizeFileName(name: string): string {
+  return name.replace(/[^\p{L}\p{N} ._-]+|^\.+/gu, '_');
+}
+
+export function createFileService(): FileService {
+  return {
+    async pickTextFile({ maxByteCount }) {
+      // No type filter: file providers disagree on the media type of a CSV file.
+      const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+      if (asset === undefined) return { status: 'cancelled' };
+      const file = openPickedFile(asset);
+      if (file.size > maxByteCount) return { status: 'tooLarge' };
+      const text = decodeText(new Uint8Array(await file.arrayBuffer()));
+      return { status: 'picked', file: { name: asset.name, text } };
+    },
+    saveCsvFile: ({ name, text }) =>
+      exportCsvFile({
+        name: sanitizeFileName(name),
+        text: text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text,
+      }),
+  };
+}

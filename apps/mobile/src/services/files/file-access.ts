@@ -1,0 +1,15 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { TextFile } from './file-service';
+
+export function openPickedFile({ uri }: DocumentPickerAsset): Pick<Blob, 'size' | 'arrayBuffer'> {
+  return new File(uri);
+}
+
+export async function exportCsvFile({ name, text }: TextFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+}

@@ -1,0 +1,60 @@
+import {
+  buildApiRequest,
+  createApiClient,
+  endpoints,
+  EVENTS_PATH,
+  executeApiRequest,
+  HTTP_STATUS_BY_ERROR_CODE,
+  type ApiClient,
+  type RequestSender,
+} from '@sdc/contracts';
+import type { AppPlatform } from '../platform/app-platform';
+import type { UserSession } from '../session/session-scope';
+import type { AccessTokenProvider } from './access-token-provider';
+import { createRequestSender, REQUEST_TIMEOUT_MS } from './request-sender';
+import type { ServerGateway } from './server-gateway';
+import { openWebSocketEventStream } from './websocket-event-stream';
+
+const EXPORT_TIMEOUT_MS = 120_000;
+
+export interface HttpGateway extends ServerGateway {
+  api: ApiClient;
+}
+
+export type HttpSession = UserSession<HttpGateway>;
+
+export function createHttpGateway(
+  { fetch, createWebSocket }: AppPlatform,
+  serverUrl: string,
+  tokenProvider: AccessTokenProvider,
+): HttpGateway {
+  function createAuthenticatedSender(timeoutMs: number): RequestSender {
+    return async (request) => {
+      const sendWithToken = (accessToken: string) =>
+        createRequestSender({ fetch, serverUrl, accessToken, timeoutMs })(request);
+      const accessToken = await tokenProvider.getAccessToken();
+      const response = await sendWithToken(accessToken);
+      if (response.status !== HTTP_STATUS_BY_ERROR_CODE.unauthenticated) return response;
+      // The server refused the request before running it, so repeating it is safe for a write too.
+      tokenProvider.invalidateAccessToken(accessToken);
+      return sendWithToken(await tokenProvider.getAccessToken());
+    };
+  }
+
+  const createSocket = () => createWebSocket(serverUrl.replace(/^http/, 'ws') + EVENTS_PATH);
+
+  return {
+    api: createApiClient(createAuthenticatedSender(REQUEST_TIMEOUT_MS)),
+    getHistoryCsv: (nodeId, query) =>
+      executeApiRequest(
+        createAuthenticatedSender(EXPORT_TIMEOUT_MS),
+        buildApiRequest(endpoints.getHistory, {
+          params: { nodeId },
+          query: { ...query, format: 'csv' },
+        }),
+        (response) => response.text(),
+      ),
+    openEventStream: (listener) =>
+      openWebSocketEventStream({ createSocket, tokenProvider }, listener),
+  };
+}

@@ -1,0 +1,41 @@
+import type { ApiClient, HistoryQuery, ServerEvent } from '@sdc/contracts';
+
+export type NodeApi = Pick<
+  ApiClient,
+  | 'getNode'
+  | 'updateNode'
+  | 'removeNode'
+  | 'setOfflineAlert'
+  | 'createWrite'
+  | 'getWrite'
+  | 'createShareRequest'
+  | 'acceptShareRequest'
+  | 'declineShareRequest'
+  | 'cancelShareRequest'
+  | 'updateShare'
+  | 'removeShare'
+  | 'markNotificationsRead'
+  | 'listActivity'
+  | 'listNodeActivity'
+  | 'getHistory'
+>;
+
+export interface EventStreamListener {
+  /** Every connection starts with a snapshot. */
+  onEvent: (event: ServerEvent) => void;
+  /** A connection attempt failed or the server stopped responding. The stream keeps retrying. */
+  onUnreachable: () => void;
+}
+
+export interface EventStream {
+  /** Replaces the connection at once, for a new snapshot. */
+  reconnect: () => void;
+  close: () => void;
+}
+
+/** The authenticated access to a server on which the node state logic runs. */
+export interface ServerGateway {
+  api: NodeApi;
+  getHistoryCsv: (nodeId: string, query: HistoryQuery) => Promise<string>;
+  openEventStream: (listener: EventStreamListener) => EventStream;
+}

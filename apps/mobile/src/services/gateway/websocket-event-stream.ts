@@ -1,0 +1,76 @@
+import type { AccessTokenProvider } from './access-token-provider';
+import { superviseEventSocket } from './event-socket';
+import type { EventStream, EventStreamListener } from './server-gateway';
+
+const MIN_RECONNECT_DELAY_MS = 500;
+export const MAX_RECONNECT_DELAY_MS = 8000;
+
+interface EventStreamOptions {
+  createSocket: () => WebSocket;
+  tokenProvider: AccessTokenProvider;
+}
+
+/** The jitter spreads the reconnections of all clients after a server restart. */
+function getReconnectDelayMs(retryCount: number): number {
+  const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** retryCount, MAX_RECONNECT_DELAY_MS);
+  return delayMs * (0.5 + Math.random() / 2);
+}
+
+export function openWebSocketEventStream(
+  { createSocket, tokenProvider }: EventStreamOptions,
+  listener: EventStreamListener,
+): EventStream {
+  let retryCount = 0;
+  /** Cancels the current phase: the token request, the open socket or the reconnect delay. */
+  let cancelPhase: () => void;
+
+  function scheduleReconnect() {
+    const timer = setTimeout(startConnection, getReconnectDelayMs(retryCount++));
+    cancelPhase = () => clearTimeout(timer);
+  }
+
+  function openSocket(accessToken: string) {
+    let hasSnapshot = false;
+    cancelPhase = superviseEventSocket(createSocket(), {
+      accessToken,
+      onEvent(event) {
+        if (event.type === 'snapshot') {
+          hasSnapshot = true;
+          retryCount = 0;
+        }
+        listener.onEvent(event);
+      },
+      onDisconnect(reason) {
+        if (reason === 'unauthenticated') tokenProvider.invalidateAccessToken(accessToken);
+        scheduleReconnect();
+        // A reachable server also closes working connections, so the next attempt decides.
+        if (!hasSnapshot || reason === 'timeout') listener.onUnreachable();
+      },
+    });
+  }
+
+  function startConnection() {
+    const attempt = new AbortController();
+    cancelPhase = () => attempt.abort();
+    tokenProvider
+      .getAccessToken()
+      .then((accessToken) => {
+        if (!attempt.signal.aborted) openSocket(accessToken);
+      })
+      .catch(() => {
+        if (attempt.signal.aborted) return;
+        scheduleReconnect();
+        listener.onUnreachable();
+      });
+  }
+
+  startConnection();
+  return {
+    reconnect() {
+      cancelPhase();
+      retryCount = 0;
+      startConnection();
+    },
+    close: () => cancelPhase(),
+  };
+}

@@ -1,0 +1,53 @@
+import type { Device, Node } from '@sdc/contracts';
+import type { DeviceSummary, DirectoryEntry, NodeStoreState } from './node-store';
+import { reuseIfEqual } from './structural-sharing';
+
+type Directory = Pick<NodeStoreState, 'directory' | 'rooms'>;
+
+function buildEntry({ id, name, room, access, createdAt, devices }: Node): DirectoryEntry {
+  return {
+    id,
+    name,
+    room,
+    role: access.role,
+    createdAt,
+    devices: devices.map(({ name, displayName, type }) => ({ name, displayName, type })),
+  };
+}
+
+/** Neither field ever changes, so a tile keeps its position through renames and reports. */
+function compareEntries(first: DirectoryEntry, second: DirectoryEntry): number {
+  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
+  return first.id < second.id ? -1 : 1;
+}
+
+export function buildDirectory(previous: Directory, nodes: Iterable<Node>): Directory {
+  const previousEntries = new Map(previous.directory.map((entry) => [entry.id, entry]));
+  const directory = Array.from(nodes, (node) =>
+    reuseIfEqual(previousEntries.get(node.id), buildEntry(node)),
+  ).sort(compareEntries);
+  const rooms = [...new Set(directory.flatMap((entry) => entry.room ?? []))];
+  return {
+    directory: reuseIfEqual(previous.directory, directory),
+    rooms: reuseIfEqual(previous.rooms, rooms),
+  };
+}
+
+function isPoweredOn({ params, primaryParam }: Device): boolean {
+  return params.some(
+    ({ name, value, properties }) =>
+      value === true && name === primaryParam && properties.includes('write'),
+  );
+}
+
+export function summarizeDevices(nodes: Iterable<Node>): DeviceSummary {
+  const summary = { deviceCount: 0, poweredOnCount: 0, offlineCount: 0 };
+  for (const { devices, online } of nodes) {
+    for (const device of devices) {
+      summary.deviceCount += 1;
+      if (!online) summary.offlineCount += 1;
+      else if (isPoweredOn(device)) summary.poweredOnCount += 1;
+    }
+  }
+  return summary;
+}

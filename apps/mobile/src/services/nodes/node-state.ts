@@ -1,0 +1,73 @@
+import type { Node, ServerEventOfType } from '@sdc/contracts';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { applyReport } from './apply-report';
+import { buildDirectory, summarizeDevices } from './node-directory';
+import type { NodeStoreState } from './node-store';
+import { reuseIfEqual, reuseUnchangedParts } from './structural-sharing';
+
+export type NodeStateStore = StoreApi<NodeStoreState>;
+export type NodeEvent = ServerEventOfType<'params.reported' | 'node.updated' | 'node.removed'>;
+
+export function createNodeStateStore(): NodeStateStore {
+  return createStore<NodeStoreState>(() => ({
+    dataStatus: 'loading',
+    isServerReachable: true,
+    syncedAt: null,
+    nodesById: new Map(),
+    directory: [],
+    rooms: [],
+    summary: summarizeDevices([]),
+    pendingWrites: new Map(),
+    shareRequests: { incoming: [], outgoing: [] },
+    notifications: [],
+  }));
+}
+
+function setNodes(state: NodeStoreState, nodesById: Map<string, Node>): NodeStoreState {
+  const summary = reuseIfEqual(state.summary, summarizeDevices(nodesById.values()));
+  return { ...state, nodesById, summary };
+}
+
+function rebuildDirectory(state: NodeStoreState): NodeStoreState {
+  return { ...state, ...buildDirectory(state, state.nodesById.values()) };
+}
+
+/** Ignores `stateVersion`, which decreases when the server is restored from a backup. */
+export function replaceNodes(state: NodeStoreState, nodes: readonly Node[]): NodeStoreState {
+  const nodesById = new Map(
+    nodes.map((node) => [node.id, reuseUnchangedParts(state.nodesById.get(node.id), node)]),
+  );
+  return rebuildDirectory(setNodes(state, nodesById));
+}
+
+function applyNodeEvent(nodesById: Map<string, Node>, event: NodeEvent): void {
+  switch (event.type) {
+    case 'params.reported': {
+      const node = nodesById.get(event.nodeId);
+      if (node !== undefined && event.stateVersion > node.stateVersion) {
+        nodesById.set(node.id, applyReport(node, event));
+      }
+      return;
+    }
+    case 'node.updated': {
+      const node = nodesById.get(event.node.id);
+      if (node === undefined || event.node.stateVersion >= node.stateVersion) {
+        nodesById.set(event.node.id, reuseUnchangedParts(node, event.node));
+      }
+      return;
+    }
+    case 'node.removed':
+      nodesById.delete(event.nodeId);
+  }
+}
+
+export function applyNodeEvents(
+  state: NodeStoreState,
+  events: readonly NodeEvent[],
+): NodeStoreState {
+  const nodesById = new Map(state.nodesById);
+  for (const event of events) applyNodeEvent(nodesById, event);
+  const nextState = setNodes(state, nodesById);
+  const hasOnlyReports = events.every((event) => event.type === 'params.reported');
+  return hasOnlyReports ? nextState : rebuildDirectory(nextState);
+}

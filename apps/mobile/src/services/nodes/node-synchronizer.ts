@@ -1,0 +1,105 @@
+import type { ActivityEntry, ServerEvent } from '@sdc/contracts';
+import type { NodeApi } from '../gateway/server-gateway';
+import { ignoreError } from '../ignore-error';
+import type { Subscribe } from '../observable';
+import type { LifecycleEvent } from '../platform/app-platform';
+import type { UserSession } from '../session/session-scope';
+import { createEventProcessor, type EventProcessor } from './event-processor';
+import type { NodeStateStore } from './node-state';
+import type { NodeStore, WriteFailureEvent } from './node-store';
+import { createOptimisticWriter } from './optimistic-writer';
+import { createWriteTracker } from './write-tracker';
+
+interface NodeSynchronizerOptions {
+  store: NodeStateStore;
+  subscribeToLifecycle: Subscribe<LifecycleEvent>;
+  onWriteFailure: (event: WriteFailureEvent) => void;
+  onActivity: (entry: ActivityEntry | null) => void;
+}
+
+/** Keeps the store equal to the server's state for the duration of one session. */
+export interface NodeSynchronizer extends Pick<NodeStore, 'writeParam' | 'refreshNodes'> {
+  userId: string;
+  api: NodeApi;
+  processor: EventProcessor;
+  /** Fetches a node after a command whose response has no `stateVersion`. Never rejects. */
+  reloadNode: (nodeId: string) => Promise<void>;
+  /** Disconnects and empties the store. */
+  stop: () => void;
+}
+
+export function startNodeSynchronizer(
+  { userId, gateway }: UserSession,
+  { store, subscribeToLifecycle, onWriteFailure, onActivity }: NodeSynchronizerOptions,
+): NodeSynchronizer {
+  const { api } = gateway;
+  const processor = createEventProcessor(store, userId);
+  const tracker = createWriteTracker(api);
+  const writer = createOptimisticWriter(store, tracker, onWriteFailure);
+  const refreshResolvers: (() => void)[] = [];
+
+  function finishRefreshes() {
+    for (const resolve of refreshResolvers.splice(0)) resolve();
+  }
+
+  function handleEvent(event: ServerEvent) {
+    // An activity entry can accompany every report, so it must not flush the report batch.
+    if (event.type === 'activity.updated') {
+      onActivity(event.entry);
+      return;
+    }
+    processor.processEvent(event);
+    if (event.type === 'write.updated') tracker.handleWriteUpdate(event.write);
+    if (event.type === 'snapshot') {
+      tracker.pollOutcomes();
+      onActivity(null);
+      finishRefreshes();
+    }
+  }
+
+  function handleUnreachable() {
+    store.setState(({ dataStatus }) => ({
+      isServerReachable: false,
+      ...(dataStatus === 'live' && { dataStatus: 'cached', syncedAt: new Date().toISOString() }),
+    }));
+    finishRefreshes();
+  }
+
+  const stream = gateway.openEventStream({
+    onEvent: handleEvent,
+    onUnreachable: handleUnreachable,
+  });
+
+  const unsubscribeFromLifecycle = subscribeToLifecycle((event) => {
+    if (event === 'background') {
+      // Timers stop in the background, and the write must not be sent when the app resumes.
+      writer.flushDebouncedWrites();
+      return;
+    }
+    if (event === 'networkLost') handleUnreachable();
+    // Also without a network, since a server on loopback remains reachable.
+    stream.reconnect();
+  });
+
+  return {
+    userId,
+    api,
+    processor,
+    writeParam: writer.writeParam,
+    refreshNodes: () =>
+      new Promise((resolve) => {
+        refreshResolvers.push(resolve);
+        stream.reconnect();
+      }),
+    reloadNode: (nodeId) =>
+      api.getNode({ params: { nodeId } }).then(processor.applyNodeResponse, ignoreError),
+    stop() {
+      unsubscribeFromLifecycle();
+      stream.close();
+      processor.stop();
+      writer.cancelWrites();
+      finishRefreshes();
+      store.setState(store.getInitialState());
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import type { ParamValue, UiType } from '@sdc/contracts';
+import { createKeyedDebouncer } from './keyed-debouncer';
+import { getParamKey } from './node-selectors';
+import type { NodeStateStore } from './node-state';
+import type {
+  NodeStore,
+  ParamAddress,
+  PendingWrite,
+  WriteFailureEvent,
+  WriteOutcome,
+} from './node-store';
+import type { WriteTracker } from './write-tracker';
+import { validateWrite } from './write-validation';
+
+export const SLIDER_DEBOUNCE_MS = 300;
+const DEBOUNCED_UI_TYPES = new Set<UiType>(['slider', 'hue']);
+
+export interface OptimisticWriter extends Pick<NodeStore, 'writeParam'> {
+  flushDebouncedWrites: () => void;
+  cancelWrites: () => void;
+}
+
+/**
+ * A pending write overlays the reported value and never modifies it, so removing the overlay
+ * reverts a control to the latest report.
+ */
+export function createOptimisticWriter(
+  store: NodeStateStore,
+  tracker: WriteTracker,
+  onFailure: (event: WriteFailureEvent) => void,
+): OptimisticWriter {
+  const debouncer = createKeyedDebouncer(SLIDER_DEBOUNCE_MS);
+
+  function setPendingWrite(paramKey: string, pendingWrite: PendingWrite | null) {
+    const pendingWrites = new Map(store.getState().pendingWrites);
+    if (pendingWrite === null) pendingWrites.delete(paramKey);
+    else pendingWrites.set(paramKey, pendingWrite);
+    store.setState({ pendingWrites });
+  }
+
+  async function sendDebouncedWrite(
+    address: ParamAddress,
+    value: ParamValue,
+  ): Promise<WriteOutcome> {
+    if (!(await debouncer.waitForDelay(getParamKey(address)))) return { status: 'cancelled' };
+    const validation = validateWrite(store.getState(), address, value);
+    return validation.isValid
+      ? tracker.sendWrite(address, validation.value)
+      : { status: 'failed', failure: validation.failure };
+  }
+
+  return {
+    async writeParam(address, value, { isSilent = false } = {}) {
+      const validation = validateWrite(store.getState(), address, value);
+      if (!validation.isValid) {
+        if (!isSilent) onFailure({ address, value, failure: validation.failure });
+        return { status: 'failed', failure: validation.failure };
+      }
+
+      const paramKey = getParamKey(address);
+      const pendingWrite = { value: validation.value };
+      setPendingWrite(paramKey, pendingWrite);
+      const sendWrite = DEBOUNCED_UI_TYPES.has(validation.uiType)
+        ? sendDebouncedWrite
+        : tracker.sendWrite;
+      const outcome = await sendWrite(address, pendingWrite.value);
+
+      // Once a newer write exists, this one's outcome no longer describes the control.
+      if (store.getState().pendingWrites.get(paramKey) === pendingWrite) {
+        setPendingWrite(paramKey, null);
+        if (outcome.status === 'failed' && !isSilent)
+          onFailure({ address, value, failure: outcome.failure });
+      }
+      return outcome;
+    },
+    flushDebouncedWrites: debouncer.flushDelays,
+    cancelWrites() {
+      debouncer.cancelDelays();
+      tracker.cancelWrites();
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { PostHog } from 'posthog-react-native';
+import type { Subscribe } from '../observable';
+import type { ListableStorage } from '../storage/account-storage';
+import type { KeyValueStorage } from '../storage/stored-value';
+
+export type LifecycleEvent = 'foreground' | 'background' | 'networkChanged' | 'networkLost';
+
+/** Whether a request that failed earlier may succeed after `event`. */
+export function isRetryTrigger(event: LifecycleEvent): boolean {
+  return event === 'foreground' || event === 'networkChanged';
+}
+
+/** The differences between a phone and a browser. */
+export interface HostEnvironment {
+  /** The server that delivered the page; null on a phone. */
+  originUrl: string | null;
+  /** Identifies this client in the session list. */
+  clientName: string | undefined;
+  /** Null in a browser, which keeps the refresh token in an HttpOnly cookie. */
+  secureStorage: KeyValueStorage | null;
+  /** Delivers the storage key that another tab changed, or null if it cleared the storage. */
+  subscribeToStorageChanges: Subscribe<string | null>;
+}
+
+export interface AppPlatform extends HostEnvironment {
+  storage: ListableStorage;
+  subscribeToLifecycle: Subscribe<LifecycleEvent>;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  createWebSocket: (url: string) => WebSocket;
+  loadPostHog: () => Promise<{ PostHog: typeof PostHog }>;
+}

@@ -1,0 +1,47 @@
+import { PARAM_TYPES, SERVICE_TYPES, type Node } from '@sdc/contracts';
+import type { NodeSettings } from '@sdc/provisioning';
+import type { NodeStore, NodeStoreState } from '../nodes/node-store';
+
+/** Resolves once the node is online with its config, or with undefined at sign-out. */
+function waitForConfiguredNode({ state }: NodeStore, nodeId: string): Promise<Node | undefined> {
+  return new Promise((resolve) => {
+    function checkState({ nodesById }: NodeStoreState, previousState?: NodeStoreState) {
+      const node = nodesById.get(nodeId);
+      const isConfigured = node?.online === true && node.devices.length + node.services.length > 0;
+      const isCleared =
+        previousState !== undefined && nodesById === state.getInitialState().nodesById;
+      if (!isConfigured && !isCleared) return;
+      unsubscribe();
+      resolve(node);
+    }
+    const unsubscribe = state.subscribe(checkState);
+    checkState(state.getState());
+  });
+}
+
+/** Firmware defaults to Asia/Shanghai, in which the node's schedules would otherwise run. */
+async function writePhoneTimeZone(nodeStore: NodeStore, nodeId: string): Promise<void> {
+  const node = await waitForConfiguredNode(nodeStore, nodeId);
+  const service = node?.services.find(({ type }) => type === SERVICE_TYPES.time);
+  const param = service?.params.find(({ type }) => type === PARAM_TYPES.timeZone);
+  if (service === undefined || param === undefined) return;
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const address = { nodeId, deviceName: service.name, param: param.name };
+  await nodeStore.writeParam(address, timeZone, { isSilent: true });
+}
+
+/** Applies the name and room to a new node. The time zone follows once the node is online. */
+export async function configureNode(
+  nodeStore: NodeStore,
+  node: Node,
+  { name, room }: NodeSettings,
+): Promise<void> {
+  void writePhoneTimeZone(nodeStore, node.id);
+  if (name === undefined && room === undefined) return;
+  // A tile shows the device's name, so a node's only device is named too.
+  const devices =
+    name !== undefined && node.devices.length === 1
+      ? node.devices.map((device) => ({ name: device.name, displayName: name }))
+      : undefined;
+  await nodeStore.updateNode(node.id, { name, room, devices });
+}

@@ -1,0 +1,20 @@
+import type { ProvisioningDependencies } from '@sdc/provisioning';
+import type { Services } from '../services';
+import { configureNode } from './configure-node';
+
+/** Returns the input of the provisioning machine and of the batch queue. */
+export function buildProvisioningDependencies(
+  services: Services,
+  userId: string,
+): ProvisioningDependencies {
+  return {
+    userId,
+    connector: services.deviceConnector,
+    backend: services.provisioningBackend,
+    associationStore: services.associationStore,
+    claimedDeviceNames: services.claimedDeviceNames,
+    getRandomBytes: services.getRandomBytes,
+    configureNode: (node, settings) => configureNode(services.nodeStore, node, settings),
+    trackEvent: services.analytics.trackEvent,
+  };
+}

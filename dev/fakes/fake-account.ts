@@ -1,0 +1,151 @@
+import type {
+  ActivityEntry,
+  Node,
+  Notification,
+  ParamValues,
+  ServerEvent,
+  ShareRequest,
+} from '@sdc/contracts';
+import type {
+  EventStream,
+  EventStreamListener,
+} from '@sdc/mobile/src/services/gateway/server-gateway';
+import { applyReport } from '@sdc/mobile/src/services/nodes/apply-report';
+import { createApiError, type RequestRunner } from './fake-request';
+import { getTimestamp } from './relative-time';
+import { OWNER } from './sample-users';
+
+export interface AccountData {
+  nodes?: Node[];
+  /** The nodes that accepting an incoming request adds. */
+  offeredNodes?: Node[];
+  shareRequests?: ShareRequest[];
+  notifications?: Notification[];
+  activity?: ActivityEntry[];
+}
+
+/** One account's data in memory. Each change is published as the server would publish it. */
+export class FakeAccount {
+  readonly offeredNodes: Node[];
+  readonly requestsById: Map<string, ShareRequest>;
+  /** Newest first. */
+  readonly activity: ActivityEntry[];
+  private readonly nodesById: Map<string, Node>;
+  private notifications: Notification[];
+  private listener: EventStreamListener | null = null;
+  private isReachable = true;
+  private readonly reachabilityResolvers: (() => void)[] = [];
+
+  constructor(data: AccountData) {
+    this.nodesById = new Map(data.nodes?.map((node) => [node.id, node]));
+    this.requestsById = new Map(data.shareRequests?.map((request) => [request.id, request]));
+    this.offeredNodes = data.offeredNodes ?? [];
+    this.notifications = data.notifications ?? [];
+    this.activity = [...(data.activity ?? [])];
+  }
+
+  readonly runRequest: RequestRunner = (handleRequest) =>
+    this.isReachable
+      ? Promise.resolve().then(handleRequest)
+      : Promise.reject(createApiError('server_unreachable', "Can't reach the server"));
+
+  openEventStream(listener: EventStreamListener): EventStream {
+    this.listener = listener;
+    this.publishSnapshot();
+    return {
+      reconnect: () => this.publishSnapshot(),
+      close: () => {
+        this.listener = null;
+      },
+    };
+  }
+
+  publishEvent(event: ServerEvent): void {
+    if (!this.isReachable) return;
+    this.listener?.onEvent(event);
+    // A pong flushes the store's event batch, so that a test needs no timer.
+    this.listener?.onEvent({ type: 'pong' });
+  }
+
+  setServerReachable(isReachable: boolean): void {
+    this.isReachable = isReachable;
+    this.publishSnapshot();
+    if (isReachable) for (const resolve of this.reachabilityResolvers.splice(0)) resolve();
+  }
+
+  async waitUntilReachable(): Promise<void> {
+    if (!this.isReachable)
+      await new Promise<void>((resolve) => this.reachabilityResolvers.push(resolve));
+  }
+
+  getNode(nodeId: string): Node {
+    const node = this.nodesById.get(nodeId);
+    if (node === undefined)
+      throw createApiError('forbidden', "You don't have access to this device");
+    return node;
+  }
+
+  addNode(node: Node): void {
+    this.nodesById.set(node.id, node);
+    this.publishEvent({ type: 'node.updated', node });
+  }
+
+  updateNode(nodeId: string, fields: Partial<Node>): Node {
+    const node = this.getNode(nodeId);
+    this.addNode({ ...node, ...fields, stateVersion: node.stateVersion + 1 });
+    return this.getNode(nodeId);
+  }
+
+  setNodeOnline(nodeId: string, online: boolean): void {
+    this.updateNode(nodeId, { online, onlineChangedAt: getTimestamp() });
+  }
+
+  removeNode(nodeId: string): void {
+    this.nodesById.delete(nodeId);
+    this.publishEvent({ type: 'node.removed', nodeId });
+  }
+
+  reportValues(nodeId: string, values: ParamValues): void {
+    const node = this.getNode(nodeId);
+    const report = { stateVersion: node.stateVersion + 1, values, reportedAt: getTimestamp() };
+    this.nodesById.set(nodeId, applyReport(node, report));
+    this.publishEvent({ type: 'params.reported', nodeId, ...report });
+  }
+
+  saveShareRequest(shareRequest: ShareRequest): ShareRequest {
+    if (shareRequest.status === 'pending') this.requestsById.set(shareRequest.id, shareRequest);
+    else this.requestsById.delete(shareRequest.id);
+    this.publishEvent({ type: 'shareRequest.updated', shareRequest });
+    return shareRequest;
+  }
+
+  addNotification(notification: Notification): void {
+    this.notifications = [notification, ...this.notifications];
+    this.publishEvent({ type: 'notification.created', notification });
+  }
+
+  markNotificationsRead(ids: string[]): void {
+    this.notifications = this.notifications.map((notification) =>
+      ids.includes(notification.id) ? { ...notification, isRead: true } : notification,
+    );
+  }
+
+  addActivityEntry(entry: ActivityEntry): void {
+    this.activity.unshift(entry);
+    this.publishEvent({ type: 'activity.updated', entry });
+  }
+
+  private publishSnapshot(): void {
+    if (!this.isReachable) this.listener?.onUnreachable();
+    const requests = [...this.requestsById.values()];
+    this.publishEvent({
+      type: 'snapshot',
+      nodes: [...this.nodesById.values()],
+      shareRequests: {
+        incoming: requests.filter((request) => request.fromUserId !== OWNER.id),
+        outgoing: requests.filter((request) => request.fromUserId === OWNER.id),
+      },
+      notifications: this.notifications,
+    });
+  }
+}

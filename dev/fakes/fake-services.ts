@@ -1,0 +1,73 @@
+import { createNodeServices } from '@sdc/mobile/src/services/create-node-services';
+import { createNodeStateStore } from '@sdc/mobile/src/services/nodes/node-state';
+import { createEmitter } from '@sdc/mobile/src/services/observable';
+import { createFixedPermission } from '@sdc/mobile/src/services/permissions/fixed-permission';
+import type { LifecycleEvent } from '@sdc/mobile/src/services/platform/app-platform';
+import { createAssociationStore } from '@sdc/mobile/src/services/provisioning/association-store';
+import { createSearchPrefixStore } from '@sdc/mobile/src/services/provisioning/search-prefix-store';
+import { createWifiCredentialStore } from '@sdc/mobile/src/services/provisioning/wifi-credential-store';
+import type { Services } from '@sdc/mobile/src/services/services';
+import { createSessionScope } from '@sdc/mobile/src/services/session/session-scope';
+import type { ProvisioningAnalyticsEvent } from '@sdc/provisioning';
+import { FakeAccount, type AccountData } from './fake-account';
+import { createFakeAuthService } from './fake-auth-service';
+import { createFakeFileService } from './fake-file-service';
+import { createFakeGateway } from './fake-gateway';
+import { createFakeProvisioning } from './fake-provisioning';
+import { createFakePushService } from './fake-push-service';
+import { createFakeServerService, type FakeServerOptions } from './fake-server-service';
+import { FakeWrites } from './fake-writes';
+import { createMemoryStorage } from './memory-storage';
+
+export interface FakeServicesOptions extends AccountData {
+  isSignedIn?: boolean;
+  server?: FakeServerOptions;
+}
+
+/**
+ * Builds in-memory services and the controls that tests use. The `NodeStore` is the app's own,
+ * over an in-memory gateway, and has its snapshot when this function returns.
+ */
+export function createFakeServices({
+  isSignedIn = true,
+  server,
+  ...data
+}: FakeServicesOptions = {}) {
+  const account = new FakeAccount(data);
+  const writes = new FakeWrites(account);
+  const gateway = createFakeGateway(account, writes);
+  const authService = createFakeAuthService(account.runRequest, { isSignedIn });
+  const lifecycle = createEmitter<LifecycleEvent>();
+  const trackedEvents: ProvisioningAnalyticsEvent[] = [];
+  const permission = createFixedPermission('available');
+  const sessionScope = createSessionScope();
+
+  function synchronizeSession() {
+    const { user } = authService.state.getState();
+    sessionScope.setSession(
+      user && { userId: user.id, accountKey: user.email, gateway, storage: createMemoryStorage() },
+    );
+  }
+  synchronizeSession();
+  authService.state.subscribe(synchronizeSession);
+
+  const services = {
+    ...createNodeServices(createNodeStateStore(), sessionScope, lifecycle.subscribe),
+    ...createFakeProvisioning(account),
+    serverService: createFakeServerService(server),
+    authService,
+    pushService: createFakePushService(),
+    fileService: createFakeFileService(),
+    analytics: { trackEvent: (event) => trackedEvents.push(event) },
+    associationStore: createAssociationStore(sessionScope),
+    wifiCredentialStore: createWifiCredentialStore(createMemoryStorage(), sessionScope),
+    searchPrefixStore: createSearchPrefixStore(createMemoryStorage()),
+    claimedDeviceNames: new Set<string>(),
+    getRandomBytes: (byteCount) =>
+      Uint8Array.from({ length: byteCount }, () => Math.random() * 256),
+    transportPermissions: { ble: permission, softap: permission, openWifiSettings: null },
+    cameraPermission: permission,
+  } satisfies Services;
+
+  return { services, account, writes, gateway, trackedEvents, emitLifecycleEvent: lifecycle.emit };
+}

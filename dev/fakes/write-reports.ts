@@ -1,0 +1,46 @@
+import {
+  PARAM_TYPES,
+  sceneOperationSchema,
+  scheduleOperationSchema,
+  type Node,
+  type ParamValues,
+  type Scene,
+  type SceneOperation,
+  type Schedule,
+  type ScheduleOperation,
+  type WriteRequest,
+} from '@sdc/contracts';
+import { findByName } from '@sdc/mobile/src/services/nodes/node-selectors';
+
+type Entry = Scene | Schedule;
+
+function applyOperation(entries: Entry[], request: SceneOperation | ScheduleOperation): Entry[] {
+  if (request.operation === 'add') {
+    const { operation, ...entry } = request;
+    return [...entries, 'triggers' in entry ? { ...entry, enabled: true } : entry];
+  }
+  const { operation, ...fields } = request;
+  if (operation === 'remove') return entries.filter((entry) => entry.id !== fields.id);
+  const isToggle = operation === 'enable' || operation === 'disable';
+  const changes = isToggle ? { enabled: operation === 'enable' } : fields;
+  return entries.map((entry) => (entry.id === fields.id ? { ...entry, ...changes } : entry));
+}
+
+/** Returns the reports with which `node` answers `write`. */
+export function buildWriteReports(node: Node, write: WriteRequest): ParamValues[] {
+  const { deviceName, param: paramName, value } = write;
+  const param = findByName(findByName(node.services, deviceName)?.params, paramName);
+  if (param?.type !== PARAM_TYPES.scenes && param?.type !== PARAM_TYPES.schedules) {
+    return [{ [deviceName]: { [paramName]: value } }];
+  }
+
+  const schema = param.type === PARAM_TYPES.scenes ? sceneOperationSchema : scheduleOperationSchema;
+  let entries = param.value as Entry[];
+  const actions: ParamValues[] = [];
+  for (const request of schema.array().parse(value)) {
+    entries = applyOperation(entries, request);
+    const entry = entries.find(({ id }) => id === request.id);
+    if (request.operation === 'activate' && entry !== undefined) actions.push(entry.action);
+  }
+  return [...actions, { [deviceName]: { [paramName]: entries } }];
+}

@@ -1,5 +1,6 @@
 import { urlToHttpOptions } from 'node:url';
 import { parseSettings, type Environment } from './parse-settings';
+import type { Settings } from './settings-schema';
 
 export interface DatabaseConfig {
   url: string;
@@ -32,13 +33,20 @@ export interface Config {
   webAppDirectory: string | null;
 }
 
+function resolvePublicUrl({ PUBLIC_URL, PORT, HTTPS_PORT }: Settings): string {
+  const url = new URL(PUBLIC_URL ?? `http://localhost:${PORT}`);
+  // With HTTPS_PORT, a plain HTTP address only redirects.
+  if (HTTPS_PORT === undefined || url.protocol === 'https:') return url.origin;
+  return new URL(`https://${url.hostname}:${HTTPS_PORT}`).origin;
+}
+
 /** Throws a `ConfigError` that names every invalid setting. */
 export function loadConfig(environment: Environment): Config {
   const settings = parseSettings(environment);
   const { TLS_CERT_FILE: certificatePath, TLS_KEY_FILE: keyPath } = settings;
   const { SMTP_URL: smtpUrl, MAIL_FROM: from } = settings;
   const { POSTHOG_KEY: posthogKey, POSTHOG_HOST: posthogHost } = settings;
-  const publicUrl = settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`;
+  const publicUrl = resolvePublicUrl(settings);
   // Unlike URL.hostname, this omits the brackets of an IPv6 address.
   const publicHost = String(urlToHttpOptions(new URL(publicUrl)).hostname);
   return {

@@ -2,9 +2,11 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
 import Cursor from 'pg-cursor';
 import type { AccountTables } from './tables/account-tables';
+import type { HistoryTables } from './tables/history-tables';
 import type { IdentityTables } from './tables/identity-tables';
+import type { NodeTables } from './tables/node-tables';
 
-export interface Tables extends AccountTables, IdentityTables {
+export interface Tables extends AccountTables, IdentityTables, NodeTables, HistoryTables {
   migrations: { name: string };
 }
 

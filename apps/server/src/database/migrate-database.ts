@@ -4,10 +4,14 @@ import { acquireAdvisoryLock } from './advisory-lock';
 import type { Database } from './database';
 import * as accounts from './migrations/001-accounts';
 import * as identities from './migrations/002-identities';
+import * as nodes from './migrations/003-nodes';
+import * as history from './migrations/005-history';
 
 const MIGRATIONS = new Map<string, Migration>([
   ['001-accounts', accounts],
   ['002-identities', identities],
+  ['003-nodes', nodes],
+  ['005-history', history],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

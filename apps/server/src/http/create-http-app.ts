@@ -4,6 +4,7 @@ import { ServiceError } from '../infrastructure/service-error';
 import { registerApiReference } from './api-reference';
 import { registerAuthentication, type AccessTokenAuthenticator } from './authentication';
 import { sendError } from './error-handler';
+import { registerHttpsRedirect } from './https-redirect';
 import { registerJsonBodyParser } from './json-body-parser';
 import { registerMetrics } from './metrics';
 import type { HttpApp } from './register-endpoint';
@@ -14,11 +15,16 @@ import { registerWebApp } from './web-app';
 const MAX_BODY_BYTE_COUNT = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 
-/** Creates the app with the behaviour that all routes share, and with no route. */
+export interface RouteAddress {
+  method: string;
+  url: string;
+}
+
+/** Creates the app with the behaviour that all routes share, and the routes that belong to no layer. */
 export async function createHttpApp(
-  { config, logger }: Infrastructure,
+  { config, logger, metrics }: Infrastructure,
   authenticateAccessToken: AccessTokenAuthenticator,
-): Promise<HttpApp> {
+): Promise<{ app: HttpApp; routes: RouteAddress[] }> {
   const loggerInstance: HttpApp['log'] = logger;
   const app = fastify({
     loggerInstance,
@@ -33,22 +39,21 @@ export async function createHttpApp(
     // The layers run until the last request has ended, so none has to be refused.
     return503OnClosing: false,
   });
+  const routes: RouteAddress[] = [];
+  app.addHook('onRoute', ({ method: methods, url }) => {
+    routes.push(...[methods].flat().map((method) => ({ method, url })));
+  });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(({ method, url }) => {
     throw new ServiceError('route_not_found', `Route not found: method=${method}, url=${url}`);
   });
   registerJsonBodyParser(app);
   registerAuthentication(app, authenticateAccessToken);
+  if (config.httpsPort !== null) registerHttpsRedirect(app, config.publicUrl);
   await registerSecurityHeaders(app, config);
-  return app;
-}
 
-/** Adds the routes that belong to no layer. */
-export async function registerServerRoutes(
-  app: HttpApp,
-  { config, metrics }: Infrastructure,
-): Promise<void> {
   registerApiReference(app);
   if (config.metricsToken !== null) registerMetrics(app, metrics, config.metricsToken);
   if (config.webAppDirectory !== null) await registerWebApp(app, config.webAppDirectory);
+  return { app, routes };
 }

@@ -1,28 +1,9 @@
 import { once } from 'node:events';
-import { createServer, type AddressInfo, type Server, type Socket } from 'node:net';
-import { ConfigError } from '../config/config-error';
-import { getErrorMessage } from '../infrastructure/error-message';
+import { createServer, type AddressInfo, type Socket } from 'node:net';
+import type { Logger } from 'pino';
 
 /** Holds the connection attempts of thousands of nodes after a restart. */
 const BACKLOG_SIZE = 4096;
-
-export interface ListenAddress {
-  settingName: string;
-  host: string;
-  port: number;
-}
-
-/** Returns the bound port, which the system chooses if `address.port` is 0. */
-export async function bindServer(server: Server, address: ListenAddress): Promise<number> {
-  const { settingName, host, port } = address;
-  try {
-    await once(server.listen({ host, port, backlog: BACKLOG_SIZE }), 'listening');
-  } catch (error) {
-    const problem = `${settingName} cannot be opened on HOST: reason=${getErrorMessage(error)}`;
-    throw new ConfigError([problem], { cause: error });
-  }
-  return (server.address() as AddressInfo).port;
-}
 
 export interface TcpListener {
   port: number;
@@ -32,7 +13,8 @@ export interface TcpListener {
 }
 
 export async function openTcpListener(
-  address: ListenAddress,
+  address: { host: string; port: number },
+  logger: Logger,
   handleConnection: (socket: Socket) => void,
 ): Promise<TcpListener> {
   const sockets = new Set<Socket>();
@@ -43,8 +25,10 @@ export async function openTcpListener(
     sockets.add(socket.on('close', removeSocket).on('error', removeSocket));
     handleConnection(socket);
   });
+  await once(server.listen({ ...address, backlog: BACKLOG_SIZE }), 'listening');
+  server.on('error', (error) => logger.error({ err: error }, 'Accepting a connection failed'));
   return {
-    port: await bindServer(server, address),
+    port: (server.address() as AddressInfo).port,
     closePort: () => server.close(),
     destroyConnections: () => sockets.forEach((socket) => socket.destroy()),
   };

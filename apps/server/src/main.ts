@@ -1,0 +1,27 @@
+import { join } from 'node:path';
+import closeWithGrace from 'close-with-grace';
+import { loadConfig } from './config/config';
+import { ConfigError } from './config/config-error';
+import { readEnvironment } from './config/read-environment';
+import { createLogger } from './infrastructure/logger';
+import { startServer } from './start-server';
+
+/** Shorter than the 10 s after which Docker sends SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 9000;
+const DEFAULT_SETTINGS = { WEB_APP_DIRECTORY: join(import.meta.dirname, '../../mobile/dist') };
+
+try {
+  const config = loadConfig({ ...DEFAULT_SETTINGS, ...readEnvironment() });
+  const logger = createLogger(config.logLevel);
+  const server = await startServer(config, { logger });
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
+    logger[err ? 'fatal' : 'info']({ err, signal }, 'Server stopping');
+    await server.stop();
+  });
+} catch (error) {
+  if (!(error instanceof ConfigError)) throw error;
+  console.error(
+    `${error.message}\nSettings are read from the environment and from .env; see docs/operations.md.`,
+  );
+  process.exitCode = 1;
+}

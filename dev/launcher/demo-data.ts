@@ -1,0 +1,88 @@
+import { ApiError } from '@sdc/contracts';
+import type { ModelName } from '../simulator/models/models';
+import { BOARD_MODELS } from '../simulator/models/models';
+import type { BoardOptions } from '../simulator/simulator';
+import { provisionBoard } from '../stack/provision-board';
+import type { Stack } from '../stack/start-stack';
+import type { UserCredentials, UserSession } from '../stack/user-session';
+import { publishSampleHistory } from './sample-history';
+
+export const OWNER_ACCOUNT = { email: 'owner@example.com', password: 'demo-password-1' };
+export const GUEST_ACCOUNT = { email: 'guest@example.com', password: 'demo-password-1' };
+
+interface DemoNode {
+  /** Fixed, so that a board that is created again gets its earlier node id, not a second node. */
+  macAddress: string;
+  model: ModelName;
+  name: string;
+  room: string;
+  isShared?: boolean;
+}
+
+const OWNER_NODES: DemoNode[] = [
+  {
+    macAddress: '020000D00001',
+    model: 'light',
+    name: 'Floor lamp',
+    room: 'Living room',
+    isShared: true,
+  },
+  { macAddress: '020000D00002', model: 'fan', name: 'Ceiling fan', room: 'Bedroom' },
+  { macAddress: '020000D00003', model: 'switch', name: 'Coffee maker', room: 'Kitchen' },
+  { macAddress: '020000D00004', model: 'sensor', name: 'Greenhouse', room: 'Garden' },
+  { macAddress: '020000D00005', model: 'all-controls', name: 'Irrigation', room: 'Garden' },
+];
+
+const UNPROVISIONED_BOARDS: BoardOptions[] = [
+  { model: 'light' },
+  { model: 'switch', profile: 'arduino' },
+  { model: 'fan', transport: 'softap' },
+  { model: 'sensor', profile: 'arduino', transport: 'softap' },
+  { model: 'multi-device' },
+  { model: 'all-controls' },
+];
+
+async function openAccount(stack: Stack, credentials: UserCredentials): Promise<UserSession> {
+  try {
+    return await stack.signInUser(credentials);
+  } catch (error) {
+    if (error instanceof ApiError && error.status === 401) return stack.createUser(credentials);
+    throw error;
+  }
+}
+
+async function addDemoNode(
+  stack: Stack,
+  owner: UserSession,
+  guest: UserSession,
+  demoNode: DemoNode,
+) {
+  const { macAddress, model, name, room, isShared } = demoNode;
+  const board = await stack.simulator.addBoard({ model, macAddress });
+  const devices = BOARD_MODELS[model].devices.map((device) => ({
+    name: device.name,
+    displayName: name,
+  }));
+  const node = await provisionBoard(owner, board, { name, room, devices });
+
+  // As after provisioning in the app. The POSIX string remains if the firmware lacks the name.
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  board.node.applyWrite(JSON.stringify({ Time: { 'TZ-POSIX': 'UTC0' } }));
+  board.node.applyWrite(JSON.stringify({ Time: { TZ: timeZone } }));
+  publishSampleHistory(board);
+
+  if (!isShared || node.secondaryUserIds.includes(guest.id)) return;
+  const { incoming } = await guest.api.listShareRequests();
+  const { id } =
+    incoming.find(({ nodeIds }) => nodeIds.includes(node.id)) ??
+    (await owner.api.createShareRequest({ body: { nodeIds: [node.id], toEmail: guest.email } }));
+  await guest.api.acceptShareRequest({ params: { id } });
+}
+
+/** Creates the demo accounts and boards through the public API, reusing what the database has. */
+export async function createDemoData(stack: Stack): Promise<void> {
+  const owner = await openAccount(stack, OWNER_ACCOUNT);
+  const guest = await openAccount(stack, GUEST_ACCOUNT);
+  for (const options of UNPROVISIONED_BOARDS) await stack.simulator.addBoard(options);
+  await Promise.all(OWNER_NODES.map((demoNode) => addDemoNode(stack, owner, guest, demoNode)));
+}

@@ -1,0 +1,17 @@
+import { startMetro } from '../stack/expo-cli';
+import { readHostSetting, readPortSetting } from './listen-address';
+import { runLauncher } from './run-launcher';
+
+await runLauncher(async (signal) => {
+  const { host, publicHost, isLanEnabled } = readHostSetting();
+  const port = await readPortSetting('PORT', 8082, host);
+  const metro = await startMetro({
+    port,
+    isLanEnabled,
+    environment: { EXPO_PUBLIC_DEMO: '1' },
+    signal,
+  });
+
+  console.log(`\n  Demo, on sample data: http://${publicHost}:${port}\n  Press Ctrl-C to stop.\n`);
+  await metro.exit;
+});

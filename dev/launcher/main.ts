@@ -1,0 +1,64 @@
+import { fileURLToPath } from 'node:url';
+import { pino } from 'pino';
+import createPrettyStream from 'pino-pretty';
+import { REALISTIC_DELAYS } from '../simulator/board/delays';
+import { getDatabaseUrl } from '../stack/database-schema';
+import { startMetro } from '../stack/expo-cli';
+import { startStack, type Stack } from '../stack/start-stack';
+import { GUEST_ACCOUNT, OWNER_ACCOUNT } from './demo-data';
+import { readHostSetting, readPortSetting } from './listen-address';
+import { prepareDatabase } from './prepare-database';
+import { restoreBoards } from './restore-boards';
+import { runLauncher } from './run-launcher';
+
+const CACHE_DIRECTORY = fileURLToPath(new URL('../.cache', import.meta.url));
+const SAVE_INTERVAL_MS = 1000;
+
+function printAddresses(stack: Stack): void {
+  console.log(`
+  App            ${stack.url}
+  Simulator      ${stack.simulatorUrl}
+  Mail inbox     ${stack.mailUrl}
+  MQTT           mqtts://localhost:${stack.mqttPort}
+
+  Demo account   ${OWNER_ACCOUNT.email}  ${OWNER_ACCOUNT.password}
+  Its guest      ${GUEST_ACCOUNT.email}  ${GUEST_ACCOUNT.password}
+
+  The app is bundled when you first open it. Press Ctrl-C to stop.
+`);
+}
+
+await runLauncher(async (signal) => {
+  const { host, publicHost, isLanEnabled } = readHostSetting();
+  const port = await readPortSetting('PORT', 3000, host);
+  const mqttPort = await readPortSetting('MQTT_PORT', 8883, '127.0.0.1');
+  await prepareDatabase(getDatabaseUrl());
+
+  const metro = await startMetro({ isLanEnabled, signal });
+  const logger = pino(
+    { level: process.env.LOG_LEVEL || 'warn' },
+    createPrettyStream({ sync: true }),
+  );
+  const stack = await startStack({
+    schemaName: 'dev',
+    host,
+    publicHost,
+    port,
+    mqttPort,
+    preferredMailPort: 1080,
+    metroUrl: metro.url,
+    delays: REALISTIC_DELAYS,
+    serverOverrides: { logger },
+  });
+  try {
+    const saveBoards = await restoreBoards(stack, CACHE_DIRECTORY);
+    const saveTimer = setInterval(saveBoards, SAVE_INTERVAL_MS);
+    if (!signal.aborted) printAddresses(stack);
+    await metro.exit.finally(() => {
+      clearInterval(saveTimer);
+      saveBoards();
+    });
+  } finally {
+    await stack.stop();
+  }
+});

@@ -1,0 +1,16 @@
+import type { SocketOpener } from '../mqtt/broker-socket';
+import type { FaultInjector } from '../provisioning/fault-injector';
+import type { BoardClock } from './board-clock';
+import type { BoardDelays } from './delays';
+import type { Flash } from './flash';
+import type { SimulatedNetwork } from './wifi-networks';
+
+/** The hardware and surroundings of one board, which outlast a boot. */
+export interface BoardContext {
+  flash: Flash;
+  clock: BoardClock;
+  delays: BoardDelays;
+  faults: FaultInjector;
+  networks: SimulatedNetwork[];
+  openSocket: SocketOpener;
+}

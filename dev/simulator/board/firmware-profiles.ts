@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+/** The build options and version differences of RainMaker firmware that a client can observe. */
+export const firmwareSchema = z.object({
+  securityVersion: z.literal([0, 1, 2]),
+  /** 0 keeps the IV of security 2 constant; 1 increments it after every message. */
+  securityPatchVersion: z.literal([0, 1]),
+  /** ESP-IDF 4 omits `sec_ver` from `proto-ver`. */
+  reportsSecurityVersion: z.boolean(),
+  hasPop: z.boolean(),
+  hasWifiScan: z.boolean(),
+  hasProvCtrl: z.boolean(),
+  qrFormat: z.enum(['json', 'compact']),
+  associationMethod: z.enum(['challenge', 'secret']),
+  keyType: z.enum(['ec', 'rsa']),
+  wifiAttemptCount: z.int(),
+  resetsAfterWifiFailure: z.boolean(),
+  maxFailedHandshakeCount: z.int().nullable(),
+  provisioningTimeoutMs: z.int().nullable(),
+  /** Time from joining Wi-Fi until provisioning stops, if no client reads the status. */
+  provisioningStopDelayMs: z.int(),
+  /** Basic ingest prefixes published topics with `$aws/rules/<rule>/`. */
+  usesBasicIngest: z.boolean(),
+  /** Before RainMaker 2.0.0, a bool accepts 1 and 0, and a float can print as `nan` or `inf`. */
+  hasLenientJson: z.boolean(),
+});
+export type Firmware = z.infer<typeof firmwareSchema>;
+
+const ESP_IDF: Firmware = {
+  securityVersion: 2,
+  securityPatchVersion: 1,
+  reportsSecurityVersion: true,
+  hasPop: true,
+  hasWifiScan: true,
+  hasProvCtrl: true,
+  qrFormat: 'json',
+  associationMethod: 'challenge',
+  keyType: 'ec',
+  wifiAttemptCount: 3,
+  resetsAfterWifiFailure: true,
+  maxFailedHandshakeCount: 5,
+  provisioningTimeoutMs: 30 * 60_000,
+  provisioningStopDelayMs: 30_000,
+  usesBasicIngest: true,
+  hasLenientJson: false,
+};
+
+const ARDUINO: Firmware = {
+  ...ESP_IDF,
+  securityVersion: 1,
+  securityPatchVersion: 0,
+  associationMethod: 'secret',
+  keyType: 'rsa',
+  wifiAttemptCount: 1,
+  resetsAfterWifiFailure: false,
+  maxFailedHandshakeCount: null,
+  provisioningTimeoutMs: null,
+  provisioningStopDelayMs: 10_000,
+  hasLenientJson: true,
+};
+
+export const profileNameSchema = z.enum(['esp-idf', 'arduino', 'esp-idf-4']);
+export type ProfileName = z.infer<typeof profileNameSchema>;
+
+export const FIRMWARE_PROFILES: Record<ProfileName, Firmware> = {
+  'esp-idf': ESP_IDF,
+  arduino: ARDUINO,
+  'esp-idf-4': {
+    ...ARDUINO,
+    reportsSecurityVersion: false,
+    hasProvCtrl: false,
+    usesBasicIngest: false,
+  },
+};

@@ -1,0 +1,76 @@
+import { randomBytes } from 'node:crypto';
+import { z } from 'zod';
+import { modelNameSchema, type ModelName } from '../models/models';
+import {
+  FIRMWARE_PROFILES,
+  firmwareSchema,
+  profileNameSchema,
+  type Firmware,
+  type ProfileName,
+} from './firmware-profiles';
+
+export const transportSchema = z.enum(['ble', 'softap']);
+
+const credentialsSchema = z.object({
+  nodeId: z.string(),
+  mqttHost: z.string(),
+  certificatePem: z.string(),
+  privateKeyPem: z.string(),
+});
+export type NodeCredentials = z.infer<typeof credentialsSchema>;
+
+/** The NVS partition, which a factory reset erases. */
+const nvsSchema = z.object({
+  wifi: z.object({ ssid: z.string(), password: z.string() }).optional(),
+  userId: z.string().optional(),
+  /** Values of persistent params, by `<device name>.<param name>`. */
+  params: z.record(z.string(), z.union([z.boolean(), z.number(), z.string()])),
+});
+
+/** Everything that a board keeps without power. */
+export const flashSchema = z.object({
+  model: modelNameSchema,
+  profile: profileNameSchema,
+  firmware: firmwareSchema,
+  transport: transportSchema,
+  macAddress: z.string(),
+  pop: z.string().nullable(),
+  /** The `fctry` partition, which a factory reset keeps. */
+  credentials: credentialsSchema.optional(),
+  nvs: nvsSchema,
+});
+export type Flash = z.infer<typeof flashSchema>;
+
+export interface FlashOptions {
+  model?: ModelName;
+  profile?: ProfileName;
+  /** Departures from the profile, such as `{ securityVersion: 0 }` or `{ hasWifiScan: false }`. */
+  firmware?: Partial<Firmware>;
+  transport?: Flash['transport'];
+  macAddress?: string;
+  pop?: string;
+  credentials?: NodeCredentials;
+}
+
+export function createFlash({
+  model = 'light',
+  profile = 'esp-idf',
+  firmware: firmwareOverrides,
+  transport = 'ble',
+  macAddress = `02${randomBytes(5).toString('hex').toUpperCase()}`,
+  pop = randomBytes(4).toString('hex'),
+  credentials,
+}: FlashOptions = {}): Flash {
+  const firmware = { ...FIRMWARE_PROFILES[profile], ...firmwareOverrides };
+  const hasPop = firmware.hasPop && firmware.securityVersion !== 0;
+  return {
+    model,
+    profile,
+    firmware,
+    transport,
+    macAddress,
+    pop: hasPop ? pop : null,
+    credentials,
+    nvs: { params: {} },
+  };
+}

@@ -1,0 +1,48 @@
+import type { ParamDefinition, ParamWrite } from '../node/definitions';
+import type { DeviceState } from '../node/device-state';
+import type { RainMakerNode } from '../node/rainmaker-node';
+
+type ParamOptions = Omit<ParamDefinition, 'name' | 'properties'>;
+
+export function defineWritableParam(name: string, options: ParamOptions): ParamDefinition {
+  return { name, properties: ['read', 'write'], ...options };
+}
+
+export function defineNameParam(initialValue: string): ParamDefinition {
+  return defineWritableParam('Name', {
+    type: 'esp.param.name',
+    dataType: 'string',
+    initialValue,
+    isPersistent: true,
+  });
+}
+
+export function definePowerParam(initialValue: boolean): ParamDefinition {
+  return defineWritableParam('Power', {
+    type: 'esp.param.power',
+    dataType: 'bool',
+    uiType: 'esp.ui.toggle',
+    initialValue,
+  });
+}
+
+export function defineSliderParam(
+  name: 'Brightness' | 'Hue' | 'Saturation' | 'Speed',
+  { max, initialValue }: { max: number; initialValue: number },
+): ParamDefinition {
+  return defineWritableParam(name, {
+    type: `esp.param.${name.toLowerCase()}`,
+    dataType: 'int',
+    bounds: { min: 0, max, step: 1 },
+    uiType: name === 'Hue' ? 'esp.ui.hue-slider' : 'esp.ui.slider',
+    initialValue,
+  });
+}
+
+export function acceptWrite({ paramName, value }: ParamWrite, device: DeviceState): void {
+  device.updateValue(paramName, value);
+}
+
+export function togglePower(node: RainMakerNode, deviceName: string): void {
+  node.reportValue(deviceName, 'Power', !node.getDevice(deviceName).getValue('Power'));
+}

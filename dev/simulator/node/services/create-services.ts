@@ -1,0 +1,47 @@
+import { randomBytes } from 'node:crypto';
+import type { BoardModel, DeviceDefinition } from '../definitions';
+import { createSceneService } from './scene-service';
+import { createScheduleService } from './schedule-service';
+import { createSystemService, type SystemActions } from './system-service';
+import { createTimeService } from './time-service';
+
+const SERVICE_FACTORIES = {
+  time: createTimeService,
+  schedule: createScheduleService,
+  scenes: createSceneService,
+  system: createSystemService,
+};
+
+/** Control over the LAN is not simulated; the service is declared because it reports a secret. */
+function createLocalControlService(): DeviceDefinition {
+  return {
+    name: 'Local Control',
+    type: 'esp.service.local_control',
+    params: [
+      {
+        name: 'POP',
+        type: 'esp.param.local_control_pop',
+        dataType: 'string',
+        properties: ['read'],
+        initialValue: randomBytes(4).toString('hex'),
+        isPersistent: true,
+      },
+      {
+        name: 'Type',
+        type: 'esp.param.local_control_type',
+        dataType: 'int',
+        properties: ['read'],
+        initialValue: 2,
+      },
+    ],
+    handleBoot: (service) => service.updateValue('POP', service.getValue('POP')),
+  };
+}
+
+export function createServices(
+  model: BoardModel,
+  systemActions: SystemActions,
+): DeviceDefinition[] {
+  const services = model.services.map((name) => SERVICE_FACTORIES[name](systemActions));
+  return [...services, createLocalControlService()];
+}

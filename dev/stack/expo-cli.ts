@@ -1,0 +1,52 @@
+import { execaNode } from 'execa';
+import getPort from 'get-port';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import waitUntil from 'p-wait-for';
+
+const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+// The CLI runs without a shell or an npx wrapper, so that killing it stops Metro on every platform.
+const runExpoCli = execaNode({
+  cwd: DEV_DIRECTORY,
+  nodeOptions: [],
+  ipc: false,
+  stdin: 'ignore',
+  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
+});
+
+interface MetroOptions {
+  /** Default: 8081 if it is free, otherwise any free port. */
+  port?: number;
+  isLanEnabled: boolean;
+  environment?: Record<string, string>;
+  signal: AbortSignal;
+}
+
+/** Starts Metro for the dev entry. `exit` resolves after `signal` aborts, and rejects on a crash. */
+export async function startMetro({ port, isLanEnabled, environment, signal }: MetroOptions) {
+  const metroPort = port ?? (await getPort({ port: 8081 }));
+  const url = `http://localhost:${metroPort}`;
+  const exit = runExpoCli(
+    EXPO_CLI_PATH,
+    ['start', isLanEnabled ? '--lan' : '--localhost', '--port', String(metroPort)],
+    { env: environment, stdout: 'inherit', stderr: 'inherit', cancelSignal: signal, reject: false },
+  ).then(({ exitCode }) => {
+    if (!signal.aborted) throw new Error(`Metro stopped: exitCode=${String(exitCode)}`);
+  });
+
+  const isListening = () =>
+    fetch(`${url}/status`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  await Promise.race([exit, waitUntil(() => signal.aborted || isListening(), { interval: 200 })]);
+  signal.throwIfAborted();
+  return { url, exit };
+}
+
+/** Builds the dev entry for the web, as `npm run build` builds the production entry. */
+export async function exportWebApp(outputDirectory: string): Promise<void> {
+  await runExpoCli(EXPO_CLI_PATH, ['export', '--platform', 'web', '--output-dir', outputDirectory]);
+}

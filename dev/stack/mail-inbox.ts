@@ -1,0 +1,56 @@
+import getPort from 'get-port';
+import { MailDev } from 'maildev';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import waitUntil from 'p-wait-for';
+
+const MAIL_TIMEOUT_MS = 15_000;
+
+export type MailInbox = Awaited<ReturnType<typeof startMailInbox>>;
+
+/** Starts an SMTP server on loopback that delivers nothing, with a web page on `webHost`. */
+export async function startMailInbox(webHost: string, preferredWebPort?: number) {
+  const mailDirectory = await mkdtemp(join(tmpdir(), 'sdc-mail-'));
+  const webPort = await getPort({ port: preferredWebPort });
+  const mailDev = new MailDev({
+    ip: '127.0.0.1',
+    smtp: 0,
+    webIp: webHost,
+    web: webPort,
+    mailDirectory,
+    silent: true,
+  });
+  const { smtp, storage } = await mailDev.start();
+  const readMailIds = new Set<string>();
+
+  async function takeUnreadCode(email: string): Promise<string | undefined> {
+    const mails = (await storage.getAll())
+      .filter(({ id, to }) => !readMailIds.has(id) && to.some(({ address }) => address === email))
+      .sort((first, second) => Number(second.time) - Number(first.time));
+    for (const { id } of mails) readMailIds.add(id);
+    return mails.flatMap(({ text }) => text?.match(/(?<![\w-])\d{6}(?![\w@-])/) ?? [])[0];
+  }
+
+  return {
+    smtpUrl: `smtp://127.0.0.1:${smtp.getAddress().port}`,
+    webPort,
+
+    /** Waits for a code that was mailed to `email` and not read yet, and returns the newest. */
+    readMailedCode: (email: string) =>
+      waitUntil(
+        async () => {
+          const code = await takeUnreadCode(email);
+          return code !== undefined && waitUntil.resolveWith(code);
+        },
+        {
+          timeout: { milliseconds: MAIL_TIMEOUT_MS, message: `No code was mailed: email=${email}` },
+        },
+      ),
+
+    async stop() {
+      await mailDev.stop();
+      await rm(mailDirectory, { recursive: true, force: true });
+    },
+  };
+}

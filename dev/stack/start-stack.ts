@@ -1,0 +1,151 @@
+import { loadConfig } from '@sdc/server/config/config';
+import { startServer } from '@sdc/server/start-server';
+import getPort from 'get-port';
+import { randomBytes } from 'node:crypto';
+import type { BoardDelays } from '../simulator/board/delays';
+import { SIMULATOR_PATH } from '../simulator/http/simulator-contract';
+import { createSocketOpener } from '../simulator/mqtt/broker-socket';
+import { Simulator } from '../simulator/simulator';
+import { createDatabaseIfMissing, dropSchema, getDatabaseUrl } from './database-schema';
+import { startGateway } from './gateway';
+import { startMailInbox } from './mail-inbox';
+import { claimCredentials } from './provision-board';
+import { createUserSessionFactory, type UserCredentials, type UserSession } from './user-session';
+
+const LOOPBACK_ADDRESS = '127.0.0.1';
+const MQTT_HOST = 'localhost';
+
+export interface StackOptions {
+  /** A schema that is kept. Default: a new schema, which `stop` drops. */
+  schemaName?: string;
+  /** Where the gateway and the mail page listen. Everything else listens on loopback. */
+  host?: string;
+  /** The name of `host` in URLs. */
+  publicHost?: string;
+  /** Ports default to free ones. */
+  port?: number;
+  mqttPort?: number;
+  preferredMailPort?: number;
+  /** The app comes from a running Metro or from an exported directory; with neither there is none. */
+  metroUrl?: string;
+  webAppDirectory?: string;
+  /** Default: no delays. */
+  delays?: BoardDelays;
+  /** Further server settings, such as `LOG_LEVEL`. */
+  environment?: Record<string, string | undefined>;
+  serverOverrides?: Parameters<typeof startServer>[1];
+}
+
+export type Stack = Awaited<ReturnType<typeof startStack>>;
+
+function createRandomName(prefix: string): string {
+  return `${prefix}_${randomBytes(4).toString('hex')}`;
+}
+
+async function startComponents(options: StackOptions, cleanups: (() => unknown)[]) {
+  const { host = LOOPBACK_ADDRESS, publicHost = LOOPBACK_ADDRESS } = options;
+  const databaseUrl = getDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  const schemaName = options.schemaName ?? createRandomName('test');
+  if (!options.schemaName) cleanups.push(() => dropSchema(databaseUrl, schemaName));
+
+  const mailInbox = await startMailInbox(host, options.preferredMailPort);
+  cleanups.push(() => mailInbox.stop());
+
+  const port = options.port ?? (await getPort());
+  const url = `http://${publicHost}:${port}`;
+  const launchServer = (ports: { httpPort: number; mqttPort: number }) => {
+    const config = loadConfig({
+      DATABASE_URL: databaseUrl,
+      DATABASE_SCHEMA: schemaName,
+      APP_SECRET: 'secret-for-development-and-tests-only',
+      PUBLIC_URL: url,
+      HOST: LOOPBACK_ADDRESS,
+      PORT: String(ports.httpPort),
+      MQTT_PORT: String(ports.mqttPort),
+      MQTT_PUBLIC_HOST: MQTT_HOST,
+      SMTP_URL: mailInbox.smtpUrl,
+      MAIL_FROM: 'Smart Device Control <server@example.com>',
+      WEB_APP_DIRECTORY: options.webAppDirectory,
+      LOG_LEVEL: 'error',
+      ...options.environment,
+    });
+    return startServer(config, options.serverOverrides);
+  };
+  const firstServer = await launchServer({ httpPort: 0, mqttPort: options.mqttPort ?? 0 });
+  const { httpUrl: serverUrl, mqttPort, caCertificatePem } = firstServer;
+  let server: typeof firstServer | undefined = firstServer;
+  const stopServer = async () => {
+    await server?.stop();
+    server = undefined;
+  };
+  cleanups.push(stopServer);
+
+  const { signInUser, signUpUser } = createUserSessionFactory(serverUrl, mailInbox);
+  const createUser = (credentials?: Partial<UserCredentials>) =>
+    signUpUser({
+      email: `${createRandomName('user')}@example.com`,
+      password: 'test-password-1',
+      ...credentials,
+    });
+
+  let manufacturer: Promise<UserSession> | undefined;
+  const simulator = new Simulator({
+    delays: options.delays,
+    openSocket: createSocketOpener({
+      hostName: MQTT_HOST,
+      ipAddress: LOOPBACK_ADDRESS,
+      port: mqttPort,
+      caCertificatePem,
+    }),
+    issueCredentials: async (flash) =>
+      claimCredentials((await (manufacturer ??= createUser())).api, flash),
+  });
+  cleanups.push(() => simulator.removeBoards());
+
+  const mqttAddress = { mqttHost: MQTT_HOST, mqttPort };
+  const gateway = await startGateway({
+    host,
+    port,
+    serverUrl,
+    metroUrl: options.metroUrl,
+    simulator,
+    mqttAddress,
+  });
+  cleanups.push(gateway.stop);
+
+  return {
+    /** Origin of the app, the API and the simulator. */
+    url,
+    simulatorUrl: url + SIMULATOR_PATH,
+    mailUrl: `http://${publicHost}:${mailInbox.webPort}`,
+    /** The server without the gateway in front. */
+    serverUrl,
+    mqttPort,
+    caCertificatePem,
+    schemaName,
+    simulator,
+    createUser,
+    signInUser,
+    readMailedCode: mailInbox.readMailedCode,
+    stopServer,
+    /** Starts the server again on the same ports, if `stopServer` has stopped it. */
+    resumeServer: async () => {
+      server ??= await launchServer(firstServer);
+    },
+  };
+}
+
+/** Starts the real server, a mail inbox and the simulator behind one origin. */
+export async function startStack(options: StackOptions = {}) {
+  const cleanups: (() => unknown)[] = [];
+  const stop = async () => {
+    for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
+  };
+  try {
+    return { ...(await startComponents(options, cleanups)), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -165,7 +165,7 @@ export class BatchQueue {
     if (prompt?.type === 'claimConfirmation' && this.isClaimConfirmed) this.confirmClaim();
     if (prompt?.type === 'pop') this.dismissPrompt();
     if (prompt?.type !== 'credentials') return;
-    if (this.isNetworkVerified()) this.dismissPrompt();
+    if (prompt.errorCode !== null && this.isNetworkVerified()) this.dismissPrompt();
     // A rejected password must not reach further devices, also if this one is skipped.
     else if (prompt.errorCode === 'wifi_authentication_failed') this.credentials = null;
   }

@@ -75,6 +75,8 @@ export function parseTableRow(
   }
   // An unquoted delimiter has shifted the cells, so the PoP could be cut short.
   if (cells.slice(columns.length).some((cell) => cell !== '')) return 'malformed_row';
+  // Two stray quotes have joined several rows into one cell.
+  if (`${getCell('name')}${getCell('pop')}`.includes('\n')) return 'malformed_row';
   if (getCell('name') === '') return 'missing_name';
   const transport = TRANSPORT_BY_KEYWORD.get(normalizeKeyword(getCell('transport')));
   if (transport === undefined) return 'unknown_transport';

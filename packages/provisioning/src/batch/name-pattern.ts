@@ -10,10 +10,10 @@ export function formatNodeName(
   pattern: string,
   { sequenceNumber, deviceName }: { sequenceNumber: number; deviceName: string },
 ): string {
-  const completePattern = pattern.search(PLACEHOLDER_PATTERN) === -1 ? `${pattern} {n}` : pattern;
-  const name = completePattern.replace(PLACEHOLDER_PATTERN, (_placeholder, key: string) =>
+  const suffix = pattern.search(PLACEHOLDER_PATTERN) === -1 ? ` ${sequenceNumber}` : '';
+  const name = pattern.replace(PLACEHOLDER_PATTERN, (_placeholder, key: string) =>
     key.toLowerCase() === 'name' ? deviceName : String(sequenceNumber).padStart(key.length, '0'),
   );
   // The second pass removes a space or half a surrogate pair that the cut leaves at the end.
-  return normalizeLabel(normalizeLabel(name).slice(0, MAX_LABEL_LENGTH));
+  return normalizeLabel(normalizeLabel(name).slice(0, MAX_LABEL_LENGTH - suffix.length) + suffix);
 }

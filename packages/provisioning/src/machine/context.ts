@@ -19,7 +19,6 @@ interface AttemptState {
   claimReadiness: ClaimReadiness | null;
   networks: WifiNetwork[];
   credentials: WifiCredentials | null;
-  challenge: IssuedChallenge | null;
   association: PendingAssociation | null;
   /** False also while the result is unknown because the link dropped. */
   isWifiConnected: boolean;
@@ -36,7 +35,6 @@ export const INITIAL_ATTEMPT_STATE: AttemptState = {
   claimReadiness: null,
   networks: [],
   credentials: null,
-  challenge: null,
   association: null,
   isWifiConnected: false,
   node: null,
@@ -46,6 +44,8 @@ export const INITIAL_ATTEMPT_STATE: AttemptState = {
 export interface ProvisioningContext extends AttemptState {
   dependencies: ProvisioningDependencies;
   link: DeviceLink;
+  /** Fetched before joining a hotspot. It survives `cancel`, after which the phone may stay there. */
+  challenge: IssuedChallenge | null;
 }
 
 export type ProvisioningEvent =

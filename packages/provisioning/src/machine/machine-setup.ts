@@ -1,5 +1,5 @@
 import { ApiError } from '@sdc/contracts';
-import { assign, enqueueActions, setup } from 'xstate';
+import { assertEvent, assign, enqueueActions, setup } from 'xstate';
 import {
   hasErrorCode,
   ProvisioningError,
@@ -74,9 +74,13 @@ export const machineSetup = setup({
       const fallbackCode = error instanceof ApiError ? 'server_rejected' : 'unexpected_error';
       return { error: toProvisioningError(error, fallbackCode) };
     }),
-    storeErrorCode: assign(({ context, event }, code: ProvisioningErrorCode) => ({
-      error: new ProvisioningError(code, `Step failed: step=${context.step}, event=${event.type}`),
+    storeTimeoutError: assign(({ context }, code: ProvisioningErrorCode) => ({
+      error: new ProvisioningError(code, `Step timed out: step=${context.step}`),
     })),
+    storeDismissal: assign(({ context, event }) => {
+      assertEvent(event, 'dismissPrompt');
+      return { error: new ProvisioningError(event.code, `Prompt dismissed: step=${context.step}`) };
+    }),
     saveAssociation: ({ context: { dependencies, association } }) => {
       const store = dependencies.associationStore;
       ignoreStorageFailure(store.saveAssociation(requireValue(association, 'association')));
@@ -94,3 +98,4 @@ export const machineSetup = setup({
 });
 
 export const FAILURE_TRANSITION = { target: '#failed', actions: 'storeActorError' } as const;
+export const DISMISSAL_TRANSITION = { target: '#failed', actions: 'storeDismissal' } as const;

@@ -78,11 +78,8 @@ const failedState = machineSetup.createStateConfig({
       target: '.retrying',
       actions: assign(({ context, event }) => {
         const target = requireValue(context.target, 'target');
-        return {
-          target: { ...target, pop: event.pop ?? target.pop },
-          credentials: event.credentials ?? context.credentials,
-          error: null,
-        };
+        const { pop = target.pop, credentials = context.credentials } = event;
+        return { target: { ...target, pop }, credentials, error: null };
       }),
     },
   },
@@ -93,6 +90,7 @@ export const provisioningMachine = machineSetup.createMachine({
   id: 'provisioning',
   context: ({ input }) => ({
     ...INITIAL_ATTEMPT_STATE,
+    challenge: null,
     dependencies: input,
     link: new DeviceLink(input.connector),
   }),
@@ -112,11 +110,6 @@ export const provisioningMachine = machineSetup.createMachine({
   },
   on: {
     cancel: { target: '.idle.disconnecting', actions: assign(INITIAL_ATTEMPT_STATE) },
-    dismissPrompt: {
-      guard: ({ context }) => context.target !== null,
-      target: '.failed',
-      actions: { type: 'storeErrorCode', params: ({ event }) => event.code },
-    },
   },
 });
 

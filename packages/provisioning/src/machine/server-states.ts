@@ -5,7 +5,7 @@ import { FAILURE_TRANSITION, machineSetup } from './machine-setup';
 /** Neither the device nor the server reported a result, so the password may have been wrong. */
 const UNKNOWN_WIFI_RESULT_TRANSITION = {
   target: '#failed',
-  actions: { type: 'storeErrorCode', params: 'connection_lost' },
+  actions: { type: 'storeTimeoutError', params: 'connection_lost' },
 } as const;
 
 const SERVER_ERROR_TRANSITIONS = [
@@ -71,7 +71,7 @@ export const associatingState = machineSetup.createStateConfig({
           {
             guard: 'isWifiConnected',
             target: '#failed',
-            actions: { type: 'storeErrorCode', params: 'association_timeout' },
+            actions: { type: 'storeTimeoutError', params: 'association_timeout' },
           },
           UNKNOWN_WIFI_RESULT_TRANSITION,
         ],

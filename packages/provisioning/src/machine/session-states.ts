@@ -2,7 +2,7 @@ import { and, assign } from 'xstate';
 import { requireValue } from '../require-value';
 import { isChallengeUsable } from '../steps/association-steps';
 import { selectContext } from './actors';
-import { FAILURE_TRANSITION, machineSetup } from './machine-setup';
+import { DISMISSAL_TRANSITION, FAILURE_TRANSITION, machineSetup } from './machine-setup';
 
 export const connectingState = machineSetup.createStateConfig({
   id: 'connecting',
@@ -49,6 +49,7 @@ export const connectingState = machineSetup.createStateConfig({
     },
     awaitingPop: {
       on: {
+        dismissPrompt: DISMISSAL_TRANSITION,
         submitPop: {
           target: 'checkingTransport',
           actions: assign(({ context, event: { pop } }) => ({
@@ -91,7 +92,9 @@ export const securedState = machineSetup.createStateConfig({
         onError: FAILURE_TRANSITION,
       },
     },
-    awaitingClaimConfirmation: { on: { confirmClaim: 'claiming' } },
+    awaitingClaimConfirmation: {
+      on: { confirmClaim: 'claiming', dismissPrompt: DISMISSAL_TRANSITION },
+    },
     claiming: {
       invoke: {
         src: 'claimDevice',

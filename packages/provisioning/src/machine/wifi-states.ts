@@ -1,6 +1,6 @@
 import { assign } from 'xstate';
 import { selectContext } from './actors';
-import { FAILURE_TRANSITION, machineSetup } from './machine-setup';
+import { DISMISSAL_TRANSITION, FAILURE_TRANSITION, machineSetup } from './machine-setup';
 
 export const scanningState = machineSetup.createStateConfig({
   id: 'scanning',
@@ -23,6 +23,7 @@ export const scanningState = machineSetup.createStateConfig({
       // Rejected credentials stay available to the form, but a retry must not resend them.
       exit: assign({ credentials: null, error: null }),
       on: {
+        dismissPrompt: DISMISSAL_TRANSITION,
         rescan: {
           guard: ({ context }) => context.capabilities?.canScanWifi === true,
           target: 'fetchingNetworks',
@@ -107,7 +108,12 @@ export const applyingState = machineSetup.createStateConfig({
               params: ['wifi_authentication_failed', 'wifi_network_not_found'],
             },
             target: '#scanning.awaitingCredentials',
-            actions: ['storeActorError', 'removeAssociation', assign({ association: null })],
+            actions: [
+              'storeActorError',
+              'trackFailure',
+              'removeAssociation',
+              assign({ association: null }),
+            ],
           },
           // Joining the router often ends the link, so the server is asked for the result.
           { guard: { type: 'hasErrorCode', params: ['connection_lost'] }, target: '#associating' },
@@ -117,7 +123,7 @@ export const applyingState = machineSetup.createStateConfig({
       after: {
         wifiApply: {
           target: '#failed',
-          actions: { type: 'storeErrorCode', params: 'wifi_timeout' },
+          actions: { type: 'storeTimeoutError', params: 'wifi_timeout' },
         },
       },
     },

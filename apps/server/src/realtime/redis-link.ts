@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
 import type { Logger } from 'pino';
+import { createConnectionError } from '../infrastructure/connection-error';
 import { busInterruptionChannel, type BusEnvelope, type EventBus } from './event-bus';
 
 const TCP_KEEPALIVE_DELAY_MS = 5000;
@@ -76,10 +77,7 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
     await subscriber.subscribe(redisChannelName);
   } catch (error) {
     await close();
-    const { host, port } = subscriber.options;
-    throw new Error(`Cannot connect to REDIS_URL: host=${String(host)}, port=${String(port)}`, {
-      cause: error,
-    });
+    throw createConnectionError('REDIS_URL', redisUrl, error);
   }
   // Each failed reconnection attempt also emits `close`, which limits the age of derived state.
   subscriber.on('close', reportInterruption);

@@ -1,0 +1,39 @@
+import type { AccessLevel, Notification, ShareRequest } from '@sdc/contracts';
+import type { ColumnType, GeneratedAlways } from 'kysely';
+
+interface ShareRequestsTable {
+  id: string;
+  sequenceNumber: GeneratedAlways<number>;
+  kind: ShareRequest['kind'];
+  fromUserId: string;
+  toUserId: string;
+  /** The ids of `nodes`, for the index that finds the requests of a node. */
+  nodeIds: string[];
+  /** The names that the nodes had when the request was sent. */
+  nodes: ColumnType<ShareRequest['nodes'], string, string>;
+  accessLevel: AccessLevel;
+  accessExpiresAt: ColumnType<Date | null, string | null, never>;
+  /** Can remain `pending` for a few seconds after `expiresAt`. */
+  status: ShareRequest['status'];
+  createdAt: ColumnType<Date, string, never>;
+  expiresAt: ColumnType<Date, string, never>;
+}
+
+interface NotificationsTable extends Omit<Notification, 'createdAt'> {
+  sequenceNumber: GeneratedAlways<number>;
+  userId: string;
+  createdAt: ColumnType<Date, string, never>;
+}
+
+/** Push messages whose receipts have not been read yet. */
+interface PushTicketsTable {
+  id: string;
+  pushToken: string;
+  createdAt: Date;
+}
+
+export interface SharingTables {
+  shareRequests: ShareRequestsTable;
+  notifications: NotificationsTable;
+  pushTickets: PushTicketsTable;
+}

@@ -1,0 +1,47 @@
+import { NOTIFICATION_FEED_SIZE, type Notification } from '@sdc/contracts';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+
+export interface AddressedNotification {
+  userId: string;
+  notification: Notification;
+}
+
+export class NotificationRepository {
+  constructor(private readonly database: Database) {}
+
+  async insertNotifications(notifications: AddressedNotification[]): Promise<void> {
+    await this.database
+      .insertInto('notifications')
+      .values(notifications.map(({ userId, notification }) => ({ ...notification, userId })))
+      .execute();
+  }
+
+  async listNotifications(userId: string): Promise<Notification[]> {
+    const rows = await this.database
+      .selectFrom('notifications')
+      .select(['id', 'type', 'title', 'body', 'nodeId', 'shareRequestId', 'createdAt', 'isRead'])
+      .where('userId', '=', userId)
+      .orderBy('sequenceNumber', 'desc')
+      .limit(NOTIFICATION_FEED_SIZE)
+      .execute();
+    return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  }
+
+  /** Returns the ids among `ids` that belong to `userId` and were unread. */
+  async markNotificationsRead(userId: string, ids: string[]): Promise<string[]> {
+    const rows = await this.database
+      .updateTable('notifications')
+      .set({ isRead: true })
+      .where('userId', '=', userId)
+      .where('id', '=', sql<string>`any(${ids})`)
+      .where('isRead', '=', false)
+      .returning('id')
+      .execute();
+    return rows.map(({ id }) => id);
+  }
+
+  async deleteNotificationsBefore(time: Date): Promise<void> {
+    await this.database.deleteFrom('notifications').where('createdAt', '<', time).execute();
+  }
+}

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import type { Notification } from '@sdc/contracts';
+import { DAY_MS } from '../../infrastructure/durations';
+import { getErrorMessage } from '../../infrastructure/error-message';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { userEventChannel, type UserEvent } from '../../realtime/user-event-channel';
+import type { NodeTransaction } from '../nodes/node-transaction';
+import { formatNotificationText } from './notification-text';
+import { NotificationRepository, type AddressedNotification } from './notifications.repository';
+import type { PushService } from './push.service';
+
+export const NOTIFICATION_RETENTION_MS = 90 * DAY_MS;
+
+// At 4 bytes per code point, these lengths fit the 4 KB limit of a push message.
+const MAX_TITLE_LENGTH = 100;
+const MAX_BODY_LENGTH = 600;
+
+export type NotificationContent = Omit<Notification, 'id' | 'createdAt' | 'isRead'>;
+
+interface NotificationDependencies extends Pick<
+  Infrastructure,
+  'database' | 'eventBus' | 'clock' | 'logger'
+> {
+  pushService: PushService;
+}
+
+export class NotificationService {
+  private readonly repository: NotificationRepository;
+
+  constructor(private readonly dependencies: NotificationDependencies) {
+    this.repository = new NotificationRepository(dependencies.database);
+  }
+
+  /** Adds `content` to the feed of each user, and delivers it once the transaction commits. */
+  async notifyUsers(
+    nodeTransaction: NodeTransaction,
+    userIds: string[],
+    content: NotificationContent,
+  ): Promise<void> {
+    if (userIds.length === 0) return;
+    const fields = {
+      ...content,
+      title: formatNotificationText(content.title, MAX_TITLE_LENGTH),
+      body: formatNotificationText(content.body, MAX_BODY_LENGTH),
+      createdAt: new Date(this.dependencies.clock.getTimeMs()).toISOString(),
+      isRead: false,
+    };
+    const notifications = userIds.map((userId) => ({
+      userId,
+      notification: { id: randomUUID(), ...fields },
+    }));
+    const repository = new NotificationRepository(nodeTransaction.transaction);
+    await repository.insertNotifications(notifications);
+    nodeTransaction.addCommitCallback(() => this.deliverNotifications(notifications));
+  }
+
+  listNotifications(userId: string): Promise<Notification[]> {
+    return this.repository.listNotifications(userId);
+  }
+
+  /** Ignores unknown ids and those of other users. */
+  async markNotificationsRead(userId: string, notificationIds: string[]): Promise<void> {
+    const ids = await this.repository.markNotificationsRead(userId, notificationIds);
+    if (ids.length > 0) this.publishEvent(userId, { type: 'notifications.read', ids });
+  }
+
+  deleteExpiredNotifications(currentTime: Date): Promise<void> {
+    const cutoffTime = new Date(currentTime.getTime() - NOTIFICATION_RETENTION_MS);
+    return this.repository.deleteNotificationsBefore(cutoffTime);
+  }
+
+  private deliverNotifications(notifications: AddressedNotification[]): void {
+    const { pushService, logger } = this.dependencies;
+    for (const { userId, notification } of notifications) {
+      this.publishEvent(userId, { type: 'notification.created', notification });
+    }
+    // Not awaited: a slow or failing push service must not delay or fail the action.
+    pushService.sendNotifications(notifications).catch((error: unknown) => {
+      logger.warn({ reason: getErrorMessage(error) }, 'Push delivery failed');
+    });
+  }
+
+  private publishEvent(userId: string, event: UserEvent): void {
+    this.dependencies.eventBus.publishMessage(userEventChannel, { userIds: [userId], event });
+  }
+}

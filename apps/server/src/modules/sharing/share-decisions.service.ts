@@ -1,0 +1,97 @@
+import type { ShareRequest, ShareRequestDecision } from '@sdc/contracts';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { ServiceError } from '../../infrastructure/service-error';
+import type { NodeAccessService } from '../nodes/node-access.service';
+import type { NodeTransaction, NodeTransactionRunner } from '../nodes/node-transaction';
+import type { Ownership, OwnershipService } from '../ownerships/ownerships.service';
+import { addRequestActivity } from './share-request-activity';
+import { formatShareRequest, type ShareRequestPublisher } from './share-request-publisher';
+import { ShareRequestRepository, type StoredShareRequest } from './share-requests.repository';
+import { ShareRepository } from './shares.repository';
+
+const RULE_BY_DECISION = {
+  accept: { party: 'toUserId', status: 'accepted' },
+  decline: { party: 'toUserId', status: 'declined' },
+  cancel: { party: 'fromUserId', status: 'cancelled' },
+} as const;
+
+interface DecisionInput {
+  userId: string;
+  requestId: string;
+  decision: ShareRequestDecision;
+}
+
+interface ShareDecisionDependencies extends Pick<Infrastructure, 'clock'> {
+  nodeAccessService: NodeAccessService;
+  nodeTransactionRunner: NodeTransactionRunner;
+  ownershipService: OwnershipService;
+  shareRequestPublisher: ShareRequestPublisher;
+}
+
+/** Accepts, declines and cancels requests. Of several concurrent decisions, exactly one succeeds. */
+export class ShareDecisionService {
+  constructor(private readonly dependencies: ShareDecisionDependencies) {}
+
+  decideRequest(input: DecisionInput): Promise<ShareRequest> {
+    const { nodeAccessService, nodeTransactionRunner, shareRequestPublisher } = this.dependencies;
+    return nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const openRequest = await this.lockOpenRequest(nodeTransaction, input);
+      const request = { ...openRequest, status: RULE_BY_DECISION[input.decision].status };
+      // Saved before a transfer ends the ownerships, which cancels their pending requests.
+      await new ShareRequestRepository(nodeTransaction.transaction).updateRequest(request);
+
+      let ownerships: Ownership[] = await nodeAccessService.lockAccessibleNodes(nodeTransaction, {
+        userId: request.fromUserId,
+        nodeIds: request.nodes.map(({ id }) => id),
+        action: 'manage',
+      });
+      if (request.status === 'accepted') {
+        ownerships = await this.grantAccess(nodeTransaction, request, ownerships);
+      }
+      addRequestActivity(nodeTransaction, request, { actorUserId: input.userId, ownerships });
+      await shareRequestPublisher.publishStatus(nodeTransaction, request);
+      return formatShareRequest(request);
+    });
+  }
+
+  private async lockOpenRequest(
+    nodeTransaction: NodeTransaction,
+    { userId, requestId, decision }: DecisionInput,
+  ): Promise<StoredShareRequest> {
+    const repository = new ShareRequestRepository(nodeTransaction.transaction);
+    const request = await repository.findRequest(requestId);
+    if (request?.[RULE_BY_DECISION[decision].party] !== userId) {
+      throw new ServiceError(
+        'forbidden',
+        `Share request access denied: userId=${userId}, id=${requestId}, decision=${decision}`,
+      );
+    }
+    if (request.status === 'pending') {
+      // Nodes are locked before requests. A request can only lose nodes between the two reads.
+      await nodeTransaction.lockNodes(request.nodes.map(({ id }) => id));
+      const currentTime = new Date(this.dependencies.clock.getTimeMs());
+      const openRequest = await repository.lockOpenRequest(requestId, currentTime);
+      if (openRequest !== undefined) return openRequest;
+    }
+    throw new ServiceError('share_request_closed', `Share request is closed: id=${requestId}`);
+  }
+
+  /** Returns the ownerships to which the nodes belong afterwards. */
+  private async grantAccess(
+    nodeTransaction: NodeTransaction,
+    request: StoredShareRequest,
+    ownerships: Ownership[],
+  ): Promise<Ownership[]> {
+    const { ownershipService } = this.dependencies;
+    const { kind, toUserId } = request;
+    if (kind === 'transfer') {
+      return ownershipService.transferOwnerships(nodeTransaction, ownerships, toUserId);
+    }
+    const repository = new ShareRepository(nodeTransaction.transaction);
+    const ownershipIds = ownerships.map(({ ownershipId }) => ownershipId);
+    await repository.saveShares(ownershipIds, toUserId, request);
+    const nodeIds = ownerships.map(({ nodeId }) => nodeId);
+    nodeTransaction.markNodesChanged(nodeIds, [toUserId]);
+    return ownerships;
+  }
+}

@@ -1,0 +1,61 @@
+import type { Writable } from 'node:stream';
+import type { ServerEvent, ServerEventOfType } from '@sdc/contracts';
+import type { WebSocket } from 'ws';
+
+export const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
+export const HEARTBEAT_INTERVAL_MS = 30_000;
+
+/** Writes events to one WebSocket, and terminates it if the client stops reading or responding. */
+export class EventSocket {
+  private isCorked = false;
+  private hasPeerResponded = true;
+  private unsentSnapshotBytes = 0;
+
+  constructor(
+    private readonly webSocket: WebSocket,
+    private readonly networkSocket: Writable,
+  ) {
+    const heartbeatTimer = setInterval(() => this.checkHeartbeat(), HEARTBEAT_INTERVAL_MS);
+    webSocket.once('close', () => clearInterval(heartbeatTimer));
+    for (const eventName of ['pong', 'message']) {
+      webSocket.on(eventName, () => (this.hasPeerResponded = true));
+    }
+  }
+
+  /** The snapshot is exempt from MAX_UNSENT_BYTES, or a large account could never connect. */
+  sendSnapshot(snapshot: ServerEventOfType<'snapshot'>): void {
+    const serializedSnapshot = JSON.stringify(snapshot);
+    this.unsentSnapshotBytes = Buffer.byteLength(serializedSnapshot);
+    this.webSocket.send(serializedSnapshot, () => (this.unsentSnapshotBytes = 0));
+  }
+
+  sendEvent(event: ServerEvent): void {
+    this.sendSerializedEvent(JSON.stringify(event));
+  }
+
+  /** The events of one tick, such as those of one commit group, share one system call. */
+  sendSerializedEvent(serializedEvent: string): void {
+    if (this.webSocket.readyState !== this.webSocket.OPEN) return;
+    if (!this.isCorked) {
+      this.isCorked = true;
+      this.networkSocket.cork();
+      process.nextTick(() => this.flushEvents());
+    }
+    this.webSocket.send(serializedEvent);
+  }
+
+  private flushEvents(): void {
+    this.isCorked = false;
+    this.networkSocket.uncork();
+    if (this.webSocket.bufferedAmount - this.unsentSnapshotBytes > MAX_UNSENT_BYTES) {
+      // A close frame would wait behind the unsent events and keep their memory allocated.
+      this.webSocket.terminate();
+    }
+  }
+
+  private checkHeartbeat(): void {
+    if (this.hasPeerResponded) this.webSocket.ping();
+    else this.webSocket.terminate();
+    this.hasPeerResponded = false;
+  }
+}

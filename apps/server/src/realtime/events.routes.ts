@@ -1,0 +1,41 @@
+import fastifyWebsocket from '@fastify/websocket';
+import { EVENTS_PATH } from '@sdc/contracts';
+import { Gauge, type Registry } from 'prom-client';
+import type { HttpApp } from '../http/register-endpoint';
+import { EventConnection, type ConnectionDependencies } from './event-connection';
+
+const MAX_CLIENT_MESSAGE_BYTES = 8 * 1024;
+const GOING_AWAY_CLOSE_CODE = 1001;
+
+/** The route is public, because a browser cannot add a header; the first message authenticates. */
+export async function registerEventRoutes(
+  app: HttpApp,
+  dependencies: ConnectionDependencies & { metrics: Registry },
+): Promise<void> {
+  await app.register(fastifyWebsocket, {
+    options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES },
+    errorHandler(error, webSocket, request) {
+      request.log.debug({ err: error }, 'WebSocket failed');
+      webSocket.terminate();
+    },
+    preClose(finishHook: () => void) {
+      for (const webSocket of app.websocketServer.clients) {
+        webSocket.close(GOING_AWAY_CLOSE_CODE);
+        // An unresponsive client would otherwise delay the shutdown by 30 s.
+        webSocket.terminate();
+      }
+      app.websocketServer.close(finishHook);
+    },
+  });
+  app.get(EVENTS_PATH, { websocket: true }, (webSocket, request) => {
+    new EventConnection(webSocket, request.socket, dependencies);
+  });
+  new Gauge({
+    name: 'sdc_websocket_connections',
+    help: 'Open WebSocket connections.',
+    registers: [dependencies.metrics],
+    collect() {
+      this.set(app.websocketServer.clients.size);
+    },
+  });
+}

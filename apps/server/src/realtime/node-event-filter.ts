@@ -1,0 +1,68 @@
+import { canPerformNodeAction, type NodeAccess, type NodeAction } from '@sdc/contracts';
+import type { Clock } from '../infrastructure/clock';
+import type { ActivityUpdate } from '../modules/activity/activity-channels';
+import type { NodeView } from '../modules/nodes/node-views.service';
+import { selectReadableValues } from '../modules/nodes/readable-values';
+import type { CommittedReport } from '../modules/reports/report-channels';
+import type { SettledWrite } from '../modules/writes/write-channels';
+import { buildReportEvent, type ReportMessage } from './event-router';
+import type { EventSocket } from './event-socket';
+
+interface VisibleNode {
+  ownershipId: number;
+  access: NodeAccess;
+  /** The latest version that the client has received. */
+  stateVersion: number;
+}
+
+/** Holds one client's access to its nodes, and sends the node events that this access permits. */
+export class NodeEventFilter {
+  private readonly nodesById = new Map<string, VisibleNode>();
+
+  constructor(
+    private readonly userId: string,
+    private readonly socket: EventSocket,
+    private readonly clock: Clock,
+  ) {}
+
+  recordView({ ownershipId, node: { id, access, stateVersion } }: NodeView): void {
+    this.nodesById.set(id, { ownershipId, access, stateVersion });
+  }
+
+  removeNode(nodeId: string): void {
+    if (this.nodesById.delete(nodeId)) this.socket.sendEvent({ type: 'node.removed', nodeId });
+  }
+
+  /** True if `report` overtook the message of an earlier change, which may be a loss of access. */
+  hasVersionGap({ nodeId, stateVersion }: CommittedReport): boolean {
+    const node = this.nodesById.get(nodeId);
+    return node !== undefined && stateVersion > node.stateVersion + 1;
+  }
+
+  sendReport({ report, serializedEvent }: ReportMessage): void {
+    const node = this.findPermittedNode(report.nodeId, report.ownershipId, 'read');
+    if (node === undefined || report.stateVersion <= node.stateVersion) return;
+    node.stateVersion = report.stateVersion;
+
+    const values = selectReadableValues(report, node.access, this.clock.getTimeMs());
+    if (values === report.values) this.socket.sendSerializedEvent(serializedEvent);
+    else if (values !== null) this.socket.sendEvent(buildReportEvent(report, values));
+  }
+
+  sendWrite({ ownershipId, write }: SettledWrite): void {
+    if (this.findPermittedNode(write.nodeId, ownershipId, 'read') === undefined) return;
+    this.socket.sendEvent({ type: 'write.updated', write });
+  }
+
+  sendActivity({ ownershipId, entry }: ActivityUpdate): void {
+    const action = entry.actor?.userId === this.userId ? 'read' : 'manage';
+    if (this.findPermittedNode(entry.nodeId, ownershipId, action) === undefined) return;
+    this.socket.sendEvent({ type: 'activity.updated', entry });
+  }
+
+  private findPermittedNode(nodeId: string, ownershipId: number, action: NodeAction) {
+    const node = this.nodesById.get(nodeId);
+    if (node?.ownershipId !== ownershipId) return undefined;
+    return canPerformNodeAction(node.access, action, this.clock.getTimeMs()) ? node : undefined;
+  }
+}

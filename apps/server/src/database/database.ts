@@ -5,8 +5,10 @@ import type { AccountTables } from './tables/account-tables';
 import type { HistoryTables } from './tables/history-tables';
 import type { IdentityTables } from './tables/identity-tables';
 import type { NodeTables } from './tables/node-tables';
+import type { SharingTables } from './tables/sharing-tables';
 
-export interface Tables extends AccountTables, IdentityTables, NodeTables, HistoryTables {
+export interface Tables
+  extends AccountTables, IdentityTables, NodeTables, HistoryTables, SharingTables {
   migrations: { name: string };
 }
 

@@ -5,12 +5,14 @@ import type { Database } from './database';
 import * as accounts from './migrations/001-accounts';
 import * as identities from './migrations/002-identities';
 import * as nodes from './migrations/003-nodes';
+import * as sharing from './migrations/004-sharing';
 import * as history from './migrations/005-history';
 
 const MIGRATIONS = new Map<string, Migration>([
   ['001-accounts', accounts],
   ['002-identities', identities],
   ['003-nodes', nodes],
+  ['004-sharing', sharing],
   ['005-history', history],
 ]);
 

@@ -3,7 +3,8 @@ import { loadConfig } from '../../src/config/config';
 import { createConnectionPool } from '../../src/database/connection-pool';
 import { createDatabase } from '../../src/database/database';
 import { createLogger } from '../../src/infrastructure/logger';
-import { startServer, type ServerDependencies } from '../../src/start-server';
+import { startServer, type RunningServer, type ServerDependencies } from '../../src/start-server';
+import { FakeNotifier } from './fake-notifier';
 import { createManualClock, type ManualClock } from './manual-clock';
 import { dropSchema, generateSchemaName, TEST_DATABASE_URL } from './test-database';
 import { startTestMailbox } from './test-mailbox';
@@ -28,21 +29,30 @@ export function createTestSettings(overrides: Settings = {}) {
   };
 }
 
+async function createRequestSender({ httpUrl, httpsPort, caCertificatePem }: RunningServer) {
+  if (httpsPort === null) return (path: string, init?: RequestInit) => fetch(httpUrl + path, init);
+  const undici = await import('undici');
+  const dispatcher = new undici.Agent({ connect: { ca: caCertificatePem } });
+  return (path: string, init = {}) =>
+    undici.fetch(`https://127.0.0.1:${httpsPort}${path}`, { ...init, dispatcher });
+}
+
 /** Starts the real server in this process, with its own schema, SMTP server and manual clock. */
 export async function startTestServer(
   options: ServerDependencies & { settings?: Settings; clock?: ManualClock } = {},
 ) {
-  const { settings: overrides, clock = createManualClock(), ...dependencies } = options;
+  const { settings: overrides, clock = createManualClock(), logger } = options;
+  const dependencies = { clock, logger, notifier: options.notifier ?? new FakeNotifier() };
   const mailbox = await startTestMailbox();
   const mailSettings = { SMTP_URL: mailbox.smtpUrl, MAIL_FROM: 'server@example.com' };
   const settings = createTestSettings({ ...mailSettings, ...overrides });
   const config = loadConfig(settings);
   const { schema } = config.database;
-  let server = await startServer(config, { ...dependencies, clock });
+  let server = await startServer(config, dependencies);
   const pool = createConnectionPool({ url: TEST_DATABASE_URL, schema }, createLogger('silent'));
   let userCount = 0;
 
-  const sendRequest = (path: string, init?: RequestInit) => fetch(server.httpUrl + path, init);
+  const sendRequest = await createRequestSender(server);
 
   function createApi(getAccessToken: () => string) {
     return createApiClient(({ path, init }) => {
@@ -97,10 +107,7 @@ export async function startTestServer(
     async restart() {
       const { httpPort: port, httpsPort, mqttPort } = server;
       await server.stop();
-      server = await startServer(
-        { ...config, port, httpsPort, mqttPort },
-        { ...dependencies, clock },
-      );
+      server = await startServer({ ...config, port, httpsPort, mqttPort }, dependencies);
     },
     async stop() {
       await server.stop();

@@ -37,10 +37,20 @@ interface RequestInput {
   body?: unknown;
 }
 
+/** URL parsers resolve `.` and `..` even if they are percent-encoded, so these are refused. */
+function encodePathSegment(name: string, value = ''): string {
+  if (!/^\.{0,2}$/.test(value)) return encodeURIComponent(value);
+  throw new ApiError(null, {
+    code: 'invalid_request',
+    message: 'This link is not valid',
+    detail: `Path parameter is not a valid segment: name=${name}, value=${JSON.stringify(value)}`,
+  });
+}
+
 export function buildApiRequest(endpoint: Endpoint, input: RequestInput = {}): ApiRequest {
   const { params = {}, query = {}, body } = input;
   const pathname = endpoint.path.replace(/:(\w+)/g, (_placeholder, name: string) =>
-    encodeURIComponent(params[name] ?? ''),
+    encodePathSegment(name, params[name]),
   );
   const searchParams = new URLSearchParams();
   for (const [name, value] of Object.entries(query)) {
@@ -71,7 +81,7 @@ export async function executeApiRequest<Result>(
   try {
     const response = await sendRequest(request);
     status = response.status;
-    if (response.ok) return await readBody(response);
+    if (status === request.endpoint.successStatus) return await readBody(response);
     throw new ApiError(status, errorResponseSchema.parse(await response.json()));
   } catch (error) {
     if (error instanceof ApiError) throw error;
@@ -93,7 +103,7 @@ export async function executeApiRequest<Result>(
 export function createApiClient(sendRequest: RequestSender): ApiClient {
   const methods = Object.entries<Endpoint>(endpoints).map(([name, endpoint]) => [
     name,
-    (input?: RequestInput) =>
+    async (input?: RequestInput) =>
       executeApiRequest(sendRequest, buildApiRequest(endpoint, input), async (response) => {
         const text = await response.text();
         return endpoint.response === undefined ? undefined : (JSON.parse(text) as unknown);

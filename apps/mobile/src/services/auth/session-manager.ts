@@ -6,7 +6,11 @@ import { createHttpGateway, type HttpSession } from '../gateway/http-gateway';
 import { createServerClient } from '../gateway/request-sender';
 import type { ReadonlyStore } from '../observable';
 import type { AppPlatform } from '../platform/app-platform';
-import { createSessionScope, type SessionScope } from '../session/session-scope';
+import {
+  createSessionScope,
+  createSignedOutError,
+  type SessionScope,
+} from '../session/session-scope';
 import {
   createAccountStorage,
   getAccountKey,
@@ -54,8 +58,12 @@ export function createSessionManager(platform: AppPlatform): SessionManager {
 
     const tokenProvider = createAccessTokenProvider({
       initialAccessToken,
-      requestAccessToken: () =>
-        createServerClient({ fetch, serverUrl }).refreshAccessToken({ body: { refreshToken } }),
+      async requestAccessToken() {
+        // After this session ends, a browser's cookie may belong to another user.
+        if (lifetime.signal.aborted) throw createSignedOutError();
+        const api = createServerClient({ fetch, serverUrl });
+        return api.refreshAccessToken({ body: { refreshToken } });
+      },
       onSessionRevoked() {
         if (!lifetime.signal.aborted) void endSession({ isSessionExpired: true });
       },

@@ -57,7 +57,9 @@ export function startNodeCache(
   const unsubscribeFromStore = store.subscribe(handleStateChange);
   const unsubscribeFromLifecycle = subscribeToLifecycle((event) => {
     if (event === 'background' || event === 'foreground') isInBackground = event === 'background';
-    if (isInBackground && saveTimer !== undefined) void saveState();
+    // Live data is saved also without a change, to renew its `syncedAt`.
+    const isCacheBehind = saveTimer !== undefined || store.getState().dataStatus === 'live';
+    if (event === 'background' && isCacheBehind) void saveState();
   });
   void restoreCache(store, storage, lifetime.signal);
 

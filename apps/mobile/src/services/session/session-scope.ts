@@ -26,7 +26,7 @@ export interface MutableSessionScope<Session> extends SessionScope<Session> {
   setSession: (session: Session | null) => void;
 }
 
-function createSignedOutError(): ApiError {
+export function createSignedOutError(): ApiError {
   return new ApiError(null, {
     code: 'unauthenticated',
     message: 'Sign in to continue',

@@ -8,7 +8,7 @@ export const activityDetailSchema = z.discriminatedUnion('type', [
     type: z.literal('param.changed'),
     deviceName: z.string().describe('Config name of a device or a service.'),
     param: z.string(),
-    value: paramValueSchema.describe('For a service, the written value, such as scene operations.'),
+    value: paramValueSchema.describe('The value that the actor wrote, or else the reported value.'),
   }),
   z.object({ type: z.enum(['node.added', 'node.online', 'node.offline', 'share.left']) }),
   z.object({

@@ -9,6 +9,18 @@ export const associationSchema = z.object({
 });
 export type Association = z.infer<typeof associationSchema>;
 
+export const createdAssociationSchema = associationSchema.extend({
+  challenge: z
+    .string()
+    .optional()
+    .describe('For method `challenge`: the text that the node signs.'),
+  isNodeKnown: z
+    .boolean()
+    .optional()
+    .describe('For method `secret`: whether the node has a valid certificate of this server.'),
+});
+export type CreatedAssociation = z.infer<typeof createdAssociationSchema>;
+
 export const associationEndpoints = {
   createAssociation: {
     method: 'POST',
@@ -23,7 +35,7 @@ export const associationEndpoints = {
       z.object({ method: z.literal('challenge') }),
     ]),
     successStatus: 201,
-    response: associationSchema.extend({ challenge: z.string().optional() }),
+    response: createdAssociationSchema,
   },
   submitChallengeResponse: {
     method: 'POST',

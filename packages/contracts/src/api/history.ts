@@ -18,6 +18,7 @@ export const historyPointSchema = z.object({
   value: z.number().describe('Mean of the samples; false counts as 0 and true as 1.'),
   min: z.number(),
   max: z.number(),
+  last: z.number().optional().describe('Latest sample of a point that combines several.'),
 });
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
 

@@ -1,9 +1,10 @@
 import { canPerformNodeAction, type ActivityEntry, type ActivityPage } from '@sdc/contracts';
+import { DAY_MS } from '../../infrastructure/durations';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { NodeAccessService, NodeRequest } from '../nodes/node-access.service';
 import { ActivityRepository, type ActivityRange } from './activity.repository';
 
-const ACTIVITY_RETENTION_MS = 365 * 24 * 60 * 60 * 1000;
+const ACTIVITY_RETENTION_MS = 365 * DAY_MS;
 
 interface ActivityDependencies extends Pick<Infrastructure, 'database' | 'clock'> {
   nodeAccessService: NodeAccessService;

@@ -1,9 +1,8 @@
+import { PeriodicTask } from '../../concurrency/periodic-task';
+import { HOUR_MS } from '../../infrastructure/durations';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { PeriodicTask } from '../../infrastructure/periodic-task';
-import type { HistoryMaintenance } from '../history/history-maintenance';
+import { deleteOwnershipSamples } from '../history/history-maintenance';
 import { OwnershipRepository } from './ownerships.repository';
-
-const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 
 export type OwnershipCleanup = PeriodicTask;
 
@@ -11,21 +10,21 @@ export type OwnershipCleanup = PeriodicTask;
  * Deletes the ended ownerships that cannot be restored, with all that belongs to them. This can be
  * millions of rows, so it is separate from the transaction that locks the node.
  */
-export function createOwnershipCleanup(
-  { database, clock, logger }: Pick<Infrastructure, 'database' | 'clock' | 'logger'>,
-  historyMaintenance: HistoryMaintenance,
-): OwnershipCleanup {
-  const repository = new OwnershipRepository(database);
+export function createOwnershipCleanup({ database, clock, logger }: Infrastructure) {
+  async function runTask(): Promise<void> {
+    const currentTime = new Date(clock.getTimeMs());
+    for (const id of await new OwnershipRepository(database).listUnrestorableIds(currentTime)) {
+      await database.transaction().execute(async (transaction) => {
+        const isDeleted = await new OwnershipRepository(transaction).deleteEndedOwnership(id);
+        if (isDeleted) await deleteOwnershipSamples(transaction, id);
+      });
+    }
+  }
   return new PeriodicTask({
     name: 'ownership cleanup',
-    intervalMs: CLEANUP_INTERVAL_MS,
+    intervalMs: HOUR_MS,
     clock,
     logger,
-    async runTask() {
-      for (const ownershipId of await repository.listUnrestorableIds(new Date(clock.getTimeMs()))) {
-        await historyMaintenance.deleteOwnershipSamples(ownershipId);
-        await repository.deleteOwnership(ownershipId);
-      }
-    },
+    runTask,
   });
 }

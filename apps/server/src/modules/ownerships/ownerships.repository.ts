@@ -74,11 +74,6 @@ export class OwnershipRepository {
       .execute();
   }
 
-  /** Serializes the transactions that choose a room for nodes of `userId`. */
-  async lockRooms(userId: string): Promise<void> {
-    await sql`select pg_advisory_xact_lock(hashtext(${`rooms:${userId}`}))`.execute(this.database);
-  }
-
   getLabels(nodeId: string): Promise<OwnershipLabels> {
     return this.database
       .selectFrom('ownerships')
@@ -106,11 +101,13 @@ export class OwnershipRepository {
     return rows.map(({ id }) => id);
   }
 
-  async deleteOwnership(ownershipId: number): Promise<void> {
-    await this.database
+  /** Returns false if the ownership has been restored or deleted in the meantime. */
+  async deleteEndedOwnership(ownershipId: number): Promise<boolean> {
+    const { numDeletedRows } = await this.database
       .deleteFrom('ownerships')
       .where('id', '=', ownershipId)
       .where('retainedUntil', 'is not', null)
-      .execute();
+      .executeTakeFirstOrThrow();
+    return numDeletedRows > 0;
   }
 }

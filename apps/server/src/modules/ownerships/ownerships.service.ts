@@ -1,5 +1,8 @@
 import type { NodeChanges } from '@sdc/contracts';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
+import { DAY_MS } from '../../infrastructure/durations';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { IdentityService } from '../identities/identities.service';
 import type { NodeAccessService, NodeRequest } from '../nodes/node-access.service';
 import type { NodeTransaction, NodeTransactionRunner } from '../nodes/node-transaction';
 import type { OwnershipCleanup } from './ownership-cleanup';
@@ -7,11 +10,12 @@ import { OwnershipRepository, type Ownership } from './ownerships.repository';
 
 export type { Ownership };
 
-const RESTORE_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+const RESTORE_PERIOD_MS = 30 * DAY_MS;
 
 type EndHook = (nodeTransaction: NodeTransaction, ownerships: Ownership[]) => Promise<void>;
 
 interface OwnershipDependencies extends Pick<Infrastructure, 'clock'> {
+  identityService: IdentityService;
   nodeAccessService: NodeAccessService;
   nodeTransactionRunner: NodeTransactionRunner;
   ownershipCleanup: OwnershipCleanup;
@@ -36,7 +40,7 @@ export class OwnershipService {
     if (ownerships.length === 0) {
       ownerships = await repository.insertOwnerships([nodeId], userId, currentTime);
     }
-    nodeTransaction.markNodesChanged([nodeId], [userId]);
+    await this.recordOwner(nodeTransaction, [nodeId], userId);
     nodeTransaction.addActivityEntries(
       ownerships.map(({ ownershipId }) => ({
         ownershipId,
@@ -67,7 +71,7 @@ export class OwnershipService {
   ): Promise<Ownership[]> {
     await this.removeOwnerships(nodeTransaction, ownerships);
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);
-    nodeTransaction.markNodesChanged(nodeIds, [newUserId]);
+    await this.recordOwner(nodeTransaction, nodeIds, newUserId);
     const createdAt = new Date(this.dependencies.clock.getTimeMs());
     const repository = new OwnershipRepository(nodeTransaction.transaction);
     return repository.insertOwnerships(nodeIds, newUserId, createdAt);
@@ -91,7 +95,7 @@ export class OwnershipService {
       const repository = new OwnershipRepository(nodeTransaction.transaction);
       let { room } = changes;
       if (typeof room === 'string') {
-        await repository.lockRooms(userId);
+        await acquireAdvisoryLock(nodeTransaction.transaction, `rooms:${userId}`);
         room = findRoomSpelling(await repository.listCurrentOwnerships(userId), nodeId, room);
       }
       const accessRequest = { userId, nodeIds: [nodeId], action: 'manage' as const };
@@ -107,6 +111,12 @@ export class OwnershipService {
       });
       nodeTransaction.markNodesChanged([nodeId]);
     });
+  }
+
+  private async recordOwner(nodeTransaction: NodeTransaction, nodeIds: string[], userId: string) {
+    const { identityService } = this.dependencies;
+    await identityService.recordOwner(nodeTransaction.transaction, { nodeIds, userId });
+    nodeTransaction.markNodesChanged(nodeIds, [userId]);
   }
 
   private async endOwnerships(

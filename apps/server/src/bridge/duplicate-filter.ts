@@ -1,0 +1,25 @@
+import { crc32 } from 'node:zlib';
+import type { PublishPacket } from 'aedes';
+
+const MAX_FINGERPRINT_COUNT = 256;
+
+/** Firmware chooses packet ids at random, so the id alone does not identify a message. */
+function computeFingerprint({ payload, messageId }: PublishPacket): number {
+  // A signed 32-bit integer needs no heap allocation.
+  return crc32(payload, messageId) | 0;
+}
+
+/** Recognizes the retransmissions of a node's recently processed messages. */
+export class DuplicateFilter {
+  private readonly fingerprints: number[] = [];
+  private nextIndex = 0;
+
+  recordPacket(packet: PublishPacket): void {
+    this.fingerprints[this.nextIndex] = computeFingerprint(packet);
+    this.nextIndex = (this.nextIndex + 1) % MAX_FINGERPRINT_COUNT;
+  }
+
+  isDuplicate(packet: PublishPacket): boolean {
+    return packet.dup && this.fingerprints.includes(computeFingerprint(packet));
+  }
+}

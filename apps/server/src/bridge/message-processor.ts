@@ -1,0 +1,92 @@
+import type { CompletionCallback } from '../concurrency/batch-queue';
+import { MINUTE_MS } from '../infrastructure/durations';
+import type { Infrastructure } from '../infrastructure/infrastructure';
+import type { AssociationService } from '../modules/associations/associations.service';
+import type { SampleRecorder } from '../modules/history/sample-recorder';
+import type { ReportedState } from '../modules/reports/reported-state';
+import type { ReportService } from '../modules/reports/reports.service';
+import { parseAlert } from './payloads/alert-payload';
+import { parseConfig } from './payloads/config-payload';
+import { decodePayload, InvalidPayloadError } from './payloads/firmware-json';
+import { parseMapping } from './payloads/mapping-payload';
+import { parseReport } from './payloads/params-payload';
+import { parseTimeSeries } from './payloads/time-series-payload';
+import type { MessageKind } from './topics';
+
+/** Keeps a node that sends only invalid payloads from filling the log. */
+const LOG_INTERVAL_MS = MINUTE_MS;
+
+export type AlertHook = (alert: { nodeId: string; text: string }) => Promise<void>;
+
+export interface ProcessorDependencies extends Pick<Infrastructure, 'clock' | 'logger'> {
+  reportService: ReportService;
+  sampleRecorder: SampleRecorder;
+  associationService: AssociationService;
+  alertHooks: readonly AlertHook[];
+}
+
+/** Translates the messages of one node and passes them to the modules. */
+export class MessageProcessor {
+  private lastLogTimeMs = 0;
+
+  constructor(
+    private readonly state: ReportedState,
+    private readonly dependencies: ProcessorDependencies,
+  ) {}
+
+  /** Calls `callback` without an error once the message is committed or dropped as invalid. */
+  processMessage(kind: MessageKind, payload: Buffer | string, callback: CompletionCallback): void {
+    try {
+      if (kind === 'report' || kind === 'bootReport') {
+        // Reports are most of the traffic, so their path creates no promise.
+        const values = parseReport(decodePayload(payload));
+        const report = { values, isBootReport: kind === 'bootReport' };
+        this.dependencies.reportService.submitReport(this.state, report, callback);
+      } else if (kind === 'ignored') {
+        callback();
+      } else {
+        this.processText(kind, decodePayload(payload)).then(
+          () => callback(),
+          (error: unknown) => callback(this.handleFailure(kind, error)),
+        );
+      }
+    } catch (error) {
+      callback(this.handleFailure(kind, error));
+    }
+  }
+
+  private async processText(kind: 'config' | 'timeSeries' | 'mapping' | 'alert', text: string) {
+    const { reportService, sampleRecorder, associationService, alertHooks } = this.dependencies;
+    const { nodeId, config } = this.state;
+    switch (kind) {
+      case 'config':
+        return reportService.replaceConfig(this.state, parseConfig(text));
+      case 'timeSeries':
+        return sampleRecorder.recordTimeSeries(this.state, parseTimeSeries(text, config));
+      case 'mapping': {
+        const mapping = parseMapping(text, nodeId);
+        return mapping.type === 'factoryReset'
+          ? associationService.handleFactoryReset(nodeId)
+          : associationService.handleSecretReport(nodeId, mapping);
+      }
+      case 'alert': {
+        const alert = { nodeId, text: parseAlert(text, config) };
+        for (const hook of alertHooks) await hook(alert);
+      }
+    }
+  }
+
+  /** Returns the error that closes the connection, or undefined if the message is to be dropped. */
+  private handleFailure(kind: MessageKind, error: unknown): Error | undefined {
+    const { clock, logger } = this.dependencies;
+    const { nodeId } = this.state;
+    if (!(error instanceof InvalidPayloadError)) {
+      return new Error(`Message was not processed: kind=${kind}`, { cause: error });
+    }
+    if (clock.getTimeMs() - this.lastLogTimeMs >= LOG_INTERVAL_MS) {
+      this.lastLogTimeMs = clock.getTimeMs();
+      logger.warn({ nodeId, kind, reason: error.message }, 'Invalid message was dropped');
+    }
+    return undefined;
+  }
+}

@@ -1,0 +1,124 @@
+import type { PublishPacket } from 'aedes';
+import type { CompletionCallback } from '../concurrency/batch-queue';
+import type { Clock, Timer } from '../infrastructure/clock';
+import type { DuplicateFilter } from './duplicate-filter';
+import type { MessageProcessor } from './message-processor';
+import type { NodeStream } from './node-stream';
+import type { MessageKind } from './topics';
+
+const RATE_WINDOW_MS = 1000;
+const MAX_MESSAGES_PER_WINDOW = 200;
+/** With this many unacknowledged messages, the connection is not read. */
+const BACKPRESSURE_MESSAGE_COUNT = 32;
+
+interface QueuedMessage {
+  kind: MessageKind;
+  packet: PublishPacket;
+  acknowledge: CompletionCallback;
+  isProcessed: boolean;
+}
+
+interface MessageQueueOptions {
+  clock: Clock;
+  stream: Pick<NodeStream, 'setSuspended'>;
+  processor: Pick<MessageProcessor, 'processMessage'>;
+  duplicateFilter: DuplicateFilter;
+}
+
+/** The commit groups keep reports in order. A retransmission must wait for its original. */
+function canOverlap({ kind, packet }: QueuedMessage): boolean {
+  return kind === 'report' && !packet.dup;
+}
+
+/** Processes and acknowledges the messages of one connection in order, at a limited rate. */
+export class MessageQueue {
+  private readonly messages: QueuedMessage[] = [];
+  private startedCount = 0;
+  private isAdvancing = false;
+  private isStopped = false;
+  private windowStartMs = 0;
+  private windowMessageCount = 0;
+  private windowTimer: Timer | null = null;
+
+  constructor(private readonly options: MessageQueueOptions) {}
+
+  /** Calls `acknowledge` once the message is committed, or with the error if that failed. */
+  addMessage(kind: MessageKind, packet: PublishPacket, acknowledge: CompletionCallback): void {
+    if (this.isStopped) return;
+    this.messages.push({ kind, packet, acknowledge, isProcessed: false });
+    this.advanceQueue();
+  }
+
+  hasMessages(): boolean {
+    return this.messages.length > 0;
+  }
+
+  /** Discards the waiting messages. The node sends them again, since none was acknowledged. */
+  stop(): void {
+    this.isStopped = true;
+    this.messages.length = 0;
+    this.windowTimer?.cancel();
+  }
+
+  private advanceQueue(): void {
+    // A message can complete, and an acknowledgement can add a message, synchronously.
+    if (this.isAdvancing) return;
+    this.isAdvancing = true;
+    while (this.acknowledgeNextMessage() || this.startNextMessage());
+    this.isAdvancing = false;
+    this.options.stream.setSuspended(this.messages.length >= BACKPRESSURE_MESSAGE_COUNT);
+  }
+
+  private acknowledgeNextMessage(): boolean {
+    const message = this.messages[0];
+    if (!message?.isProcessed) return false;
+    this.messages.shift();
+    this.startedCount--;
+    this.options.duplicateFilter.recordPacket(message.packet);
+    message.acknowledge();
+    return true;
+  }
+
+  private startNextMessage(): boolean {
+    const message = this.messages[this.startedCount];
+    const firstMessage = this.messages[0];
+    if (!message || !firstMessage) return false;
+    const mustWait = this.startedCount > 0 && !(canOverlap(firstMessage) && canOverlap(message));
+    if (mustWait || !this.consumeQuota()) return false;
+
+    this.startedCount++;
+    if (this.options.duplicateFilter.isDuplicate(message.packet)) {
+      message.isProcessed = true;
+      return true;
+    }
+    this.options.processor.processMessage(message.kind, message.packet.payload, (error) => {
+      if (this.isStopped) return;
+      if (error) {
+        this.stop();
+        message.acknowledge(error);
+        return;
+      }
+      message.isProcessed = true;
+      this.advanceQueue();
+    });
+    return true;
+  }
+
+  private consumeQuota(): boolean {
+    const { clock } = this.options;
+    const elapsedMs = clock.getTimeMs() - this.windowStartMs;
+    if (elapsedMs >= RATE_WINDOW_MS || elapsedMs < 0) {
+      this.windowStartMs += elapsedMs;
+      this.windowMessageCount = 0;
+    }
+    if (this.windowMessageCount < MAX_MESSAGES_PER_WINDOW) {
+      this.windowMessageCount++;
+      return true;
+    }
+    this.windowTimer ??= clock.startTimeout(RATE_WINDOW_MS - elapsedMs, () => {
+      this.windowTimer = null;
+      this.advanceQueue();
+    });
+    return false;
+  }
+}

@@ -1,0 +1,20 @@
+import { isJsonObject, type ParamValues, type WriteRequest } from '@sdc/contracts';
+import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
+
+/** A write of no params: the node acknowledges it, runs no callback and spends no publish budget. */
+export const PROBE_PAYLOAD = '{}';
+
+export function serializeWrite({ deviceName, param, value }: WriteRequest): string {
+  return JSON.stringify({ [deviceName]: { [param]: value } });
+}
+
+/** Omits the entries that are not objects of param values. */
+export function parseReport(text: string): ParamValues {
+  const json = parseFirmwareJson(text);
+  if (!isJsonObject(json)) throw new InvalidPayloadError('Report is not a JSON object');
+  const values = Object.values(json).every(isJsonObject)
+    ? json
+    : Object.fromEntries(Object.entries(json).filter(([, value]) => isJsonObject(value)));
+  // Everything below the two checked levels came from JSON.parse.
+  return values as ParamValues;
+}

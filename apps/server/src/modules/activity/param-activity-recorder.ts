@@ -1,0 +1,115 @@
+import type { WriteRequest } from '@sdc/contracts';
+import { BatchQueue } from '../../concurrency/batch-queue';
+import type { Timer } from '../../infrastructure/clock';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { ActivityLog, NewActivityEntry } from './activity-log';
+
+/** One actor's changes of a number are one entry while they are at most this far apart. */
+const MERGE_WINDOW_MS = 5000;
+/** Later changes of an entry are saved at `SAVE_INTERVAL_MS`, not once per report. */
+const MAX_IMMEDIATE_SAVE_COUNT = 10;
+const SAVE_INTERVAL_MS = 2000;
+const MAX_BATCH_SIZE = 500;
+
+export interface ParamChange extends WriteRequest {
+  ownershipId: number;
+  paramKey: number;
+  /** Null for a change at the device. */
+  actorUserId: string | null;
+}
+
+interface OpenEntry extends NewActivityEntry {
+  changeCount: number;
+  changedAtMs: number;
+  hasUnsavedChange: boolean;
+}
+
+interface RecorderDependencies extends Pick<Infrastructure, 'database' | 'clock' | 'logger'> {
+  activityLog: ActivityLog;
+}
+
+/**
+ * Turns committed param changes into activity entries. All changes of a node arrive in the process
+ * that holds its connection, so they are merged in memory.
+ */
+export class ParamActivityRecorder {
+  private readonly openEntries = new Map<string, OpenEntry>();
+  private readonly queue = new BatchQueue<OpenEntry>(MAX_BATCH_SIZE, (entries) =>
+    this.saveEntries([...new Set(entries)]),
+  );
+  private saveTimer: Timer | null = null;
+
+  constructor(private readonly dependencies: RecorderDependencies) {}
+
+  recordChange({
+    ownershipId,
+    paramKey,
+    actorUserId,
+    deviceName,
+    param,
+    value,
+  }: ParamChange): void {
+    const changedAtMs = this.dependencies.clock.getTimeMs();
+    const detail = { type: 'param.changed' as const, deviceName, param, value };
+    const entryKey = `${ownershipId}:${paramKey}`;
+    let entry = this.openEntries.get(entryKey);
+    if (entry?.actorUserId !== actorUserId || changedAtMs - entry.changedAtMs > MERGE_WINDOW_MS) {
+      if (entry) this.queueUnsavedChange(entry);
+      entry = {
+        ownershipId,
+        actorUserId,
+        detail,
+        changeCount: 0,
+        changedAtMs,
+        hasUnsavedChange: true,
+      };
+      if (typeof value === 'number') this.openEntries.set(entryKey, entry);
+    }
+    entry.detail = detail;
+    entry.changedAtMs = changedAtMs;
+    entry.hasUnsavedChange = true;
+    if (++entry.changeCount <= MAX_IMMEDIATE_SAVE_COUNT) this.queueUnsavedChange(entry);
+    this.startSaveTimer();
+  }
+
+  async stop(): Promise<void> {
+    this.saveTimer?.cancel();
+    for (const entry of this.openEntries.values()) this.queueUnsavedChange(entry);
+    await this.queue.waitUntilIdle();
+  }
+
+  private startSaveTimer(): void {
+    if (this.saveTimer !== null || this.openEntries.size === 0) return;
+    const { clock } = this.dependencies;
+    this.saveTimer = clock.startTimeout(SAVE_INTERVAL_MS, () => {
+      for (const [entryKey, entry] of this.openEntries) {
+        this.queueUnsavedChange(entry);
+        const isClosed = clock.getTimeMs() - entry.changedAtMs > MERGE_WINDOW_MS;
+        if (isClosed) this.openEntries.delete(entryKey);
+      }
+      this.saveTimer = null;
+      this.startSaveTimer();
+    });
+  }
+
+  private queueUnsavedChange(entry: OpenEntry): void {
+    if (!entry.hasUnsavedChange) return;
+    entry.hasUnsavedChange = false;
+    this.queue.addItem(entry, (error) => {
+      if (!error) return;
+      entry.hasUnsavedChange = true;
+      const { ownershipId } = entry;
+      this.dependencies.logger.warn({ err: error, ownershipId }, 'Activity entry was not saved');
+    });
+  }
+
+  private async saveEntries(entries: OpenEntry[]): Promise<void> {
+    const { activityLog, database } = this.dependencies;
+    const savedEntries = await activityLog.saveEntries(database, entries);
+    for (const { inputIndex, entry } of savedEntries) {
+      const openEntry = entries[inputIndex];
+      if (openEntry) openEntry.id = entry.id;
+    }
+    activityLog.publishEntries(savedEntries);
+  }
+}

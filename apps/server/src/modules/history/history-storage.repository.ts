@@ -1,0 +1,156 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+import { HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregate-periods';
+import { aggregateColumns, aggregateGroupColumns, sampleGroupColumns } from './aggregate-sql';
+import type { Sample } from './sample-deduplicator';
+
+export interface SampleChanges {
+  samples: Sample[];
+  replacedSamples: Sample[];
+}
+
+/** Lists the distinct series with one index lookup each, instead of reading every sample. */
+const withSeries = sql`
+  with recursive series as (
+    (select ownership_id, param_key from history_samples order by 1, 2 limit 1)
+    union all
+    select next.* from series, lateral (
+      select ownership_id, param_key from history_samples
+      where (ownership_id, param_key) > (series.ownership_id, series.param_key)
+      order by 1, 2 limit 1
+    ) next
+  )`;
+
+/** Adds the rows of `additions`, none of which spans two short periods, to both periods. */
+const addToAggregates = sql`
+  insert into history_aggregates as stored
+    (ownership_id, param_key, period_us, time_us, ${aggregateColumns})
+  select ownership_id, param_key, period_us, time_us / period_us * period_us,
+    ${aggregateGroupColumns}
+  from additions, unnest(${[SHORT_PERIOD_US, HOURLY_PERIOD_US]}::bigint[]) as period_us
+  group by 1, 2, 3, 4
+  on conflict (ownership_id, param_key, period_us, time_us) do update set
+    sample_count = stored.sample_count + excluded.sample_count,
+    value_sum = stored.value_sum + excluded.value_sum,
+    min_value = least(stored.min_value, excluded.min_value),
+    max_value = greatest(stored.max_value, excluded.max_value),
+    last_sample = greatest(stored.last_sample, excluded.last_sample)`;
+
+/** The lock keeps each ownership from being deleted before the transaction ends. */
+function selectOwnedSamples(samples: Sample[]) {
+  return sql`
+    select ownerships.id as ownership_id, param_key, time_us, value
+    from unnest(
+      ${samples.map(({ nodeId }) => nodeId)}::text[],
+      ${samples.map(({ paramKey }) => paramKey)}::bigint[],
+      ${samples.map(({ timeUs }) => timeUs)}::bigint[],
+      ${samples.map(({ value }) => value)}::float8[]
+    ) as samples (node_id, param_key, time_us, value)
+    join ownerships using (node_id)
+    where retained_until is null
+    for key share of ownerships`;
+}
+
+const isSameSample = sql`
+  (stored.ownership_id, stored.param_key, stored.time_us)
+    = (owned.ownership_id, owned.param_key, owned.time_us)`;
+
+/** Maintains the invariant that the aggregates count each sample before the watermark once. */
+export class HistoryStorageRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Ignores a sample whose time is already stored, and aggregates a late one at once. */
+  async saveTimeSeriesSamples({ samples, replacedSamples }: SampleChanges): Promise<void> {
+    await this.database.transaction().execute(async (transaction) => {
+      const { aggregatedUntilUs } = await this.selectWatermark(transaction)
+        .forShare()
+        .executeTakeFirstOrThrow();
+      if (replacedSamples.length > 0) {
+        await sql`
+          with owned as (${selectOwnedSamples(replacedSamples)})
+          delete from history_samples stored using owned where ${isSameSample}
+        `.execute(transaction);
+      }
+      await sql`
+        with owned as (${selectOwnedSamples(samples)}),
+        inserted as (
+          insert into history_samples (ownership_id, param_key, time_us, value)
+          select distinct on (1, 2, 3) ownership_id, param_key, time_us, value from owned
+          where not exists (select from history_samples stored where ${isSameSample})
+          returning *
+        ),
+        additions as (
+          select ownership_id, param_key, min(time_us) as time_us, ${sampleGroupColumns}
+          from inserted where time_us < ${aggregatedUntilUs}
+          group by 1, 2, time_us / ${SHORT_PERIOD_US}
+        )
+        ${addToAggregates}
+      `.execute(transaction);
+    });
+  }
+
+  /** Aggregates the samples from the watermark to `untilUs`, which becomes the watermark. */
+  async advanceWatermark(untilUs: number): Promise<void> {
+    await this.runWithoutTimeout(async (transaction) => {
+      const { aggregatedUntilUs } = await this.selectWatermark(transaction)
+        .forUpdate()
+        .executeTakeFirstOrThrow();
+      if (untilUs <= aggregatedUntilUs) return;
+      await sql`
+        ${withSeries},
+        additions as (
+          select * from series, lateral (
+            select min(time_us) as time_us, ${sampleGroupColumns}
+            from history_samples
+            where ownership_id = series.ownership_id and param_key = series.param_key
+              and time_us >= ${aggregatedUntilUs} and time_us < ${untilUs}
+            group by time_us / ${SHORT_PERIOD_US}
+          ) periods
+        )
+        ${addToAggregates}
+      `.execute(transaction);
+      await transaction
+        .updateTable('historyWatermark')
+        .set({ aggregatedUntilUs: untilUs })
+        .execute();
+    });
+  }
+
+  /** Deletes the raw samples and the short aggregates before `cutoffUs`, a whole hour. */
+  async deleteSamplesBefore(cutoffUs: number): Promise<void> {
+    const isExpired = sql`
+      (stored.ownership_id, stored.param_key) = (series.ownership_id, series.param_key)
+      and time_us < ${cutoffUs}`;
+    await this.runWithoutTimeout(async (transaction) => {
+      await sql`
+        ${withSeries},
+        deleted_samples as (delete from history_samples stored using series where ${isExpired})
+        delete from history_aggregates stored using series
+        where period_us = ${SHORT_PERIOD_US} and ${isExpired}
+      `.execute(transaction);
+    });
+  }
+
+  async deleteAggregatesBefore(cutoffUs: number): Promise<void> {
+    await this.database.deleteFrom('historyAggregates').where('timeUs', '<', cutoffUs).execute();
+  }
+
+  async deleteOwnershipSamples(ownershipId: number): Promise<void> {
+    await this.database
+      .deleteFrom('historySamples')
+      .where('ownershipId', '=', ownershipId)
+      .execute();
+  }
+
+  private selectWatermark(transaction: Database) {
+    return transaction.selectFrom('historyWatermark').selectAll();
+  }
+
+  /** A backlog that exceeded the statement timeout once would exceed it on every later run. */
+  private runWithoutTimeout(execute: (transaction: Database) => Promise<void>): Promise<void> {
+    return this.database.transaction().execute(async (transaction) => {
+      await sql`set local statement_timeout = 0`.execute(transaction);
+      await execute(transaction);
+    });
+  }
+}

@@ -1,0 +1,135 @@
+import { Readable } from 'node:stream';
+import {
+  MAX_HISTORY_POINT_COUNT,
+  type History,
+  type HistoryPoint,
+  type HistoryQuery,
+} from '@sdc/contracts';
+import { DAY_MS, HOUR_MS } from '../../infrastructure/durations';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { ServiceError } from '../../infrastructure/service-error';
+import type { NodeAccessService, NodeRequest } from '../nodes/node-access.service';
+import type { NodeConfigService } from '../nodes/node-configs.service';
+import { HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregate-periods';
+import { formatTimeUs, generateCsv } from './history-csv';
+import { getRetentionCutoffUs } from './history-maintenance';
+import { HistoryRepository, type SeriesRange } from './history.repository';
+import { hasHistory } from './sample-recorder';
+
+/** A longer range is read from aggregates, whose number does not depend on the sample rate. */
+const MAX_RAW_RANGE_US = 4 * HOUR_MS * 1000;
+const MAX_SHORT_PERIOD_RANGE_US = 10 * DAY_MS * 1000;
+
+interface HistoryDependencies extends Pick<Infrastructure, 'database' | 'clock' | 'config'> {
+  nodeAccessService: NodeAccessService;
+  nodeConfigService: NodeConfigService;
+}
+
+/** Returns the period of the aggregates to read, or null for the raw samples. */
+function selectPeriodUs({ startUs, endUs }: SeriesRange, hasExpiredSamples: boolean) {
+  if (hasExpiredSamples || endUs - startUs > MAX_SHORT_PERIOD_RANGE_US) return HOURLY_PERIOD_US;
+  return endUs - startUs > MAX_RAW_RANGE_US ? SHORT_PERIOD_US : null;
+}
+
+export class HistoryService {
+  private readonly repository: HistoryRepository;
+
+  constructor(private readonly dependencies: HistoryDependencies) {
+    this.repository = new HistoryRepository(dependencies.database);
+  }
+
+  async getHistory(request: NodeRequest, query: HistoryQuery): Promise<History> {
+    const range = await this.resolveRange(request, query);
+    const elapsedEndMs = Math.min(Date.parse(query.endTime), this.dependencies.clock.getTimeMs());
+    const [points, previousValue, offlineIntervals] = await Promise.all([
+      this.listPoints(range),
+      this.repository.findPreviousValue(range),
+      this.repository.listOfflineIntervals(
+        range.ownershipId,
+        new Date(query.startTime),
+        new Date(elapsedEndMs),
+        MAX_HISTORY_POINT_COUNT,
+      ),
+    ]);
+    return {
+      points,
+      previousValue,
+      offlineIntervals: offlineIntervals.map(({ startTime, endTime }) => ({
+        startTime: startTime.toISOString(),
+        endTime: endTime.toISOString(),
+      })),
+    };
+  }
+
+  async exportCsv(request: NodeRequest, query: HistoryQuery): Promise<Readable> {
+    const range = await this.resolveRange(request, query);
+    return Readable.from(generateCsv(this.repository, range, query), { objectMode: false });
+  }
+
+  private async resolveRange(request: NodeRequest, query: HistoryQuery): Promise<SeriesRange> {
+    const { nodeAccessService, nodeConfigService } = this.dependencies;
+    const { deviceName, param: paramName, startTime, endTime } = query;
+    const grant = await nodeAccessService.requireAccess({ ...request, action: 'read' });
+    const device = (await nodeConfigService.loadConfig(grant)).devices.get(deviceName);
+    const param = device?.params.get(paramName);
+    if (!device || !param || !hasHistory(device, param.definition.dataType)) {
+      const detail = `No numeric or boolean device param: deviceName=${deviceName}, param=${paramName}`;
+      throw new ServiceError('invalid_request', detail, {
+        userMessage: 'This value has no history',
+      });
+    }
+    const startUs = Date.parse(startTime) * 1000;
+    // The range includes the millisecond of endTime.
+    const endUs = (Date.parse(endTime) + 1) * 1000;
+    if (endUs <= startUs) {
+      const detail = `endTime precedes startTime: startTime=${startTime}, endTime=${endTime}`;
+      throw new ServiceError('invalid_request', detail, {
+        userMessage: 'Choose an end after the start',
+      });
+    }
+    return { ownershipId: grant.ownershipId, paramKey: param.key, startUs, endUs };
+  }
+
+  private async listPoints(range: SeriesRange): Promise<HistoryPoint[]> {
+    const hasExpiredSamples = await this.hasExpiredSamples(range);
+    if (!hasExpiredSamples) {
+      const samples = await this.repository.listSamples(range, MAX_HISTORY_POINT_COUNT + 1);
+      if (samples.length <= MAX_HISTORY_POINT_COUNT) {
+        return samples.map(({ timeUs, value }) => ({
+          timestamp: formatTimeUs(timeUs),
+          value,
+          min: value,
+          max: value,
+        }));
+      }
+    }
+
+    const periodUs = selectPeriodUs(range, hasExpiredSamples);
+    const unitUs = periodUs ?? 1000;
+    // Buckets are aligned to the epoch, so the range can overlap one more than it contains.
+    const unitCount = (range.endUs - range.startUs) / (MAX_HISTORY_POINT_COUNT - 1) / unitUs;
+    const buckets = await this.repository.listBuckets(
+      range,
+      Math.ceil(unitCount) * unitUs,
+      periodUs,
+    );
+    return buckets.map(({ timeUs, sampleCount, valueSum, minValue, maxValue, lastSample }) => ({
+      timestamp: formatTimeUs(Math.max(timeUs, range.startUs)),
+      // Rounding errors of the sum must not move the mean outside the samples.
+      value: Math.min(maxValue, Math.max(minValue, valueSum / sampleCount)),
+      min: minValue,
+      max: maxValue,
+      last: lastSample[1],
+    }));
+  }
+
+  private async hasExpiredSamples(range: SeriesRange): Promise<boolean> {
+    const { clock, config } = this.dependencies;
+    const cutoffUs = getRetentionCutoffUs(clock.getTimeMs(), config.history.rawRetentionDays);
+    if (range.startUs >= cutoffUs) return false;
+    return this.repository.hasHourlyAggregates({
+      ...range,
+      endUs: Math.min(range.endUs, cutoffUs),
+    });
+  }
+}

@@ -1,0 +1,105 @@
+import { BatchQueue } from '../../concurrency/batch-queue';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import { defineChannel } from '../../realtime/event-bus';
+import type { NodeTransactionRunner } from '../nodes/node-transaction';
+import { PresenceRepository, type PresenceUpdate } from './presence.repository';
+import type { ProcessLock } from './process-lock';
+
+const MAX_BATCH_SIZE = 500;
+
+/** Any connection of these nodes to another server process is obsolete. */
+export const nodesConnectedChannel = defineChannel<{ processId: number; nodeIds: string[] }>(
+  'nodes-connected',
+);
+
+interface PresenceDependencies extends Infrastructure {
+  processLock: ProcessLock;
+  nodeTransactionRunner: NodeTransactionRunner;
+}
+
+/** Stores presence. Only the process with a node's latest connection can change it. */
+export class PresenceService {
+  private readonly repository: PresenceRepository;
+  private readonly onlineNodeIds = new Set<string>();
+  /** Nodes whose stored presence may be wrong because a database write failed. */
+  private readonly unsavedNodeIds = new Set<string>();
+  private readonly connectionQueue = new BatchQueue<string>(MAX_BATCH_SIZE, (nodeIds) =>
+    this.assignNodes([...new Set(nodeIds)]),
+  );
+  private readonly presenceQueue = new BatchQueue<string>(MAX_BATCH_SIZE, (nodeIds) =>
+    this.saveOwnPresence(nodeIds),
+  );
+
+  constructor(private readonly dependencies: PresenceDependencies) {
+    this.repository = new PresenceRepository(dependencies.database);
+  }
+
+  /** Makes this process responsible for the node, without changing its presence. */
+  registerConnection(nodeId: string): Promise<void> {
+    return this.connectionQueue.processItem(nodeId);
+  }
+
+  /** Never rejects: `repairOwnPresence` repeats a failed write. */
+  setPresence(nodeId: string, { isOnline }: { isOnline: boolean }): Promise<void> {
+    if (isOnline) this.onlineNodeIds.add(nodeId);
+    else this.onlineNodeIds.delete(nodeId);
+    return this.presenceQueue.processItem(nodeId);
+  }
+
+  /** Another process may have marked the nodes offline while this one did not hold its lock. */
+  invalidateOwnPresence(): void {
+    for (const nodeId of this.onlineNodeIds) this.unsavedNodeIds.add(nodeId);
+  }
+
+  async repairOwnPresence(): Promise<void> {
+    const nodeIds = [...this.unsavedNodeIds];
+    this.unsavedNodeIds.clear();
+    await Promise.all(nodeIds.map((nodeId) => this.presenceQueue.processItem(nodeId)));
+  }
+
+  async markNodesOfDeadProcessesOffline(): Promise<void> {
+    const processIds = await this.repository.listProcessIdsOfOnlineNodes();
+    for (const processId of await this.dependencies.processLock.selectDeadProcessIds(processIds)) {
+      const nodeIds = await this.repository.listOnlineNodeIds(processId);
+      await this.savePresence({ processId, nodeIds, onlineNodeIds: [] });
+    }
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await this.connectionQueue.waitUntilIdle();
+    await this.presenceQueue.waitUntilIdle();
+  }
+
+  private async assignNodes(nodeIds: string[]): Promise<void> {
+    const { clock, eventBus, processLock } = this.dependencies;
+    const { processId } = processLock;
+    await this.repository.assignProcess(nodeIds, processId, new Date(clock.getTimeMs()));
+    eventBus.publishMessage(nodesConnectedChannel, { processId, nodeIds });
+  }
+
+  private async saveOwnPresence(nodeIds: string[]): Promise<void> {
+    const { processLock, logger } = this.dependencies;
+    const onlineNodeIds = nodeIds.filter((nodeId) => this.onlineNodeIds.has(nodeId));
+    try {
+      await this.savePresence({ processId: processLock.processId, nodeIds, onlineNodeIds });
+    } catch (error) {
+      logger.warn({ err: error, nodeCount: nodeIds.length }, 'Presence was not saved');
+      for (const nodeId of nodeIds) this.unsavedNodeIds.add(nodeId);
+    }
+  }
+
+  private async savePresence(update: PresenceUpdate): Promise<void> {
+    const { nodeTransactionRunner, clock } = this.dependencies;
+    await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      await nodeTransaction.lockNodes(update.nodeIds);
+      const repository = new PresenceRepository(nodeTransaction.transaction);
+      const transitions = await repository.updatePresence(update, new Date(clock.getTimeMs()));
+      for (const { nodeId, ownershipId, isOnline } of transitions) {
+        nodeTransaction.markNodesChanged([nodeId]);
+        if (ownershipId === null) continue;
+        const type = isOnline ? 'node.online' : 'node.offline';
+        nodeTransaction.addActivityEntries([{ ownershipId, actorUserId: null, detail: { type } }]);
+      }
+    });
+  }
+}

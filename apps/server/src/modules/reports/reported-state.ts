@@ -1,0 +1,98 @@
+import type { ParamValue, ParamValues } from '@sdc/contracts';
+import { SampleDeduplicator } from '../history/sample-deduplicator';
+import {
+  computeParamKey,
+  isValueOfDataType,
+  listParamKeys,
+  type DeviceConfig,
+  type NodeConfig,
+  type ParamConfig,
+} from '../nodes/node-config';
+
+/** Limit for the JSON text of all values of one node, in characters. */
+const MAX_STATE_SIZE = 256 * 1024;
+/** Added to the size of each value, so that the limit also bounds their number. */
+const VALUE_OVERHEAD_SIZE = 64;
+
+export interface ReportedParam {
+  deviceName: string;
+  paramName: string;
+  paramKey: number;
+  /** Undefined, like `definition`, while the node has no config. */
+  device: DeviceConfig | undefined;
+  definition: ParamConfig['definition'] | undefined;
+  value: ParamValue;
+  valueJson: string;
+  isChanged: boolean;
+}
+
+function getValueSize(valueJson: string | undefined): number {
+  return valueJson === undefined ? 0 : valueJson.length + VALUE_OVERHEAD_SIZE;
+}
+
+/** The stored config and values of a connected node, in memory so that a report needs no query. */
+export class ReportedState {
+  readonly sampleDeduplicator = new SampleDeduplicator();
+  private readonly valueJsonByKey = new Map<number, string>();
+  private size = 0;
+
+  constructor(
+    readonly nodeId: string,
+    public config: NodeConfig,
+    storedValues: [paramKey: number, valueJson: string][],
+  ) {
+    for (const [paramKey, valueJson] of storedValues) this.storeValue(paramKey, valueJson);
+  }
+
+  replaceConfig(config: NodeConfig): void {
+    this.config = config;
+    const declaredKeys = new Set(listParamKeys(config));
+    for (const [paramKey, valueJson] of this.valueJsonByKey) {
+      if (declaredKeys.has(paramKey)) continue;
+      this.valueJsonByKey.delete(paramKey);
+      this.size -= getValueSize(valueJson);
+    }
+  }
+
+  /**
+   * Returns the params to store. It omits those that the config does not declare or that exceed
+   * `MAX_STATE_SIZE`, and reads a value of another data type as unknown.
+   */
+  mergeValues(values: ParamValues): ReportedParam[] {
+    const params: ReportedParam[] = [];
+    for (const [deviceName, deviceValues] of Object.entries(values)) {
+      const device = this.config.devices.get(deviceName);
+      for (const [paramName, reportedValue] of Object.entries(deviceValues)) {
+        const param = device?.params.get(paramName);
+        if (param === undefined && this.config.hash !== null) continue;
+        const definition = param?.definition;
+        const paramKey = param?.key ?? computeParamKey(deviceName, paramName);
+        const isUnknown = definition && !isValueOfDataType(reportedValue, definition.dataType);
+        const value = isUnknown ? null : reportedValue;
+        const valueJson = JSON.stringify(value);
+        const isChanged = valueJson !== this.valueJsonByKey.get(paramKey);
+        if (!this.storeValue(paramKey, valueJson)) continue;
+        params.push({
+          deviceName,
+          paramName,
+          paramKey,
+          device,
+          definition,
+          value,
+          valueJson,
+          isChanged,
+        });
+      }
+    }
+    return params;
+  }
+
+  private storeValue(paramKey: number, valueJson: string): boolean {
+    const previousSize = getValueSize(this.valueJsonByKey.get(paramKey));
+    const size = this.size - previousSize + getValueSize(valueJson);
+    if (size > MAX_STATE_SIZE) return false;
+    this.size = size;
+    this.valueJsonByKey.set(paramKey, valueJson);
+    return true;
+  }
+}

@@ -1,0 +1,152 @@
+import type { ParamValues } from '@sdc/contracts';
+import DataLoader from 'dataloader';
+import { Counter } from 'prom-client';
+import { BatchQueue, type CompletionCallback } from '../../concurrency/batch-queue';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { ParamActivityRecorder } from '../activity/param-activity-recorder';
+import type { SampleRecorder } from '../history/sample-recorder';
+import type { NodeConfigService, ParsedConfig } from '../nodes/node-configs.service';
+import type { WriteDispatcher } from '../writes/write-dispatcher';
+import type { WriteSettlement } from '../writes/write-settlement';
+import { buildCommitGroup, buildCommittedReport, type PendingReport } from './commit-group';
+import { reportsCommittedChannel, type CommittedReport } from './report-channels';
+import { ReportedState } from './reported-state';
+import { ReportRepository } from './reports.repository';
+
+const MAX_GROUP_SIZE = 500;
+
+export interface Report {
+  values: ParamValues;
+  /** The boot report repeats all values, so it is no activity. */
+  isBootReport: boolean;
+}
+
+type QueuedReport = PendingReport & Pick<Report, 'isBootReport'>;
+
+interface ReportDependencies extends Infrastructure {
+  nodeConfigService: NodeConfigService;
+  sampleRecorder: SampleRecorder;
+  paramActivityRecorder: ParamActivityRecorder;
+  writeDispatcher: WriteDispatcher;
+  writeSettlement: WriteSettlement;
+}
+
+/** Stores what connected nodes report. Reports are committed in groups, in order of arrival. */
+export class ReportService {
+  private readonly repository: ReportRepository;
+  private readonly reportCounter: Counter;
+  private readonly queue = new BatchQueue<QueuedReport>(MAX_GROUP_SIZE, (reports) =>
+    this.commitReports(reports),
+  );
+  private readonly stateLoader = new DataLoader<string, ReportedState>(
+    (nodeIds) => this.loadStates(nodeIds),
+    { cache: false },
+  );
+
+  constructor(private readonly dependencies: ReportDependencies) {
+    this.repository = new ReportRepository(dependencies.database, dependencies.pool);
+    this.reportCounter = new Counter({
+      name: 'node_reports_total',
+      help: 'Committed node reports.',
+      registers: [dependencies.metrics],
+    });
+  }
+
+  loadState(nodeId: string): Promise<ReportedState> {
+    return this.stateLoader.load(nodeId);
+  }
+
+  /** Must not overlap with a report of the same node. */
+  async replaceConfig(state: ReportedState, parsedConfig: ParsedConfig): Promise<void> {
+    if (parsedConfig.config.hash === state.config.hash) return;
+    const { nodeConfigService } = this.dependencies;
+    state.replaceConfig(await nodeConfigService.saveConfig(state.nodeId, parsedConfig));
+  }
+
+  /** Calls `callback` after the commit. After an error, `state` is invalid and must be reloaded. */
+  submitReport(state: ReportedState, report: Report, callback: CompletionCallback): void {
+    const { clock, sampleRecorder, writeDispatcher } = this.dependencies;
+    const { nodeId, config } = state;
+    const params = state.mergeValues(report.values);
+    if (params.length === 0) {
+      callback();
+      return;
+    }
+    const receivedAtMs = clock.getTimeMs();
+    const samples = sampleRecorder.createReportSamples(state, params, receivedAtMs);
+    const { confirmedWrites, writtenParamKeys } = writeDispatcher.matchReport(nodeId, params);
+    const { isBootReport } = report;
+    this.queue.addItem(
+      {
+        nodeId,
+        config,
+        receivedAtMs,
+        params,
+        samples,
+        confirmedWrites,
+        writtenParamKeys,
+        isBootReport,
+      },
+      callback,
+    );
+  }
+
+  waitUntilIdle(): Promise<void> {
+    return this.queue.waitUntilIdle();
+  }
+
+  private async loadStates(nodeIds: readonly string[]): Promise<(ReportedState | Error)[]> {
+    const rows = await this.repository.listStoredStates(nodeIds);
+    const states = new Map<string, ReportedState>();
+    for (const row of await this.dependencies.nodeConfigService.attachConfigs(rows)) {
+      states.set(row.nodeId, new ReportedState(row.nodeId, row.config, row.storedValues));
+    }
+    return nodeIds.map((id) => states.get(id) ?? new Error(`Node has no state: nodeId=${id}`));
+  }
+
+  private async commitReports(reports: QueuedReport[]): Promise<void> {
+    const { eventBus, writeSettlement } = this.dependencies;
+    const group = buildCommitGroup(reports);
+    const { nodeStates, appliedWriteIds } = await this.repository.commitGroup(group);
+    this.reportCounter.inc(reports.length);
+
+    const ownedNodes = new Map<string, { ownershipId: number; stateVersion: number }>();
+    for (const [nodeId, ownershipId, finalVersion] of nodeStates) {
+      const stateVersion = finalVersion - (group.reportCounts.get(nodeId) ?? 0);
+      if (ownershipId !== null) ownedNodes.set(nodeId, { ownershipId, stateVersion });
+    }
+    const committedReports: CommittedReport[] = [];
+    for (const report of reports) {
+      const node = ownedNodes.get(report.nodeId);
+      if (node === undefined) continue;
+      committedReports.push(buildCommittedReport(report, node.ownershipId, ++node.stateVersion));
+      if (!report.isBootReport) this.recordDeviceChanges(report, node.ownershipId);
+    }
+    if (committedReports.length > 0) {
+      eventBus.publishMessage(reportsCommittedChannel, committedReports);
+    }
+    if (appliedWriteIds.length > 0) {
+      const writes = reports.flatMap(({ confirmedWrites }) => confirmedWrites);
+      writeSettlement.announceAppliedWrites(
+        writes.filter(({ write }) => appliedWriteIds.includes(write.id)),
+      );
+    }
+  }
+
+  /** Records the changed controls that no write explains. A read-only param is a sensor reading. */
+  private recordDeviceChanges(report: QueuedReport, ownershipId: number): void {
+    for (const { device, definition, paramKey, value, isChanged } of report.params) {
+      if (!isChanged || value === null || report.writtenParamKeys.includes(paramKey)) continue;
+      if (device?.isService !== false || !definition?.properties.includes('write')) continue;
+      if (definition.uiType === 'hidden') continue;
+      this.dependencies.paramActivityRecorder.recordChange({
+        ownershipId,
+        paramKey,
+        actorUserId: null,
+        deviceName: device.name,
+        param: definition.name,
+        value,
+      });
+    }
+  }
+}

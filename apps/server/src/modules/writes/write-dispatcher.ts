@@ -1,0 +1,141 @@
+import { areFloatsEqual, PARAM_WRITE_TIMEOUT_MS, type ParamWrite } from '@sdc/contracts';
+import type { Timer } from '../../infrastructure/clock';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { ProcessLock } from '../presence/process-lock';
+import type { ReportedParam } from '../reports/reported-state';
+import { writeRequestedChannel, type RequestedWrite } from './write-channels';
+import type { WriteSettlement } from './write-settlement';
+
+export interface WriteDelivery {
+  write: ParamWrite;
+  /** After this time the transport must ensure that the write can no longer reach the node. */
+  timeoutMs: number;
+  onDelivered: () => void;
+}
+
+export interface WriteTransport {
+  /** Returns false if the node is not online in this process. */
+  deliverWrite(delivery: WriteDelivery): boolean;
+}
+
+export interface ReportMatch {
+  /** The caller stores their status together with the report. */
+  confirmedWrites: readonly RequestedWrite[];
+  /** The reported params that are the result of a write. */
+  writtenParamKeys: readonly number[];
+}
+
+const EMPTY_MATCH: ReportMatch = { confirmedWrites: [], writtenParamKeys: [] };
+
+interface TrackedWrite extends RequestedWrite {
+  isSettled: boolean;
+  unreportedKeys: Set<number>;
+  timer: Timer;
+}
+
+interface DispatcherDependencies extends Pick<Infrastructure, 'clock' | 'eventBus' | 'logger'> {
+  processLock: ProcessLock;
+  writeTransport: WriteTransport;
+  writeSettlement: WriteSettlement;
+}
+
+/** Counts the leading `writes` of one param that a report answers. */
+function countAnsweredWrites(writes: TrackedWrite[], { value }: ReportedParam): number {
+  // An echo does not answer later writes, whose own echoes are still to come.
+  const echoIndex = writes.findIndex(({ write }) =>
+    typeof write.value === 'number' && typeof value === 'number'
+      ? areFloatsEqual(write.value, value)
+      : write.value === value,
+  );
+  if (echoIndex >= 0) return echoIndex + 1;
+  // Each schedule or scene operation is answered by one report of the whole list.
+  return Array.isArray(value) ? 1 : writes.length;
+}
+
+/** Delivers the writes for the nodes that are connected to this process, and tracks each once. */
+export class WriteDispatcher {
+  private readonly writesByNodeId = new Map<string, Set<TrackedWrite>>();
+  private removeListener?: () => void;
+
+  constructor(private readonly dependencies: DispatcherDependencies) {}
+
+  start(): void {
+    const { eventBus, processLock } = this.dependencies;
+    this.removeListener = eventBus.addListener(writeRequestedChannel, (requestedWrite) => {
+      if (requestedWrite.processId === processLock.processId) this.dispatchWrite(requestedWrite);
+    });
+  }
+
+  async stop(): Promise<void> {
+    this.removeListener?.();
+    const writes = [...this.writesByNodeId.values()].flatMap((nodeWrites) => [...nodeWrites]);
+    await Promise.all(writes.map((tracked) => this.expireWrite(tracked)));
+  }
+
+  matchReport(nodeId: string, params: ReportedParam[]): ReportMatch {
+    const nodeWrites = this.writesByNodeId.get(nodeId);
+    if (nodeWrites === undefined) return EMPTY_MATCH;
+    const confirmedWrites: RequestedWrite[] = [];
+    const writtenParamKeys: number[] = [];
+    for (const param of params) {
+      const { paramKey } = param;
+      const writes = [...nodeWrites].filter(({ unreportedKeys }) => unreportedKeys.has(paramKey));
+      if (writes.length > 0) writtenParamKeys.push(paramKey);
+      for (const tracked of writes.slice(0, countAnsweredWrites(writes, param))) {
+        tracked.unreportedKeys.delete(paramKey);
+        if (!tracked.isSettled && tracked.confirmation.paramKey === paramKey) {
+          tracked.isSettled = true;
+          confirmedWrites.push(tracked);
+        }
+        if (tracked.isSettled && tracked.unreportedKeys.size === 0) this.untrackWrite(tracked);
+      }
+    }
+    return { confirmedWrites, writtenParamKeys };
+  }
+
+  private dispatchWrite(requestedWrite: RequestedWrite): void {
+    const { clock, writeTransport } = this.dependencies;
+    const { write, confirmation } = requestedWrite;
+    const timeoutMs = Date.parse(write.createdAt) + PARAM_WRITE_TIMEOUT_MS - clock.getTimeMs();
+    const tracked: TrackedWrite = {
+      ...requestedWrite,
+      isSettled: false,
+      unreportedKeys: new Set(confirmation.resultParamKeys),
+      timer: clock.startTimeout(Math.max(timeoutMs, 0), () => void this.expireWrite(tracked)),
+    };
+    const nodeWrites = this.writesByNodeId.get(write.nodeId) ?? new Set();
+    this.writesByNodeId.set(write.nodeId, nodeWrites.add(tracked));
+
+    const onDelivered = () => {
+      if (confirmation.isAppliedOnDelivery) void this.settleWrite(tracked, 'applied');
+    };
+    const isSent = timeoutMs > 0 && writeTransport.deliverWrite({ write, timeoutMs, onDelivered });
+    if (!isSent) void this.expireWrite(tracked);
+  }
+
+  private expireWrite(tracked: TrackedWrite): Promise<void> {
+    this.untrackWrite(tracked);
+    return this.settleWrite(tracked, 'rejected');
+  }
+
+  /** Never rejects: `rejectAbandonedWrites` settles a write whose status was not stored. */
+  private async settleWrite(tracked: TrackedWrite, status: 'applied' | 'rejected'): Promise<void> {
+    if (tracked.isSettled) return;
+    tracked.isSettled = true;
+    const { writeSettlement, logger } = this.dependencies;
+    const writeId = tracked.write.id;
+    try {
+      if (status === 'applied') await writeSettlement.applyWrite(tracked);
+      else await writeSettlement.rejectWrites([writeId]);
+    } catch (error) {
+      logger.warn({ err: error, writeId, status }, 'Write status was not saved');
+    }
+  }
+
+  private untrackWrite(tracked: TrackedWrite): void {
+    tracked.timer.cancel();
+    const nodeWrites = this.writesByNodeId.get(tracked.write.nodeId);
+    nodeWrites?.delete(tracked);
+    if (nodeWrites?.size === 0) this.writesByNodeId.delete(tracked.write.nodeId);
+  }
+}

@@ -1,0 +1,74 @@
+import type { ParamValue } from '@sdc/contracts';
+import type { Selectable } from 'kysely';
+import type { Pool } from 'pg';
+import type { Database, Tables } from '../../database/database';
+import type { RequestedWrite, SettledWrite } from './write-channels';
+
+function buildStoredWrite(row: Selectable<Tables['paramWrites']>): SettledWrite {
+  const { ownershipId, processId, createdAt, ...columns } = row;
+  return { ownershipId, write: { ...columns, createdAt: createdAt.toISOString() } };
+}
+
+export class WriteRepository {
+  constructor(
+    private readonly database: Database,
+    private readonly pool: Pool,
+  ) {}
+
+  async insertWrite({ write, ownershipId, processId }: RequestedWrite): Promise<void> {
+    const { id, nodeId, userId, deviceName, param, createdAt } = write;
+    const value = JSON.stringify(write.value);
+    await this.pool.query({
+      name: 'insert-write',
+      text: `
+        insert into param_writes
+          (id, node_id, ownership_id, user_id, device_name, param, value, process_id, created_at)
+        values ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+      values: [id, nodeId, ownershipId, userId, deviceName, param, value, processId, createdAt],
+    });
+  }
+
+  async findWrite(id: string, ownershipId: number) {
+    const row = await this.database
+      .selectFrom('paramWrites')
+      .selectAll()
+      .where('id', '=', id)
+      .where('ownershipId', '=', ownershipId)
+      .executeTakeFirst();
+    return row && buildStoredWrite(row).write;
+  }
+
+  async findReportedValue(nodeId: string, paramKey: number): Promise<ParamValue> {
+    const row = await this.database
+      .selectFrom('paramValues')
+      .select('value')
+      .where('nodeId', '=', nodeId)
+      .where('paramKey', '=', paramKey)
+      .executeTakeFirst();
+    return row?.value ?? null;
+  }
+
+  listPendingWrites() {
+    return this.database
+      .selectFrom('paramWrites')
+      .select(['id', 'processId', 'createdAt'])
+      .where('status', '=', 'pending')
+      .execute();
+  }
+
+  /** Returns the writes that were still pending. */
+  async settleWrites(ids: string[], status: 'applied' | 'rejected'): Promise<SettledWrite[]> {
+    const rows = await this.database
+      .updateTable('paramWrites')
+      .set({ status })
+      .where((builder) => builder('id', '=', builder.fn.any(builder.val(ids))))
+      .where('status', '=', 'pending')
+      .returningAll()
+      .execute();
+    return rows.map(buildStoredWrite);
+  }
+
+  async deleteWritesBefore(time: Date): Promise<void> {
+    await this.database.deleteFrom('paramWrites').where('createdAt', '<', time).execute();
+  }
+}

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import {
+  canPerformNodeAction,
+  PARAM_TYPES,
+  type ParamWrite,
+  type WriteRequest,
+} from '@sdc/contracts';
+import { DAY_MS } from '../../infrastructure/durations';
+import type { Infrastructure } from '../../infrastructure/infrastructure';
+import type { RateLimiter } from '../../infrastructure/rate-limiter';
+import { ServiceError } from '../../infrastructure/service-error';
+import type { NodeAccessService, NodeGrant, NodeRequest } from '../nodes/node-access.service';
+import type { NodeConfigService } from '../nodes/node-configs.service';
+import { isAutomationService } from '../nodes/readable-values';
+import { prepareAutomationWrite } from './automation-operations';
+import { writeRequestedChannel } from './write-channels';
+import { requireValidValue, requireWritableParam } from './write-target';
+import { WriteRepository } from './writes.repository';
+
+const WRITE_RATE_LIMIT = { name: 'writes', limit: 200, windowMs: 1000 };
+const WRITE_RETENTION_MS = 7 * DAY_MS;
+
+interface WriteDependencies extends Infrastructure {
+  nodeAccessService: NodeAccessService;
+  nodeConfigService: NodeConfigService;
+}
+
+export class WriteService {
+  private readonly repository: WriteRepository;
+  private readonly rateLimiter: RateLimiter;
+
+  constructor(private readonly dependencies: WriteDependencies) {
+    this.repository = new WriteRepository(dependencies.database, dependencies.pool);
+    this.rateLimiter = dependencies.createRateLimiter(WRITE_RATE_LIMIT);
+  }
+
+  async createWrite({ userId, nodeId }: NodeRequest, request: WriteRequest): Promise<ParamWrite> {
+    const { nodeAccessService } = this.dependencies;
+    await this.rateLimiter.consumeQuota(userId);
+    const grant = await nodeAccessService.requireAccess({ userId, nodeId, action: 'control' });
+    return this.sendWrite(userId, grant, request);
+  }
+
+  /** Stores a pending write and passes it, once, to the process with the node's connection. */
+  async sendWrite(userId: string, grant: NodeGrant, request: WriteRequest): Promise<ParamWrite> {
+    const { clock, eventBus } = this.dependencies;
+    const { nodeId, ownershipId, isOnline, processId } = grant;
+    const { value, confirmation } = await this.prepareWrite(grant, request);
+    if (!isOnline || processId === null) {
+      throw new ServiceError('node_offline', `Node is offline: nodeId=${nodeId}`);
+    }
+    const write: ParamWrite = {
+      id: randomUUID(),
+      nodeId,
+      userId,
+      deviceName: request.deviceName,
+      param: request.param,
+      value,
+      status: 'pending',
+      createdAt: new Date(clock.getTimeMs()).toISOString(),
+    };
+    const requestedWrite = { processId, ownershipId, write, confirmation };
+    await this.repository.insertWrite(requestedWrite);
+    eventBus.publishMessage(writeRequestedChannel, requestedWrite);
+    return write;
+  }
+
+  /** A secondary user sees only their own writes, because others can hold restricted values. */
+  async getWrite({ userId, nodeId }: NodeRequest, writeId: string): Promise<ParamWrite> {
+    const { nodeAccessService, clock } = this.dependencies;
+    const grant = await nodeAccessService.requireAccess({ userId, nodeId, action: 'read' });
+    const write = await this.repository.findWrite(writeId, grant.ownershipId);
+    const canManage = canPerformNodeAction(grant.access, 'manage', clock.getTimeMs());
+    if (write && (canManage || write.userId === userId)) return write;
+    throw new ServiceError('forbidden', `Write is not readable: userId=${userId}, id=${writeId}`);
+  }
+
+  deleteExpiredWrites(currentTime: Date): Promise<void> {
+    return this.repository.deleteWritesBefore(new Date(currentTime.getTime() - WRITE_RETENTION_MS));
+  }
+
+  private async prepareWrite(grant: NodeGrant, request: WriteRequest) {
+    const { nodeConfigService, clock } = this.dependencies;
+    const config = await nodeConfigService.loadConfig(grant);
+    const context = { config, access: grant.access, currentTimeMs: clock.getTimeMs() };
+    const { device, param } = requireWritableParam(context, request);
+    const { key, definition } = param;
+    if (isAutomationService(device) && definition.dataType === 'array') {
+      const storedValue = await this.repository.findReportedValue(grant.nodeId, key);
+      return prepareAutomationWrite({ context, request, device, param, storedValue });
+    }
+    // A Wi-Fi reset disconnects the node before it can echo.
+    const isAppliedOnDelivery =
+      definition.uiType === 'trigger' || definition.type === PARAM_TYPES.wifiReset;
+    return {
+      value: requireValidValue(param, request),
+      confirmation: { paramKey: key, isAppliedOnDelivery, resultParamKeys: [key] },
+    };
+  }
+}

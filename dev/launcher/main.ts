@@ -30,7 +30,7 @@ function printAddresses(stack: Stack): void {
 
 await runLauncher(async (signal) => {
   const { host, publicHost, isLanEnabled } = readHostSetting();
-  const port = await readPortSetting('PORT', 3000, host);
+  const port = await readPortSetting('PORT', 8080, host);
   const mqttPort = await readPortSetting('MQTT_PORT', 8883, '127.0.0.1');
   await prepareDatabase(getDatabaseUrl());
 
@@ -48,7 +48,7 @@ await runLauncher(async (signal) => {
     preferredMailPort: 1080,
     metroUrl: metro.url,
     delays: REALISTIC_DELAYS,
-    serverOverrides: { logger },
+    serverDependencies: { logger },
   });
   try {
     const saveBoards = await restoreBoards(stack, CACHE_DIRECTORY);

@@ -1,5 +1,6 @@
 import { loadConfig } from '@sdc/server/config/config';
-import { startServer } from '@sdc/server/start-server';
+import { CleanupStack } from '@sdc/server/infrastructure/cleanup-stack';
+import { startServer, type ServerDependencies } from '@sdc/server/start-server';
 import getPort from 'get-port';
 import { randomBytes } from 'node:crypto';
 import type { BoardDelays } from '../simulator/board/delays';
@@ -33,7 +34,7 @@ export interface StackOptions {
   delays?: BoardDelays;
   /** Further server settings, such as `LOG_LEVEL`. */
   environment?: Record<string, string | undefined>;
-  serverOverrides?: Parameters<typeof startServer>[1];
+  serverDependencies?: ServerDependencies;
 }
 
 export type Stack = Awaited<ReturnType<typeof startStack>>;
@@ -42,15 +43,15 @@ function createRandomName(prefix: string): string {
   return `${prefix}_${randomBytes(4).toString('hex')}`;
 }
 
-async function startComponents(options: StackOptions, cleanups: (() => unknown)[]) {
+async function startComponents(options: StackOptions, cleanupStack: CleanupStack) {
   const { host = LOOPBACK_ADDRESS, publicHost = LOOPBACK_ADDRESS } = options;
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   const schemaName = options.schemaName ?? createRandomName('test');
-  if (!options.schemaName) cleanups.push(() => dropSchema(databaseUrl, schemaName));
+  if (!options.schemaName) cleanupStack.addCleanup(() => dropSchema(databaseUrl, schemaName));
 
   const mailInbox = await startMailInbox(host, options.preferredMailPort);
-  cleanups.push(() => mailInbox.stop());
+  cleanupStack.addCleanup(() => mailInbox.stop());
 
   const port = options.port ?? (await getPort());
   const url = `http://${publicHost}:${port}`;
@@ -70,7 +71,7 @@ async function startComponents(options: StackOptions, cleanups: (() => unknown)[
       LOG_LEVEL: 'error',
       ...options.environment,
     });
-    return startServer(config, options.serverOverrides);
+    return startServer(config, options.serverDependencies);
   };
   const firstServer = await launchServer({ httpPort: 0, mqttPort: options.mqttPort ?? 0 });
   const { httpUrl: serverUrl, mqttPort, caCertificatePem } = firstServer;
@@ -79,7 +80,7 @@ async function startComponents(options: StackOptions, cleanups: (() => unknown)[
     await server?.stop();
     server = undefined;
   };
-  cleanups.push(stopServer);
+  cleanupStack.addCleanup(stopServer);
 
   const { signInUser, signUpUser } = createUserSessionFactory(serverUrl, mailInbox);
   const createUser = (credentials?: Partial<UserCredentials>) =>
@@ -101,7 +102,7 @@ async function startComponents(options: StackOptions, cleanups: (() => unknown)[
     issueCredentials: async (flash) =>
       claimCredentials((await (manufacturer ??= createUser())).api, flash),
   });
-  cleanups.push(() => simulator.removeBoards());
+  cleanupStack.addCleanup(() => simulator.removeBoards());
 
   const mqttAddress = { mqttHost: MQTT_HOST, mqttPort };
   const gateway = await startGateway({
@@ -112,7 +113,7 @@ async function startComponents(options: StackOptions, cleanups: (() => unknown)[
     simulator,
     mqttAddress,
   });
-  cleanups.push(gateway.stop);
+  cleanupStack.addCleanup(gateway.stop);
 
   return {
     /** Origin of the app, the API and the simulator. */
@@ -138,12 +139,10 @@ async function startComponents(options: StackOptions, cleanups: (() => unknown)[
 
 /** Starts the real server, a mail inbox and the simulator behind one origin. */
 export async function startStack(options: StackOptions = {}) {
-  const cleanups: (() => unknown)[] = [];
-  const stop = async () => {
-    for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
-  };
+  const cleanupStack = new CleanupStack();
+  const stop = () => cleanupStack.runCleanups();
   try {
-    return { ...(await startComponents(options, cleanups)), stop };
+    return { ...(await startComponents(options, cleanupStack)), stop };
   } catch (error) {
     await stop();
     throw error;

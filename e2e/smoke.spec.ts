@@ -1,0 +1,37 @@
+import { expect, expectAccessiblePage, test } from './support/fixtures';
+
+test('the app signs in against the real server', async ({ user, openSignedInPage }) => {
+  const page = await openSignedInPage(user);
+
+  await expect(page.getByRole('heading', { name: 'Devices', exact: true })).toBeVisible();
+  await expectAccessiblePage(page);
+});
+
+test('the simulator page operates a board', async ({ page, stack, user, addNode }) => {
+  const { board, node } = await addNode(user, { model: 'switch' });
+  const getStoredPower = async () => {
+    const { devices } = await user.api.getNode({ params: { nodeId: node.id } });
+    return devices[0].params.find(({ name }) => name === 'Power').value;
+  };
+  await page.goto(stack.simulatorUrl);
+  const card = page.getByRole('article', { name: board.name });
+  await expect(card).toContainText(board.qrPayload);
+  await expectAccessiblePage(page);
+
+  await card.getByRole('button', { name: 'Press button' }).click();
+  await expect.poll(getStoredPower).toBe(false);
+
+  await card.getByRole('switch', { name: 'Power supply' }).click();
+  await expect(card).toContainText('No power');
+  await card.getByRole('switch', { name: 'Power supply' }).click();
+  await expect.poll(getStoredPower).toBe(true);
+
+  await card.getByRole('button', { name: 'Factory reset' }).click();
+  await expect(card).toContainText('Ready for setup');
+  await expect.poll(() => user.api.listNodes()).toEqual({ nodes: [] });
+
+  await page.getByLabel('Setup over').selectOption('Hotspot');
+  await page.getByLabel('How many').fill('2');
+  await page.getByRole('button', { name: 'Add boards' }).click();
+  await expect(page.getByRole('article')).toHaveCount(3);
+});

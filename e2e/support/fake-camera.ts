@@ -1,0 +1,37 @@
+import { writeFile } from 'node:fs/promises';
+import QRCode from 'qrcode';
+
+const WIDTH = 640;
+const HEIGHT = 480;
+const MAX_CODE_SIZE = 280;
+const [BLACK, WHITE, NEUTRAL_CHROMA] = [16, 235, 128];
+
+/** Encodes one YUV 4:2:0 frame, which Chromium repeats. A null `payload` gives a blank frame. */
+function encodeY4mVideo(payload) {
+  const luma = Buffer.alloc(WIDTH * HEIGHT, WHITE);
+  if (payload !== null) {
+    const { size, data } = QRCode.create(payload).modules;
+    const scale = Math.floor(MAX_CODE_SIZE / size);
+    const [left, top] = [WIDTH, HEIGHT].map((length) => Math.floor((length - size * scale) / 2));
+    for (let y = 0; y < size * scale; y += 1) {
+      for (let x = 0; x < size * scale; x += 1) {
+        const isDark = data[Math.floor(y / scale) * size + Math.floor(x / scale)];
+        if (isDark) luma[(top + y) * WIDTH + left + x] = BLACK;
+      }
+    }
+  }
+  const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`);
+  return Buffer.concat([header, luma, Buffer.alloc(luma.length / 2, NEUTRAL_CHROMA)]);
+}
+
+export async function createFakeCamera(filePath) {
+  await writeFile(filePath, encodeY4mVideo(null));
+  return {
+    launchArguments: [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${filePath}`,
+    ],
+    /** Overwrites the file in place, so that a running capture shows the new frame too. */
+    showQrCode: (payload) => writeFile(filePath, encodeY4mVideo(payload), { flag: 'r+' }),
+  };
+}

@@ -32,8 +32,8 @@ async function startServices(
   notifier: Notifier | undefined,
   cleanupStack: CleanupStack,
 ): Promise<Omit<RunningServer, 'stop'>> {
-  const namedLayers = createLayers(infrastructure);
-  const { accountLayer, identityLayer } = namedLayers;
+  const namedLayers = createLayers(infrastructure, notifier);
+  const { accountLayer, identityLayer, nodeLayer } = namedLayers;
   const layers = Object.values<Layer>(namedLayers);
   // Verifies APP_SECRET before any layer starts.
   const caCertificatePem = await identityLayer.certificateService.getCaCertificatePem();
@@ -57,7 +57,7 @@ async function startServices(
   const ports = await listeners.openPorts({
     caCertificatePem,
     serverCertificate: identityLayer.serverCertificate,
-    handleNodeConnection: (socket) => socket.destroy(),
+    handleNodeConnection: (socket) => nodeLayer.handleNodeConnection(socket),
   });
   return { ...ports, httpUrl: app.listeningOrigin, caCertificatePem, routes };
 }

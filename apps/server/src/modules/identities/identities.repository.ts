@@ -98,6 +98,10 @@ export class IdentityRepository {
       .execute();
   }
 
+  async deleteIdentity(nodeId: string): Promise<void> {
+    await this.database.deleteFrom('nodeIdentities').where('id', '=', nodeId).execute();
+  }
+
   async deleteUnfinishedClaims(cutoffTime: Date): Promise<void> {
     await this.database
       .deleteFrom('nodeIdentities')

@@ -109,6 +109,10 @@ export class IdentityService {
     return isKnown;
   }
 
+  deleteIdentity(nodeId: string): Promise<void> {
+    return this.identityRepository.deleteIdentity(nodeId);
+  }
+
   listIdentities(): Promise<{ id: string; macAddress: string | null; revokedAt: Date | null }[]> {
     return this.identityRepository.listIdentities();
   }

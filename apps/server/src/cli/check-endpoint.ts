@@ -1,0 +1,42 @@
+import type { StockFirmwareProblem } from '@sdc/contracts';
+import { findStockFirmwareProblems } from '../tls/stock-firmware';
+import { CommandError, type CommandContext } from './command-context';
+import { probeEndpoint, type ProbeStep } from './probe-endpoint';
+
+const MESSAGE_BY_FAILED_STEP: Record<ProbeStep, string> = {
+  tcp: 'No TCP connection. Check that the server runs, and check DNS, firewall and port forwarding.',
+  tls: 'The TLS 1.2 handshake failed. A proxy must pass this connection through without decrypting it.',
+  mqtt: "The MQTT connection was not accepted. The port must lead to this server's HTTPS_PORT or MQTT_PORT, with no proxy that decrypts it.",
+};
+
+const MESSAGE_BY_PROBLEM: Record<StockFirmwareProblem, string> = {
+  port_not_443:
+    'The port is not 443. Set HTTPS_PORT=443, or forward port 443 and set MQTT_PUBLIC_PORT=443.',
+  certificate_not_trusted:
+    'The certificate has expired or does not chain to a public root. Set TLS_CERT_FILE to the full chain from a public CA, and TLS_KEY_FILE to its key.',
+  certificate_host_mismatch: 'The certificate does not name MQTT_PUBLIC_HOST.',
+  host_is_loopback:
+    'The host is a loopback address. Set PUBLIC_URL or MQTT_PUBLIC_HOST to a name that boards can reach.',
+};
+
+export async function checkEndpoint({ identityLayer, config, printLine }: CommandContext) {
+  const { identityService } = identityLayer;
+  const endpoint = { host: config.mqttPublicHost, port: config.mqttPublicPort };
+  const credentials = await identityService.createCredentials();
+  const { chain, failure } = await probeEndpoint(endpoint, credentials).finally(() =>
+    identityService.deleteIdentity(credentials.nodeId),
+  );
+
+  const messages = findStockFirmwareProblems(endpoint, chain).map(
+    (name) => MESSAGE_BY_PROBLEM[name],
+  );
+  const address = `host=${endpoint.host}, port=${endpoint.port}`;
+  if (failure) messages.unshift(`${MESSAGE_BY_FAILED_STEP[failure.step]} (${failure.reason})`);
+  else printLine(`The broker accepts nodes: ${address}`);
+  if (messages.length > 0) {
+    throw new CommandError(
+      [`Unmodified firmware cannot connect: ${address}`, ...messages].join('\n- '),
+    );
+  }
+  printLine('Unmodified firmware can connect.');
+}

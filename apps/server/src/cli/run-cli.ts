@@ -1,0 +1,39 @@
+import { Command, CommanderError } from 'commander';
+import { ConfigError } from '../config/config-error';
+import { PRODUCT_NAME, SERVER_VERSION } from '../infrastructure/product';
+import { CommandError, type OperationRunner, type ProcessContext } from './command-context';
+import { addNodeCommands } from './node-commands';
+import { addTlsCommands } from './tls-commands';
+import { addUserCommands } from './user-commands';
+
+function createProgram(processContext: ProcessContext): Command {
+  const program = new Command('cli')
+    .description(`Administer a ${PRODUCT_NAME} server. Reads its settings, also from .env.`)
+    .version(SERVER_VERSION)
+    .showHelpAfterError()
+    .exitOverride()
+    .configureOutput({
+      writeOut: (text) => processContext.stdout.write(text),
+      writeErr: (text) => processContext.stderr.write(text),
+    });
+  // Help and usage errors do not wait for the server's modules to load.
+  const runOperation: OperationRunner = async (operation) =>
+    (await import('./run-operation')).runOperation(processContext, operation);
+  addUserCommands(program, runOperation);
+  addNodeCommands(program, runOperation);
+  addTlsCommands(program, runOperation);
+  return program;
+}
+
+/** Returns the exit code. */
+export async function runCli(args: string[], processContext: ProcessContext): Promise<number> {
+  try {
+    await createProgram(processContext).parseAsync(args, { from: 'user' });
+    return 0;
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode;
+    if (!(error instanceof CommandError || error instanceof ConfigError)) throw error;
+    processContext.stderr.write(`${error.message}\n`);
+    return 1;
+  }
+}

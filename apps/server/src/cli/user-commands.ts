@@ -1,0 +1,99 @@
+import { randomBytes } from 'node:crypto';
+import { text } from 'node:stream/consumers';
+import { emailSchema, normalizePassword, validatePassword } from '@sdc/contracts';
+import { InvalidArgumentError, type Command } from 'commander';
+import { CommandError, type CommandContext, type OperationRunner } from './command-context';
+import { formatTable } from './format-table';
+
+interface PasswordOptions {
+  passwordStdin?: true;
+}
+
+type UserOperation = (
+  context: CommandContext,
+  email: string,
+  options: PasswordOptions,
+) => Promise<void>;
+
+function parseEmail(value: string): string {
+  const { data: email } = emailSchema.safeParse(value);
+  if (email === undefined) throw new InvalidArgumentError('Expected an e-mail address.');
+  return email;
+}
+
+function generatePassword(): string {
+  const password = randomBytes(10).toString('hex');
+  return validatePassword(password) === null ? password : generatePassword();
+}
+
+async function readPassword({ stdin }: CommandContext): Promise<string> {
+  const password = normalizePassword((await text(stdin)).replace(/\r?\n$/, ''));
+  const problem = validatePassword(password);
+  if (problem !== null) throw new CommandError(`Invalid password on standard input: ${problem}`);
+  return password;
+}
+
+async function requireUserId({ accountLayer }: CommandContext, email: string): Promise<string> {
+  const user = await accountLayer.userService.findUserByEmail(email);
+  if (user === undefined) throw new CommandError(`User not found: email=${email}`);
+  return user.id;
+}
+
+const createUser: UserOperation = async (context, email, { passwordStdin }) => {
+  const password = passwordStdin ? await readPassword(context) : generatePassword();
+  const user = await context.accountLayer.userService.createUser(email, password);
+  if (user === undefined) throw new CommandError(`User already exists: email=${email}`);
+  context.printLine(`Created ${email}`);
+  if (!passwordStdin) context.printLine(`Password: ${password}`);
+};
+
+const resetPassword: UserOperation = async (context, email, { passwordStdin }) => {
+  const userId = await requireUserId(context, email);
+  const password = passwordStdin ? await readPassword(context) : generatePassword();
+  await context.accountLayer.userService.setPassword(userId, password);
+  context.printLine(`Reset the password of ${email} and revoked the sessions`);
+  if (!passwordStdin) context.printLine(`Password: ${password}`);
+};
+
+const deleteUser: UserOperation = async (context, email) => {
+  await context.accountLayer.userService.deleteUser(await requireUserId(context, email));
+  context.printLine(`Deleted ${email}`);
+};
+
+async function listUsers({ accountLayer, printLine }: CommandContext): Promise<void> {
+  const users = await accountLayer.userService.listUsers();
+  const rows = users.map(({ email, id, createdAt }) => [email, id, createdAt.toISOString()]);
+  printLine(formatTable(['E-MAIL', 'ID', 'CREATED'], rows));
+}
+
+export function addUserCommands(program: Command, runOperation: OperationRunner): void {
+  const group = program
+    .command('user')
+    .description('create, list and delete users, reset a password');
+  const passwordOption = [
+    '--password-stdin',
+    'read the password from standard input instead of generating one',
+  ] as const;
+  const addCommand = (name: string, description: string, operation: UserOperation) =>
+    group
+      .command(name)
+      .description(description)
+      .argument('<email>', 'e-mail address', parseEmail)
+      .action((email: string, options: PasswordOptions) =>
+        runOperation((context) => operation(context, email, options)),
+      );
+
+  addCommand('create', 'create a verified user', createUser).option(...passwordOption);
+  group
+    .command('list')
+    .description('list all users')
+    .action(() => runOperation(listUsers));
+  addCommand('reset-password', 'set a new password and revoke all sessions', resetPassword).option(
+    ...passwordOption,
+  );
+  addCommand(
+    'delete',
+    "delete a user with the user's shares and history, and release the nodes",
+    deleteUser,
+  );
+}

@@ -23,6 +23,7 @@ describe('parseDeviceList', () => {
     ['spaces around cells', CLEAN_CSV.replaceAll(',', ' , ')],
     ['empty rows', CLEAN_CSV.replaceAll('\n', '\n,,\n\n')],
     ['title rows', `sep=,\nQR code\nBoards; week 12,,\n${CLEAN_CSV}`],
+    ['a pasted code block', ['```csv', CLEAN_CSV, '```'].join('\n')],
     ['a repeated header', CLEAN_CSV.replace('ble\n', 'ble\nname,pop,transport\n')],
     [
       'other spellings and column order',

@@ -28,11 +28,11 @@ function getActorError(event: object): unknown {
 }
 
 export const machineSetup = setup({
-  types: {} as {
-    context: ProvisioningContext;
-    events: ProvisioningEvent;
-    input: ProvisioningDependencies;
-    tags: 'usesRadio';
+  types: {
+    context: {} as ProvisioningContext,
+    events: {} as ProvisioningEvent,
+    input: {} as ProvisioningDependencies,
+    tags: {} as 'usesRadio',
   },
   actors,
   delays: { ...TIMEOUTS_MS, pollInterval: POLL_INTERVAL_MS },

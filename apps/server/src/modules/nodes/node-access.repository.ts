@@ -55,12 +55,12 @@ export class NodeAccessRepository {
       .execute();
   }
 
-  listSecondaryAccesses(userId: string) {
+  listUserAccesses(userId: string, roles: NodeAccess['role'][]) {
     return this.database
       .selectFrom('nodeAccesses')
       .selectAll()
       .where('userId', '=', userId)
-      .where('role', '=', 'secondary')
+      .where('role', 'in', roles)
       .execute();
   }
 }

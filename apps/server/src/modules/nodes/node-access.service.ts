@@ -53,9 +53,14 @@ export class NodeAccessService {
     return this.selectPermittedRows(rows, 'read').map(({ userId }) => userId);
   }
 
+  async listReadableNodeIds(userId: string): Promise<string[]> {
+    const rows = await this.repository.listUserAccesses(userId, ['primary', 'secondary']);
+    return this.selectPermittedRows(rows, 'read').map(({ nodeId }) => nodeId);
+  }
+
   /** Returns the ownerships that `userId` may read as a secondary user. */
   async listSharedOwnershipIds(userId: string): Promise<number[]> {
-    const rows = await this.repository.listSecondaryAccesses(userId);
+    const rows = await this.repository.listUserAccesses(userId, ['secondary']);
     return this.selectPermittedRows(rows, 'read').map(({ ownershipId }) => ownershipId);
   }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   canPerformNodeAction,
+  labelSchema,
   PARAM_TYPES,
   type ParamWrite,
   type WriteRequest,
@@ -12,6 +13,7 @@ import { ServiceError } from '../../infrastructure/service-error';
 import type { NodeAccessService, NodeGrant, NodeRequest } from '../nodes/node-access.service';
 import type { NodeConfigService } from '../nodes/node-configs.service';
 import { isAutomationService } from '../nodes/readable-values';
+import type { OwnershipService } from '../ownerships/ownerships.service';
 import { prepareAutomationWrite } from './automation-operations';
 import { writeRequestedChannel } from './write-channels';
 import { requireValidValue, requireWritableParam } from './write-target';
@@ -23,6 +25,7 @@ const WRITE_RETENTION_MS = 7 * DAY_MS;
 interface WriteDependencies extends Infrastructure {
   nodeAccessService: NodeAccessService;
   nodeConfigService: NodeConfigService;
+  ownershipService: OwnershipService;
 }
 
 export class WriteService {
@@ -38,7 +41,9 @@ export class WriteService {
     const { nodeAccessService } = this.dependencies;
     await this.rateLimiter.consumeQuota(userId);
     const grant = await nodeAccessService.requireAccess({ userId, nodeId, action: 'control' });
-    return this.sendWrite(userId, grant, request);
+    const write = await this.sendWrite(userId, grant, request);
+    await this.storeWrittenName(grant, write);
+    return write;
   }
 
   /** Stores a pending write and passes it, once, to the process with the node's connection. */
@@ -77,6 +82,16 @@ export class WriteService {
 
   deleteExpiredWrites(currentTime: Date): Promise<void> {
     return this.repository.deleteWritesBefore(new Date(currentTime.getTime() - WRITE_RETENTION_MS));
+  }
+
+  /** Some firmware forgets a written name at reboot, so the primary user's is also stored. */
+  private async storeWrittenName(grant: NodeGrant, write: ParamWrite): Promise<void> {
+    const { nodeConfigService, ownershipService, clock } = this.dependencies;
+    const device = (await nodeConfigService.loadConfig(grant)).devices.get(write.deviceName);
+    if (device?.params.get(write.param)?.definition.type !== PARAM_TYPES.name) return;
+    const displayName = labelSchema.safeParse(write.value).data;
+    if (!displayName || !canPerformNodeAction(grant.access, 'manage', clock.getTimeMs())) return;
+    await ownershipService.updateLabels(write, { devices: [{ name: device.name, displayName }] });
   }
 
   private async prepareWrite(grant: NodeGrant, request: WriteRequest) {

@@ -57,7 +57,7 @@ async function startServices(
   const ports = await listeners.openPorts({
     caCertificatePem,
     serverCertificate: identityLayer.serverCertificate,
-    handleNodeConnection: (socket) => nodeLayer.handleNodeConnection(socket),
+    handleNodeConnection: (...sockets) => nodeLayer.handleNodeConnection(...sockets),
   });
   return { ...ports, httpUrl: app.listeningOrigin, caCertificatePem, routes };
 }

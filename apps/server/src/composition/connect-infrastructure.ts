@@ -22,5 +22,5 @@ export async function connectInfrastructure(
 
   const createRateLimiter = createRateLimiterFactory(redis, namespace);
   const metrics = new Registry();
-  return { config, logger, clock, database, pool, redis, eventBus, createRateLimiter, metrics };
+  return { config, logger, clock, database, pool, eventBus, createRateLimiter, metrics };
 }

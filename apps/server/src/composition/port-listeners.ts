@@ -1,5 +1,4 @@
 import type { AddressInfo, Socket } from 'node:net';
-import type { TLSSocket } from 'node:tls';
 import type { Logger } from 'pino';
 import type { Config } from '../config/config';
 import { ConfigError } from '../config/config-error';
@@ -8,7 +7,12 @@ import { getErrorMessage } from '../infrastructure/error-message';
 import { routeConnection } from '../tls/alpn-router';
 import type { ServerCertificate } from '../tls/server-certificate';
 import { openTcpListener, type TcpListener } from '../tls/tcp-listener';
-import { buildMqttOptions, createTlsServer, HTTPS_OPTIONS } from '../tls/tls-servers';
+import {
+  buildMqttOptions,
+  createTlsAcceptor,
+  HTTPS_OPTIONS,
+  type TlsConnectionHandler,
+} from '../tls/tls-acceptor';
 
 const REQUEST_DRAIN_TIMEOUT_MS = 5000;
 
@@ -21,7 +25,7 @@ export interface BoundPorts {
 interface TlsListenerOptions {
   caCertificatePem: string;
   serverCertificate: ServerCertificate;
-  handleNodeConnection: (socket: TLSSocket) => void;
+  handleNodeConnection: TlsConnectionHandler;
 }
 
 function throwPortError(settingName: string, cause: unknown): never {
@@ -45,18 +49,16 @@ export class PortListeners {
     const tlsContext = { serverCertificate, logger };
 
     const mqttOptions = buildMqttOptions(caCertificatePem);
-    const mqttServer = await createTlsServer(mqttOptions, tlsContext, handleNodeConnection);
-    const mqttPort = await this.openTcpPort('MQTT_PORT', config.mqttPort, (socket) => {
-      mqttServer.emit('connection', socket);
-    });
+    const acceptMqtt = await createTlsAcceptor(mqttOptions, tlsContext, handleNodeConnection);
+    const mqttPort = await this.openTcpPort('MQTT_PORT', config.mqttPort, acceptMqtt);
 
     let httpsPort = null;
     if (config.httpsPort !== null) {
-      const httpsServer = await createTlsServer(HTTPS_OPTIONS, tlsContext, (socket) => {
+      const acceptHttps = await createTlsAcceptor(HTTPS_OPTIONS, tlsContext, (socket) => {
         app.server.emit('connection', socket);
       });
       httpsPort = await this.openTcpPort('HTTPS_PORT', config.httpsPort, (socket) => {
-        void routeConnection(socket, { mqttServer, httpsServer });
+        void routeConnection(socket, { acceptMqtt, acceptHttps });
       });
     }
 

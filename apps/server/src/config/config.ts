@@ -26,6 +26,7 @@ export interface Config {
   /** Lower-case addresses and `@domains`; null admits everybody. */
   signupAllowlist: string[] | null;
   redisUrl: string | null;
+  history: { rawRetentionDays: number; hourlyRetentionDays: number | null };
   analytics: { posthogKey: string; posthogHost: string } | null;
   expoAccessToken: string | null;
   metricsToken: string | null;
@@ -65,6 +66,10 @@ export function loadConfig(environment: Environment): Config {
     mail: smtpUrl && from ? { smtpUrl, from } : null,
     signupAllowlist: settings.SIGNUP_ALLOWLIST ?? null,
     redisUrl: settings.REDIS_URL ?? null,
+    history: {
+      rawRetentionDays: settings.HISTORY_RAW_RETENTION_DAYS,
+      hourlyRetentionDays: settings.HISTORY_HOURLY_RETENTION_DAYS ?? null,
+    },
     analytics: posthogKey ? { posthogKey, posthogHost } : null,
     expoAccessToken: settings.EXPO_ACCESS_TOKEN ?? null,
     metricsToken: settings.METRICS_TOKEN ?? null,

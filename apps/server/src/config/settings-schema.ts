@@ -2,7 +2,6 @@ import { emailSchema, normalizeEmail } from '@sdc/contracts';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
-const PORT_MESSAGE = 'must be an integer from 0 to 65535';
 
 function splitList(text: string): string[] {
   return text.split(/[\s,;]+/).filter((entry) => entry !== '');
@@ -17,9 +16,15 @@ function defineUrlSchema(...protocols: string[]) {
   });
 }
 
-const portSchema = z.coerce
-  .number(PORT_MESSAGE)
-  .refine((port) => Number.isInteger(port) && port >= 0 && port <= 65535, PORT_MESSAGE);
+function defineIntegerSchema(min: number, max: number) {
+  const message = `must be an integer from ${min} to ${max}`;
+  return z.coerce
+    .number(message)
+    .refine((value) => Number.isInteger(value) && value >= min && value <= max, message);
+}
+
+const portSchema = defineIntegerSchema(0, 65_535);
+const dayCountSchema = defineIntegerSchema(1, 36_500);
 
 const hostSchema = z
   .string()
@@ -86,6 +91,8 @@ export const settingsSchema = z.object({
   MAIL_FROM: z.string().includes('@', 'must contain an e-mail address').optional(),
   SIGNUP_ALLOWLIST: allowlistSchema.optional(),
   REDIS_URL: defineUrlSchema('redis', 'rediss').optional(),
+  HISTORY_RAW_RETENTION_DAYS: dayCountSchema.default(30),
+  HISTORY_HOURLY_RETENTION_DAYS: dayCountSchema.optional(),
   POSTHOG_KEY: z.string().optional(),
   POSTHOG_HOST: defineUrlSchema('http', 'https').default('https://us.i.posthog.com'),
   EXPO_ACCESS_TOKEN: z.string().optional(),

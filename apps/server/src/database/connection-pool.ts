@@ -51,7 +51,8 @@ export function createConnectionPool({ url, schema }: DatabaseConfig, logger: Lo
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     connectionString: url,
-    options: `-c search_path=${schema}`,
+    // JIT compilation takes longer than any of the queries that it would accelerate.
+    options: `-c search_path=${schema} -c jit=off`,
     application_name: 'smart-device-control',
     types,
     max: MAX_CONNECTION_COUNT,

@@ -1,4 +1,3 @@
-import type { Redis } from 'ioredis';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Registry } from 'prom-client';
@@ -16,7 +15,6 @@ export interface Infrastructure {
   database: Database;
   /** The pool of `database`, for prepared statements on hot paths. */
   pool: Pool;
-  redis: Redis | null;
   eventBus: EventBus;
   createRateLimiter: RateLimiterFactory;
   metrics: Registry;

@@ -1,7 +1,6 @@
 import type { Socket } from 'node:net';
-import type { Server } from 'node:tls';
 import { getExtensionData, readTlsClientHello } from 'read-tls-client-hello';
-import { HANDSHAKE_TIMEOUT_MS, MQTT_ALPN_PROTOCOLS } from './tls-servers';
+import { HANDSHAKE_TIMEOUT_MS, MQTT_ALPN_PROTOCOLS, type TlsAcceptor } from './tls-acceptor';
 
 /**
  * Selects the TLS server by the ALPN protocols of the ClientHello. This precedes the handshake, so
@@ -9,13 +8,13 @@ import { HANDSHAKE_TIMEOUT_MS, MQTT_ALPN_PROTOCOLS } from './tls-servers';
  */
 export async function routeConnection(
   socket: Socket,
-  { mqttServer, httpsServer }: { mqttServer: Server; httpsServer: Server },
+  { acceptMqtt, acceptHttps }: { acceptMqtt: TlsAcceptor; acceptHttps: TlsAcceptor },
 ): Promise<void> {
   const timeout = setTimeout(() => socket.destroy(), HANDSHAKE_TIMEOUT_MS);
   try {
     const protocols = getExtensionData(await readTlsClientHello(socket), 'alpn')?.protocols ?? [];
-    const isMqtt = protocols.some((protocol) => MQTT_ALPN_PROTOCOLS.includes(protocol));
-    (isMqtt ? mqttServer : httpsServer).emit('connection', socket);
+    if (protocols.some((protocol) => MQTT_ALPN_PROTOCOLS.includes(protocol))) acceptMqtt(socket);
+    else acceptHttps(socket);
   } catch {
     // The client does not speak TLS, or has disconnected.
     socket.destroy();

@@ -1,5 +1,5 @@
+import { PeriodicTask } from '../concurrency/periodic-task';
 import type { Infrastructure } from '../infrastructure/infrastructure';
-import { PeriodicTask } from '../infrastructure/periodic-task';
 import { registerAlertRoutes } from '../modules/alerts/alerts.routes';
 import { NodeAlertService } from '../modules/alerts/node-alerts.service';
 import { OfflineAlertService } from '../modules/alerts/offline-alerts.service';

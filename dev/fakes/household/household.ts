@@ -1,4 +1,4 @@
-import type { ActivityDetail, ActivityEntry, Node, ParamValue } from '@sdc/contracts';
+import type { ActivityDetail, Node, ParamValue } from '@sdc/contracts';
 import type { AccountData } from '../fake-account';
 import {
   buildActivityEntry,

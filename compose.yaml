@@ -14,7 +14,6 @@ services:
       MQTT_PUBLIC_PORT: 443
       PUBLIC_URL: ${PUBLIC_URL:?set it in .env to an https URL}
     ports:
-      - '80:8080'
       - '443:8443'
       - '8883:8883'
     volumes:

@@ -9,7 +9,7 @@ import { CleanupStack } from './infrastructure/cleanup-stack';
 import { systemClock, type Clock } from './infrastructure/clock';
 import type { Infrastructure } from './infrastructure/infrastructure';
 import { createLogger } from './infrastructure/logger';
-import { scheduleRetention } from './infrastructure/retention';
+import { createRetentionSchedule } from './infrastructure/retention';
 import type { Notifier } from './modules/notifications/notifier';
 import { registerServerInfoRoutes } from './modules/server-info/server-info.routes';
 
@@ -51,7 +51,9 @@ async function startServices(
     cleanupStack.addCleanup(() => layer.stop?.());
   }
   const retentionTasks = layers.flatMap((layer) => layer.retentionTasks);
-  cleanupStack.addCleanup(scheduleRetention(retentionTasks, infrastructure));
+  const retentionSchedule = createRetentionSchedule(retentionTasks, infrastructure);
+  retentionSchedule.start();
+  cleanupStack.addCleanup(() => retentionSchedule.stop());
 
   cleanupStack.addCleanup(() => listeners.closePorts());
   const ports = await listeners.openPorts({

@@ -1,0 +1,105 @@
+import getPort from 'get-port';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { loadConfig } from '../../src/config/config';
+import { startServer } from '../../src/start-server';
+import { startTcpProxy } from '../support/tcp-proxy';
+import { dropSchema, TEST_DATABASE_URL } from '../support/test-database';
+import { createTestSettings, startTestServer } from '../support/test-server';
+
+describe('start-up', () => {
+  const settings = createTestSettings();
+  const startWithSettings = (overrides = {}) =>
+    startServer(loadConfig({ ...settings, ...overrides }));
+  const matchConfigError = (text) => ({
+    name: 'ConfigError',
+    message: expect.stringMatching(text),
+  });
+  let servers;
+  beforeAll(async () => {
+    servers = await Promise.all([startWithSettings(), startWithSettings()]);
+  });
+  afterAll(async () => {
+    await Promise.all(servers.map((server) => server.stop()));
+    await dropSchema(settings.DATABASE_SCHEMA);
+  });
+
+  it('gives two servers that start at once on an empty database the same device CA', async () => {
+    expect(servers[0].caCertificatePem).toBe(servers[1].caCertificatePem);
+  });
+
+  it('refuses a wrong APP_SECRET', async () => {
+    await expect(startWithSettings({ APP_SECRET: 'x'.repeat(32) })).rejects.toMatchObject(
+      matchConfigError('APP_SECRET does not decrypt'),
+    );
+  });
+
+  it.each(['PORT', 'MQTT_PORT', 'HTTPS_PORT'])('names %s when its port is taken', async (name) => {
+    await expect(startWithSettings({ [name]: String(servers[0].httpPort) })).rejects.toMatchObject(
+      matchConfigError(` ${name} cannot be opened.*EADDRINUSE`),
+    );
+  });
+
+  it.each([
+    ['DATABASE_URL', 'postgres'],
+    ['REDIS_URL', 'redis'],
+  ])('names an unreachable %s without its password', async (name, protocol) => {
+    const url = `${protocol}://user:hunter2@127.0.0.1:${await getPort()}/0`;
+    const error = await startWithSettings({ [name]: url }).catch((failure) => failure);
+    expect(error).toMatchObject(matchConfigError(`${name} .*ECONNREFUSED`));
+    expect(error.message).not.toContain('hunter2');
+  });
+
+  it('refuses a database that a newer version has migrated', async () => {
+    const server = await startTestServer();
+    onTestFinished(server.stop);
+    await server.database.insertInto('migrations').values({ name: '999-newer' }).execute();
+    await expect(server.restart()).rejects.toMatchObject(matchConfigError('migration=999-newer'));
+  });
+});
+
+describe('with the database behind a proxy', () => {
+  let proxy, server, user;
+  beforeAll(async () => {
+    proxy = await startTcpProxy(TEST_DATABASE_URL);
+    server = await startTestServer({ settings: { DATABASE_URL: proxy.url, LOG_LEVEL: 'silent' } });
+    user = await server.createUser();
+  });
+  afterAll(async () => {
+    await server.stop();
+    await proxy.stop();
+  });
+
+  it.each(['drop', 'reset'])('answers 503 in proxy mode %s, then recovers', async (mode) => {
+    const requests = [server.api.getHealth, user.api.listSessions, user.refreshAccessToken];
+    const getResults = () =>
+      Promise.all(
+        requests.map((sendRequest) =>
+          sendRequest().then(
+            () => 'ok',
+            ({ code }) => code,
+          ),
+        ),
+      );
+    proxy.setMode(mode);
+    expect(await getResults()).toEqual(Array(3).fill('service_unavailable'));
+    proxy.setMode('forward');
+    expect(await getResults()).toEqual(Array(3).fill('ok'));
+  });
+
+  it('completes a running request before it stops', async () => {
+    const client = await server.pool.connect();
+    onTestFinished(() => client.release());
+    await client.query('BEGIN; LOCK sessions');
+    const response = user.api.listSessions();
+    const waiterQuery = `SELECT FROM pg_locks WHERE relation = 'sessions'::regclass AND NOT granted`;
+    await expect.poll(() => server.pool.query(waiterQuery)).toMatchObject({ rowCount: 1 });
+
+    const restart = server.restart();
+    await expect
+      .poll(() => server.api.getHealth().catch(({ code }) => code))
+      .toBe('server_unreachable');
+    await client.query('COMMIT');
+    expect((await response).sessions).toHaveLength(1);
+    await restart;
+  });
+});

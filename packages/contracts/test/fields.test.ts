@@ -1,0 +1,35 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { labelSchema, normalizeLabel } from '../src';
+
+describe('labels', () => {
+  it.each([
+    [' Living \t room\n', 'Living room'],
+    ['Ku\u0308che', 'Küche'],
+    ['A\0B\ud800', 'A B'],
+    ['👨‍👩‍👧 <b>', '👨‍👩‍👧 <b>'],
+  ])('normalizes %j to %j', (label, expectedLabel) => {
+    expect(labelSchema.parse(label)).toBe(expectedLabel);
+  });
+
+  it.each([
+    [' \n', 'Enter a name'],
+    ['a'.repeat(65), 'Use at most 64 characters'],
+  ])('refuses %j', (label, message) => {
+    expect(labelSchema.safeParse(label).error?.issues).toMatchObject([{ message }]);
+  });
+
+  it('is idempotent, and leaves only characters that PostgreSQL can store', () => {
+    const unit = fc.oneof(
+      fc.constantFrom(' ', '\0', '\ud83d', '\ude00', '\u0308'),
+      fc.nat(0xffff).map(String.fromCharCode),
+    );
+    fc.assert(
+      fc.property(fc.string({ unit }), (text) => {
+        const label = normalizeLabel(text);
+        expect(normalizeLabel(label)).toBe(label);
+        expect(label.isWellFormed() && !label.includes('\0')).toBe(true);
+      }),
+    );
+  });
+});

@@ -40,6 +40,12 @@ export const scheduleTriggerSchema = z.object({
 });
 export type ScheduleTrigger = z.infer<typeof scheduleTriggerSchema>;
 
+/** The firmware stores a trigger of any other form, but never runs it. */
+function isCompleteTrigger({ m, d, dd, rsec, sr, ss, lat, lon }: ScheduleTrigger): boolean {
+  if (sr !== undefined || ss !== undefined) return lat !== undefined && lon !== undefined;
+  return rsec !== undefined || (m !== undefined && (d !== undefined || dd !== undefined));
+}
+
 export const sceneSchema = z.object({
   id: automationIdSchema,
   name: automationNameSchema,
@@ -50,12 +56,18 @@ export const sceneSchema = z.object({
 export type Scene = z.infer<typeof sceneSchema>;
 
 const scheduleDefinitionSchema = sceneSchema.extend({
-  triggers: z.array(scheduleTriggerSchema).min(1),
+  // The firmware reads only the first trigger.
+  triggers: z
+    .array(scheduleTriggerSchema.refine(isCompleteTrigger, 'Choose when the schedule runs'))
+    .length(1, 'Choose one time for the schedule'),
   info: createByteLimitedSchema(MAX_SCHEDULE_INFO_BYTES, 'This note is too long').optional(),
   validity: z.object({ start: z.int().optional(), end: z.int().optional() }).optional(),
 });
 
-export const scheduleSchema = scheduleDefinitionSchema.extend({ enabled: z.boolean() });
+export const scheduleSchema = scheduleDefinitionSchema.extend({
+  enabled: z.boolean(),
+  triggers: z.array(scheduleTriggerSchema).min(1),
+});
 export type Schedule = z.infer<typeof scheduleSchema>;
 
 // `add` requires `action`: without it the node persists and reports invalid JSON.

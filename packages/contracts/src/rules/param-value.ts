@@ -45,7 +45,15 @@ function normalizeNumber({ dataType, bounds }: ParamConstraints, value: ParamVal
     : refuseValue('This number is too large for the device');
 }
 
-function checkValueSize(value: NonNullable<ParamValue>): NormalizedParamValue {
+/** The firmware's parser refuses a string with NUL or an unpaired surrogate. */
+function hasUnstorableText(value: ParamValue): boolean {
+  if (typeof value === 'string') return /[\0\p{Cs}]/u.test(value);
+  if (typeof value !== 'object' || value === null) return false;
+  return Object.entries(value).flat().some(hasUnstorableText);
+}
+
+function checkStorableValue(value: NonNullable<ParamValue>): NormalizedParamValue {
+  if (hasUnstorableText(value)) return refuseValue("The device can't store these characters");
   const text = typeof value === 'string' ? value : JSON.stringify(value);
   return new TextEncoder().encode(text).length <= MAX_PARAM_VALUE_BYTES
     ? acceptValue(value)
@@ -66,17 +74,16 @@ export function normalizeParamValue(
     case 'string':
       if (typeof value !== 'string') return refuseValue('Enter text');
       if (param.validStrs?.includes(value) === false) return refuseValue('Choose a listed option');
-      if (/[\0\p{Cs}]/u.test(value)) return refuseValue("The device can't store these characters");
-      return checkValueSize(value);
+      return checkStorableValue(value);
     case 'array':
       if (!Array.isArray(value)) return refuseValue('Enter a list');
       if (param.maxItemCount !== null && value.length > param.maxItemCount) {
         return refuseValue(`The device takes at most ${param.maxItemCount} entries`);
       }
-      return checkValueSize(value);
+      return checkStorableValue(value);
     case 'object':
       return typeof value === 'object' && value !== null && !Array.isArray(value)
-        ? checkValueSize(value)
+        ? checkStorableValue(value)
         : refuseValue('Enter a JSON object');
   }
 }

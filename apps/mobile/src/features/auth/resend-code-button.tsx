@@ -1,7 +1,8 @@
 import { CODE_RESEND_COOLDOWN_MS } from '@sdc/contracts';
 import { useTransition } from 'react';
+import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
-import { Button, useSnackbar } from '../../ui';
+import { Button, spacing, Text, useSnackbar } from '../../ui';
 import { getAuthErrorMessage } from './auth-error-message';
 import { useCooldown } from './use-cooldown';
 
@@ -20,17 +21,24 @@ export function ResendCodeButton({ sendCode }: { sendCode: () => Promise<void> }
     }
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text color="onSurfaceVariant" align="center" style={styles.countdown}>
+        {t('auth.code.resendLater', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
+
   return (
     <Button
       variant="text"
-      label={
-        remainingSeconds > 0
-          ? t('auth.code.resendLater', { seconds: remainingSeconds })
-          : t('auth.code.resend')
-      }
-      disabled={remainingSeconds > 0}
+      label={t('auth.code.resend')}
       isLoading={isSending}
       onPress={() => startTransition(resendCode)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+});

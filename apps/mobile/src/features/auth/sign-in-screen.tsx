@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { useServerState, useServices } from '../../services';
 import { ListCard, ListRow, OrbitIllustration, Screen, spacing, Text } from '../../ui';
@@ -7,8 +8,10 @@ import { useEmailDraft } from './email-draft';
 import { ServerDialog } from './server-dialog';
 import { SignInForm } from './sign-in-form';
 
-const MIN_HEIGHT_FOR_LARGE_ILLUSTRATION = 780;
-const SMALL_ILLUSTRATION_SIZE = 128;
+const TITLE_AND_FORM_HEIGHT = 520;
+const SERVER_ROW_HEIGHT = 92;
+const MIN_ILLUSTRATION_SIZE = 96;
+const MAX_ILLUSTRATION_SIZE = 224;
 
 export function SignInScreen() {
   const { canSelectServer } = useServices().serverService;
@@ -16,13 +19,18 @@ export function SignInScreen() {
   const [emailDraft] = useEmailDraft();
   const [isServerDialogOpen, setIsServerDialogOpen] = useState(false);
   const { height } = useWindowDimensions();
-  const isIllustrationSmall = canSelectServer || height < MIN_HEIGHT_FOR_LARGE_ILLUSTRATION;
+  const { top, bottom } = useSafeAreaInsets();
+  // The illustration shrinks so that the Sign in button is visible without scrolling.
+  const freeHeight =
+    height - top - bottom - TITLE_AND_FORM_HEIGHT - (canSelectServer ? SERVER_ROW_HEIGHT : 0);
   const openServerDialog = () => setIsServerDialogOpen(true);
 
   return (
     <Screen title={t('auth.signIn.title')} width="form" isHeaderHidden>
       <View style={styles.content}>
-        <OrbitIllustration size={isIllustrationSmall ? SMALL_ILLUSTRATION_SIZE : undefined} />
+        {freeHeight >= MIN_ILLUSTRATION_SIZE && (
+          <OrbitIllustration size={Math.min(freeHeight, MAX_ILLUSTRATION_SIZE)} />
+        )}
         <View style={styles.titles}>
           <Text headingLevel={1} variant="headlineMedium" align="center">
             {t('common.appName')}
@@ -36,7 +44,7 @@ export function SignInScreen() {
             <ListRow
               icon="server-outline"
               title={serverUrl === null ? t('auth.server.title') : t('auth.server.label')}
-              subtitle={serverUrl ?? undefined}
+              subtitle={serverUrl?.replace('https://', '')}
               onPress={openServerDialog}
             />
           </ListCard>

@@ -2,27 +2,26 @@ import { router, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useAuthState } from '../../services';
 
-/** After sign-in, opens the protected link that `Stack.Protected` redirected away from. */
-export function DeepLinkRestorer() {
-  const { status } = useAuthState();
+/** After sign-in, opens the protected link with which the app was started. */
+export function DeepLinkRestorer({ isNavigatorMounted }: { isNavigatorMounted: boolean }) {
+  const isSignedIn = useAuthState().status === 'signedIn';
   const href = useUnstableGlobalHref();
   const isProtected = useSegments()[0] === '(app)';
-  const requestedHrefRef = useRef<string | null>(null);
-  const previousStatusRef = useRef(status);
-  const hasSignedInRef = useRef(false);
+  const launchHrefRef = useRef(isProtected ? href : null);
+  const wasRedirectedRef = useRef(false);
 
   useEffect(() => {
-    // The screen that is open at sign-out must not reopen for the next account.
-    if (hasSignedInRef.current) return;
-    if (status === 'signedIn') {
-      hasSignedInRef.current = true;
-      const wasRedirected = previousStatusRef.current === 'signedOut';
-      if (wasRedirected && requestedHrefRef.current) router.replace(requestedHrefRef.current);
-    } else if (isProtected && href !== '/') {
-      requestedHrefRef.current = href;
+    const launchHref = launchHrefRef.current;
+    if (!isNavigatorMounted || launchHref === null) return;
+    if (isSignedIn) {
+      launchHrefRef.current = null;
+      if (wasRedirectedRef.current && launchHref !== '/') router.replace(launchHref);
+    } else {
+      // For the initial route, Stack.Protected shows Sign in but does not update the URL.
+      wasRedirectedRef.current = true;
+      router.replace('/sign-in');
     }
-    previousStatusRef.current = status;
-  }, [status, href, isProtected]);
+  }, [isNavigatorMounted, isSignedIn]);
 
   return null;
 }

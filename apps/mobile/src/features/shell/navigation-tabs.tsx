@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { t } from '../../i18n';
 import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../../ui';
@@ -18,15 +18,17 @@ const OTHER_TABS = [
 
 const INDICATOR_SIZE = { width: 60, height: 32 };
 
-function openTab(href: string) {
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
-}
-
 export function NavigationTabs({ tabStyle }: { tabStyle?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const pathname = usePathname();
   const activeTab = OTHER_TABS.find(({ href }) => pathname.startsWith(href)) ?? DEVICES_TAB;
+  const segments: string[] = useSegments();
+
+  // The rail is also visible beside screens that are stacked on the tabs.
+  function openTab(href: string) {
+    if (segments.includes('(tabs)')) router.navigate(href);
+    else router.dismissTo(href);
+  }
 
   return [DEVICES_TAB, ...OTHER_TABS].map((tab) => {
     const isActive = tab === activeTab;

@@ -39,8 +39,9 @@ export function RootLayout() {
   const isReady = canRenderText && status !== 'restoring';
   return (
     <AppProviders>
+      {/* Precedes the navigator, which replaces the requested route while it renders. */}
+      <DeepLinkRestorer isNavigatorMounted={isReady} />
       {isReady && <RootNavigator isSignedIn={status === 'signedIn'} />}
-      <DeepLinkRestorer />
     </AppProviders>
   );
 }

@@ -46,9 +46,9 @@ export function ListRow({ onPress, disabled, trailing, action, ...contentProps }
 }
 
 const styles = StyleSheet.create({
-  // With large text, `action` wraps under the body instead of narrowing it.
+  // In a narrow window or with large text, `action` wraps under the body.
   container: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  body: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  body: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
   bodyBeforeAction: { paddingRight: spacing.xs },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 });

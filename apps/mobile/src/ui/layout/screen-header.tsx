@@ -1,11 +1,14 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
 import { IconButton } from '../primitives/icon-button';
 import { Text } from '../primitives/text';
 import { spacing } from '../theme';
 import { navigateBack } from './navigate-back';
+
+/** The actions of a tab wrap under its title rather than leave the title less than this width. */
+const MIN_TAB_TITLE_WIDTH = 106;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -28,6 +31,7 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps) {
   const isTab = variant === 'tab';
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.header, isTab && styles.tabHeader]}>
       {(variant === 'back' || variant === 'close') && (
@@ -39,7 +43,7 @@ export function ScreenHeader({
           />
         </View>
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, isTab && { flexBasis: MIN_TAB_TITLE_WIDTH * fontScale }]}>
         <Text
           headingLevel={variant === 'pane' ? 2 : 1}
           variant={isTab ? 'headlineMedium' : 'titleLarge'}
@@ -67,8 +71,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  tabHeader: { flexWrap: 'wrap', alignContent: 'center' },
+  tabHeader: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', columnGap: 0 },
   backButton: { marginLeft: -spacing.md },
   titles: { flexGrow: 1, flexShrink: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -1,5 +1,5 @@
 import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing } from '../theme';
@@ -64,6 +64,8 @@ export function Screen({
         <KeyboardAwareScrollView
           // Leaves room under the focused field for its error.
           bottomOffset={(footer ? footerHeight : 0) + sizes.field}
+          // Lets a keyboard scroll content that has no controls.
+          tabIndex={Platform.select({ web: 0 as const })}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[columnStyle, styles.content]}
         >

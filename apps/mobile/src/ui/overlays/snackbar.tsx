@@ -66,6 +66,11 @@ const styles = StyleSheet.create({
     maxWidth: sizes.formMaxWidth + 2 * spacing.lg,
     alignSelf: 'center',
   },
-  snackbar: { minHeight: sizes.row, marginHorizontal: spacing.lg, borderRadius: radii.field },
+  snackbar: {
+    minHeight: sizes.row,
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.field,
+  },
   action: { minHeight: sizes.touchTarget },
 });

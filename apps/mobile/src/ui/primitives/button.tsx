@@ -82,8 +82,8 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', paddingVertical: spacing.sm, borderRadius: radii.full },
-  regular: { minHeight: sizes.button, paddingHorizontal: spacing.xxl },
-  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  regular: { minWidth: 120, minHeight: sizes.button, paddingHorizontal: spacing.xl },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: 14 },
   textButton: { paddingHorizontal: spacing.md },
   disabled: { opacity: opacities.disabled },
   container: {

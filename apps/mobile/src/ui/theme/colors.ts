@@ -88,5 +88,5 @@ export const darkPalettes: Record<PaletteName, DevicePalette> = {
 };
 
 export function getHueColor(hueDegrees: number): string {
-  return `hsl(${Math.round(hueDegrees)}, 88%, 62%)`;
+  return `hsl(${Math.round(hueDegrees)}, 82%, 62%)`;
 }

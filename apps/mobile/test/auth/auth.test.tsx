@@ -1,0 +1,124 @@
+import { OWNER, SAMPLE_CODE, SAMPLE_PASSWORD } from '@sdc/dev/fakes/sample-users';
+import { SAMPLE_SERVER_INFO } from '@sdc/dev/fakes/fake-server-service';
+import { CODE_RESEND_COOLDOWN_MS } from '@sdc/contracts';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
+import { advanceTimers } from '../support/advance-timers';
+import { renderApp } from '../support/render-with-services';
+import { fillFields, pressButton } from '../support/user-actions';
+
+const renderSignedOutApp = (options = {}) => renderApp({ isSignedIn: false, ...options });
+
+async function signIn(password = SAMPLE_PASSWORD) {
+  await fillFields({ 'E-mail': ' Owner@Example.COM ', Password: password });
+  await pressButton('Sign in');
+}
+
+async function submitSignUp(confirmation = 'new password 1') {
+  await fillFields({
+    'E-mail': 'guest@example.com',
+    Password: 'new password 1',
+    'Confirm password': confirmation,
+  });
+  await pressButton('Sign up');
+}
+
+describe('sign in', () => {
+  it('opens the requested deep link, but not again for the next session', async () => {
+    const { view } = await renderSignedOutApp({ initialUrl: '/settings' });
+    expect(view.getPathname()).toBe('/sign-in');
+
+    await signIn();
+    expect(view.getPathname()).toBe('/settings');
+
+    await pressButton('Sign out');
+    await signIn();
+    expect(view.getPathname()).toBe('/');
+  });
+
+  it("distinguishes the server's refusal from an unreachable server, and keeps the input", async () => {
+    const { account } = await renderSignedOutApp();
+    await signIn('wrong password 1');
+    expect(screen.getByText(/^Wrong e-mail or password/)).toBeOnTheScreen();
+
+    account.setServerReachable(false);
+    await pressButton('Sign in');
+    expect(screen.getByText("Can't reach sign-in")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('wrong password 1');
+  });
+
+  it('sends no password until a valid server is chosen', async () => {
+    const { services } = await renderSignedOutApp({ server: { url: null } });
+    await signIn();
+    await fillFields({ 'Server address': 'http://home.example.com' });
+    await pressButton('Connect');
+
+    expect(screen.getByText(/starts with https/)).toBeOnTheScreen();
+    expect(services.serverService.state.getState().url).toBeNull();
+    expect(services.authService.state.getState().status).toBe('signedOut');
+  });
+
+  it('selects a scanned server only after the user confirms it', async () => {
+    const { services } = await renderSignedOutApp({ server: { url: null } });
+    await pressButton('Choose your server');
+    await pressButton('Scan code');
+    fireEvent(screen.UNSAFE_getByType(CameraView), 'barcodeScanned', {
+      data: 'https://lab.example.com',
+    });
+    await advanceTimers(0);
+    expect(services.serverService.state.getState().url).toBeNull();
+
+    await pressButton('Connect');
+    expect(services.serverService.state.getState().url).toBe('https://lab.example.com');
+  });
+});
+
+describe('sign up', () => {
+  it('requires a matching confirmation, then accepts a code pasted with a space', async () => {
+    const { view } = await renderSignedOutApp({ initialUrl: '/sign-up' });
+    await submitSignUp('other password 1');
+    expect(screen.getByText("The passwords don't match")).toBeOnTheScreen();
+
+    await submitSignUp();
+    await fillFields({ 'Verification code': SAMPLE_CODE.replace(/^.../, '$& ') });
+    await pressButton('Confirm');
+    expect(view.getPathname()).toBe('/');
+  });
+
+  it('resends the code only after the cooldown', async () => {
+    const { services } = await renderSignedOutApp({ initialUrl: '/sign-up' });
+    const signUpSpy = jest.spyOn(services.authService, 'signUp');
+    await submitSignUp();
+    expect(screen.getByText('Resend code in 60 s')).toBeOnTheScreen();
+
+    await advanceTimers(CODE_RESEND_COOLDOWN_MS);
+    await pressButton('Resend code');
+    expect(signUpSpy).toHaveBeenCalledTimes(2);
+    expect(screen.getByText('Resend code in 60 s')).toBeOnTheScreen();
+  });
+
+  it.each(['/sign-up', '/forgot-password'])(
+    'says at %s that mail is not configured',
+    async (initialUrl) => {
+      await renderSignedOutApp({
+        initialUrl,
+        server: { info: { ...SAMPLE_SERVER_INFO, canSendEmail: false } },
+      });
+      expect(screen.getByText("This server can't send e-mail")).toBeOnTheScreen();
+    },
+  );
+});
+
+it('returns to Sign in with the e-mail address after a password reset', async () => {
+  const { view } = await renderSignedOutApp();
+  await pressButton('Forgot password?');
+  await fillFields({ 'E-mail': OWNER.email });
+  await pressButton('Send code');
+  await fillFields({ 'Verification code': SAMPLE_CODE, 'New password': 'new password 1' });
+  await pressButton('Reset password');
+  expect(view.getPathname()).toBe('/sign-in');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(OWNER.email);
+
+  await signIn('new password 1');
+  expect(view.getPathname()).toBe('/');
+});

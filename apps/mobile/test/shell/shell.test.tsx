@@ -1,0 +1,47 @@
+import { buildLightNode, DEFAULT_NODE_ID } from '@sdc/dev/fakes/node-builders';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { advanceTimers } from '../support/advance-timers';
+import { renderApp } from '../support/render-with-services';
+import { pressButton, pressControl } from '../support/user-actions';
+
+const POWER_ADDRESS = { nodeId: DEFAULT_NODE_ID, deviceName: 'Light', param: 'Power' };
+
+it('reports an unconfirmed write on any screen, and resends it only on Retry', async () => {
+  const { services, writes } = await renderApp({
+    initialUrl: '/settings',
+    nodes: [buildLightNode()],
+  });
+  writes.suspendAcknowledgements();
+  act(() => void services.nodeStore.writeParam(POWER_ADDRESS, true));
+  await advanceTimers(12_000);
+  expect(screen.getByText("Couldn't turn on Light. The device didn't confirm.")).toBeOnTheScreen();
+  expect(writes.receivedWrites).toHaveLength(1);
+
+  await pressButton('Retry');
+  expect(writes.receivedWrites.map(({ value }) => value)).toEqual([true, true]);
+});
+
+it('explains a session that the server ended', async () => {
+  const { services, view } = await renderApp({ initialUrl: '/settings' });
+  act(() => services.authService.expireSession());
+  await advanceTimers(0);
+  expect(view.getPathname()).toBe('/sign-in');
+  expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
+});
+
+it('leads from an unknown path back to the tabs', async () => {
+  const { view } = await renderApp({ initialUrl: '/unknown/path' });
+  await pressButton('Go to Devices');
+  expect(screen.getByRole('tab', { name: 'Devices' })).toBeSelected();
+
+  await pressControl('tab', 'Settings');
+  expect(view.getPathname()).toBe('/settings');
+});
+
+it('switches tabs that are stacked on a deep-linked screen', async () => {
+  const { view } = await renderApp({ initialUrl: '/settings/password' });
+  act(() => router.push('/'));
+  await pressControl('tab', 'Settings');
+  expect(view.getPathname()).toBe('/settings');
+});

@@ -1,6 +1,5 @@
 import { ApiError } from '@sdc/contracts';
-import type { ModelName } from '../simulator/models/models';
-import { BOARD_MODELS } from '../simulator/models/models';
+import { BOARD_MODELS, type ModelName } from '../simulator/models/models';
 import type { BoardOptions } from '../simulator/simulator';
 import { provisionBoard } from '../stack/provision-board';
 import type { Stack } from '../stack/start-stack';

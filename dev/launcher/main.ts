@@ -1,3 +1,4 @@
+import getPort from 'get-port';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import createPrettyStream from 'pino-pretty';
@@ -14,11 +15,11 @@ import { runLauncher } from './run-launcher';
 const CACHE_DIRECTORY = fileURLToPath(new URL('../.cache', import.meta.url));
 const SAVE_INTERVAL_MS = 1000;
 
-function printAddresses(stack: Stack): void {
+function printAddresses(stack: Stack, mailUrl: string): void {
   console.log(`
   App            ${stack.url}
   Simulator      ${stack.simulatorUrl}
-  Mail inbox     ${stack.mailUrl}
+  Mail inbox     ${mailUrl}
   MQTT           mqtts://localhost:${stack.mqttPort}
 
   Demo account   ${OWNER_ACCOUNT.email}  ${OWNER_ACCOUNT.password}
@@ -39,13 +40,14 @@ await runLauncher(async (signal) => {
     { level: process.env.LOG_LEVEL || 'warn' },
     createPrettyStream({ sync: true }),
   );
+  const mailPagePort = await getPort({ port: 1080 });
   const stack = await startStack({
     schemaName: 'dev',
     host,
     publicHost,
     port,
     mqttPort,
-    preferredMailPort: 1080,
+    mailPagePort,
     metroUrl: metro.url,
     delays: REALISTIC_DELAYS,
     serverDependencies: { logger },
@@ -53,7 +55,7 @@ await runLauncher(async (signal) => {
   try {
     const saveBoards = await restoreBoards(stack, CACHE_DIRECTORY);
     const saveTimer = setInterval(saveBoards, SAVE_INTERVAL_MS);
-    if (!signal.aborted) printAddresses(stack);
+    if (!signal.aborted) printAddresses(stack, `http://${publicHost}:${mailPagePort}`);
     await metro.exit.finally(() => {
       clearInterval(saveTimer);
       saveBoards();

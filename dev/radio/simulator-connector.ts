@@ -69,7 +69,8 @@ export function createSimulatorConnector(getServerUrl: () => string | null): Dev
     },
 
     openSession(target, signal) {
-      const { name, transport } = target;
+      const { name, transport, pop } = target;
+      const joinedHotspot = target.isHotspotJoined ? { pop } : undefined;
       const connectionId = base64.encode(getRandomBytes(12));
       const operation = radio.startOperation(() => {
         lastDisconnection = callSimulator('disconnect', { connectionId }).catch(() => undefined);
@@ -77,7 +78,7 @@ export function createSimulatorConnector(getServerUrl: () => string | null): Dev
       return operation.runAbortableTask(signal, async () => {
         const { isOpen } = await operation.runCall(
           `connect(${name})`,
-          () => callSimulator('connect', { connectionId, name, transport }),
+          () => callSimulator('connect', { connectionId, name, transport, joinedHotspot }),
           { timeoutMs: CONNECT_TIMEOUT_MS, timeoutErrorCode: 'connection_timeout' },
         );
         if (!isOpen) {

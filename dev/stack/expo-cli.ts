@@ -46,7 +46,11 @@ export async function startMetro({ port, isLanEnabled, environment, signal }: Me
   return { url, exit };
 }
 
-/** Builds the dev entry for the web, as `npm run build` builds the production entry. */
-export async function exportWebApp(outputDirectory: string): Promise<void> {
-  await runExpoCli(EXPO_CLI_PATH, ['export', '--platform', 'web', '--output-dir', outputDirectory]);
+/** Builds an Expo project for the web; by default the dev entry. */
+export async function exportWebApp(
+  outputDirectory: string,
+  projectDirectory = DEV_DIRECTORY,
+): Promise<void> {
+  const exportArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory];
+  await runExpoCli(EXPO_CLI_PATH, exportArguments, { cwd: projectDirectory });
 }

@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { MailDev } from 'maildev';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -9,15 +8,15 @@ const MAIL_TIMEOUT_MS = 15_000;
 
 export type MailInbox = Awaited<ReturnType<typeof startMailInbox>>;
 
-/** Starts an SMTP server on loopback that delivers nothing, with a web page on `webHost`. */
-export async function startMailInbox(webHost: string, preferredWebPort?: number) {
+/** Starts an SMTP server on loopback that delivers nothing, with a web page if `webPort` is set. */
+export async function startMailInbox(webHost: string, webPort?: number) {
   const mailDirectory = await mkdtemp(join(tmpdir(), 'sdc-mail-'));
-  const webPort = await getPort({ port: preferredWebPort });
   const mailDev = new MailDev({
     ip: '127.0.0.1',
     smtp: 0,
     webIp: webHost,
     web: webPort,
+    disableWeb: webPort === undefined,
     mailDirectory,
     silent: true,
   });
@@ -34,7 +33,6 @@ export async function startMailInbox(webHost: string, preferredWebPort?: number)
 
   return {
     smtpUrl: `smtp://127.0.0.1:${smtp.getAddress().port}`,
-    webPort,
 
     /** Waits for a code that was mailed to `email` and not read yet, and returns the newest. */
     readMailedCode: (email: string) =>

@@ -26,7 +26,8 @@ export interface StackOptions {
   /** Ports default to free ones. */
   port?: number;
   mqttPort?: number;
-  preferredMailPort?: number;
+  /** Default: the inbox has no web page. */
+  mailPagePort?: number;
   /** The app comes from a running Metro or from an exported directory; with neither there is none. */
   metroUrl?: string;
   webAppDirectory?: string;
@@ -50,7 +51,7 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
   const schemaName = options.schemaName ?? createRandomName('test');
   if (!options.schemaName) cleanupStack.addCleanup(() => dropSchema(databaseUrl, schemaName));
 
-  const mailInbox = await startMailInbox(host, options.preferredMailPort);
+  const mailInbox = await startMailInbox(host, options.mailPagePort);
   cleanupStack.addCleanup(() => mailInbox.stop());
 
   const port = options.port ?? (await getPort());
@@ -119,7 +120,6 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
     /** Origin of the app, the API and the simulator. */
     url,
     simulatorUrl: url + SIMULATOR_PATH,
-    mailUrl: `http://${publicHost}:${mailInbox.webPort}`,
     /** The server without the gateway in front. */
     serverUrl,
     mqttPort,

@@ -6,8 +6,24 @@ import type { Simulator } from '../simulator';
 import type { RadioResponses } from './simulator-contract';
 
 const connectionSchema = z.object({ connectionId: z.string() });
-const targetSchema = connectionSchema.extend({ name: z.string(), transport: transportSchema });
+const targetSchema = connectionSchema.extend({
+  name: z.string(),
+  transport: transportSchema,
+  joinedHotspot: z.object({ pop: z.string().nullable() }).optional(),
+});
 const requestSchema = connectionSchema.extend({ endpoint: z.string(), data: z.base64() });
+
+function findTargetBoard(
+  simulator: Simulator,
+  { name, joinedHotspot }: z.infer<typeof targetSchema>,
+) {
+  if (!joinedHotspot) return simulator.findBoard(name);
+  // A simulated hotspot cannot be joined in system settings, so the entered code stands for that choice.
+  const boards = simulator
+    .listBoards()
+    .filter((board) => board.flash.transport === 'softap' && board.getStatus() === 'provisioning');
+  return boards.find(({ flash }) => flash.pop === joinedHotspot.pop) ?? boards[0];
+}
 
 /** Carries the bytes that Bluetooth or the hotspot would carry. */
 export const registerRadioRoutes: FastifyPluginCallbackZod<{ simulator: Simulator }> = (
@@ -26,7 +42,7 @@ export const registerRadioRoutes: FastifyPluginCallbackZod<{ simulator: Simulato
     '/connect',
     { schema: { body: targetSchema } },
     async ({ body }): Promise<RadioResponses['connect']> => {
-      const board = simulator.findBoard(body.name);
+      const board = findTargetBoard(simulator, body);
       if (board?.flash.transport !== body.transport) return { isOpen: false };
       const connection = board.openRadioConnection();
       connectionById.set(body.connectionId, connection);

@@ -1,17 +1,15 @@
 /** `status` is the polling after `apply`; `reset` follows a failure to join Wi-Fi. */
-export const FAULT_STEPS = [
-  'connect',
-  'version',
-  'handshake',
-  'claim',
-  'scan',
-  'association',
-  'credentials',
-  'apply',
-  'status',
-  'reset',
-] as const;
-export type FaultStep = (typeof FAULT_STEPS)[number];
+export type FaultStep =
+  | 'connect'
+  | 'version'
+  | 'handshake'
+  | 'claim'
+  | 'scan'
+  | 'association'
+  | 'credentials'
+  | 'apply'
+  | 'status'
+  | 'reset';
 
 export interface Fault {
   step: FaultStep;

@@ -87,6 +87,21 @@ it('lists a Bluetooth board only while no session is open', async () => {
   ]);
 });
 
+it('connects a hotspot that was joined in system settings to the board with the entered code', async () => {
+  await stack.simulator.addBoard({ transport: 'softap' });
+  const { flash } = await stack.simulator.addBoard({
+    transport: 'softap',
+    firmware: { securityVersion: 1 },
+  });
+  const target = { name: 'Hotspot', transport: 'softap', pop: flash.pop, isHotspotJoined: true };
+  const session = await createSimulatorConnector(() => stack.url).openSession(
+    target,
+    new AbortController().signal,
+  );
+  expect(session.capabilities.securityVersion).toBe(1);
+  await session.close();
+});
+
 it('reconnects a board after the server has restarted', async () => {
   const node = await provisionBoard(user, await stack.simulator.addBoard());
   await stack.stopServer();

@@ -41,7 +41,7 @@ export class DeviceBridge {
       runTask: () => this.closeRevokedConnections(),
     });
     new Gauge({
-      name: 'mqtt_connections',
+      name: 'sdc_mqtt_connections',
       help: 'Nodes that are connected to this process.',
       registers: [metrics],
       collect() {

@@ -75,7 +75,7 @@ function createStoredNodeServices(
     ownershipService,
     nodeViewService: new NodeViewService({ ...base, nodeConfigService }),
     associationService: new AssociationService({ ...base, ownershipService }),
-    writeService: new WriteService({ ...base, nodeConfigService }),
+    writeService: new WriteService({ ...base, nodeConfigService, ownershipService }),
     historyService: new HistoryService({ ...base, nodeConfigService }),
     activityService: new ActivityService(base),
   };

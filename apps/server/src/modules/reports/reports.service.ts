@@ -46,7 +46,7 @@ export class ReportService {
   constructor(private readonly dependencies: ReportDependencies) {
     this.repository = new ReportRepository(dependencies.database, dependencies.pool);
     this.reportCounter = new Counter({
-      name: 'node_reports_total',
+      name: 'sdc_node_reports_total',
       help: 'Committed node reports.',
       registers: [dependencies.metrics],
     });

@@ -8,6 +8,7 @@ export * from './nodes/node-selectors';
 export type * from './nodes/node-store';
 export type * from './notifications/notification-service';
 export type * from './permissions/permission';
+export { applyNodeSettings } from './provisioning/configure-node';
 export * from './provisioning/provisioning-dependencies';
 export type * from './provisioning/search-prefix-store';
 export type * from './provisioning/wifi-credential-store';

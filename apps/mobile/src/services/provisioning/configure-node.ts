@@ -30,13 +30,11 @@ async function writePhoneTimeZone(nodeStore: NodeStore, nodeId: string): Promise
   await nodeStore.writeParam(address, timeZone, { isSilent: true });
 }
 
-/** Applies the name and room to a new node. The time zone follows once the node is online. */
-export async function configureNode(
+export async function applyNodeSettings(
   nodeStore: NodeStore,
   node: Node,
   { name, room }: NodeSettings,
 ): Promise<void> {
-  void writePhoneTimeZone(nodeStore, node.id);
   if (name === undefined && room === undefined) return;
   // A tile shows the device's name, so a node's only device is named too.
   const devices =
@@ -44,4 +42,14 @@ export async function configureNode(
       ? node.devices.map((device) => ({ name: device.name, displayName: name }))
       : undefined;
   await nodeStore.updateNode(node.id, { name, room, devices });
+}
+
+/** Applies the name and room to a new node. The time zone follows once the node is online. */
+export function configureNode(
+  nodeStore: NodeStore,
+  node: Node,
+  settings: NodeSettings,
+): Promise<void> {
+  void writePhoneTimeZone(nodeStore, node.id);
+  return applyNodeSettings(nodeStore, node, settings);
 }

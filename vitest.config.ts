@@ -9,6 +9,7 @@ function defineSuite(name, options) {
       setupFiles: ['./dev/test/support/seed-property-tests.ts'],
       testTimeout: 30_000,
       hookTimeout: 60_000,
+      expect: { poll: { timeout: 15_000, interval: 20 } },
       ...options,
     },
   };

@@ -1,1 +1,20 @@
-export const controls = {} as const;
+export const controls = {
+  on: 'On',
+  off: 'Off',
+  yes: 'Yes',
+  no: 'No',
+  unknown: 'Unknown',
+  emptyText: 'Empty',
+  turnOn: 'Turn on {{label}}',
+  turnOff: 'Turn off {{label}}',
+  save: 'Save {{label}}',
+  cancel: 'Cancel editing {{label}}',
+  sent: '{{label}} sent to {{name}}',
+  errors: {
+    notNumber: 'Enter a number',
+    notInteger: 'Enter a whole number, without a point or comma',
+    ambiguousComma: 'The comma can be read two ways. Enter {{integer}} or {{decimal}}',
+    invalidObject: 'Enter JSON, such as {"level": 1}',
+    invalidArray: 'Enter a JSON list, such as [1, 2]',
+  },
+} as const;

@@ -1,1 +1,79 @@
-export const nodes = {} as const;
+export const nodes = {
+  title: 'Node details',
+  unavailable: 'This device is no longer available',
+  loadFailure: {
+    title: "Can't load this device",
+    message: 'Check your connection and that your server is running.',
+  },
+  since: 'Since {{time}}',
+  name: 'Name',
+  rename: 'Rename node',
+  roles: { primary: 'Owner', secondary: 'Shared with you' },
+  sections: { devices: 'Devices', settings: 'Settings', access: 'Your access', about: 'About' },
+  noDevices: {
+    title: 'No devices reported',
+    message: 'They appear here once the node has sent its configuration.',
+  },
+  room: {
+    label: 'Room',
+    none: 'No room',
+    placeholder: 'Such as Living room',
+    hint: 'Choose a room or type a new one.',
+    suggestions: 'Your rooms',
+  },
+  links: {
+    sharing: 'Sharing',
+    notShared: 'Only you',
+    shareCount_one: '{{count}} person',
+    shareCount_other: '{{count}} people',
+    schedules: 'Schedules',
+    activity: 'Activity',
+  },
+  offlineAlert: {
+    label: 'Offline alert',
+    description: 'Tell me when it has been offline for {{count}} minutes',
+  },
+  access: {
+    owner: 'Shared by',
+    level: 'Access',
+    levels: { control: 'View and control', view: 'View only' },
+    end: 'Ends',
+    noEnd: 'No end date',
+  },
+  fields: {
+    id: 'Node ID',
+    type: 'Type',
+    model: 'Model',
+    fwVersion: 'Firmware version',
+    configVersion: 'Configuration version',
+    role: 'Your role',
+    createdAt: 'Added',
+  },
+  wifi: {
+    title: 'Change Wi-Fi',
+    introduction: 'The node keeps its names, history and sharing when you set it up again.',
+    steps: {
+      reset:
+        'Reset its Wi-Fi: hold its button for about 3 seconds, or use Reset Wi-Fi on this screen if the node offers it.',
+      scan: 'Choose Add device and scan its QR code again.',
+      join: 'Pick the new network and enter its password.',
+    },
+  },
+  remove: {
+    label: 'Remove node',
+    title: 'Remove {{name}}?',
+    message:
+      'Its names, history and activity are deleted, and everyone you shared it with loses access. Schedules saved on it keep running until you reset it.',
+    reset:
+      'To add it again or pass it on, reset it to factory settings. On most devices, hold the button for 10 seconds.',
+    confirm: 'Remove',
+    done: '{{name}} was removed',
+  },
+  leave: {
+    label: 'Leave',
+    title: 'Leave {{name}}?',
+    message: 'It disappears from your devices. {{email}} can share it with you again.',
+    confirm: 'Leave',
+    done: 'You left {{name}}',
+  },
+} as const;

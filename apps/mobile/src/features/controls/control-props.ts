@@ -1,0 +1,18 @@
+import type { Param, ParamValue } from '@sdc/contracts';
+import type { DevicePalette } from '../../ui';
+
+export interface ControlProps {
+  /** Supplies the label, types and constraints. Its own `value` is ignored. */
+  param: Param;
+  /** Null if unknown. */
+  value: ParamValue;
+  onChange: (value: ParamValue) => void;
+  disabled?: boolean;
+  isBusy?: boolean;
+  palette?: DevicePalette;
+  /**
+   * For a form with its own submit button: a text field then calls `onChange` on every keystroke,
+   * with null while its text is invalid.
+   */
+  isFormField?: boolean;
+}

@@ -1,0 +1,33 @@
+import type { Param } from '@sdc/contracts';
+import { Select } from '../../ui';
+import type { ControlProps } from './control-props';
+import { ControlStack } from './control-row';
+import { formatParamValue } from './param-format';
+
+function listAllowedValues({ validStrs, bounds }: Param): (string | number)[] {
+  if (bounds === null) return validStrs ?? [];
+  const { min, max, step } = bounds;
+  const valueCount = Math.ceil((max - min) / step) + 1;
+  return Array.from({ length: valueCount }, (_, index) => Math.min(max, min + index * step));
+}
+
+export function DropdownControl({ param, value, onChange, disabled, isBusy }: ControlProps) {
+  const options = listAllowedValues(param).map((optionValue) => ({
+    value: optionValue,
+    label: formatParamValue(param, optionValue),
+  }));
+  return (
+    <ControlStack param={param} isBusy={isBusy}>
+      <Select
+        label={param.name}
+        isLabelHidden
+        options={options}
+        value={typeof value === 'string' || typeof value === 'number' ? value : null}
+        // Shows a reported value that is not among the options.
+        placeholder={formatParamValue(param, value) || undefined}
+        onValueChange={onChange}
+        disabled={disabled}
+      />
+    </ControlStack>
+  );
+}

@@ -1,0 +1,34 @@
+import type { UiType } from '@sdc/contracts';
+import type { ComponentType } from 'react';
+import { PushButtonControl, ToggleControl, TriggerControl } from './boolean-controls';
+import type { ControlProps } from './control-props';
+import { ControlRow } from './control-row';
+import { DropdownControl } from './dropdown-control';
+import { formatParamValue } from './param-format';
+import { SliderControl, StepperControl } from './range-controls';
+import { TextControl } from './text-control';
+
+function LabelControl({ param, value }: ControlProps) {
+  return <ControlRow param={param} valueText={formatParamValue(param, value)} />;
+}
+
+const CONTROL_BY_UI_TYPE: Record<UiType, ComponentType<ControlProps> | null> = {
+  toggle: ToggleControl,
+  pushButton: PushButtonControl,
+  trigger: TriggerControl,
+  slider: SliderControl,
+  hue: SliderControl,
+  stepper: StepperControl,
+  dropdown: DropdownControl,
+  text: TextControl,
+  label: LabelControl,
+  hidden: null,
+};
+
+/** The labelled control of `param.uiType`. It has no access to the store. */
+export function ParamControl(props: ControlProps) {
+  const { uiType, dataType } = props.param;
+  const Control = CONTROL_BY_UI_TYPE[uiType];
+  // New firmware may change the data type, which invalidates text that is being edited.
+  return Control && <Control key={dataType} {...props} />;
+}

@@ -1,0 +1,37 @@
+import { PARAM_TYPES, type Device, type Param } from '@sdc/contracts';
+
+/** The name param is shown and changed as `Device.displayName`. */
+function isVisible({ uiType, type }: Param): boolean {
+  return uiType !== 'hidden' && type !== PARAM_TYPES.name;
+}
+
+function isWritable({ properties }: Param): boolean {
+  return properties.includes('write');
+}
+
+export function isWriteOnly(param: Param): boolean {
+  return isWritable(param) && !param.properties.includes('read');
+}
+
+/** Whether `param` has an on or off state that the user can both see and change. */
+export function isSwitchParam(param: Param): boolean {
+  return (param.uiType === 'toggle' || param.uiType === 'pushButton') && !isWriteOnly(param);
+}
+
+/** A trigger and a write-only param accept writes, but have no value to show. */
+export function hasState(param: Param): boolean {
+  return param.uiType !== 'trigger' && !isWriteOnly(param);
+}
+
+export function listWritableParams({ params }: Device): Param[] {
+  return params.filter((param) => isVisible(param) && isWritable(param));
+}
+
+export function listReadOnlyParams({ params }: Device): Param[] {
+  return params.filter((param) => isVisible(param) && !isWritable(param));
+}
+
+/** Returns the declared primary param, unless it has no value that may be shown. */
+export function findPrimaryParam({ params, primaryParam }: Device): Param | undefined {
+  return params.find((param) => param.name === primaryParam && isVisible(param) && hasState(param));
+}

@@ -1,0 +1,103 @@
+import type { DataType } from '@sdc/contracts';
+import { useState } from 'react';
+import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
+import { t } from '../../i18n';
+import { Button, spacing, TextField } from '../../ui';
+import type { ControlProps } from './control-props';
+import { ControlStack } from './control-row';
+import { formatParamValue, getParamUnit } from './param-format';
+import { formatParamInput, parseParamInput } from './param-input';
+
+type KeyboardProps = Pick<TextInputProps, 'keyboardType' | 'multiline' | 'enterKeyHint'>;
+
+// The decimal keypad of iOS, also in its browsers, has no minus sign.
+const NUMBER_KEYBOARD: KeyboardProps = {
+  keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
+};
+// The default keyboard of iOS types curly quotes, which are invalid in JSON.
+const JSON_KEYBOARD: KeyboardProps = {
+  keyboardType: Platform.select({ ios: 'ascii-capable' }),
+  multiline: true,
+  enterKeyHint: 'enter',
+};
+const KEYBOARD_BY_DATA_TYPE: Partial<Record<DataType, KeyboardProps>> = {
+  int: NUMBER_KEYBOARD,
+  float: NUMBER_KEYBOARD,
+  object: JSON_KEYBOARD,
+  array: JSON_KEYBOARD,
+};
+
+interface Draft {
+  text: string;
+  error?: string;
+}
+
+/** Edits a string, a number or JSON. From the first keystroke until submit, `value` is ignored. */
+export function TextControl({
+  param,
+  value,
+  onChange,
+  disabled,
+  isBusy,
+  isFormField,
+}: ControlProps) {
+  const [draft, setDraft] = useState<Draft | null>(null);
+  const label = param.name;
+
+  function changeText(text: string) {
+    setDraft({ text });
+    if (!isFormField) return;
+    const result = parseParamInput(param, text);
+    onChange(result.isValid ? result.value : null);
+  }
+
+  function submitDraft() {
+    if (draft === null || disabled) return;
+    const result = parseParamInput(param, draft.text);
+    setDraft(result.isValid ? null : { text: draft.text, error: result.message });
+    if (result.isValid) onChange(result.value);
+  }
+
+  return (
+    <ControlStack param={param} isBusy={isBusy}>
+      <TextField
+        type="verbatim"
+        label={label}
+        isLabelHidden
+        autoComplete="off"
+        enterKeyHint="done"
+        {...KEYBOARD_BY_DATA_TYPE[param.dataType]}
+        value={draft?.text ?? formatParamInput(value)}
+        placeholder={value === null && !isFormField ? formatParamValue(param, null) : undefined}
+        suffix={getParamUnit(param)}
+        error={draft?.error}
+        disabled={disabled}
+        onChangeText={changeText}
+        onSubmitEditing={submitDraft}
+        onBlur={isFormField ? submitDraft : undefined}
+      />
+      {draft && !isFormField && (
+        <View style={styles.actions}>
+          <Button
+            variant="text"
+            size="small"
+            label={t('common.cancel')}
+            aria-label={t('controls.cancel', { label })}
+            onPress={() => setDraft(null)}
+          />
+          <Button
+            size="small"
+            label={t('common.save')}
+            aria-label={t('controls.save', { label })}
+            disabled={disabled}
+            onPress={submitDraft}
+          />
+        </View>
+      )}
+    </ControlStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+});

@@ -1,0 +1,2 @@
+export { getDeviceHref, getNodeHref } from './node-hrefs';
+export { NodeGuard, NodePlaceholder, NodePlaceholderScreen } from './node-guard';

@@ -1,1 +1,1 @@
-export const sharing = {} as const;
+export const sharing = { requests: { title: 'Sharing requests' } } as const;

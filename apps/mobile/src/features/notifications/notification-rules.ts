@@ -1,0 +1,37 @@
+import type { Notification } from '@sdc/contracts';
+import type { DirectoryEntry, NodeStoreState } from '../../services';
+import { getDeviceHref, getNodeHref } from '../node-routing';
+
+type FeedState = Pick<NodeStoreState, 'notifications' | 'shareRequests'>;
+
+/** A received request needs attention while it is pending, whether or not it was read. */
+export function selectAttentionCount({ notifications, shareRequests }: FeedState): number {
+  const otherNotifications = notifications.filter(
+    ({ type, isRead }) => !isRead && type !== 'shareRequest.received',
+  );
+  return shareRequests.incoming.length + otherNotifications.length;
+}
+
+/** `node` is undefined if the notification is about several nodes, or one that is inaccessible. */
+export function getNotificationHref(
+  { type, nodeId }: Notification,
+  node: Pick<DirectoryEntry, 'id' | 'devices'> | undefined,
+): string | null {
+  if (type === 'shareRequest.received') return '/sharing-requests';
+  if (nodeId === null) return '/';
+  if (node === undefined) return null;
+
+  const [device, ...otherDevices] = node.devices;
+  switch (type) {
+    case 'shareRequest.accepted':
+    case 'shareRequest.declined':
+      return getNodeHref(nodeId, 'sharing');
+    case 'node.associationConflict':
+      return getNodeHref(nodeId);
+    case 'node.alert':
+    case 'node.offline':
+      return device && otherDevices.length === 0
+        ? getDeviceHref({ nodeId, deviceName: device.name })
+        : getNodeHref(nodeId);
+  }
+}

@@ -1,0 +1,86 @@
+import { buildApiRequest, serverEventSchema, type Endpoint } from '@sdc/contracts';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { openEventSocket } from '../support/event-client';
+import { startTestServer, type TestServer } from '../support/test-server';
+import { ALL_ROLES, createScenario, USER_ROLES, type Role, type Scenario } from './access-scenario';
+import { EVENT_TABLE } from './event-table';
+import { ROUTE_TABLE, type RouteRow } from './route-table';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer({ settings: { METRICS_TOKEN: 'metrics-token-for-tests' } });
+});
+afterAll(() => server.stop());
+
+async function sendRowRequest({ route, input = {} }: RouteRow, scenario: Scenario, role: Role) {
+  const caller = scenario.users[role === 'anonymous' ? 'primary' : role];
+  const parts = typeof input === 'function' ? await input(scenario, caller) : input;
+  const params = { nodeId: scenario.nodeId, ...parts.params };
+  const { path, init } = buildApiRequest(route as Endpoint, { ...parts, params });
+  if (role !== 'anonymous') init.headers.authorization = `Bearer ${await caller.signAccessToken()}`;
+  const response = await server.sendRequest(path, init);
+  return { status: response.status, text: await response.text() };
+}
+
+function expectNoLeak(text: string, { nodeId }: Scenario, role: Role) {
+  if (role !== 'primary') expect(text, role).not.toContain('local-secret');
+  if (['anonymous', 'unrelated', 'expired'].includes(role))
+    expect(text, role).not.toContain(nodeId);
+}
+
+describe('routes', () => {
+  it('each have a row', () => {
+    expect(new Set(ROUTE_TABLE.map(({ route }) => `${route.method} ${route.path}`))).toEqual(
+      new Set(server.routes.map(({ method, url }) => `${method} ${url}`)),
+    );
+  });
+
+  for (const row of ROUTE_TABLE) {
+    const { route, variant, roles, refusalStatus = 403 } = row;
+    const subject = [route.method, route.path, variant].filter(Boolean).join(' ');
+
+    it(`${subject} is open to [${roles.join(', ')}]`, async () => {
+      const scenario = await createScenario(server);
+
+      for (const role of ALL_ROLES) {
+        const { status, text } = await sendRowRequest(row, scenario, role);
+
+        const expectedRefusalStatus = role === 'anonymous' ? 401 : refusalStatus;
+        const expectedStatus = roles.includes(role) ? route.successStatus : expectedRefusalStatus;
+        expect(status, `role=${role}, response=${text.slice(0, 300)}`).toBe(expectedStatus);
+        // A refusal repeats the ids of the request.
+        if (status < 400) expectNoLeak(text, scenario, role);
+      }
+    });
+  }
+});
+
+describe('events', () => {
+  it('each have a row', () => {
+    expect(new Set(EVENT_TABLE.map(([type]) => type))).toEqual(
+      new Set(serverEventSchema.options.map((option) => option.shape.type.value)),
+    );
+  });
+
+  for (const [type, cause, recipientRoles, causeEvent] of EVENT_TABLE) {
+    it(`${type} for ${cause} reaches [${recipientRoles.join(', ')}]`, async () => {
+      const scenario = await createScenario(server);
+      const anonymousClient = await openEventSocket(server);
+      onTestFinished(anonymousClient.close);
+      const clients = await Promise.all(
+        USER_ROLES.map(async (role) => ({ role, ...(await scenario.users[role].connectEvents()) })),
+      );
+
+      await causeEvent?.(scenario);
+
+      for (const client of clients) {
+        if (recipientRoles.includes(client.role) && causeEvent) await client.waitForEvent(type);
+      }
+      await Promise.all(clients.map((client) => client.exchangePing()));
+      const recipients = clients.filter((client) => client.listEvents(type).length > 0);
+      expect(recipients.map(({ role }) => role)).toEqual(recipientRoles);
+      expect(anonymousClient.events).toEqual([]);
+      for (const { role, events } of clients) expectNoLeak(JSON.stringify(events), scenario, role);
+    });
+  }
+});

@@ -1,0 +1,65 @@
+import type { ServerEvent } from '@sdc/contracts';
+import { READING_ROLES, USER_ROLES, type Role, type Scenario } from './access-scenario';
+import { POWER_WRITE } from './route-table';
+
+type EventRow = [
+  type: ServerEvent['type'],
+  cause: string,
+  recipientRoles: readonly Role[],
+  causeEvent?: (scenario: Scenario) => Promise<unknown>,
+];
+
+function writeAsSecondaryUser({ users, nodeId }: Scenario) {
+  return users.secondary.api.createWrite({ params: { nodeId }, body: POWER_WRITE });
+}
+
+function cancelShareRequest({ users, shareRequestId }: Scenario) {
+  return users.primary.api.cancelShareRequest({ params: { id: shareRequestId } });
+}
+
+function declineShareRequest({ users, shareRequestId }: Scenario) {
+  return users.invited.api.declineShareRequest({ params: { id: shareRequestId } });
+}
+
+async function readInvitation({ users: { invited } }: Scenario) {
+  const { notifications } = await invited.api.listNotifications();
+  await invited.api.markNotificationsRead({ body: { ids: notifications.map(({ id }) => id) } });
+}
+
+export const EVENT_TABLE: EventRow[] = [
+  ['snapshot', 'authentication', USER_ROLES],
+  ['pong', 'a ping', USER_ROLES],
+  [
+    'params.reported',
+    'a device',
+    READING_ROLES,
+    ({ node }) => node.reportValues({ Light: { Power: true } }),
+  ],
+  [
+    'params.reported',
+    'a restricted service',
+    ['primary'],
+    ({ node }) => node.reportValues({ 'Local Control': { POP: 'local-secret-2' } }),
+  ],
+  ['node.updated', 'a disconnection', READING_ROLES, ({ node }) => node.disconnect()],
+  ['node.removed', 'a factory reset', READING_ROLES, ({ node }) => node.reportFactoryReset()],
+  [
+    'node.removed',
+    'a removed share',
+    ['viewOnly'],
+    ({ users, nodeId }) =>
+      users.primary.api.removeShare({ params: { nodeId, userId: users.viewOnly.id } }),
+  ],
+  ['write.updated', "a secondary user's write", ['secondary'], writeAsSecondaryUser],
+  ['activity.updated', "a secondary user's write", ['secondary', 'primary'], writeAsSecondaryUser],
+  ['activity.updated', 'a declined request', ['primary'], declineShareRequest],
+  ['shareRequest.updated', 'a cancelled request', ['invited', 'primary'], cancelShareRequest],
+  ['notification.created', 'a declined request', ['primary'], declineShareRequest],
+  [
+    'notification.created',
+    'an alert',
+    READING_ROLES,
+    ({ node }) => node.publishMessage('alert', { 'esp.alert.str': 'Smoke' }),
+  ],
+  ['notifications.read', 'a read invitation', ['invited'], readInvitation],
+];

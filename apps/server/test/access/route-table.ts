@@ -1,0 +1,200 @@
+import { sign } from 'node:crypto';
+import { endpoints, EVENTS_PATH } from '@sdc/contracts';
+import type { FixtureUser } from '../support/sharing-fixtures';
+import { TEST_PASSWORD } from '../support/test-server';
+import {
+  ALL_ROLES,
+  CONTROLLING_ROLES,
+  READING_ROLES,
+  USER_ROLES,
+  type Role,
+  type Scenario,
+} from './access-scenario';
+
+interface RequestInput {
+  /** `nodeId` is always supplied. */
+  params?: Record<string, string>;
+  query?: Record<string, string>;
+  body?: unknown;
+}
+
+export interface RouteRow {
+  route: { method: string; path: string; successStatus: number };
+  variant?: string;
+  /** These roles get `successStatus`. The others get 401 if anonymous and otherwise `refusalStatus`. */
+  roles: readonly Role[];
+  refusalStatus?: number;
+  input?:
+    | RequestInput
+    | ((scenario: Scenario, caller: FixtureUser) => RequestInput | Promise<RequestInput>);
+}
+
+const PRIMARY_ONLY = ['primary'] as const;
+export const POWER_WRITE = { deviceName: 'Light', param: 'Power', value: true };
+const HISTORY_QUERY = {
+  deviceName: 'Light',
+  param: 'Brightness',
+  startTime: '2020-01-01T00:00:00Z',
+  endTime: '2020-01-02T00:00:00Z',
+};
+
+function defineRow(
+  route: RouteRow['route'],
+  roles: readonly Role[],
+  input?: RouteRow['input'],
+  variant?: string,
+): RouteRow {
+  return { route, roles, input, variant };
+}
+
+function defineGetRoute(path: string, successStatus = 200) {
+  return { method: 'GET', path, successStatus };
+}
+
+/** A route that answers an invalid body with 400 instead of 401 is open to every caller. */
+function definePublicRow(route: RouteRow['route']) {
+  return defineRow({ ...route, successStatus: 400 }, ALL_ROLES, { body: [] });
+}
+
+function defineWriteRow(deviceName: string, param: string, value: unknown, roles: readonly Role[]) {
+  const body = { deviceName, param, value };
+  return defineRow(endpoints.createWrite, roles, { body }, JSON.stringify(body));
+}
+
+function buildEntries(action: object, fields = {}) {
+  return [{ id: 'a1', name: 'Entry', operation: 'add', action, ...fields }];
+}
+
+function addressShareRequest({ shareRequestId }: Scenario) {
+  return { params: { id: shareRequestId } };
+}
+
+async function addressWrite(author: FixtureUser, nodeId: string) {
+  const { id } = await author.api.createWrite({ params: { nodeId }, body: POWER_WRITE });
+  return { params: { id } };
+}
+
+function createChallenge({ users }: Scenario) {
+  return users.primary.api.createAssociation({ body: { method: 'challenge' } });
+}
+
+export const ROUTE_TABLE: RouteRow[] = [
+  defineRow(endpoints.getHealth, ALL_ROLES),
+  defineRow(endpoints.getServerInfo, ALL_ROLES),
+  defineRow(defineGetRoute('/api/openapi.json'), ALL_ROLES),
+  defineRow(defineGetRoute('/api/docs'), ALL_ROLES),
+  defineRow(defineGetRoute('/api/docs/*', 404), ALL_ROLES),
+  // The event table covers the upgraded connection.
+  defineRow(defineGetRoute(EVENTS_PATH, 404), ALL_ROLES),
+  { route: defineGetRoute('/metrics'), roles: [], refusalStatus: 401 },
+
+  definePublicRow(endpoints.signUp),
+  definePublicRow(endpoints.verifySignUp),
+  definePublicRow(endpoints.signIn),
+  definePublicRow(endpoints.refreshAccessToken),
+  definePublicRow(endpoints.requestPasswordReset),
+  definePublicRow(endpoints.confirmPasswordReset),
+  defineRow(endpoints.signOut, USER_ROLES),
+  defineRow(endpoints.getAccount, USER_ROLES),
+  defineRow(endpoints.changePassword, USER_ROLES, {
+    body: { currentPassword: TEST_PASSWORD, newPassword: 'new password 2' },
+  }),
+  defineRow(endpoints.deleteAccount, USER_ROLES, { body: { password: TEST_PASSWORD } }),
+  defineRow(endpoints.listSessions, USER_ROLES),
+  defineRow(endpoints.revokeSession, PRIMARY_ONLY, ({ users }) => ({
+    params: { id: users.primary.sessionId },
+  })),
+  defineRow(endpoints.setPushToken, USER_ROLES, { body: { pushToken: null } }),
+
+  defineRow(endpoints.getClaimReadiness, USER_ROLES),
+  defineRow(endpoints.initiateClaim, USER_ROLES, { body: { mac_addr: 'A0B1C2D3E4F5' } }),
+  defineRow(endpoints.verifyClaim, PRIMARY_ONLY, ({ node }) => ({
+    body: { csr: node.identity.csr },
+  })),
+  defineRow(endpoints.createAssociation, USER_ROLES, { body: { method: 'challenge' } }),
+  defineRow(endpoints.getAssociation, PRIMARY_ONLY, async (scenario) => ({
+    params: { id: (await createChallenge(scenario)).id },
+  })),
+  defineRow(endpoints.submitChallengeResponse, PRIMARY_ONLY, async (scenario) => {
+    const { id, challenge } = await createChallenge(scenario);
+    const { nodeId, key } = scenario.node.identity;
+    const signature = sign('sha256', Buffer.from(challenge!), key).toString('hex');
+    return { params: { id }, body: { nodeId, signature } };
+  }),
+
+  defineRow(endpoints.listNodes, USER_ROLES),
+  defineRow(endpoints.getNode, READING_ROLES),
+  defineRow(endpoints.updateNode, PRIMARY_ONLY, { body: { name: 'Porch' } }),
+  defineRow(endpoints.removeNode, PRIMARY_ONLY),
+  defineRow(endpoints.getHistory, READING_ROLES, { query: HISTORY_QUERY }),
+  defineRow(
+    endpoints.getHistory,
+    READING_ROLES,
+    { query: { ...HISTORY_QUERY, format: 'csv' } },
+    'as CSV',
+  ),
+  defineRow(endpoints.listActivity, USER_ROLES),
+  defineRow(endpoints.listNodeActivity, READING_ROLES),
+
+  defineWriteRow('Light', 'Power', true, CONTROLLING_ROLES),
+  defineWriteRow('Scenes', 'Scenes', buildEntries({ Light: { Power: true } }), CONTROLLING_ROLES),
+  defineWriteRow('Scenes', 'Scenes', buildEntries({ System: { Reboot: true } }), PRIMARY_ONLY),
+  defineWriteRow(
+    'Schedule',
+    'Schedules',
+    buildEntries({ Light: { Power: true } }, { triggers: [{ m: 420, d: 31 }] }),
+    ['secondary', 'primary'],
+  ),
+  defineWriteRow('Time', 'TZ', 'Europe/Berlin', ['secondary', 'primary']),
+  defineWriteRow('System', 'Factory-Reset', true, PRIMARY_ONLY),
+  defineRow(
+    endpoints.getWrite,
+    PRIMARY_ONLY,
+    ({ users, nodeId }) => addressWrite(users.primary, nodeId),
+    'of the primary user',
+  ),
+  defineRow(
+    endpoints.getWrite,
+    ['secondary', 'primary'],
+    ({ users, nodeId }) => addressWrite(users.secondary, nodeId),
+    'of a secondary user',
+  ),
+
+  defineRow(endpoints.createShareRequest, PRIMARY_ONLY, ({ users, nodeId }) => ({
+    body: { nodeIds: [nodeId], toEmail: users.unrelated.email },
+  })),
+  defineRow(
+    endpoints.createShareRequest,
+    PRIMARY_ONLY,
+    ({ users, nodeId }) => ({
+      body: { nodeIds: [nodeId], toEmail: users.unrelated.email, kind: 'transfer' },
+    }),
+    'as a transfer',
+  ),
+  defineRow(endpoints.listShareRequests, USER_ROLES),
+  defineRow(endpoints.acceptShareRequest, ['invited'], addressShareRequest),
+  defineRow(endpoints.declineShareRequest, ['invited'], addressShareRequest),
+  defineRow(endpoints.cancelShareRequest, PRIMARY_ONLY, addressShareRequest),
+  defineRow(endpoints.updateShare, PRIMARY_ONLY, ({ users }) => ({
+    params: { userId: users.viewOnly.id },
+    body: { accessLevel: 'control' },
+  })),
+  defineRow(
+    endpoints.removeShare,
+    PRIMARY_ONLY,
+    ({ users }, caller) => ({
+      params: { userId: (caller === users.viewOnly ? users.secondary : users.viewOnly).id },
+    }),
+    'of another user',
+  ),
+  defineRow(
+    endpoints.removeShare,
+    ['viewOnly', 'timeLimited', 'secondary'],
+    (_scenario, caller) => ({ params: { userId: caller.id } }),
+    'of the caller',
+  ),
+
+  defineRow(endpoints.listNotifications, USER_ROLES),
+  defineRow(endpoints.markNotificationsRead, USER_ROLES, { body: { ids: [] } }),
+  defineRow(endpoints.setOfflineAlert, READING_ROLES, { body: { isEnabled: true } }),
+];

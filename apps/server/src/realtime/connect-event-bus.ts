@@ -1,4 +1,4 @@
-import type { Logger } from 'pino';
+import { serializeEnvelope, type LinkOptions } from './bus-envelope';
 import type { EventBus } from './event-bus';
 import { InProcessEventBus } from './in-process-event-bus';
 import { connectOperatorLink } from './operator-link';
@@ -8,12 +8,9 @@ export interface ConnectedEventBus extends EventBus {
   close(): Promise<void>;
 }
 
-interface EventBusOptions {
+interface EventBusOptions extends Omit<LinkOptions, 'localBus'> {
   databaseUrl: string;
   redisUrl: string | null;
-  /** The database schema. It separates installations that share a database or a Redis server. */
-  namespace: string;
-  logger: Logger;
 }
 
 /** Creates the bus of a server process, linked to the operator CLI and to any other processes. */
@@ -36,7 +33,7 @@ export async function connectEventBus(options: EventBusOptions): Promise<Connect
   return {
     publishMessage(channel, message) {
       // Sent first, so that a message published by a local listener follows it in every process.
-      redisLink?.sendEnvelope({ channelName: channel.name, message });
+      redisLink?.sendEnvelope(serializeEnvelope(channel, message));
       localBus.publishMessage(channel, message);
     },
     addListener: (channel, listener) => localBus.addListener(channel, listener),

@@ -17,12 +17,6 @@ export interface EventBus {
   addListener<Message>(channel: Channel<Message>, listener: (message: Message) => void): () => void;
 }
 
-/** A message as it travels between processes. */
-export interface BusEnvelope {
-  channelName: string;
-  message: unknown;
-}
-
 /**
  * Published when a link between processes was interrupted. Messages may have been lost, so
  * listeners discard whatever they derived from earlier messages.

@@ -1,12 +1,9 @@
 import { sql, type QueryExecutorProvider } from 'kysely';
-import { busInterruptionChannel, type BusEnvelope, type Channel, type EventBus } from './event-bus';
+import { serializeEnvelope } from './bus-envelope';
+import { busInterruptionChannel, type Channel, type EventBus } from './event-bus';
 
 /** PostgreSQL refuses a NOTIFY payload of this size or larger. */
 const NOTIFY_PAYLOAD_LIMIT_BYTES = 8000;
-
-function serializeEnvelope<Message>(channel: Channel<Message>, message: Message): string {
-  return JSON.stringify({ channelName: channel.name, message } satisfies BusEnvelope);
-}
 
 /** The bus of the operator CLI. It reaches every server process through PostgreSQL NOTIFY. */
 export class OperatorEventBus implements EventBus {

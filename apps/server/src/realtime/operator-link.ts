@@ -1,22 +1,18 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import pg from 'pg';
-import type { Logger } from 'pino';
-import { busInterruptionChannel, type BusEnvelope, type EventBus } from './event-bus';
+import { deliverEnvelope, type LinkOptions } from './bus-envelope';
+import { busInterruptionChannel } from './event-bus';
 
 const RECONNECT_DELAY_MS = 1000;
 const CONNECTION_TIMEOUT_MS = 5000;
 const TCP_KEEPALIVE_DELAY_MS = 5000;
 
-interface OperatorLinkOptions {
+interface OperatorLinkOptions extends LinkOptions {
   databaseUrl: string;
-  /** Name of the NOTIFY channel. */
-  namespace: string;
-  /** Receives the messages of the operator CLI. */
-  localBus: EventBus;
-  logger: Logger;
 }
 
-async function connectListener({ databaseUrl, namespace, localBus, logger }: OperatorLinkOptions) {
+async function connectListener(options: OperatorLinkOptions) {
+  const { databaseUrl, namespace, logger } = options;
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -25,10 +21,7 @@ async function connectListener({ databaseUrl, namespace, localBus, logger }: Ope
     keepAliveInitialDelayMillis: TCP_KEEPALIVE_DELAY_MS,
   });
   client.on('error', (error) => logger.warn({ err: error }, 'LISTEN connection failed'));
-  client.on('notification', ({ payload = '' }) => {
-    const { channelName, message } = JSON.parse(payload) as BusEnvelope;
-    localBus.publishMessage({ name: channelName }, message);
-  });
+  client.on('notification', ({ payload = '' }) => deliverEnvelope(payload, options));
   try {
     await client.connect();
     await client.query(`listen ${pg.escapeIdentifier(namespace)}`);

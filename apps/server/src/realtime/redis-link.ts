@@ -1,23 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
-import type { Logger } from 'pino';
 import { createConnectionError } from '../infrastructure/connection-error';
-import { busInterruptionChannel, type BusEnvelope, type EventBus } from './event-bus';
+import { deliverEnvelope, serializeEnvelope, type LinkOptions } from './bus-envelope';
+import { busInterruptionChannel } from './event-bus';
 
 const TCP_KEEPALIVE_DELAY_MS = 5000;
 const PUBLISH_REPLY_TIMEOUT_MS = 10_000;
 
 export interface RedisLink {
-  sendEnvelope(envelope: BusEnvelope): void;
+  sendEnvelope(envelope: string): void;
   close(): Promise<void>;
 }
 
-interface RedisLinkOptions {
+interface RedisLinkOptions extends LinkOptions {
   redisUrl: string;
-  namespace: string;
-  /** Receives the messages of the other processes. */
-  localBus: EventBus;
-  logger: Logger;
 }
 
 /** Exchanges bus messages with the other server processes through Redis publish/subscribe. */
@@ -37,15 +33,13 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
   const redisChannelName = `${namespace}:events`;
   const senderId = randomUUID();
 
-  function sendEnvelope(envelope: BusEnvelope): void {
+  function sendEnvelope(envelope: string): void {
     if (publisher.status !== 'ready') return;
-    publisher.publish(redisChannelName, senderId + JSON.stringify(envelope)).catch(logFailure);
+    publisher.publish(redisChannelName, senderId + envelope).catch(logFailure);
   }
 
   function receivePayload(payload: string): void {
-    if (payload.startsWith(senderId)) return;
-    const { channelName, message } = JSON.parse(payload.slice(senderId.length)) as BusEnvelope;
-    localBus.publishMessage({ name: channelName }, message);
+    if (!payload.startsWith(senderId)) deliverEnvelope(payload.slice(senderId.length), options);
   }
 
   function reportInterruption(): void {
@@ -57,7 +51,7 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
     await subscriber.subscribe(redisChannelName);
     reportInterruption();
     // The other processes did not receive what this process published during the outage.
-    sendEnvelope({ channelName: busInterruptionChannel.name, message: null });
+    sendEnvelope(serializeEnvelope(busInterruptionChannel, null));
   }
 
   function logFailure(error: unknown): void {

@@ -41,6 +41,8 @@ describe('routes', () => {
 
     it(`${subject} is open to [${roles.join(', ')}]`, async () => {
       const scenario = await createScenario(server);
+      // An echo would store a scene or schedule, which the next role could then not add.
+      scenario.node.isEchoEnabled = false;
 
       for (const role of ALL_ROLES) {
         const { status, text } = await sendRowRequest(row, scenario, role);

@@ -1,10 +1,17 @@
+import { EVENT_CLOSE_CODES } from '@sdc/contracts';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { expect, it, onTestFinished } from 'vitest';
 import { createLogger } from '../../src/infrastructure/logger';
 import { connectEventBus } from '../../src/realtime/connect-event-bus';
 import { busInterruptionChannel, defineChannel } from '../../src/realtime/event-bus';
+import { startServer } from '../../src/start-server';
+import { connectEventClient } from '../support/event-client';
+import { FakeNotifier } from '../support/fake-notifier';
+import { insertUsers, shareNodes } from '../support/sharing-fixtures';
 import { generateSchemaName, TEST_DATABASE_URL } from '../support/test-database';
+import { createTestNode } from '../support/test-node';
+import { startTestServer } from '../support/test-server';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 const HOST = '127.0.0.1';
@@ -95,4 +102,33 @@ it('names REDIS_URL when the server is not running at the start', async () => {
   await stopRedisServer();
 
   await expect(connectProcess(port, generateSchemaName())).rejects.toThrow('REDIS_URL');
+});
+
+it('applies shares, reports and revocations to a WebSocket on another server', async () => {
+  const port = await getPort({ host: HOST });
+  await startRedisServer(port);
+  const server = await startTestServer({ settings: { REDIS_URL: `redis://${HOST}:${port}` } });
+  onTestFinished(server.stop);
+  const dependencies = { clock: server.clock, notifier: new FakeNotifier() };
+  const otherServer = await startServer(server.config, dependencies);
+  onTestFinished(otherServer.stop);
+  const [owner, guest] = await insertUsers(server, 2);
+  const node = await createTestNode(server, owner);
+  const client = await connectEventClient(otherServer, {
+    accessToken: await guest.signAccessToken(),
+  });
+
+  await shareNodes(owner, guest, [node.nodeId]);
+  await client.waitForEvent('notification.created');
+  await client.waitForEvent('node.updated');
+  await node.reportValues({ Light: { Brightness: 1 }, 'Local Control': { POP: 'secret' } });
+  await client.waitForEvent('params.reported');
+  await owner.api.removeShare({ params: { nodeId: node.nodeId, userId: guest.id } });
+  await node.reportValues({ Light: { Brightness: 2 } });
+  await client.waitForEvent('node.removed');
+  await guest.api.signOut();
+
+  expect(await client.closeCode).toBe(EVENT_CLOSE_CODES.unauthenticated);
+  const reportedValues = client.listEvents('params.reported').map(({ values }) => values);
+  expect(reportedValues).toEqual([{ Light: { Brightness: 1 } }]);
 });

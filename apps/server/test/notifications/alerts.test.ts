@@ -97,13 +97,17 @@ describe('firmware alerts', () => {
     expect(await listAlerts(guest, 'node.alert')).toHaveLength(5);
   });
 
-  it('of a removed node reach nobody', async () => {
+  it('of a removed node reach nobody and do not suppress the next owner's', async () => {
     const node = await createTestNode(server, owner);
     await owner.api.removeNode({ params: { nodeId: node.nodeId } });
 
     await publishAlerts(node, ['Smoke']);
+    await node.associateUser(guest);
+    expect(await listAlerts(guest, 'node.alert')).toEqual([]);
+    await publishAlerts(node, ['Smoke']);
 
     expect(await listAlerts(owner, 'node.alert')).toEqual([]);
+    expect(await listAlerts(guest, 'node.alert')).toHaveLength(1);
   });
 
   it('do not count as a repetition when the first attempt was not stored', async () => {

@@ -85,6 +85,16 @@ describe('operator bus', () => {
     await expect.poll(() => messages, WAIT_OPTIONS).toEqual(['interruption']);
   });
 
+  it('ignores a notification of another program', async () => {
+    const namespace = generateSchemaName();
+    const messages = await connectServerBus(namespace);
+
+    await pool.query(`select pg_notify($1, 'not JSON')`, [namespace]);
+    await publishAsOperator(namespace, 'text');
+
+    await expect.poll(() => messages, WAIT_OPTIONS).toEqual(['text']);
+  });
+
   it('reports an interruption and listens again after its connection ended', async () => {
     const namespace = generateSchemaName();
     const messages = await connectServerBus(namespace);

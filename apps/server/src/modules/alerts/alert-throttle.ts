@@ -27,8 +27,12 @@ export class AlertThrottle {
     private readonly clock: Clock,
   ) {}
 
-  /** Calls `sendAlert` unless a limit applies. Only an alert that was sent counts. */
-  async throttleAlert(nodeId: string, text: string, sendAlert: () => Promise<void>): Promise<void> {
+  /** Calls `sendAlert` unless a limit applies. The alert counts only if it resolves to true. */
+  async throttleAlert(
+    nodeId: string,
+    text: string,
+    sendAlert: () => Promise<boolean>,
+  ): Promise<void> {
     const timeMs = this.clock.getTimeMs();
     const { windowMs, maxAlertCount, repeatIntervalMs } = this.limits;
     const recentAlerts = this.listAlerts(nodeId).filter(
@@ -41,12 +45,14 @@ export class AlertThrottle {
 
     const newAlert = { text, timeMs };
     this.alertsByNodeId.set(nodeId, [...recentAlerts, newAlert]);
+    let isSent = false;
     try {
-      await sendAlert();
-    } catch (error) {
-      const sentAlerts = this.listAlerts(nodeId).filter((alert) => alert !== newAlert);
-      this.alertsByNodeId.set(nodeId, sentAlerts);
-      throw error;
+      isSent = await sendAlert();
+    } finally {
+      if (!isSent) {
+        const sentAlerts = this.listAlerts(nodeId).filter((alert) => alert !== newAlert);
+        this.alertsByNodeId.set(nodeId, sentAlerts);
+      }
     }
   }
 

@@ -43,7 +43,7 @@ export class NodeAlertService {
   sendFirmwareAlert({ nodeId, text }: { nodeId: string; text: string }): Promise<void> {
     return this.firmwareThrottle.throttleAlert(nodeId, text, async () => {
       const userIds = await this.dependencies.nodeAccessService.listReaderIds(nodeId);
-      await this.notifyUsers(userIds, nodeId, (node) => buildFirmwareNotification(node, text));
+      return this.notifyUsers(userIds, nodeId, (node) => buildFirmwareNotification(node, text));
     });
   }
 
@@ -60,17 +60,19 @@ export class NodeAlertService {
     this.conflictThrottle.resetLimits(nodeId);
   }
 
+  /** Returns false if the node has no owner. */
   private async notifyUsers(
     userIds: string[],
     nodeId: string,
     buildContent: (node: NamedNode) => NotificationContent,
-  ): Promise<void> {
+  ): Promise<boolean> {
     const { nodeTransactionRunner, nodeViewService, notificationService } = this.dependencies;
     const label = (await nodeViewService.loadNodeLabels([nodeId])).get(nodeId);
-    if (label === undefined) return;
+    if (label === undefined) return false;
     const content = buildContent({ id: nodeId, name: label.name });
     await nodeTransactionRunner.runTransaction((nodeTransaction) =>
       notificationService.notifyUsers(nodeTransaction, userIds, content),
     );
+    return true;
   }
 }

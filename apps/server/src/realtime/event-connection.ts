@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
+import type { WebSocket } from '@fastify/websocket';
 import { clientMessageSchema, EVENT_CLOSE_CODES, type ClientMessage } from '@sdc/contracts';
 import type { Logger } from 'pino';
-import type { WebSocket } from 'ws';
 import type { Timer } from '../infrastructure/clock';
 import { ServiceError } from '../infrastructure/service-error';
 import {

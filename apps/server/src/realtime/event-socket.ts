@@ -1,6 +1,6 @@
 import type { Writable } from 'node:stream';
+import type { WebSocket } from '@fastify/websocket';
 import type { ServerEvent, ServerEventOfType } from '@sdc/contracts';
-import type { WebSocket } from 'ws';
 
 export const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 export const HEARTBEAT_INTERVAL_MS = 30_000;

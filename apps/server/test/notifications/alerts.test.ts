@@ -97,7 +97,7 @@ describe('firmware alerts', () => {
     expect(await listAlerts(guest, 'node.alert')).toHaveLength(5);
   });
 
-  it('of a removed node reach nobody and do not suppress the next owner's', async () => {
+  it('of a removed node reach nobody and do not suppress those of the next owner', async () => {
     const node = await createTestNode(server, owner);
     await owner.api.removeNode({ params: { nodeId: node.nodeId } });
 

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
@@ -12,7 +12,7 @@ async function bundleServer(outputDirectory: string): Promise<void> {
   await build({
     absWorkingDir: import.meta.dirname,
     entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
-    outdir: outputDirectory,
+    outdir: resolve(outputDirectory),
     bundle: true,
     platform: 'node',
     target: 'node20',

@@ -2,6 +2,7 @@ import type { AddressInfo, Socket } from 'node:net';
 import type { Logger } from 'pino';
 import type { Config } from '../config/config';
 import { ConfigError } from '../config/config-error';
+import { trackConnections } from '../http/connection-drain';
 import type { HttpApp } from '../http/register-endpoint';
 import { getErrorMessage } from '../infrastructure/error-message';
 import { routeConnection } from '../tls/alpn-router';
@@ -13,8 +14,6 @@ import {
   HTTPS_OPTIONS,
   type TlsConnectionHandler,
 } from '../tls/tls-acceptor';
-
-const REQUEST_DRAIN_TIMEOUT_MS = 5000;
 
 export interface BoundPorts {
   httpPort: number;
@@ -36,12 +35,15 @@ function throwPortError(settingName: string, cause: unknown): never {
 /** Connects PORT, MQTT_PORT and HTTPS_PORT to the HTTP app and the MQTT broker. */
 export class PortListeners {
   private readonly tcpListeners: TcpListener[] = [];
+  private readonly drainHttpConnections: () => Promise<void>;
 
   constructor(
     private readonly app: HttpApp,
     private readonly config: Config,
     private readonly logger: Logger,
-  ) {}
+  ) {
+    this.drainHttpConnections = trackConnections(app.server);
+  }
 
   async openPorts(options: TlsListenerOptions): Promise<BoundPorts> {
     const { app, config, logger } = this;
@@ -71,11 +73,7 @@ export class PortListeners {
   /** Waits for the running HTTP requests. Nodes stay connected, since a request may need one. */
   async closePorts(): Promise<void> {
     this.tcpListeners.forEach((listener) => listener.closePort());
-    const timeout = setTimeout(
-      () => this.app.server.closeAllConnections(),
-      REQUEST_DRAIN_TIMEOUT_MS,
-    );
-    await this.app.close().finally(() => clearTimeout(timeout));
+    await Promise.all([this.app.close(), this.drainHttpConnections()]);
   }
 
   destroyConnections(): void {

@@ -41,7 +41,8 @@ export async function createHttpApp(
   });
   const routes: RouteAddress[] = [];
   app.addHook('onRoute', ({ method: methods, url }) => {
-    routes.push(...[methods].flat().map((method) => ({ method, url })));
+    // A HEAD route has the hooks and the handler of its GET route.
+    for (const method of [methods].flat()) if (method !== 'HEAD') routes.push({ method, url });
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(({ method, url }) => {

@@ -30,6 +30,8 @@ export function registerEndpoint<Target extends Endpoint>(
   app.route({
     method: endpoint.method,
     url: endpoint.path,
+    // Uptime monitors send HEAD.
+    exposeHeadRoute: endpoint.isPublic ?? false,
     onRequest: endpoint.isPublic ? [] : [authenticateRequest],
     handler: async (request, reply) => {
       // The schemas of `endpoint` produce the parts that EndpointContext derives from them.

@@ -5,8 +5,9 @@ import { connect as connectTcp } from 'node:net';
 import { join } from 'node:path';
 import { connect as connectTls } from 'node:tls';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { WebSocket } from 'ws';
 import { createLogger } from '../../src/infrastructure/logger';
-import { createAuthority, signCertificate } from '../../src/modules/certificates/x509';
+import { createAuthority, createCertificateSigner } from '../../src/modules/certificates/x509';
 import { isChainTrusted, parseCertificateChain } from '../../src/tls/certificate-chain';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 import { claimIdentity, connectIdentity } from '../support/test-certificates';
@@ -15,7 +16,8 @@ import { startTestServer } from '../support/test-server';
 async function issueForeignCertificate(commonName, serverHosts?) {
   const authority = await createAuthority();
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const cert = await signCertificate(authority, { commonName, publicKey, serverHosts });
+  const signCertificate = await createCertificateSigner(authority);
+  const cert = await signCertificate({ commonName, publicKey, serverHosts });
   return {
     cert,
     key: privateKey.export({ type: 'pkcs8', format: 'pem' }),
@@ -72,6 +74,15 @@ describe('with HTTPS_PORT', () => {
       await expect(connectIdentity(server, { nodeId }, options)).rejects.toThrow();
     },
   );
+
+  it('serves the WebSocket', async () => {
+    const url = `wss://127.0.0.1:${server.httpsPort}/api/events`;
+    const webSocket = new WebSocket(url, { ca: server.caCertificatePem });
+    await once(webSocket, 'open');
+    webSocket.send(JSON.stringify({ type: 'authenticate', accessToken: user.accessToken }));
+    const [message] = await once(webSocket, 'message');
+    expect(JSON.parse(message)).toMatchObject({ type: 'snapshot' });
+  });
 
   it('only redirects on PORT', async () => {
     const response = await fetch(`${server.httpUrl}/api/health?a=1`, { redirect: 'manual' });

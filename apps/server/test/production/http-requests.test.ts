@@ -104,6 +104,10 @@ describe('request limits', () => {
 });
 
 describe('operation', () => {
+  it.each(['GET', 'HEAD'])('reports its health to %s without a token', async (method) => {
+    expect((await server.sendRequest('/api/health', { method })).status).toBe(200);
+  });
+
   it('passes the analytics settings to the app and allows that host in the CSP', async () => {
     const response = await server.sendRequest('/api/server-info');
     expect(await response.json()).toMatchObject({

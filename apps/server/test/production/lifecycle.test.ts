@@ -69,6 +69,10 @@ describe('with the database behind a proxy', () => {
     await proxy.stop();
   });
 
+  it('does not mistake a slow statement for an unreachable database', async () => {
+    await expect(server.pool.query('SELECT pg_sleep(1.7)')).resolves.toMatchObject({ rowCount: 1 });
+  });
+
   it.each(['drop', 'reset'])('answers 503 in proxy mode %s, then recovers', async (mode) => {
     const requests = [server.api.getHealth, user.api.listSessions, user.refreshAccessToken];
     const getResults = () =>
@@ -85,21 +89,26 @@ describe('with the database behind a proxy', () => {
     proxy.setMode('forward');
     expect(await getResults()).toEqual(Array(3).fill('ok'));
   });
+});
 
-  it('completes a running request before it stops', async () => {
-    const client = await server.pool.connect();
-    onTestFinished(() => client.release());
-    await client.query('BEGIN; LOCK sessions');
-    const response = user.api.listSessions();
-    const waiterQuery = `SELECT FROM pg_locks WHERE relation = 'sessions'::regclass AND NOT granted`;
-    await expect.poll(() => server.pool.query(waiterQuery)).toMatchObject({ rowCount: 1 });
+it.each([
+  ['HTTP', {}],
+  ['HTTPS', { HTTPS_PORT: '0' }],
+])('completes a running %s request before it stops', async (_protocol, settings) => {
+  const server = await startTestServer({ settings });
+  const user = await server.createUser();
+  const client = await server.pool.connect();
+  await client.query('BEGIN; LOCK users');
+  const account = user.api.getAccount();
+  const waiterQuery = `SELECT FROM pg_locks WHERE relation = 'users'::regclass AND NOT granted`;
+  await expect.poll(() => server.pool.query(waiterQuery)).toMatchObject({ rowCount: 1 });
 
-    const restart = server.restart();
-    await expect
-      .poll(() => server.api.getHealth().catch(({ code }) => code))
-      .toBe('server_unreachable');
-    await client.query('COMMIT');
-    expect((await response).sessions).toHaveLength(1);
-    await restart;
-  });
+  const shutdown = server.stop();
+  await expect
+    .poll(() => server.api.getHealth().catch(({ code }) => code))
+    .toBe('server_unreachable');
+  await client.query('COMMIT');
+  client.release();
+  await shutdown;
+  expect(await account).toMatchObject({ id: user.id });
 });

@@ -6,7 +6,7 @@ import { deriveKey } from '../../infrastructure/derive-key';
 import { getErrorMessage } from '../../infrastructure/error-message';
 import { ServiceError } from '../../infrastructure/service-error';
 import type { CertificateRepository } from './certificates.repository';
-import type { CertificateSubject, KeyAndCertificate } from './x509';
+import type { CertificateSigner, CertificateSubject, KeyAndCertificate } from './x509';
 
 export type { KeyAndCertificate };
 
@@ -30,6 +30,7 @@ function requireSupportedKey({ publicKey }: CertificateSubject): void {
 export class CertificateService {
   private readonly encryptionKey: Uint8Array;
   private authority: KeyAndCertificate | undefined;
+  private signer: CertificateSigner | undefined;
 
   constructor(
     private readonly certificateRepository: CertificateRepository,
@@ -57,8 +58,9 @@ export class CertificateService {
   }
 
   async signCertificate(subject: CertificateSubject): Promise<string> {
-    const { signCertificate } = await importX509();
-    return signCertificate(await this.getAuthority(), subject);
+    const { createCertificateSigner } = await importX509();
+    this.signer ??= await createCertificateSigner(await this.getAuthority());
+    return this.signer(subject);
   }
 
   /** Generates a P-256 key and signs its certificate. */

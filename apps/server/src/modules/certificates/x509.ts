@@ -57,27 +57,32 @@ function buildUsageExtensions(serverHosts: string[] | undefined): x509.Extension
   ];
 }
 
-export async function signCertificate(
+/** Returns the certificate as PEM. */
+export type CertificateSigner = (subject: CertificateSubject) => Promise<string>;
+
+export async function createCertificateSigner(
   authority: KeyAndCertificate,
-  { commonName, publicKey, serverHosts }: CertificateSubject,
-): Promise<string> {
+): Promise<CertificateSigner> {
   const issuer = new x509.X509Certificate(authority.certificatePem);
   const issuerKey = x509.PemConverter.decodeFirst(authority.privateKeyPem);
-  const certificate = await x509.X509CertificateGenerator.create({
-    subject: [{ CN: [commonName] }],
-    issuer: issuer.subjectName,
-    publicKey: publicKey.export({ type: 'spki', format: 'der' }),
-    signingKey: await subtle.importKey('pkcs8', issuerKey, KEY_ALGORITHM, false, ['sign']),
-    signingAlgorithm: KEY_ALGORITHM,
-    ...getValidity(serverHosts ? SERVER_VALIDITY_MS : DEVICE_VALIDITY_MS),
-    extensions: [
-      new x509.BasicConstraintsExtension(false, undefined, true),
-      new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
-      await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
-      ...buildUsageExtensions(serverHosts),
-    ],
-  });
-  return `${certificate.toString()}\n`;
+  const signingKey = await subtle.importKey('pkcs8', issuerKey, KEY_ALGORITHM, false, ['sign']);
+  const commonExtensions = [
+    new x509.BasicConstraintsExtension(false, undefined, true),
+    new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
+    await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
+  ];
+  return async ({ commonName, publicKey, serverHosts }) => {
+    const certificate = await x509.X509CertificateGenerator.create({
+      subject: [{ CN: [commonName] }],
+      issuer: issuer.subjectName,
+      publicKey: publicKey.export({ type: 'spki', format: 'der' }),
+      signingKey,
+      signingAlgorithm: KEY_ALGORITHM,
+      ...getValidity(serverHosts ? SERVER_VALIDITY_MS : DEVICE_VALIDITY_MS),
+      extensions: [...commonExtensions, ...buildUsageExtensions(serverHosts)],
+    });
+    return `${certificate.toString()}\n`;
+  };
 }
 
 /** Throws unless the request is signed with its own key. Requested extensions are ignored. */

@@ -1,0 +1,80 @@
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { execa } from 'execa';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { dropSchema } from '../support/test-database';
+import { startTestMailbox } from '../support/test-mailbox';
+import { createTestSettings, TEST_PASSWORD } from '../support/test-server';
+
+const SERVER_DIRECTORY = join(import.meta.dirname, '../..');
+const settings = createTestSettings({ LOG_LEVEL: 'info', WEB_APP_DIRECTORY: 'web' });
+let directory: string;
+
+beforeAll(async () => {
+  // Inside the workspace, where the bundle can resolve its external packages.
+  await mkdir(join(SERVER_DIRECTORY, '.cache'), { recursive: true });
+  directory = await mkdtemp(join(SERVER_DIRECTORY, '.cache/build-'));
+  await mkdir(join(directory, 'web'));
+  await writeFile(join(directory, 'web/index.html'), 'page');
+  await writeFile(
+    join(directory, '.env'),
+    Object.entries(settings).map((entry) => `${entry.join('=')}\n`),
+  );
+  await execa({
+    cwd: directory,
+  })`${process.execPath} --import tsx ${join(SERVER_DIRECTORY, 'build.ts')}
+    --output-directory dist --web-app-directory web`;
+});
+afterAll(() =>
+  Promise.all([rm(directory, { recursive: true }), dropSchema(settings.DATABASE_SCHEMA)]),
+);
+
+function runBundle(args: string[], env = {}) {
+  const subprocess = execa(process.execPath, args, {
+    cwd: directory,
+    env,
+    extendEnv: false,
+    reject: false,
+  });
+  onTestFinished(() => void subprocess.kill('SIGKILL'));
+  return subprocess;
+}
+
+it('serves with the settings in .env, loads its optional modules, and exits on SIGTERM', async () => {
+  const mailbox = await startTestMailbox();
+  onTestFinished(mailbox.stop);
+  const subprocess = runBundle(['dist/main.js'], {
+    SMTP_URL: mailbox.smtpUrl,
+    MAIL_FROM: 'server@example.com',
+  });
+  let output = '';
+  subprocess.stdout.on('data', (data) => (output += data));
+  await expect.poll(() => output, { timeout: 30_000 }).toContain('Server started');
+  const url = `http://127.0.0.1:${/"httpPort":(\d+)/.exec(output)[1]}`;
+
+  const page = await fetch(url, { headers: { 'accept-encoding': 'br' } });
+  expect([page.headers.get('content-encoding'), await page.text()]).toEqual(['br', 'page']);
+  expect((await fetch(`${url}/api/docs/static/swagger-ui.css`)).status).toBe(200);
+  await fetch(`${url}/auth/signup`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ email: 'owner@example.com', password: TEST_PASSWORD }),
+  });
+  expect(mailbox.unreadMails).toHaveLength(1);
+
+  subprocess.kill('SIGTERM');
+  expect(await subprocess).toMatchObject({ exitCode: 0, stderr: '' });
+});
+
+it('names invalid settings without a stack trace', async () => {
+  const { exitCode, stderr } = await runBundle(['dist/main.js'], { APP_SECRET: 'a', PORT: 'b' });
+  expect(exitCode).toBe(1);
+  expect(stderr).toMatch(/^Invalid settings:\n +APP_SECRET .+\n +PORT .+\n.+operations\.md\.$/);
+});
+
+it('runs the CLI, also when the reader closes the pipe', async () => {
+  expect((await runBundle(['dist/cli.js', 'ca', 'export'])).stdout).toContain('BEGIN CERTIFICATE');
+  const subprocess = runBundle(['dist/cli.js', 'user', 'list']);
+  subprocess.stdout.destroy();
+  expect(await subprocess).toMatchObject({ exitCode: 0, stderr: '' });
+});

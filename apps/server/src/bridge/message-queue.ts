@@ -39,6 +39,7 @@ export class MessageQueue {
   private windowStartMs = 0;
   private windowMessageCount = 0;
   private windowTimer: Timer | null = null;
+  private emptyCallback?: () => void;
 
   constructor(private readonly options: MessageQueueOptions) {}
 
@@ -53,11 +54,17 @@ export class MessageQueue {
     return this.messages.length > 0;
   }
 
+  /** Calls `callback` whenever the last message has been acknowledged or discarded. */
+  setEmptyCallback(callback: () => void): void {
+    this.emptyCallback = callback;
+  }
+
   /** Discards the waiting messages. The node sends them again, since none was acknowledged. */
   stop(): void {
     this.isStopped = true;
     this.messages.length = 0;
     this.windowTimer?.cancel();
+    this.emptyCallback?.();
   }
 
   private advanceQueue(): void {
@@ -67,6 +74,7 @@ export class MessageQueue {
     while (this.acknowledgeNextMessage() || this.startNextMessage());
     this.isAdvancing = false;
     this.options.stream.setSuspended(this.messages.length >= BACKPRESSURE_MESSAGE_COUNT);
+    if (!this.hasMessages()) this.emptyCallback?.();
   }
 
   private acknowledgeNextMessage(): boolean {

@@ -129,6 +129,8 @@ export class NodeConnection implements MonitoredConnection {
     if (writes.length > 0) this.stream.resetConnection();
     this.presenceMonitor.stop();
     void this.savePresence({ isOnline: false });
-    onClosed();
+    // Messages received before the close are still processed, unless a new connection stops that.
+    if (this.messageQueue?.hasMessages()) this.messageQueue.setEmptyCallback(onClosed);
+    else onClosed();
   }
 }

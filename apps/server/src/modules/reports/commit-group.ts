@@ -1,4 +1,4 @@
-import type { ParamValue, ParamValues } from '@sdc/contracts';
+import type { ParamValues } from '@sdc/contracts';
 import type { Sample } from '../history/sample-deduplicator';
 import type { NodeConfig } from '../nodes/node-config';
 import { omitRestrictedValues } from '../nodes/readable-values';
@@ -11,6 +11,7 @@ export interface PendingReport extends ReportMatch {
   config: NodeConfig;
   receivedAtMs: number;
   params: ReportedParam[];
+  values: ParamValues;
   samples: Sample[];
 }
 
@@ -42,27 +43,11 @@ export function buildCommitGroup(reports: PendingReport[]) {
 
 export type CommitGroup = ReturnType<typeof buildCommitGroup>;
 
-function nestValues(params: ReportedParam[]): ParamValues {
-  const entriesByDevice = new Map<string, [string, ParamValue][]>();
-  for (const { deviceName, paramName, value } of params) {
-    const entries = entriesByDevice.get(deviceName);
-    if (entries) entries.push([paramName, value]);
-    else entriesByDevice.set(deviceName, [[paramName, value]]);
-  }
-  return Object.fromEntries(
-    Array.from(entriesByDevice, ([deviceName, entries]) => [
-      deviceName,
-      Object.fromEntries(entries),
-    ]),
-  );
-}
-
 export function buildCommittedReport(
-  { nodeId, config, receivedAtMs, params }: PendingReport,
+  { nodeId, config, receivedAtMs, params, values }: PendingReport,
   ownershipId: number,
   stateVersion: number,
 ): CommittedReport {
-  const values = nestValues(params);
   const hasOnlyDeviceParams = params.every(({ device }) => device?.isService === false);
   return {
     nodeId,

@@ -30,6 +30,21 @@ function getValueSize(valueJson: string | undefined): number {
   return valueJson === undefined ? 0 : valueJson.length + VALUE_OVERHEAD_SIZE;
 }
 
+function nestValues(params: ReportedParam[]): ParamValues {
+  const entriesByDevice = new Map<string, [string, ParamValue][]>();
+  for (const { deviceName, paramName, value } of params) {
+    const entries = entriesByDevice.get(deviceName);
+    if (entries) entries.push([paramName, value]);
+    else entriesByDevice.set(deviceName, [[paramName, value]]);
+  }
+  return Object.fromEntries(
+    Array.from(entriesByDevice, ([deviceName, entries]) => [
+      deviceName,
+      Object.fromEntries(entries),
+    ]),
+  );
+}
+
 /** The stored config and values of a connected node, in memory so that a report needs no query. */
 export class ReportedState {
   readonly sampleDeduplicator = new SampleDeduplicator();
@@ -55,14 +70,17 @@ export class ReportedState {
   }
 
   /**
-   * Returns the params to store. It omits those that the config does not declare or that exceed
-   * `MAX_STATE_SIZE`, and reads a value of another data type as unknown.
+   * Returns the params to store, as a list and nested. It omits those that the config does not
+   * declare or that exceed `MAX_STATE_SIZE`, and reads a value of another data type as unknown.
    */
-  mergeValues(values: ParamValues): ReportedParam[] {
+  mergeValues(values: ParamValues): { params: ReportedParam[]; values: ParamValues } {
     const params: ReportedParam[] = [];
+    let isUnaltered = true;
     for (const [deviceName, deviceValues] of Object.entries(values)) {
       const device = this.config.devices.get(deviceName);
-      for (const [paramName, reportedValue] of Object.entries(deviceValues)) {
+      const entries = Object.entries(deviceValues);
+      let unalteredCount = 0;
+      for (const [paramName, reportedValue] of entries) {
         const param = device?.params.get(paramName);
         if (param === undefined && this.config.hash !== null) continue;
         const definition = param?.definition;
@@ -72,6 +90,7 @@ export class ReportedState {
         const valueJson = JSON.stringify(value);
         const isChanged = valueJson !== this.valueJsonByKey.get(paramKey);
         if (!this.storeValue(paramKey, valueJson)) continue;
+        if (!isUnknown) unalteredCount++;
         params.push({
           deviceName,
           paramName,
@@ -83,8 +102,9 @@ export class ReportedState {
           isChanged,
         });
       }
+      isUnaltered &&= unalteredCount > 0 && unalteredCount === entries.length;
     }
-    return params;
+    return { params, values: isUnaltered ? values : nestValues(params) };
   }
 
   private storeValue(paramKey: number, valueJson: string): boolean {

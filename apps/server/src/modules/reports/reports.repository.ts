@@ -11,6 +11,7 @@ interface CommitResult {
 // One statement covers state, history and write status, so that a group costs one round trip and
 // one WAL flush. The node_states rows always exist: an upsert is used because, unlike a join, it
 // locks them in a defined order and uses the primary key whatever the table statistics are.
+// The condition status = 'pending' would select the partial index, which is full of dead entries.
 const COMMIT_GROUP_STATEMENT = `
   with states as (
     insert into node_states (node_id, state_version, online_changed_at)
@@ -40,13 +41,18 @@ const COMMIT_GROUP_STATEMENT = `
   ),
   applied_writes as (
     update param_writes set status = 'applied'
-    where cardinality($11::text[]) > 0 and id = any($11) and status = 'pending'
+    where cardinality($11::text[]) > 0 and id = any($11) and status not in ('applied', 'rejected')
     returning id
   )
   select
     (select json_agg(json_build_array(node_id, ownership_id, state_version)) from states)
       as "nodeStates",
     array(select id from applied_writes) as "appliedWriteIds"`;
+
+/** pg would quote and escape every element. */
+function formatNumberArray(numbers: number[]): string {
+  return `{${numbers.join()}}`;
+}
 
 export class ReportRepository {
   constructor(
@@ -73,15 +79,15 @@ export class ReportRepository {
       text: COMMIT_GROUP_STATEMENT,
       values: [
         [...reportCounts.keys()],
-        [...reportCounts.values()],
+        formatNumberArray([...reportCounts.values()]),
         values.nodeIds,
-        values.paramKeys,
+        formatNumberArray(values.paramKeys),
         values.jsonTexts,
-        values.timesMs,
+        formatNumberArray(values.timesMs),
         samples.map(({ nodeId }) => nodeId),
-        samples.map(({ paramKey }) => paramKey),
-        samples.map(({ timeUs }) => timeUs),
-        samples.map(({ value }) => value),
+        formatNumberArray(samples.map(({ paramKey }) => paramKey)),
+        formatNumberArray(samples.map(({ timeUs }) => timeUs)),
+        formatNumberArray(samples.map(({ value }) => value)),
         confirmedWriteIds,
       ],
     });

@@ -36,7 +36,11 @@ export class ReportService {
   private readonly repository: ReportRepository;
   private readonly reportCounter: Counter;
   private readonly queue = new BatchQueue<QueuedReport>(MAX_GROUP_SIZE, (reports) =>
-    this.commitReports(reports),
+    this.commitReports(reports).catch((error: unknown) => {
+      const reportCount = reports.length;
+      this.dependencies.logger.warn({ err: error, reportCount }, 'Reports were not committed');
+      throw error;
+    }),
   );
   private readonly stateLoader = new DataLoader<string, ReportedState>(
     (nodeIds) => this.loadStates(nodeIds),
@@ -67,7 +71,7 @@ export class ReportService {
   submitReport(state: ReportedState, report: Report, callback: CompletionCallback): void {
     const { clock, sampleRecorder, writeDispatcher } = this.dependencies;
     const { nodeId, config } = state;
-    const params = state.mergeValues(report.values);
+    const { params, values } = state.mergeValues(report.values);
     if (params.length === 0) {
       callback();
       return;
@@ -82,6 +86,7 @@ export class ReportService {
         config,
         receivedAtMs,
         params,
+        values,
         samples,
         confirmedWrites,
         writtenParamKeys,

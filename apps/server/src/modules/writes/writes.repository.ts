@@ -62,7 +62,7 @@ export class WriteRepository {
       .updateTable('paramWrites')
       .set({ status })
       .where((builder) => builder('id', '=', builder.fn.any(builder.val(ids))))
-      .where('status', '=', 'pending')
+      .where('status', 'not in', ['applied', 'rejected'])
       .returningAll()
       .execute();
     return rows.map(buildStoredWrite);

@@ -1,1 +1,42 @@
-export const devices = {} as const;
+export const devices = {
+  title: 'Devices',
+  summary: '{{poweredOnCount}} of {{deviceCount}} on',
+  summaryWithOffline: '{{poweredOnCount}} of {{deviceCount}} on · {{offlineCount}} offline',
+  add: 'Add device',
+  search: 'Search devices',
+  refresh: 'Refresh',
+  rooms: 'Rooms',
+  allRooms: 'All',
+  deviceCount_one: '{{count}} device',
+  deviceCount_other: '{{count}} devices',
+  empty: {
+    title: 'No devices yet',
+    message: 'Plug in your device and have its QR code and your Wi-Fi password ready.',
+  },
+  noResults: {
+    title: 'No matching devices',
+    message: 'Check the spelling, or look in another room.',
+    action: 'Show all devices',
+  },
+  loadFailure: {
+    title: "Can't load your devices",
+    message: 'Check your connection and that your server is running.',
+  },
+  tile: {
+    shared: 'Shared',
+    lastSeen: 'Last seen {{time}}',
+    turningOn: 'Turning on…',
+    turningOff: 'Turning off…',
+    onWithBrightness: 'On · {{level}}',
+    onWithSpeed: 'On · Speed {{level}}',
+    paramValue: '{{name}}: {{value}}',
+    noDevices: 'No devices reported',
+  },
+  detail: {
+    title: 'Device',
+    updated: 'Updated {{time}}',
+    neverUpdated: 'No update yet',
+    offlineAdvice: 'Check its power and Wi‑Fi',
+    viewOnly: 'You can view this device, but not control it.',
+  },
+} as const;

@@ -5,11 +5,16 @@ export const nodes = {
     title: "Can't load this device",
     message: 'Check your connection and that your server is running.',
   },
-  since: 'Since {{time}}',
+  since: 'since {{time}}',
   name: 'Name',
-  rename: 'Rename node',
+  rename: 'Rename',
   roles: { primary: 'Owner', secondary: 'Shared with you' },
-  sections: { devices: 'Devices', settings: 'Settings', access: 'Your access', about: 'About' },
+  sections: {
+    devices: 'Devices on this node',
+    settings: 'Settings',
+    access: 'Your access',
+    about: 'About',
+  },
   noDevices: {
     title: 'No devices reported',
     message: 'They appear here once the node has sent its configuration.',
@@ -17,9 +22,8 @@ export const nodes = {
   room: {
     label: 'Room',
     none: 'No room',
-    placeholder: 'Such as Living room',
-    hint: 'Choose a room or type a new one.',
-    suggestions: 'Your rooms',
+    title: 'Change room',
+    hint: 'Choose a room or type a new one. Leave it empty for no room.',
   },
   links: {
     sharing: 'Sharing',
@@ -46,7 +50,6 @@ export const nodes = {
     model: 'Model',
     fwVersion: 'Firmware version',
     configVersion: 'Configuration version',
-    role: 'Your role',
     createdAt: 'Added',
   },
   wifi: {

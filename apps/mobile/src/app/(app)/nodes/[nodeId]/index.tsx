@@ -1,0 +1,1 @@
+export { NodeDetailScreen as default } from '../../../../features/nodes';

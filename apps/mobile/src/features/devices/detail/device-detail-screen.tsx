@@ -1,0 +1,24 @@
+import { t } from '../../../i18n';
+import { findByName, useNodeStore } from '../../../services';
+import { Screen } from '../../../ui';
+import { getDeviceHref, NodePlaceholderScreen } from '../../node-routing';
+import { useRouteDeviceAddress } from '../use-route-device-address';
+import { DetailActions } from './detail-actions';
+import { DeviceDetail } from './device-detail';
+
+export function DeviceDetailScreen() {
+  const address = useRouteDeviceAddress();
+  const node = useNodeStore((state) => address && state.nodesById.get(address.nodeId));
+  const device = address && findByName(node?.devices, address.deviceName);
+  if (!node || !device) return <NodePlaceholderScreen title={t('devices.detail.title')} />;
+
+  return (
+    <Screen
+      title={device.displayName}
+      subtitle={node.room ?? undefined}
+      actions={<DetailActions nodeId={node.id} />}
+    >
+      <DeviceDetail key={getDeviceHref(address)} node={node} device={device} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Device, Node } from '@sdc/contracts';
+import { StyleSheet } from 'react-native';
+import { t } from '../../../i18n';
+import { isNodeActionAllowed } from '../../../services';
+import { Card, ListCard, Notice, spacing } from '../../../ui';
+import { ConnectedParamControl, ValueGrid } from '../../controls';
+import { NameRow, RoomRow, SchedulesRow } from '../../nodes';
+import { DeviceHero } from './device-hero';
+import { groupParamsBySection } from './param-sections';
+
+/** The cards of Device detail, for both its screen and its pane. */
+export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
+  const { heroParam, controlParams, valueParams } = groupParamsBySection(device);
+  const canManage = isNodeActionAllowed(node, 'manage');
+
+  return (
+    <>
+      {!isNodeActionAllowed(node, 'control') && (
+        <Notice icon="eye-outline" message={t('devices.detail.viewOnly')} />
+      )}
+      <DeviceHero device={device} param={heroParam} />
+      {controlParams.length > 0 && (
+        <Card style={styles.controls}>
+          {controlParams.map((param) => (
+            <ConnectedParamControl key={param.name} device={device} param={param} />
+          ))}
+        </Card>
+      )}
+      <ValueGrid params={valueParams} attributes={device.attributes} />
+      <ListCard dividerInset="icon">
+        <SchedulesRow nodeId={node.id} />
+        {canManage && <NameRow node={node} device={device} />}
+        {canManage && node.devices.length === 1 && <RoomRow node={node} />}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: spacing.lg } });

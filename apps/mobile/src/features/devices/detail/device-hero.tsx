@@ -1,0 +1,110 @@
+import { PARAM_TYPES, type Device, type Param, type ParamValue } from '@sdc/contracts';
+import { View } from 'react-native';
+import { t } from '../../../i18n';
+import { useIsNodeOnline, useIsServerReachable } from '../../../services';
+import {
+  Card,
+  createThemedStyles,
+  IconDisc,
+  radii,
+  sizes,
+  spacing,
+  StatusBadge,
+  Text,
+  useDeviceAppearance,
+} from '../../../ui';
+import {
+  formatNumber,
+  formatParamValue,
+  isSwitchParam,
+  PowerButton,
+  useParamControl,
+} from '../../controls';
+import { Reading } from '../reading';
+import { LastUpdate } from './last-update';
+
+const RING_OFFSETS = [20, 42, 64];
+
+function HeroValue({ param, value }: { param: Param; value: ParamValue }) {
+  if (typeof value === 'number') {
+    return <Reading size="hero" param={param} numberText={formatNumber(value)} />;
+  }
+  return (
+    <Text variant={value === null ? 'headlineMedium' : 'displaySmall'}>
+      {formatParamValue(param, value)}
+    </Text>
+  );
+}
+
+/** The device's status and its main value or power button. */
+export function DeviceHero({ device, param }: { device: Device; param: Param | undefined }) {
+  const styles = useStyles();
+  const appearance = useDeviceAppearance(device.type);
+  const isOnline = useIsNodeOnline(device.nodeId);
+  const isServerReachable = useIsServerReachable();
+  const binding = useParamControl(device, param);
+  const hasSwitch = param !== undefined && isSwitchParam(param);
+  const isPoweredOn = isOnline && hasSwitch && binding.value === true;
+
+  return (
+    <Card
+      style={[
+        styles.hero,
+        isPoweredOn && { backgroundColor: appearance.containerColor },
+        !isOnline && styles.offlineHero,
+      ]}
+    >
+      <View style={styles.texts}>
+        <View style={styles.status}>
+          <StatusBadge
+            variant={isOnline && !isPoweredOn ? 'plain' : 'pill'}
+            isOnline={isOnline}
+            isStale={!isServerReachable}
+          />
+        </View>
+        {param && (isOnline || !hasSwitch) && (
+          <View accessible>
+            {param.type !== PARAM_TYPES.power && (
+              <Text variant="labelLarge" color="onSurfaceVariant">
+                {param.name}
+              </Text>
+            )}
+            <HeroValue param={param} value={binding.value} />
+          </View>
+        )}
+        {!isOnline && <Text variant="titleMedium">{t('devices.detail.offlineAdvice')}</Text>}
+        <LastUpdate device={device} />
+      </View>
+      <View style={styles.disc}>
+        {isPoweredOn &&
+          RING_OFFSETS.map((offset) => (
+            <View
+              key={offset}
+              style={[styles.ring, { inset: -offset, backgroundColor: appearance.fillColor }]}
+            />
+          ))}
+        {hasSwitch ? (
+          <PowerButton param={param} palette={appearance} {...binding} />
+        ) : (
+          <IconDisc
+            icon={appearance.icon}
+            size={sizes.powerButton}
+            {...(isOnline && {
+              backgroundColor: appearance.containerColor,
+              iconColor: appearance.accentColor,
+            })}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  hero: { minHeight: 180, flexDirection: 'row', gap: spacing.sm, padding: spacing.xl },
+  offlineHero: { backgroundColor: colors.surfaceVariant },
+  texts: { flex: 1, zIndex: 1 },
+  status: { minHeight: 26, justifyContent: 'center', marginBottom: 'auto' },
+  disc: { alignSelf: 'center', marginRight: '4%' },
+  ring: { position: 'absolute', borderRadius: radii.full, opacity: 0.16, pointerEvents: 'none' },
+}));

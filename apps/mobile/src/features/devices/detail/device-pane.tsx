@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../../i18n';
+import { useDevice, useNode, type DeviceAddress } from '../../../services';
+import { createThemedStyles, IconButton, ScreenHeader, sizes, spacing } from '../../../ui';
+import { NodePlaceholder } from '../../node-routing';
+import { DetailActions } from './detail-actions';
+import { DeviceDetail } from './device-detail';
+
+/** Device detail beside the grid. */
+export function DevicePane({ address, onClose }: { address: DeviceAddress; onClose: () => void }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const node = useNode(address.nodeId);
+  const device = useDevice(address);
+  const title = device?.displayName ?? t('devices.detail.title');
+
+  return (
+    <View
+      role="complementary"
+      aria-label={title}
+      style={[styles.pane, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <View style={styles.header}>
+        <ScreenHeader
+          variant="pane"
+          title={title}
+          subtitle={node?.room ?? undefined}
+          actions={
+            <DetailActions nodeId={address.nodeId}>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </DetailActions>
+          }
+        />
+      </View>
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.field}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {node && device ? (
+          <DeviceDetail node={node} device={device} />
+        ) : (
+          <NodePlaceholder onClose={onClose} />
+        )}
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pane: {
+    width: sizes.detailPaneWidth,
+    borderLeftWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  },
+  header: { paddingHorizontal: spacing.lg },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xxl,
+  },
+}));

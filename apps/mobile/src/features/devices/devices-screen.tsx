@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import type { DeviceAddress } from '../../services';
+import { useWindowLayout } from '../../ui';
+import { getDeviceHref } from '../node-routing';
+import { DevicePane } from './detail/device-pane';
+import { DeviceList } from './list/device-list';
+import { useRouteDeviceAddress } from './use-route-device-address';
+
+function openDeviceScreen(address: DeviceAddress) {
+  router.navigate(getDeviceHref(address));
+}
+
+function openDevicePane({ nodeId, deviceName }: DeviceAddress) {
+  router.setParams({ nodeId, deviceName });
+}
+
+function closeDevicePane() {
+  router.setParams({ nodeId: undefined, deviceName: undefined });
+}
+
+export function DevicesScreen() {
+  const { isExpanded } = useWindowLayout();
+  const routeAddress = useRouteDeviceAddress();
+  const selectedAddress = isExpanded ? routeAddress : undefined;
+
+  return (
+    <View style={styles.screen}>
+      <DeviceList
+        selectedAddress={selectedAddress}
+        onOpenDevice={isExpanded ? openDevicePane : openDeviceScreen}
+      />
+      {selectedAddress && (
+        <DevicePane
+          key={getDeviceHref(selectedAddress)}
+          address={selectedAddress}
+          onClose={closeDevicePane}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, flexDirection: 'row' } });

@@ -1,0 +1,2 @@
+export { DeviceDetailScreen } from './detail/device-detail-screen';
+export { DevicesScreen } from './devices-screen';

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { t } from '../../../i18n';
+import { useNodeStore, type DeviceSummary } from '../../../services';
+import { Button, Screen, useWindowLayout } from '../../../ui';
+import { BellButton } from '../../notifications';
+
+function describeSummary(summary: DeviceSummary): string | undefined {
+  if (summary.deviceCount === 0) return undefined;
+  return t(summary.offlineCount === 0 ? 'devices.summary' : 'devices.summaryWithOffline', {
+    ...summary,
+  });
+}
+
+interface DeviceListLayoutProps {
+  isLoading: boolean;
+  searchBar: ReactNode;
+}
+
+/** Subscribes to the summary itself, so that a change of its counts does not re-render `children`. */
+export function DeviceListLayout({
+  isLoading,
+  searchBar,
+  children,
+}: PropsWithChildren<DeviceListLayoutProps>) {
+  const summary = useNodeStore((state) => state.summary);
+  const { isExpanded } = useWindowLayout();
+
+  return (
+    <Screen
+      variant="tab"
+      width="full"
+      isScrollable={false}
+      title={t('devices.title')}
+      subtitle={isLoading ? t('common.loading') : describeSummary(summary)}
+      subheader={!isExpanded && searchBar}
+      actions={
+        <>
+          {isExpanded && searchBar}
+          <BellButton />
+          <Button
+            variant="tonal"
+            size="small"
+            icon="plus"
+            label={t('devices.add')}
+            onPress={() => router.navigate('/add-device')}
+          />
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

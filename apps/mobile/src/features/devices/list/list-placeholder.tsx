@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { t } from '../../../i18n';
+import { Button, EmptyState, ErrorState } from '../../../ui';
+
+interface ListPlaceholderProps {
+  status: 'failed' | 'empty' | 'noResults';
+  isRefreshing: boolean;
+  onRefresh: () => void;
+  onClearFilter: () => void;
+}
+
+export function ListPlaceholder({
+  status,
+  isRefreshing,
+  onRefresh,
+  onClearFilter,
+}: ListPlaceholderProps) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+      contentContainerStyle={styles.content}
+    >
+      {status === 'failed' && (
+        <ErrorState
+          title={t('devices.loadFailure.title')}
+          message={t('devices.loadFailure.message')}
+          isRetrying={isRefreshing}
+          onRetry={onRefresh}
+        />
+      )}
+      {status === 'empty' && (
+        <EmptyState
+          icon="home-plus"
+          title={t('devices.empty.title')}
+          message={t('devices.empty.message')}
+          action={
+            <Button
+              icon="plus"
+              label={t('devices.add')}
+              onPress={() => router.navigate('/add-device')}
+            />
+          }
+        />
+      )}
+      {status === 'noResults' && (
+        <EmptyState
+          icon="magnify"
+          illustration="icon"
+          title={t('devices.noResults.title')}
+          message={t('devices.noResults.message')}
+          action={
+            <Button variant="tonal" label={t('devices.noResults.action')} onPress={onClearFilter} />
+          }
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

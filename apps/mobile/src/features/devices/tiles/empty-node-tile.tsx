@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { t } from '../../../i18n';
+import { useNodeStore } from '../../../services';
+import { IconDisc } from '../../../ui';
+import { getNodeHref } from '../../node-routing';
+import { Tile } from './tile';
+import { useNodeStatus } from './use-node-status';
+
+/** Keeps a node without devices reachable, so that it can be inspected or removed. */
+export function EmptyNodeTile({ nodeId }: { nodeId: string }) {
+  const name = useNodeStore((state) => state.nodesById.get(nodeId)?.name);
+  const nodeStatus = useNodeStatus(nodeId);
+  if (name === undefined) return null;
+  return (
+    <Tile
+      name={name}
+      description={t('devices.tile.noDevices')}
+      nodeStatus={nodeStatus}
+      onPress={() => router.navigate(getNodeHref(nodeId))}
+    >
+      <IconDisc icon="chip" />
+    </Tile>
+  );
+}

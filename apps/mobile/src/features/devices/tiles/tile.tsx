@@ -1,0 +1,128 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { t } from '../../../i18n';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  StatusBadge,
+  Tag,
+  Text,
+  Touchable,
+  useTimeAgo,
+} from '../../../ui';
+import type { NodeStatus } from './use-node-status';
+
+interface TileProps {
+  name: string;
+  description?: string;
+  nodeStatus: NodeStatus;
+  tintColor?: string;
+  selectionColor?: string;
+  /** Shown in the top corner, outside the tile's own touch target. */
+  control?: ReactNode;
+  onPress: () => void;
+}
+
+function LastSeenText({ timestamp }: { timestamp: string }) {
+  return t('devices.tile.lastSeen', { time: useTimeAgo(timestamp) });
+}
+
+/** A card of the grid. `children` form its top line. */
+export function Tile({
+  name,
+  description,
+  nodeStatus: { offlineSince, isShared, isStale },
+  tintColor,
+  selectionColor,
+  control,
+  onPress,
+  children,
+}: PropsWithChildren<TileProps>) {
+  const styles = useStyles();
+  const isOnline = offlineSince === undefined;
+  return (
+    <View role="group" aria-label={name} style={styles.container}>
+      <Touchable
+        onPress={onPress}
+        style={[
+          styles.tile,
+          !isOnline && styles.offlineTile,
+          tintColor !== undefined && { backgroundColor: tintColor },
+        ]}
+      >
+        <View style={styles.topLine}>{children}</View>
+        <Text
+          variant="titleMedium"
+          color={isOnline ? 'onSurface' : 'onSurfaceVariant'}
+          numberOfLines={2}
+        >
+          {name}
+        </Text>
+        <Text variant="bodyMedium" color="onSurfaceVariant" numberOfLines={isOnline ? 1 : 2}>
+          {isOnline ? description : <LastSeenText timestamp={offlineSince} />}
+        </Text>
+        <View style={styles.bottomLine}>
+          <StatusBadge isOnline={isOnline} isStale={isStale} />
+          {isShared && (
+            <Tag
+              icon="account-multiple"
+              label={t('devices.tile.shared')}
+              tone={tintColor === undefined ? 'primary' : 'surface'}
+            />
+          )}
+        </View>
+      </Touchable>
+      {control && <View style={styles.control}>{control}</View>}
+      {selectionColor !== undefined && (
+        <View style={[styles.selection, { borderColor: selectionColor }]} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    minHeight: sizes.tileHeight,
+    paddingTop: 11,
+    paddingBottom: 9,
+    paddingHorizontal: 13,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    outlineOffset: -2,
+  },
+  offlineTile: { borderColor: colors.outlineVariant, backgroundColor: colors.background },
+  topLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginLeft: -2,
+    marginBottom: spacing.md,
+  },
+  bottomLine: {
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.xs,
+    marginTop: 'auto',
+    marginRight: -2,
+    paddingTop: spacing.xs,
+  },
+  control: { position: 'absolute', top: spacing.sm, right: spacing.md },
+  selection: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderRadius: radii.card,
+    pointerEvents: 'none',
+  },
+}));

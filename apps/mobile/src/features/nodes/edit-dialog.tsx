@@ -1,0 +1,32 @@
+import type { PropsWithChildren } from 'react';
+import { t } from '../../i18n';
+import { Button, ButtonRow, Dialog, Notice } from '../../ui';
+
+interface EditDialogProps {
+  title: string;
+  form: { isSubmitting: boolean; submitError: string | null; submitForm: () => void };
+  onClose: () => void;
+}
+
+/** The fields of `form` with Cancel and Save. A failed save keeps the dialog open. */
+export function EditDialog({ title, form, onClose, children }: PropsWithChildren<EditDialogProps>) {
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <ButtonRow>
+          <Button variant="tonal" label={t('common.cancel')} onPress={onClose} />
+          <Button
+            label={t('common.save')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </ButtonRow>
+      }
+    >
+      {children}
+      <Notice tone="error" message={form.submitError} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
+import { isNodeActionAllowed } from '../../services';
+import { ListCard, Screen, Section, spacing } from '../../ui';
+import { NodeGuard } from '../node-routing';
+import { ChangeWifiRow } from './change-wifi-row';
+import { EndAccessRow, type EndAccessRowProps } from './end-access-row';
+import { NameRow } from './name-row';
+import { NodeDevices } from './node-devices';
+import { AccessTerms, NodeFacts } from './node-facts';
+import { NodeLinks } from './node-links';
+import { NodeSummary } from './node-summary';
+import { OfflineAlertRow } from './offline-alert-row';
+import { RoomRow } from './room-row';
+
+function NodeDetail({ node, onCloseMessageChange }: EndAccessRowProps) {
+  const canManage = isNodeActionAllowed(node, 'manage');
+  return (
+    <Screen title={t('nodes.title')}>
+      <NodeSummary node={node} />
+      <NodeLinks node={node} />
+      <NodeDevices devices={node.devices} />
+      {node.access.role === 'secondary' && <AccessTerms node={node} />}
+      <Section title={t('nodes.sections.settings')}>
+        <ListCard dividerInset="icon">
+          {canManage && <NameRow node={node} />}
+          {canManage && <RoomRow node={node} />}
+          {canManage && <ChangeWifiRow />}
+          <OfflineAlertRow node={node} />
+        </ListCard>
+      </Section>
+      <NodeFacts node={node} />
+      <ListCard style={styles.endAccess}>
+        <EndAccessRow node={node} onCloseMessageChange={onCloseMessageChange} />
+      </ListCard>
+    </Screen>
+  );
+}
+
+export function NodeDetailScreen() {
+  const [closeMessage, setCloseMessage] = useState<string>();
+  return (
+    <NodeGuard title={t('nodes.title')} closeMessage={closeMessage}>
+      {(node) => <NodeDetail key={node.id} node={node} onCloseMessageChange={setCloseMessage} />}
+    </NodeGuard>
+  );
+}
+
+const styles = StyleSheet.create({ endAccess: { marginTop: spacing.sm } });

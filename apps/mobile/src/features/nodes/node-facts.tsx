@@ -1,0 +1,70 @@
+import type { Node } from '@sdc/contracts';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { formatDate, formatDateTime, ListCard, Section, spacing, Text } from '../../ui';
+
+const NODE_FIELD_NAMES = ['id', 'type', 'model', 'fwVersion', 'configVersion'] as const;
+
+/** Unlike that of a `ListRow`, the value can be selected and copied. */
+function FactRow({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible style={styles.row}>
+      <Text weight="medium" style={styles.text}>
+        {label}
+      </Text>
+      <Text selectable color="onSurfaceVariant" style={styles.text}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function NodeFacts({ node }: { node: Node }) {
+  return (
+    <Section title={t('nodes.sections.about')}>
+      <ListCard>
+        {NODE_FIELD_NAMES.map((fieldName) => (
+          <FactRow
+            key={fieldName}
+            label={t(`nodes.fields.${fieldName}`)}
+            value={node[fieldName] || t('controls.unknown')}
+          />
+        ))}
+        <FactRow label={t('nodes.fields.createdAt')} value={formatDate(node.createdAt)} />
+        {node.attributes.map(({ name, value }, index) => (
+          <FactRow key={index} label={name} value={value} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+/** The terms under which a secondary user has the node. */
+export function AccessTerms({ node: { primaryEmail, access } }: { node: Node }) {
+  const { accessLevel, accessExpiresAt } = access;
+  return (
+    <Section title={t('nodes.sections.access')}>
+      <ListCard>
+        <FactRow label={t('nodes.access.owner')} value={primaryEmail} />
+        <FactRow label={t('nodes.access.level')} value={t(`nodes.access.levels.${accessLevel}`)} />
+        <FactRow
+          label={t('nodes.access.end')}
+          value={
+            accessExpiresAt === null ? t('nodes.access.noEnd') : formatDateTime(accessExpiresAt)
+          }
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    padding: spacing.lg,
+  },
+  text: { maxWidth: '100%' },
+});

@@ -17,3 +17,6 @@ export * from './server/server-service';
 export * from './service-hooks';
 export * from './services';
 export type * from './sharing/sharing-service';
+export { useNodeTimeZone, type NodeTimeZone } from './time-zone/node-time-zone';
+export { getViewerTimeZone } from './time-zone/time-zone-names';
+export { writeTimeZone } from './time-zone/write-time-zone';

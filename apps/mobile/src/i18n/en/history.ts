@@ -1,1 +1,25 @@
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  paramPicker: 'Show history of',
+  period: 'Period',
+  ranges: { day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
+  chartLabels: {
+    day: 'History of {{name}} over the last day. {{summary}}',
+    week: 'History of {{name}} over the last week. {{summary}}',
+    month: 'History of {{name}} over the last month. {{summary}}',
+    year: 'History of {{name}} over the last year. {{summary}}',
+  },
+  summary: {
+    lowest: 'Low {{value}}',
+    highest: 'High {{value}}',
+    state: '{{state}} for {{duration}}',
+    estimatedState: '{{state}} for about {{duration}}',
+  },
+  valueWithSpread: '{{value}} ({{min}} to {{max}})',
+  bothStates: '{{first}} and {{second}}',
+  noReading: 'No reading',
+  empty: 'No readings in this period. They appear as the device reports them.',
+  loadFailed: "Can't load the history. {{reason}}",
+  export: 'Export CSV',
+  nothingToExport: 'There are no single readings to export in this period',
+} as const;

@@ -1,10 +1,12 @@
 import { activity } from './activity';
 import { auth } from './auth';
+import { automations } from './automations';
 import { batch } from './batch';
 import { common } from './common';
 import { controls } from './controls';
 import { devices } from './devices';
 import { history } from './history';
+import { maintenance } from './maintenance';
 import { nodes } from './nodes';
 import { notifications } from './notifications';
 import { provisioning } from './provisioning';
@@ -17,11 +19,13 @@ import { shell } from './shell';
 export const en = {
   activity,
   auth,
+  automations,
   batch,
   common,
   controls,
   devices,
   history,
+  maintenance,
   nodes,
   notifications,
   provisioning,

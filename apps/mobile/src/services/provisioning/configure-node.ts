@@ -1,6 +1,8 @@
-import { PARAM_TYPES, SERVICE_TYPES, type Node } from '@sdc/contracts';
+import type { Node } from '@sdc/contracts';
 import type { NodeSettings } from '@sdc/provisioning';
 import type { NodeStore, NodeStoreState } from '../nodes/node-store';
+import { getViewerTimeZone } from '../time-zone/time-zone-names';
+import { writeTimeZone } from '../time-zone/write-time-zone';
 
 /** Resolves once the node is online with its config, or with undefined at sign-out. */
 function waitForConfiguredNode({ state }: NodeStore, nodeId: string): Promise<Node | undefined> {
@@ -22,12 +24,7 @@ function waitForConfiguredNode({ state }: NodeStore, nodeId: string): Promise<No
 /** Firmware defaults to Asia/Shanghai, in which the node's schedules would otherwise run. */
 async function writePhoneTimeZone(nodeStore: NodeStore, nodeId: string): Promise<void> {
   const node = await waitForConfiguredNode(nodeStore, nodeId);
-  const service = node?.services.find(({ type }) => type === SERVICE_TYPES.time);
-  const param = service?.params.find(({ type }) => type === PARAM_TYPES.timeZone);
-  if (service === undefined || param === undefined) return;
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const address = { nodeId, deviceName: service.name, param: param.name };
-  await nodeStore.writeParam(address, timeZone, { isSilent: true });
+  if (node !== undefined) await writeTimeZone(nodeStore, nodeId, getViewerTimeZone());
 }
 
 export async function applyNodeSettings(

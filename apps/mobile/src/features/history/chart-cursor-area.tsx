@@ -1,0 +1,95 @@
+import type { PropsWithChildren } from 'react';
+import { Platform, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { bindKeyboardActions, createThemedStyles, spacing } from '../../ui';
+import type { ChartLayout } from './chart-layout';
+import type { Series } from './series';
+import { moveCursor } from './series-cursor';
+
+const DRAG_THRESHOLD = 6;
+const SCROLL_THRESHOLD = 14;
+const PAGE_STEP_COUNT = 20;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ChartCursorAreaProps {
+  series: Series;
+  layout: ChartLayout;
+  /** The accessible name. */
+  label: string;
+  /** The reading at `cursorTimeMs`, as a screen reader announces it. */
+  valueText: string;
+  cursorTimeMs: number;
+  /** Null hides the cursor. */
+  onCursorChange: (timeMs: number | null) => void;
+}
+
+/** Moves a cursor along the time axis by touch, mouse, keyboard or screen reader. */
+export function ChartCursorArea({
+  series,
+  layout,
+  label,
+  valueText,
+  cursorTimeMs,
+  onCursorChange,
+  children,
+}: PropsWithChildren<ChartCursorAreaProps>) {
+  const styles = useStyles();
+  const hideCursor = () => onCursorChange(null);
+  const moveToPointer = ({ x }: { x: number }) =>
+    onCursorChange(layout.timeScale.invert(x).getTime());
+  const moveBySteps = (stepCount: number) =>
+    onCursorChange(moveCursor(series, cursorTimeMs, stepCount));
+
+  const gesture = Gesture.Simultaneous(
+    Gesture.Hover().runOnJS(true).onBegin(moveToPointer).onUpdate(moveToPointer).onEnd(hideCursor),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(moveToPointer),
+    Gesture.LongPress().runOnJS(true).onStart(moveToPointer),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
+      .onUpdate(moveToPointer)
+      .onEnd(hideCursor),
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        tabIndex={0}
+        aria-label={label}
+        aria-valuetext={valueText}
+        // React Native accepts only 32-bit integers for these three.
+        {...(Platform.OS === 'web' && {
+          'aria-valuemin': series.startMs,
+          'aria-valuemax': series.endMs,
+          'aria-valuenow': cursorTimeMs,
+        })}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          moveBySteps(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+        {...bindKeyboardActions({
+          ArrowRight: () => moveBySteps(1),
+          ArrowUp: () => moveBySteps(1),
+          ArrowLeft: () => moveBySteps(-1),
+          ArrowDown: () => moveBySteps(-1),
+          PageUp: () => moveBySteps(PAGE_STEP_COUNT),
+          PageDown: () => moveBySteps(-PAGE_STEP_COUNT),
+          Home: () => moveBySteps(-Infinity),
+          End: () => moveBySteps(Infinity),
+          Escape: hideCursor,
+        })}
+        onBlur={hideCursor}
+        style={styles.area}
+      >
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  area: { borderRadius: spacing.xs, outlineColor: colors.primary, outlineOffset: 2 },
+}));

@@ -1,0 +1,85 @@
+import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
+import { memo } from 'react';
+import { Circle, Path, Rect } from 'react-native-svg';
+import { useTheme, type DevicePalette } from '../../ui';
+import { PLOT_BOTTOM, PLOT_TOP, type ChartLayout } from './chart-layout';
+import { listStateSpans, type Series, type SeriesPoint } from './series';
+
+const ON_BAR_HEIGHT = (PLOT_BOTTOM - PLOT_TOP) * 0.6;
+const OFF_BAR_HEIGHT = 3;
+/** Keeps a state that lasted for seconds visible in a long range. */
+const MIN_BAR_WIDTH = 2;
+
+interface PlotProps {
+  series: Series;
+  layout: ChartLayout;
+  palette: DevicePalette;
+}
+
+export function PointMarker({ x, y, color }: { x: number; y: number; color: string }) {
+  const { colors } = useTheme();
+  return <Circle cx={x} cy={y} r={5} fill={color} stroke={colors.surface} strokeWidth={2} />;
+}
+
+export const LinePlot = memo(function LinePlot({ series, layout, palette }: PlotProps) {
+  const { timeScale, valueScale } = layout;
+  const curve = series.isStepped ? curveStepAfter : curveMonotoneX;
+  const getX = ({ timeMs }: SeriesPoint) => timeScale(timeMs);
+  const getY = ({ value }: SeriesPoint) => valueScale(value);
+  const drawLine = line(getX, getY).curve(curve);
+  const drawFill = area(getX, () => PLOT_BOTTOM, getY).curve(curve);
+  const drawSpread = area<SeriesPoint>(
+    getX,
+    ({ min }) => valueScale(min),
+    ({ max }) => valueScale(max),
+  ).curve(curve);
+  const buildPath = (drawSegment: (points: SeriesPoint[]) => string | null) =>
+    series.segments.map((points) => drawSegment(points)).join('');
+  const lastPoint = series.segments.at(-1)?.at(-1);
+
+  return (
+    <>
+      <Path d={buildPath(drawFill)} fill={palette.containerColor} fillOpacity={0.8} />
+      <Path
+        d={buildPath(drawSpread)}
+        fill={palette.fillColor}
+        stroke={palette.fillColor}
+        opacity={0.6}
+      />
+      {/* The round caps draw a segment of one point as a dot. */}
+      <Path
+        d={buildPath(drawLine)}
+        fill="none"
+        stroke={palette.accentColor}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {lastPoint?.timeMs === series.endMs && (
+        <PointMarker x={getX(lastPoint)} y={getY(lastPoint)} color={palette.accentColor} />
+      )}
+    </>
+  );
+});
+
+/** Draws on as a tall bar and off as a flat one, so that the states differ in more than colour. */
+export const TimelinePlot = memo(function TimelinePlot({ series, layout, palette }: PlotProps) {
+  const { colors } = useTheme();
+  const colorByState = { on: palette.accentColor, mixed: palette.accentColor, off: colors.outline };
+
+  return listStateSpans(series).map(({ state, startMs, endMs }, index) => {
+    const x = layout.timeScale(startMs);
+    const height = state === 'off' ? OFF_BAR_HEIGHT : ON_BAR_HEIGHT;
+    return (
+      <Rect
+        key={index}
+        x={x}
+        y={PLOT_BOTTOM - height}
+        width={Math.max(MIN_BAR_WIDTH, layout.timeScale(endMs) - x)}
+        height={height}
+        fill={colorByState[state]}
+        fillOpacity={state === 'mixed' ? 0.6 : 1}
+      />
+    );
+  });
+});

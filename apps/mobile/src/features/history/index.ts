@@ -1,0 +1,1 @@
+export { HistoryCard } from './history-card';

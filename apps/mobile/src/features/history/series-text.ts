@@ -1,0 +1,57 @@
+import type { Param } from '@sdc/contracts';
+import { t } from '../../i18n';
+import { formatDuration } from '../../ui';
+import { formatParamValue } from '../controls';
+import { getValueExtent, listStateSpans, type Interval, type Series } from './series';
+import type { Reading } from './series-cursor';
+
+const MAX_DECIMAL_COUNT = 5;
+
+function sumSeconds(intervals: Interval[]): number {
+  return intervals.reduce((sum, { startMs, endMs }) => sum + (endMs - startMs) / 1000, 0);
+}
+
+function describeOnTime(series: Series, param: Param): string {
+  const spans = listStateSpans(series);
+  const onSeconds = sumSeconds(spans.filter(({ state }) => state === 'on'));
+  const mixedSeconds = sumSeconds(spans.filter(({ state }) => state === 'mixed'));
+  const wasOn = spans.some(({ state }) => state !== 'off');
+  return t(mixedSeconds > 0 ? 'history.summary.estimatedState' : 'history.summary.state', {
+    state: formatParamValue(param, wasOn),
+    duration: formatDuration(wasOn ? onSeconds + mixedSeconds / 2 : sumSeconds(spans)),
+  });
+}
+
+/** Returns the facts that the chart shows, for a series with at least one point. */
+export function summarizeSeries(series: Series, param: Param): string[] {
+  const [min, max] = getValueExtent(series);
+  const facts: string[] =
+    param.dataType === 'bool'
+      ? [describeOnTime(series, param)]
+      : [
+          t('history.summary.lowest', { value: formatParamValue(param, min) }),
+          t('history.summary.highest', { value: formatParamValue(param, max) }),
+        ];
+  if (series.gaps.length === 0) return facts;
+  const duration = formatDuration(sumSeconds(series.gaps));
+  return [...facts, t('history.summary.state', { state: t('common.offline'), duration })];
+}
+
+export function describeReading(reading: Reading, param: Param): string {
+  if (reading.type !== 'point') {
+    return reading.type === 'offline' ? t('common.offline') : t('history.noReading');
+  }
+  const { value, min, max } = reading.point;
+  const isBoolean = param.dataType === 'bool';
+  const formatValue = (number: number) => formatParamValue(param, isBoolean ? number > 0 : number);
+  if (min === max) return formatValue(value);
+  if (isBoolean) return t('history.bothStates', { first: formatValue(1), second: formatValue(0) });
+
+  // A mean gets no more decimals than two significant digits of the spread have.
+  const decimalCount = Math.max(0, 1 - Math.floor(Math.log10(max - min)));
+  return t('history.valueWithSpread', {
+    value: formatValue(Number(value.toFixed(Math.min(decimalCount, MAX_DECIMAL_COUNT)))),
+    min: formatValue(min),
+    max: formatValue(max),
+  });
+}

@@ -21,6 +21,7 @@ export interface BatchSnapshot {
   rows: BatchRowSnapshot[];
   /** While there is a prompt, the queue is paused. */
   prompt: (Exclude<ProvisioningPrompt, { type: 'pop' }> & { deviceName: string }) | null;
+  isRadioInUse: boolean;
 }
 
 export type AddTargetResult = 'added' | 'duplicate' | 'limit_reached';
@@ -34,12 +35,13 @@ function getDismissalCode(prompt: ProvisioningPrompt): ProvisioningErrorCode {
 export class BatchQueue {
   private readonly rowsByName = new Map<string, BatchRow>();
   private readonly listeners = new Set<() => void>();
-  private snapshot: BatchSnapshot = { rows: [], prompt: null };
+  private snapshot: BatchSnapshot = { rows: [], prompt: null, isRadioInUse: false };
   /** The row that started last; no other row can hold the radio or wait at a prompt. */
   private activeRow: BatchRow | null = null;
   private credentials: WifiCredentials | null;
   private sequenceNumber = 0;
-  private isClaimConfirmed = false;
+  private claimAnswer: 'confirmed' | 'declined' | null = null;
+  private pauseCount = 0;
   private isUpdateScheduled = false;
 
   constructor(
@@ -82,6 +84,7 @@ export class BatchQueue {
   }
 
   retryRow(deviceName: string, pop?: string): void {
+    if (this.claimAnswer === 'declined') this.claimAnswer = null;
     this.rowsByName.get(deviceName)?.enqueueRetry(pop);
     this.scheduleUpdate();
   }
@@ -102,8 +105,14 @@ export class BatchQueue {
 
   /** Answers the `claimConfirmation` prompt, for this and all later devices. */
   confirmClaim(): void {
-    this.isClaimConfirmed = true;
+    this.claimAnswer = 'confirmed';
     this.activeRow?.actor.send({ type: 'confirmClaim' });
+  }
+
+  /** Fails this and all later devices that need claiming, until a retry asks again. */
+  declineClaim(): void {
+    this.claimAnswer = 'declined';
+    this.dismissPrompt();
   }
 
   /** Fails the device that waits at the prompt, so that the next one starts. */
@@ -111,6 +120,16 @@ export class BatchQueue {
     const prompt = this.getActivePrompt();
     if (prompt === null) return;
     this.activeRow?.actor.send({ type: 'dismissPrompt', code: getDismissalCode(prompt) });
+  }
+
+  /** Starts no further row until the returned function is called. A running row continues. */
+  pauseQueue(): () => void {
+    this.pauseCount += 1;
+    this.scheduleUpdate();
+    return () => {
+      this.pauseCount -= 1;
+      this.scheduleUpdate();
+    };
   }
 
   /** Disconnects and discards all rows. */
@@ -146,15 +165,18 @@ export class BatchQueue {
     return this.findRows('online').length > 0;
   }
 
+  private isRadioInUse(): boolean {
+    return this.activeRow !== null && selectIsRadioInUse(this.activeRow.actor.getSnapshot());
+  }
+
   private requiresGesture(row: BatchRow): boolean {
     return this.dependencies.connector.requiresUserGesture(row.target);
   }
 
   /** Returns the row that may start now. Rows that need no tap go first. */
   private findNextRow(): BatchRow | undefined {
-    const { activeRow } = this;
-    if (activeRow !== null && selectIsRadioInUse(activeRow.actor.getSnapshot())) return undefined;
-    if (activeRow?.getStatus() === 'running' && !this.isNetworkVerified()) return undefined;
+    if (this.pauseCount > 0 || this.isRadioInUse()) return undefined;
+    if (this.activeRow?.getStatus() === 'running' && !this.isNetworkVerified()) return undefined;
     const queuedRows = this.findRows('queued');
     return queuedRows.find((row) => !this.requiresGesture(row)) ?? queuedRows[0];
   }
@@ -162,7 +184,10 @@ export class BatchQueue {
   /** Answers the prompts that concern one device or that the user has answered before. */
   private resolvePrompt(): void {
     const prompt = this.getActivePrompt();
-    if (prompt?.type === 'claimConfirmation' && this.isClaimConfirmed) this.confirmClaim();
+    if (prompt?.type === 'claimConfirmation') {
+      if (this.claimAnswer === 'confirmed') this.confirmClaim();
+      if (this.claimAnswer === 'declined') this.declineClaim();
+    }
     if (prompt?.type === 'pop') this.dismissPrompt();
     if (prompt?.type !== 'credentials') return;
     if (prompt.errorCode !== null && this.isNetworkVerified()) this.dismissPrompt();
@@ -191,6 +216,7 @@ export class BatchQueue {
         row === nextRow ? { ...row.getSnapshot(), status: 'awaitingGesture' } : row.getSnapshot(),
       ),
       prompt: prompt?.type === 'pop' ? null : prompt,
+      isRadioInUse: this.isRadioInUse(),
     };
     for (const listener of this.listeners) listener();
   }

@@ -27,6 +27,8 @@ export type ProvisioningPrompt =
       networks: WifiNetwork[];
       /** False if the SSID must be typed. */
       canScan: boolean;
+      /** While true, the prompt accepts no answer. */
+      isRescanning: boolean;
       /** Why the previous credentials failed. */
       errorCode: ProvisioningErrorCode | null;
     };
@@ -52,14 +54,15 @@ export function selectProvisionSession(snapshot: ProvisioningSnapshot): Provisio
 }
 
 export function selectPrompt(snapshot: ProvisioningSnapshot): ProvisioningPrompt | null {
-  const { claimReadiness, networks, error } = snapshot.context;
+  const { capabilities, claimReadiness, networks, error } = snapshot.context;
   if (snapshot.matches({ connecting: 'awaitingPop' })) return { type: 'pop' };
   if (snapshot.matches({ secured: 'awaitingClaimConfirmation' }) && claimReadiness !== null) {
     return { type: 'claimConfirmation', readiness: claimReadiness };
   }
-  if (snapshot.matches({ scanning: 'awaitingCredentials' })) {
-    const canScan = snapshot.can({ type: 'rescan' });
-    return { type: 'credentials', networks, canScan, errorCode: error?.code ?? null };
+  const isRescanning = snapshot.matches({ scanning: 'refetchingNetworks' });
+  if (isRescanning || snapshot.matches({ scanning: 'awaitingCredentials' })) {
+    const canScan = capabilities?.canScanWifi === true;
+    return { type: 'credentials', networks, canScan, isRescanning, errorCode: error?.code ?? null };
   }
   return null;
 }

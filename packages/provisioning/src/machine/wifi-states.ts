@@ -2,23 +2,27 @@ import { assign } from 'xstate';
 import { selectContext } from './actors';
 import { DISMISSAL_TRANSITION, FAILURE_TRANSITION, machineSetup } from './machine-setup';
 
+const fetchingNetworksState = machineSetup.createStateConfig({
+  invoke: {
+    src: 'fetchNetworks',
+    input: selectContext,
+    onDone: {
+      target: 'awaitingCredentials',
+      actions: assign({ networks: ({ event }) => event.output }),
+    },
+    onError: FAILURE_TRANSITION,
+  },
+});
+
 export const scanningState = machineSetup.createStateConfig({
   id: 'scanning',
   tags: 'usesRadio',
   entry: { type: 'enterStep', params: 'scanning' },
   initial: 'fetchingNetworks',
   states: {
-    fetchingNetworks: {
-      invoke: {
-        src: 'fetchNetworks',
-        input: selectContext,
-        onDone: {
-          target: 'awaitingCredentials',
-          actions: assign({ networks: ({ event }) => event.output }),
-        },
-        onError: FAILURE_TRANSITION,
-      },
-    },
+    fetchingNetworks: fetchingNetworksState,
+    // A state of its own, so that the prompt stays open and keeps what was typed.
+    refetchingNetworks: fetchingNetworksState,
     awaitingCredentials: {
       // Rejected credentials stay available to the form, but a retry must not resend them.
       exit: assign({ credentials: null, error: null }),
@@ -26,7 +30,7 @@ export const scanningState = machineSetup.createStateConfig({
         dismissPrompt: DISMISSAL_TRANSITION,
         rescan: {
           guard: ({ context }) => context.capabilities?.canScanWifi === true,
-          target: 'fetchingNetworks',
+          target: 'refetchingNetworks',
         },
         submitCredentials: {
           target: '#sending',

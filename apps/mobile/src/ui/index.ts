@@ -1,7 +1,10 @@
+export { QrScanner } from './camera/qr-scanner';
+
 export { Notice } from './feedback/notice';
 export { OrbitIllustration, Rings } from './feedback/orbit-illustration';
 export { ListSkeleton, Skeleton, SkeletonGroup } from './feedback/skeleton';
 export { EmptyState, ErrorState, IconIllustration } from './feedback/state-views';
+export { useAnnouncement } from './feedback/use-announcement';
 
 export { formatDate, formatDateTime, formatTime } from './formatting/date-time';
 export { getErrorMessage } from './formatting/error-message';

@@ -1,6 +1,5 @@
-import { CameraView } from 'expo-camera';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { useServerState, useServices } from '../../services';
@@ -10,7 +9,7 @@ import {
   Dialog,
   FormTextField,
   Notice,
-  radii,
+  QrScanner,
   Text,
   useZodForm,
 } from '../../ui';
@@ -41,8 +40,8 @@ export function ServerDialog({ onClose }: { onClose: () => void }) {
   }
 
   // A scan only fills in the field, so the user sees which server will receive the password.
-  function acceptScan({ data }: { data: string }) {
-    form.setValue('address', data, { shouldValidate: true });
+  function acceptScan(address: string) {
+    form.setValue('address', address, { shouldValidate: true });
     setCameraStatus('idle');
   }
 
@@ -75,21 +74,7 @@ export function ServerDialog({ onClose }: { onClose: () => void }) {
       }
     >
       <Text color="onSurfaceVariant">{t('auth.server.introduction')}</Text>
-      {cameraStatus === 'scanning' && (
-        <View
-          accessible
-          role="img"
-          aria-label={t('auth.server.cameraPreview')}
-          style={styles.camera}
-        >
-          <CameraView
-            style={StyleSheet.absoluteFill}
-            barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-            onBarcodeScanned={acceptScan}
-            onMountError={() => setCameraStatus('unavailable')}
-          />
-        </View>
-      )}
+      {cameraStatus === 'scanning' && <QrScanner onScan={acceptScan} style={styles.camera} />}
       {cameraStatus === 'unavailable' && <Notice message={t('auth.server.cameraUnavailable')} />}
       <FormTextField
         control={form.control}
@@ -108,5 +93,5 @@ export function ServerDialog({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  camera: { aspectRatio: 4 / 3, overflow: 'hidden', borderRadius: radii.card },
+  camera: { aspectRatio: 4 / 3 },
 });

@@ -53,7 +53,6 @@ export const auth = {
     connect: 'Connect',
     scan: 'Scan code',
     stopScan: 'Stop scanning',
-    cameraPreview: 'Camera preview. Point it at the server code.',
     cameraUnavailable:
       "The camera isn't available. Allow it in your phone's settings, or type the address.",
     errors: {

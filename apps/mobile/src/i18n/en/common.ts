@@ -22,6 +22,12 @@ export const common = {
   labelWithValue: '{{label}}, {{value}}',
   labelWithBadge: '{{label}}, {{badgeCount}} new',
   unexpectedError: 'Something went wrong. Try again.',
+  camera: {
+    preview: 'Camera preview. Point it at the QR code.',
+    torchOn: 'Turn on the torch',
+    torchOff: 'Turn off the torch',
+    failed: "The camera didn't start. Close other apps that use it, then retry.",
+  },
   time: {
     justNow: 'just now',
     minutesAgo: '{{count}} min ago',

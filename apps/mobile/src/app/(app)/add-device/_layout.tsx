@@ -1,0 +1,1 @@
+export { AddDeviceLayout as default } from '../../../features/provisioning';

@@ -1,0 +1,24 @@
+import { ApiError } from '@sdc/contracts';
+import { toProvisioningError, type ProvisioningErrorCode } from '@sdc/provisioning';
+import { t } from '../../i18n';
+
+interface ErrorDescription {
+  /** What failed. */
+  title: string;
+  /** What to do next. */
+  message: string;
+}
+
+export function describeErrorCode(code: ProvisioningErrorCode): ErrorDescription {
+  return {
+    title: t(`provisioning.errors.${code}.title`),
+    message: t(`provisioning.errors.${code}.message`),
+  };
+}
+
+/** Prefers the server's own reason for a refusal to the general advice. */
+export function describeError(error: unknown): ErrorDescription {
+  const { code, cause } = toProvisioningError(error, 'unexpected_error');
+  const description = describeErrorCode(code);
+  return cause instanceof ApiError ? { ...description, message: cause.userMessage } : description;
+}

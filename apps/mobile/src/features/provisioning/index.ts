@@ -1,0 +1,18 @@
+export { AddDeviceLayout } from './add-device-layout';
+export { describeErrorCode } from './error-description';
+export { closeFlow, SCANNER_HREF } from './flow-navigation';
+export { DeviceSearch } from './manual/device-search';
+export { ManualScreen } from './manual/manual-screen';
+export { PermissionGate } from './permissions/permission-gate';
+export { requestAccessOnce } from './permissions/use-permission';
+export { isPopError, parsePopInput, POP_FIELD_PROPS } from './pop-input';
+export { RoomField } from './room-field';
+export { DeviceScanner, type ScanFeedback } from './scan/device-scanner';
+export { ScanScreen } from './scan/scan-screen';
+export { ClaimDialog } from './setup/claim-dialog';
+export { SetupScreen } from './setup/setup-screen';
+export { StepMarker, type StepStatus } from './setup/step-marker';
+export { StepHeading } from './step-heading';
+export { useProvisioningDependencies } from './use-provisioning-dependencies';
+export { NetworkChooser, NetworkEntry } from './wifi/network-chooser';
+export { useNetworkForm, type CredentialsPrompt } from './wifi/use-network-form';

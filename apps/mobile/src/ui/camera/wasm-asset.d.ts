@@ -1,0 +1,4 @@
+declare module '*.wasm' {
+  const assetModule: string | number;
+  export default assetModule;
+}

@@ -1,0 +1,89 @@
+import {
+  expectHeading,
+  expectProvisionedBoard,
+  getNetworkRow,
+  joinHomeNetwork,
+  openScanner,
+  pasteCode,
+  pressButton,
+  startProvisioning,
+  submitPop,
+  submitWifiPassword,
+  getTextField,
+} from './support/add-device-steps';
+import { getTile } from './support/device-steps';
+import { expect, expectAccessiblePage, HOME_NETWORK, test } from './support/fixtures';
+
+test('check 3: Valid QR', async ({ user, openSignedInPage, addBoard, showQrCode }) => {
+  const board = await addBoard();
+  const page = await openSignedInPage(user);
+  await showQrCode(page, 'A shopping list');
+  await openScanner(page);
+  await expect(page.getByText('Not a device provisioning code')).toBeVisible();
+  await expectAccessiblePage(page);
+
+  await showQrCode(page, board.qrPayload);
+
+  await expectHeading(page, 'Choose a network');
+  await expect(page.getByRole('radio')).toHaveText([
+    /Home/,
+    /Workshop/,
+    /Café Guest/,
+    /Office/,
+    /Join other network/,
+  ]);
+});
+
+test('check 4: Manual flow', async ({ user, openSignedInPage, addBoard }) => {
+  const board = await addBoard({ profile: 'arduino' });
+  const page = await openSignedInPage(user);
+  await openScanner(page);
+  await expect(page.getByText('The camera is used only to read the QR code')).toBeVisible();
+
+  await pressButton(page, "I don't have a QR code");
+  await page.getByRole('radio', { name: 'Bluetooth' }).click();
+  await pressButton(page, board.name);
+  await submitPop(page, board.flash.pop);
+  await expect(getNetworkRow(page, HOME_NETWORK.ssid)).toBeVisible();
+  await expect(page).toHaveURL('/add-device/setup');
+
+  expect(board.isAdvertising()).toBe(false);
+  await page.goBack();
+  await expectHeading(page, 'Find your device');
+  await expect.poll(() => board.isAdvertising()).toBe(true);
+});
+
+test('check 5: Wrong Wi-Fi password', async ({ user, openSignedInPage, addBoard }) => {
+  const board = await addBoard();
+  const page = await openSignedInPage(user);
+  await openScanner(page);
+  await pasteCode(page, board.qrPayload);
+  await expectHeading(page, 'Choose a network');
+  // From here on, only the session that is already open can reach the board.
+  board.faults.injectFault({ step: 'connect', type: 'linkDrop', isPersistent: true });
+
+  await joinHomeNetwork(page, 'mistyped-password');
+  await expect(page.getByText('Wrong password', { exact: true })).toBeVisible();
+  await expect(getNetworkRow(page, HOME_NETWORK.ssid)).toBeChecked();
+  await expectAccessiblePage(page);
+
+  await submitWifiPassword(page);
+  await expectProvisionedBoard(page, user, board);
+});
+
+test('check 6: Full provisioning', async ({ user, openSignedInPage, addBoard }) => {
+  const board = await addBoard();
+  const page = await openSignedInPage(user);
+  await startProvisioning(page, board);
+  await expectProvisionedBoard(page, user, board);
+
+  await getTextField(page, 'Name').fill('Floor lamp');
+  await getTextField(page, 'Room').fill('Living room');
+  await pressButton(page, 'Open device');
+  await expectHeading(page, 'Floor lamp');
+
+  await pressButton(page, 'Back');
+  await expectHeading(page, 'Devices');
+  await expect(getTile(page, 'Floor lamp').getByText('Online', { exact: true })).toBeVisible();
+  expect((await user.api.listNodes()).nodes).toMatchObject([{ room: 'Living room' }]);
+});

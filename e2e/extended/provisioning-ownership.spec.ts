@@ -1,0 +1,102 @@
+import {
+  expectHeading,
+  expectProvisionedBoard,
+  pressButton,
+  startProvisioning,
+} from '../support/add-device-steps';
+import { getTile } from '../support/device-steps';
+import { expect, test } from '../support/fixtures';
+
+function waitForStatus(board, status) {
+  return expect.poll(() => board.getStatus()).toBe(status);
+}
+
+for (const profile of ['esp-idf', 'arduino']) {
+  test.describe(profile, () => {
+    test("another account's board is refused until its owner removes it", async ({
+      user,
+      createUser,
+      openSignedInPage,
+      addNode,
+    }) => {
+      const owner = await createUser();
+      const { board, node } = await addNode(owner, { profile });
+      board.resetWifi();
+      await waitForStatus(board, 'provisioning');
+      const page = await openSignedInPage(user);
+      await startProvisioning(page, board);
+      await expectHeading(page, 'This device belongs to another account');
+      expect(await user.api.listNodes()).toEqual({ nodes: [] });
+
+      await owner.api.removeNode({ params: { nodeId: node.id } });
+      board.resetWifi();
+      await pressButton(page, 'Close');
+      await startProvisioning(page, board);
+      await expectProvisionedBoard(page, user, board);
+    });
+
+    test('the same owner adds a board again and keeps its name', async ({
+      user,
+      openSignedInPage,
+      addNode,
+    }) => {
+      const { board } = await addNode(user, { profile }, { name: 'Porch', room: 'Garden' });
+      board.resetWifi();
+      await waitForStatus(board, 'provisioning');
+      const page = await openSignedInPage(user);
+      await startProvisioning(page, board);
+      await expectProvisionedBoard(page, user, board);
+      await pressButton(page, 'Close');
+      await expectHeading(page, 'Devices');
+      expect((await user.api.listNodes()).nodes).toMatchObject([{ name: 'Porch', room: 'Garden' }]);
+    });
+
+    test('a factory reset frees the board for a new owner', async ({
+      user,
+      createUser,
+      openSignedInPage,
+      addNode,
+    }) => {
+      const previousOwner = await createUser();
+      const { board } = await addNode(previousOwner, { profile });
+      board.resetToFactory();
+      await waitForStatus(board, 'provisioning');
+      const page = await openSignedInPage(user);
+      await startProvisioning(page, board);
+      await expectProvisionedBoard(page, user, board);
+      expect(await previousOwner.api.listNodes()).toEqual({ nodes: [] });
+    });
+
+    test('a board for another server gets no Wi-Fi password', async ({
+      user,
+      openSignedInPage,
+      addBoard,
+      consoleMonitor,
+    }) => {
+      consoleMonitor.allowHttpRefusal(403, '/api/associations');
+      const board = await addBoard({ profile, identity: 'otherServer' });
+      const page = await openSignedInPage(user);
+      await startProvisioning(page, board);
+      await expectHeading(page, 'This board is set up for another server');
+      expect(board.flash.nvs.wifi).toBeUndefined();
+    });
+
+    test('the association finishes after the app is closed', async ({
+      user,
+      openSignedInPage,
+      addBoard,
+    }) => {
+      const board = await addBoard({ profile, hasInternet: false });
+      const page = await openSignedInPage(user);
+      await startProvisioning(page, board);
+      await waitForStatus(board, 'connectingToServer');
+      await page.close();
+
+      board.setInternetAccess(true);
+      await expect.poll(() => user.api.listNodes()).toMatchObject({ nodes: [{ online: true }] });
+      const reopenedPage = await page.context().newPage();
+      await reopenedPage.goto('/');
+      await expect(getTile(reopenedPage, 'Light')).toContainText('Online');
+    });
+  });
+}

@@ -84,7 +84,10 @@ describe('operations', () => {
     await waitUntil(async () =>
       expect((await ownerApi.listActivity()).slice(0, 2)).toMatchObject([
         { actor: null, detail: { param: 'Power' } },
-        { actor: { email: 'guest@example.com' }, detail: { param: 'Scenes' } },
+        {
+          actor: { email: 'guest@example.com' },
+          detail: { value: [{ id: 'light', name: 'Evening' }] },
+        },
       ]),
     );
   });

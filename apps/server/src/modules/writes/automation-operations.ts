@@ -25,6 +25,7 @@ import {
 } from './write-target';
 
 type Operation = SceneOperation | ScheduleOperation;
+type EntriesById = Map<unknown, Record<string, unknown>>;
 
 interface AutomationWrite {
   context: WriteContext;
@@ -70,11 +71,7 @@ function requireEntryAccess({ context, device }: AutomationWrite, entry: unknown
 }
 
 /** Refuses what the firmware would drop silently, and applies `operation` to `entries`. */
-function applyOperation(
-  write: AutomationWrite,
-  entries: Map<unknown, object>,
-  operation: Operation,
-) {
+function applyOperation(write: AutomationWrite, entries: EntriesById, operation: Operation) {
   const { context, request, device, param } = write;
   const entry = entries.get(operation.id);
   requireEntryAccess(write, entry);
@@ -117,7 +114,7 @@ export function prepareAutomationWrite(write: AutomationWrite) {
     throw createValueError(request, 'Enter at least one operation');
   }
   const storedEntries: unknown[] = Array.isArray(storedValue) ? storedValue : [];
-  const entries = new Map<unknown, object>(
+  const entries: EntriesById = new Map(
     storedEntries.filter(isJsonObject).map((entry) => [entry.id, entry]),
   );
   const confirmation: WriteConfirmation = {
@@ -126,11 +123,16 @@ export function prepareAutomationWrite(write: AutomationWrite) {
     resultParamKeys: [],
   };
 
+  // Activity must name an entry also after it has been removed from the node.
+  const activityValue: ParamValue[] = [];
+
   const operations = inputs.map((input) => {
     const operation = parseOperation(write, input);
     if ('action' in operation && operation.action) {
       operation.action = normalizeAction(context, operation.action);
     }
+    const name = entries.get(operation.id)?.name;
+    activityValue.push(typeof name === 'string' ? { name, ...operation } : operation);
     applyOperation(write, entries, operation);
     // The last operation decides whether the firmware reports the list.
     confirmation.isAppliedOnDelivery = ['activate', 'deactivate'].includes(operation.operation);

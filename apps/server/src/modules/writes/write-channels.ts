@@ -1,4 +1,4 @@
-import type { ParamWrite } from '@sdc/contracts';
+import type { ParamValue, ParamWrite } from '@sdc/contracts';
 import { defineChannel } from '../../realtime/event-bus';
 
 export interface SettledWrite {
@@ -22,6 +22,8 @@ export interface RequestedWrite {
   ownershipId: number;
   write: ParamWrite;
   confirmation: WriteConfirmation;
+  /** Replaces `write.value` in the activity entry. */
+  activityValue?: ParamValue;
 }
 
 export const writeRequestedChannel = defineChannel<RequestedWrite>('write-requested');

@@ -33,7 +33,7 @@ export class WriteSettlement {
         write: { ...write, status: 'applied' as const },
       })),
     );
-    for (const { ownershipId, write, confirmation } of writes) {
+    for (const { ownershipId, write, confirmation, activityValue } of writes) {
       const { userId: actorUserId, deviceName, param, value } = write;
       const { paramKey } = confirmation;
       paramActivityRecorder.recordChange({
@@ -42,7 +42,7 @@ export class WriteSettlement {
         actorUserId,
         deviceName,
         param,
-        value,
+        value: activityValue ?? value,
       });
     }
   }

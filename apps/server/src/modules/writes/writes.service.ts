@@ -50,7 +50,7 @@ export class WriteService {
   async sendWrite(userId: string, grant: NodeGrant, request: WriteRequest): Promise<ParamWrite> {
     const { clock, eventBus } = this.dependencies;
     const { nodeId, ownershipId, isOnline, processId } = grant;
-    const { value, confirmation } = await this.prepareWrite(grant, request);
+    const { value, ...tracking } = await this.prepareWrite(grant, request);
     if (!isOnline || processId === null) {
       throw new ServiceError('node_offline', `Node is offline: nodeId=${nodeId}`);
     }
@@ -64,7 +64,7 @@ export class WriteService {
       status: 'pending',
       createdAt: new Date(clock.getTimeMs()).toISOString(),
     };
-    const requestedWrite = { processId, ownershipId, write, confirmation };
+    const requestedWrite = { processId, ownershipId, write, ...tracking };
     await this.repository.insertWrite(requestedWrite);
     eventBus.publishMessage(writeRequestedChannel, requestedWrite);
     return write;

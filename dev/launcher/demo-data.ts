@@ -4,6 +4,7 @@ import type { BoardOptions } from '../simulator/simulator';
 import { provisionBoard } from '../stack/provision-board';
 import type { Stack } from '../stack/start-stack';
 import type { UserCredentials, UserSession } from '../stack/user-session';
+import { LaunchError } from './launch-error';
 import { publishSampleHistory } from './sample-history';
 
 export const OWNER_ACCOUNT = { email: 'owner@example.com', password: 'demo-password-1' };
@@ -45,9 +46,16 @@ async function openAccount(stack: Stack, credentials: UserCredentials): Promise<
   try {
     return await stack.signInUser(credentials);
   } catch (error) {
-    if (error instanceof ApiError && error.status === 401) return stack.createUser(credentials);
-    throw error;
+    if (!(error instanceof ApiError) || error.status !== 401) throw error;
   }
+  return stack.createUser(credentials).catch((error: unknown) => {
+    if (error instanceof ApiError) throw error;
+    // The server mails no code to an address that is registered.
+    throw new LaunchError(
+      `The password of ${credentials.email} was changed, so the demo boards cannot be restored.`,
+      `To start over, run in PostgreSQL: DROP SCHEMA ${stack.schemaName} CASCADE`,
+    );
+  });
 }
 
 async function addDemoNode(
@@ -82,6 +90,9 @@ async function addDemoNode(
 export async function createDemoData(stack: Stack): Promise<void> {
   const owner = await openAccount(stack, OWNER_ACCOUNT);
   const guest = await openAccount(stack, GUEST_ACCOUNT);
-  for (const options of UNPROVISIONED_BOARDS) await stack.simulator.addBoard(options);
+  for (const options of UNPROVISIONED_BOARDS) {
+    // Built without the 30-minute limit, so that they are still ready later in a working day.
+    await stack.simulator.addBoard({ ...options, firmware: { provisioningTimeoutMs: null } });
+  }
   await Promise.all(OWNER_NODES.map((demoNode) => addDemoNode(stack, owner, guest, demoNode)));
 }

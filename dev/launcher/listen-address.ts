@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { z } from 'zod';
+import { readSetting } from '../stack/read-setting';
 import { getErrorCode, LaunchError } from './launch-error';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
@@ -18,7 +19,7 @@ function getPublicHost(host: string): string {
 }
 
 export function readHostSetting() {
-  const host = process.env.HOST?.trim() || '127.0.0.1';
+  const host = readSetting('HOST') ?? '127.0.0.1';
   return { host, publicHost: getPublicHost(host), isLanEnabled: !LOOPBACK_HOSTS.includes(host) };
 }
 
@@ -28,7 +29,7 @@ export async function readPortSetting(
   defaultPort: number,
   host: string,
 ): Promise<number> {
-  const setting = process.env[settingName]?.trim() || defaultPort;
+  const setting = readSetting(settingName) ?? defaultPort;
   const port = portSchema.safeParse(setting).data;
   if (port === undefined) {
     throw new LaunchError(

@@ -1,11 +1,12 @@
 import pg from 'pg';
+import { readSetting } from './read-setting';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/smart_device_control';
 const CONNECTION_TIMEOUT_MS = 5000;
 const UNDEFINED_DATABASE_CODE = '3D000';
 
 export function getDatabaseUrl(): string {
-  return process.env.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL;
+  return readSetting('DATABASE_URL') ?? DEFAULT_DATABASE_URL;
 }
 
 async function executeStatement(connectionString: string, statement: string): Promise<void> {

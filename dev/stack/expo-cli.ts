@@ -2,8 +2,9 @@ import { execaNode } from 'execa';
 import getPort from 'get-port';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import waitUntil from 'p-wait-for';
+import { waitUntil } from './wait-until';
 
+const METRO_TIMEOUT_MS = 180_000;
 const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -25,7 +26,7 @@ interface MetroOptions {
 }
 
 /** Starts Metro for the dev entry. `exit` resolves after `signal` aborts, and rejects on a crash. */
-export async function startMetro({ port, isLanEnabled, environment, signal }: MetroOptions) {
+export async function startMetro({ port, isLanEnabled, environment = {}, signal }: MetroOptions) {
   const metroPort = port ?? (await getPort({ port: 8081 }));
   const url = `http://localhost:${metroPort}`;
   const exit = runExpoCli(
@@ -41,7 +42,9 @@ export async function startMetro({ port, isLanEnabled, environment, signal }: Me
       ({ ok }) => ok,
       () => false,
     );
-  await Promise.race([exit, waitUntil(() => signal.aborted || isListening(), { interval: 200 })]);
+  await waitUntil('Metro listens', METRO_TIMEOUT_MS, () =>
+    Promise.race([exit.then(() => true), isListening()]),
+  );
   signal.throwIfAborted();
   return { url, exit };
 }

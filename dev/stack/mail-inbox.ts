@@ -2,7 +2,7 @@ import { MailDev } from 'maildev';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import waitUntil from 'p-wait-for';
+import { waitUntil } from './wait-until';
 
 const MAIL_TIMEOUT_MS = 15_000;
 
@@ -36,15 +36,7 @@ export async function startMailInbox(webHost: string, webPort?: number) {
 
     /** Waits for a code that was mailed to `email` and not read yet, and returns the newest. */
     readMailedCode: (email: string) =>
-      waitUntil(
-        async () => {
-          const code = await takeUnreadCode(email);
-          return code !== undefined && waitUntil.resolveWith(code);
-        },
-        {
-          timeout: { milliseconds: MAIL_TIMEOUT_MS, message: `No code was mailed: email=${email}` },
-        },
-      ),
+      waitUntil(`a code is mailed to ${email}`, MAIL_TIMEOUT_MS, () => takeUnreadCode(email)),
 
     async stop() {
       await mailDev.stop();

@@ -1,10 +1,10 @@
 import type { ApiClient, Node, NodeChanges } from '@sdc/contracts';
-import waitUntil from 'p-wait-for';
 import type { Flash, NodeCredentials } from '../simulator/board/flash';
 import { createCertificateRequest, signChallenge } from '../simulator/board/node-keys';
 import type { SimulatedBoard } from '../simulator/board/simulated-board';
 import { HOME_NETWORK } from '../simulator/board/wifi-networks';
 import type { UserSession } from './user-session';
+import { waitUntil } from './wait-until';
 
 const ONLINE_TIMEOUT_MS = 30_000;
 
@@ -45,18 +45,10 @@ export async function provisionBoard(
   board.writeFlash({ credentials, nvs: { ...board.flash.nvs, wifi, userId } });
 
   const params = { nodeId: credentials.nodeId };
-  const node = await waitUntil(
-    async () => {
-      if (board.getStatus() !== 'online') return false;
-      const candidate = await api.getNode({ params });
-      return candidate.online && hasReportedValues(candidate) && waitUntil.resolveWith(candidate);
-    },
-    {
-      timeout: {
-        milliseconds: ONLINE_TIMEOUT_MS,
-        message: `Node is not online: boardName=${board.name}`,
-      },
-    },
-  );
+  const node = await waitUntil(`${board.name} is online`, ONLINE_TIMEOUT_MS, async () => {
+    if (board.getStatus() !== 'online') return false;
+    const candidate = await api.getNode({ params });
+    return candidate.online && hasReportedValues(candidate) && candidate;
+  });
   return changes ? api.updateNode({ params, body: changes }) : node;
 }

@@ -7,6 +7,7 @@ export { EmptyState, ErrorState, IconIllustration } from './feedback/state-views
 export { useAnnouncement } from './feedback/use-announcement';
 
 export { formatDate, formatDateTime, formatTime } from './formatting/date-time';
+export { formatDuration } from './formatting/duration';
 export { getErrorMessage } from './formatting/error-message';
 export { useTimeAgo, useTimeUntil } from './formatting/relative-time';
 export { matchesSearchQuery } from './formatting/search-query';
@@ -28,6 +29,7 @@ export { useZodForm } from './inputs/use-zod-form';
 
 export { ButtonRow } from './layout/button-row';
 export { Card, ListCard } from './layout/card';
+export { CardList, type CardListSection } from './layout/card-list';
 export { ListRow } from './layout/list-row';
 export { navigateBack } from './layout/navigate-back';
 export { Screen, ScreenBannerContext } from './layout/screen';
@@ -37,12 +39,14 @@ export { useColumnStyle } from './layout/use-column-style';
 
 export { ConfirmationDialog } from './overlays/confirmation-dialog';
 export { Dialog } from './overlays/dialog';
+export { LeaveGuard } from './overlays/leave-guard';
 export { OptionDialog } from './overlays/option-dialog';
 export { SnackbarProvider, useSnackbar } from './overlays/snackbar';
 
 export { AppMark } from './primitives/app-mark';
 export { Avatar } from './primitives/avatar';
 export { Button } from './primitives/button';
+export { DeviceDisc } from './primitives/device-disc';
 export { Icon, type IconName } from './primitives/icon';
 export { IconButton } from './primitives/icon-button';
 export { IconDisc } from './primitives/icon-disc';

@@ -7,10 +7,26 @@ import { Button, ButtonRow, getErrorMessage, useSnackbar } from '../../ui';
 import { closeFlow } from '../provisioning';
 import { countRows } from './row-counts';
 
-export function QueueFooter({ queue, rows }: { queue: BatchQueue; rows: BatchRowSnapshot[] }) {
+interface QueueFooterProps {
+  queue: BatchQueue;
+  rows: BatchRowSnapshot[];
+}
+
+function PrimaryAction({ queue, rows }: QueueFooterProps) {
+  const { failedCount, unfinishedCount } = countRows(rows);
+  // The row that asks for a tap may be scrolled out of view.
+  if (rows.some(({ status }) => status === 'awaitingGesture')) {
+    return <Button label={t('batch.connectNext')} onPress={() => queue.startNextRow()} />;
+  }
+  if (failedCount > 0) {
+    return <Button label={t('batch.retryFailed')} onPress={() => queue.retryFailedRows()} />;
+  }
+  return <Button label={t('common.done')} disabled={unfinishedCount > 0} onPress={closeFlow} />;
+}
+
+export function QueueFooter({ queue, rows }: QueueFooterProps) {
   const { fileService } = useServices();
   const showSnackbar = useSnackbar();
-  const { failedCount, unfinishedCount } = countRows(rows);
   const exportMutation = useMutation({
     mutationFn: () =>
       fileService.saveCsvFile({
@@ -28,11 +44,7 @@ export function QueueFooter({ queue, rows }: { queue: BatchQueue; rows: BatchRow
         disabled={exportMutation.isPending}
         onPress={() => exportMutation.mutate()}
       />
-      {failedCount > 0 ? (
-        <Button label={t('batch.retryFailed')} onPress={() => queue.retryFailedRows()} />
-      ) : (
-        <Button label={t('common.done')} disabled={unfinishedCount > 0} onPress={closeFlow} />
-      )}
+      <PrimaryAction queue={queue} rows={rows} />
     </ButtonRow>
   );
 }

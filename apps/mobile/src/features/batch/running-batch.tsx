@@ -1,11 +1,11 @@
 import type { BatchSettings } from '@sdc/provisioning';
 import { use, useState } from 'react';
-import { ScreenBannerContext } from '../../ui';
+import { t } from '../../i18n';
+import { LeaveGuard, ScreenBannerContext } from '../../ui';
 import { ClaimDialog } from '../provisioning';
 import { DeviceSources } from './device-sources';
 import { FailureDialog, type RowFailure } from './failure-dialog';
 import { ImportDialog } from './import-dialog';
-import { LeaveConfirmation } from './leave-confirmation';
 import { NetworkPromptScreen } from './network-screens';
 import { QueueScreen } from './queue-screen';
 import { countRows } from './row-counts';
@@ -20,6 +20,7 @@ export function RunningBatch({ settings }: { settings: BatchSettings }) {
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const banner = use(ScreenBannerContext);
   const isOnHotspot = rows.some((row) => row.status === 'running' && row.transport === 'softap');
+  const { unfinishedCount } = countRows(rows);
   const closeDialog = () => setDialog(null);
 
   return (
@@ -40,7 +41,7 @@ export function RunningBatch({ settings }: { settings: BatchSettings }) {
         </QueueScreen>
       )}
       {dialog?.type === 'import' && <ImportDialog addTarget={addTarget} onClose={closeDialog} />}
-      {dialog?.type === 'search' && (
+      {dialog?.type === 'search' && prompt === null && (
         <SearchDialog {...{ queue, isRadioInUse, addTarget }} onClose={closeDialog} />
       )}
       {dialog?.type === 'failure' && (
@@ -55,7 +56,13 @@ export function RunningBatch({ settings }: { settings: BatchSettings }) {
           onDecline={() => queue.declineClaim()}
         />
       )}
-      <LeaveConfirmation unfinishedCount={countRows(rows).unfinishedCount} />
+      <LeaveGuard
+        isActive={unfinishedCount > 0}
+        title={t('batch.leave.title')}
+        message={t('batch.leave.message', { count: unfinishedCount })}
+        confirmLabel={t('batch.leave.confirm')}
+        cancelLabel={t('batch.leave.cancel')}
+      />
     </ScreenBannerContext>
   );
 }

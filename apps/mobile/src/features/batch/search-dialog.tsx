@@ -64,17 +64,17 @@ export function SearchDialog({ queue, isRadioInUse, addTarget, onClose }: Search
         />
       }
     >
-      <PermissionGate capability="ble" variant="notice">
-        <TextField
-          {...POP_FIELD_PROPS}
-          enterKeyHint="done"
-          hint={t('batch.search.popHint')}
-          value={popText}
-          onChangeText={setPopText}
-        />
-        {isRadioInUse ? (
-          <Notice message={t('batch.search.waitingForRadio')} />
-        ) : (
+      {isRadioInUse ? (
+        <Notice message={t('batch.search.waitingForRadio')} />
+      ) : (
+        <PermissionGate capability="ble" variant="notice">
+          <TextField
+            {...POP_FIELD_PROPS}
+            enterKeyHint="done"
+            hint={t('batch.search.popHint')}
+            value={popText}
+            onChangeText={setPopText}
+          />
           <DeviceSearch onResult={handleResult}>
             <ListCard style={styles.results}>
               {deviceNames.map((name) => (
@@ -87,8 +87,8 @@ export function SearchDialog({ queue, isRadioInUse, addTarget, onClose }: Search
               ))}
             </ListCard>
           </DeviceSearch>
-        )}
-      </PermissionGate>
+        </PermissionGate>
+      )}
     </Dialog>
   );
 }

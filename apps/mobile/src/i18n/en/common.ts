@@ -28,6 +28,13 @@ export const common = {
     torchOff: 'Turn off the torch',
     failed: "The camera didn't start. Close other apps that use it, then retry.",
   },
+  duration: {
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    hours: '{{count}} h',
+    minutes: '{{count}} min',
+    seconds: '{{count}} s',
+  },
   time: {
     justNow: 'just now',
     minutesAgo: '{{count}} min ago',

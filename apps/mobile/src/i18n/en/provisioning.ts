@@ -39,7 +39,7 @@ const errors = {
   handshake_failed: {
     title: "The code wasn't accepted",
     message:
-      'Check the code and retry, even if it looks right. After five attempts, switch the device off and on.',
+      'Check the code and retry, even if it looks right. After five attempts, restart the device.',
   },
   unsupported_device: {
     title: "This device isn't supported",
@@ -187,7 +187,7 @@ export const provisioning = {
   },
   manual: {
     title: 'Find your device',
-    message: 'Plug it in and choose how it connects for setup.',
+    message: 'Plug it in and choose how it connects.',
     transport: 'Connection',
     ble: 'Bluetooth',
     softap: 'Wi-Fi hotspot',

@@ -57,6 +57,7 @@ export function QrScanner({ onScan, style }: QrScannerProps) {
             onBarcodeScanned={({ data }) => onScanRef.current?.(data)}
             onMountError={() => setHasFailed(true)}
           />
+          <View style={styles.scrim} />
           <Viewfinder />
         </View>
         <View style={styles.torch}>
@@ -80,5 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: darkColors.nodeGroup,
   },
   preview: { position: 'absolute', inset: 0, justifyContent: 'center', padding: spacing.xxl },
+  // Keeps the viewfinder visible on a white label.
+  scrim: { position: 'absolute', inset: 0, backgroundColor: darkColors.background, opacity: 0.3 },
   torch: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

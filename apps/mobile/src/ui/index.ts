@@ -34,6 +34,7 @@ export { ListRow } from './layout/list-row';
 export { navigateBack } from './layout/navigate-back';
 export { Screen, ScreenBannerContext } from './layout/screen';
 export { ScreenHeader } from './layout/screen-header';
+export { ScrollColumn } from './layout/scroll-column';
 export { Section } from './layout/section';
 export { useColumnStyle } from './layout/use-column-style';
 

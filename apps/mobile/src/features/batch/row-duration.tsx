@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { t } from '../../i18n';
-import { Text } from '../../ui';
+import { formatDuration, Text } from '../../ui';
 
 const SECOND_MS = 1000;
 
@@ -23,7 +22,7 @@ export function RowDuration({ startedAtMs, durationMs }: RowDurationProps) {
   const elapsedMs = durationMs ?? Math.max(0, nowMs - startedAtMs);
   return (
     <Text variant="labelMedium" color="onSurfaceVariant">
-      {t('batch.row.duration', { seconds: Math.round(elapsedMs / SECOND_MS) })}
+      {formatDuration(Math.round(elapsedMs / SECOND_MS))}
     </Text>
   );
 }

@@ -46,7 +46,6 @@ export const batch = {
     removeDevice: 'Remove {{deviceName}}',
     details: 'Details of {{deviceName}}',
     popHint: 'Leave it empty to try the same code again.',
-    duration: '{{seconds}} s',
   },
   search: {
     title: 'Search nearby',

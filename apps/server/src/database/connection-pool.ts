@@ -1,4 +1,5 @@
-import type { Socket } from 'node:net';
+import { Socket } from 'node:net';
+import type { Duplex } from 'node:stream';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseConfig } from '../config/config';
@@ -20,12 +21,16 @@ async function isDatabaseReachable(connectionString: string): Promise<boolean> {
   }
 }
 
+function setInactivityTimeout({ connection: { stream } }: pg.PoolClient, timeoutMs: number): void {
+  if (stream instanceof Socket) stream.setTimeout(timeoutMs);
+}
+
 /**
  * Fails the running queries within seconds when the network drops packets. A connection without
  * traffic may also be running a slow statement, so a new connection tells the two cases apart.
  */
 function monitorReachability(pool: pg.Pool, url: string): void {
-  const sockets = new Set<Socket>();
+  const sockets = new Set<Duplex>();
   let isProbing = false;
 
   async function probeDatabase(): Promise<void> {
@@ -35,15 +40,12 @@ function monitorReachability(pool: pg.Pool, url: string): void {
     isProbing = false;
   }
 
-  // pg declares the socket as a Duplex, which lacks setTimeout().
-  const getSocket = (client: pg.PoolClient) => client.connection.stream as Socket;
-  pool.on('connect', (client) => {
-    const socket = getSocket(client);
-    sockets.add(socket);
-    socket.on('timeout', () => void probeDatabase()).once('close', () => sockets.delete(socket));
+  pool.on('connect', ({ connection: { stream } }) => {
+    sockets.add(stream);
+    stream.on('timeout', () => void probeDatabase()).once('close', () => sockets.delete(stream));
   });
-  pool.on('acquire', (client) => getSocket(client).setTimeout(INACTIVITY_TIMEOUT_MS));
-  pool.on('release', (_error, client) => getSocket(client).setTimeout(0));
+  pool.on('acquire', (client) => setInactivityTimeout(client, INACTIVITY_TIMEOUT_MS));
+  pool.on('release', (_error, client) => setInactivityTimeout(client, 0));
 }
 
 export function createConnectionPool({ url, schema }: DatabaseConfig, logger: Logger): pg.Pool {

@@ -139,7 +139,7 @@ describe('password change', () => {
     const response = sendSignIn(user.email, user.password);
     const blockedQuery = 'SELECT FROM pg_stat_activity WHERE $1 = ANY(pg_blocking_pids(pid))';
     await expect
-      .poll(() => server.pool.query(blockedQuery, [client.processID]), { timeout: 15_000 })
+      .poll(() => server.pool.query(blockedQuery, [client.processID]))
       .toMatchObject({ rowCount: 1 });
     await client.query('COMMIT');
     expect((await response).status).toBe(401);

@@ -3,7 +3,19 @@ export const automations = {
   nameTooLong_one: 'The device needs a name that is {{count}} character shorter',
   nameTooLong_other: 'The device needs a name that is {{count}} characters shorter',
   unnamed: 'Unnamed',
-  delete: 'Delete',
+  create: { scene: 'New scene', schedule: 'New schedule' },
+  edit: { scene: 'Edit scene', schedule: 'Edit schedule' },
+  saved: { scene: 'Scene saved', schedule: 'Schedule saved' },
+  deleted: { scene: 'Scene deleted', schedule: 'Schedule deleted' },
+  delete: {
+    labels: { scene: 'Delete scene', schedule: 'Delete schedule' },
+    title: 'Delete {{name}}?',
+    messages: {
+      scene: 'It is deleted from each of its devices, for everyone who uses them.',
+      schedule: 'It is deleted from the device and no longer runs.',
+    },
+    confirm: 'Delete',
+  },
   keepEditing: 'Keep editing',
   discard: {
     title: 'Discard changes?',

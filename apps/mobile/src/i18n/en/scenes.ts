@@ -1,19 +1,17 @@
 export const scenes = {
   title: 'Scenes',
-  create: 'New scene',
-  edit: 'Edit scene',
   editLabel: 'Edit {{name}}',
   runLabel: 'Run {{name}}',
-  namePlaceholder: 'Movie night',
+  namePlaceholder: 'Such as Movie night',
   devices: 'Devices',
   introduction:
     'Set your devices the way you like them, then choose them here. The scene starts from their current state.',
   useCurrentState: 'Use current state',
   offlineCount: '{{count}} offline',
   viewOnly: "You can only view these devices, so you can't run or edit this scene.",
-  saved: '{{name}} was saved',
   empty: {
     title: 'No scenes yet',
+    addDevice: 'Add device',
     message: 'Set several devices with one tap, such as everything off at night.',
     noDevices: 'Add a device first. A scene then sets several devices with one tap.',
     unsupported: 'None of your devices has firmware that supports scenes.',
@@ -29,11 +27,5 @@ export const scenes = {
     success: 'Done',
     partial: 'Ran on {{successCount}} of {{nodeCount}}',
     dismiss: 'Dismiss',
-  },
-  delete: {
-    label: 'Delete scene',
-    title: 'Delete {{name}}?',
-    message: 'It is deleted from each of its devices, for everyone who uses them.',
-    done: '{{name}} was deleted',
   },
 } as const;

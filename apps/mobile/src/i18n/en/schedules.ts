@@ -1,11 +1,8 @@
 export const schedules = {
   title: 'Schedules',
-  create: 'New schedule',
-  edit: 'Edit schedule',
-  namePlaceholder: 'Morning',
+  namePlaceholder: 'Such as Morning',
   introduction:
     'Schedules are stored on the device, so they also run while the server or the internet is down.',
-  saved: '{{name}} was saved',
   unavailable: 'This schedule is no longer available',
   unreadable_one: "{{count}} more schedule from another app can't be read. It is left as it is.",
   unreadable_other:
@@ -13,12 +10,13 @@ export const schedules = {
   enableFailed: "Couldn't turn on {{name}}. {{reason}}",
   disableFailed: "Couldn't turn off {{name}}. {{reason}}",
   datePassed: 'Its date has passed. Edit it to choose a new one.',
-  empty: { title: 'No schedules yet' },
+  empty: 'No schedules yet',
   unsupported: {
     title: 'Schedules are not available',
     message: "The firmware of this device doesn't support schedules.",
   },
   restrictions: {
+    title: "You can't change schedules",
     viewOnly: "You have view-only access, so you can't change schedules.",
     timeLimited:
       "Your access has an end date, and schedules would keep running after it. So you can't change them.",
@@ -27,30 +25,24 @@ export const schedules = {
     limit_one: 'This device holds only {{count}} schedule. Delete it to add another.',
     limit_other: 'This device holds at most {{count}} schedules. Delete one to add another.',
   },
-  delete: {
-    label: 'Delete schedule',
-    title: 'Delete {{name}}?',
-    message: 'It is deleted from the device and no longer runs.',
-    done: '{{name}} was deleted',
-  },
   form: {
     when: 'When',
     action: 'What happens',
     modes: { weekly: 'Weekly', date: 'On a date', delay: 'Timer' },
     time: 'Time',
-    timeZoneHint: 'In {{name}} time',
+    timeHint: '{{description}}, {{timeZone}} time',
     days: 'Days',
     date: 'Date',
     yearly: 'Every year',
-    hours: 'Hours',
-    minutes: 'Minutes',
+    delayHours: 'Hours',
+    delayMinutes: 'Minutes',
     delayHint: 'Runs once. The countdown starts when you save.',
     unchanged: 'Set in another app. It is kept unless you replace it.',
     replace: 'Replace',
     errors: {
       past: 'Choose a date and time in the future',
       distant: 'Choose a date before {{year}}',
-      notInteger: 'Enter a whole number',
+      notInteger: 'Enter hours and minutes as whole numbers',
       noDelay: 'Enter at least 1 minute',
       longDelay: 'Enter at most {{count}} hours, or choose a date',
     },

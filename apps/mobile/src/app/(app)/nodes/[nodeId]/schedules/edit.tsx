@@ -1,0 +1,1 @@
+export { ScheduleEditorScreen as default } from '../../../../../features/schedules';

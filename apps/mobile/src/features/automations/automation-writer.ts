@@ -1,0 +1,86 @@
+import { hex } from '@scure/base';
+import {
+  MAX_AUTOMATION_ID_BYTES,
+  normalizeParamValue,
+  type Node,
+  type ParamValue,
+  type ParamValues,
+} from '@sdc/contracts';
+import { findByName, type NodeStore, type Services } from '../../services';
+import {
+  findStorageFailure,
+  getOutcomeFailure,
+  type AutomationFailure,
+} from './automation-failure';
+import { findAutomationList, findEntry, type EntryKey } from './automation-list';
+import {
+  isOperationReported,
+  selectChangedFields,
+  type EntryFields,
+  type Operation,
+} from './entry-comparison';
+
+/** Called for each attempt with the latest report, which may already show an earlier attempt. */
+export type OperationPlanner = (node: Node) => Operation[];
+
+export function generateEntryId({ getRandomBytes }: Services): string {
+  return hex.encode(getRandomBytes(MAX_AUTOMATION_ID_BYTES / 2));
+}
+
+/** Clamps and snaps as the server does, so that the result can be compared with the report. */
+function normalizeAction(node: Node, action: ParamValues): ParamValues {
+  function normalizeValue(deviceName: string, paramName: string, value: ParamValue) {
+    const param = findByName(findByName(node.devices, deviceName)?.params, paramName);
+    const result = param && normalizeParamValue(param, value);
+    return result?.isValid ? result.value : value;
+  }
+  return Object.fromEntries(
+    Object.entries(action).map(([deviceName, values]) => [
+      deviceName,
+      Object.fromEntries(
+        Object.entries(values).map(([name, value]) => [
+          name,
+          normalizeValue(deviceName, name, value),
+        ]),
+      ),
+    ]),
+  );
+}
+
+/**
+ * Returns no operation if `node` already has `fields`. A new entry is also sent as `edit`, which the
+ * firmware treats as `add` and, unlike `add`, accepts again after a lost confirmation.
+ */
+export function planSave(node: Node, key: EntryKey, fields: EntryFields): Operation[] {
+  const changes = selectChangedFields(findEntry(node, key), fields);
+  if (Object.keys(changes).length === 0) return [];
+  if (changes.action) changes.action = normalizeAction(node, changes.action);
+  return [{ id: key.id, operation: 'edit', ...changes }];
+}
+
+export function planRemoval(node: Node, key: EntryKey): Operation[] {
+  return findEntry(node, key) ? [{ id: key.id, operation: 'remove' }] : [];
+}
+
+/** Resolves with null only if the list that the node reports shows every planned operation. */
+export async function writeOperations(
+  nodeStore: NodeStore,
+  { nodeId, ...key }: EntryKey & { nodeId: string },
+  planOperations: OperationPlanner,
+): Promise<AutomationFailure | null> {
+  const findNode = () => nodeStore.state.getState().nodesById.get(nodeId);
+  const node = findNode();
+  if (node === undefined) return { reason: 'forbidden' };
+  const operations = planOperations(node);
+  if (operations.length === 0) return null;
+  const storageFailure = findStorageFailure(node, key);
+  const list = findAutomationList(node, key.kind);
+  if (storageFailure || !list) return storageFailure;
+
+  const outcome = await nodeStore.writeParam(list.address, operations, { isSilent: true });
+  if (outcome.status !== 'applied') return getOutcomeFailure(outcome);
+  // The firmware reports the list, and thereby settles the write, also when it refuses the change.
+  const entry = findEntry(findNode() ?? node, key);
+  const isStored = operations.every((operation) => isOperationReported(entry, operation));
+  return isStored ? null : { reason: 'not_stored' };
+}

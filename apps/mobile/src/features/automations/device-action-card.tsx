@@ -1,0 +1,146 @@
+import type { Param, ParamValue } from '@sdc/contracts';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import { findByName, useDevice, useIsNodeOnline, useNodeStore } from '../../services';
+import { Card, Chip, IconButton, spacing, StatusBadge, Text, useDeviceAppearance } from '../../ui';
+import { listWritableParams, ParamControl } from '../controls';
+import { canWriteAutomations, type AutomationKind } from './automation-list';
+import { captureSetting, type DeviceAction, type Setting } from './device-actions';
+import { DeviceDisc } from './device-disc';
+
+interface DeviceActionCardProps {
+  kind: AutomationKind;
+  action: DeviceAction;
+  onSettingsChange: (settings: Setting[]) => void;
+  onRemove: () => void;
+}
+
+/** A setting that another app made for a hidden param or a service, or that new firmware lacks. */
+function ForeignSettingRow({ setting, onRemove }: { setting: Setting; onRemove?: () => void }) {
+  const { name, value } = setting;
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="titleMedium" numberOfLines={2}>
+          {t('automations.actions.summary', { name, settings: JSON.stringify(value) })}
+        </Text>
+        <Text variant="bodyMedium" color="onSurfaceVariant">
+          {t('automations.actions.notEditable')}
+        </Text>
+      </View>
+      {onRemove && (
+        <IconButton
+          icon="close"
+          label={t('automations.actions.remove', { name })}
+          onPress={onRemove}
+        />
+      )}
+    </View>
+  );
+}
+
+export function DeviceActionCard({
+  kind,
+  action,
+  onSettingsChange,
+  onRemove,
+}: DeviceActionCardProps) {
+  const { nodeId, deviceName, settings } = action;
+  const device = useDevice(action);
+  const isOnline = useIsNodeOnline(nodeId);
+  const room = useNodeStore(({ nodesById }) => nodesById.get(nodeId)?.room);
+  const canEdit = useNodeStore(({ nodesById }) => canWriteAutomations(nodesById.get(nodeId), kind));
+  const palette = useDeviceAppearance(device?.type ?? '');
+  const params = device ? listWritableParams(device) : [];
+  const name = device?.displayName ?? deviceName;
+  const subtitle = canEdit ? room : t('automations.failures.forbidden');
+
+  function removeSetting(paramName: string) {
+    onSettingsChange(settings.filter((setting) => setting.name !== paramName));
+  }
+
+  function toggleSetting(param: Param) {
+    if (findByName(settings, param.name)) removeSetting(param.name);
+    else onSettingsChange([...settings, captureSetting(param)]);
+  }
+
+  function changeValue(changedSetting: Setting, value: ParamValue) {
+    onSettingsChange(settings.map((item) => (item === changedSetting ? { ...item, value } : item)));
+  }
+
+  return (
+    <Card role="group" aria-label={name}>
+      <View style={styles.row}>
+        <DeviceDisc deviceType={device?.type ?? ''} />
+        <View style={styles.texts}>
+          <Text variant="titleMedium">{name}</Text>
+          {Boolean(subtitle) && (
+            <Text variant="bodyMedium" color="onSurfaceVariant">
+              {subtitle}
+            </Text>
+          )}
+          {!isOnline && <StatusBadge isOnline={false} />}
+        </View>
+        {(canEdit || !device) && (
+          <IconButton
+            icon="close"
+            color="onSurfaceVariant"
+            label={t('automations.actions.remove', { name })}
+            onPress={onRemove}
+          />
+        )}
+      </View>
+      {params.length > 0 && (
+        <View role="group" aria-label={t('automations.actions.settings')} style={styles.chips}>
+          {params.map((param) => {
+            const isSelected = findByName(settings, param.name) !== undefined;
+            return (
+              <Chip
+                key={param.name}
+                role="checkbox"
+                icon={isSelected ? 'check' : 'plus'}
+                label={param.name}
+                aria-label={t('automations.actions.set', { name: param.name })}
+                isSelected={isSelected}
+                disabled={!canEdit}
+                onPress={() => toggleSetting(param)}
+              />
+            );
+          })}
+        </View>
+      )}
+      {settings.map((setting) => {
+        const param = findByName(params, setting.name);
+        if (param === undefined) {
+          const onRemove = canEdit ? () => removeSetting(setting.name) : undefined;
+          return <ForeignSettingRow key={setting.name} setting={setting} onRemove={onRemove} />;
+        }
+        // A trigger has no value to choose, so its chip is its whole control.
+        return (
+          param.uiType !== 'trigger' && (
+            <ParamControl
+              key={setting.name}
+              isFormField
+              param={param}
+              palette={palette}
+              value={setting.value}
+              disabled={!canEdit}
+              onChange={(value) => changeValue(setting, value)}
+            />
+          )
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.sm },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+});

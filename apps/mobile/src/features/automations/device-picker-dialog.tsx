@@ -1,0 +1,133 @@
+import type { Device, Node } from '@sdc/contracts';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import {
+  Button,
+  CheckboxRow,
+  Dialog,
+  matchesSearchQuery,
+  spacing,
+  Text,
+  TextField,
+} from '../../ui';
+import { describeFailure, findStorageFailure } from './automation-failure';
+import type { EntryKey } from './automation-list';
+import { getDeviceKey, hasSettings, type DeviceAction } from './device-actions';
+import { DeviceDisc } from './device-disc';
+
+const MAX_ROW_COUNT = 50;
+const MAX_ROW_COUNT_WITHOUT_SEARCH = 8;
+
+export interface DevicePickerProps {
+  entryKey: EntryKey;
+  value: DeviceAction[];
+  onChange: (deviceActions: DeviceAction[]) => void;
+  /** Returns the action with which a newly chosen device starts. */
+  createAction: (device: Device) => DeviceAction;
+}
+
+/** Lists the devices that can be chosen first, and the others with the reason. */
+function listChoices(nodes: Node[], entryKey: EntryKey) {
+  return nodes
+    .flatMap((node) => {
+      const failure = findStorageFailure(node, entryKey);
+      return node.devices.filter(hasSettings).map((device) => ({
+        device,
+        failure,
+        key: getDeviceKey({ nodeId: node.id, deviceName: device.name }),
+        details: [
+          node.name !== device.displayName && node.name,
+          node.room,
+          !node.online && t('common.offline'),
+        ]
+          .filter(Boolean)
+          .join(' · '),
+      }));
+    })
+    .sort((first, second) => Number(first.failure !== null) - Number(second.failure !== null));
+}
+
+export function DevicePickerDialog({
+  nodes,
+  entryKey,
+  value,
+  onChange,
+  createAction,
+  onClose,
+}: DevicePickerProps & { nodes: Node[]; onClose: () => void }) {
+  const [query, setQuery] = useState('');
+  const choices = listChoices(nodes, entryKey);
+  const matches = choices.filter(({ device, details }) =>
+    matchesSearchQuery(`${device.displayName} ${details}`, query),
+  );
+  const selectableMatches = matches.filter(({ failure }) => failure === null);
+  const selectedKeys = new Set(value.map(getDeviceKey));
+  const selectedCount = selectableMatches.filter(({ key }) => selectedKeys.has(key)).length;
+
+  function changeSelection(changedChoices: typeof choices, isSelected: boolean) {
+    const changedKeys = new Set(changedChoices.map(({ key }) => key));
+    const newChoices = changedChoices.filter(({ key }) => !selectedKeys.has(key));
+    onChange(
+      isSelected
+        ? [...value, ...newChoices.map(({ device }) => createAction(device))]
+        : value.filter((deviceAction) => !changedKeys.has(getDeviceKey(deviceAction))),
+    );
+  }
+
+  return (
+    <Dialog
+      title={t('automations.actions.chooseDevices')}
+      isPadded={false}
+      onClose={onClose}
+      actions={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      {choices.length > MAX_ROW_COUNT_WITHOUT_SEARCH && (
+        <TextField
+          type="verbatim"
+          icon="magnify"
+          label={t('automations.actions.searchDevices')}
+          placeholder={t('automations.actions.searchDevices')}
+          isLabelHidden
+          value={query}
+          onChangeText={setQuery}
+          style={styles.inset}
+        />
+      )}
+      <View style={styles.rows}>
+        {selectableMatches.length > 1 && (
+          <CheckboxRow
+            title={t('automations.actions.selectAll')}
+            value={selectedCount === selectableMatches.length || (selectedCount > 0 && 'mixed')}
+            onValueChange={(isSelected) => changeSelection(selectableMatches, isSelected)}
+          />
+        )}
+        {matches.slice(0, MAX_ROW_COUNT).map((choice) => (
+          <CheckboxRow
+            key={choice.key}
+            leading={<DeviceDisc deviceType={choice.device.type} />}
+            title={choice.device.displayName}
+            subtitle={
+              choice.failure ? describeFailure(choice.failure) : choice.details || undefined
+            }
+            value={selectedKeys.has(choice.key)}
+            disabled={choice.failure !== null}
+            onValueChange={(isSelected) => changeSelection([choice], isSelected)}
+          />
+        ))}
+      </View>
+      {(matches.length === 0 || matches.length > MAX_ROW_COUNT) && (
+        <Text color="onSurfaceVariant" style={styles.inset}>
+          {matches.length === 0
+            ? t('common.noMatches')
+            : t('automations.actions.moreMatches', { count: matches.length - MAX_ROW_COUNT })}
+        </Text>
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { marginHorizontal: spacing.xl, marginVertical: spacing.sm },
+  rows: { paddingHorizontal: spacing.xs },
+});

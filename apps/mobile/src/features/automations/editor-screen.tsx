@@ -1,0 +1,123 @@
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { t } from '../../i18n';
+import { useNodeStore } from '../../services';
+import {
+  Button,
+  IconButton,
+  LeaveGuard,
+  navigateBack,
+  Notice,
+  Screen,
+  useSnackbar,
+} from '../../ui';
+import type { EntryKey } from './automation-list';
+import type { OperationPlanner } from './automation-writer';
+import { DeleteDialog, SaveResultDialog } from './result-dialogs';
+import { useNodeWrites } from './use-node-writes';
+
+/**
+ * Returns the first `value` that came from the server. A form must not start from the cache, and
+ * must outlive the removal of its entry.
+ */
+export function useFirstLiveValue<Value>(value: Value | undefined): Value | undefined {
+  const isLive = useNodeStore(({ dataStatus }) => dataStatus === 'live');
+  const [firstValue, setFirstValue] = useState<Value>();
+  const currentValue = firstValue ?? (isLive ? value : undefined);
+  if (currentValue !== firstValue) setFirstValue(currentValue);
+  return currentValue;
+}
+
+interface EditorScreenProps<Input extends FieldValues, Output> {
+  entryKey: EntryKey;
+  /** The stored name of the entry, or undefined for a new one. */
+  storedName: string | undefined;
+  subtitle?: string;
+  parentHref: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  /** An error that belongs to no single field. */
+  formError: string | undefined;
+  createSavePlanner: (values: Output) => OperationPlanner;
+  planDeletion: OperationPlanner;
+}
+
+/** The frame of the scene and schedule forms: saving, deleting and their results per node. */
+export function EditorScreen<Input extends FieldValues, Output>({
+  entryKey,
+  storedName,
+  subtitle,
+  parentHref,
+  form,
+  formError,
+  createSavePlanner,
+  planDeletion,
+  children,
+}: PropsWithChildren<EditorScreenProps<Input, Output>>) {
+  const { kind } = entryKey;
+  const showSnackbar = useSnackbar();
+  const { isDirty } = useFormState({ control: form.control });
+  const [phase, setPhase] = useState<'editing' | 'deleting' | 'finished'>('editing');
+  const writes = useNodeWrites(entryKey, () => finishEditing(t(`automations.saved.${kind}`)));
+  const saveEntry = form.handleSubmit((values) => writes.startWrites(createSavePlanner(values)));
+
+  function finishEditing(message?: string) {
+    if (message !== undefined) showSnackbar(message);
+    setPhase('finished');
+  }
+
+  // The navigation follows the render that deactivates `LeaveGuard`.
+  useEffect(() => {
+    if (phase === 'finished') navigateBack(parentHref);
+  }, [phase, parentHref]);
+
+  return (
+    <Screen
+      variant="close"
+      width="form"
+      title={t(`automations.${storedName === undefined ? 'create' : 'edit'}.${kind}`)}
+      subtitle={subtitle}
+      parentHref={parentHref}
+      actions={
+        storedName !== undefined && (
+          <IconButton
+            icon="delete-outline"
+            label={t(`automations.delete.labels.${kind}`)}
+            disabled={writes.isPending}
+            onPress={() => setPhase('deleting')}
+          />
+        )
+      }
+      footer={
+        <>
+          <Notice tone="error" message={formError ?? null} />
+          <Button
+            label={t('common.save')}
+            isLoading={writes.isPending}
+            onPress={() => void saveEntry()}
+          />
+        </>
+      }
+    >
+      {children}
+      {phase === 'editing' && writes.hasFailed && (
+        <SaveResultDialog writes={writes} onFinish={finishEditing} />
+      )}
+      {phase === 'deleting' && (
+        <DeleteDialog
+          entryKey={entryKey}
+          name={storedName || t('automations.unnamed')}
+          planOperations={planDeletion}
+          onDeleted={() => finishEditing(t(`automations.deleted.${kind}`))}
+          onClose={() => setPhase('editing')}
+        />
+      )}
+      <LeaveGuard
+        isActive={isDirty && phase !== 'finished'}
+        title={t('automations.discard.title')}
+        message={t('automations.discard.message')}
+        confirmLabel={t('automations.discard.confirm')}
+        cancelLabel={t('automations.keepEditing')}
+      />
+    </Screen>
+  );
+}

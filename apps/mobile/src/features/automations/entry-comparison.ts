@@ -1,0 +1,62 @@
+import {
+  areFloatsEqual,
+  type SceneOperation,
+  type ScheduleOperation,
+  type ScheduleTrigger,
+} from '@sdc/contracts';
+import type { AutomationEntry } from './automation-list';
+
+export type Operation = SceneOperation | ScheduleOperation;
+export type EntryFields = Partial<Pick<AutomationEntry, 'name' | 'action' | 'triggers'>>;
+
+function areValuesEqual(first: unknown, second: unknown): boolean {
+  if (typeof first === 'number' && typeof second === 'number') {
+    return [first, second].every(Number.isInteger)
+      ? first === second
+      : areFloatsEqual(first, second);
+  }
+  if (typeof first !== 'object' || typeof second !== 'object' || !first || !second) {
+    return first === second;
+  }
+  const secondValues = new Map(Object.entries(second));
+  return (
+    Object.keys(first).length === secondValues.size &&
+    Object.entries(first).every(([key, value]) => areValuesEqual(value, secondValues.get(key)))
+  );
+}
+
+/** The node adds fields of its own to a trigger, such as the time of the next run. */
+function hasTrigger(entry: AutomationEntry, trigger: ScheduleTrigger | undefined): boolean {
+  const [reportedTrigger] = entry.triggers;
+  return areValuesEqual({ ...reportedTrigger, ...trigger }, reportedTrigger);
+}
+
+/** The node keeps every field that an edit omits exactly as it is, whichever app wrote it. */
+export function selectChangedFields(
+  entry: AutomationEntry | undefined,
+  { name, action, triggers }: EntryFields,
+): EntryFields {
+  return {
+    ...(name !== undefined && name !== entry?.name && { name }),
+    ...(action && !areValuesEqual(action, entry?.action) && { action }),
+    ...(triggers && !(entry && hasTrigger(entry, triggers[0])) && { triggers }),
+  };
+}
+
+/** Whether the reported `entry`, which is undefined if it is not listed, shows `operation`. */
+export function isOperationReported(
+  entry: AutomationEntry | undefined,
+  operation: Operation,
+): boolean {
+  if (entry === undefined) return operation.operation === 'remove';
+  switch (operation.operation) {
+    case 'add':
+    case 'edit':
+      return Object.keys(selectChangedFields(entry, operation)).length === 0;
+    case 'enable':
+    case 'disable':
+      return entry.enabled === (operation.operation === 'enable');
+    default:
+      return operation.operation !== 'remove';
+  }
+}

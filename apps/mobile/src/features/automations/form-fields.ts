@@ -1,0 +1,37 @@
+import { automationNameSchema, MAX_AUTOMATION_NAME_BYTES } from '@sdc/contracts';
+import { z } from 'zod';
+import { t } from '../../i18n';
+import type { DeviceAction } from './device-actions';
+
+/** The firmware limits UTF-8 bytes, but the user can only count characters. */
+function countExcessCharacters(name: string): number {
+  let byteCount = 0;
+  return Array.from(name).filter((character) => {
+    byteCount += new TextEncoder().encode(character).length;
+    return byteCount > MAX_AUTOMATION_NAME_BYTES;
+  }).length;
+}
+
+export const nameFieldSchema = z
+  .string()
+  .trim()
+  .superRefine((name, context) => {
+    const count = countExcessCharacters(name);
+    if (count > 0) context.addIssue(t('automations.nameTooLong', { count }));
+  })
+  .pipe(automationNameSchema);
+
+function findActionsError(deviceActions: DeviceAction[]): string | undefined {
+  if (deviceActions.length === 0) return t('automations.actions.noDevices');
+  const settingLists = deviceActions.map(({ settings }) => settings);
+  if (settingLists.some(({ length }) => length === 0)) return t('automations.actions.noSettings');
+  const emptySetting = settingLists.flat().find(({ value }) => value === null);
+  return emptySetting && t('automations.actions.noValue', { name: emptySetting.name });
+}
+
+export const actionsFieldSchema = z
+  .custom<DeviceAction[]>()
+  .superRefine((deviceActions, context) => {
+    const message = findActionsError(deviceActions);
+    if (message !== undefined) context.addIssue(message);
+  });

@@ -1,0 +1,30 @@
+export { ActionEditor } from './action-editor';
+export { useActionSummary } from './action-summary';
+export { describeFailure, getOutcomeFailure } from './automation-failure';
+export {
+  canWriteAutomations,
+  findAutomationList,
+  findEntry,
+  type AutomationEntry,
+  type AutomationList,
+  type EntryKey,
+} from './automation-list';
+export {
+  generateEntryId,
+  planRemoval,
+  planSave,
+  writeOperations,
+  type OperationPlanner,
+} from './automation-writer';
+export {
+  buildNodeAction,
+  captureDeviceState,
+  capturePrimarySetting,
+  hasSettings,
+  listDeviceActions,
+  type DeviceAction,
+} from './device-actions';
+export { EditorScreen, useFirstLiveValue } from './editor-screen';
+export { actionsFieldSchema, nameFieldSchema } from './form-fields';
+export { NodeResultList } from './node-result-list';
+export { useNodeWrites } from './use-node-writes';

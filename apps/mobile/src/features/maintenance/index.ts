@@ -1,0 +1,3 @@
+export { MaintenanceSection } from './maintenance-section';
+export { describeNodeTimeZone } from './time-zone-options';
+export { TimeZoneSection } from './time-zone-section';

@@ -1,0 +1,2 @@
+export { SceneEditorScreen } from './scene-editor-screen';
+export { ScenesScreen } from './scenes-screen';

@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Node } from '@sdc/contracts';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { t } from '../../i18n';
+import { useNodeTimeZone, useServices } from '../../services';
+import { EmptyState, FormTextField, navigateBack, Screen, Section } from '../../ui';
+import {
+  ActionEditor,
+  capturePrimarySetting,
+  EditorScreen,
+  findEntry,
+  generateEntryId,
+  planRemoval,
+  useFirstLiveValue,
+  type AutomationEntry,
+  type EntryKey,
+} from '../automations';
+import { describeNodeTimeZone } from '../maintenance';
+import { getNodeHref, NodeGuard, NodePlaceholder } from '../node-routing';
+import { createDefaultValues, createScheduleFormSchema } from './schedule-form';
+import { describeAccessRestriction, planScheduleSave } from './schedule-rules';
+import { parseTrigger } from './schedule-timing';
+import { TimingEditor } from './timing-editor';
+
+function ScheduleForm({ node, entry }: { node: Node; entry: AutomationEntry | undefined }) {
+  const services = useServices();
+  const timeZone = useNodeTimeZone(node);
+  const [id] = useState(() => entry?.id ?? generateEntryId(services));
+  const entryKey: EntryKey = { kind: 'schedule', id };
+  const form = useForm({
+    resolver: zodResolver(createScheduleFormSchema(timeZone)),
+    defaultValues: createDefaultValues(node, entry),
+  });
+  const timing = useController({ control: form.control, name: 'timing' });
+  const actions = useController({ control: form.control, name: 'actions' });
+
+  // Another app may use the same id on other nodes, whose schedules this screen must not change.
+  return (
+    <EditorScreen
+      entryKey={entryKey}
+      storedName={entry?.name}
+      subtitle={node.name}
+      parentHref={getNodeHref(node.id, 'schedules')}
+      form={form}
+      formError={actions.fieldState.error?.message}
+      createSavePlanner={(values) => (target) =>
+        target.id === node.id ? planScheduleSave(target, entryKey, values) : []
+      }
+      planDeletion={(target) => (target.id === node.id ? planRemoval(target, entryKey) : [])}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('automations.name')}
+        placeholder={t('schedules.namePlaceholder')}
+        autoComplete="off"
+      />
+      <Section title={t('schedules.form.when')}>
+        <TimingEditor
+          fields={timing.field.value}
+          onChange={(changes) => timing.field.onChange({ ...timing.field.value, ...changes })}
+          storedTiming={parseTrigger(entry?.triggers[0])}
+          timeZoneText={describeNodeTimeZone(timeZone)}
+          error={timing.fieldState.error?.message}
+        />
+      </Section>
+      <Section title={t('schedules.form.action')}>
+        <ActionEditor
+          entryKey={entryKey}
+          value={actions.field.value}
+          onChange={actions.field.onChange}
+          listNodes={() => [node]}
+          createAction={capturePrimarySetting}
+        />
+      </Section>
+    </EditorScreen>
+  );
+}
+
+function ScheduleLoader({ node }: { node: Node }) {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const entry = useFirstLiveValue(id ? findEntry(node, { kind: 'schedule', id }) : undefined);
+  const restriction = describeAccessRestriction(node);
+  if (restriction === null && (entry || !id)) return <ScheduleForm node={node} entry={entry} />;
+
+  const parentHref = getNodeHref(node.id, 'schedules');
+  return (
+    <Screen title={t('schedules.title')} subtitle={node.name} parentHref={parentHref}>
+      {restriction === null ? (
+        <NodePlaceholder
+          closeMessage={t('schedules.unavailable')}
+          onClose={() => navigateBack(parentHref)}
+        />
+      ) : (
+        <EmptyState
+          illustration="icon"
+          icon="lock-outline"
+          title={t('schedules.restrictions.title')}
+          message={restriction}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Edits the schedule in the `id` query parameter, or creates one without it. */
+export function ScheduleEditorScreen() {
+  return (
+    <NodeGuard title={t('schedules.title')}>{(node) => <ScheduleLoader node={node} />}</NodeGuard>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Node } from '@sdc/contracts';
+import { router } from 'expo-router';
+import { t } from '../../i18n';
+import { useIsServerReachable, useNodeTimeZone } from '../../services';
+import { Button, EmptyState, ListCard, Notice, Screen, Text } from '../../ui';
+import { findAutomationList, type AutomationList } from '../automations';
+import { TimeZoneSection } from '../maintenance';
+import { getNodeHref, NodeGuard } from '../node-routing';
+import { ScheduleRow } from './schedule-row';
+import { describeAccessRestriction } from './schedule-rules';
+
+/** Returns why no schedule can be added now, or null if one can. */
+function describeRestriction(node: Node, { reachedLimit }: AutomationList): string | null {
+  const accessRestriction = describeAccessRestriction(node);
+  if (accessRestriction !== null) return accessRestriction;
+  if (!node.online) return t('schedules.restrictions.offline');
+  return reachedLimit === null ? null : t('schedules.restrictions.limit', { count: reachedLimit });
+}
+
+function NodeSchedules({ node }: { node: Node }) {
+  const timeZone = useNodeTimeZone(node);
+  const isReachable = useIsServerReachable() && node.online;
+  const list = findAutomationList(node, 'schedule');
+  const screenProps = {
+    title: t('schedules.title'),
+    subtitle: node.name,
+    parentHref: getNodeHref(node.id),
+  };
+  if (list === undefined) {
+    return (
+      <Screen {...screenProps}>
+        <EmptyState
+          illustration="icon"
+          icon="clock-remove-outline"
+          title={t('schedules.unsupported.title')}
+          message={t('schedules.unsupported.message')}
+        />
+      </Screen>
+    );
+  }
+
+  const restriction = describeRestriction(node, list);
+  const canEdit = describeAccessRestriction(node) === null;
+  const openEditor = (id?: string) =>
+    router.push({ pathname: `${getNodeHref(node.id, 'schedules')}/edit`, params: { id } });
+
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        restriction === null && (
+          <Button
+            icon="plus"
+            label={t('automations.create.schedule')}
+            disabled={!isReachable}
+            onPress={openEditor}
+          />
+        )
+      }
+    >
+      <Notice message={restriction} />
+      {list.entries.length === 0 ? (
+        <EmptyState
+          illustration="icon"
+          icon="clock-outline"
+          title={t('schedules.empty')}
+          message={t('schedules.introduction')}
+        />
+      ) : (
+        <>
+          <ListCard dividerInset="disc">
+            {list.entries.map((entry) => (
+              <ScheduleRow
+                key={entry.id}
+                nodeId={node.id}
+                entry={entry}
+                timeZone={timeZone}
+                isReachable={isReachable}
+                onEdit={canEdit ? () => openEditor(entry.id) : undefined}
+              />
+            ))}
+          </ListCard>
+          <Text variant="bodyMedium" color="onSurfaceVariant">
+            {t('schedules.introduction')}
+          </Text>
+        </>
+      )}
+      {list.unreadableCount > 0 && (
+        <Notice message={t('schedules.unreadable', { count: list.unreadableCount })} />
+      )}
+      <TimeZoneSection node={node} />
+    </Screen>
+  );
+}
+
+export function SchedulesScreen() {
+  return (
+    <NodeGuard title={t('schedules.title')}>{(node) => <NodeSchedules node={node} />}</NodeGuard>
+  );
+}

@@ -1,0 +1,157 @@
+import { minutesInHour } from 'date-fns/constants';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
+import {
+  Button,
+  Card,
+  Chip,
+  DateTimeField,
+  SegmentedControl,
+  spacing,
+  Switch,
+  Text,
+  TextField,
+} from '../../ui';
+import { buildTiming, type TimingFields } from './schedule-form';
+import { createTimeOfDay, type Timing } from './schedule-timing';
+import { describeTiming, formatWeekday } from './timing-text';
+
+const MODES = ['weekly', 'date', 'delay'] as const;
+const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
+
+interface FieldGroupProps {
+  fields: TimingFields;
+  onChange: (changes: Partial<TimingFields>) => void;
+}
+
+function WeekdayFields({ fields: { weekdayMask }, onChange }: FieldGroupProps) {
+  return (
+    <View role="group" aria-label={t('schedules.form.days')} style={styles.chips}>
+      {WEEKDAY_INDEXES.map((index) => (
+        <Chip
+          key={index}
+          role="checkbox"
+          label={formatWeekday(index, 'short')}
+          aria-label={formatWeekday(index, 'long')}
+          isSelected={(weekdayMask & (1 << index)) !== 0}
+          onPress={() => onChange({ weekdayMask: weekdayMask ^ (1 << index) })}
+        />
+      ))}
+    </View>
+  );
+}
+
+function DateFields({ fields, onChange }: FieldGroupProps) {
+  return (
+    <>
+      <DateTimeField
+        mode="date"
+        label={t('schedules.form.date')}
+        value={fields.date}
+        onValueChange={(date) => onChange({ date })}
+      />
+      <View style={styles.row}>
+        <Text weight="medium" style={styles.cell}>
+          {t('schedules.form.yearly')}
+        </Text>
+        <Switch
+          label={t('schedules.form.yearly')}
+          value={fields.isYearly}
+          onValueChange={(isYearly) => onChange({ isYearly })}
+        />
+      </View>
+    </>
+  );
+}
+
+function DelayFields({ fields, onChange }: FieldGroupProps) {
+  return (
+    <View style={styles.row}>
+      {(['delayHours', 'delayMinutes'] as const).map((name) => (
+        <TextField
+          key={name}
+          inputMode="numeric"
+          selectTextOnFocus
+          label={t(`schedules.form.${name}`)}
+          value={fields[name]}
+          onChangeText={(text) => onChange({ [name]: text })}
+          style={styles.cell}
+        />
+      ))}
+    </View>
+  );
+}
+
+const FIELD_GROUP_BY_MODE = { weekly: WeekdayFields, date: DateFields, delay: DelayFields };
+
+interface TimingEditorProps extends FieldGroupProps {
+  /** What the node holds, which the mode `unchanged` keeps. */
+  storedTiming: Timing;
+  timeZoneText: string;
+  error: string | undefined;
+}
+
+export function TimingEditor({
+  fields,
+  onChange,
+  storedTiming,
+  timeZoneText,
+  error,
+}: TimingEditorProps) {
+  const { mode } = fields;
+  const description = describeTiming(buildTiming(fields) ?? storedTiming);
+  if (mode === 'unchanged') {
+    return (
+      <Card>
+        <View>
+          <Text variant="titleMedium">{description}</Text>
+          <Text variant="bodyMedium" color="onSurfaceVariant">
+            {t('schedules.form.unchanged')}
+          </Text>
+        </View>
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('schedules.form.replace')}
+          onPress={() => onChange({ mode: 'weekly' })}
+        />
+      </Card>
+    );
+  }
+
+  const FieldGroup = FIELD_GROUP_BY_MODE[mode];
+  const hint =
+    mode === 'delay'
+      ? t('schedules.form.delayHint')
+      : t('schedules.form.timeHint', { description, timeZone: timeZoneText });
+  return (
+    <Card>
+      <SegmentedControl
+        label={t('schedules.form.when')}
+        options={MODES.map((value) => ({ value, label: t(`schedules.form.modes.${value}`) }))}
+        value={mode}
+        onValueChange={(newMode) => onChange({ mode: newMode })}
+      />
+      {mode !== 'delay' && (
+        <DateTimeField
+          mode="time"
+          label={t('schedules.form.time')}
+          value={createTimeOfDay(fields.minuteOfDay)}
+          onValueChange={(time) =>
+            onChange({ minuteOfDay: time.getHours() * minutesInHour + time.getMinutes() })
+          }
+        />
+      )}
+      <FieldGroup fields={fields} onChange={onChange} />
+      <Text aria-live="polite" variant="bodyMedium" color={error ? 'error' : 'onSurfaceVariant'}>
+        {error ?? hint}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  cell: { flex: 1 },
+});

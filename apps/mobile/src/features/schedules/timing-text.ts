@@ -1,0 +1,115 @@
+import { secondsInMinute } from 'date-fns/constants';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+import { isValid } from 'date-fns/isValid';
+import { t } from '../../i18n';
+import { formatDate, formatDateTime, formatDuration, formatTime } from '../../ui';
+import type { AutomationEntry } from '../automations';
+import {
+  createTimeOfDay,
+  EVERY_DAY_MASK,
+  LEAP_YEAR,
+  parseTrigger,
+  type DateTiming,
+  type Timing,
+} from './schedule-timing';
+
+const EVERY_MONTH_MASK = 0xfff;
+const TEXT_KEY_BY_WEEKDAY_MASK = new Map<number, 'once' | 'everyDay' | 'weekdays' | 'weekends'>([
+  [0, 'once'],
+  [EVERY_DAY_MASK, 'everyDay'],
+  [0b0011111, 'weekdays'],
+  [0b1100000, 'weekends'],
+]);
+
+/** Monday has the index 0, and 2024 began on a Monday. */
+export function formatWeekday(weekdayIndex: number, weekday: 'short' | 'long'): string {
+  return new Date(2024, 0, 1 + weekdayIndex, 12).toLocaleDateString(undefined, { weekday });
+}
+
+function listBitIndexes(mask: number): number[] {
+  return Array.from({ length: 12 }, (_, index) => index).filter((index) => mask & (1 << index));
+}
+
+function describeWeekdays(weekdayMask: number): string {
+  const textKey = TEXT_KEY_BY_WEEKDAY_MASK.get(weekdayMask);
+  if (textKey) return t(`schedules.timing.${textKey}`);
+  return listBitIndexes(weekdayMask)
+    .map((index) => formatWeekday(index, 'short'))
+    .join(', ');
+}
+
+function describeMonthDays(day: number, monthMask: number, year: number | null): string {
+  if (monthMask === 0) return t('schedules.timing.nextMonthDay', { day });
+  const monthNames = listBitIndexes(monthMask).map((index) =>
+    new Date(LEAP_YEAR, index, 15).toLocaleDateString(undefined, { month: 'short' }),
+  );
+  const months =
+    monthMask === EVERY_MONTH_MASK ? t('schedules.timing.everyMonth') : monthNames.join(', ');
+  const days = t('schedules.timing.monthDays', { day, months });
+  return year === null ? days : t('schedules.timing.inYear', { days, year });
+}
+
+function describeDate({ year, monthIndex, dayOfMonth }: DateTiming): string {
+  const date = new Date(year ?? LEAP_YEAR, monthIndex, dayOfMonth, 12);
+  if (year !== null) return formatDate(date);
+  return t('schedules.timing.yearly', {
+    date: date.toLocaleDateString(undefined, { month: 'long', day: 'numeric' }),
+  });
+}
+
+function describeDaysAtTime(days: string, minuteOfDay: number): string {
+  return t('schedules.timing.atTime', { days, time: formatTime(createTimeOfDay(minuteOfDay)) });
+}
+
+export function describeTiming(timing: Timing): string {
+  switch (timing.type) {
+    case 'weekly':
+      return describeDaysAtTime(describeWeekdays(timing.weekdayMask), timing.minuteOfDay);
+    case 'date':
+      return describeDaysAtTime(describeDate(timing), timing.minuteOfDay);
+    case 'monthly': {
+      const days = describeMonthDays(timing.dayOfMonth, timing.monthMask, timing.year);
+      return describeDaysAtTime(days, timing.minuteOfDay);
+    }
+    case 'delay':
+      return t('schedules.timing.delay', { duration: formatDuration(timing.delaySeconds) });
+    case 'sunrise':
+    case 'sunset': {
+      const { offsetMinutes, weekdayMask, dayOfMonth, monthMask } = timing;
+      const days =
+        dayOfMonth > 0
+          ? describeMonthDays(dayOfMonth, monthMask, null)
+          : describeWeekdays(weekdayMask || EVERY_DAY_MASK);
+      const event = t(`schedules.timing.${timing.type}`);
+      if (offsetMinutes === 0) return t('schedules.timing.atTime', { days, time: event });
+      const duration = formatDuration(Math.abs(offsetMinutes) * secondsInMinute);
+      return t(`schedules.timing.${offsetMinutes < 0 ? 'before' : 'after'}`, {
+        days,
+        duration,
+        event,
+      });
+    }
+    case 'unknown':
+      return t('schedules.timing.unknown');
+  }
+}
+
+/** Returns the timing of `entry`, then the end of a running timer and the limits of its validity. */
+export function describeSchedule({
+  enabled,
+  triggers: [trigger],
+  validity,
+}: AutomationEntry): string {
+  const timing = parseTrigger(trigger);
+  const instants = [
+    ['nextRun', enabled && timing.type === 'delay' ? trigger?.ts : undefined],
+    ['validFrom', validity?.start],
+    ['validUntil', validity?.end],
+  ] as const;
+  const details = instants.flatMap(([textKey, epochSeconds = 0]) => {
+    const time = fromUnixTime(epochSeconds);
+    if (epochSeconds === 0 || !isValid(time)) return [];
+    return t(`schedules.timing.${textKey}`, { time: formatDateTime(time) });
+  });
+  return [describeTiming(timing), ...details].join('\n');
+}

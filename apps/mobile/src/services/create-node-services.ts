@@ -2,6 +2,7 @@ import type { ActivityEntry } from '@sdc/contracts';
 import type { NodeStateStore } from './nodes/node-state';
 import type { WriteFailureEvent } from './nodes/node-store';
 import { startNodeSynchronizer, type NodeSynchronizer } from './nodes/node-synchronizer';
+import { resolveRoomSpelling } from './nodes/room-spelling';
 import { createEmitter, type Subscribe } from './observable';
 import type { LifecycleEvent } from './platform/app-platform';
 import type { Services } from './services';
@@ -47,8 +48,10 @@ export function createNodeServices(
       writeParam: async (...write) =>
         synchronizerScope.getSession()?.writeParam(...write) ?? { status: 'cancelled' },
       refreshNodes: async () => synchronizerScope.getSession()?.refreshNodes(),
-      async updateNode(nodeId, body) {
+      async updateNode(nodeId, { room, ...changes }) {
         const { api, processor } = requireSynchronizer();
+        const { directory } = store.getState();
+        const body = { ...changes, room: room && resolveRoomSpelling(directory, nodeId, room) };
         processor.applyNodeResponse(await api.updateNode({ params: { nodeId }, body }));
       },
       async removeNode(nodeId) {

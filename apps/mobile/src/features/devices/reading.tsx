@@ -1,5 +1,5 @@
 import type { Param } from '@sdc/contracts';
-import { Text, type TextVariant } from '../../ui';
+import { Text, useWindowLayout, type TextVariant } from '../../ui';
 import { getParamUnit } from '../controls';
 
 /** A longer number is set in the next smaller size. */
@@ -7,8 +7,8 @@ const MAX_SHORT_TEXT_LENGTH = 4;
 const THIN_SPACE = '\u202F';
 
 const VARIANTS_BY_SIZE = {
-  tile: { short: 'headlineMedium', long: 'titleLarge', unit: 'bodyMedium' },
-  hero: { short: 'displaySmall', long: 'headlineMedium', unit: 'titleLarge' },
+  tile: { regular: 'headlineMedium', reduced: 'titleLarge', unit: 'bodyMedium' },
+  hero: { regular: 'displaySmall', reduced: 'headlineMedium', unit: 'titleLarge' },
 } satisfies Record<string, Record<string, TextVariant>>;
 
 interface ReadingProps {
@@ -20,9 +20,11 @@ interface ReadingProps {
 /** A large number, followed by the unit of `param`. */
 export function Reading({ param, numberText, size }: ReadingProps) {
   const variants = VARIANTS_BY_SIZE[size];
+  const { isNarrow } = useWindowLayout();
+  const isReduced = isNarrow || numberText.length > MAX_SHORT_TEXT_LENGTH;
   const unit = getParamUnit(param);
   return (
-    <Text variant={numberText.length > MAX_SHORT_TEXT_LENGTH ? variants.long : variants.short}>
+    <Text variant={isReduced ? variants.reduced : variants.regular}>
       {numberText}
       {unit !== undefined && (
         <Text variant={variants.unit} weight="medium" color="onSurfaceVariant">

@@ -15,7 +15,7 @@ export const devices = {
   },
   noResults: {
     title: 'No matching devices',
-    message: 'Check the spelling, or look in another room.',
+    message: 'Try another name or room.',
     action: 'Show all devices',
   },
   loadFailure: {

@@ -21,6 +21,6 @@ export const sizes = {
 } as const;
 
 /** Minimum window widths. */
-export const breakpoints = { medium: 600, expanded: 1200 } as const;
+export const breakpoints = { regular: 360, medium: 600, expanded: 1200 } as const;
 
 export const opacities = { hovered: 0.06, pressed: 0.12, disabled: 0.38 } as const;

@@ -7,6 +7,8 @@ export function useWindowLayout() {
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width < breakpoints.medium;
   return {
+    /** The smallest phones, where content that shares a line must be more compact. */
+    isNarrow: width < breakpoints.regular,
     /** Bottom tabs and sheets, instead of a rail and centred dialogs. */
     isCompact,
     /** Wide enough for a detail pane beside a list. */

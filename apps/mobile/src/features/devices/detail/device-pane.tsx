@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../../i18n';
@@ -7,6 +7,9 @@ import { createThemedStyles, IconButton, ScreenHeader, sizes, spacing } from '..
 import { NodePlaceholder } from '../../node-routing';
 import { DetailActions } from './detail-actions';
 import { DeviceDetail } from './device-detail';
+
+/** The pane follows every tile in the tab order, so it takes the keyboard focus when it opens. */
+const FOCUS_PROPS = { tabIndex: -1, ref: (pane: View | null) => pane?.focus() } as const;
 
 /** Device detail beside the grid. */
 export function DevicePane({ address, onClose }: { address: DeviceAddress; onClose: () => void }) {
@@ -20,6 +23,7 @@ export function DevicePane({ address, onClose }: { address: DeviceAddress; onClo
     <View
       role="complementary"
       aria-label={title}
+      {...(Platform.OS === 'web' && FOCUS_PROPS)}
       style={[styles.pane, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <View style={styles.header}>
@@ -55,6 +59,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderLeftWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.background,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   header: { paddingHorizontal: spacing.lg },
   content: {

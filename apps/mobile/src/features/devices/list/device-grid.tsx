@@ -1,14 +1,20 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { LegendList } from '@legendapp/list/react-native';
+import { useMemo } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { sizes, useWindowLayout } from '../../../ui';
 import type { NodeMatch } from './device-filter';
 import { buildGridRows } from './grid-layout';
 import { GridRowView, type GridOptions } from './grid-row-view';
+import { useGridScrolling } from './use-grid-scrolling';
+
+// In a browser, LegendList would pass these to a DOM element.
+const KEYBOARD_PROPS = {
+  keyboardDismissMode: 'on-drag',
+  keyboardShouldPersistTaps: 'handled',
+} as const;
 
 interface DeviceGridProps extends GridOptions {
   matches: NodeMatch[];
-  /** A change scrolls the list to its start. */
   filterKey: string;
   isRefreshing: boolean;
   onRefresh: () => void;
@@ -29,10 +35,7 @@ export function DeviceGrid({
     () => ({ columnCount, selectedAddress, onOpenDevice }),
     [columnCount, selectedAddress, onOpenDevice],
   );
-  const listRef = useRef<LegendListRef>(null);
-  useEffect(() => {
-    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterKey]);
+  const listRef = useGridScrolling({ rows, filterKey, selectedAddress });
 
   return (
     <LegendList
@@ -46,8 +49,7 @@ export function DeviceGrid({
       recycleItems
       refreshing={isRefreshing}
       onRefresh={onRefresh}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      {...(Platform.OS !== 'web' && KEYBOARD_PROPS)}
       style={styles.list}
     />
   );

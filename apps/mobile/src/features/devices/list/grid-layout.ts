@@ -1,4 +1,4 @@
-import type { DirectoryEntry } from '../../../services';
+import type { DeviceAddress, DirectoryEntry } from '../../../services';
 import type { NodeMatch } from './device-filter';
 
 export interface GridTile {
@@ -75,4 +75,13 @@ export function buildGridRows(matches: NodeMatch[], columnCount: number): GridRo
     else appendTile(buildTile(match.node.id, match.devices[0]?.name ?? null));
   }
   return rows;
+}
+
+export function listRowTiles(row: GridRow): GridTile[] {
+  return row.type === 'tiles' ? row.tiles : row.segments.flatMap(({ tiles }) => tiles);
+}
+
+export function findRowIndex(rows: GridRow[], { nodeId, deviceName }: DeviceAddress): number {
+  const { key } = buildTile(nodeId, deviceName);
+  return rows.findIndex((row) => listRowTiles(row).some((tile) => tile.key === key));
 }

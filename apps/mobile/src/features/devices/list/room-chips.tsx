@@ -12,7 +12,7 @@ interface RoomChipsProps {
 }
 
 export function RoomChips({ rooms, selectedRoom, onSelectRoom }: RoomChipsProps) {
-  const { isCompact, screenMargin, tileGap } = useWindowLayout();
+  const { isCompact, isExpanded, screenMargin, tileGap } = useWindowLayout();
   return (
     <ScrollView
       horizontal
@@ -20,7 +20,11 @@ export function RoomChips({ rooms, selectedRoom, onSelectRoom }: RoomChipsProps)
       aria-label={t('devices.rooms')}
       showsHorizontalScrollIndicator={!isCompact}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scrollView, { marginBottom: tileGap - TARGET_PADDING }]}
+      style={[
+        styles.scrollView,
+        !isExpanded && styles.underSearchBar,
+        { marginBottom: tileGap - TARGET_PADDING },
+      ]}
       contentContainerStyle={[styles.chips, { paddingHorizontal: screenMargin }]}
     >
       <Chip
@@ -41,6 +45,7 @@ export function RoomChips({ rooms, selectedRoom, onSelectRoom }: RoomChipsProps)
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginTop: -TARGET_PADDING },
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  underSearchBar: { marginTop: -TARGET_PADDING },
   chips: { gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { Device } from '@sdc/contracts';
 import { memo } from 'react';
 import { useDevice, type DeviceAddress } from '../../../services';
-import { IconDisc, Switch, useDeviceAppearance } from '../../../ui';
+import { IconDisc, Switch, useDeviceAppearance, useTheme } from '../../../ui';
 import { findPrimaryParam, isSwitchParam, useParamControl } from '../../controls';
 import { Reading } from '../reading';
 import { Tile } from './tile';
@@ -20,6 +20,7 @@ function LoadedDeviceTile({
   ...address
 }: DeviceTileProps & { device: Device }) {
   const { icon, fillColor, accentColor, containerColor } = useDeviceAppearance(device.type);
+  const { colors } = useTheme();
   const nodeStatus = useNodeStatus(device.nodeId);
   const param = findPrimaryParam(device);
   const binding = useParamControl(device, param);
@@ -43,7 +44,7 @@ function LoadedDeviceTile({
             onValueChange={binding.onChange}
             disabled={binding.disabled}
             isBusy={binding.isBusy}
-            accentColor={accentColor}
+            accentColor={isOnline ? accentColor : colors.outline}
           />
         )
       }

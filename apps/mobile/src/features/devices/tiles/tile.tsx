@@ -11,6 +11,7 @@ import {
   Text,
   Touchable,
   useTimeAgo,
+  useWindowLayout,
 } from '../../../ui';
 import type { NodeStatus } from './use-node-status';
 
@@ -27,6 +28,17 @@ interface TileProps {
 
 function LastSeenText({ timestamp }: { timestamp: string }) {
   return t('devices.tile.lastSeen', { time: useTimeAgo(timestamp) });
+}
+
+function SharedTag({ isOnTint }: { isOnTint: boolean }) {
+  const { isNarrow } = useWindowLayout();
+  return (
+    <Tag
+      icon={isNarrow ? undefined : 'account-multiple'}
+      label={t('devices.tile.shared')}
+      tone={isOnTint ? 'surface' : 'primary'}
+    />
+  );
 }
 
 /** A card of the grid. `children` form its top line. */
@@ -65,13 +77,7 @@ export function Tile({
         </Text>
         <View style={styles.bottomLine}>
           <StatusBadge isOnline={isOnline} isStale={isStale} />
-          {isShared && (
-            <Tag
-              icon="account-multiple"
-              label={t('devices.tile.shared')}
-              tone={tintColor === undefined ? 'primary' : 'surface'}
-            />
-          )}
+          {isShared && <SharedTag isOnTint={tintColor !== undefined} />}
         </View>
       </Touchable>
       {control && <View style={styles.control}>{control}</View>}

@@ -15,7 +15,7 @@ export function selectAttentionCount({ notifications, shareRequests }: FeedState
 /** `node` is undefined if the notification is about several nodes, or one that is inaccessible. */
 export function getNotificationHref(
   { type, nodeId }: Notification,
-  node: Pick<DirectoryEntry, 'id' | 'devices'> | undefined,
+  node: Pick<DirectoryEntry, 'devices'> | undefined,
 ): string | null {
   if (type === 'shareRequest.received') return '/sharing-requests';
   if (nodeId === null) return '/';
@@ -34,4 +34,16 @@ export function getNotificationHref(
         ? getDeviceHref({ nodeId, deviceName: device.name })
         : getNodeHref(nodeId);
   }
+}
+
+/** A conflict from before the user added the node again is about an earlier ownership. */
+export function canReleaseNode(
+  { type, createdAt }: Notification,
+  node: Pick<DirectoryEntry, 'role' | 'createdAt'>,
+): boolean {
+  return (
+    type === 'node.associationConflict' &&
+    node.role === 'primary' &&
+    Date.parse(node.createdAt) <= Date.parse(createdAt)
+  );
 }

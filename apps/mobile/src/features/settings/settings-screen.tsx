@@ -17,6 +17,7 @@ import {
   Text,
   useSnackbar,
 } from '../../ui';
+import { ShareDevicesRow } from '../sharing';
 import { PushSection } from './push-section';
 import { ServerRow } from './server-row';
 
@@ -42,6 +43,11 @@ export function SettingsScreen() {
           <Text variant="titleMedium">{user.email}</Text>
         </View>
       </Card>
+      <Section title={t('sharing.title')}>
+        <ListCard>
+          <ShareDevicesRow />
+        </ListCard>
+      </Section>
       <PushSection />
       <Section title={t('settings.account')}>
         <ListCard dividerInset="icon">

@@ -10,6 +10,10 @@ export const shell = {
     cachedAt: 'Showing your devices as of {{time}}',
     reconnecting: 'Trying to reach your server',
   },
+  loadFailure: {
+    title: "Can't reach your server",
+    message: 'Check your connection and that your server is running.',
+  },
   writeFailure: {
     turnOn: "Couldn't turn on {{name}}. {{reason}}",
     turnOff: "Couldn't turn off {{name}}. {{reason}}",

@@ -36,7 +36,25 @@ export function ListCard({ dividerInset = 'text', style, children, ...viewProps 
   );
 }
 
+interface ListCardSegmentProps extends Pick<ViewProps, 'children'> {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One row's part of a `ListCard`, for a virtualized list whose rows start with a disc. */
+export function ListCardSegment({ isFirst, isLast, children }: ListCardSegmentProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.surface, !isFirst && styles.squareTop, !isLast && styles.squareBottom]}>
+      {!isFirst && <Divider bold style={{ marginLeft: DIVIDER_INSETS.disc }} />}
+      {children}
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   surface: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
   card: { gap: spacing.md, padding: spacing.lg },
+  squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 }));

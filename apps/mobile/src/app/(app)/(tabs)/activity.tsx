@@ -1,6 +1,1 @@
-import { t } from '../../../i18n';
-import { Screen } from '../../../ui';
-
-export default function ActivityRoute() {
-  return <Screen variant="tab" title={t('shell.tabs.activity')} />;
-}
+export { ActivityScreen as default } from '../../../features/activity';

@@ -1,0 +1,1 @@
+export { NodeActivityScreen as default } from '../../../../features/activity';

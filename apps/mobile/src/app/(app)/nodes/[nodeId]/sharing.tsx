@@ -1,0 +1,1 @@
+export { NodeSharingScreen as default } from '../../../../features/sharing';

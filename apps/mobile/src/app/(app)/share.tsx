@@ -1,0 +1,1 @@
+export { ShareDevicesScreen as default } from '../../features/sharing';

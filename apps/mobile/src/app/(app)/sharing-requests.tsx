@@ -1,0 +1,1 @@
+export { SharingRequestsScreen as default } from '../../features/sharing';

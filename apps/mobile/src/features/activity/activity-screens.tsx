@@ -1,0 +1,40 @@
+import type { Node } from '@sdc/contracts';
+import { t } from '../../i18n';
+import { useCanPerformNodeAction } from '../../services';
+import { Screen } from '../../ui';
+import { getNodeHref, NodeGuard } from '../node-routing';
+import { SnapshotGate } from '../snapshot';
+import { ActivityList } from './activity-list';
+
+export function ActivityScreen() {
+  return (
+    <Screen variant="tab" title={t('activity.title')} isScrollable={false}>
+      <SnapshotGate>
+        <ActivityList emptyMessage={t('activity.empty.message')} />
+      </SnapshotGate>
+    </Screen>
+  );
+}
+
+function NodeActivity({ node: { id, name } }: { node: Node }) {
+  const canSeeAll = useCanPerformNodeAction(id, 'manage');
+  return (
+    <Screen
+      title={t('activity.title')}
+      subtitle={canSeeAll ? name : t('activity.ownActions', { name })}
+      parentHref={getNodeHref(id)}
+      isScrollable={false}
+    >
+      <ActivityList
+        nodeId={id}
+        emptyMessage={canSeeAll ? t('activity.empty.message') : t('activity.empty.secondary')}
+      />
+    </Screen>
+  );
+}
+
+export function NodeActivityScreen() {
+  return (
+    <NodeGuard title={t('activity.title')}>{(node) => <NodeActivity node={node} />}</NodeGuard>
+  );
+}

@@ -1,0 +1,59 @@
+import { SERVICE_TYPES, type ActivityDetail, type ActivityEntry } from '@sdc/contracts';
+import { findByName, selectDevice, useNodeStore } from '../../services';
+import { DeviceDisc, IconDisc, useTheme, type ColorName, type IconName } from '../../ui';
+import type { ParamChange } from './device-sentence';
+
+const ICON_BY_SERVICE_TYPE = new Map<string, IconName>([
+  [SERVICE_TYPES.scenes, 'creation'],
+  [SERVICE_TYPES.schedule, 'calendar-clock'],
+  [SERVICE_TYPES.time, 'earth'],
+]);
+
+const ICON_BY_ENTRY_TYPE: Record<Exclude<ActivityDetail['type'], 'param.changed'>, IconName> = {
+  'node.added': 'plus',
+  'node.online': 'cloud-check-outline',
+  'node.offline': 'cloud-off-outline',
+  'share.requested': 'account-plus',
+  'share.accepted': 'account-check',
+  'share.updated': 'account-edit',
+  'share.declined': 'account-remove',
+  'share.cancelled': 'account-remove',
+  'share.removed': 'account-minus',
+  'share.left': 'account-minus',
+  'share.expired': 'account-clock',
+  'transfer.requested': 'account-arrow-right',
+  'transfer.accepted': 'account-arrow-right',
+};
+
+function getDiscColors(type: ActivityDetail['type']): { container: ColorName; content: ColorName } {
+  if (type === 'node.online') return { container: 'successContainer', content: 'success' };
+  if (type === 'node.offline') return { container: 'errorContainer', content: 'error' };
+  return { container: 'primaryContainer', content: 'onPrimaryContainer' };
+}
+
+function EventDisc({ type, icon }: { type: ActivityDetail['type']; icon: IconName }) {
+  const { colors } = useTheme();
+  const { container, content } = getDiscColors(type);
+  return <IconDisc icon={icon} backgroundColor={colors[container]} iconColor={colors[content]} />;
+}
+
+function ChangeDisc({ nodeId, change }: { nodeId: string; change: ParamChange }) {
+  const { type, deviceName, value } = change;
+  const deviceType = useNodeStore((state) => selectDevice(state, { nodeId, deviceName })?.type);
+  const serviceType = useNodeStore(
+    (state) => findByName(state.nodesById.get(nodeId)?.services, deviceName)?.type,
+  );
+  return serviceType === undefined ? (
+    <DeviceDisc deviceType={deviceType} isTinted={value !== false} />
+  ) : (
+    <EventDisc type={type} icon={ICON_BY_SERVICE_TYPE.get(serviceType) ?? 'cog'} />
+  );
+}
+
+export function EntryDisc({ entry: { nodeId, detail } }: { entry: ActivityEntry }) {
+  return detail.type === 'param.changed' ? (
+    <ChangeDisc nodeId={nodeId} change={detail} />
+  ) : (
+    <EventDisc type={detail.type} icon={ICON_BY_ENTRY_TYPE[detail.type]} />
+  );
+}

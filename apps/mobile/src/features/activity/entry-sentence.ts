@@ -1,0 +1,28 @@
+import type { ActivityEntry, Node } from '@sdc/contracts';
+import { t } from '../../i18n';
+import { findByName } from '../../services';
+import { describeDeviceChange } from './device-sentence';
+import { describeServiceChange } from './service-sentence';
+
+function getActorName({ actor }: ActivityEntry, viewerId: string | undefined): string {
+  if (actor?.userId === viewerId) return t('activity.actors.self');
+  return actor?.email ?? t('activity.actors.deleted');
+}
+
+/** Returns one sentence, with the current names of the node and its devices. */
+export function describeEntry(
+  entry: ActivityEntry,
+  node: Node,
+  viewerId: string | undefined,
+): string {
+  const { detail } = entry;
+  const names = { actor: getActorName(entry, viewerId), node: node.name };
+  if (detail.type !== 'param.changed') {
+    return t(`activity.${detail.type}`, { ...names, email: 'email' in detail ? detail.email : '' });
+  }
+
+  const service = findByName(node.services, detail.deviceName);
+  if (service) return describeServiceChange(detail, service, names);
+  const device = findByName(node.devices, detail.deviceName);
+  return describeDeviceChange(detail, device, entry.actor && names.actor);
+}

@@ -1,0 +1,1 @@
+export { ActivityScreen, NodeActivityScreen } from './activity-screens';

@@ -1,0 +1,75 @@
+import type { ActivityEntry } from '@sdc/contracts';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useServices, type ActivityService } from '../../services';
+import { mergeEntries } from './activity-pages';
+
+/** Limits list updates at any event rate. */
+const MERGE_INTERVAL_MS = 250;
+
+function getQueryOptions(activityService: ActivityService, nodeId: string | undefined) {
+  return infiniteQueryOptions({
+    queryKey: ['activity', nodeId ?? null],
+    queryFn: ({ pageParam }) => activityService.listActivity({ nodeId, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+/** Merges live entries into the loaded pages until the returned function is called. */
+function startLiveUpdates(
+  queryClient: QueryClient,
+  activityService: ActivityService,
+  nodeId: string | undefined,
+): () => void {
+  const { queryKey } = getQueryOptions(activityService, nodeId);
+  const queuedEntries: ActivityEntry[] = [];
+
+  async function reloadPages() {
+    queuedEntries.length = 0;
+    // Invalidation alone would keep a first request that started before the entries were missed.
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+  }
+
+  const unsubscribe = activityService.subscribeToActivity((entry) => {
+    if (entry === null) void reloadPages();
+    else if (nodeId === undefined || entry.nodeId === nodeId) queuedEntries.push(entry);
+  });
+  const timer = setInterval(() => {
+    // The result of a running request would overwrite the merged entries.
+    if (queuedEntries.length === 0 || queryClient.isFetching({ queryKey }) > 0) return;
+    const updates = queuedEntries.splice(0);
+    queryClient.setQueryData(
+      queryKey,
+      (data) => data && { ...data, pages: mergeEntries(data.pages, updates) },
+    );
+  }, MERGE_INTERVAL_MS);
+
+  return () => {
+    unsubscribe();
+    clearInterval(timer);
+  };
+}
+
+/**
+ * Pages through one node's activity or, without `nodeId`, the account's. A tab stays mounted when
+ * it is hidden, so the query is live only while its screen has the focus, and reloads on return.
+ */
+export function useActivityQuery(nodeId: string | undefined) {
+  const { activityService } = useServices();
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+
+  useEffect(
+    () => (isFocused ? startLiveUpdates(queryClient, activityService, nodeId) : undefined),
+    [isFocused, queryClient, activityService, nodeId],
+  );
+  return useInfiniteQuery({ ...getQueryOptions(activityService, nodeId), subscribed: isFocused });
+}

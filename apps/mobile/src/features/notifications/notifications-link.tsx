@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { t } from '../../i18n';
+import { selectUnreadCount, useNodeStore } from '../../services';
+import { Icon, ListCard, ListRow, spacing, Tag } from '../../ui';
+
+export function NotificationsLink() {
+  const count = useNodeStore(selectUnreadCount);
+  return (
+    <ListCard style={styles.card}>
+      <ListRow
+        icon={count > 0 ? 'bell-badge-outline' : 'bell-outline'}
+        title={t('notifications.title')}
+        trailing={
+          <>
+            {count > 0 && <Tag tone="error" label={t('notifications.unreadCount', { count })} />}
+            <Icon name="chevron-right" />
+          </>
+        }
+        onPress={() => router.navigate('/notifications')}
+      />
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginBottom: spacing.xs } });

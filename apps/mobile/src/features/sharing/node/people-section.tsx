@@ -1,0 +1,102 @@
+import type { Node, Share } from '@sdc/contracts';
+import { useState } from 'react';
+import { t } from '../../../i18n';
+import { useServices } from '../../../services';
+import {
+  Avatar,
+  Button,
+  ConfirmationDialog,
+  ListCard,
+  ListRow,
+  Section,
+  Text,
+  useSnackbar,
+} from '../../../ui';
+import { ScheduleReminder } from '../schedule-reminder';
+import { formatNameList, formatShareTerms, listDeviceNames } from '../share-format';
+import { TermsDialog } from './terms-dialog';
+
+interface ShareRowProps {
+  node: Node;
+  share: Share;
+  onRemoved: () => void;
+}
+
+function ShareRow({ node, share, onRemoved }: ShareRowProps) {
+  const { email, userId } = share;
+  const { sharingService } = useServices();
+  const showSnackbar = useSnackbar();
+  const [openDialog, setOpenDialog] = useState<'terms' | 'removal' | null>(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  async function removeShare() {
+    await sharingService.removeShare({ nodeId: node.id, userId });
+    showSnackbar(t('sharing.people.removed', { email }));
+    onRemoved();
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<Avatar email={email} />}
+        title={email}
+        subtitle={formatShareTerms(share)}
+        onPress={() => setOpenDialog('terms')}
+        action={
+          <Button
+            variant="destructiveText"
+            size="small"
+            label={t('sharing.people.remove')}
+            aria-label={t('sharing.people.removeLabel', { email })}
+            onPress={() => setOpenDialog('removal')}
+          />
+        }
+      />
+      {openDialog === 'terms' && (
+        <TermsDialog nodeId={node.id} share={share} onClose={closeDialog} />
+      )}
+      {openDialog === 'removal' && (
+        <ConfirmationDialog
+          isDestructive
+          title={t('sharing.people.removeTitle')}
+          message={t('sharing.people.removeMessage', {
+            email,
+            names: formatNameList(listDeviceNames([node])),
+          })}
+          confirmLabel={t('sharing.people.confirmRemoval')}
+          onConfirm={removeShare}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}
+
+export function PeopleSection({ node }: { node: Node }) {
+  const [hasRemovedShare, setHasRemovedShare] = useState(false);
+  return (
+    <Section title={t('sharing.people.title')}>
+      <ListCard dividerInset="disc">
+        <ListRow
+          leading={<Avatar email={node.primaryEmail} />}
+          title={node.primaryEmail}
+          subtitle={t('sharing.people.owner')}
+        />
+        {node.shares.map((share) => (
+          <ShareRow
+            key={share.userId}
+            node={node}
+            share={share}
+            onRemoved={() => setHasRemovedShare(true)}
+          />
+        ))}
+      </ListCard>
+      {node.shares.length > 0 && (
+        <Text variant="bodyMedium" color="onSurfaceVariant">
+          {t('sharing.people.changeHint')}
+        </Text>
+      )}
+      {hasRemovedShare && <ScheduleReminder nodeId={node.id} />}
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import { shareTermsSchema, type Share } from '@sdc/contracts';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { t } from '../../../i18n';
+import { useServices } from '../../../services';
+import { Button, ButtonRow, Dialog, Notice, Text, useSnackbar, useZodForm } from '../../../ui';
+import { TermsFields } from '../terms-fields';
+
+const termsFormSchema = z.object({ terms: shareTermsSchema });
+
+interface TermsDialogProps {
+  nodeId: string;
+  share: Share;
+  onClose: () => void;
+}
+
+export function TermsDialog({ nodeId, share, onClose }: TermsDialogProps) {
+  const { userId, email, ...currentTerms } = share;
+  const { sharingService } = useServices();
+  const showSnackbar = useSnackbar();
+  const form = useZodForm({
+    schema: termsFormSchema,
+    defaultValues: { terms: currentTerms },
+    onSubmit: async ({ terms }) => {
+      await sharingService.updateShare({ nodeId, userId }, terms);
+      showSnackbar(t('sharing.people.changed', { email }));
+      onClose();
+    },
+    fieldByErrorCode: { invalid_request: 'terms' },
+  });
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'terms' });
+
+  return (
+    <Dialog
+      title={t('sharing.people.change')}
+      onClose={onClose}
+      actions={
+        <ButtonRow>
+          <Button variant="tonal" label={t('common.cancel')} onPress={onClose} />
+          <Button
+            label={t('common.save')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </ButtonRow>
+      }
+    >
+      <Text color="onSurfaceVariant">{email}</Text>
+      <TermsFields terms={value} error={fieldState.error?.message} onChange={onChange} />
+      <Notice tone="error" message={form.submitError} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,126 @@
+import type { PendingShareRequests, ShareRequest } from '@sdc/contracts';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../../../i18n';
+import {
+  Avatar,
+  Button,
+  ButtonRow,
+  Card,
+  formatDateTime,
+  Icon,
+  spacing,
+  Text,
+  useTimeUntil,
+  type IconName,
+} from '../../../ui';
+import { DecisionButton } from '../decision-button';
+import { formatNameList, listRequestedNames } from '../share-format';
+
+const COLLAPSED_NAME_COUNT = 6;
+
+export type RequestDirection = keyof PendingShareRequests;
+
+function DeviceNames({ names }: { names: string[] }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View>
+      <Text variant="titleMedium">
+        {formatNameList(names, isExpanded ? names.length : COLLAPSED_NAME_COUNT)}
+      </Text>
+      {names.length > COLLAPSED_NAME_COUNT && (
+        <Button
+          variant="text"
+          size="small"
+          label={
+            isExpanded
+              ? t('sharing.requests.showFewer')
+              : t('sharing.requests.showAll', { nameCount: names.length })
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.expandButton}
+        />
+      )}
+    </View>
+  );
+}
+
+function TermLine({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <View style={styles.termLine}>
+      <Icon name={icon} size={20} />
+      <Text variant="bodyMedium" color="onSurfaceVariant" style={styles.texts}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function RequestTerms({ request }: { request: ShareRequest }) {
+  const { kind, accessLevel, accessExpiresAt, expiresAt } = request;
+  const timeUntil = useTimeUntil(expiresAt);
+  return (
+    <View style={styles.terms}>
+      {kind === 'transfer' ? (
+        <TermLine icon="account-arrow-right-outline" text={t('sharing.requests.transfer')} />
+      ) : (
+        <>
+          <TermLine
+            icon={accessLevel === 'view' ? 'eye-outline' : 'toggle-switch-outline'}
+            text={t(`sharing.terms.levels.${accessLevel}`)}
+          />
+          <TermLine
+            icon="calendar-clock-outline"
+            text={
+              accessExpiresAt === null
+                ? t('sharing.requests.noEnd')
+                : t('sharing.requests.accessEnd', { time: formatDateTime(accessExpiresAt) })
+            }
+          />
+        </>
+      )}
+      <TermLine icon="clock-outline" text={t('sharing.requests.requestExpiry', { timeUntil })} />
+    </View>
+  );
+}
+
+interface RequestCardProps {
+  request: ShareRequest;
+  direction: RequestDirection;
+  onAccepted: (request: ShareRequest) => void;
+}
+
+export function RequestCard({ request, direction, onAccepted }: RequestCardProps) {
+  const email = direction === 'incoming' ? request.fromEmail : request.toEmail;
+  return (
+    <Card role="group" aria-label={email}>
+      <View accessible style={styles.party}>
+        <Avatar email={email} />
+        <View style={styles.texts}>
+          <Text weight="medium">{email}</Text>
+          <Text variant="bodyMedium" color="onSurfaceVariant">
+            {t(`sharing.requests.offers.${direction}.${request.kind}`)}
+          </Text>
+        </View>
+      </View>
+      <DeviceNames names={listRequestedNames(request.nodes)} />
+      <RequestTerms request={request} />
+      {direction === 'incoming' ? (
+        <ButtonRow>
+          <DecisionButton request={request} decision="decline" variant="tonal" />
+          <DecisionButton request={request} decision="accept" onDecided={onAccepted} />
+        </ButtonRow>
+      ) : (
+        <DecisionButton request={request} decision="cancel" variant="tonal" />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  party: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  expandButton: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+  terms: { gap: spacing.sm, marginBottom: spacing.xs },
+  termLine: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,42 @@
+import { PARAM_TYPES, SERVICE_TYPES, type Node } from '@sdc/contracts';
+import { router } from 'expo-router';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { t } from '../../i18n';
+import { useNode } from '../../services';
+import { Button, Notice } from '../../ui';
+import { getNodeHref } from '../node-routing';
+
+function countSchedules({ services }: Node): number {
+  const service = services.find(({ type }) => type === SERVICE_TYPES.schedule);
+  const schedules = service?.params.find(({ type }) => type === PARAM_TYPES.schedules)?.value;
+  return Array.isArray(schedules) ? schedules.length : 0;
+}
+
+interface ScheduleReminderProps {
+  nodeId: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Links to the node's schedules, if it has any, since they outlive their author's access. */
+export function ScheduleReminder({ nodeId, style }: ScheduleReminderProps) {
+  const node = useNode(nodeId);
+  const count = node ? countSchedules(node) : 0;
+  if (!node || count === 0) return null;
+
+  return (
+    <Notice
+      icon="calendar-clock-outline"
+      title={t('sharing.schedules.title', { name: node.name, count })}
+      message={t('sharing.schedules.message')}
+      style={style}
+      action={
+        <Button
+          variant="text"
+          size="small"
+          label={t('sharing.schedules.review')}
+          onPress={() => router.navigate(getNodeHref(nodeId, 'schedules'))}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { SnapshotGate } from './snapshot-gate';

@@ -1,0 +1,92 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { ListCardSegment } from './card';
+import { Section } from './section';
+import { useColumnStyle } from './use-column-style';
+
+const ESTIMATED_ROW_HEIGHT = 68;
+
+export interface CardListSection<Item> {
+  /** Must be unique in the list. */
+  title?: string;
+  items: readonly Item[];
+}
+
+type Row<Item> =
+  | { type: 'title'; key: string; title: string }
+  | { type: 'item'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+function buildRows<Item extends { id: string }>({ title, items }: CardListSection<Item>) {
+  const rows = items.map<Row<Item>>((item, index) => ({
+    type: 'item',
+    key: `item:${item.id}`,
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+  if (title !== undefined) rows.unshift({ type: 'title', key: `title:${title}`, title });
+  return rows;
+}
+
+interface CardListProps<Item> {
+  sections: readonly CardListSection<Item>[];
+  renderItem: (item: Item) => ReactNode;
+  /** State that `renderItem` reads besides its item. A change renders the visible rows again. */
+  extraData?: unknown;
+  footer?: ReactElement | null;
+  onEndReached?: () => void;
+  /** Keeps the visible rows in position when rows are inserted above them. */
+  isAnchored?: boolean;
+}
+
+/** A virtualized list in which each section looks like a `ListCard`. */
+export function CardList<Item extends { id: string }>({
+  sections,
+  renderItem,
+  footer,
+  isAnchored = false,
+  ...listProps
+}: CardListProps<Item>) {
+  const columnStyle = useColumnStyle();
+  const rows = useMemo(() => sections.flatMap(buildRows), [sections]);
+
+  function renderRow({ item: row }: { item: Row<Item> }) {
+    return row.type === 'title' ? (
+      <View style={styles.title}>
+        <Section title={row.title} />
+      </View>
+    ) : (
+      <View style={row.isLast && styles.lastRow}>
+        <ListCardSegment isFirst={row.isFirst} isLast={row.isLast}>
+          {renderItem(row.item)}
+        </ListCardSegment>
+      </View>
+    );
+  }
+
+  return (
+    <LegendList
+      {...listProps}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      recycleItems={false}
+      maintainVisibleContentPosition={{ data: isAnchored }}
+      // In a browser, LegendList would pass this property to a DOM element.
+      {...(Platform.OS !== 'web' && { keyboardShouldPersistTaps: 'handled' })}
+      contentContainerStyle={columnStyle}
+      ListFooterComponent={footer}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  title: { paddingBottom: spacing.sm },
+  lastRow: { paddingBottom: spacing.md },
+});

@@ -1,5 +1,4 @@
 import { EVENT_CLOSE_CODES } from '@sdc/contracts';
-import { execa } from 'execa';
 import getPort from 'get-port';
 import { expect, it, onTestFinished } from 'vitest';
 import { createLogger } from '../../src/infrastructure/logger';
@@ -8,6 +7,7 @@ import { busInterruptionChannel, defineChannel } from '../../src/realtime/event-
 import { startServer } from '../../src/start-server';
 import { connectEventClient } from '../support/event-client';
 import { FakeNotifier } from '../support/fake-notifier';
+import { startRedisServer } from '../support/redis-server';
 import { insertUsers, shareNodes } from '../support/sharing-fixtures';
 import { generateSchemaName, TEST_DATABASE_URL } from '../support/test-database';
 import { createTestNode } from '../support/test-node';
@@ -16,20 +16,6 @@ import { startTestServer } from '../support/test-server';
 const WAIT_OPTIONS = { timeout: 30_000 };
 const HOST = '127.0.0.1';
 const channel = defineChannel<unknown>('test');
-
-async function startRedisServer(port: number) {
-  const options = ['--bind', HOST, '--port', String(port), '--save', ''];
-  const subprocess = execa('redis-server', options, { reject: false });
-  let output = '';
-  subprocess.stdout.on('data', (chunk) => (output += chunk));
-  async function stopServer() {
-    subprocess.kill('SIGKILL');
-    await subprocess;
-  }
-  onTestFinished(stopServer);
-  await expect.poll(() => output, WAIT_OPTIONS).toContain('Ready to accept connections');
-  return stopServer;
-}
 
 async function connectProcess(port: number, namespace: string) {
   const bus = await connectEventBus({

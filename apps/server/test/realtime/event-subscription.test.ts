@@ -1,10 +1,11 @@
 import { setImmediate as waitForImmediate } from 'node:timers/promises';
-import type { Node, Notification, ServerEvent } from '@sdc/contracts';
+import type { Node, Notification, ParamWrite, ServerEvent } from '@sdc/contracts';
 import { describe, expect, it, vi } from 'vitest';
 import { createLogger } from '../../src/infrastructure/logger';
 import { nodesChangedChannel } from '../../src/modules/nodes/node-channels';
 import type { NodeView } from '../../src/modules/nodes/node-views.service';
 import { reportsCommittedChannel } from '../../src/modules/reports/report-channels';
+import { writesSettledChannel } from '../../src/modules/writes/write-channels';
 import { EventRouter } from '../../src/realtime/event-router';
 import type { EventSocket } from '../../src/realtime/event-socket';
 import {
@@ -166,10 +167,12 @@ describe('changes', () => {
     expect(sentEvents).toEqual(['report 3', 'update 3']);
   });
 
-  it('never sends a report of another ownership', async () => {
-    const { publishReports, sentEvents } = await startLoadedSubscription();
+  it('never sends a report or a write of another ownership', async () => {
+    const { eventBus, publishReports, sentEvents } = await startLoadedSubscription();
+    const write = { nodeId, userId } as ParamWrite;
 
     publishReports([2], 2);
+    eventBus.publishMessage(writesSettledChannel, [{ ownershipId: 2, write }]);
 
     expect(sentEvents).toEqual([]);
   });

@@ -11,15 +11,16 @@ type RequestOptions = Omit<NewShareRequest, 'nodeIds' | 'toEmail'>;
 
 const passwordHash = hashPassword(TEST_PASSWORD);
 
-/** Each request gets a new access token, so the session keeps working when the clock jumps. */
+/** The session never expires and each request gets a new access token, so the clock may jump. */
 export async function insertSession(
   server: TestServer,
   { id, email }: { id: string; email: string },
 ) {
   const createdAt = new Date(server.clock.getTimeMs());
+  const lastUsedAt = new Date('2200-01-01');
   const session = await server.database
     .insertInto('sessions')
-    .values({ userId: id, refreshTokenHash: randomBytes(32), createdAt, lastUsedAt: createdAt })
+    .values({ userId: id, refreshTokenHash: randomBytes(32), createdAt, lastUsedAt })
     .returning('id')
     .executeTakeFirstOrThrow();
   const codec = new AccessTokenCodec(server.config.appSecret, server.clock);

@@ -78,11 +78,12 @@ describe('node view', () => {
 
 describe('names and rooms', () => {
   it('writes a new device name to the node, and keeps it when the node forgets it', async () => {
-    const { node, ownerApi } = await fixture.addNode();
+    const config = { ...LIGHT_CONFIG, info: { name: 'Acme Bulb' } };
+    const { node, ownerApi } = await fixture.addNode({ config });
     await ownerApi.updateNode({ devices: [{ name: 'Light', displayName: ' Desk  lamp ' }] });
     await waitUntil(async () => expect(await ownerApi.getValue('Name')).toBe('Desk lamp'));
 
-    await node.publishBootMessages();
+    await node.publishBootMessages(config);
     const expectedNames = {
       name: 'Desk lamp',
       devices: [{ name: 'Light', displayName: 'Desk lamp' }],

@@ -25,10 +25,16 @@ function findReportedName(params: Param[]): string | undefined {
   return name === '' ? undefined : name;
 }
 
-function getDefaultNodeName(config: NodeConfig, devices: Device[]): string {
-  const firstDeviceName = devices[0]?.displayName;
-  const onlyDeviceName = devices.length === 1 ? firstDeviceName : undefined;
-  const names = [config.name, onlyDeviceName, config.type, firstDeviceName];
+function getDefaultNodeName({ config, deviceNames }: OwnedNode, devices: Device[]): string {
+  const [firstDevice] = devices;
+  const onlyDevice = devices.length === 1 ? firstDevice : undefined;
+  const names = [
+    onlyDevice && new Map(deviceNames).get(onlyDevice.name),
+    config.name,
+    onlyDevice?.displayName,
+    config.type,
+    firstDevice?.displayName,
+  ];
   return names.find(Boolean) ?? UNCONFIGURED_NODE_NAME;
 }
 
@@ -64,7 +70,7 @@ export function buildNodeContent(node: OwnedNode, { canManage }: { canManage: bo
       devices.push({ nodeId, name, displayName, type, primaryParam, attributes, params });
     }
   }
-  return { name: node.name ?? getDefaultNodeName(config, devices), devices, services };
+  return { name: node.name ?? getDefaultNodeName(node, devices), devices, services };
 }
 
 function listCurrentShares(node: UserNode, currentTimeMs: number): Share[] {

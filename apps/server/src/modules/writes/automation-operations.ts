@@ -142,5 +142,5 @@ export function prepareAutomationWrite(write: AutomationWrite) {
     return operation;
   });
   if (!confirmation.isAppliedOnDelivery) confirmation.resultParamKeys.push(param.key);
-  return { value: operations, confirmation };
+  return { value: operations, confirmation, activityValue };
 }

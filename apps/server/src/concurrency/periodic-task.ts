@@ -4,11 +4,13 @@ import type { Infrastructure } from '../infrastructure/infrastructure';
 interface PeriodicTaskOptions extends Pick<Infrastructure, 'clock' | 'logger'> {
   name: string;
   intervalMs: number;
-  runTask: () => Promise<void>;
+  /** `stopSignal` lets a long run end early at shutdown. */
+  runTask: (stopSignal: AbortSignal) => Promise<void>;
 }
 
 /** Runs a task at an interval and on request, never concurrently. A failed run is logged. */
 export class PeriodicTask {
+  private readonly stopController = new AbortController();
   private timer: Timer | null = null;
   private activeRun: Promise<void> | null = null;
   private isRunRequested = false;
@@ -33,6 +35,7 @@ export class PeriodicTask {
   }
 
   async stop(): Promise<void> {
+    this.stopController.abort();
     this.timer?.cancel();
     this.timer = null;
     this.isRunRequested = false;
@@ -43,7 +46,7 @@ export class PeriodicTask {
     const { name, logger, runTask } = this.options;
     while (this.isRunRequested) {
       this.isRunRequested = false;
-      await runTask().catch((error: unknown) => {
+      await runTask(this.stopController.signal).catch((error: unknown) => {
         logger.warn({ err: error, task: name }, 'Periodic task failed');
       });
     }

@@ -55,6 +55,9 @@ const isSameSample = sql`
   (stored.ownership_id, stored.param_key, stored.time_us)
     = (owned.ownership_id, owned.param_key, owned.time_us)`;
 
+/** A backlog that exceeded the statement timeout once would exceed it on every later run. */
+const disableStatementTimeout = sql`set local statement_timeout = 0`;
+
 /** Maintains the invariant that the aggregates count each sample before the watermark once. */
 export class HistoryStorageRepository {
   constructor(private readonly database: Database) {}
@@ -136,6 +139,7 @@ export class HistoryStorageRepository {
   }
 
   async deleteOwnershipSamples(ownershipId: number): Promise<void> {
+    await disableStatementTimeout.execute(this.database);
     await this.database
       .deleteFrom('historySamples')
       .where('ownershipId', '=', ownershipId)
@@ -146,10 +150,9 @@ export class HistoryStorageRepository {
     return transaction.selectFrom('historyWatermark').selectAll();
   }
 
-  /** A backlog that exceeded the statement timeout once would exceed it on every later run. */
   private runWithoutTimeout(execute: (transaction: Database) => Promise<void>): Promise<void> {
     return this.database.transaction().execute(async (transaction) => {
-      await sql`set local statement_timeout = 0`.execute(transaction);
+      await disableStatementTimeout.execute(transaction);
       await execute(transaction);
     });
   }

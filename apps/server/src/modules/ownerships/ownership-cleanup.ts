@@ -11,9 +11,10 @@ export type OwnershipCleanup = PeriodicTask;
  * millions of rows, so it is separate from the transaction that locks the node.
  */
 export function createOwnershipCleanup({ database, clock, logger }: Infrastructure) {
-  async function runTask(): Promise<void> {
+  async function runTask(stopSignal: AbortSignal): Promise<void> {
     const currentTime = new Date(clock.getTimeMs());
     for (const id of await new OwnershipRepository(database).listUnrestorableIds(currentTime)) {
+      if (stopSignal.aborted) return;
       await database.transaction().execute(async (transaction) => {
         const isDeleted = await new OwnershipRepository(transaction).deleteEndedOwnership(id);
         if (isDeleted) await deleteOwnershipSamples(transaction, id);

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { isNodeActionAllowed } from '../../services';
 import { ListCard, Screen, Section, spacing } from '../../ui';
+import { MaintenanceSection, TimeZoneSection } from '../maintenance';
 import { NodeGuard } from '../node-routing';
 import { ChangeWifiRow } from './change-wifi-row';
 import { EndAccessRow, type EndAccessRowProps } from './end-access-row';
@@ -30,7 +31,9 @@ function NodeDetail({ node, onCloseMessageChange }: EndAccessRowProps) {
           <OfflineAlertRow node={node} />
         </ListCard>
       </Section>
+      <TimeZoneSection node={node} />
       <NodeFacts node={node} />
+      <MaintenanceSection node={node} />
       <ListCard style={styles.endAccess}>
         <EndAccessRow node={node} onCloseMessageChange={onCloseMessageChange} />
       </ListCard>

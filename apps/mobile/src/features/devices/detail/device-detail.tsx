@@ -4,6 +4,7 @@ import { t } from '../../../i18n';
 import { isNodeActionAllowed } from '../../../services';
 import { Card, ListCard, Notice, spacing } from '../../../ui';
 import { ConnectedParamControl, ValueGrid } from '../../controls';
+import { HistoryCard } from '../../history';
 import { NameRow, RoomRow, SchedulesRow } from '../../nodes';
 import { DeviceHero } from './device-hero';
 import { groupParamsBySection } from './param-sections';
@@ -27,6 +28,7 @@ export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
         </Card>
       )}
       <ValueGrid params={valueParams} attributes={device.attributes} />
+      <HistoryCard device={device} />
       <ListCard dividerInset="icon">
         <SchedulesRow nodeId={node.id} />
         {canManage && <NameRow node={node} device={device} />}

@@ -15,11 +15,12 @@ import { findByName } from '@sdc/mobile/src/services/nodes/node-selectors';
 type Entry = Scene | Schedule;
 
 function applyOperation(entries: Entry[], request: SceneOperation | ScheduleOperation): Entry[] {
-  if (request.operation === 'add') {
-    const { operation, ...entry } = request;
-    return [...entries, 'triggers' in entry ? { ...entry, enabled: true } : entry];
-  }
   const { operation, ...fields } = request;
+  const isListed = entries.some((entry) => entry.id === fields.id);
+  // The firmware adds the entry of an edit with an unknown id, which must then have all fields.
+  if (!isListed && (operation === 'add' || operation === 'edit')) {
+    return [...entries, ('triggers' in fields ? { ...fields, enabled: true } : fields) as Entry];
+  }
   if (operation === 'remove') return entries.filter((entry) => entry.id !== fields.id);
   const isToggle = operation === 'enable' || operation === 'disable';
   const changes = isToggle ? { enabled: operation === 'enable' } : fields;

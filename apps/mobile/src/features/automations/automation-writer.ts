@@ -47,15 +47,27 @@ function normalizeAction(node: Node, action: ParamValues): ParamValues {
   );
 }
 
-/**
- * Returns no operation if `node` already has `fields`. A new entry is also sent as `edit`, which the
- * firmware treats as `add` and, unlike `add`, accepts again after a lost confirmation.
- */
+/** Returns no operation if `node` already has `fields`. */
 export function planSave(node: Node, key: EntryKey, fields: EntryFields): Operation[] {
-  const changes = selectChangedFields(findEntry(node, key), fields);
+  const entry = findEntry(node, key);
+  const changes = selectChangedFields(entry, fields);
   if (Object.keys(changes).length === 0) return [];
   if (changes.action) changes.action = normalizeAction(node, changes.action);
-  return [{ id: key.id, operation: 'edit', ...changes }];
+  const { name, action } = changes;
+  return entry === undefined && name !== undefined && action
+    ? [{ id: key.id, operation: 'add', ...changes, name, action }]
+    : [{ id: key.id, operation: 'edit', ...changes }];
+}
+
+/**
+ * A node whose confirmation was lost already has the entry and ignores a second `add`. It accepts
+ * `edit` in either case, and adds the entry if the id is unknown.
+ */
+export function createRetryPlanner(planOperations: OperationPlanner): OperationPlanner {
+  return (node) =>
+    planOperations(node).map((item) =>
+      item.operation === 'add' ? { ...item, operation: 'edit' } : item,
+    );
 }
 
 export function planRemoval(node: Node, key: EntryKey): Operation[] {

@@ -107,8 +107,8 @@ export function EditorScreen<Input extends FieldValues, Output>({
           entryKey={entryKey}
           name={storedName || t('automations.unnamed')}
           planOperations={planDeletion}
-          onDeleted={() => finishEditing(t(`automations.deleted.${kind}`))}
-          onClose={() => setPhase('editing')}
+          onFinish={finishEditing}
+          onCancel={() => setPhase('editing')}
         />
       )}
       <LeaveGuard

@@ -43,8 +43,9 @@ interface DeleteDialogProps {
   entryKey: EntryKey;
   name: string;
   planOperations: OperationPlanner;
-  onDeleted: () => void;
-  onClose: () => void;
+  /** Called once the entry has left at least one node, with a `message` if it has left all. */
+  onFinish: (message?: string) => void;
+  onCancel: () => void;
 }
 
 /** Asks for confirmation, and then shows the result per node unless all succeed. */
@@ -52,21 +53,22 @@ export function DeleteDialog({
   entryKey,
   name,
   planOperations,
-  onDeleted,
-  onClose,
+  onFinish,
+  onCancel,
 }: DeleteDialogProps) {
-  const writes = useNodeWrites(entryKey, onDeleted);
+  const writes = useNodeWrites(entryKey, () => onFinish(t(`automations.deleted.${entryKey.kind}`)));
+  const closeDialog = writes.counts.successCount > 0 ? () => onFinish() : onCancel;
   return (
     <Dialog
       title={t('automations.delete.title', { name })}
-      onClose={onClose}
+      onClose={closeDialog}
       actions={
         <ButtonRow>
           <Button
             variant="tonal"
             label={writes.hasFailed ? t('common.done') : t('common.cancel')}
             disabled={writes.isPending}
-            onPress={onClose}
+            onPress={closeDialog}
           />
           <Button
             variant="destructive"

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../services';
 import type { AutomationFailure } from './automation-failure';
 import type { EntryKey } from './automation-list';
-import { writeOperations, type OperationPlanner } from './automation-writer';
+import { createRetryPlanner, writeOperations, type OperationPlanner } from './automation-writer';
 
 export interface NodeResult {
   nodeId: string;
@@ -33,7 +33,8 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
     if (succeededAttempt) handleSuccess();
   }, [succeededAttempt]);
 
-  async function writeNode(nodeId: string, planOperations: OperationPlanner) {
+  async function writeNode(nodeId: string, { planOperations, hasFailed: isRetry }: Attempt) {
+    const planner = isRetry ? createRetryPlanner(planOperations) : planOperations;
     const setOutcome = (outcome: NodeResult['outcome']) =>
       setAttempt((current) => {
         if (current?.planOperations !== planOperations) return current;
@@ -43,9 +44,7 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
         return { planOperations, hasFailed, results: current.results.map(updateResult) };
       });
     setOutcome('pending');
-    setOutcome(
-      (await writeOperations(nodeStore, { ...key, nodeId }, planOperations)) ?? 'succeeded',
-    );
+    setOutcome((await writeOperations(nodeStore, { ...key, nodeId }, planner)) ?? 'succeeded');
   }
 
   return {
@@ -58,12 +57,13 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
       const newResults = [...nodeStore.state.getState().nodesById.values()]
         .filter((node) => planOperations(node).length > 0)
         .map(({ id, name }): NodeResult => ({ nodeId: id, nodeName: name, outcome: 'pending' }));
-      setAttempt({ planOperations, results: newResults, hasFailed: false });
-      for (const { nodeId } of newResults) void writeNode(nodeId, planOperations);
+      const newAttempt = { planOperations, results: newResults, hasFailed: false };
+      setAttempt(newAttempt);
+      for (const { nodeId } of newResults) void writeNode(nodeId, newAttempt);
     },
     retryFailedWrites: () => {
       if (attempt === null) return;
-      for (const { nodeId } of failedResults) void writeNode(nodeId, attempt.planOperations);
+      for (const { nodeId } of failedResults) void writeNode(nodeId, attempt);
     },
     clearResults: () => setAttempt(null),
   };

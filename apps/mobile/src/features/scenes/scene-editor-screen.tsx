@@ -29,7 +29,7 @@ function SceneForm({ scene }: { scene: Scene | undefined }) {
   const [id] = useState(() => scene?.id ?? generateEntryId(services));
   const entryKey: EntryKey = { kind: 'scene', id };
   const name = scene?.names[0] ?? '';
-  const form = useForm({
+  const form = useForm<z.infer<typeof sceneFormSchema>>({
     resolver: zodResolver(sceneFormSchema),
     defaultValues: { name, actions: scene?.actions ?? [] },
   });

@@ -1,0 +1,190 @@
+import { buildLightNode } from '@sdc/dev/fakes/node-builders';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { HistoryCard } from '../../src/features/history';
+import { REPORT_REFRESH_DELAY_MS } from '../../src/features/history/history-query';
+import { buildSeries, getValueExtent, listStateSpans } from '../../src/features/history/series';
+import { getReading, moveCursor } from '../../src/features/history/series-cursor';
+import { describeReading, summarizeSeries } from '../../src/features/history/series-text';
+import { useDevice } from '../../src/services';
+import { advanceTimers } from '../support/advance-timers';
+import { fc } from '../support/fast-check';
+import { renderWithServices } from '../support/render-with-services';
+import { pressButton, pressControl } from '../support/user-actions';
+
+const MINUTE_MS = 60_000;
+const END_MINUTE = 1000;
+const [POWER, BRIGHTNESS] = buildLightNode().devices[0].params;
+
+function formatMinute(minute) {
+  return new Date(minute * MINUTE_MS).toISOString();
+}
+
+function buildInterval([startMinute, endMinute]) {
+  return { startTime: formatMinute(startMinute), endTime: formatMinute(endMinute) };
+}
+
+function createSeries({ samples, gaps = [], previousValue = null, isStepped = true }) {
+  const points = samples.map(([minute, value, aggregateFields]) => ({
+    timestamp: formatMinute(minute),
+    value,
+    min: value,
+    max: value,
+    ...aggregateFields,
+  }));
+  const history = { points, previousValue, offlineIntervals: gaps.map(buildInterval) };
+  return buildSeries(history, buildInterval([0, END_MINUTE]), isStepped);
+}
+
+function describeMinute(series, minute, param = BRIGHTNESS) {
+  return describeReading(getReading(series, minute * MINUTE_MS), param);
+}
+
+function generateAscendingNumbers(max) {
+  return fc
+    .uniqueArray(fc.nat(max))
+    .map((numbers) => numbers.sort((first, second) => first - second));
+}
+
+const seriesInputArbitrary = fc.record({
+  samples: generateAscendingNumbers(END_MINUTE / 5).chain((indexes) =>
+    fc.tuple(...indexes.map((index) => fc.tuple(fc.constant(index * 5), fc.nat(100)))),
+  ),
+  gaps: generateAscendingNumbers(END_MINUTE / 10).map((edges) =>
+    edges.flatMap((edge, index) => (index % 2 === 1 ? [[edges[index - 1] * 10, edge * 10]] : [])),
+  ),
+  previousValue: fc.option(fc.nat(100)),
+  isStepped: fc.boolean(),
+});
+
+describe('chart segments', () => {
+  it('ascend in time and never cross an offline interval', () => {
+    fc.assert(
+      fc.property(seriesInputArbitrary, (input) => {
+        const { segments } = createSeries(input);
+        const times = segments.flat().map(({ timeMs }) => timeMs);
+        expect(times).toEqual([...times].sort((first, second) => first - second));
+        for (const points of segments.filter(({ length }) => length > 1)) {
+          const [startMinute, endMinute] = [points[0], points.at(-1)].map(
+            ({ timeMs }) => timeMs / MINUTE_MS,
+          );
+          expect(input.gaps.filter((gap) => startMinute < gap[1] && gap[0] < endMinute)).toEqual(
+            [],
+          );
+        }
+      }),
+    );
+  });
+
+  it('let the keyboard reach every sample, with its own value', () => {
+    fc.assert(
+      fc.property(seriesInputArbitrary, (input) => {
+        const series = createSeries(input);
+        for (const [minute, value] of input.samples) {
+          expect(moveCursor(series, minute * MINUTE_MS + 1, -1)).toBe(minute * MINUTE_MS);
+          expect(describeMinute(series, minute)).toBe(`${value}%`);
+        }
+      }),
+    );
+  });
+
+  it('hold a setting until its next change, except while the node is offline', () => {
+    const series = createSeries({ previousValue: 10, samples: [[100, 80]], gaps: [[400, 600]] });
+    const readings = [99, 399, 500, 700].map((minute) => describeMinute(series, minute));
+    expect(readings).toEqual(['10%', '80%', 'Offline', '80%']);
+  });
+
+  it('invent no measurement before the first one or after a gap', () => {
+    const series = createSeries({
+      samples: [
+        [100, 20],
+        [900, 30],
+      ],
+      gaps: [[400, 600]],
+      isStepped: false,
+    });
+    const readings = [50, 700, 895].map((minute) => describeMinute(series, minute));
+    expect(readings).toEqual(['No reading', 'No reading', '30%']);
+  });
+
+  it('keep the spike of a combined point and then hold its last value', () => {
+    const series = createSeries({ samples: [[100, 47.3, { min: 5, max: 100, last: 20 }]] });
+    expect(getValueExtent(series)).toEqual([5, 100]);
+    expect(describeMinute(series, 101)).toBe('20% (5% to 100%)');
+    expect(describeMinute(series, 500)).toBe('20%');
+  });
+
+  it('merge repeated states into a timeline and total them', () => {
+    const series = createSeries({
+      previousValue: 0,
+      samples: [
+        [100, 1],
+        [150, 1],
+        [190, 0],
+      ],
+      gaps: [[940, 1000]],
+    });
+    const spans = listStateSpans(series).map(({ state, endMs }) => [state, endMs / MINUTE_MS]);
+    expect(spans).toEqual([
+      ['off', 100],
+      ['on', 190],
+      ['off', 940],
+    ]);
+    expect(summarizeSeries(series, POWER)).toEqual(['On for 1 h 30 min', 'Offline for 1 h']);
+  });
+});
+
+describe('HistoryCard', () => {
+  const node = buildLightNode();
+
+  function LiveHistoryCard() {
+    return <HistoryCard device={useDevice({ nodeId: node.id, deviceName: 'Light' })} />;
+  }
+
+  async function renderCard(getHistory) {
+    const result = await renderWithServices(<LiveHistoryCard />, {
+      nodes: [node],
+      overrideServices: () => ({ historyService: { getHistory } }),
+    });
+    const card = screen.getByLabelText('History');
+    const [chartArea] = card.findAll(({ props }) => props.onLayout);
+    fireEvent(chartArea, 'layout', { nativeEvent: { layout: { width: 326 } } });
+    await advanceTimers(10);
+    return result;
+  }
+
+  it('shows the chosen param and refreshes once for a burst of reports', async () => {
+    const getHistory = jest
+      .fn()
+      .mockResolvedValue({ points: [], previousValue: 50, offlineIntervals: [] });
+    const { account } = await renderCard(getHistory);
+    await pressButton('History, Power');
+    await pressControl('radio', 'Brightness');
+    await advanceTimers(10);
+    expect(screen.getByRole('slider')).toHaveAccessibleName(
+      'History of Brightness over the last day. Low 50%. High 50%',
+    );
+
+    getHistory
+      .mockClear()
+      .mockResolvedValue({ points: [], previousValue: 70, offlineIntervals: [] });
+    for (const Brightness of [60, 65, 70]) {
+      act(() => account.reportValues(node.id, { Light: { Brightness } }));
+      await advanceTimers(200);
+    }
+    await advanceTimers(3 * REPORT_REFRESH_DELAY_MS);
+    expect(getHistory).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('High 70%')).toBeOnTheScreen();
+  });
+
+  it('offers a retry after a failure, and explains an empty period', async () => {
+    await renderCard(
+      jest
+        .fn()
+        .mockRejectedValueOnce(new Error('Request failed'))
+        .mockResolvedValue({ points: [], previousValue: null, offlineIntervals: [] }),
+    );
+    await pressButton('Retry');
+    await advanceTimers(10);
+    expect(screen.getByText(/No readings in this period/)).toBeOnTheScreen();
+  });
+});

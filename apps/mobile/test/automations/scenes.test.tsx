@@ -1,0 +1,131 @@
+import { PARAM_WRITE_TIMEOUT_MS } from '@sdc/contracts';
+import {
+  buildDevice,
+  buildLightNode,
+  buildNode,
+  buildSharedFields,
+} from '@sdc/dev/fakes/node-builders';
+import { buildParam } from '@sdc/dev/fakes/param-builders';
+import { buildSceneService } from '@sdc/dev/fakes/service-builders';
+import { act, screen } from '@testing-library/react-native';
+import { advanceTimers } from '../support/advance-timers';
+import { renderApp } from '../support/render-with-services';
+import { fillFields, pressButton, pressControl } from '../support/user-actions';
+
+const EVENING = { id: 'b1', name: 'Evening', action: { Light: { Brightness: 10 } } };
+
+function buildSceneNode(name, scenes, fields) {
+  return buildLightNode({ id: name, name, services: [buildSceneService(scenes)], ...fields });
+}
+
+function renderScenes(nodes) {
+  return renderApp({ nodes, initialUrl: '/scenes' });
+}
+
+function groupOperationsByNode({ receivedWrites }) {
+  return Object.fromEntries(receivedWrites.map(({ nodeId, value }) => [nodeId, value]));
+}
+
+it('makes a scene from the current state, with only the power of a device that is off', async () => {
+  const fullList = Array.from({ length: 10 }, (_, index) => ({ ...EVENING, id: `b${index}` }));
+  const { writes } = await renderScenes([
+    buildSceneNode('Desk', [], { power: true, brightness: 150 }),
+    buildSceneNode('Hall', [], { power: false }),
+    buildSceneNode('Porch', fullList),
+    buildSceneNode('Shed', [], { services: [] }),
+  ]);
+  await pressButton('New scene');
+  await pressButton('Save');
+  expect(screen.getByText('Choose at least one device')).toBeOnTheScreen();
+  await fillFields({ Name: 'Reading' });
+  await pressButton('Choose devices');
+  expect(screen.getByRole('checkbox', { name: /at most 10 scenes/ })).toBeDisabled();
+  expect(screen.getByRole('checkbox', { name: /doesn't support scenes/ })).toBeDisabled();
+  await pressControl('checkbox', 'Select all');
+  await pressButton('Done');
+  await pressButton('Save');
+
+  const fields = { id: writes.receivedWrites[0].value[0].id, operation: 'add', name: 'Reading' };
+  expect(groupOperationsByNode(writes)).toEqual({
+    Desk: [{ ...fields, action: { Light: { Power: true, Brightness: 100 } } }],
+    Hall: [{ ...fields, action: { Light: { Power: false } } }],
+  });
+  expect(screen.getByText('Desk: On, 100% Hall: Off')).toBeOnTheScreen();
+});
+
+it('treats device and param names as opaque keys', async () => {
+  const devices = [buildDevice('__proto__', { params: [buildParam('constructor')] })];
+  const { writes } = await renderScenes([buildNode({ devices, services: [buildSceneService()] })]);
+  await pressButton('New scene');
+  await fillFields({ Name: 'Keys' });
+  await pressButton('Choose devices');
+  await pressControl('checkbox', '__proto__');
+  await pressButton('Done');
+  await pressButton('Save');
+  expect(JSON.stringify(writes.receivedWrites[0].value[0].action)).toBe(
+    '{"__proto__":{"constructor":false}}',
+  );
+  expect(screen.getByText('Scene saved')).toBeOnTheScreen();
+});
+
+it('writes only the nodes that an edit changes', async () => {
+  const { writes } = await renderScenes([
+    buildSceneNode('Desk', [EVENING]),
+    buildSceneNode('Hall', [EVENING], { online: false }),
+  ]);
+  await pressButton('Edit Evening');
+  await pressButton('Remove Desk');
+  await pressButton('Save');
+  expect(groupOperationsByNode(writes)).toEqual({ Desk: [{ id: 'b1', operation: 'remove' }] });
+  expect(screen.getByText('Hall: 10%')).toBeOnTheScreen();
+});
+
+it('retries an unconfirmed addition as an edit, which a node that stored it accepts too', async () => {
+  const { writes } = await renderScenes([
+    buildSceneNode('Desk', [EVENING]),
+    buildSceneNode('Hall', []),
+  ]);
+  writes.suspendAcknowledgements();
+  await pressButton('Edit Evening');
+  await pressButton('Choose devices');
+  await pressControl('checkbox', 'Hall');
+  await pressButton('Done');
+  await pressButton('Save');
+  await advanceTimers(PARAM_WRITE_TIMEOUT_MS);
+  expect(screen.getByRole('heading', { name: 'Not saved' })).toBeOnTheScreen();
+
+  await pressButton('Retry');
+  act(() => writes.settleWrite(writes.receivedWrites[1].id, 'applied'));
+  await advanceTimers(0);
+  expect(writes.receivedWrites.map(({ value }) => value[0].operation)).toEqual(['add', 'edit']);
+  expect(screen.getByText('Desk: 10% Hall: Off')).toBeOnTheScreen();
+});
+
+it('keeps a scene listed for the offline node from which it could not be deleted', async () => {
+  const { account } = await renderScenes([
+    buildSceneNode('Desk', [EVENING]),
+    buildSceneNode('Hall', [EVENING], { online: false }),
+  ]);
+  await pressButton('Edit Evening');
+  await pressButton('Delete scene');
+  await pressButton('Delete');
+  expect(screen.getByRole('listitem', { name: 'Desk' })).toHaveTextContent(/Deleted/);
+  expect(screen.getByRole('listitem', { name: 'Hall' })).toHaveTextContent(/Offline/);
+  await pressButton('Done');
+  expect(screen.getByText('Hall: 10%')).toBeOnTheScreen();
+
+  act(() => account.setNodeOnline('Hall', true));
+  await advanceTimers(200);
+  await pressButton('Edit Evening');
+  await pressButton('Delete scene');
+  await pressButton('Delete');
+  expect(screen.getByText('No scenes yet')).toBeOnTheScreen();
+});
+
+it('explains to a view-only user why a scene cannot be run or edited', async () => {
+  await renderScenes([
+    buildSceneNode('Desk', [EVENING], buildSharedFields({ accessLevel: 'view' })),
+  ]);
+  expect(screen.getByText(/you can't run or edit this scene/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Evening|New scene/ })).toBeNull();
+});

@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+export function createCredentials() {
+  return { email: `new-${randomUUID().slice(0, 8)}@example.com`, password: 'first-password-1' };
+}
+
+export function pressButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Screens under the current one stay in the document, so only visible fields are filled. */
+export async function fillFields(scope, textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await scope.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+  }
+}
+
+export async function startSignUp(page, { email, password }) {
+  await page.goto('/');
+  await pressButton(page, 'Sign up');
+  await expect(page.getByRole('heading', { name: 'Create your account' })).toBeVisible();
+  await fillFields(page, { 'E-mail': email, Password: password, 'Confirm password': password });
+  await pressButton(page, 'Sign up');
+  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
+}
+
+export async function submitSignIn(page, { email, password }) {
+  await expectSignInScreen(page);
+  await fillFields(page, { 'E-mail': email, Password: password });
+  await pressButton(page, 'Sign in');
+}
+
+export async function expectSignInScreen(page) {
+  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+}

@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const ES_MODULE_PACKAGE_PREFIXES = [
   '@expo',
   '@hookform',
@@ -19,6 +21,8 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/mock-native-modules.ts'],
+  // The d3 packages ship only .mjs files, which the preset does not transform.
+  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join('|')})`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

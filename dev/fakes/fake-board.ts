@@ -20,6 +20,7 @@ const CAPABILITIES: DeviceCapabilities = {
   securityPatchVersion: 0,
   requiresPop: true,
   canScanWifi: true,
+  canResetWifi: false,
   requiresClaim: false,
   associationMethod: 'secret',
 };

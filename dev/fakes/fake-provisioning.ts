@@ -48,6 +48,7 @@ export function createFakeProvisioning(
       initiateClaim: refuseUnusedRequest,
       verifyClaim: refuseUnusedRequest,
       submitChallengeResponse: refuseUnusedRequest,
+      removeNode: refuseUnusedRequest,
       createAssociation: ({ body }) =>
         body.method === 'secret'
           ? runRequest(() => ({ id: body.nodeId, nodeId: body.nodeId, status: 'pending' }))

@@ -4,6 +4,7 @@ import { createEmitter } from '@sdc/mobile/src/services/observable';
 import { createFixedPermission } from '@sdc/mobile/src/services/permissions/fixed-permission';
 import type { LifecycleEvent } from '@sdc/mobile/src/services/platform/app-platform';
 import { createAssociationStore } from '@sdc/mobile/src/services/provisioning/association-store';
+import { createClaimStore } from '@sdc/mobile/src/services/provisioning/claim-store';
 import { createSearchPrefixStore } from '@sdc/mobile/src/services/provisioning/search-prefix-store';
 import { createWifiCredentialStore } from '@sdc/mobile/src/services/provisioning/wifi-credential-store';
 import type { Services } from '@sdc/mobile/src/services/services';
@@ -60,9 +61,9 @@ export function createFakeServices({
     fileService: createFakeFileService(),
     analytics: { trackEvent: (event) => trackedEvents.push(event) },
     associationStore: createAssociationStore(sessionScope),
+    claimStore: createClaimStore(sessionScope),
     wifiCredentialStore: createWifiCredentialStore(createMemoryStorage(), sessionScope),
     searchPrefixStore: createSearchPrefixStore(createMemoryStorage()),
-    claimedDeviceNames: new Set<string>(),
     getRandomBytes: (byteCount) =>
       Uint8Array.from({ length: byteCount }, () => Math.random() * 256),
     transportPermissions: { ble: permission, softap: permission, openWifiSettings: null },

@@ -1,13 +1,13 @@
 import { base64 } from '@scure/base';
 import {
-  CONNECT_TIMEOUT_MS,
   ExclusiveRadio,
-  getRequestTimeoutMs,
   type RadioOperation,
 } from '@sdc/mobile/src/services/device-connector/radio-operation';
 import {
+  getRequestTimeoutMs,
   openSecureSession,
   ProvisioningError,
+  TIMEOUTS_MS,
   type DeviceConnector,
   type ProvisioningTransport,
 } from '@sdc/provisioning';
@@ -79,7 +79,7 @@ export function createSimulatorConnector(getServerUrl: () => string | null): Dev
         const { isOpen } = await operation.runCall(
           `connect(${name})`,
           () => callSimulator('connect', { connectionId, name, transport, joinedHotspot }),
-          { timeoutMs: CONNECT_TIMEOUT_MS, timeoutErrorCode: 'connection_timeout' },
+          { timeoutMs: TIMEOUTS_MS.connect, timeoutErrorCode: 'connection_timeout' },
         );
         if (!isOpen) {
           const message = `No such device: deviceName=${name}, transport=${transport}`;

@@ -1,12 +1,12 @@
 import {
   ChallengeMessageSchema,
   ChallengeMessageType,
-  ChallengeStatus,
 } from '@sdc/provisioning/messages/challenge_pb';
 import {
   MappingMessageSchema,
   MappingMessageType,
 } from '@sdc/provisioning/messages/user-mapping_pb';
+import { randomBytes } from 'node:crypto';
 import type { Flash } from '../board/flash';
 import { signChallenge } from '../board/node-keys';
 import type { UserMapping } from '../mqtt/cloud-session';
@@ -16,15 +16,21 @@ import {
   type EndpointHandler,
 } from './endpoint-handler';
 
+const ECDSA_SIGNATURE_BYTES = 71;
+
 export function createChallengeEndpoint(flash: Flash): EndpointHandler {
   return createEndpointHandler(ChallengeMessageSchema, ({ payload }) => {
     if (payload.case !== 'request') throwUnexpectedPayload(payload.case);
-    const type = ChallengeMessageType.RESPONSE;
-    if (!flash.credentials) return { type, status: ChallengeStatus.FAIL };
-
-    const { nodeId, privateKeyPem } = flash.credentials;
-    const signature = signChallenge(payload.value.challenge, privateKeyPem);
-    return { type, payload: { case: 'response' as const, value: { signature, nodeId } } };
+    const { credentials, macAddress } = flash;
+    // An unclaimed node signs too, with a key that no server knows.
+    const signature = credentials
+      ? signChallenge(payload.value.challenge, credentials.privateKeyPem)
+      : randomBytes(ECDSA_SIGNATURE_BYTES);
+    const nodeId = credentials?.nodeId ?? macAddress;
+    return {
+      type: ChallengeMessageType.RESPONSE,
+      payload: { case: 'response' as const, value: { signature, nodeId } },
+    };
   });
 }
 

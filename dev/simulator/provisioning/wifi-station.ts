@@ -19,6 +19,8 @@ export class WifiStation {
   status: StationStatus = { state: 'connecting' };
   /** False from `applyCredentials` until a reset. */
   acceptsCredentials = true;
+  /** The manager has failed, but goes on reporting `connecting`. */
+  private hasUnreportedFailure = false;
 
   constructor(
     private readonly context: BoardContext,
@@ -29,6 +31,7 @@ export class WifiStation {
   applyCredentials(credentials: WifiCredentials): boolean {
     if (!this.acceptsCredentials) return false;
     this.acceptsCredentials = false;
+    this.hasUnreportedFailure = false;
     this.context.flash.nvs.wifi = credentials;
     this.status = { state: 'connecting' };
     this.scheduleAttempts(this.context.flash.firmware.wifiAttemptCount);
@@ -39,7 +42,7 @@ export class WifiStation {
   resetAfterFailure(): boolean {
     const { flash } = this.context;
     if (this.acceptsCredentials) return flash.firmware.resetsAfterWifiFailure;
-    if (this.status.state !== 'failed') return false;
+    if (this.status.state !== 'failed' && !this.hasUnreportedFailure) return false;
     this.acceptsCredentials = true;
     flash.nvs.wifi = undefined;
     return true;
@@ -62,13 +65,21 @@ export class WifiStation {
         this.scheduleAttempts(attemptCount - 1);
       } else if (flash.firmware.resetsAfterWifiFailure) {
         this.resetAfterFailure();
+      } else if (flash.nvs.wifi?.password === '' && this.findNetwork()) {
+        // A security mismatch is none of the disconnect reasons that the manager reports.
+        this.status = { state: 'connecting' };
+        this.hasUnreportedFailure = true;
       }
     });
   }
 
+  private findNetwork(): SimulatedNetwork | undefined {
+    return this.context.networks.find(({ ssid }) => ssid === this.context.flash.nvs.wifi?.ssid);
+  }
+
   private attemptConnection(): boolean {
     const { wifi } = this.context.flash.nvs;
-    const network = this.context.networks.find(({ ssid }) => ssid === wifi?.ssid);
+    const network = this.findNetwork();
     if (!network || network.password !== wifi?.password) {
       this.status = { state: 'failed', reason: network ? 'authentication' : 'networkNotFound' };
       return false;

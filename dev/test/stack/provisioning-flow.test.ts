@@ -1,4 +1,4 @@
-import { parseQrPayload, provisioningMachine } from '@sdc/provisioning';
+import { parseQrPayload, provisioningMachine, selectPrompt } from '@sdc/provisioning';
 import { getRandomValues, randomBytes } from 'node:crypto';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { createActor, waitFor } from 'xstate';
@@ -19,8 +19,14 @@ beforeAll(async () => {
 
 afterAll(() => stack.stop());
 
-/** Runs the app's state machine over the dev entry's radio, and returns its final snapshot. */
-function runProvisioning(board) {
+const storedClaims = new Map();
+
+function buildCredentials(password = HOME_NETWORK.password) {
+  return { ssid: HOME_NETWORK.ssid, ssidBytes: Buffer.from(HOME_NETWORK.ssid), password };
+}
+
+/** Starts the app's state machine over the dev entry's radio. */
+function startProvisioning(board, credentials) {
   const doNothing = async () => undefined;
   const actor = createActor(provisioningMachine, {
     input: {
@@ -36,14 +42,22 @@ function runProvisioning(board) {
         saveAssociation: doNothing,
         removeAssociation: doNothing,
       },
-      claimedDeviceNames: new Set(),
+      claimStore: {
+        listClaims: async () => [...storedClaims.values()],
+        saveClaim: async (claim) => void storedClaims.set(claim.nodeId, claim),
+        removeClaim: async (nodeId) => void storedClaims.delete(nodeId),
+      },
       getRandomBytes: randomBytes,
       configureNode: doNothing,
       trackEvent: doNothing,
     },
   }).start();
-  const credentials = { ...HOME_NETWORK, ssidBytes: Buffer.from(HOME_NETWORK.ssid) };
   actor.send({ type: 'start', target: parseQrPayload(board.qrPayload), credentials });
+  return actor;
+}
+
+function runProvisioning(board) {
+  const actor = startProvisioning(board, buildCredentials());
   return waitFor(actor, (snapshot) => snapshot.matches('done') || snapshot.matches('failed'));
 }
 
@@ -69,6 +83,40 @@ it.concurrent.for([
     await expect
       .poll(() => board.getParamValue('Light', 'Brightness'), { timeout: 10_000 })
       .toBe(40);
+  },
+);
+
+it.concurrent.for(['esp-idf', 'arduino'])(
+  'leaves no node after a wrong password, and adds the %s board after an app restart',
+  async (profile, { expect }) => {
+    const board = await stack.simulator.addBoard({ profile });
+    const actor = startProvisioning(board, buildCredentials('mistyped'));
+    await waitFor(actor, selectPrompt);
+    actor.send({ type: 'cancel' });
+    await waitFor(actor, (snapshot) => snapshot.matches({ idle: 'ready' }));
+    const params = { nodeId: board.flash.credentials.nodeId };
+    await expect(user.api.getNode({ params })).rejects.toMatchObject({ status: 403 });
+
+    const snapshot = await runProvisioning(board);
+    expect(snapshot.context).toMatchObject({
+      error: null,
+      node: { id: params.nodeId, online: true },
+    });
+  },
+);
+
+it.concurrent.for([
+  ['scans', null, (snapshot) => selectPrompt(snapshot)?.networks.length > 0],
+  ['joins', buildCredentials(), (snapshot) => snapshot.matches('done')],
+])(
+  '%s after a failure that Arduino firmware reports as still connecting',
+  async ([_title, credentials, isFinished], { expect }) => {
+    const board = await stack.simulator.addBoard({ profile: 'arduino' });
+    const actor = startProvisioning(board, buildCredentials(''));
+    await waitFor(actor, (snapshot) => snapshot.matches('applying'));
+    actor.send({ type: 'cancel' });
+    actor.send({ type: 'start', target: parseQrPayload(board.qrPayload), credentials });
+    expect((await waitFor(actor, isFinished)).context.error).toBeNull();
   },
 );
 

@@ -62,6 +62,8 @@ export interface DeviceConnector {
    * aborts first; once it has resolved, `signal` has no effect.
    */
   openSession(target: ProvisioningTarget, signal: AbortSignal): Promise<SecureSession>;
+  /** Called once the device has joined Wi-Fi: from then on, `name` can only mean another device. */
+  clearCachedDevice?(name: string): void;
   /** Whether `openSession(target)` needs a tap: a browser's chooser or a hotspot prompt. */
   requiresUserGesture(target: ProvisioningTarget): boolean;
   /** Whether the server is unreachable while a session over `transport` is open. */

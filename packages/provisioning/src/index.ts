@@ -18,4 +18,4 @@ export type { WifiNetwork } from './protocol/wifi-networks';
 export * from './provisioning-error';
 export * from './qr-payload';
 export * from './security/open-secure-session';
-export { TIMEOUTS_MS } from './timing';
+export { getRequestTimeoutMs, TIMEOUTS_MS } from './timing';

@@ -1,5 +1,9 @@
+import type { DeviceEndpoint } from './device-connector';
+
 export const TIMEOUTS_MS = {
   connect: 20_000,
+  /** Includes the user's answer to a browser's chooser or to a phone's hotspot prompt. */
+  promptedConnect: 60_000,
   disconnect: 5_000,
   deviceRequest: 10_000,
   /** A blocking Wi-Fi scan, or a claim request that generates a CSR. */
@@ -11,9 +15,16 @@ export const TIMEOUTS_MS = {
   association: 30_000,
   onlineConfirmation: 90_000,
   nodeConfiguration: 5_000,
+  nodeRemoval: 3_000,
 } as const;
 
 export const POLL_INTERVAL_MS = 1_000;
+
+export function getRequestTimeoutMs(endpoint: DeviceEndpoint): number {
+  return endpoint === 'prov-scan' || endpoint === 'rmaker_claim'
+    ? TIMEOUTS_MS.slowDeviceRequest
+    : TIMEOUTS_MS.deviceRequest;
+}
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal): void {

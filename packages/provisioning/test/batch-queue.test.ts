@@ -210,7 +210,24 @@ it('disconnects and notifies subscribers when it is cleared', async () => {
   queue.clearRows();
   await advanceClock(CLOSE_MS);
   expect(environment.connectedDevices.size).toBe(0);
-  expect(queue.getSnapshot()).toEqual({ rows: [], prompt: null });
+  expect(queue.getSnapshot()).toEqual({ rows: [], prompt: null, isRadioInUse: false });
   expect(listener).toHaveBeenCalledOnce();
   expect(removedListener).not.toHaveBeenCalled();
+});
+
+it('provisions devices of the same name in turn if the user says that they differ', async () => {
+  const { queue, devices, getResults } = createBatch([
+    {},
+    { name: 'PROV_1234', nodeId: 'first-node', requiresClaim: true },
+    { name: 'PROV_1234', nodeId: 'second-node', requiresClaim: true },
+  ]);
+  expect(queue.addTarget(devices[2].target)).toBe('duplicate');
+  expect(queue.addTarget(devices[2].target, { isAnotherDevice: true })).toBe('added');
+  await advanceClock(20_000);
+  expect(getResults()).toEqual(['online', 'running', 'queued']);
+  await advanceClock(FLOW_MS);
+  expect(queue.getSnapshot().rows.slice(1)).toMatchObject([
+    { deviceName: 'PROV_1234', nodeId: 'first-node', status: 'online' },
+    { deviceName: 'PROV_1234 (2)', nodeId: 'second-node', status: 'online' },
+  ]);
 });

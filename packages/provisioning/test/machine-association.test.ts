@@ -105,6 +105,35 @@ describe('associating', () => {
   });
 });
 
+describe('a Wi-Fi failure after the signature has added the node', () => {
+  async function submitWrongPassword(flow) {
+    await flow.connectDevice();
+    await flow.submitCredentials({ password: 'mistyped' });
+    expect(flow.getPrompt().errorCode).toBe('wifi_authentication_failed');
+  }
+
+  it.each([
+    ['removes a new node', {}, 1],
+    ['keeps a node that has connected before', { devices: [{ name: 'Light' }] }, 0],
+    ['keeps a shared node', { secondaryUserIds: ['user-2'] }, 0],
+  ])('%s', async (_title, nodeFields, expectedCallCount) => {
+    const flow = createFlow({ associationMethod: 'challenge', nodeFields });
+    await submitWrongPassword(flow);
+    expect(flow.environment.backend.removeNode).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  it('is shown although the server hangs, and a late response removes nothing', async () => {
+    const flow = createFlow({ associationMethod: 'challenge' });
+    const { getNode, removeNode } = flow.environment.backend;
+    let resolveNode;
+    getNode.mockReturnValueOnce(new Promise((resolve) => (resolveNode = resolve)));
+    await submitWrongPassword(flow);
+    resolveNode({ devices: [], services: [], secondaryUserIds: [] });
+    await advanceClock(0);
+    expect(removeNode).not.toHaveBeenCalled();
+  });
+});
+
 describe('hotspot', () => {
   const HOTSPOT_DEVICE = { transport: 'softap', associationMethod: 'challenge' };
 
@@ -190,23 +219,31 @@ describe('confirming', () => {
 });
 
 describe('resumePendingAssociations', () => {
+  const nodeSettings = { name: 'Lamp 7', room: 'Lab' };
+
   async function interruptFlow(associationMethod) {
     const flow = createFlow({ transport: 'softap', associationMethod });
-    await flow.provisionDevice(0);
+    const { target } = flow.device;
+    await flow.sendEvent({ type: 'start', target, credentials: buildCredentials(), nodeSettings });
     flow.actor.stop();
     await advanceClock(FLOW_MS);
     return flow.environment;
   }
 
-  it.each(METHODS)('finishes a %s association after the app was closed', async (method) => {
-    const { dependencies, storedAssociations } = await interruptFlow(method);
-    const [association] = storedAssociations.values();
-    expect(pendingAssociationSchema.parse(association)).toEqual(association);
+  it.each(METHODS)(
+    'finishes and names a %s association after the app was closed',
+    async (method) => {
+      const { dependencies, storedAssociations } = await interruptFlow(method);
+      const [association] = storedAssociations.values();
+      expect(pendingAssociationSchema.parse(association)).toEqual(association);
 
-    await resumePendingAssociations(dependencies, new AbortController().signal);
-    expect(dependencies.configureNode.mock.calls).toMatchObject([[{ online: true }, {}]]);
-    expect(storedAssociations.size).toBe(0);
-  });
+      await resumePendingAssociations(dependencies, new AbortController().signal);
+      expect(dependencies.configureNode.mock.calls).toMatchObject([
+        [{ online: true }, nodeSettings],
+      ]);
+      expect(storedAssociations.size).toBe(0);
+    },
+  );
 
   it('keeps the association if it is aborted while offline', async () => {
     const environment = await interruptFlow('secret');

@@ -21,7 +21,8 @@ describe('complete flow', () => {
     expect(flow.getContext().node).toMatchObject({ id: flow.device.nodeId, online: true });
     expect(flow.environment.connectedDevices.size).toBe(0);
     expect(flow.environment.storedAssociations.size).toBe(0);
-    expect(flow.environment.dependencies.claimedDeviceNames.size).toBe(0);
+    expect(flow.environment.storedClaims.size).toBe(0);
+    expect(flow.environment.connector.clearCachedDevice).toHaveBeenCalledWith(flow.device.name);
   });
 
   it('exposes the session with the 32-character secret that the device received', async () => {
@@ -128,6 +129,16 @@ describe('connecting', () => {
     expect(openSession.mock.calls[0][1].aborted).toBe(true);
   });
 
+  it('leaves 60 s for a connection that starts with a system prompt', async () => {
+    const flow = createFlow();
+    flow.environment.connector.requiresUserGesture = () => true;
+    flow.environment.connector.openSession.mockReturnValueOnce(new Promise(() => {}));
+    await flow.connectDevice({}, 59_999);
+    expect(flow.getSession().state).toBe('connecting');
+    await advanceClock(1);
+    expect(flow.getSession().error).toBe('connection_timeout');
+  });
+
   it('closes a session that opens after Start over and leaves the new attempt alone', async () => {
     const flow = createFlow();
     let resolveSession;
@@ -219,12 +230,24 @@ describe('claiming', () => {
     expect(flow.environment.backend.initiateClaim).toHaveBeenCalledOnce();
   });
 
-  it('claims on retry if the claim record belonged to another device of that name', async () => {
-    const flow = createFlow({ requiresClaim: true, isNodeKnown: false });
-    flow.environment.dependencies.claimedDeviceNames.add(flow.device.name);
-    await flow.provisionDevice();
-    await flow.retryStep();
-    expect(JSON.parse(flow.device.certificateJson)).toEqual(CERTIFICATE_RESPONSE);
+  it.each(['secret', 'challenge'])(
+    'claims a device although another one of that name was claimed (%s)',
+    async (associationMethod) => {
+      const flow = createFlow({ requiresClaim: true, associationMethod });
+      const otherClaim = { deviceName: flow.device.name, nodeId: 'other-node' };
+      await flow.environment.dependencies.claimStore.saveClaim(otherClaim);
+      await flow.provisionDevice();
+      expect(flow.getSession().state).toBe('done');
+      expect(JSON.parse(flow.device.certificateJson)).toEqual(CERTIFICATE_RESPONSE);
+      expect([...flow.environment.storedClaims.values()]).toEqual([otherClaim]);
+    },
+  );
+
+  it('gives no certificate to firmware that would ignore the broker address', async () => {
+    const flow = createFlow({ requiresClaim: true, csrBody: { csr: CSR } });
+    await flow.connectDevice();
+    expect(flow.getSession().error).toBe('server_mismatch');
+    expect(flow.device.certificateJson).toBe('');
   });
 
   it("keeps the server's refusal as the cause", async () => {

@@ -6,6 +6,7 @@ import { createNodeServices } from './create-node-services';
 import { createNodeStateStore } from './nodes/node-state';
 import type { AppPlatform } from './platform/app-platform';
 import { createAssociationStore } from './provisioning/association-store';
+import { createClaimStore } from './provisioning/claim-store';
 import { createProvisioningBackend } from './provisioning/provisioning-backend';
 import { createWifiCredentialStore } from './provisioning/wifi-credential-store';
 import { createHttpServerService } from './server/http-server-service';
@@ -28,6 +29,7 @@ export function createServerServices(platform: AppPlatform) {
     analytics: createPostHogAnalytics(platform, serverService.state, sessionScope),
     provisioningBackend: createProvisioningBackend(sessionScope),
     associationStore: createAssociationStore(sessionScope),
+    claimStore: createClaimStore(sessionScope),
     wifiCredentialStore: createWifiCredentialStore(platform.secureStorage, sessionScope),
   };
 

@@ -32,7 +32,6 @@ export function createServices(): Services {
     searchPrefixStore: createSearchPrefixStore(AsyncStorage),
     // expo-crypto's own getRandomBytes can fall back to Math.random in a development build.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
-    claimedDeviceNames: new Set(),
     deviceConnector: createDeviceConnector(),
     transportPermissions: createTransportPermissions(),
     cameraPermission: createCameraPermission(),
@@ -42,10 +41,7 @@ export function createServices(): Services {
     const lifetime = new AbortController();
     const dependencies = buildProvisioningDependencies(services, userId);
     resumePendingAssociations(dependencies, lifetime.signal).catch(ignoreError);
-    return () => {
-      lifetime.abort();
-      services.claimedDeviceNames.clear();
-    };
+    return () => lifetime.abort();
   });
 
   return services;

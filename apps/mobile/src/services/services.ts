@@ -1,4 +1,5 @@
 import type {
+  ClaimStore,
   DeviceConnector,
   PendingAssociationStore,
   ProvisioningBackend,
@@ -33,10 +34,9 @@ export interface Services {
   analytics: Analytics;
   provisioningBackend: ProvisioningBackend;
   associationStore: PendingAssociationStore;
+  claimStore: ClaimStore;
   wifiCredentialStore: WifiCredentialStore;
   searchPrefixStore: SearchPrefixStore;
-  /** Boards claimed since the app started, which advertise claiming until they reboot. */
-  claimedDeviceNames: Set<string>;
   getRandomBytes: RandomBytesGenerator;
   deviceConnector: DeviceConnector;
   transportPermissions: TransportPermissions;

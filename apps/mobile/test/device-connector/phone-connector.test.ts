@@ -124,6 +124,14 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     expect(state.isConnected).toBe(false);
   });
 
+  it('leaves 60 s for the prompt to join a hotspot', async () => {
+    const { openSession, nativeModule } = createFixture(platform);
+    nativeModule.connect.mockImplementationOnce(createPendingPromise);
+    const attempt = openSession({ transport: 'softap' });
+    expect(await getErrorCode(attempt, 59_000)).toBe('pending');
+    expect(await getErrorCode(attempt, 1000)).toBe('connection_timeout');
+  });
+
   it('ignores a result that arrives after its attempt was aborted', async () => {
     const { openSession, nativeModule, controller } = createFixture(platform);
     let resolveScan;

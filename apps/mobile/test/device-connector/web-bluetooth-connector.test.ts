@@ -83,6 +83,14 @@ it('connects and reconnects to a chosen device without another chooser', async (
   expect(requestDevice).toHaveBeenCalledTimes(1);
 });
 
+it('shows the chooser for the next board with the name of a provisioned one', async () => {
+  const { connector, openSession, requestDevice } = createFixture();
+  await openSession();
+  connector.clearCachedDevice(TARGET.name);
+  await openSession();
+  expect(requestDevice).toHaveBeenCalledTimes(2);
+});
+
 it('shows the chooser again after the chosen device was unreachable', async () => {
   const { connector, openSession, server } = createFixture();
   server.connect.mockRejectedValueOnce(createException('NetworkError'));

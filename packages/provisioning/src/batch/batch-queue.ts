@@ -58,12 +58,18 @@ export class BatchQueue {
     return () => this.listeners.delete(listener);
   };
 
-  addTarget(target: ProvisioningTarget): AddTargetResult {
-    if (this.rowsByName.has(target.name)) return 'duplicate';
+  /** Nothing tells a repeated read from a second device of that name, except `isAnotherDevice`. */
+  addTarget(target: ProvisioningTarget, { isAnotherDevice = false } = {}): AddTargetResult {
+    if (this.rowsByName.has(target.name) && !isAnotherDevice) return 'duplicate';
     if (this.rowsByName.size >= MAX_BATCH_ROW_COUNT) return 'limit_reached';
-    const nodeSettings = this.createNodeSettings(target.name);
-    const row = new BatchRow(target, nodeSettings, this.dependencies, () => this.scheduleUpdate());
-    this.rowsByName.set(target.name, row);
+    let name = target.name;
+    for (let number = 2; this.rowsByName.has(name); number++) name = `${target.name} (${number})`;
+    const settings = this.createNodeSettings(name);
+    const handleChange = () => this.scheduleUpdate();
+    this.rowsByName.set(
+      name,
+      new BatchRow(name, target, settings, this.dependencies, handleChange),
+    );
     this.scheduleUpdate();
     return 'added';
   }
@@ -177,7 +183,11 @@ export class BatchQueue {
   private findNextRow(): BatchRow | undefined {
     if (this.pauseCount > 0 || this.isRadioInUse()) return undefined;
     if (this.activeRow?.getStatus() === 'running' && !this.isNetworkVerified()) return undefined;
-    const queuedRows = this.findRows('queued');
+    // A running device may still advertise, and would be mistaken for the next one of its name.
+    const runningNames = new Set(this.findRows('running').map(({ target }) => target.name));
+    const queuedRows = this.findRows('queued').filter(
+      ({ target }) => !runningNames.has(target.name),
+    );
     return queuedRows.find((row) => !this.requiresGesture(row)) ?? queuedRows[0];
   }
 

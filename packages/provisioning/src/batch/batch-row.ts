@@ -15,7 +15,7 @@ export type BatchRowStatus =
   'queued' | 'awaitingGesture' | 'running' | 'online' | 'added' | 'failed';
 
 export interface BatchRowSnapshot {
-  /** Unique in a batch. */
+  /** Unique in a batch: a second device of the same name is `PROV_1234 (2)`. */
   deviceName: string;
   transport: TransportType;
   /** From the name pattern. */
@@ -39,6 +39,7 @@ export class BatchRow {
   private durationMs: number | null = null;
 
   constructor(
+    private readonly deviceName: string,
     public target: ProvisioningTarget,
     private readonly nodeSettings: NodeSettings,
     dependencies: ProvisioningDependencies,
@@ -65,7 +66,7 @@ export class BatchRow {
     const { step, error, association, node } = this.actor.getSnapshot().context;
     const status = this.getStatus();
     return {
-      deviceName: this.target.name,
+      deviceName: this.deviceName,
       transport: this.target.transport,
       nodeName: this.nodeSettings.name ?? null,
       status,

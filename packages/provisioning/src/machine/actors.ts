@@ -6,8 +6,8 @@ import {
   registerAssociation,
   waitForAssociation,
 } from '../steps/association-steps';
-import { claimDevice, fetchClaimReadiness } from '../steps/claim-steps';
-import { fetchNode, fetchWifiResult } from '../steps/node-steps';
+import { claimDevice, fetchClaimReadiness, isClaimRequired } from '../steps/claim-steps';
+import { fetchNode, fetchWifiResult, removeUnusedNode } from '../steps/node-steps';
 import { acquireSession, type StepScope } from '../steps/step-scope';
 import { fetchNetworks, sendCredentials, waitForWifiConnection } from '../steps/wifi-steps';
 import type { ProvisioningContext, ProvisioningEvent } from './context';
@@ -52,6 +52,7 @@ export const actors = {
   disconnectDevice: defineTask(({ link }) => link.disconnect()),
   prefetchChallenge: defineTask(({ dependencies }) => fetchChallenge(dependencies.backend)),
   connectDevice: defineStep(async (scope) => (await acquireSession(scope)).capabilities),
+  isClaimRequired: defineStep(isClaimRequired),
   fetchClaimReadiness: defineStep(fetchClaimReadiness),
   claimDevice: defineStep(claimDevice),
   fetchNetworks: defineStep(fetchNetworks),
@@ -64,6 +65,7 @@ export const actors = {
     sendCredentials(scope, requireValue(credentials, 'credentials')),
   ),
   waitForWifiConnection: defineStep(waitForWifiConnection),
+  removeUnusedNode: defineAssociationStep(removeUnusedNode),
   fetchWifiResult: defineAssociationStep(fetchWifiResult),
   waitForServer: defineStep(({ backend, signal }) => backend.waitUntilReachable(signal)),
   waitForAssociation: defineAssociationStep(waitForAssociation),

@@ -13,6 +13,7 @@ export interface ProvisioningBackend extends Pick<
   | 'submitChallengeResponse'
   | 'getAssociation'
   | 'getNode'
+  | 'removeNode'
 > {
   /** Resolves as soon as the server is reachable. After `signal` aborts the result is ignored. */
   waitUntilReachable(signal: AbortSignal): Promise<void>;
@@ -23,6 +24,21 @@ export interface PendingAssociationStore {
   listAssociations(): Promise<PendingAssociation[]>;
   saveAssociation(association: PendingAssociation): Promise<void>;
   removeAssociation(nodeId: string): Promise<void>;
+}
+
+interface Claim {
+  deviceName: string;
+  nodeId: string;
+}
+
+/**
+ * Keeps the devices that were claimed but have not joined Wi-Fi across app restarts. They advertise
+ * claiming until they reboot, but a second claim would crash them.
+ */
+export interface ClaimStore {
+  listClaims(): Promise<Claim[]>;
+  saveClaim(claim: Claim): Promise<void>;
+  removeClaim(nodeId: string): Promise<void>;
 }
 
 export type ProvisioningStep =
@@ -45,11 +61,7 @@ export interface ProvisioningDependencies {
   connector: DeviceConnector;
   backend: ProvisioningBackend;
   associationStore: PendingAssociationStore;
-  /**
-   * Devices that were claimed but have not finished the flow; one set for the app's lifetime. They
-   * still advertise claiming until they reboot, but a second claim would crash them.
-   */
-  claimedDeviceNames: Set<string>;
+  claimStore: ClaimStore;
   getRandomBytes: RandomBytesGenerator;
   /** Sets time zone, name and room after association. A rejection does not fail the flow. */
   configureNode: (node: Node, settings: NodeSettings) => Promise<void>;

@@ -81,18 +81,19 @@ export const machineSetup = setup({
       assertEvent(event, 'dismissPrompt');
       return { error: new ProvisioningError(event.code, `Prompt dismissed: step=${context.step}`) };
     }),
-    saveAssociation: ({ context: { dependencies, association } }) => {
-      const store = dependencies.associationStore;
-      ignoreStorageFailure(store.saveAssociation(requireValue(association, 'association')));
+    saveAssociation: ({ context: { dependencies, association, nodeSettings } }) => {
+      const entry = { ...requireValue(association, 'association'), nodeSettings };
+      ignoreStorageFailure(dependencies.associationStore.saveAssociation(entry));
     },
     removeAssociation: ({ context: { dependencies, association } }) => {
       if (association === null) return;
       ignoreStorageFailure(dependencies.associationStore.removeAssociation(association.nodeId));
     },
-    // The record must not outlive the provisioning service: Arduino examples share one name.
-    removeClaimRecord: ({ context: { dependencies, target, isWifiConnected } }) => {
+    clearDeviceRecords: ({ context: { dependencies, association, isWifiConnected } }) => {
       if (!isWifiConnected) return;
-      dependencies.claimedDeviceNames.delete(requireValue(target, 'target').name);
+      const { nodeId, deviceName } = requireValue(association, 'association');
+      ignoreStorageFailure(dependencies.claimStore.removeClaim(nodeId));
+      dependencies.connector.clearCachedDevice?.(deviceName);
     },
   },
 });

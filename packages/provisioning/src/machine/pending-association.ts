@@ -4,6 +4,7 @@ const commonFieldsSchema = z.object({
   nodeId: z.string(),
   deviceName: z.string(),
   transport: z.enum(['ble', 'softap']),
+  nodeSettings: z.object({ name: z.string(), room: z.string() }).partial().optional(),
 });
 
 /** The device's part of an association: enough to finish it with the server alone. */

@@ -44,6 +44,7 @@ const idleState = machineSetup.createStateConfig({
       actions: assign(({ event: { association } }) => ({
         target: { name: association.deviceName, transport: association.transport, pop: null },
         association,
+        nodeSettings: association.nodeSettings ?? {},
         isWifiConnected: true,
       })),
     },

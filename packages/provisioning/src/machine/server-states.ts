@@ -16,7 +16,7 @@ const SERVER_ERROR_TRANSITIONS = [
 export const associatingState = machineSetup.createStateConfig({
   id: 'associating',
   entry: [{ type: 'enterStep', params: 'associating' }, assign({ challenge: null })],
-  exit: 'removeClaimRecord',
+  exit: 'clearDeviceRecords',
   initial: 'disconnecting',
   states: {
     disconnecting: {
@@ -83,7 +83,7 @@ export const associatingState = machineSetup.createStateConfig({
 export const confirmingState = machineSetup.createStateConfig({
   id: 'confirming',
   entry: { type: 'enterStep', params: 'confirming' },
-  exit: 'removeClaimRecord',
+  exit: 'clearDeviceRecords',
   initial: 'waitingForOnline',
   states: {
     waitingForOnline: {

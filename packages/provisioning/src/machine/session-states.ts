@@ -68,15 +68,15 @@ export const securedState = machineSetup.createStateConfig({
   initial: 'checkingIdentity',
   states: {
     checkingIdentity: {
-      always: [
-        {
-          guard: ({ context: { capabilities, dependencies, target } }) =>
-            capabilities?.requiresClaim === true &&
-            !dependencies.claimedDeviceNames.has(requireValue(target, 'target').name),
-          target: 'checkingClaimReadiness',
-        },
-        { target: 'claimed' },
-      ],
+      invoke: {
+        src: 'isClaimRequired',
+        input: selectContext,
+        onDone: [
+          { guard: ({ event }) => event.output, target: 'checkingClaimReadiness' },
+          { target: 'claimed' },
+        ],
+        onError: FAILURE_TRANSITION,
+      },
     },
     checkingClaimReadiness: {
       invoke: {

@@ -111,13 +111,8 @@ export const applyingState = machineSetup.createStateConfig({
               type: 'hasErrorCode',
               params: ['wifi_authentication_failed', 'wifi_network_not_found'],
             },
-            target: '#scanning.awaitingCredentials',
-            actions: [
-              'storeActorError',
-              'trackFailure',
-              'removeAssociation',
-              assign({ association: null }),
-            ],
+            target: 'removingUnusedNode',
+            actions: ['storeActorError', 'trackFailure', 'removeAssociation'],
           },
           // Joining the router often ends the link, so the server is asked for the result.
           { guard: { type: 'hasErrorCode', params: ['connection_lost'] }, target: '#associating' },
@@ -130,6 +125,16 @@ export const applyingState = machineSetup.createStateConfig({
           actions: { type: 'storeTimeoutError', params: 'wifi_timeout' },
         },
       },
+    },
+    removingUnusedNode: {
+      invoke: {
+        src: 'removeUnusedNode',
+        input: selectContext,
+        onDone: '#scanning.awaitingCredentials',
+        onError: '#scanning.awaitingCredentials',
+      },
+      after: { nodeRemoval: '#scanning.awaitingCredentials' },
+      exit: assign({ association: null }),
     },
     // Entered by a retry: a device that has joined in the meantime accepts no session.
     queryingServer: {

@@ -7,6 +7,8 @@ export interface DeviceCapabilities {
   securityPatchVersion: number;
   requiresPop: boolean;
   canScanWifi: boolean;
+  /** ESP-IDF 4 has neither `sec_ver` nor `prov-ctrl`; only 5.0 has the first without the second. */
+  canResetWifi: boolean;
   /** Stays true after claiming, until the device reboots. */
   requiresClaim: boolean;
   associationMethod: 'challenge' | 'secret';
@@ -39,6 +41,7 @@ export function parseCapabilities(versionJson: string): DeviceCapabilities {
     securityPatchVersion: prov.sec_patch_ver,
     requiresPop: securityVersion !== 0 && !prov.cap.includes('no_pop'),
     canScanWifi: prov.cap.includes('wifi_scan'),
+    canResetWifi: prov.sec_ver !== undefined,
     requiresClaim: rmaker.cap.includes('claim') || rmaker.cap.includes('camera_claim'),
     associationMethod: rmakerExtra.cap.includes('ch_resp') ? 'challenge' : 'secret',
   };

@@ -1,5 +1,6 @@
 import type { Node } from '@sdc/contracts';
 import type { PendingAssociation } from '../machine/pending-association';
+import { throwIfAborted } from '../timing';
 import { isAssociationConfirmed, registerAssociation } from './association-steps';
 import type { StepScope } from './step-scope';
 
@@ -17,4 +18,17 @@ export async function fetchWifiResult(
     (await isAssociationConfirmed(scope, association)) &&
     (await fetchNode(scope, association)).online;
   return { association, isWifiConnected };
+}
+
+/**
+ * A signature adds the node before it joins Wi-Fi, so it would stay if the user now gave up. A node
+ * that has reported its config or has been shared is kept, because removal deletes its data.
+ */
+export async function removeUnusedNode(scope: StepScope, association: PendingAssociation) {
+  const { backend, connector, target, signal } = scope;
+  if (association.method !== 'challenge' || connector.blocksServerAccess(target.transport)) return;
+  const { id, devices, services, secondaryUserIds } = await fetchNode(scope, association);
+  throwIfAborted(signal);
+  if (devices.length + services.length + secondaryUserIds.length > 0) return;
+  await backend.removeNode({ params: { nodeId: id } });
 }

@@ -7,11 +7,15 @@ import { pollUntil } from '../timing';
 import { acquireSession, type StepScope } from './step-scope';
 
 // After a failed join, firmware refuses new credentials and never finishes a scan until its Wi-Fi
-// state is reset.
+// state is reset. With no attempt limit, as in Arduino, it reports most reasons other than a wrong
+// password and an unknown network as still connecting. A reset has no effect in any other state.
 
-async function hasWifiFailed(scope: StepScope): Promise<boolean> {
-  const { state } = await getWifiStatus(await acquireSession(scope));
-  return state === 'failed';
+async function fetchResetStatus(scope: StepScope) {
+  const session = await acquireSession(scope);
+  const { state } = await getWifiStatus(session);
+  const hasFailed = state === 'failed';
+  const mayHaveFailed = state === 'pending' && session.capabilities.canResetWifi;
+  return { hasFailed, needsReset: hasFailed || mayHaveFailed };
 }
 
 /** Returns false if the request fails, as it does on firmware without `prov-ctrl`. */
@@ -30,13 +34,14 @@ function createResetRequiredError({ target }: StepScope): ProvisioningError {
 }
 
 export async function fetchNetworks(scope: StepScope): Promise<WifiNetwork[]> {
-  const hasResetFailed = (await hasWifiFailed(scope)) && !(await tryWifiReset(scope));
+  const { hasFailed, needsReset } = await fetchResetStatus(scope);
+  const hasResetFailed = needsReset && !(await tryWifiReset(scope));
   const session = await acquireSession(scope);
   try {
     // Some firmware without `prov-ctrl` resets itself, so the scan is attempted in any case.
     return await scanWifiNetworks(session, scope.target.transport);
   } catch (error) {
-    throw hasResetFailed ? createResetRequiredError(scope) : error;
+    throw hasFailed && hasResetFailed ? createResetRequiredError(scope) : error;
   }
 }
 
@@ -45,11 +50,12 @@ export async function sendCredentials(
   credentials: WifiCredentials,
 ): Promise<void> {
   if (await applyWifiCredentials(await acquireSession(scope), credentials)) return;
-  // A device that refuses without having failed is still joining from an interrupted attempt.
-  if (!(await hasWifiFailed(scope))) return;
+  const { hasFailed, needsReset } = await fetchResetStatus(scope);
+  if (!needsReset) return;
   await tryWifiReset(scope);
   if (await applyWifiCredentials(await acquireSession(scope), credentials)) return;
-  throw createResetRequiredError(scope);
+  // A device that refuses without having failed is still joining from an interrupted attempt.
+  if (hasFailed) throw createResetRequiredError(scope);
 }
 
 export async function waitForWifiConnection(scope: StepScope): Promise<void> {

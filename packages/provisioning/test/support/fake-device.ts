@@ -37,6 +37,7 @@ export class FakeDevice {
   requiresClaim = false;
   associationMethod = 'secret';
   hasControlEndpoint = true;
+  csrBody = { csr: CSR, send_mqtt_host: true };
   isPowered = true;
   isNodeKnown = true;
   hasOtherOwner = false;
@@ -57,10 +58,7 @@ export class FakeDevice {
 
   constructor(overrides = {}) {
     Object.assign(this, overrides);
-  }
-
-  get nodeId() {
-    return `node-${this.name}`;
+    this.nodeId ??= `node-${this.name}`;
   }
 
   get target() {
@@ -141,7 +139,7 @@ export class FakeDevice {
       return { data: body, totalLength: body.length };
     }
     if (type === ClaimMessageType.INIT_REQUEST) {
-      const body = Buffer.from(JSON.stringify({ csr: CSR, send_mqtt_host: true }));
+      const body = Buffer.from(JSON.stringify(this.csrBody));
       const start = this.csrOffset;
       this.csrOffset += 200;
       return {

@@ -23,11 +23,13 @@ export class FakeEnvironment {
   maxConnectionCount = 0;
   associationsById = new Map();
   storedAssociations = new Map();
+  storedClaims = new Map();
 
   constructor(devices) {
     this.devices = devices;
     this.connector = {
       openSession: vi.fn(async (target) => this.openSession(target)),
+      clearCachedDevice: vi.fn(),
       requiresUserGesture: () => false,
       blocksServerAccess: (transport) => transport === 'softap',
     };
@@ -41,7 +43,11 @@ export class FakeEnvironment {
         saveAssociation: async (entry) => void this.storedAssociations.set(entry.nodeId, entry),
         removeAssociation: async (nodeId) => void this.storedAssociations.delete(nodeId),
       },
-      claimedDeviceNames: new Set(),
+      claimStore: {
+        listClaims: async () => [...this.storedClaims.values()],
+        saveClaim: async (claim) => void this.storedClaims.set(claim.nodeId, claim),
+        removeClaim: async (nodeId) => void this.storedClaims.delete(nodeId),
+      },
       getRandomBytes: randomBytes,
       configureNode: vi.fn(async () => {}),
       trackEvent: vi.fn(),
@@ -54,12 +60,13 @@ export class FakeEnvironment {
   }
 
   openSession({ name, pop }) {
-    const device = this.devices.find((candidate) => candidate.name === name);
-    if (!device?.isAdvertising) throw new ProvisioningError('device_not_found', `name=${name}`);
+    const device = this.devices.find((entry) => entry.name === name && entry.isAdvertising);
+    if (!device) throw new ProvisioningError('device_not_found', `name=${name}`);
     if (device.requiresPop && pop !== POP) {
       const code = pop === null ? 'pop_required' : 'handshake_failed';
       throw new ProvisioningError(code, `name=${name}`);
     }
+    this.lastDevice = device;
     this.connectedDevices.add(device);
     this.maxConnectionCount = Math.max(this.maxConnectionCount, this.connectedDevices.size);
     const { canScanWifi, requiresClaim, associationMethod } = device;
@@ -86,7 +93,7 @@ export class FakeEnvironment {
   createBackend() {
     const routes = {
       getClaimReadiness: () => ({ mqttHost: 'host', mqttPort: 443, problems: this.claimProblems }),
-      initiateClaim: () => ({ node_id: 'issued-node-id' }),
+      initiateClaim: () => ({ node_id: this.lastDevice.nodeId }),
       verifyClaim: () => CERTIFICATE_RESPONSE,
       createAssociation: ({ body }) => {
         const id = `association-${this.associationsById.size}`;
@@ -108,7 +115,12 @@ export class FakeEnvironment {
         id: nodeId,
         fwVersion: '1.10',
         online: this.findDevice(nodeId).isOnline,
+        devices: [],
+        services: [],
+        secondaryUserIds: [],
+        ...this.findDevice(nodeId).nodeFields,
       }),
+      removeNode: () => undefined,
     };
     const methods = Object.entries(routes).map(([name, handleRoute]) => [
       name,

@@ -1,19 +1,9 @@
 import {
   ProvisioningError,
+  TIMEOUTS_MS,
   toProvisioningError,
-  type DeviceEndpoint,
   type ProvisioningErrorCode,
 } from '@sdc/provisioning';
-
-export const CONNECT_TIMEOUT_MS = 20_000;
-const DEFAULT_TIMEOUT_MS = 10_000;
-// A blocking Wi-Fi scan and the generation of a key reply only when they have finished.
-const SLOW_ENDPOINT_TIMEOUT_MS = 30_000;
-
-export function getRequestTimeoutMs(endpoint: DeviceEndpoint): number {
-  const isSlow = endpoint === 'prov-scan' || endpoint === 'rmaker_claim';
-  return isSlow ? SLOW_ENDPOINT_TIMEOUT_MS : DEFAULT_TIMEOUT_MS;
-}
 
 export interface CallOptions {
   timeoutMs?: number;
@@ -40,7 +30,7 @@ export class RadioOperation {
     startCall: () => Promise<Result>,
     options: CallOptions = {},
   ): Promise<Result> {
-    const { timeoutMs = DEFAULT_TIMEOUT_MS, errorCode = 'connection_lost' } = options;
+    const { timeoutMs = TIMEOUTS_MS.deviceRequest, errorCode = 'connection_lost' } = options;
     let removeListeners: (() => void) | undefined;
     try {
       return await new Promise<Result>((resolve, reject) => {

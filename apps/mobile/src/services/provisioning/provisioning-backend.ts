@@ -18,6 +18,7 @@ export function createProvisioningBackend(
     submitChallengeResponse: async (input) => getApi().submitChallengeResponse(input),
     getAssociation: async (input) => getApi().getAssociation(input),
     getNode: async (input) => getApi().getNode(input),
+    removeNode: async (input) => getApi().removeNode(input),
     // The WebSocket can look open for a heartbeat interval after the phone joins a hotspot, so
     // only a response proves reachability here.
     async waitUntilReachable(signal) {

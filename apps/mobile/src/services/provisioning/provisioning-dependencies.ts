@@ -12,7 +12,7 @@ export function buildProvisioningDependencies(
     connector: services.deviceConnector,
     backend: services.provisioningBackend,
     associationStore: services.associationStore,
-    claimedDeviceNames: services.claimedDeviceNames,
+    claimStore: services.claimStore,
     getRandomBytes: services.getRandomBytes,
     configureNode: (node, settings) => configureNode(services.nodeStore, node, settings),
     trackEvent: services.analytics.trackEvent,

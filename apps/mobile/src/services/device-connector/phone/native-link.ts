@@ -1,20 +1,17 @@
 import { base64 } from '@scure/base';
 import {
   DEFAULT_USERNAME,
+  getRequestTimeoutMs,
   parseCapabilities,
   ProvisioningError,
+  TIMEOUTS_MS,
   type DeviceCapabilities,
   type DeviceEndpoint,
   type ProvisioningErrorCode,
   type ProvisioningTarget,
 } from '@sdc/provisioning';
 
-import {
-  CONNECT_TIMEOUT_MS,
-  getRequestTimeoutMs,
-  type CallOptions,
-  type RadioOperation,
-} from '../radio-operation';
+import type { CallOptions, RadioOperation } from '../radio-operation';
 import {
   rethrowNativeError,
   type NativeProvisioningModule,
@@ -26,6 +23,10 @@ export const SCAN_CALL_OPTIONS: CallOptions = {
   errorCode: 'unexpected_error',
   timeoutErrorCode: 'bluetooth_off',
 };
+
+export function showsHotspotPrompt({ transport, isHotspotJoined }: ProvisioningTarget): boolean {
+  return transport === 'softap' && !isHotspotJoined;
+}
 
 /** The steps in which Espressif's Android and iOS libraries differ. */
 export interface PlatformDriver {
@@ -58,7 +59,9 @@ export class NativeLink {
 
   get connectCallOptions(): CallOptions {
     return {
-      timeoutMs: CONNECT_TIMEOUT_MS,
+      timeoutMs: showsHotspotPrompt(this.target)
+        ? TIMEOUTS_MS.promptedConnect
+        : TIMEOUTS_MS.connect,
       errorCode: this.target.transport === 'ble' ? 'connection_lost' : 'hotspot_join_failed',
       timeoutErrorCode: 'connection_timeout',
     };

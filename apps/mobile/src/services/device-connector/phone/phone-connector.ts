@@ -1,7 +1,12 @@
 import { ProvisioningError, type DeviceConnector } from '@sdc/provisioning';
 
 import { ExclusiveRadio } from '../radio-operation';
-import { NativeLink, SCAN_CALL_OPTIONS, type PlatformDriver } from './native-link';
+import {
+  NativeLink,
+  SCAN_CALL_OPTIONS,
+  showsHotspotPrompt,
+  type PlatformDriver,
+} from './native-link';
 import {
   PREFERRED_SECURITY_VERSION,
   rethrowNativeError,
@@ -65,7 +70,7 @@ export function createPhoneConnector(
       });
     },
 
-    requiresUserGesture: (target) => target.transport === 'softap' && !target.isHotspotJoined,
+    requiresUserGesture: showsHotspotPrompt,
     blocksServerAccess: (transport) => transport === 'softap',
   };
 }

@@ -1,6 +1,10 @@
-import { ProvisioningError, type ProvisioningTransport } from '@sdc/provisioning';
+import {
+  getRequestTimeoutMs,
+  ProvisioningError,
+  type ProvisioningTransport,
+} from '@sdc/provisioning';
 
-import { getRequestTimeoutMs, type RadioOperation } from '../radio-operation';
+import type { RadioOperation } from '../radio-operation';
 
 export const PROVISIONING_SERVICE_UUIDS = [
   '021a9004-0382-4aea-bff4-6b3f1c5adfb4', // RainMaker and Arduino

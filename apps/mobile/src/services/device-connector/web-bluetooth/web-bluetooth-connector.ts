@@ -1,6 +1,11 @@
-import { openSecureSession, ProvisioningError, type DeviceConnector } from '@sdc/provisioning';
+import {
+  openSecureSession,
+  ProvisioningError,
+  TIMEOUTS_MS,
+  type DeviceConnector,
+} from '@sdc/provisioning';
 
-import { CONNECT_TIMEOUT_MS, ExclusiveRadio, type RadioOperation } from '../radio-operation';
+import { ExclusiveRadio, type RadioOperation } from '../radio-operation';
 import { chooseDevice, createPrefixFilters } from './device-chooser';
 import { createGattTransport, discoverEndpoints } from './gatt-transport';
 
@@ -19,13 +24,12 @@ export function createWebBluetoothConnector(): DeviceConnector {
   ) {
     try {
       await operation.runCall(`connect(${name})`, () => server.connect(), {
-        timeoutMs: CONNECT_TIMEOUT_MS,
+        timeoutMs: TIMEOUTS_MS.connect,
         errorCode: 'device_not_found',
         timeoutErrorCode: 'connection_timeout',
       });
     } catch (error) {
-      // Only the chooser scans, so only it finds a device that the browser has dropped from its
-      // cache, or another board with the same name, as all Arduino examples have.
+      // Only the chooser scans, so only it finds a device that the browser no longer caches.
       chosenDeviceByName.delete(name);
       throw error;
     }
@@ -70,6 +74,7 @@ export function createWebBluetoothConnector(): DeviceConnector {
       });
     },
 
+    clearCachedDevice: (name) => chosenDeviceByName.delete(name),
     requiresUserGesture: (target) => !chosenDeviceByName.has(target.name),
     blocksServerAccess: () => false,
   };

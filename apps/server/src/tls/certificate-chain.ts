@@ -14,12 +14,14 @@ function isWithinValidity({ validFrom, validTo }: X509Certificate): boolean {
   return Date.parse(validFrom) <= Date.now() && Date.now() <= Date.parse(validTo);
 }
 
-/** True if `chain`, leaf first, leads through unexpired certificates to one of `roots`. */
+/**
+ * True if `chain`, leaf first, leads through unexpired certificates to one of `roots`. Like ESP-IDF's
+ * bundle, and unlike a browser, this looks up only the issuer of the topmost certificate.
+ */
 export function isChainTrusted(chain: X509Certificate[], roots: X509Certificate[]): boolean {
   const [certificate, issuer] = chain;
   if (certificate === undefined || !isWithinValidity(certificate)) return false;
-  if (roots.some((root) => isSignedBy(certificate, root))) return true;
-  return (
-    issuer !== undefined && isSignedBy(certificate, issuer) && isChainTrusted(chain.slice(1), roots)
-  );
+  return issuer !== undefined && isSignedBy(certificate, issuer)
+    ? isChainTrusted(chain.slice(1), roots)
+    : roots.some((root) => isSignedBy(certificate, root));
 }

@@ -9,8 +9,9 @@ import { WebSocket } from 'ws';
 import { createLogger } from '../../src/infrastructure/logger';
 import { createAuthority, createCertificateSigner } from '../../src/modules/certificates/x509';
 import { isChainTrusted, parseCertificateChain } from '../../src/tls/certificate-chain';
+import { listFirmwareRoots } from '../../src/tls/stock-firmware';
 import { createTemporaryDirectory } from '../support/temporary-directory';
-import { claimIdentity, connectIdentity } from '../support/test-certificates';
+import { claimIdentity, connectIdentity, crossSignCertificate } from '../support/test-certificates';
 import { startTestServer } from '../support/test-server';
 
 async function issueForeignCertificate(commonName, serverHosts?) {
@@ -150,4 +151,21 @@ it('trusts a chain only if it is unexpired and leads to a given root', async () 
   vi.setSystemTime('2200-01-01');
   onTestFinished(() => void vi.useRealTimers());
   expect(isChainTrusted(parseCertificateChain(own.cert), roots)).toBe(false);
+});
+
+it('refuses a chain whose trusted root is cross-signed by an unknown one, as firmware does', async () => {
+  const { cert, ca } = await issueForeignCertificate('own');
+  const chain = parseCertificateChain(cert + (await crossSignCertificate(ca)));
+  expect(isChainTrusted(chain, [new X509Certificate(ca)])).toBe(false);
+  expect(isChainTrusted(parseCertificateChain(cert + ca), [new X509Certificate(ca)])).toBe(true);
+});
+
+it('counts only the common roots as known to stock firmware', () => {
+  const subjects = listFirmwareRoots()
+    .map(({ subject }) => subject)
+    .join();
+  for (const name of ['ISRG Root X1', 'ISRG Root X2', 'GTS Root R1', 'USERTrust RSA']) {
+    expect(subjects).toContain(name);
+  }
+  expect(subjects).not.toMatch(/Certum|SSL\.com|Actalis/);
 });

@@ -1,6 +1,10 @@
 import 'reflect-metadata';
 import { KeyObject, subtle } from 'node:crypto';
-import { Pkcs10CertificateRequestGenerator } from '@peculiar/x509';
+import {
+  Pkcs10CertificateRequestGenerator,
+  X509Certificate,
+  X509CertificateGenerator,
+} from '@peculiar/x509';
 import { connectAsync } from 'mqtt';
 import { onTestFinished } from 'vitest';
 
@@ -18,6 +22,21 @@ export async function createCertificateRequest(commonName, signingAlgorithm = P2
   const request = await Pkcs10CertificateRequestGenerator.create({ name, keys, signingAlgorithm });
   const key = KeyObject.from(keys.privateKey).export({ type: 'pkcs8', format: 'pem' });
   return { csr: request.toString(), key };
+}
+
+/** Issues the subject and key of a CA certificate again, under another root. */
+export async function crossSignCertificate(certificatePem) {
+  const { subjectName, publicKey, extensions } = new X509Certificate(certificatePem);
+  const { privateKey } = await subtle.generateKey(P256_ALGORITHM, true, ['sign', 'verify']);
+  const certificate = await X509CertificateGenerator.create({
+    subject: subjectName,
+    issuer: 'CN=Retired root',
+    publicKey,
+    extensions,
+    signingKey: privateKey,
+    signingAlgorithm: P256_ALGORITHM,
+  });
+  return certificate.toString();
 }
 
 export async function claimIdentity(

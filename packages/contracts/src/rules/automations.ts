@@ -8,10 +8,13 @@ export const MAX_AUTOMATION_NAME_BYTES = 32;
 const MAX_SCHEDULE_INFO_BYTES = 128;
 const MAX_SCENE_INFO_BYTES = 100;
 
+/** Firmware before 2.0.0 stores a string with its JSON escapes, so they count toward a limit. */
+function countStoredBytes(text: string): number {
+  return new TextEncoder().encode(JSON.stringify(text).slice(1, -1)).length;
+}
+
 function createByteLimitedSchema(maxByteCount: number, message: string) {
-  return z
-    .string()
-    .refine((text) => new TextEncoder().encode(text).length <= maxByteCount, message);
+  return z.string().refine((text) => countStoredBytes(text) <= maxByteCount, message);
 }
 
 const automationIdSchema = createByteLimitedSchema(

@@ -2,6 +2,7 @@ import { buildActivityEntry } from '@sdc/dev/fakes/feed-builders';
 import { buildLightNode, DEFAULT_NODE_ID } from '@sdc/dev/fakes/node-builders';
 import { act, screen } from '@testing-library/react-native';
 import { startOfToday } from 'date-fns/startOfToday';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { ActivityScreen } from '../../src/features/activity';
 import {
   groupEntriesByDay,
@@ -48,7 +49,7 @@ it('starts a new day at local midnight', () => {
   const entries = [midnightMs, midnightMs - 1].map((timeMs) =>
     buildActivityEntry({ createdAt: new Date(timeMs).toISOString() }),
   );
-  expect(groupEntriesByDay(entries)).toEqual([
+  expect(groupEntriesByDay(entries, midnightMs)).toEqual([
     { title: 'Today', items: [entries[0]] },
     { title: 'Yesterday', items: [entries[1]] },
   ]);
@@ -77,6 +78,20 @@ it('keeps entries that arrive while a page loads, and replaces a changed one', a
   expect(requests.map(({ query }) => query.cursor)).toEqual([undefined, '7']);
   requests[1].resolve({ entries: [buildBrightnessEntry(10)], nextCursor: null });
   expect(await listShownValues()).toEqual(['10%', '20%', '40%']);
+});
+
+it('renames the day when unchanged entries are reloaded after midnight', async () => {
+  const { requests, publishEntry } = await renderActivity();
+  const page = { entries: [buildBrightnessEntry(20)], nextCursor: null };
+  requests[0].resolve(page);
+  await listShownValues();
+
+  jest.setSystemTime(startOfTomorrow());
+  publishEntry(null);
+  await advanceTimers(10);
+  requests[1].resolve(page);
+  await advanceTimers(10);
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
 
 it('offers Retry after a failure, reloads after missed entries and drops a removed node', async () => {

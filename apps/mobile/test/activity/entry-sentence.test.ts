@@ -83,6 +83,13 @@ it.each([
     [{ id: 'n', name: 'Night', operation: 'disable' }],
   ],
   ['You set the time zone of Socket to America/New York', 'Time', 'TZ', 'America/New_York'],
+  [
+    'You changed the schedule “Night” on Socket',
+    'Schedule',
+    'Schedules',
+    ['edit', 'enable'].map((operation) => ({ id: 'n', name: 'Night', operation })),
+  ],
+  ['You changed the time zone of Socket', 'Time', 'TZ-POSIX', 'STD6'],
   ['You restarted Socket', 'System', 'Reboot', true],
   ['You reset the Wi-Fi of Socket', 'System', 'Wi-Fi-Reset', true],
 ])('describes a service param: %s', (expectedSentence, serviceName, param, value) => {

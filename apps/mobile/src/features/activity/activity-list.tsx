@@ -24,15 +24,23 @@ interface ActivityListProps {
 }
 
 export function ActivityList({ nodeId, emptyMessage }: ActivityListProps) {
-  const { data, error, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
-    useActivityQuery(nodeId);
+  const {
+    data,
+    dataUpdatedAt,
+    error,
+    isFetching,
+    hasNextPage,
+    isFetchNextPageError,
+    fetchNextPage,
+    refetch,
+  } = useActivityQuery(nodeId);
   const directory = useNodeStore((state) => state.directory);
   const sections = useMemo(() => {
     // The entries of a node disappear together with the access to it.
     const nodeIds = new Set(directory.map(({ id }) => id));
     const entries = listEntries(data?.pages ?? []).filter((entry) => nodeIds.has(entry.nodeId));
-    return groupEntriesByDay(entries);
-  }, [data, directory]);
+    return groupEntriesByDay(entries, dataUpdatedAt);
+  }, [data, dataUpdatedAt, directory]);
 
   // All loaded entries may belong to a removed node, which leaves no list to reach the end of.
   const needsNextPage = sections.length === 0 && hasNextPage && !isFetching && error === null;

@@ -1,6 +1,5 @@
 import type { ActivityEntry, ActivityPage } from '@sdc/contracts';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { t } from '../../i18n';
 import { formatDate, type CardListSection } from '../../ui';
@@ -27,13 +26,17 @@ export function listEntries(pages: ActivityPage[]): ActivityEntry[] {
   );
 }
 
-function formatDay(dayStartMs: number): string {
-  if (isToday(dayStartMs)) return t('activity.today');
-  return isYesterday(dayStartMs) ? t('activity.yesterday') : formatDate(dayStartMs);
+function formatDay(dayStartMs: number, nowMs: number): string {
+  const ageDays = differenceInCalendarDays(nowMs, dayStartMs);
+  if (ageDays === 0) return t('activity.today');
+  return ageDays === 1 ? t('activity.yesterday') : formatDate(dayStartMs);
 }
 
 /** Groups by the calendar day in the phone's time zone. */
-export function groupEntriesByDay(entries: ActivityEntry[]): CardListSection<ActivityEntry>[] {
+export function groupEntriesByDay(
+  entries: ActivityEntry[],
+  nowMs: number,
+): CardListSection<ActivityEntry>[] {
   const entriesByDay = new Map<number, ActivityEntry[]>();
   for (const entry of entries) {
     const dayStartMs = startOfDay(entry.createdAt).getTime();
@@ -42,7 +45,7 @@ export function groupEntriesByDay(entries: ActivityEntry[]): CardListSection<Act
     entriesByDay.set(dayStartMs, dayEntries);
   }
   return Array.from(entriesByDay, ([dayStartMs, items]) => ({
-    title: formatDay(dayStartMs),
+    title: formatDay(dayStartMs, nowMs),
     items,
   }));
 }

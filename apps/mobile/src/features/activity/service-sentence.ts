@@ -29,8 +29,10 @@ function describeOperations(
   names: SentenceNames,
 ): string {
   const [{ id, operation, name = findEntryName(currentEntries, id) }] = operations;
-  if (operations.length > 1) {
-    const automation = t(`activity.automations.${kind}.several`, { count: operations.length });
+  // One save can be several operations on the same entry, of which the first is the user's intent.
+  const entryCount = new Set(operations.map((other) => other.id)).size;
+  if (entryCount > 1) {
+    const automation = t(`activity.automations.${kind}.several`, { count: entryCount });
     const isUniform = operations.every((other) => other.operation === operation);
     return t(`activity.operations.${isUniform ? operation : 'edit'}`, { ...names, automation });
   }

@@ -12,6 +12,8 @@ import { mergeEntries } from './activity-pages';
 
 /** Limits list updates at any event rate. */
 const MERGE_INTERVAL_MS = 250;
+/** Past this size the pages are reloaded, which bounds the list of a screen that stays open. */
+const MAX_FIRST_PAGE_SIZE = 1000;
 
 function getQueryOptions(activityService: ActivityService, nodeId: string | undefined) {
   return infiniteQueryOptions({
@@ -46,10 +48,11 @@ function startLiveUpdates(
     // The result of a running request would overwrite the merged entries.
     if (queuedEntries.length === 0 || queryClient.isFetching({ queryKey }) > 0) return;
     const updates = queuedEntries.splice(0);
-    queryClient.setQueryData(
+    const mergedData = queryClient.setQueryData(
       queryKey,
       (data) => data && { ...data, pages: mergeEntries(data.pages, updates) },
     );
+    if ((mergedData?.pages[0]?.entries.length ?? 0) > MAX_FIRST_PAGE_SIZE) void reloadPages();
   }, MERGE_INTERVAL_MS);
 
   return () => {

@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 import { t } from '../../i18n';
 import { useNodeStore, type DirectoryEntry } from '../../services';
 import {
+  Button,
   CardList,
   EmptyState,
   getErrorMessage,
-  IconButton,
   Screen,
   ScrollColumn,
   useSnackbar,
@@ -37,9 +37,9 @@ export function NotificationsScreen() {
       isScrollable={false}
       actions={
         count > 0 && (
-          <IconButton
-            icon="check-all"
-            color="primary"
+          <Button
+            variant="text"
+            size="small"
             label={t('notifications.markAllRead')}
             onPress={markAllRead}
           />

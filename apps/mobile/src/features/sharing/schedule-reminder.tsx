@@ -1,14 +1,13 @@
-import { PARAM_TYPES, SERVICE_TYPES, type Node } from '@sdc/contracts';
+import { PARAM_TYPES, type Node } from '@sdc/contracts';
 import { router } from 'expo-router';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { t } from '../../i18n';
-import { useNode } from '../../services';
+import { findServiceParam, useNode } from '../../services';
 import { Button, Notice } from '../../ui';
 import { getNodeHref } from '../node-routing';
 
-function countSchedules({ services }: Node): number {
-  const service = services.find(({ type }) => type === SERVICE_TYPES.schedule);
-  const schedules = service?.params.find(({ type }) => type === PARAM_TYPES.schedules)?.value;
+function countSchedules(node: Node): number {
+  const schedules = findServiceParam(node, PARAM_TYPES.schedules)?.param.value;
   return Array.isArray(schedules) ? schedules.length : 0;
 }
 

@@ -2,7 +2,7 @@ export const notifications = {
   title: 'Notifications',
   unread: 'New',
   unreadCount: '{{count}} unread',
-  markAllRead: 'Mark all as read',
+  markAllRead: 'Mark all read',
   empty: {
     title: 'No notifications',
     message: 'Alerts from your devices and answers to your requests appear here.',

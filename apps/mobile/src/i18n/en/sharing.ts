@@ -20,7 +20,8 @@ export const sharing = {
     emailPlaceholder: 'E-mail address',
     submit: 'Share',
     sent: 'Request sent to {{email}}',
-    sentPartly: 'Request sent to {{email}}. Left out, since already shared or offered: {{names}}.',
+    sentPartly:
+      'Request sent to {{email}}. Nothing changes for {{names}}, which you had already shared with them.',
   },
   terms: {
     viewOnly: 'View only',
@@ -51,13 +52,14 @@ export const sharing = {
   },
   transfer: {
     title: 'Transfer ownership',
-    description: 'Hand it over without setting it up again',
+    description: 'Hand it to another account',
     introduction: 'Who should own {{name}}? It stays online, and stays yours until they accept.',
     email: 'New owner',
     confirmation: 'When {{email}} accepts {{name}}:',
     accessLoss: 'You and everyone you shared it with lose access.',
     dataLoss: 'Your names, room, history and activity for it are deleted.',
     keptData: 'Its Wi-Fi network, schedules and scenes stay on it.',
+    acknowledgement: "I understand that I can't take it back",
     confirm: 'Transfer',
     sent: 'Transfer request sent to {{email}}',
   },

@@ -76,6 +76,7 @@ export function PeopleSection({ node }: { node: Node }) {
   const [hasRemovedShare, setHasRemovedShare] = useState(false);
   return (
     <Section title={t('sharing.people.title')}>
+      {hasRemovedShare && <ScheduleReminder nodeId={node.id} />}
       <ListCard dividerInset="disc">
         <ListRow
           leading={<Avatar email={node.primaryEmail} />}
@@ -96,7 +97,6 @@ export function PeopleSection({ node }: { node: Node }) {
           {t('sharing.people.changeHint')}
         </Text>
       )}
-      {hasRemovedShare && <ScheduleReminder nodeId={node.id} />}
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import { useServices } from '../../../services';
 import {
   Button,
   ButtonRow,
+  CheckboxRow,
   Dialog,
   Form,
   FormTextField,
@@ -46,8 +47,14 @@ export function TransferDialog({ node, onClose }: { node: Node; onClose: () => v
   const { sharingService } = useServices();
   const showSnackbar = useSnackbar();
   const [emailToConfirm, setEmailToConfirm] = useState<string | null>(null);
+  // Transfer takes the position of Continue, so a double tap must not be enough to send it.
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
   const isConfirming = emailToConfirm !== null;
-  const showEmailStep = () => setEmailToConfirm(null);
+
+  function showEmailStep() {
+    setEmailToConfirm(null);
+    setIsAcknowledged(false);
+  }
 
   async function requestTransfer(toEmail: string) {
     try {
@@ -85,6 +92,7 @@ export function TransferDialog({ node, onClose }: { node: Node; onClose: () => v
           <Button
             variant={isConfirming ? 'destructive' : 'filled'}
             label={isConfirming ? t('sharing.transfer.confirm') : t('common.continue')}
+            disabled={isConfirming && !isAcknowledged}
             isLoading={form.isSubmitting}
             onPress={form.submitForm}
           />
@@ -92,7 +100,16 @@ export function TransferDialog({ node, onClose }: { node: Node; onClose: () => v
       }
     >
       {isConfirming ? (
-        <TransferConsequences name={node.name} email={emailToConfirm} />
+        <>
+          <TransferConsequences name={node.name} email={emailToConfirm} />
+          <View style={styles.acknowledgement}>
+            <CheckboxRow
+              title={t('sharing.transfer.acknowledgement')}
+              value={isAcknowledged}
+              onValueChange={setIsAcknowledged}
+            />
+          </View>
+        </>
       ) : (
         <Form>
           <Text color="onSurfaceVariant">
@@ -117,4 +134,5 @@ const styles = StyleSheet.create({
   consequences: { gap: spacing.md },
   consequence: { flexDirection: 'row', gap: spacing.md },
   consequenceText: { flex: 1 },
+  acknowledgement: { marginHorizontal: -spacing.lg },
 });

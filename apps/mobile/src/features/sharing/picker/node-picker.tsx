@@ -1,7 +1,14 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { t } from '../../../i18n';
 import type { DirectoryEntry } from '../../../services';
-import { CardList, CheckboxRow, DeviceDisc, IconDisc, type CardListSection } from '../../../ui';
+import {
+  CardList,
+  CheckboxRow,
+  createThemedStyles,
+  DeviceDisc,
+  type CardListSection,
+} from '../../../ui';
 import { formatNameList, listDeviceNames } from '../share-format';
 import {
   getSelectionState,
@@ -52,27 +59,37 @@ interface NodePickerProps {
   onToggle: (nodes: DirectoryEntry[]) => void;
 }
 
+function PickerRow({
+  item,
+  selection,
+  onToggle,
+}: Omit<NodePickerProps, 'nodes'> & { item: PickerItem }) {
+  const { kind, title, subtitle, nodes } = item;
+  const styles = useStyles();
+  return (
+    <View style={kind === 'room' && styles.roomRow}>
+      <CheckboxRow
+        leading={kind === 'node' && <DeviceDisc deviceType={nodes[0]?.devices[0]?.type} />}
+        title={title}
+        subtitle={subtitle}
+        value={getSelectionState(selection, nodes)}
+        onValueChange={() => onToggle(nodes)}
+      />
+    </View>
+  );
+}
+
 export function NodePicker({ nodes, selection, onToggle }: NodePickerProps) {
   const sections = useMemo(() => buildSections(nodes), [nodes]);
   return (
     <CardList
       sections={sections}
       extraData={selection}
-      renderItem={(item) => (
-        <CheckboxRow
-          leading={
-            item.kind === 'room' ? (
-              <IconDisc icon="door" />
-            ) : (
-              <DeviceDisc deviceType={item.nodes[0]?.devices[0]?.type} />
-            )
-          }
-          title={item.title}
-          subtitle={item.subtitle}
-          value={getSelectionState(selection, item.nodes)}
-          onValueChange={() => onToggle(item.nodes)}
-        />
-      )}
+      renderItem={(item) => <PickerRow item={item} selection={selection} onToggle={onToggle} />}
     />
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  roomRow: { backgroundColor: colors.surfaceVariant },
+}));

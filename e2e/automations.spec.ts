@@ -61,6 +61,14 @@ test('the chart shows reported values and exports them as CSV', async ({
     .map((row) => row.split(',').at(-1));
   expect(values.slice(0, 5)).toEqual(['value', '18.5', '-2.5', '21', '25']);
   expect(values).toContain('41.5');
+
+  // Clocks in Berlin go forward on this morning, so the last day has 23 hours.
+  await page.clock.setFixedTime('2037-03-29T15:00:00+02:00');
+  await card.getByRole('radio', { name: 'Day' }).click();
+  await expect(chart).toHaveAttribute('aria-valuetext', /29 Mar 2037, 15:00/);
+  await expect(chart).toContainText(['18:00', '00:00', '06:00', '12:00'].join(''));
+  await chart.tap({ position: { x: 5, y: 60 } });
+  await expect(card.getByText('28 Mar 2037, 15:00')).toBeVisible();
 });
 
 test('a schedule fires in local time while its board is disconnected', async ({

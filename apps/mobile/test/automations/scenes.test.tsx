@@ -53,6 +53,15 @@ it('makes a scene from the current state, with only the power of a device that i
   expect(screen.getByText('Desk: On, 100% Hall: Off')).toBeOnTheScreen();
 });
 
+it('drops the brightness of a light that the editor switches off', async () => {
+  const scene = { ...EVENING, action: { Light: { Power: true, Brightness: 10 } } };
+  const { writes } = await renderScenes([buildSceneNode('Desk', [scene])]);
+  await pressButton('Edit Evening');
+  await pressControl('switch', 'Power');
+  await pressButton('Save');
+  expect(writes.receivedWrites[0].value[0].action).toEqual({ Light: { Power: false } });
+});
+
 it('treats device and param names as opaque keys', async () => {
   const devices = [buildDevice('__proto__', { params: [buildParam('constructor')] })];
   const { writes } = await renderScenes([buildNode({ devices, services: [buildSceneService()] })]);

@@ -1,11 +1,11 @@
-import type { Param, ParamValue } from '@sdc/contracts';
+import type { Param } from '@sdc/contracts';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { findByName, useDevice, useIsNodeOnline, useNodeStore } from '../../services';
 import { Card, Chip, IconButton, spacing, StatusBadge, Text, useDeviceAppearance } from '../../ui';
 import { listWritableParams, ParamControl } from '../controls';
 import { canWriteAutomations, type AutomationKind } from './automation-list';
-import { captureSetting, type DeviceAction, type Setting } from './device-actions';
+import { captureSetting, changeSetting, type DeviceAction, type Setting } from './device-actions';
 import { DeviceDisc } from './device-disc';
 
 interface DeviceActionCardProps {
@@ -31,6 +31,7 @@ function ForeignSettingRow({ setting, onRemove }: { setting: Setting; onRemove?:
       {onRemove && (
         <IconButton
           icon="close"
+          color="onSurfaceVariant"
           label={t('automations.actions.remove', { name })}
           onPress={onRemove}
         />
@@ -62,10 +63,6 @@ export function DeviceActionCard({
   function toggleSetting(param: Param) {
     if (findByName(settings, param.name)) removeSetting(param.name);
     else onSettingsChange([...settings, captureSetting(param)]);
-  }
-
-  function changeValue(changedSetting: Setting, value: ParamValue) {
-    onSettingsChange(settings.map((item) => (item === changedSetting ? { ...item, value } : item)));
   }
 
   return (
@@ -125,7 +122,7 @@ export function DeviceActionCard({
               palette={palette}
               value={setting.value}
               disabled={!canEdit}
-              onChange={(value) => changeValue(setting, value)}
+              onChange={(value) => onSettingsChange(changeSetting(settings, param, value))}
             />
           )
         );

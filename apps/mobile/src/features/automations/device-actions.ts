@@ -55,10 +55,23 @@ function isPartOfState({ uiType, dataType, properties }: Param): boolean {
   return properties.includes('read') && uiType !== 'trigger' && !isConfiguration;
 }
 
+/**
+ * Such a setting replaces the device's other ones, because Espressif's light switches on for any
+ * brightness or colour, even beside `Power: false`.
+ */
+function isPowerOff({ type }: Param, value: ParamValue): boolean {
+  return type === PARAM_TYPES.power && value === false;
+}
+
+export function changeSetting(settings: Setting[], param: Param, value: ParamValue): Setting[] {
+  const newSetting = { name: param.name, value };
+  if (isPowerOff(param, value)) return [newSetting];
+  return settings.map((setting) => (setting.name === param.name ? newSetting : setting));
+}
+
 export function captureDeviceState(device: Device): DeviceAction {
   const params = listWritableParams(device).filter(isPartOfState);
-  // Espressif's light switches on for any brightness or colour, even beside `Power: false`.
-  const offParam = params.find(({ type, value }) => type === PARAM_TYPES.power && value === false);
+  const offParam = params.find((param) => isPowerOff(param, param.value));
   const settings = (offParam ? [offParam] : params)
     .map(captureSetting)
     .filter(({ value }) => value !== null);

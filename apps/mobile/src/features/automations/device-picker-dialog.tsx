@@ -95,7 +95,7 @@ export function DevicePickerDialog({
         />
       )}
       <View style={styles.rows}>
-        {selectableMatches.length > 1 && (
+        {selectableMatches.length > 1 && selectableMatches.length <= MAX_ROW_COUNT && (
           <CheckboxRow
             title={t('automations.actions.selectAll')}
             value={selectedCount === selectableMatches.length || (selectedCount > 0 && 'mixed')}

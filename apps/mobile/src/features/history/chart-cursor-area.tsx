@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { bindKeyboardActions, createThemedStyles, spacing } from '../../ui';
@@ -8,6 +8,7 @@ import { moveCursor } from './series-cursor';
 
 const DRAG_THRESHOLD = 6;
 const SCROLL_THRESHOLD = 14;
+const TAP_CURSOR_DURATION_MS = 4000;
 const PAGE_STEP_COUNT = 20;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -34,16 +35,32 @@ export function ChartCursorArea({
   children,
 }: PropsWithChildren<ChartCursorAreaProps>) {
   const styles = useStyles();
+  const [tappedTimeMs, setTappedTimeMs] = useState<number | null>(null);
+  const getTimeAt = (x: number) => layout.timeScale.invert(x).getTime();
   const hideCursor = () => onCursorChange(null);
-  const moveToPointer = ({ x }: { x: number }) =>
-    onCursorChange(layout.timeScale.invert(x).getTime());
+  const moveToPointer = ({ x }: { x: number }) => onCursorChange(getTimeAt(x));
   const moveBySteps = (stepCount: number) =>
     onCursorChange(moveCursor(series, cursorTimeMs, stepCount));
 
+  function moveToTap({ x }: { x: number }) {
+    onCursorChange(getTimeAt(x));
+    setTappedTimeMs(getTimeAt(x));
+  }
+
+  // No event follows a tap, and the tooltip covers the controls above the chart.
+  useEffect(() => {
+    if (tappedTimeMs !== cursorTimeMs) return undefined;
+    const timer = setTimeout(() => {
+      onCursorChange(null);
+      setTappedTimeMs(null);
+    }, TAP_CURSOR_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [tappedTimeMs, cursorTimeMs, onCursorChange]);
+
   const gesture = Gesture.Simultaneous(
-    Gesture.Hover().runOnJS(true).onBegin(moveToPointer).onUpdate(moveToPointer).onEnd(hideCursor),
-    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(moveToPointer),
-    Gesture.LongPress().runOnJS(true).onStart(moveToPointer),
+    Gesture.Hover().runOnJS(true).onBegin(moveToPointer).onUpdate(moveToPointer),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(moveToTap),
+    Gesture.LongPress().runOnJS(true).onStart(moveToPointer).onEnd(moveToTap),
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
@@ -82,6 +99,10 @@ export function ChartCursorArea({
           Escape: hideCursor,
         })}
         onBlur={hideCursor}
+        onPointerLeave={({ nativeEvent }) => {
+          if (nativeEvent.pointerType !== 'touch') hideCursor();
+        }}
+        onPointerCancel={hideCursor}
         style={styles.area}
       >
         {children}

@@ -20,7 +20,16 @@ const TIME_AXIS_BY_RANGE: Record<HistoryRange, [number, Intl.DateTimeFormatOptio
   year: [12, { month: 'short' }],
 };
 
-function createValueAxis(series: Series, param: Param) {
+function createStateAxis(param: Param) {
+  const scale = scaleLinear([0, 1], [PLOT_BOTTOM, PLOT_TOP]);
+  const ticks = [0, 1].map((value) => ({
+    y: scale(value),
+    label: formatParamValue(param, value > 0),
+  }));
+  return { scale, ticks };
+}
+
+function createNumberAxis(series: Series, param: Param) {
   const [min, max] = getValueExtent(series);
   const bounds = series.isStepped ? param.bounds : null;
   const padding = min === max ? Math.max(1, Math.abs(min) / 100) : 0;
@@ -30,7 +39,8 @@ function createValueAxis(series: Series, param: Param) {
       : [min - padding, max + padding],
   );
   if (!bounds) scale.nice(VALUE_TICK_COUNT);
-  const ticks = (param.dataType === 'bool' ? [] : scale.ticks(VALUE_TICK_COUNT))
+  const ticks = scale
+    .ticks(VALUE_TICK_COUNT)
     .filter((value) => param.dataType === 'float' || Number.isInteger(value))
     .map((value) => ({ y: scale(value), label: formatParamValue(param, value) }));
   return { scale, ticks };
@@ -44,7 +54,8 @@ export function createChartLayout(
   range: HistoryRange,
   width: number,
 ) {
-  const valueAxis = createValueAxis(series, param);
+  const valueAxis =
+    param.dataType === 'bool' ? createStateAxis(param) : createNumberAxis(series, param);
   const labelLength = Math.max(0, ...valueAxis.ticks.map(({ label }) => label.length));
   const left = labelLength * CHARACTER_WIDTH + PLOT_MARGIN;
   const right = width - PLOT_MARGIN;

@@ -1,12 +1,11 @@
 import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme, type DevicePalette } from '../../ui';
 import { PLOT_BOTTOM, PLOT_TOP, type ChartLayout } from './chart-layout';
 import { listStateSpans, type Series, type SeriesPoint } from './series';
 
-const ON_BAR_HEIGHT = (PLOT_BOTTOM - PLOT_TOP) * 0.6;
-const OFF_BAR_HEIGHT = 3;
+const LINE_WIDTH = 2;
 /** Keeps a state that lasted for seconds visible in a long range. */
 const MIN_BAR_WIDTH = 2;
 
@@ -42,16 +41,17 @@ export const LinePlot = memo(function LinePlot({ series, layout, palette }: Plot
       <Path d={buildPath(drawFill)} fill={palette.containerColor} fillOpacity={0.8} />
       <Path
         d={buildPath(drawSpread)}
-        fill={palette.fillColor}
-        stroke={palette.fillColor}
-        opacity={0.6}
+        fill={palette.accentColor}
+        fillOpacity={0.25}
+        stroke={palette.accentColor}
+        strokeOpacity={0.5}
       />
       {/* The round caps draw a segment of one point as a dot. */}
       <Path
         d={buildPath(drawLine)}
         fill="none"
         stroke={palette.accentColor}
-        strokeWidth={2}
+        strokeWidth={LINE_WIDTH}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
@@ -62,24 +62,29 @@ export const LinePlot = memo(function LinePlot({ series, layout, palette }: Plot
   );
 });
 
-/** Draws on as a tall bar and off as a flat one, so that the states differ in more than colour. */
+/** Draws on as a bar and off as a line on the axis. A bar without a top line is a mix of both. */
 export const TimelinePlot = memo(function TimelinePlot({ series, layout, palette }: PlotProps) {
   const { colors } = useTheme();
-  const colorByState = { on: palette.accentColor, mixed: palette.accentColor, off: colors.outline };
-
   return listStateSpans(series).map(({ state, startMs, endMs }, index) => {
     const x = layout.timeScale(startMs);
-    const height = state === 'off' ? OFF_BAR_HEIGHT : ON_BAR_HEIGHT;
+    const span = { x, width: Math.max(MIN_BAR_WIDTH, layout.timeScale(endMs) - x) };
     return (
-      <Rect
-        key={index}
-        x={x}
-        y={PLOT_BOTTOM - height}
-        width={Math.max(MIN_BAR_WIDTH, layout.timeScale(endMs) - x)}
-        height={height}
-        fill={colorByState[state]}
-        fillOpacity={state === 'mixed' ? 0.6 : 1}
-      />
+      <Fragment key={index}>
+        {state === 'off' ? (
+          <Rect {...span} y={PLOT_BOTTOM - LINE_WIDTH} height={LINE_WIDTH} fill={colors.outline} />
+        ) : (
+          <Rect
+            {...span}
+            y={PLOT_TOP}
+            height={PLOT_BOTTOM - PLOT_TOP}
+            fill={palette.fillColor}
+            fillOpacity={state === 'on' ? 0.8 : 0.4}
+          />
+        )}
+        {state === 'on' && (
+          <Rect {...span} y={PLOT_TOP} height={LINE_WIDTH} fill={palette.accentColor} />
+        )}
+      </Fragment>
     );
   });
 });

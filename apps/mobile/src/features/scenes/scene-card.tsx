@@ -120,13 +120,15 @@ export const SceneCard = memo(function SceneCard({ scene }: { scene: Scene }) {
           >
             {content}
           </Touchable>
-          <IconButton
-            icon="pencil-outline"
-            color="onSurfaceVariant"
-            label={t('scenes.editLabel', { name })}
-            disabled={!canRun}
-            onPress={() => router.push({ pathname: '/scenes/edit', params: { id } })}
-          />
+          <View style={styles.editButton}>
+            <IconButton
+              icon="pencil-outline"
+              color="onSurfaceVariant"
+              label={t('scenes.editLabel', { name })}
+              disabled={!canRun}
+              onPress={() => router.push({ pathname: '/scenes/edit', params: { id } })}
+            />
+          </View>
         </View>
       ) : (
         <View style={styles.body}>{content}</View>
@@ -137,9 +139,10 @@ export const SceneCard = memo(function SceneCard({ scene }: { scene: Scene }) {
 });
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  header: { justifyContent: 'center' },
+  editButton: { position: 'absolute', right: spacing.sm },
   body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  runTarget: { flex: 1, paddingRight: spacing.xs, outlineOffset: -4 },
+  runTarget: { paddingRight: sizes.touchTarget + spacing.sm, outlineOffset: -4 },
   disc: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
   texts: { flex: 1, gap: 2 },
   titleLine: {

@@ -9,6 +9,7 @@ import { Button, FormTextField, navigateBack, Screen, Section, Text } from '../.
 import {
   ActionEditor,
   actionsFieldSchema,
+  canWriteAutomations,
   captureDeviceState,
   EditorScreen,
   generateEntryId,
@@ -40,7 +41,8 @@ function SceneForm({ scene }: { scene: Scene | undefined }) {
     onChange(
       actions.map((action) => {
         const device = selectDevice(getState(), action);
-        return device ? captureDeviceState(device) : action;
+        const canEdit = canWriteAutomations(getState().nodesById.get(action.nodeId), 'scene');
+        return device && canEdit ? captureDeviceState(device) : action;
       }),
     );
   }

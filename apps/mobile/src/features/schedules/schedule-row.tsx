@@ -1,7 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { useServices, type NodeTimeZone } from '../../services';
-import { IconDisc, ListRow, Switch, Tag, useSnackbar, useTheme, type IconName } from '../../ui';
+import {
+  IconDisc,
+  ListRow,
+  spacing,
+  Switch,
+  Tag,
+  useSnackbar,
+  useTheme,
+  type IconName,
+} from '../../ui';
 import {
   describeFailure,
   listDeviceActions,
@@ -70,17 +80,21 @@ export function ScheduleRow({ nodeId, entry, timeZone, onEdit, isReachable }: Sc
       }
       action={
         onEdit && (
-          <Switch
-            label={name}
-            value={enabled}
-            disabled={!isReachable}
-            isBusy={toggle.isPending}
-            onValueChange={() => {
-              if (!toggle.isPending) toggle.mutate(enabled ? 'disable' : 'enable');
-            }}
-          />
+          <View style={styles.switch}>
+            <Switch
+              label={name}
+              value={enabled}
+              disabled={!isReachable}
+              isBusy={toggle.isPending}
+              onValueChange={() => {
+                if (!toggle.isPending) toggle.mutate(enabled ? 'disable' : 'enable');
+              }}
+            />
+          </View>
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ switch: { paddingRight: spacing.sm } });

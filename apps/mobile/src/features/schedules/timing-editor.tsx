@@ -4,7 +4,6 @@ import { t } from '../../i18n';
 import {
   Button,
   Card,
-  Chip,
   DateTimeField,
   SegmentedControl,
   spacing,
@@ -14,30 +13,22 @@ import {
 } from '../../ui';
 import { buildTiming, type TimingFields } from './schedule-form';
 import { createTimeOfDay, type Timing } from './schedule-timing';
-import { describeTiming, formatWeekday } from './timing-text';
+import { describeTiming } from './timing-text';
+import { WeekdayPicker } from './weekday-picker';
 
 const MODES = ['weekly', 'date', 'delay'] as const;
-const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
 interface FieldGroupProps {
   fields: TimingFields;
   onChange: (changes: Partial<TimingFields>) => void;
 }
 
-function WeekdayFields({ fields: { weekdayMask }, onChange }: FieldGroupProps) {
+function WeekdayFields({ fields, onChange }: FieldGroupProps) {
   return (
-    <View role="group" aria-label={t('schedules.form.days')} style={styles.chips}>
-      {WEEKDAY_INDEXES.map((index) => (
-        <Chip
-          key={index}
-          role="checkbox"
-          label={formatWeekday(index, 'short')}
-          aria-label={formatWeekday(index, 'long')}
-          isSelected={(weekdayMask & (1 << index)) !== 0}
-          onPress={() => onChange({ weekdayMask: weekdayMask ^ (1 << index) })}
-        />
-      ))}
-    </View>
+    <WeekdayPicker
+      weekdayMask={fields.weekdayMask}
+      onChange={(weekdayMask) => onChange({ weekdayMask })}
+    />
   );
 }
 
@@ -151,7 +142,6 @@ export function TimingEditor({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cell: { flex: 1 },
 });

@@ -30,7 +30,7 @@ export const automations = {
     remove: 'Remove {{name}}',
     settings: 'Settings to change',
     set: 'Set {{name}}',
-    notEditable: "Can't be changed here, and is kept as it is",
+    notEditable: "Can't be changed in this app",
     noDevices: 'Choose at least one device',
     noSettings: 'Choose at least one setting for each device',
     noValue: 'Choose a value for {{name}}',

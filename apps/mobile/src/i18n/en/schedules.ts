@@ -37,7 +37,7 @@ export const schedules = {
     delayHours: 'Hours',
     delayMinutes: 'Minutes',
     delayHint: 'Runs once. The countdown starts when you save.',
-    unchanged: 'Set in another app. It is kept unless you replace it.',
+    unchanged: 'Set in another app, and kept as it is',
     replace: 'Replace',
     errors: {
       past: 'Choose a date and time in the future',

@@ -1,26 +1,28 @@
 import { t } from '../../i18n';
-import { Button, sizes, Switch } from '../../ui';
+import { Button, ButtonRow, sizes, Switch } from '../../ui';
 import type { ControlProps } from './control-props';
-import { ControlRow } from './control-row';
+import { ControlRow, ControlStack } from './control-row';
 import { formatParamValue } from './param-format';
 import { PowerButton } from './power-button';
 
 /** A switch would show a missing value as off, and could then only write true. */
 function OnOffButtons({ param, onChange, disabled }: ControlProps) {
   return (
-    <ControlRow param={param} valueText={formatParamValue(param, null)}>
-      {[false, true].map((value) => (
-        <Button
-          key={String(value)}
-          variant="tonal"
-          size="small"
-          label={formatParamValue(param, value)}
-          aria-label={t(value ? 'controls.turnOn' : 'controls.turnOff', { label: param.name })}
-          disabled={disabled}
-          onPress={() => onChange(value)}
-        />
-      ))}
-    </ControlRow>
+    <ControlStack param={param} valueText={formatParamValue(param, null)}>
+      <ButtonRow>
+        {[false, true].map((value) => (
+          <Button
+            key={String(value)}
+            variant="tonal"
+            size="small"
+            label={formatParamValue(param, value)}
+            aria-label={t(value ? 'controls.turnOn' : 'controls.turnOff', { label: param.name })}
+            disabled={disabled}
+            onPress={() => onChange(value)}
+          />
+        ))}
+      </ButtonRow>
+    </ControlStack>
   );
 }
 

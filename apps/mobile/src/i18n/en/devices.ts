@@ -1,7 +1,7 @@
 export const devices = {
   title: 'Devices',
   summary: '{{poweredOnCount}} of {{deviceCount}} on',
-  summaryWithOffline: '{{poweredOnCount}} of {{deviceCount}} on · {{offlineCount}} offline',
+  summaryWithOffline: '{{poweredOnCount}} of {{deviceCount}} on · {{offlineCount}}\u00A0offline',
   add: 'Add device',
   search: 'Search devices',
   refresh: 'Refresh',

@@ -12,6 +12,7 @@ import {
   StatusBadge,
   Text,
   useDeviceAppearance,
+  useWindowLayout,
 } from '../../../ui';
 import {
   formatNumber,
@@ -30,7 +31,7 @@ function HeroValue({ param, value }: { param: Param; value: ParamValue }) {
     return <Reading size="hero" param={param} numberText={formatNumber(value)} />;
   }
   return (
-    <Text variant={value === null ? 'headlineMedium' : 'displaySmall'}>
+    <Text variant={value === null ? 'titleLarge' : 'displaySmall'}>
       {formatParamValue(param, value)}
     </Text>
   );
@@ -40,6 +41,7 @@ function HeroValue({ param, value }: { param: Param; value: ParamValue }) {
 export function DeviceHero({ device, param }: { device: Device; param: Param | undefined }) {
   const styles = useStyles();
   const appearance = useDeviceAppearance(device.type);
+  const { isNarrow, isLargeText } = useWindowLayout();
   const isOnline = useIsNodeOnline(device.nodeId);
   const isServerReachable = useIsServerReachable();
   const binding = useParamControl(device, param);
@@ -50,6 +52,7 @@ export function DeviceHero({ device, param }: { device: Device; param: Param | u
     <Card
       style={[
         styles.hero,
+        !isLargeText && styles.horizontalHero,
         isPoweredOn && { backgroundColor: appearance.containerColor },
         !isOnline && styles.offlineHero,
       ]}
@@ -88,7 +91,7 @@ export function DeviceHero({ device, param }: { device: Device; param: Param | u
         ) : (
           <IconDisc
             icon={appearance.icon}
-            size={sizes.powerButton}
+            size={isNarrow ? sizes.field : sizes.powerButton}
             {...(isOnline && {
               backgroundColor: appearance.containerColor,
               iconColor: appearance.accentColor,
@@ -101,9 +104,10 @@ export function DeviceHero({ device, param }: { device: Device; param: Param | u
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  hero: { minHeight: 180, flexDirection: 'row', gap: spacing.sm, padding: spacing.xl },
+  hero: { minHeight: 180, gap: spacing.sm, padding: spacing.xl },
+  horizontalHero: { flexDirection: 'row' },
   offlineHero: { backgroundColor: colors.surfaceVariant },
-  texts: { flex: 1, zIndex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, zIndex: 1 },
   status: { minHeight: 26, justifyContent: 'center', marginBottom: 'auto' },
   disc: { alignSelf: 'center', marginRight: '4%' },
   ring: { position: 'absolute', borderRadius: radii.full, opacity: 0.16, pointerEvents: 'none' },

@@ -110,7 +110,7 @@ it.concurrent.for([
   ['joins', buildCredentials(), (snapshot) => snapshot.matches('done')],
 ])(
   '%s after a failure that Arduino firmware reports as still connecting',
-  async ([_title, credentials, isFinished], { expect }) => {
+  async ([, credentials, isFinished], { expect }) => {
     const board = await stack.simulator.addBoard({ profile: 'arduino' });
     const actor = startProvisioning(board, buildCredentials(''));
     await waitFor(actor, (snapshot) => snapshot.matches('applying'));

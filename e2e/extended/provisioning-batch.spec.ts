@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import {
   expectHeading,
+  getNetworkRow,
   getTextField,
   importDeviceList,
   joinHomeNetwork,
@@ -22,6 +23,13 @@ async function openBatchSettings(page) {
 
 function expectSummary(page, text) {
   return expect(page.getByText(text, { exact: true })).toBeVisible({ timeout: 180_000 });
+}
+
+/** Unlike `page.goBack`, this does not wait for a navigation, which the page may cancel. */
+async function pressBrowserBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
 }
 
 async function exportResults(page) {
@@ -166,25 +174,30 @@ test("a spreadsheet's CSV file is imported, with its bad row named", async ({
   await expectSummary(page, '1 of 1 added');
 });
 
-test('leaving a running queue asks first, then disconnects', async ({
-  user,
-  openSignedInPage,
-  addBoard,
-}) => {
-  const board = await addBoard();
-  const page = await openSignedInPage(user);
-  await openBatchSettings(page);
-  await pressButton(page, 'Continue');
-  await importDeviceList(page, [board.qrPayload]);
-  await expectHeading(page, 'Choose a network');
+for (const [exitName, leaveScreen, expectedHeading] of [
+  ['Close', (page) => pressButton(page, 'Close'), 'Devices'],
+  ["the browser's Back", pressBrowserBack, 'Scan the QR code'],
+]) {
+  test(`${exitName} asks before it stops a running queue`, async ({
+    user,
+    openSignedInPage,
+    addBoard,
+  }) => {
+    const board = await addBoard();
+    const page = await openSignedInPage(user);
+    await openBatchSettings(page);
+    await pressButton(page, 'Continue');
+    await importDeviceList(page, [board.qrPayload]);
+    await getNetworkRow(page, HOME_NETWORK.ssid).click();
 
-  await page.goBack();
-  await pressButton(page, 'Keep going');
-  await expectHeading(page, 'Choose a network');
-  expect(board.isAdvertising()).toBe(false);
+    await leaveScreen(page);
+    await pressButton(page, 'Keep going');
+    await expect(page).toHaveURL('/add-device/several');
+    expect(board.isAdvertising()).toBe(false);
 
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Stop and leave');
-  await expectHeading(page, 'Devices');
-  await expect.poll(() => board.isAdvertising()).toBe(true);
-});
+    await leaveScreen(page);
+    await pressButton(page, 'Stop and leave');
+    await expectHeading(page, expectedHeading);
+    await expect.poll(() => board.isAdvertising()).toBe(true);
+  });
+}

@@ -67,9 +67,17 @@ test('the server decides the result after linkDrop at status', async ({ user, co
   await expectProvisionedBoard(page, user, board);
 });
 
-test('a corrected password succeeds after linkDrop at reset', async ({ user, connectBoard }) => {
-  const fault = { step: 'reset', type: 'linkDrop' };
-  const { page, board } = await connectBoard(fault, { profile: 'arduino' });
+test('a corrected password succeeds after linkDrop at reset', async ({
+  user,
+  openSignedInPage,
+  addBoard,
+}) => {
+  const board = await addBoard({ profile: 'arduino' });
+  const page = await openSignedInPage(user);
+  await openScanner(page);
+  await pasteCode(page, board.qrPayload);
+  await expectHeading(page, 'Choose a network');
+  board.faults.injectFault({ step: 'reset', type: 'linkDrop' });
   await joinHomeNetwork(page, 'mistyped-password');
   await expect(page.getByText('Wrong password', { exact: true })).toBeVisible();
   await submitWifiPassword(page);

@@ -7,34 +7,55 @@ import {
 import { getTile } from '../support/device-steps';
 import { expect, test } from '../support/fixtures';
 
+async function getStoredTimeZone(user) {
+  const { nodes } = await user.api.listNodes();
+  return nodes[0].services.flatMap(({ params }) => params).find(({ name }) => name === 'TZ').value;
+}
+
 function waitForStatus(board, status) {
   return expect.poll(() => board.getStatus()).toBe(status);
 }
 
+test("another account's board is refused until its owner removes it", async ({
+  user,
+  createUser,
+  openSignedInPage,
+  addNode,
+}) => {
+  const owner = await createUser();
+  const { board, node } = await addNode(owner);
+  board.resetWifi();
+  await waitForStatus(board, 'provisioning');
+  const page = await openSignedInPage(user);
+  await startProvisioning(page, board);
+  await expectHeading(page, 'This device belongs to another account');
+  expect(await user.api.listNodes()).toEqual({ nodes: [] });
+
+  await owner.api.removeNode({ params: { nodeId: node.id } });
+  board.resetWifi();
+  await pressButton(page, 'Close');
+  await startProvisioning(page, board);
+  await expectProvisionedBoard(page, user, board);
+});
+
+test('secret-key firmware reports a new user as a reset, which ends the ownership', async ({
+  user,
+  createUser,
+  openSignedInPage,
+  addNode,
+}) => {
+  const previousOwner = await createUser();
+  const { board } = await addNode(previousOwner, { profile: 'arduino' });
+  board.resetWifi();
+  await waitForStatus(board, 'provisioning');
+  const page = await openSignedInPage(user);
+  await startProvisioning(page, board);
+  await expectProvisionedBoard(page, user, board);
+  expect(await previousOwner.api.listNodes()).toEqual({ nodes: [] });
+});
+
 for (const profile of ['esp-idf', 'arduino']) {
   test.describe(profile, () => {
-    test("another account's board is refused until its owner removes it", async ({
-      user,
-      createUser,
-      openSignedInPage,
-      addNode,
-    }) => {
-      const owner = await createUser();
-      const { board, node } = await addNode(owner, { profile });
-      board.resetWifi();
-      await waitForStatus(board, 'provisioning');
-      const page = await openSignedInPage(user);
-      await startProvisioning(page, board);
-      await expectHeading(page, 'This device belongs to another account');
-      expect(await user.api.listNodes()).toEqual({ nodes: [] });
-
-      await owner.api.removeNode({ params: { nodeId: node.id } });
-      board.resetWifi();
-      await pressButton(page, 'Close');
-      await startProvisioning(page, board);
-      await expectProvisionedBoard(page, user, board);
-    });
-
     test('the same owner adds a board again and keeps its name', async ({
       user,
       openSignedInPage,
@@ -97,6 +118,7 @@ for (const profile of ['esp-idf', 'arduino']) {
       const reopenedPage = await page.context().newPage();
       await reopenedPage.goto('/');
       await expect(getTile(reopenedPage, 'Light')).toContainText('Online');
+      await expect.poll(() => getStoredTimeZone(user)).toBe('Europe/Berlin');
     });
   });
 }

@@ -149,6 +149,25 @@ describe('Add several', () => {
     expect(screen.getByText('Lines 2, 4: not a device provisioning code')).toBeOnTheScreen();
   });
 
+  it('ignores repeated reads, and adds a second board of the same name on request', async () => {
+    const { services } = await renderAddDevice(undefined, '/add-device/several');
+    services.deviceConnector.requiresUserGesture = () => true;
+    await pressButton('Continue');
+    await scanCode();
+    await scanCode();
+    expect(screen.getByText('0 of 1 added')).toBeOnTheScreen();
+    expect(screen.queryByText('Add another with this name')).toBeNull();
+
+    await advanceTimers(FLOW_MS);
+    await scanCode();
+    await pressButton('Add another with this name');
+    expect(screen.getByText('0 of 2 added')).toBeOnTheScreen();
+
+    await pressButton('Connect next');
+    await advanceTimers(FLOW_MS);
+    expect(screen.getByText('Choose a network')).toBeOnTheScreen();
+  });
+
   it('starts the first device only after the permission prompt is answered', async () => {
     const ble = createScriptedPermission('undetermined');
     let answerPrompt;

@@ -1,15 +1,9 @@
-import {
-  BatchQueue,
-  type AddTargetResult,
-  type BatchSettings,
-  type ProvisioningTarget,
-  type TransportType,
-} from '@sdc/provisioning';
+import { BatchQueue, type BatchSettings, type TransportType } from '@sdc/provisioning';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useServices } from '../../services';
 import { requestAccessOnce, useProvisioningDependencies } from '../provisioning';
 
-export type AddTarget = (target: ProvisioningTarget) => AddTargetResult;
+export type AddTarget = BatchQueue['addTarget'];
 
 /** Runs a queue while the component is mounted. */
 export function useBatchQueue(settings: BatchSettings) {
@@ -22,13 +16,13 @@ export function useBatchQueue(settings: BatchSettings) {
   useEffect(() => () => queue.clearRows(), [queue]);
 
   /** The first device of each transport pauses the queue until its system prompt is answered. */
-  const addTarget: AddTarget = (target) => {
+  const addTarget: AddTarget = (target, options) => {
     if (!requestedTransportsRef.current.has(target.transport)) {
       requestedTransportsRef.current.add(target.transport);
       const resumeQueue = queue.pauseQueue();
       void requestAccessOnce(transportPermissions[target.transport]).finally(resumeQueue);
     }
-    return queue.addTarget(target);
+    return queue.addTarget(target, options);
   };
 
   return { ...snapshot, queue, addTarget };

@@ -27,6 +27,7 @@ export const batch = {
   queue: 'Queue',
   failedOnly: 'Failed only',
   queuedDevice: '{{deviceName}} is in the queue',
+  addSameName: 'Add another with this name',
   queuedCount_one: '{{count}} device joined the queue.',
   queuedCount_other: '{{count}} devices joined the queue.',
   duplicateCount_one: '{{count}} was already in it.',

@@ -22,7 +22,8 @@ const errors = {
   },
   hotspot_join_failed: {
     title: "Couldn't join the hotspot",
-    message: "Check that the device is on, retry, and let your phone join the device's network.",
+    message:
+      "Check that the device is on, retry, and let your phone join the device's network. On an iPhone, also allow Local Network access in the settings, or use Bluetooth.",
   },
   connection_timeout: {
     title: "The device didn't answer",
@@ -100,7 +101,7 @@ const errors = {
   server_mismatch: {
     title: 'This board is set up for another server',
     message:
-      "A reset won't change that. Erase its credentials over USB, as the firmware guide describes, then start over.",
+      "A reset won't change that. Give it credentials for your server over USB, as the firmware guide describes, then start over.",
   },
   server_rejected: {
     title: 'The server refused the request',
@@ -290,7 +291,7 @@ export const provisioning = {
   },
   success: {
     title: 'Success',
-    online: 'Your device is online and ready to use.',
+    online: 'Your device is online and ready.',
     offline: 'Device added; waiting for it to come online',
     name: 'Name (optional)',
     open: 'Open device',

@@ -1,8 +1,8 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { useNavigationContainerRef } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
 import { ConfirmationDialog } from './confirmation-dialog';
+import { useBrowserLeaveGuard } from './use-browser-leave-guard';
 
 interface LeaveGuardProps {
   isActive: boolean;
@@ -12,30 +12,24 @@ interface LeaveGuardProps {
   cancelLabel: string;
 }
 
-function preventUnload(event: BeforeUnloadEvent) {
-  event.preventDefault();
-}
-
 /** While `isActive`, asks before a navigation, a reload or a closed tab discards the screen. */
 export function LeaveGuard({ isActive, ...dialogProps }: LeaveGuardProps) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  // A screen's own `dispatch` would set a `source` that an ancestor stack does not know.
+  const navigation = useNavigationContainerRef();
+  const [blockedExit, setBlockedExit] = useState<{ completeNavigation: () => void } | null>(null);
 
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
-
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !isActive) return undefined;
-    window.addEventListener('beforeunload', preventUnload);
-    return () => window.removeEventListener('beforeunload', preventUnload);
-  }, [isActive]);
+  usePreventRemove(isActive, ({ data }) =>
+    setBlockedExit({ completeNavigation: () => navigation.dispatch(data.action) }),
+  );
+  useBrowserLeaveGuard(isActive, (completeNavigation) => setBlockedExit({ completeNavigation }));
 
   return (
-    blockedAction && (
+    blockedExit && (
       <ConfirmationDialog
         {...dialogProps}
         isDestructive
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
+        onConfirm={blockedExit.completeNavigation}
+        onClose={() => setBlockedExit(null)}
       />
     )
   );

@@ -2,7 +2,7 @@ import type { ProvisioningTarget } from '@sdc/provisioning';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../../i18n';
 import { Button, DarkThemeProvider, useTheme } from '../../../ui';
 import { useAddDeviceFlow } from '../flow-context';
@@ -12,6 +12,9 @@ import { DeviceScanner, type ScanFeedback } from './device-scanner';
 import { PasteCodeDialog } from './paste-code-dialog';
 import { ScanSheet } from './scan-sheet';
 
+/** In a shorter window, an illustration would push the permission's button out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 780;
+
 function Backdrop() {
   const { colors } = useTheme();
   return <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />;
@@ -20,6 +23,7 @@ function Backdrop() {
 export function ScanScreen() {
   const { target: lastTarget, resultByDeviceName, selectTarget } = useAddDeviceFlow();
   const isFocused = useIsFocused();
+  const isShortWindow = useWindowDimensions().height < MIN_ILLUSTRATED_HEIGHT;
   const [isPasting, setIsPasting] = useState(false);
 
   // The camera usually still points at the previous code when the user returns here.
@@ -48,7 +52,7 @@ export function ScanScreen() {
       <DarkThemeProvider>
         <Backdrop />
         <WizardScreen stepNumber={1}>
-          <PermissionGate capability="camera">
+          <PermissionGate capability="camera" variant={isShortWindow ? 'notice' : 'page'}>
             {isFocused && <DeviceScanner onScan={handleScan} style={styles.scanner} />}
           </PermissionGate>
         </WizardScreen>

@@ -7,8 +7,14 @@ import type { DatabaseConfig } from '../config/config';
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 4000;
 const STATEMENT_TIMEOUT_MS = 60_000;
+/** A transaction whose connection was lost in a network partition would keep its nodes locked. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 const INACTIVITY_TIMEOUT_MS = 1500;
 const PROBE_TIMEOUT_MS = 3000;
+
+/** Makes PostgreSQL end a session within 20 s if the host of its client is unreachable. */
+export const KEEPALIVE_SESSION_OPTIONS =
+  '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=2';
 
 async function isDatabaseReachable(connectionString: string): Promise<boolean> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: PROBE_TIMEOUT_MS });
@@ -40,9 +46,15 @@ function monitorReachability(pool: pg.Pool, url: string): void {
     isProbing = false;
   }
 
-  pool.on('connect', ({ connection: { stream } }) => {
+  pool.on('connect', (client) => {
+    const { stream } = client.connection;
     sockets.add(stream);
-    stream.on('timeout', () => void probeDatabase()).once('close', () => sockets.delete(stream));
+    stream.once('close', () => sockets.delete(stream));
+    stream.on('timeout', () => {
+      // The network can also fail later in the same statement.
+      setInactivityTimeout(client, INACTIVITY_TIMEOUT_MS);
+      void probeDatabase();
+    });
   });
   pool.on('acquire', (client) => setInactivityTimeout(client, INACTIVITY_TIMEOUT_MS));
   pool.on('release', (_error, client) => setInactivityTimeout(client, 0));
@@ -54,12 +66,13 @@ export function createConnectionPool({ url, schema }: DatabaseConfig, logger: Lo
   const pool = new pg.Pool({
     connectionString: url,
     // JIT compilation takes longer than any of the queries that it would accelerate.
-    options: `-c search_path=${schema} -c jit=off`,
+    options: `-c search_path=${schema} -c jit=off ${KEEPALIVE_SESSION_OPTIONS}`,
     application_name: 'smart-device-control',
     types,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   });

@@ -1,29 +1,45 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-/** `drop` keeps connections open and discards their data; `reset` closes them. */
+/**
+ * `reset` closes every connection. `drop` is a network partition: the data of a connection that
+ * outlasts it arrives afterwards, as TCP retransmits it, but the peer of a socket that closes
+ * meanwhile receives neither its data nor the close.
+ */
 type ProxyMode = 'forward' | 'drop' | 'reset';
+
+const SOCKET_OPTIONS = { noDelay: true, allowHalfOpen: true };
 
 /** Starts a loopback proxy to the host and port of `targetUrl`. */
 export async function startTcpProxy(targetUrl: string, defaultPort = 5432) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
+  const delayedActions: (() => void)[] = [];
   let mode: ProxyMode = 'forward';
 
-  function forwardData(source: Socket, destination: Socket) {
-    sockets.add(source);
-    source.on('data', (data) => mode === 'forward' && destination.write(data));
-    source.on('error', () => undefined);
-    source.on('close', () => {
-      sockets.delete(source);
-      destination.end();
-    });
+  function runWhenForwarding(action: () => void) {
+    if (mode === 'drop') delayedActions.push(action);
+    else action();
   }
 
-  const server = createServer({ noDelay: true }, (client) => {
+  function forwardData(source: Socket, destination: Socket) {
+    let hasEnded = false;
+    function handleEnd() {
+      if (hasEnded) return;
+      hasEnded = true;
+      const closingSocket = mode === 'drop' ? source : destination;
+      runWhenForwarding(() => closingSocket.end());
+    }
+    sockets.add(source);
+    source.on('data', (data) => runWhenForwarding(() => hasEnded || destination.write(data)));
+    source.on('end', handleEnd).on('error', handleEnd);
+    source.on('close', () => sockets.delete(source));
+  }
+
+  const server = createServer(SOCKET_OPTIONS, (client) => {
     if (mode === 'reset') return void client.resetAndDestroy();
     const port = Number(target.port || defaultPort);
-    const upstream = connect({ host: target.hostname, port, noDelay: true });
+    const upstream = connect({ host: target.hostname, port, ...SOCKET_OPTIONS });
     forwardData(client, upstream);
     forwardData(upstream, client);
   });
@@ -34,6 +50,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort = 5432) {
   function setMode(newMode: ProxyMode) {
     mode = newMode;
     if (mode === 'reset') sockets.forEach((socket) => socket.destroy());
+    delayedActions.splice(0).forEach(runWhenForwarding);
   }
 
   return {

@@ -1,14 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import pg from 'pg';
+import { KEEPALIVE_SESSION_OPTIONS } from '../../database/connection-pool';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 
 /** First key of the two-key advisory locks that stand for server processes. */
 const LOCK_CLASS_ID = 0x53444350;
 const TIMEOUT_MS = 4000;
-/** Makes PostgreSQL release the lock within 20 s if the host of a server process loses power. */
-const SESSION_OPTIONS =
-  '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=2';
 
 /**
  * Proves to the other server processes that this one runs. PostgreSQL releases the session-level
@@ -27,7 +25,7 @@ export class ProcessLock {
     await this.releaseLock();
     this.client = new pg.Client({
       connectionString: config.database.url,
-      options: SESSION_OPTIONS,
+      options: KEEPALIVE_SESSION_OPTIONS,
       connectionTimeoutMillis: TIMEOUT_MS,
       query_timeout: TIMEOUT_MS,
     });
@@ -55,11 +53,13 @@ export class ProcessLock {
 
   async selectDeadProcessIds(processIds: number[]): Promise<number[]> {
     if (processIds.length === 0) return [];
+    // pg_locks covers all databases, and a restored backup names the processes of its original.
     const { rows } = await sql<{ processId: number }>`
       select unnest(${processIds}::integer[]) as process_id
       except
       select objid::integer from pg_locks
       where locktype = 'advisory' and objsubid = 2 and classid = ${LOCK_CLASS_ID}
+        and database = (select oid from pg_database where datname = current_database())
     `.execute(this.dependencies.database);
     return rows.map(({ processId }) => processId);
   }

@@ -3,6 +3,13 @@ import { z } from 'zod';
 import { t } from '../../i18n';
 import type { DeviceAction } from './device-actions';
 
+// `ParamValue` is recursive, so the form's path types must not expand it.
+declare module 'react-hook-form' {
+  interface OpaqueTypes {
+    deviceAction: DeviceAction;
+  }
+}
+
 /** The firmware limits UTF-8 bytes, but the user can only count characters. */
 function countExcessCharacters(name: string): number {
   let byteCount = 0;

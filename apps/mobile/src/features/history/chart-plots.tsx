@@ -1,6 +1,6 @@
 import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
-import { Fragment, memo } from 'react';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { memo } from 'react';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme, type DevicePalette } from '../../ui';
 import { PLOT_BOTTOM, PLOT_TOP, type ChartLayout } from './chart-layout';
 import { listStateSpans, type Series, type SeriesPoint } from './series';
@@ -67,24 +67,18 @@ export const TimelinePlot = memo(function TimelinePlot({ series, layout, palette
   const { colors } = useTheme();
   return listStateSpans(series).map(({ state, startMs, endMs }, index) => {
     const x = layout.timeScale(startMs);
-    const span = { x, width: Math.max(MIN_BAR_WIDTH, layout.timeScale(endMs) - x) };
+    const width = Math.max(MIN_BAR_WIDTH, layout.timeScale(endMs) - x);
+    const y = state === 'off' ? PLOT_BOTTOM - LINE_WIDTH : PLOT_TOP;
     return (
-      <Fragment key={index}>
-        {state === 'off' ? (
-          <Rect {...span} y={PLOT_BOTTOM - LINE_WIDTH} height={LINE_WIDTH} fill={colors.outline} />
-        ) : (
-          <Rect
-            {...span}
-            y={PLOT_TOP}
-            height={PLOT_BOTTOM - PLOT_TOP}
-            fill={palette.fillColor}
-            fillOpacity={state === 'on' ? 0.8 : 0.4}
-          />
-        )}
-        {state === 'on' && (
-          <Rect {...span} y={PLOT_TOP} height={LINE_WIDTH} fill={palette.accentColor} />
-        )}
-      </Fragment>
+      <G key={index} transform={`translate(${x} ${y})`}>
+        <Rect
+          width={width}
+          height={PLOT_BOTTOM - y}
+          fill={state === 'off' ? colors.outline : palette.fillColor}
+          fillOpacity={state === 'mixed' ? 0.45 : 1}
+        />
+        {state === 'on' && <Rect width={width} height={LINE_WIDTH} fill={palette.accentColor} />}
+      </G>
     );
   });
 });

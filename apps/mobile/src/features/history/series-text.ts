@@ -32,8 +32,8 @@ export function summarizeSeries(series: Series, param: Param): string[] {
           t('history.summary.lowest', { value: formatParamValue(param, min) }),
           t('history.summary.highest', { value: formatParamValue(param, max) }),
         ];
-  if (series.gaps.length === 0) return facts;
-  const duration = formatDuration(sumSeconds(series.gaps));
+  if (series.offlineIntervals.length === 0) return facts;
+  const duration = formatDuration(sumSeconds(series.offlineIntervals));
   return [...facts, t('history.summary.state', { state: t('common.offline'), duration })];
 }
 

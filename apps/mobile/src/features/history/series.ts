@@ -17,7 +17,8 @@ export interface Series extends Interval {
   isStepped: boolean;
   /** Runs of joined points in ascending time order. None is empty, and none crosses a gap. */
   segments: SeriesPoint[][];
-  /** The intervals in which the node was offline. */
+  offlineIntervals: Interval[];
+  /** The offline intervals that the chart draws. */
   gaps: Interval[];
 }
 
@@ -55,10 +56,11 @@ export function buildSeries(
 ): Series {
   const range = parseInterval(query);
   const resolutionMs = (range.endMs - range.startMs) / MAX_HISTORY_POINT_COUNT;
+  const offlineIntervals = history.offlineIntervals.map(parseInterval);
   // A past gap that is shorter than one point would be invisible, and would only fragment the line.
-  const gaps = history.offlineIntervals
-    .map(parseInterval)
-    .filter(({ startMs, endMs }) => endMs - startMs >= resolutionMs || endMs >= range.endMs);
+  const gaps = offlineIntervals.filter(
+    ({ startMs, endMs }) => endMs - startMs >= resolutionMs || endMs >= range.endMs,
+  );
   const remainingSamples = history.points.map(({ timestamp, last, ...values }) => ({
     ...values,
     timeMs: Date.parse(timestamp),
@@ -93,7 +95,7 @@ export function buildSeries(
     onlineSinceMs = gap.endMs;
   }
   addOnlineSegment(onlineSinceMs, range.endMs);
-  return { ...range, isStepped, segments, gaps };
+  return { ...range, isStepped, segments, offlineIntervals, gaps };
 }
 
 export function getValueExtent({ segments }: Series): [min: number, max: number] {

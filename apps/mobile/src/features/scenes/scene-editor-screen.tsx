@@ -30,7 +30,7 @@ function SceneForm({ scene }: { scene: Scene | undefined }) {
   const [id] = useState(() => scene?.id ?? generateEntryId(services));
   const entryKey: EntryKey = { kind: 'scene', id };
   const name = scene?.names[0] ?? '';
-  const form = useForm<z.infer<typeof sceneFormSchema>>({
+  const form = useForm({
     resolver: zodResolver(sceneFormSchema),
     defaultValues: { name, actions: scene?.actions ?? [] },
   });

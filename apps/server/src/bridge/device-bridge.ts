@@ -66,7 +66,8 @@ export class DeviceBridge {
 
   /** `tlsSocket` has completed a mutual TLS handshake over `tcpSocket`. */
   handleConnection(tlsSocket: TLSSocket, tcpSocket: Socket): void {
-    if (this.broker) this.broker.handle(new NodeStream(tlsSocket, tcpSocket));
+    const { clock } = this.dependencies;
+    if (this.broker) this.broker.handle(new NodeStream(tlsSocket, tcpSocket, clock));
     else tlsSocket.destroy();
   }
 

@@ -10,6 +10,8 @@ const RATE_WINDOW_MS = 1000;
 const MAX_MESSAGES_PER_WINDOW = 200;
 /** With this many unacknowledged messages, the connection is not read. */
 const BACKPRESSURE_MESSAGE_COUNT = 32;
+/** A commit group takes one larger report per node, since every other node waits for the group. */
+const MAX_OVERLAPPING_PAYLOAD_BYTES = 1024;
 
 interface QueuedMessage {
   kind: MessageKind;
@@ -27,7 +29,7 @@ interface MessageQueueOptions {
 
 /** The commit groups keep reports in order. A retransmission must wait for its original. */
 function canOverlap({ kind, packet }: QueuedMessage): boolean {
-  return kind === 'report' && !packet.dup;
+  return kind === 'report' && !packet.dup && packet.payload.length <= MAX_OVERLAPPING_PAYLOAD_BYTES;
 }
 
 /** Processes and acknowledges the messages of one connection in order, at a limited rate. */

@@ -1,10 +1,15 @@
 import type { Socket } from 'node:net';
 import { Duplex } from 'node:stream';
 import type { TLSSocket } from 'node:tls';
+import type { Clock, Timer } from '../infrastructure/clock';
 import { MAX_PACKET_BYTES, PacketSizeGuard } from './packet-size-guard';
 
+/** Also bounds the packets that are no messages, such as PINGREQ, of which one chunk holds 8,192. */
+const MAX_PACKETS_PER_SECOND = 1000;
+const PACKET_INTERVAL_MS = 1000 / MAX_PACKETS_PER_SECOND;
+
 /**
- * The stream that aedes reads. It adds what aedes lacks: a packet limit and backpressure. It emits
+ * The stream that aedes reads. It adds what aedes lacks: packet limits and backpressure. It emits
  * `closing` just before it closes the socket, the last moment for `resetConnection`.
  */
 export class NodeStream extends Duplex {
@@ -12,10 +17,15 @@ export class NodeStream extends Duplex {
   onActivity?: () => void;
   private readonly packetSizeGuard = new PacketSizeGuard();
   private isSuspended = false;
+  private isBufferFull = false;
+  private packetQuota = MAX_PACKETS_PER_SECOND;
+  private lastChunkTimeMs = 0;
+  private throttleTimer: Timer | null = null;
 
   constructor(
     readonly tlsSocket: TLSSocket,
     private readonly tcpSocket: Socket,
+    private readonly clock: Clock,
   ) {
     super();
     tlsSocket.on('data', (chunk: Buffer) => this.receiveChunk(chunk));
@@ -28,8 +38,7 @@ export class NodeStream extends Duplex {
   setSuspended(isSuspended: boolean): void {
     if (isSuspended === this.isSuspended) return;
     this.isSuspended = isSuspended;
-    if (isSuspended) this.tlsSocket.pause();
-    else this.tlsSocket.resume();
+    this.updateFlow();
   }
 
   /** Unlike a normal close, a reset discards the data that the kernel is still retransmitting. */
@@ -38,7 +47,8 @@ export class NodeStream extends Duplex {
   }
 
   override _read(): void {
-    if (!this.isSuspended) this.tlsSocket.resume();
+    this.isBufferFull = false;
+    this.updateFlow();
   }
 
   override _writev(chunks: { chunk: Buffer }[], callback: () => void): void {
@@ -47,17 +57,39 @@ export class NodeStream extends Duplex {
   }
 
   override _destroy(error: Error | null, callback: (error: Error | null) => void): void {
+    this.throttleTimer?.cancel();
     this.emit('closing');
     this.tlsSocket.destroy();
     callback(error);
   }
 
   private receiveChunk(chunk: Buffer): void {
+    const previousPacketCount = this.packetSizeGuard.packetCount;
     if (!this.packetSizeGuard.acceptChunk(chunk)) {
       this.destroy(new Error(`MQTT packet exceeds the limit: maxBytes=${MAX_PACKET_BYTES}`));
       return;
     }
     this.onActivity?.();
-    if (!this.push(chunk)) this.tlsSocket.pause();
+    this.consumeQuota(this.packetSizeGuard.packetCount - previousPacketCount);
+    this.isBufferFull = !this.push(chunk);
+    this.updateFlow();
+  }
+
+  /** A token bucket. A chunk is always read whole, so the quota can become negative. */
+  private consumeQuota(packetCount: number): void {
+    const timeMs = this.clock.getTimeMs();
+    const refill = Math.max(timeMs - this.lastChunkTimeMs, 0) / PACKET_INTERVAL_MS;
+    this.lastChunkTimeMs = timeMs;
+    this.packetQuota = Math.min(this.packetQuota + refill, MAX_PACKETS_PER_SECOND) - packetCount;
+    if (this.packetQuota >= 0) return;
+    this.throttleTimer = this.clock.startTimeout(-this.packetQuota * PACKET_INTERVAL_MS, () => {
+      this.throttleTimer = null;
+      this.updateFlow();
+    });
+  }
+
+  private updateFlow(): void {
+    if (this.isSuspended || this.isBufferFull || this.throttleTimer) this.tlsSocket.pause();
+    else this.tlsSocket.resume();
   }
 }

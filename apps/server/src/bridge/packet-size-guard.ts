@@ -8,6 +8,8 @@ const MAX_LENGTH_BYTE_COUNT = 4;
  * packet of up to 256 MB.
  */
 export class PacketSizeGuard {
+  /** The packets whose header has been accepted. */
+  packetCount = 0;
   private unreadBodyByteCount = 0;
   private headerByteCount = 0;
   private bodyLength = 0;
@@ -25,6 +27,7 @@ export class PacketSizeGuard {
       if (packetLength > MAX_PACKET_BYTES || lengthByteCount > MAX_LENGTH_BYTE_COUNT) return false;
       if (byte & CONTINUATION_BIT) continue;
       index += this.bodyLength;
+      this.packetCount++;
       this.headerByteCount = 0;
       this.bodyLength = 0;
     }

@@ -144,6 +144,20 @@ describe('limits', () => {
     await waitForBrightness(350);
   });
 
+  it('stops reading a connection beyond 1,000 packets a second of any type', async () => {
+    const [{ node, ownerApi }, other] = [await fixture.addNode(), await fixture.addNode()];
+    await fixture.server.clock.advanceTime(1000);
+    for (let index = 0; index < 1000; index++) node.client.sendPacket({ cmd: 'pingreq' });
+    await node.reportValues({ Light: { Brightness: 1 } });
+
+    const acknowledgement = node.reportValues(POWER_ON_PAYLOAD);
+    await other.node.reportValues(POWER_ON_PAYLOAD);
+    expect(await ownerApi.getValue('Power')).toBe(false);
+    await fixture.server.clock.advanceTime(1);
+    await acknowledgement;
+    expect(await ownerApi.getValue('Power')).toBe(true);
+  });
+
   it('processes what a node sent just before it disconnected', async () => {
     const { node, ownerApi } = await fixture.addNode();
     const reports = [1, 2, 3].map((Brightness) => node.reportValues({ Light: { Brightness } }));

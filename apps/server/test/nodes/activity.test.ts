@@ -70,6 +70,27 @@ describe('entries', () => {
     await waitForChanges(ownerApi, [[null, 'Brightness', 20]]);
   });
 
+  it('records at most 300 changes at a device per minute, and every write', async () => {
+    const [{ node, ownerApi }, other] = [await fixture.addNode(), await fixture.addNode()];
+    await fixture.jumpTime(60_000);
+    const events = await fixture.connectEvents(fixture.owner);
+    const waitForEntry = (value) =>
+      events.waitForEvent('activity.updated', ({ entry }) => entry.detail.value === value);
+    const reports = Array.from({ length: 160 }, (_, index) =>
+      node.reportValues({ Light: { Name: `Name ${index}`, Power: index % 2 === 0 } }),
+    );
+    await Promise.all(reports);
+    await other.node.reportValues({ Light: { Brightness: 1 } });
+    await ownerApi.writeValue('Brightness', 2);
+    await Promise.all([waitForEntry(1), waitForEntry(2)]);
+    const entries = events.listEvents('activity.updated').map(({ entry }) => entry);
+    expect(entries.filter(({ detail }) => detail.type === 'param.changed')).toHaveLength(302);
+
+    await fixture.jumpTime(60_000);
+    await node.reportValues({ Light: { Brightness: 3 } });
+    await waitForEntry(3);
+  });
+
   it('records the association and each presence transition', async () => {
     const { node, ownerApi } = await fixture.addNode();
     await node.disconnect();

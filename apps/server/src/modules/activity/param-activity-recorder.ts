@@ -1,6 +1,7 @@
 import type { WriteRequest } from '@sdc/contracts';
 import { BatchQueue } from '../../concurrency/batch-queue';
 import type { Timer } from '../../infrastructure/clock';
+import { MINUTE_MS } from '../../infrastructure/durations';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { ActivityLog, NewActivityEntry } from './activity-log';
 
@@ -10,6 +11,8 @@ const MERGE_WINDOW_MS = 5000;
 const MAX_IMMEDIATE_SAVE_COUNT = 10;
 const SAVE_INTERVAL_MS = 2000;
 const MAX_BATCH_SIZE = 500;
+/** Reports do not wait for their entries, so a flooding node would fill the queue and the table. */
+const MAX_DEVICE_ENTRIES_PER_MINUTE = 300;
 
 export interface ParamChange extends WriteRequest {
   ownershipId: number;
@@ -37,6 +40,8 @@ export class ParamActivityRecorder {
   private readonly queue = new BatchQueue<OpenEntry>(MAX_BATCH_SIZE, (entries) =>
     this.saveEntries([...new Set(entries)]),
   );
+  private readonly deviceEntryCountsByOwnershipId = new Map<number, number>();
+  private windowStartMs = 0;
   private saveTimer: Timer | null = null;
 
   constructor(private readonly dependencies: RecorderDependencies) {}
@@ -54,6 +59,7 @@ export class ParamActivityRecorder {
     const entryKey = `${ownershipId}:${paramKey}`;
     let entry = this.openEntries.get(entryKey);
     if (entry?.actorUserId !== actorUserId || changedAtMs - entry.changedAtMs > MERGE_WINDOW_MS) {
+      if (actorUserId === null && !this.consumeDeviceQuota(ownershipId, changedAtMs)) return;
       if (entry) this.queueUnsavedChange(entry);
       entry = {
         ownershipId,
@@ -76,6 +82,16 @@ export class ParamActivityRecorder {
     this.saveTimer?.cancel();
     for (const entry of this.openEntries.values()) this.queueUnsavedChange(entry);
     await this.queue.waitUntilIdle();
+  }
+
+  private consumeDeviceQuota(ownershipId: number, timeMs: number): boolean {
+    if (Math.abs(timeMs - this.windowStartMs) >= MINUTE_MS) {
+      this.windowStartMs = timeMs;
+      this.deviceEntryCountsByOwnershipId.clear();
+    }
+    const entryCount = (this.deviceEntryCountsByOwnershipId.get(ownershipId) ?? 0) + 1;
+    this.deviceEntryCountsByOwnershipId.set(ownershipId, entryCount);
+    return entryCount <= MAX_DEVICE_ENTRIES_PER_MINUTE;
   }
 
   private startSaveTimer(): void {

@@ -1,19 +1,32 @@
 import { hash, verify } from 'argon2';
+import pLimit from 'p-limit';
 
 // One of OWASP's equivalent Argon2id configurations. glibc always returns a block above 32 MiB to
 // the system, whereas each hashing thread would keep a smaller one resident.
 const ARGON2_OPTIONS = { memoryCost: 46 * 1024, timeCost: 1, parallelism: 1 };
 
+// Hashes run on libuv's four threads, which DNS lookups and token signatures also need. With all
+// four busy, new database connections would time out.
+const MAX_CONCURRENT_HASH_COUNT = 2;
+const limitConcurrency = pLimit(MAX_CONCURRENT_HASH_COUNT);
+
 export function hashPassword(password: string): Promise<string> {
-  return hash(password, ARGON2_OPTIONS);
+  return limitConcurrency(() => hash(password, ARGON2_OPTIONS));
 }
 
-/** Takes the same time without a `passwordHash`, so that timing does not reveal who is registered. */
-export async function verifyPassword(
+/**
+ * Takes the same time without a `passwordHash`, so that timing does not reveal who is registered.
+ * `requireQuota` runs after the wait for a thread, and cancels the verification by throwing.
+ */
+export function verifyPassword(
   passwordHash: string | undefined,
   password: string,
+  requireQuota: () => Promise<void>,
 ): Promise<boolean> {
-  if (passwordHash !== undefined) return verify(passwordHash, password);
-  await hashPassword(password);
-  return false;
+  return limitConcurrency(async () => {
+    await requireQuota();
+    if (passwordHash !== undefined) return verify(passwordHash, password);
+    await hash(password, ARGON2_OPTIONS);
+    return false;
+  });
 }

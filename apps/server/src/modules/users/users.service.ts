@@ -63,14 +63,15 @@ export class UserService {
     attempt: AttemptSource & { password: string },
   ): Promise<UserCredentials | undefined> {
     const failureKey = getFailureKey(attempt);
-    await this.failureLimiter.requireQuota(failureKey);
+    const requireQuota = () => this.failureLimiter.requireQuota(failureKey);
+    await requireQuota();
     const credentials = await this.userRepository.findCredentials(attempt.email);
-    if (!(await verifyPassword(credentials?.passwordHash, attempt.password))) {
+    if (!(await verifyPassword(credentials?.passwordHash, attempt.password, requireQuota))) {
       await this.failureLimiter.consumeQuota(failureKey);
       return undefined;
     }
-    // Parallel guesses all pass the first check; those that end after the limit reveal nothing.
-    await this.failureLimiter.requireQuota(failureKey);
+    // A parallel guess that started before the limit and ends after it reveals nothing.
+    await requireQuota();
     return credentials;
   }
 

@@ -3,6 +3,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { clientMessageSchema, EVENT_CLOSE_CODES, type ClientMessage } from '@sdc/contracts';
 import type { Logger } from 'pino';
 import type { Timer } from '../infrastructure/clock';
+import { MINUTE_MS } from '../infrastructure/durations';
 import { ServiceError } from '../infrastructure/service-error';
 import {
   sessionRevocationChannel,
@@ -13,6 +14,8 @@ import { EventSocket } from './event-socket';
 import { EventSubscription, type SubscriptionDependencies } from './event-subscription';
 
 export const AUTHENTICATION_TIMEOUT_MS = 5000;
+/** Covers a process that fails between the commit of a revocation and its announcement. */
+const SESSION_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface ConnectionDependencies extends SubscriptionDependencies {
   eventBus: EventBus;
@@ -37,6 +40,7 @@ export class EventConnection {
   private readonly revokedSessionIds = new Set<string>();
   private state: 'awaitingToken' | 'active' | 'closed' = 'awaitingToken';
   private sessionId: string | undefined;
+  private sessionCheckTimer: Timer | undefined;
   private subscription: EventSubscription | undefined;
 
   constructor(
@@ -74,12 +78,15 @@ export class EventConnection {
   }
 
   private async startSubscription(accessToken: string): Promise<void> {
-    const { sessionService } = this.dependencies;
+    const { sessionService, clock } = this.dependencies;
     const { userId, sessionId } = await sessionService.authenticateAccessToken(accessToken);
     if (this.revokedSessionIds.has(sessionId)) this.closeConnection('unauthenticated');
     if (this.state === 'closed') return;
 
     this.sessionId = sessionId;
+    this.sessionCheckTimer = clock.startInterval(SESSION_CHECK_INTERVAL_MS, () => {
+      sessionService.requireSession(sessionId).catch((error: unknown) => this.handleFailure(error));
+    });
     this.subscription = new EventSubscription(
       { userId, socket: this.socket, handleFailure: (error) => this.handleFailure(error) },
       this.dependencies,
@@ -109,6 +116,7 @@ export class EventConnection {
   private releaseResources(): void {
     this.state = 'closed';
     this.authenticationTimer.cancel();
+    this.sessionCheckTimer?.cancel();
     this.subscription?.stop();
     for (const removeListener of this.removeBusListeners) removeListener();
   }

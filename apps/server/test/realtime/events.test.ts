@@ -78,6 +78,16 @@ describe('revocation', () => {
     await otherClient.exchangePing();
   });
 
+  it('closes a socket within 5 minutes if its revocation was never announced', async () => {
+    const [client, otherClient] = [await owner.connectEvents(), await guest.connectEvents()];
+    await server.database.deleteFrom('sessions').where('id', '=', owner.sessionId).execute();
+
+    server.clock.jumpTime(5 * 60_000);
+
+    expect(await client.closeCode).toBe(EVENT_CLOSE_CODES.unauthenticated);
+    await otherClient.exchangePing();
+  });
+
   it('closes the sockets on a password reset and on account deletion', async () => {
     const clients = [await owner.connectEvents(), await guest.connectEvents()];
     const { email } = owner;

@@ -66,12 +66,15 @@ export class SessionService {
   authenticateAccessToken(accessToken: string): Promise<Principal> {
     return this.cache.getPrincipal(accessToken, async () => {
       const verifiedToken = await this.accessTokenCodec.verifyToken(accessToken);
-      const { sessionId } = verifiedToken.principal;
-      if ((await this.sessionRepository.findSession(sessionId)) === undefined) {
-        throw new ServiceError('unauthenticated', `Session is revoked: sessionId=${sessionId}`);
-      }
+      await this.requireSession(verifiedToken.principal.sessionId);
       return verifiedToken;
     });
+  }
+
+  async requireSession(sessionId: string): Promise<void> {
+    if ((await this.sessionRepository.findSession(sessionId)) === undefined) {
+      throw new ServiceError('unauthenticated', `Session is revoked: sessionId=${sessionId}`);
+    }
   }
 
   async hasRefreshToken(sessionId: string, refreshToken: string): Promise<boolean> {

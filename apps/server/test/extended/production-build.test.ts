@@ -1,44 +1,21 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { execa } from 'execa';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { useServerBundle } from '../support/server-bundle';
 import { dropSchema } from '../support/test-database';
 import { startTestMailbox } from '../support/test-mailbox';
 import { createTestSettings, TEST_PASSWORD } from '../support/test-server';
 
-const SERVER_DIRECTORY = join(import.meta.dirname, '../..');
 const settings = createTestSettings({ LOG_LEVEL: 'info', WEB_APP_DIRECTORY: 'web' });
-let directory: string;
+const { directory, runBundle } = useServerBundle();
 
-beforeAll(async () => {
-  // Inside the workspace, where the bundle can resolve its external packages.
-  await mkdir(join(SERVER_DIRECTORY, '.cache'), { recursive: true });
-  directory = await mkdtemp(join(SERVER_DIRECTORY, '.cache/build-'));
-  await mkdir(join(directory, 'web'));
-  await writeFile(join(directory, 'web/index.html'), 'page');
-  await writeFile(
+beforeAll(() =>
+  writeFile(
     join(directory, '.env'),
     Object.entries(settings).map((entry) => `${entry.join('=')}\n`),
-  );
-  await execa({
-    cwd: directory,
-  })`${process.execPath} --import tsx ${join(SERVER_DIRECTORY, 'build.ts')}
-    --output-directory dist --web-app-directory web`;
-});
-afterAll(() =>
-  Promise.all([rm(directory, { recursive: true }), dropSchema(settings.DATABASE_SCHEMA)]),
+  ),
 );
-
-function runBundle(args: string[], env = {}) {
-  const subprocess = execa(process.execPath, args, {
-    cwd: directory,
-    env,
-    extendEnv: false,
-    reject: false,
-  });
-  onTestFinished(() => void subprocess.kill('SIGKILL'));
-  return subprocess;
-}
+afterAll(() => dropSchema(settings.DATABASE_SCHEMA));
 
 it('serves with the settings in .env, loads its optional modules, and exits on SIGTERM', async () => {
   const mailbox = await startTestMailbox();

@@ -1,4 +1,3 @@
-import { createApiClient } from '@sdc/contracts';
 import { loadConfig } from '../../src/config/config';
 import { createConnectionPool } from '../../src/database/connection-pool';
 import { createDatabase } from '../../src/database/database';
@@ -6,10 +5,11 @@ import { createLogger } from '../../src/infrastructure/logger';
 import { startServer, type RunningServer, type ServerDependencies } from '../../src/start-server';
 import { FakeNotifier } from './fake-notifier';
 import { createManualClock, type ManualClock } from './manual-clock';
+import { createTestClients } from './test-clients';
 import { dropSchema, generateSchemaName, TEST_DATABASE_URL } from './test-database';
 import { startTestMailbox } from './test-mailbox';
 
-export const TEST_PASSWORD = 'correct horse 1';
+export { TEST_PASSWORD } from './test-clients';
 
 type Settings = Record<string, string | undefined>;
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -50,35 +50,6 @@ export async function startTestServer(
   const { schema } = config.database;
   let server = await startServer(config, dependencies);
   const pool = createConnectionPool({ url: TEST_DATABASE_URL, schema }, createLogger('silent'));
-  let userCount = 0;
-
-  const sendRequest = await createRequestSender(server);
-
-  function createApi(getAccessToken: () => string) {
-    return createApiClient(({ path, init }) => {
-      const headers = { ...init.headers, authorization: `Bearer ${getAccessToken()}` };
-      return sendRequest(path, { ...init, headers });
-    });
-  }
-
-  const api = createApiClient(({ path, init }) => sendRequest(path, init));
-
-  function createSessionClient(session: Awaited<ReturnType<typeof api.signIn>>, password: string) {
-    const user = {
-      id: session.user.id,
-      email: session.user.email,
-      password,
-      accessToken: session.accessToken,
-      refreshToken: session.refreshToken!,
-      api: createApi((): string => user.accessToken),
-      /** Needed after the clock has moved by 30 minutes or more. */
-      async refreshAccessToken() {
-        const body = { refreshToken: session.refreshToken };
-        user.accessToken = (await api.refreshAccessToken({ body })).accessToken;
-      },
-    };
-    return user;
-  }
 
   return {
     ...server,
@@ -88,21 +59,7 @@ export async function startTestServer(
     pool,
     database: createDatabase(pool),
     mailbox,
-    api,
-    sendRequest,
-    async createUser(email = `user-${++userCount}@example.com`) {
-      const body = { email, password: TEST_PASSWORD };
-      await api.signUp({ body });
-      const code = await mailbox.takeCode(email);
-      return createSessionClient(
-        await api.verifySignUp({ body: { ...body, code } }),
-        body.password,
-      );
-    },
-    /** Starts another session of an existing user. */
-    async signIn({ email, password }: { email: string; password: string }) {
-      return createSessionClient(await api.signIn({ body: { email, password } }), password);
-    },
+    ...createTestClients(await createRequestSender(server), mailbox),
     /** Stops the server and starts it again on the same ports and data. */
     async restart() {
       const { httpPort: port, httpsPort, mqttPort } = server;

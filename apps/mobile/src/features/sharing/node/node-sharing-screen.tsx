@@ -1,5 +1,5 @@
 import type { Node } from '@sdc/contracts';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import { useCanPerformNodeAction } from '../../../services';
@@ -17,16 +17,22 @@ import {
 import { getNodeHref, NodeGuard } from '../../node-routing';
 import { ShareDevicesRow } from '../picker/share-devices-row';
 import { ShareFields } from '../share-fields';
-import { useShareForm, type ShareForm } from '../use-share-form';
+import { useShareForm } from '../use-share-form';
 import { PendingSection } from './pending-section';
 import { PeopleSection } from './people-section';
 import { TransferDialog } from './transfer-dialog';
 
 function InvitationCard({ node }: { node: Node }) {
-  const form: ShareForm = useShareForm([node], () => {
-    form.reset();
+  const [sentCount, setSentCount] = useState(0);
+  const form = useShareForm([node], () => {
+    setSentCount((count) => count + 1);
     Keyboard.dismiss();
   });
+  const { reset: resetForm } = form;
+  useEffect(() => {
+    if (sentCount > 0) resetForm();
+  }, [sentCount, resetForm]);
+
   return (
     <Card style={styles.invitation}>
       <ShareFields form={form} nodes={[node]} />

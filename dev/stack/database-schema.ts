@@ -51,3 +51,11 @@ export function dropSchema(databaseUrl: string, schemaName: string): Promise<voi
     `drop schema if exists ${pg.escapeIdentifier(schemaName)} cascade`,
   );
 }
+
+/** `databaseUrl` must name another database than `databaseName`. */
+export function dropDatabase(databaseUrl: string, databaseName: string): Promise<void> {
+  return executeStatement(
+    databaseUrl,
+    `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
+  );
+}

@@ -1,10 +1,10 @@
 import { test as base, expect } from '@playwright/test';
+import { createFakeCamera } from '@sdc/dev/stack/fake-camera';
 import { provisionBoard } from '@sdc/dev/stack/provision-board';
 import { startStack } from '@sdc/dev/stack/start-stack';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createConsoleMonitor } from './console-monitor';
-import { createFakeCamera } from './fake-camera';
 import { signInUser } from './sign-in';
 
 export { HOME_NETWORK } from '@sdc/dev/simulator/board/wifi-networks';

@@ -1,8 +1,8 @@
 import { exportWebApp } from '@sdc/dev/stack/expo-cli';
+import { findChromium } from '@sdc/dev/stack/find-chromium';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { findChromium } from './find-chromium';
 
 /** Exports the dev entry once, into a directory of this run's own, unless an app is supplied. */
 export default async function prepareWebApp() {

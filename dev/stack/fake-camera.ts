@@ -7,12 +7,13 @@ const MAX_CODE_SIZE = 280;
 const [BLACK, WHITE, NEUTRAL_CHROMA] = [16, 235, 128];
 
 /** Encodes one YUV 4:2:0 frame, which Chromium repeats. A null `payload` gives a blank frame. */
-function encodeY4mVideo(payload) {
+function encodeY4mVideo(payload: string | null): Buffer {
   const luma = Buffer.alloc(WIDTH * HEIGHT, WHITE);
   if (payload !== null) {
     const { size, data } = QRCode.create(payload).modules;
     const scale = Math.floor(MAX_CODE_SIZE / size);
-    const [left, top] = [WIDTH, HEIGHT].map((length) => Math.floor((length - size * scale) / 2));
+    const left = Math.floor((WIDTH - size * scale) / 2);
+    const top = Math.floor((HEIGHT - size * scale) / 2);
     for (let y = 0; y < size * scale; y += 1) {
       for (let x = 0; x < size * scale; x += 1) {
         const isDark = data[Math.floor(y / scale) * size + Math.floor(x / scale)];
@@ -24,7 +25,9 @@ function encodeY4mVideo(payload) {
   return Buffer.concat([header, luma, Buffer.alloc(luma.length / 2, NEUTRAL_CHROMA)]);
 }
 
-export async function createFakeCamera(filePath) {
+export type FakeCamera = Awaited<ReturnType<typeof createFakeCamera>>;
+
+export async function createFakeCamera(filePath: string) {
   await writeFile(filePath, encodeY4mVideo(null));
   return {
     launchArguments: [
@@ -32,6 +35,7 @@ export async function createFakeCamera(filePath) {
       `--use-file-for-fake-video-capture=${filePath}`,
     ],
     /** Overwrites the file in place, so that a running capture shows the new frame too. */
-    showQrCode: (payload) => writeFile(filePath, encodeY4mVideo(payload), { flag: 'r+' }),
+    showQrCode: (payload: string | null) =>
+      writeFile(filePath, encodeY4mVideo(payload), { flag: 'r+' }),
   };
 }

@@ -8,7 +8,7 @@ const COMMAND_NAMES = [
   'chrome',
 ];
 
-export function findChromium() {
+export function findChromium(): string {
   const candidates = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : COMMAND_NAMES;
   const executablePath = candidates
     .map((command) => which.sync(command, { nothrow: true }))

@@ -68,6 +68,15 @@ describe('Wi-Fi form', () => {
 });
 
 describe('single device', () => {
+  it('keeps a pasted text that is no provisioning code', async () => {
+    await renderAddDevice();
+    await pressButton('Paste a code');
+    await fillFields({ 'QR code text': 'abcd1234' });
+    await pressButton('Continue');
+    expect(screen.getByText('Not a device provisioning code')).toBeOnTheScreen();
+    expect(screen.getByLabelText('QR code text')).toHaveDisplayValue('abcd1234');
+  });
+
   it('tracks each step and opens Device detail', async () => {
     const { view, trackedEvents } = await renderAddDevice();
     await scanCode();

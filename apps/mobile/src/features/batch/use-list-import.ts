@@ -24,7 +24,7 @@ export function useListImport(addTarget: AddTarget, onComplete: () => void) {
 
   function importText(text: string) {
     const { targets, invalidRows, problem } = parseDeviceList(text);
-    const results = targets.map(addTarget);
+    const results = targets.map((target) => addTarget(target));
     const additions = describeAdditions(results);
     if (problem !== null) {
       reportProblem(describeListProblem(problem));

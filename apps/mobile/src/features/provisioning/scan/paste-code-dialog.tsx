@@ -4,11 +4,12 @@ import { t } from '../../../i18n';
 import { Button, Dialog, FormTextField, useZodForm } from '../../../ui';
 
 const pasteFormSchema = z.object({
-  code: z.string().transform((text, context) => {
-    const target = parseQrPayload(text);
-    if (target === null) context.addIssue(t('provisioning.scan.invalidCode'));
-    return target ?? z.NEVER;
-  }),
+  code: z
+    .string()
+    .transform(parseQrPayload)
+    .pipe(
+      z.custom<ProvisioningTarget>((target) => target !== null, t('provisioning.scan.invalidCode')),
+    ),
 });
 
 interface PasteCodeDialogProps {

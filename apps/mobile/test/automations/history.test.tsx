@@ -113,6 +113,12 @@ describe('chart segments', () => {
     expect(describeMinute(series, 500)).toBe('20%');
   });
 
+  it('ignore the seconds for which a restarting node is offline', () => {
+    const series = createSeries({ samples: [[100, 20]], gaps: [[400, 400.25]] });
+    expect(series.segments).toHaveLength(1);
+    expect(summarizeSeries(series, BRIGHTNESS)).toEqual(['Low 20%', 'High 20%']);
+  });
+
   it('merge repeated states into a timeline and total them', () => {
     const series = createSeries({
       previousValue: 0,

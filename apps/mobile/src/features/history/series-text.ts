@@ -1,4 +1,5 @@
 import type { Param } from '@sdc/contracts';
+import { secondsInMinute } from 'date-fns/constants';
 import { t } from '../../i18n';
 import { formatDuration } from '../../ui';
 import { formatParamValue } from '../controls';
@@ -32,8 +33,10 @@ export function summarizeSeries(series: Series, param: Param): string[] {
           t('history.summary.lowest', { value: formatParamValue(param, min) }),
           t('history.summary.highest', { value: formatParamValue(param, max) }),
         ];
-  if (series.offlineIntervals.length === 0) return facts;
-  const duration = formatDuration(sumSeconds(series.offlineIntervals));
+  const offlineSeconds = sumSeconds(series.offlineIntervals);
+  // Every node is offline for some seconds during its setup and at each restart.
+  if (offlineSeconds < secondsInMinute) return facts;
+  const duration = formatDuration(offlineSeconds);
   return [...facts, t('history.summary.state', { state: t('common.offline'), duration })];
 }
 

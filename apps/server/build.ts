@@ -23,8 +23,13 @@ async function bundleServer(outputDirectory: string): Promise<void> {
     // V8 retains the source text. Identifiers stay, so that stack traces remain readable.
     minifyWhitespace: true,
     lineLimit: 200,
-    // These packages load a native addon or static files from their own directory.
-    external: ['argon2', '@fastify/swagger-ui'],
+    external: [
+      // These packages load a native addon or static files from their own directory.
+      'argon2',
+      '@fastify/swagger-ui',
+      // It calls import() for a CommonJS package, whose chunk would have no named exports.
+      '@fastify/cookie',
+    ],
     // The bundled CommonJS packages call require() for Node's own modules.
     banner: {
       js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",

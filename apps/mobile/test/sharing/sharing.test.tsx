@@ -8,7 +8,7 @@ import {
 import { GUEST } from '@sdc/dev/fakes/sample-users';
 import { buildScheduleService } from '@sdc/dev/fakes/service-builders';
 import { ApiError } from '@sdc/contracts';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   getSelectionState,
   groupNodesByRoom,
@@ -134,6 +134,24 @@ describe('screens', () => {
     expect(screen.getByText(`${GUEST.email} no longer has access`)).toBeOnTheScreen();
     expect(screen.queryByText('Review schedules')).toBeNull();
   });
+
+  it.each(['View only', 'Limited time'])(
+    'points to the schedules, which keep running, after a change to "%s"',
+    async (switchName) => {
+      const triggers = [{ m: 0, d: 127 }];
+      const schedule = { id: 'night', name: 'Night', enabled: true, triggers, action: {} };
+      const services = [buildScheduleService([schedule])];
+      const node = { ...HALL_LIGHT, shares: [GUEST_SHARE], services };
+      await renderApp({ initialUrl: '/nodes/a/sharing', nodes: [node] });
+      await pressButton(/Can view and control/);
+      // The invitation form has switches with the same names.
+      fireEvent.press(screen.getAllByRole('switch', { name: switchName }).at(-1));
+      await pressButton('Save');
+      await advanceTimers(10);
+
+      expect(screen.getByText('Hall light has 1 schedule')).toBeOnTheScreen();
+    },
+  );
 
   it('gives a secondary user no form', async () => {
     await renderApp({

@@ -1,7 +1,7 @@
-import type { Node, Share } from '@sdc/contracts';
+import type { Node, Share, ShareTerms } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../../i18n';
-import { useServices } from '../../../services';
+import { isNodeActionAllowed, useServices } from '../../../services';
 import {
   Avatar,
   Button,
@@ -19,10 +19,10 @@ import { TermsDialog } from './terms-dialog';
 interface ShareRowProps {
   node: Node;
   share: Share;
-  onRemoved: () => void;
+  onAccessReduced: () => void;
 }
 
-function ShareRow({ node, share, onRemoved }: ShareRowProps) {
+function ShareRow({ node, share, onAccessReduced }: ShareRowProps) {
   const { email, userId } = share;
   const { sharingService } = useServices();
   const showSnackbar = useSnackbar();
@@ -32,7 +32,13 @@ function ShareRow({ node, share, onRemoved }: ShareRowProps) {
   async function removeShare() {
     await sharingService.removeShare({ nodeId: node.id, userId });
     showSnackbar(t('sharing.people.removed', { email }));
-    onRemoved();
+    onAccessReduced();
+  }
+
+  function handleSavedTerms(terms: ShareTerms) {
+    const access = { ...terms, role: 'secondary' as const };
+    if (!isNodeActionAllowed({ ...node, access }, 'schedule')) onAccessReduced();
+    closeDialog();
   }
 
   return (
@@ -53,7 +59,12 @@ function ShareRow({ node, share, onRemoved }: ShareRowProps) {
         }
       />
       {openDialog === 'terms' && (
-        <TermsDialog nodeId={node.id} share={share} onClose={closeDialog} />
+        <TermsDialog
+          nodeId={node.id}
+          share={share}
+          onSaved={handleSavedTerms}
+          onClose={closeDialog}
+        />
       )}
       {openDialog === 'removal' && (
         <ConfirmationDialog
@@ -73,10 +84,10 @@ function ShareRow({ node, share, onRemoved }: ShareRowProps) {
 }
 
 export function PeopleSection({ node }: { node: Node }) {
-  const [hasRemovedShare, setHasRemovedShare] = useState(false);
+  const [hasReducedAccess, setHasReducedAccess] = useState(false);
   return (
     <Section title={t('sharing.people.title')}>
-      {hasRemovedShare && <ScheduleReminder nodeId={node.id} />}
+      {hasReducedAccess && <ScheduleReminder nodeId={node.id} />}
       <ListCard dividerInset="disc">
         <ListRow
           leading={<Avatar email={node.primaryEmail} />}
@@ -88,7 +99,7 @@ export function PeopleSection({ node }: { node: Node }) {
             key={share.userId}
             node={node}
             share={share}
-            onRemoved={() => setHasRemovedShare(true)}
+            onAccessReduced={() => setHasReducedAccess(true)}
           />
         ))}
       </ListCard>

@@ -1,4 +1,4 @@
-import { shareTermsSchema, type Share } from '@sdc/contracts';
+import { shareTermsSchema, type Share, type ShareTerms } from '@sdc/contracts';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../../i18n';
@@ -11,10 +11,11 @@ const termsFormSchema = z.object({ terms: shareTermsSchema });
 interface TermsDialogProps {
   nodeId: string;
   share: Share;
+  onSaved: (terms: ShareTerms) => void;
   onClose: () => void;
 }
 
-export function TermsDialog({ nodeId, share, onClose }: TermsDialogProps) {
+export function TermsDialog({ nodeId, share, onSaved, onClose }: TermsDialogProps) {
   const { userId, email, ...currentTerms } = share;
   const { sharingService } = useServices();
   const showSnackbar = useSnackbar();
@@ -24,7 +25,7 @@ export function TermsDialog({ nodeId, share, onClose }: TermsDialogProps) {
     onSubmit: async ({ terms }) => {
       await sharingService.updateShare({ nodeId, userId }, terms);
       showSnackbar(t('sharing.people.changed', { email }));
-      onClose();
+      onSaved(terms);
     },
     fieldByErrorCode: { invalid_request: 'terms' },
   });

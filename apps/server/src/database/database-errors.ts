@@ -21,3 +21,8 @@ export function isDatabaseUnavailableError(error: unknown): boolean {
 export function isUnstorableTextError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && ['22021', '22P05'].includes(error.code ?? '');
 }
+
+/** True if a row referred to one that does not exist. */
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23503';
+}

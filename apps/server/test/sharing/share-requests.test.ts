@@ -1,6 +1,7 @@
 import { SHARE_REQUEST_LIFETIME_MS, shareRequestSchema } from '@sdc/contracts';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { HOUR_MS } from '../../src/infrastructure/durations';
+import { UserService } from '../../src/modules/users/users.service';
 import {
   formatFutureTime,
   getOutcome,
@@ -67,6 +68,17 @@ describe('creating a request', () => {
         userMessage: 'No user with this e-mail',
       });
     }
+    expect(await owner.api.listShareRequests()).toEqual(NO_REQUESTS);
+  });
+
+  it('refuses a recipient whose account is deleted after the lookup', async () => {
+    await server.database.deleteFrom('users').where('id', '=', guest.id).execute();
+    const lookupSpy = vi
+      .spyOn(UserService.prototype, 'findUserByEmail')
+      .mockResolvedValueOnce({ id: guest.id, email: guest.email, createdAt: new Date() });
+    onTestFinished(() => lookupSpy.mockRestore());
+
+    expect(await getOutcome(requestShare(owner, guest, nodeIds))).toBe('user_not_found');
     expect(await owner.api.listShareRequests()).toEqual(NO_REQUESTS);
   });
 

@@ -6,6 +6,7 @@ import {
   type ShareRequest,
 } from '@sdc/contracts';
 import type { Database } from '../../database/database';
+import { isForeignKeyViolation } from '../../database/database-errors';
 import { HOUR_MS } from '../../infrastructure/durations';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { RateLimiter } from '../../infrastructure/rate-limiter';
@@ -127,7 +128,11 @@ export class ShareRequestService {
       };
       await this.refuseDuplicate(nodeTransaction.transaction, request);
 
-      await new ShareRequestRepository(nodeTransaction.transaction).insertRequest(request);
+      const repository = new ShareRequestRepository(nodeTransaction.transaction);
+      await repository.insertRequest(request).catch((error: unknown) => {
+        if (!isForeignKeyViolation(error)) throw error;
+        throw new ServiceError('user_not_found', 'The user of toEmail or the sender was deleted');
+      });
       addRequestActivity(nodeTransaction, request, { actorUserId: userId, ownerships });
       await shareRequestPublisher.publishStatus(nodeTransaction, request);
       return formatShareRequest(request);

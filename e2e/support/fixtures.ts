@@ -91,10 +91,14 @@ export const test = base.extend({
   },
 
   /** `addBoard(boardOptions?)` returns a board that waits for provisioning. */
-  addBoard: async ({ stack }, use) => {
-    await use((boardOptions) => stack.simulator.addBoard(boardOptions));
-    stack.simulator.removeBoards();
-  },
+  addBoard: [
+    async ({ stack }, use) => {
+      await use((boardOptions) => stack.simulator.addBoard(boardOptions));
+      stack.simulator.removeBoards();
+    },
+    // An automatic fixture is torn down last, so no open page writes to a removed board.
+    { auto: true },
+  ],
 
   /** `addNode(user, boardOptions?, nodeChanges?)` returns the `{ board, node }` of an online node. */
   addNode: ({ addBoard }, use) =>

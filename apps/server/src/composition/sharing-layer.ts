@@ -58,7 +58,7 @@ function addHooks(services: ReturnType<typeof createServices>, nodeLayer: NodeLa
   nodeLayer.ownershipService.addEndHook(async (nodeTransaction, ownerships) => {
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);
     await requestCleanupService.removeNodes(nodeTransaction, nodeIds);
-    for (const nodeId of nodeIds) nodeAlertService.resetAlertLimits(nodeId);
+    nodeTransaction.addCommitCallback(() => nodeAlertService.resetAlerts(nodeIds));
   });
   userService.addDeletionHook(async (userId) => {
     await requestCleanupService.cancelIncomingRequests(userId);
@@ -78,6 +78,7 @@ export function createSharingLayer(
     { name: 'share expiry', runTask: () => services.shareService.removeExpiredShares() },
     { name: 'share request expiry', runTask: () => requestCleanupService.closeExpiredRequests() },
     { name: 'offline alerts', runTask: () => offlineAlertService.sendDueAlerts() },
+    { name: 'alert summaries', runTask: () => services.nodeAlertService.sendSummaries() },
   ].map((task) => new PeriodicTask({ ...task, intervalMs: POLL_INTERVAL_MS, clock, logger }));
 
   return {
@@ -103,6 +104,9 @@ export function createSharingLayer(
     },
     async stop() {
       await Promise.all(periodicTasks.map((task) => task.stop()));
+      await services.nodeAlertService.flushSummaries().catch((error: unknown) => {
+        logger.warn({ err: error }, 'Deferred alerts were not saved');
+      });
     },
   };
 }

@@ -1,8 +1,22 @@
 import { OFFLINE_ALERT_DELAY_MS, type Notification } from '@sdc/contracts';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import fc from 'fast-check';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+  vi,
+  type MockInstance,
+} from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../src/infrastructure/durations';
+import { formatSummary, mergeSummaries } from '../../src/modules/alerts/alert-summary';
 import { AlertThrottle } from '../../src/modules/alerts/alert-throttle';
+import { NodeAlertService } from '../../src/modules/alerts/node-alerts.service';
 import { OfflineAlertService } from '../../src/modules/alerts/offline-alerts.service';
+import { NotificationRepository } from '../../src/modules/notifications/notifications.repository';
 import { startServer } from '../../src/start-server';
 import { FakeNotifier } from '../support/fake-notifier';
 import {
@@ -17,6 +31,7 @@ import { startTestServer, type TestServer } from '../support/test-server';
 
 const notifier = new FakeNotifier();
 const pollSpy = vi.spyOn(OfflineAlertService.prototype, 'sendDueAlerts');
+const summarySpy = vi.spyOn(NodeAlertService.prototype, 'sendSummaries');
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer({ notifier })));
 afterAll(() => server.stop());
@@ -29,6 +44,14 @@ async function listAlerts(user: FixtureUser, type: Notification['type']) {
   return notifications.filter((notification) => notification.type === type).toReversed();
 }
 
+async function listAlertTexts(user: FixtureUser) {
+  return (await listAlerts(user, 'node.alert')).map(({ body }) => body);
+}
+
+function buildReadings(alertCount: number) {
+  return Array.from({ length: alertCount }, (_value, index) => `Temperature is ${index}`);
+}
+
 function publishAlerts(node: TestNode, texts: string[]) {
   return Promise.all(texts.map((text) => node.publishMessage('alert', { 'esp.alert.str': text })));
 }
@@ -37,13 +60,16 @@ function setOfflineAlert(user: FixtureUser, nodeId: string, body = { isEnabled: 
   return user.api.setOfflineAlert({ params: { nodeId }, body });
 }
 
-/** Moves the clock and waits until the resulting search for due offline alerts has finished. */
-async function pollOfflineAlerts(elapsedMs: number) {
-  pollSpy.mockClear();
+/** Moves the clock and waits until the resulting run of the periodic task has finished. */
+async function runPeriodicTask(taskSpy: MockInstance, elapsedMs: number) {
+  await Promise.allSettled(taskSpy.mock.results.map(({ value }) => value));
+  taskSpy.mockClear();
   server.clock.jumpTime(elapsedMs);
-  await waitUntil(() => expect(pollSpy).toHaveBeenCalled());
-  await Promise.all(pollSpy.mock.results.map(({ value }) => value));
+  await waitUntil(() => expect(taskSpy).toHaveBeenCalled());
+  await Promise.all(taskSpy.mock.results.map(({ value }) => value));
 }
+
+const pollOfflineAlerts = (elapsedMs: number) => runPeriodicTask(pollSpy, elapsedMs);
 
 describe('firmware alerts', () => {
   it('reach the feed and the phone of everyone with access', async () => {
@@ -82,19 +108,77 @@ describe('firmware alerts', () => {
     ]);
   });
 
-  it('are limited to 5 in 15 minutes per node and owner', async () => {
+  it('past 5 in 15 minutes are combined, at most once in 5 minutes', async () => {
     const node = await createTestNode(server, owner);
-    const texts = Array.from({ length: 30 }, (_value, index) => `Temperature is ${index}`);
+
+    await publishAlerts(node, [...buildReadings(5), 'Water leak']);
+    expect(await listAlertTexts(owner)).toEqual(buildReadings(5));
+    await runPeriodicTask(summarySpy, 10_000);
+    expect(await listAlertTexts(owner)).toEqual([...buildReadings(5), 'Water leak']);
+
+    await publishAlerts(node, ['Door open', 'Smoke', 'Smoke']);
+    await runPeriodicTask(summarySpy, 4 * MINUTE_MS);
+    expect(await listAlertTexts(owner)).toHaveLength(6);
+    await runPeriodicTask(summarySpy, MINUTE_MS);
+    expect((await listAlertTexts(owner)).slice(6)).toEqual(['Smoke · Door open']);
+
+    await runPeriodicTask(summarySpy, 10 * MINUTE_MS);
+    await publishAlerts(node, buildReadings(30));
+    expect((await listAlertTexts(owner)).slice(7)).toEqual(buildReadings(5));
+  });
+
+  it('defer a text that returns after another one', async () => {
+    const node = await createTestNode(server, owner);
+    const texts = ['Leak is on', 'Leak is off', 'Leak is on'];
 
     await publishAlerts(node, texts);
-    expect(await listAlerts(owner, 'node.alert')).toHaveLength(5);
-    server.clock.jumpTime(15 * MINUTE_MS);
-    await publishAlerts(node, texts);
-    expect(await listAlerts(owner, 'node.alert')).toHaveLength(10);
+    expect(await listAlertTexts(owner)).toHaveLength(2);
+    await runPeriodicTask(summarySpy, 10_000);
+
+    expect(await listAlertTexts(owner)).toEqual(texts);
+  });
+
+  it('that were deferred survive a database failure and a restart', async () => {
+    const node = await createTestNode(server, owner);
+    await publishAlerts(node, [...buildReadings(5), 'Water leak']);
+    const insertSpy = vi
+      .spyOn(NotificationRepository.prototype, 'insertNotifications')
+      .mockRejectedValueOnce(new Error('No database'));
+    onTestFinished(() => insertSpy.mockRestore());
+
+    await expect(runPeriodicTask(summarySpy, 10_000)).rejects.toThrow('No database');
+    await server.restart();
+
+    expect(await listAlertTexts(owner)).toEqual([...buildReadings(5), 'Water leak']);
+  });
+
+  it('neither reach nor limit the next owner after a transfer', async () => {
+    const node = await createTestNode(server, owner);
+    await publishAlerts(node, [...buildReadings(5), 'Door open']);
 
     await shareNodes(owner, guest, [node.nodeId], { kind: 'transfer' });
-    await publishAlerts(node, texts);
-    expect(await listAlerts(guest, 'node.alert')).toHaveLength(5);
+    await publishAlerts(node, buildReadings(5));
+    await runPeriodicTask(summarySpy, 10_000);
+
+    expect(await listAlertTexts(guest)).toEqual(buildReadings(5));
+    expect(await listAlertTexts(owner)).toEqual(buildReadings(5));
+  });
+
+  it('put a rare text first in a summary, and count the readings that do not fit', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 2, max: 100 }), fc.nat(100), (readingCount, leakIndex) => {
+        let summary;
+        for (const text of buildReadings(readingCount).toSpliced(leakIndex, 0, 'Water leak'))
+          summary = mergeSummaries({ texts: [text], omittedCount: 0 }, summary);
+
+        expect(summary.texts.slice(0, 2)).toEqual([
+          'Water leak',
+          `Temperature is ${readingCount - 1}`,
+        ]);
+        expect(summary.texts.length + summary.omittedCount).toBe(readingCount + 1);
+        expect(formatSummary(summary).length).toBeLessThanOrEqual(600);
+      }),
+    );
   });
 
   it('of a removed node reach nobody and do not suppress those of the next owner', async () => {

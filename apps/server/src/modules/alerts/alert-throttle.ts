@@ -21,18 +21,24 @@ export class AlertThrottle {
   private readonly alertsByNodeId = new LRUCache<string, SentAlert[]>({
     max: MAX_TRACKED_NODE_COUNT,
   });
+  private readonly lastTextsByNodeId = new LRUCache<string, string>({
+    max: MAX_TRACKED_NODE_COUNT,
+  });
 
   constructor(
     private readonly limits: AlertLimits,
     private readonly clock: Clock,
   ) {}
 
-  /** Calls `sendAlert` unless a limit applies. The alert counts only if it resolves to true. */
+  /**
+   * Calls `sendAlert` unless a limit applies. The alert counts only if it resolves to true. It is a
+   * duplicate only directly after the same text: the last of "on", "off", "on" is new information.
+   */
   async throttleAlert(
     nodeId: string,
     text: string,
     sendAlert: () => Promise<boolean>,
-  ): Promise<void> {
+  ): Promise<'passed' | 'duplicate' | 'overLimit'> {
     const timeMs = this.clock.getTimeMs();
     const { windowMs, maxAlertCount, repeatIntervalMs } = this.limits;
     const recentAlerts = this.listAlerts(nodeId).filter(
@@ -41,7 +47,9 @@ export class AlertThrottle {
     const isRepetition = recentAlerts.some(
       (alert) => alert.text === text && timeMs - alert.timeMs < repeatIntervalMs,
     );
-    if (isRepetition || recentAlerts.length >= maxAlertCount) return;
+    if (isRepetition && this.lastTextsByNodeId.get(nodeId) === text) return 'duplicate';
+    this.lastTextsByNodeId.set(nodeId, text);
+    if (isRepetition || recentAlerts.length >= maxAlertCount) return 'overLimit';
 
     const newAlert = { text, timeMs };
     this.alertsByNodeId.set(nodeId, [...recentAlerts, newAlert]);
@@ -54,6 +62,7 @@ export class AlertThrottle {
         this.alertsByNodeId.set(nodeId, sentAlerts);
       }
     }
+    return 'passed';
   }
 
   resetLimits(nodeId: string): void {

@@ -1,6 +1,5 @@
 import type { Socket } from 'node:net';
 import type { TLSSocket } from 'node:tls';
-import type { Aedes, Client } from 'aedes';
 import { Gauge } from 'prom-client';
 import { PeriodicTask } from '../concurrency/periodic-task';
 import { HOUR_MS } from '../infrastructure/durations';
@@ -13,9 +12,9 @@ import { nodesConnectedChannel } from '../modules/presence/presence.service';
 import type { ProcessLock } from '../modules/presence/process-lock';
 import { busInterruptionChannel } from '../realtime/event-bus';
 import type { ConnectionRegistry } from './connection-registry';
-import { createMqttBroker } from './mqtt-broker';
+import { performMqttHandshake } from './mqtt-handshake';
+import { MqttSocket } from './mqtt-socket';
 import { NodeConnection, type ConnectionDependencies } from './node-connection';
-import { NodeStream } from './node-stream';
 
 interface BridgeDependencies
   extends ConnectionDependencies, Pick<Infrastructure, 'eventBus' | 'metrics'> {
@@ -26,7 +25,7 @@ interface BridgeDependencies
 
 /** Admits the MQTT connections of nodes with a valid certificate, and closes obsolete ones. */
 export class DeviceBridge {
-  private broker?: Aedes;
+  private isRunning = false;
   private removeListeners: (() => void)[] = [];
   /** Covers a revocation whose message did not arrive. */
   private readonly certificateCheck: PeriodicTask;
@@ -50,10 +49,10 @@ export class DeviceBridge {
     });
   }
 
-  async start(): Promise<void> {
-    const { eventBus, logger, processLock, connectionRegistry } = this.dependencies;
+  start(): void {
+    const { eventBus, processLock, connectionRegistry } = this.dependencies;
     const closeConnection = (nodeId: string) => connectionRegistry.findConnection(nodeId)?.close();
-    this.broker = await createMqttBroker((client) => this.authenticateClient(client), logger);
+    this.isRunning = true;
     this.certificateCheck.start();
     this.removeListeners = [
       eventBus.addListener(certificateRevocationChannel, ({ nodeId }) => closeConnection(nodeId)),
@@ -66,32 +65,34 @@ export class DeviceBridge {
 
   /** `tlsSocket` has completed a mutual TLS handshake over `tcpSocket`. */
   handleConnection(tlsSocket: TLSSocket, tcpSocket: Socket): void {
-    const { clock } = this.dependencies;
-    if (this.broker) this.broker.handle(new NodeStream(tlsSocket, tcpSocket, clock));
-    else tlsSocket.destroy();
+    const socket = new MqttSocket(tlsSocket, tcpSocket, this.dependencies);
+    performMqttHandshake(socket, {
+      authenticateClient: (clientId) => this.authenticateClient(socket, clientId),
+      logger: this.dependencies.logger,
+    });
   }
 
   async stop(): Promise<void> {
-    const { broker } = this;
-    this.broker = undefined;
+    this.isRunning = false;
     for (const removeListener of this.removeListeners) removeListener();
     for (const connection of this.dependencies.connectionRegistry.listConnections())
       connection.close();
-    if (broker) await new Promise<void>((resolve) => broker.close(resolve));
     await this.certificateCheck.stop();
   }
 
-  private async authenticateClient(client: Client): Promise<NodeConnection | null> {
+  private async authenticateClient(
+    socket: MqttSocket,
+    clientId: string,
+  ): Promise<NodeConnection | null> {
     const { identityService, connectionRegistry, logger } = this.dependencies;
-    // handleConnection is the only source of the broker's streams.
-    const stream = client.conn as NodeStream;
-    const nodeId = await identityService.authenticateSocket(stream.tlsSocket);
-    if (stream.destroyed || !this.broker) return null;
-    if (nodeId !== client.id) {
-      logger.info({ nodeId, clientId: client.id }, 'Certificate is not valid for the client id');
+    const nodeId = await identityService.authenticateSocket(socket.tlsSocket);
+    if (!this.isRunning) socket.close();
+    if (socket.isClosed) return null;
+    if (nodeId !== clientId) {
+      logger.info({ nodeId, clientId }, 'Certificate is not valid for the client id');
       return null;
     }
-    const connection = new NodeConnection(client, stream, this.dependencies);
+    const connection = new NodeConnection(nodeId, socket, this.dependencies);
     await connectionRegistry.openConnection(connection);
     return connection;
   }
@@ -100,7 +101,7 @@ export class DeviceBridge {
     const { identityService, connectionRegistry } = this.dependencies;
     await Promise.all(
       connectionRegistry.listConnections().map(async (connection) => {
-        const nodeId = await identityService.authenticateSocket(connection.stream.tlsSocket);
+        const nodeId = await identityService.authenticateSocket(connection.socket.tlsSocket);
         if (nodeId === null) connection.close();
       }),
     );

@@ -1,9 +1,8 @@
-import type { PublishPacket } from 'aedes';
-import type { CompletionCallback } from '../concurrency/batch-queue';
+import type { IPublishPacket } from 'mqtt-packet';
 import type { Clock, Timer } from '../infrastructure/clock';
 import type { DuplicateFilter } from './duplicate-filter';
 import type { MessageProcessor } from './message-processor';
-import type { NodeStream } from './node-stream';
+import type { MqttSocket } from './mqtt-socket';
 import type { MessageKind } from './topics';
 
 const RATE_WINDOW_MS = 1000;
@@ -15,14 +14,13 @@ const MAX_OVERLAPPING_PAYLOAD_BYTES = 1024;
 
 interface QueuedMessage {
   kind: MessageKind;
-  packet: PublishPacket;
-  acknowledge: CompletionCallback;
+  packet: IPublishPacket;
   isProcessed: boolean;
 }
 
 interface MessageQueueOptions {
   clock: Clock;
-  stream: Pick<NodeStream, 'setSuspended'>;
+  socket: Pick<MqttSocket, 'sendPacket' | 'setSuspended' | 'close'>;
   processor: Pick<MessageProcessor, 'processMessage'>;
   duplicateFilter: DuplicateFilter;
 }
@@ -45,10 +43,10 @@ export class MessageQueue {
 
   constructor(private readonly options: MessageQueueOptions) {}
 
-  /** Calls `acknowledge` once the message is committed, or with the error if that failed. */
-  addMessage(kind: MessageKind, packet: PublishPacket, acknowledge: CompletionCallback): void {
+  /** Sends the PUBACK once the message is committed, or closes the connection if that fails. */
+  addMessage(kind: MessageKind, packet: IPublishPacket): void {
     if (this.isStopped) return;
-    this.messages.push({ kind, packet, acknowledge, isProcessed: false });
+    this.messages.push({ kind, packet, isProcessed: false });
     this.advanceQueue();
   }
 
@@ -70,12 +68,12 @@ export class MessageQueue {
   }
 
   private advanceQueue(): void {
-    // A message can complete, and an acknowledgement can add a message, synchronously.
+    // A message can complete synchronously.
     if (this.isAdvancing) return;
     this.isAdvancing = true;
     while (this.acknowledgeNextMessage() || this.startNextMessage());
     this.isAdvancing = false;
-    this.options.stream.setSuspended(this.messages.length >= BACKPRESSURE_MESSAGE_COUNT);
+    this.options.socket.setSuspended(this.messages.length >= BACKPRESSURE_MESSAGE_COUNT);
     if (!this.hasMessages()) this.emptyCallback?.();
   }
 
@@ -85,7 +83,8 @@ export class MessageQueue {
     this.messages.shift();
     this.startedCount--;
     this.options.duplicateFilter.recordPacket(message.packet);
-    message.acknowledge();
+    const { qos, messageId } = message.packet;
+    if (qos === 1) this.options.socket.sendPacket({ cmd: 'puback', messageId });
     return true;
   }
 
@@ -105,7 +104,7 @@ export class MessageQueue {
       if (this.isStopped) return;
       if (error) {
         this.stop();
-        message.acknowledge(error);
+        this.options.socket.close(error);
         return;
       }
       message.isProcessed = true;

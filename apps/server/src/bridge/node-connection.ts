@@ -1,64 +1,68 @@
-import type { Client, PublishPacket } from 'aedes';
-import type { CompletionCallback } from '../concurrency/batch-queue';
+import type { IPublishPacket, ISubscribePacket, IUnsubscribePacket, Packet } from 'mqtt-packet';
 import type { Timer } from '../infrastructure/clock';
 import type { PresenceService } from '../modules/presence/presence.service';
 import type { WriteDelivery } from '../modules/writes/write-dispatcher';
 import type { DuplicateFilter } from './duplicate-filter';
 import { MessageProcessor, type ProcessorDependencies } from './message-processor';
 import { MessageQueue } from './message-queue';
-import type { NodeStream } from './node-stream';
+import type { MqttSocket, SocketListener } from './mqtt-socket';
 import { PROBE_PAYLOAD, serializeWrite } from './payloads/params-payload';
 import { PresenceMonitor, type MonitoredConnection } from './presence-monitor';
 import { NodeTopics } from './topics';
+
+const MAX_MESSAGE_ID = 65_535;
+/** Granted whatever the node asks for: at QoS 0 it would acknowledge neither writes nor probes. */
+const DELIVERY_QOS = 1;
+const SUBSCRIPTION_FAILURE_CODE = 0x80;
 
 export interface ConnectionDependencies extends ProcessorDependencies {
   presenceService: PresenceService;
 }
 
-type SentMessage = { type: 'probe' } | { type: 'write'; timer: Timer; onDelivered: () => void };
+interface UnacknowledgedWrite {
+  timer: Timer;
+  onDelivered: () => void;
+}
 
-/** The MQTT connection of an authenticated node. */
-export class NodeConnection implements MonitoredConnection {
-  readonly nodeId: string;
+/** The MQTT session of an authenticated node. No message is retained or routed to another node. */
+export class NodeConnection implements MonitoredConnection, SocketListener {
   private readonly topics: NodeTopics;
   private readonly presenceMonitor: PresenceMonitor;
-  /** aedes does not tell which message a PUBACK is for, but MQTT sends them in order. */
-  private readonly unacknowledgedMessages: SentMessage[] = [];
+  private readonly writesByMessageId = new Map<Packet['messageId'], UnacknowledgedWrite>();
   private messageQueue?: MessageQueue;
+  private lastMessageId = 0;
   private isReplaced = false;
 
   constructor(
-    private readonly client: Client,
-    readonly stream: NodeStream,
+    readonly nodeId: string,
+    readonly socket: MqttSocket,
     private readonly dependencies: ConnectionDependencies,
   ) {
-    this.nodeId = client.id;
-    this.topics = new NodeTopics(this.nodeId);
+    this.topics = new NodeTopics(nodeId);
     this.presenceMonitor = new PresenceMonitor(this, dependencies.clock);
-    stream.onActivity = () => this.presenceMonitor.recordActivity();
   }
 
   async open(duplicateFilter: DuplicateFilter, onClosed: () => void): Promise<void> {
     const { presenceService, reportService, clock } = this.dependencies;
-    const { nodeId, stream } = this;
+    const { nodeId, socket } = this;
     try {
       await presenceService.registerConnection(nodeId);
       const processor = new MessageProcessor(
         await reportService.loadState(nodeId),
         this.dependencies,
       );
-      this.messageQueue = new MessageQueue({ clock, stream, processor, duplicateFilter });
+      this.messageQueue = new MessageQueue({ clock, socket, processor, duplicateFilter });
       this.presenceMonitor.start();
     } finally {
       // This process can mark the node offline only after the registration.
-      if (stream.destroyed) this.handleClosing(onClosed);
-      else stream.once('closing', () => this.handleClosing(onClosed));
+      if (socket.isClosed) this.handleClosing(onClosed);
+      else socket.onClosing = () => this.handleClosing(onClosed);
     }
   }
 
   close(): void {
     this.messageQueue?.stop();
-    this.stream.destroy();
+    this.socket.close();
   }
 
   /** Closes the connection and leaves the node's presence to its successor. */
@@ -67,41 +71,29 @@ export class NodeConnection implements MonitoredConnection {
     this.close();
   }
 
-  receiveMessage(packet: PublishPacket, acknowledge: CompletionCallback): void {
-    const { topic, qos } = packet;
-    const kind = this.topics.getMessageKind(topic);
-    // aedes would hold a QoS 2 message in memory for as long as the node withholds PUBREL.
-    if (kind === null || qos === 2)
-      acknowledge(new Error(`Publish refused: topic=${topic}, qos=${qos}`));
-    else this.messageQueue?.addMessage(kind, packet, acknowledge);
+  handleActivity(): void {
+    this.presenceMonitor.recordActivity();
   }
 
-  /** Resolves after the presence is stored, so a node that has its SUBACK is online in the API. */
-  async acceptSubscription(topicFilter: string): Promise<boolean> {
-    if (topicFilter === this.topics.writeTopic) await this.presenceMonitor.handleSubscription();
-    return this.topics.canSubscribe(topicFilter);
-  }
-
-  handleUnsubscriptions(topicFilters: string[]): void {
-    if (topicFilters.includes(this.topics.writeTopic)) this.presenceMonitor.handleUnsubscription();
+  handlePacket(packet: Packet): void {
+    if (packet.cmd === 'publish') this.receiveMessage(packet);
+    else if (packet.cmd === 'puback') this.handleAcknowledgement(packet);
+    else if (packet.cmd === 'subscribe') void this.acceptSubscriptions(packet);
+    else if (packet.cmd === 'unsubscribe') this.removeSubscriptions(packet);
+    else if (packet.cmd === 'pingreq') this.socket.sendPacket({ cmd: 'pingresp' });
+    else if (packet.cmd === 'disconnect') this.socket.close();
+    else this.socket.close(new Error(`Unexpected MQTT packet: type=${packet.cmd}`));
   }
 
   deliverWrite({ write, timeoutMs, onDelivered }: WriteDelivery): boolean {
     if (!this.presenceMonitor.isOnline()) return false;
     const timer = this.dependencies.clock.startTimeout(timeoutMs, () => this.close());
-    this.sendMessage(serializeWrite(write), { type: 'write', timer, onDelivered }, () => undefined);
+    this.writesByMessageId.set(this.sendMessage(serializeWrite(write)), { timer, onDelivered });
     return true;
   }
 
-  handleAcknowledgement(): void {
-    const message = this.unacknowledgedMessages.shift();
-    if (message?.type !== 'write') return;
-    message.timer.cancel();
-    message.onDelivered();
-  }
-
-  sendProbe(onSent: () => void): void {
-    this.sendMessage(PROBE_PAYLOAD, { type: 'probe' }, onSent);
+  sendProbe(): void {
+    this.sendMessage(PROBE_PAYLOAD);
   }
 
   hasPendingMessages(): boolean {
@@ -113,20 +105,57 @@ export class NodeConnection implements MonitoredConnection {
       await this.dependencies.presenceService.setPresence(this.nodeId, presence);
   }
 
-  private sendMessage(payload: string, message: SentMessage, onSent: () => void): void {
-    this.unacknowledgedMessages.push(message);
-    const topic = this.topics.writeTopic;
-    this.client.publish(
-      { cmd: 'publish', topic, payload, qos: 1, dup: false, retain: false },
-      onSent,
+  private receiveMessage(packet: IPublishPacket): void {
+    const { topic, qos } = packet;
+    const kind = this.topics.getMessageKind(topic);
+    // Firmware never uses QoS 2.
+    if (kind !== null && qos !== 2) this.messageQueue?.addMessage(kind, packet);
+    else this.socket.close(new Error(`Publish refused: topic=${topic}, qos=${qos}`));
+  }
+
+  private handleAcknowledgement({ messageId }: Packet): void {
+    const write = this.writesByMessageId.get(messageId);
+    this.writesByMessageId.delete(messageId);
+    write?.timer.cancel();
+    write?.onDelivered();
+  }
+
+  /** Stores the presence first, so a node that has its SUBACK is online in the API. */
+  private async acceptSubscriptions({ messageId, subscriptions }: ISubscribePacket): Promise<void> {
+    if (subscriptions.some(({ topic }) => topic === this.topics.writeTopic)) {
+      await this.presenceMonitor.handleSubscription();
+    }
+    const granted = subscriptions.map(({ topic }) =>
+      this.topics.canSubscribe(topic) ? DELIVERY_QOS : SUBSCRIPTION_FAILURE_CODE,
     );
+    this.socket.sendPacket({ cmd: 'suback', messageId, granted });
+  }
+
+  private removeSubscriptions({ messageId, unsubscriptions }: IUnsubscribePacket): void {
+    if (unsubscriptions.includes(this.topics.writeTopic))
+      this.presenceMonitor.handleUnsubscription();
+    this.socket.sendPacket({ cmd: 'unsuback', messageId, granted: [] });
+  }
+
+  /** Returns the message id. */
+  private sendMessage(payload: string): number {
+    this.lastMessageId = (this.lastMessageId % MAX_MESSAGE_ID) + 1;
+    this.socket.sendPacket({
+      cmd: 'publish',
+      topic: this.topics.writeTopic,
+      payload,
+      messageId: this.lastMessageId,
+      qos: DELIVERY_QOS,
+      dup: false,
+      retain: false,
+    });
+    return this.lastMessageId;
   }
 
   private handleClosing(onClosed: () => void): void {
-    const writes = this.unacknowledgedMessages.filter((message) => message.type === 'write');
-    for (const { timer } of writes) timer.cancel();
+    for (const { timer } of this.writesByMessageId.values()) timer.cancel();
     // A write must not reach the node after it has been rejected.
-    if (writes.length > 0) this.stream.resetConnection();
+    if (this.writesByMessageId.size > 0) this.socket.resetConnection();
     this.presenceMonitor.stop();
     void this.savePresence({ isOnline: false });
     // Messages received before the close are still processed, unless a new connection stops that.

@@ -4,8 +4,8 @@ const CONTINUATION_BIT = 0x80;
 const MAX_LENGTH_BYTE_COUNT = 4;
 
 /**
- * Follows the fixed headers in an MQTT byte stream. aedes has no size limit and would buffer a
- * packet of up to 256 MB.
+ * Follows the fixed headers in an MQTT byte stream. mqtt-packet has no size limit and would buffer
+ * a packet of up to 256 MB.
  */
 export class PacketSizeGuard {
   /** The packets whose header has been accepted. */

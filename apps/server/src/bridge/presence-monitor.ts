@@ -7,7 +7,7 @@ const PROBE_TIMEOUT_MS = 10_000;
 
 /** The connection that a `PresenceMonitor` observes. */
 export interface MonitoredConnection {
-  sendProbe(onSent: () => void): void;
+  sendProbe(): void;
   /** While true, a reply may be waiting unread behind uncommitted messages. */
   hasPendingMessages(): boolean;
   savePresence(presence: { isOnline: boolean }): Promise<void>;
@@ -69,9 +69,8 @@ export class PresenceMonitor {
       this.startTimer(SILENCE_BEFORE_PROBE_MS - silenceMs, () => this.checkSilence());
     } else {
       this.status = 'probed';
-      this.connection.sendProbe(() => {
-        if (this.isOnline()) this.startTimer(PROBE_TIMEOUT_MS, () => this.checkSilence());
-      });
+      this.startTimer(PROBE_TIMEOUT_MS, () => this.checkSilence());
+      this.connection.sendProbe();
     }
   }
 

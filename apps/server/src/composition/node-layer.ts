@@ -114,7 +114,7 @@ function createDataPath(services: ReturnType<typeof createStoredNodeServices>) {
       crashRecovery.start();
       await crashRecovery.waitUntilIdle();
       writeDispatcher.start();
-      await bridge.start();
+      bridge.start();
     },
     /** Each step ends the input of the following ones. */
     async stop() {

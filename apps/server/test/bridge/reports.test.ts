@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { useNodeFixture } from '../nodes/node-fixture';
 import { buildParam, LIGHT_CONFIG } from '../support/node-configs';
@@ -20,6 +21,37 @@ describe('reports', () => {
       150,
       false,
     ]);
+  });
+
+  it('stores text with the characters of array literals and escapes unchanged', async () => {
+    const { node, ownerApi } = await fixture.addNode();
+    const unit = fc.constantFrom(...'"\\{}[], \n\t\u0001\u007f\u2028né💡', 'NULL');
+    await fc.assert(
+      fc.asyncProperty(fc.string({ unit, minLength: 5 }), async (Name) => {
+        await node.reportValues({ Light: { Name } });
+        expect(await ownerApi.getValue('Name')).toBe(Name);
+      }),
+      { numRuns: 20 },
+    );
+  });
+
+  it('updates the activity entry of a value that never pauses, at growing intervals', async () => {
+    const { node, nodeId } = await fixture.addNode();
+    await fixture.server.clock.advanceTime(10_000);
+    const events = await fixture.connectEvents(fixture.owner);
+    const expectedValues = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 18, 36, 56];
+    for (let Brightness = 1; Brightness <= 56; Brightness++) {
+      await node.reportValues({ Light: { Brightness } });
+      await fixture.server.clock.advanceTime(1000);
+      if (!expectedValues.includes(Brightness)) continue;
+      await events.waitForEvent(
+        'activity.updated',
+        ({ entry }) => entry.detail.value === Brightness,
+      );
+    }
+    const entries = events.listEvents('activity.updated').map(({ entry }) => entry);
+    const savedEntries = entries.filter((entry) => entry.nodeId === nodeId);
+    expect(savedEntries.map(({ detail }) => detail.value)).toEqual(expectedValues);
   });
 
   it('ignores a retransmission that arrives after a newer report, also after a reconnect', async () => {

@@ -7,9 +7,11 @@ import type { ActivityLog, NewActivityEntry } from './activity-log';
 
 /** One actor's changes of a number are one entry while they are at most this far apart. */
 const MERGE_WINDOW_MS = 5000;
-/** Later changes of an entry are saved at `SAVE_INTERVAL_MS`, not once per report. */
+/** Later changes of an entry are saved once they have paused for `SAVE_INTERVAL_MS`. */
 const MAX_IMMEDIATE_SAVE_COUNT = 10;
 const SAVE_INTERVAL_MS = 2000;
+/** An entry whose changes never pause is saved after delays that double up to this one. */
+const MAX_SAVE_DELAY_MS = 20_000;
 const MAX_BATCH_SIZE = 500;
 /** Reports do not wait for their entries, so a flooding node would fill the queue and the table. */
 const MAX_DEVICE_ENTRIES_PER_MINUTE = 300;
@@ -23,12 +25,19 @@ export interface ParamChange extends WriteRequest {
 
 interface OpenEntry extends NewActivityEntry {
   changeCount: number;
+  createdAtMs: number;
   changedAtMs: number;
+  savedAtMs: number;
   hasUnsavedChange: boolean;
 }
 
 interface RecorderDependencies extends Pick<Infrastructure, 'database' | 'clock' | 'logger'> {
   activityLog: ActivityLog;
+}
+
+function isSaveDue({ createdAtMs, changedAtMs, savedAtMs }: OpenEntry, timeMs: number): boolean {
+  const saveDelayMs = Math.min(savedAtMs - createdAtMs, MAX_SAVE_DELAY_MS);
+  return timeMs - changedAtMs >= SAVE_INTERVAL_MS || timeMs - savedAtMs >= saveDelayMs;
 }
 
 /**
@@ -66,7 +75,9 @@ export class ParamActivityRecorder {
         actorUserId,
         detail,
         changeCount: 0,
+        createdAtMs: changedAtMs,
         changedAtMs,
+        savedAtMs: changedAtMs,
         hasUnsavedChange: true,
       };
       if (typeof value === 'number') this.openEntries.set(entryKey, entry);
@@ -98,10 +109,10 @@ export class ParamActivityRecorder {
     if (this.saveTimer !== null || this.openEntries.size === 0) return;
     const { clock } = this.dependencies;
     this.saveTimer = clock.startTimeout(SAVE_INTERVAL_MS, () => {
+      const currentTimeMs = clock.getTimeMs();
       for (const [entryKey, entry] of this.openEntries) {
-        this.queueUnsavedChange(entry);
-        const isClosed = clock.getTimeMs() - entry.changedAtMs > MERGE_WINDOW_MS;
-        if (isClosed) this.openEntries.delete(entryKey);
+        if (isSaveDue(entry, currentTimeMs)) this.queueUnsavedChange(entry);
+        if (currentTimeMs - entry.changedAtMs > MERGE_WINDOW_MS) this.openEntries.delete(entryKey);
       }
       this.saveTimer = null;
       this.startSaveTimer();
@@ -111,6 +122,7 @@ export class ParamActivityRecorder {
   private queueUnsavedChange(entry: OpenEntry): void {
     if (!entry.hasUnsavedChange) return;
     entry.hasUnsavedChange = false;
+    entry.savedAtMs = this.dependencies.clock.getTimeMs();
     this.queue.addItem(entry, (error) => {
       if (!error) return;
       entry.hasUnsavedChange = true;

@@ -49,9 +49,12 @@ const COMMIT_GROUP_STATEMENT = `
       as "nodeStates",
     array(select id from applied_writes) as "appliedWriteIds"`;
 
-/** pg would quote and escape every element. */
-function formatNumberArray(numbers: number[]): string {
-  return `{${numbers.join()}}`;
+/**
+ * Formats a PostgreSQL array faster than pg, which runs two replacements on every element. JSON
+ * escapes the same way, provided that no string holds a control character, as no JSON text does.
+ */
+function formatArray(elements: (number | string)[]): string {
+  return `{${JSON.stringify(elements).slice(1, -1)}}`;
 }
 
 export class ReportRepository {
@@ -79,17 +82,17 @@ export class ReportRepository {
       text: COMMIT_GROUP_STATEMENT,
       values: [
         [...reportCounts.keys()],
-        formatNumberArray([...reportCounts.values()]),
+        [...reportCounts.values()],
         values.nodeIds,
-        formatNumberArray(values.paramKeys),
+        values.paramKeys,
         values.jsonTexts,
-        formatNumberArray(values.timesMs),
+        values.timesMs,
         samples.map(({ nodeId }) => nodeId),
-        formatNumberArray(samples.map(({ paramKey }) => paramKey)),
-        formatNumberArray(samples.map(({ timeUs }) => timeUs)),
-        formatNumberArray(samples.map(({ value }) => value)),
+        samples.map(({ paramKey }) => paramKey),
+        samples.map(({ timeUs }) => timeUs),
+        samples.map(({ value }) => value),
         confirmedWriteIds,
-      ],
+      ].map(formatArray),
     });
     return rows[0] ?? { nodeStates: [], appliedWriteIds: [] };
   }

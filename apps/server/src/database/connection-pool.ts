@@ -60,13 +60,23 @@ function monitorReachability(pool: pg.Pool, url: string): void {
   pool.on('release', (_error, client) => setInactivityTimeout(client, 0));
 }
 
+function buildSessionSettings({ url, schema }: DatabaseConfig) {
+  const parsedUrl = new URL(url);
+  const urlOptions = parsedUrl.searchParams.get('options') ?? '';
+  // pg would let this parameter replace all of the options below, including the schema.
+  parsedUrl.searchParams.delete('options');
+  return {
+    connectionString: parsedUrl.href,
+    // JIT compilation takes longer than any of the queries that it would accelerate.
+    options: `${urlOptions} -c search_path=${schema} -c jit=off ${KEEPALIVE_SESSION_OPTIONS}`,
+  };
+}
+
 export function createConnectionPool({ url, schema }: DatabaseConfig, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
-    connectionString: url,
-    // JIT compilation takes longer than any of the queries that it would accelerate.
-    options: `-c search_path=${schema} -c jit=off ${KEEPALIVE_SESSION_OPTIONS}`,
+    ...buildSessionSettings({ url, schema }),
     application_name: 'smart-device-control',
     types,
     max: MAX_CONNECTION_COUNT,

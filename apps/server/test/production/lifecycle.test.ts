@@ -1,6 +1,8 @@
 import getPort from 'get-port';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { loadConfig } from '../../src/config/config';
+import { createConnectionPool } from '../../src/database/connection-pool';
+import { createLogger } from '../../src/infrastructure/logger';
 import { startServer } from '../../src/start-server';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { dropSchema, TEST_DATABASE_URL } from '../support/test-database';
@@ -25,6 +27,16 @@ describe('start-up', () => {
 
   it('gives two servers that start at once on an empty database the same device CA', async () => {
     expect(servers[0].caCertificatePem).toBe(servers[1].caCertificatePem);
+  });
+
+  it('keeps DATABASE_SCHEMA when DATABASE_URL has session options', async () => {
+    const url = new URL(TEST_DATABASE_URL);
+    url.searchParams.set('options', '-c lock_timeout=7s');
+    const schema = settings.DATABASE_SCHEMA;
+    const pool = createConnectionPool({ url: url.href, schema }, createLogger('silent'));
+    onTestFinished(() => pool.end());
+    const { rows } = await pool.query(`SELECT current_schema, current_setting('lock_timeout')`);
+    expect(rows).toEqual([{ current_schema: schema, current_setting: '7s' }]);
   });
 
   it('refuses a wrong APP_SECRET', async () => {

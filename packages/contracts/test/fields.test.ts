@@ -1,6 +1,25 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { labelSchema, normalizeLabel } from '../src';
+import { labelSchema, normalizeLabel, timestampSchema } from '../src';
+
+describe('timestampSchema', () => {
+  it.each([
+    '2030-01-02T10:30:00.000Z',
+    '2030-01-02T10:30Z',
+    '2030-01-02T16:00:00+0530',
+    '2030-01-02T05:30-05',
+    '2030-01-02T12:30+02:00',
+  ])('reads the ISO 8601 form %s', (timestamp) => {
+    expect(Date.parse(timestampSchema.parse(timestamp))).toBe(Date.UTC(2030, 0, 2, 10, 30));
+  });
+
+  it.each(['2030-01-02', '2030-01-02T10:30:00', '2030-02-30T10:30Z', '2030-01-02T10:30+2500'])(
+    'refuses %s, which identifies no instant',
+    (timestamp) => {
+      expect(timestampSchema.safeParse(timestamp).success).toBe(false);
+    },
+  );
+});
 
 describe('labels', () => {
   it.each([

@@ -8,7 +8,18 @@ export const idSchema = z
   .max(128)
   .regex(/^\P{Cc}+$/u);
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+/** Adds the seconds and the parts of an offset that ISO 8601 makes optional and zod requires. */
+function normalizeTimestamp(timestamp: string): string {
+  return timestamp
+    .replace(/(T\d\d:\d\d)([Z+-])/, '$1:00$2')
+    .replace(/([+-]\d\d)$/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+export const timestampSchema = z
+  .string()
+  .overwrite(normalizeTimestamp)
+  .check(z.iso.datetime({ offset: true }));
 
 export const idPathSchema = z.object({ id: idSchema });
 export const nodePathSchema = z.object({ nodeId: idSchema });

@@ -53,6 +53,16 @@ describe('passwords', () => {
     );
   });
 
+  it('refuses an oversized password with one message, also at sign-in', () => {
+    for (const schema of [currentPasswordSchema, newPasswordSchema]) {
+      expect(schema.safeParse('\ufdfa'.repeat(80_000)).error?.issues).toMatchObject([
+        { message: 'Use at most 128 characters' },
+      ]);
+      const longestPassword = `1${'\u1f82'.repeat(127)}`;
+      expect(schema.parse(longestPassword.normalize('NFD'))).toBe(longestPassword);
+    }
+  });
+
   it('matches a new password at sign-in in every Unicode form, without trimming it', () => {
     const texts = fc.string({ unit: 'grapheme', maxLength: 5 });
     fc.assert(

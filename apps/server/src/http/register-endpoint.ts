@@ -34,12 +34,14 @@ export function registerEndpoint<Target extends Endpoint>(
     exposeHeadRoute: endpoint.isPublic ?? false,
     onRequest: endpoint.isPublic ? [] : [authenticateRequest],
     handler: async (request, reply) => {
+      // Releases the unknown fields, whose parsed form can occupy megabytes while a request waits.
+      request.body = parseRequestPart('body', endpoint.body, request.body);
       // The schemas of `endpoint` produce the parts that EndpointContext derives from them.
       const context = {
         ...request.principal,
         params: parseRequestPart('params', endpoint.params, request.params),
         query: parseRequestPart('query', endpoint.query, request.query),
-        body: parseRequestPart('body', endpoint.body, request.body),
+        body: request.body,
         request,
         reply,
       } as unknown as EndpointContext<Target>;

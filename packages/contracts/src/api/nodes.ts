@@ -114,10 +114,16 @@ export const nodeSchema = z.object({
 });
 export type Node = z.infer<typeof nodeSchema>;
 
+/** Without a maximum, zod would build an issue for each of the 85,000 items that fit a body. */
+const MAX_RENAMED_DEVICE_COUNT = 1000;
+
 export const nodeChangesSchema = z.object({
   name: labelSchema.optional(),
   room: labelSchema.nullable().optional(),
-  devices: z.array(z.object({ name: z.string(), displayName: labelSchema })).optional(),
+  devices: z
+    .array(z.object({ name: z.string(), displayName: labelSchema }))
+    .max(MAX_RENAMED_DEVICE_COUNT)
+    .optional(),
 });
 export type NodeChanges = z.infer<typeof nodeChangesSchema>;
 

@@ -5,6 +5,9 @@ export const MAX_PASSWORD_LENGTH = 128;
 export const VERIFICATION_CODE_LENGTH = 6;
 export const CODE_RESEND_COOLDOWN_MS = 60_000;
 const MAX_EMAIL_LENGTH = 254;
+/** NFKC composes at most 4 code points, of 2 UTF-16 code units each, into one. */
+const MAX_RAW_PASSWORD_LENGTH = 8 * MAX_PASSWORD_LENGTH;
+const LONG_PASSWORD_MESSAGE = `Use at most ${MAX_PASSWORD_LENGTH} characters`;
 
 export function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();
@@ -20,7 +23,7 @@ export function validatePassword(password: string): string | null {
   const normalizedPassword = normalizePassword(password);
   const codePointCount = Array.from(normalizedPassword).length;
   if (codePointCount < MIN_PASSWORD_LENGTH) return `Use at least ${MIN_PASSWORD_LENGTH} characters`;
-  if (codePointCount > MAX_PASSWORD_LENGTH) return `Use at most ${MAX_PASSWORD_LENGTH} characters`;
+  if (codePointCount > MAX_PASSWORD_LENGTH) return LONG_PASSWORD_MESSAGE;
   if (!/\p{L}/u.test(normalizedPassword)) return 'Include at least one letter';
   if (!/\p{Nd}/u.test(normalizedPassword)) return 'Include at least one digit';
   return null;
@@ -40,19 +43,26 @@ export const emailSchema = z
   .regex(z.regexes.html5Email, { error: INVALID_EMAIL_MESSAGE, abort: true })
   .regex(/@.+\./, INVALID_EMAIL_MESSAGE);
 
-/** A password that is compared with a stored hash; the strength rules do not apply. */
-export const currentPasswordSchema = z
-  .string('Enter your password')
-  .overwrite(normalizePassword)
-  .min(1, 'Enter your password');
+/** Limits the length first, because NFKC expands one character to as many as 18. */
+function createPasswordSchema(missingMessage: string) {
+  return z
+    .string(missingMessage)
+    .max(MAX_RAW_PASSWORD_LENGTH, { error: LONG_PASSWORD_MESSAGE, abort: true })
+    .overwrite(normalizePassword);
+}
 
-export const newPasswordSchema = z
-  .string('Enter a password')
-  .overwrite(normalizePassword)
-  .superRefine((password, context) => {
+/** A password that is compared with a stored hash; the strength rules do not apply. */
+export const currentPasswordSchema = createPasswordSchema('Enter your password').min(
+  1,
+  'Enter your password',
+);
+
+export const newPasswordSchema = createPasswordSchema('Enter a password').superRefine(
+  (password, context) => {
     const message = validatePassword(password);
     if (message !== null) context.addIssue({ code: 'custom', message });
-  });
+  },
+);
 
 const INVALID_CODE_MESSAGE = `Enter the ${VERIFICATION_CODE_LENGTH}-digit code`;
 

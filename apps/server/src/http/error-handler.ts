@@ -1,6 +1,10 @@
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorResponse } from '@sdc/contracts';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseUnavailableError, isUnstorableTextError } from '../database/database-errors';
+import {
+  isDatabaseUnavailableError,
+  isForeignKeyViolation,
+  isUnstorableTextError,
+} from '../database/database-errors';
 import { ServiceError } from '../infrastructure/service-error';
 
 type HttpError = Error & { statusCode?: number };
@@ -18,6 +22,9 @@ function convertError(error: HttpError, request: FastifyRequest): ServiceError {
   if (statusCode < 500) return new ServiceError('invalid_request', message);
   if (isUnstorableTextError(error)) {
     return new ServiceError('invalid_request', 'Text must not contain the character U+0000');
+  }
+  if (isForeignKeyViolation(error)) {
+    return new ServiceError('forbidden', 'The user or node was deleted during the request');
   }
   return isDatabaseUnavailableError(error)
     ? new ServiceError('service_unavailable', `Database is unavailable: requestId=${request.id}`)

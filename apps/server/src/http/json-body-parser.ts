@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import { errorCodes, type FastifyInstance } from 'fastify';
 import { exceedsJsonDepth, MAX_JSON_DEPTH } from '../infrastructure/json-depth';
 import { ServiceError } from '../infrastructure/service-error';
 
@@ -24,5 +24,9 @@ export function registerJsonBodyParser(app: FastifyInstance): void {
       return;
     }
     done(null, value);
+  });
+  // Clients such as axios and `curl -d ''` declare a form type for a POST without a body.
+  app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_, body, done) => {
+    done(body.length === 0 ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE());
   });
 }

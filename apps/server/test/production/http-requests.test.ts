@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { exceedsJsonDepth } from '../../src/infrastructure/json-depth';
 import { createLogger } from '../../src/infrastructure/logger';
+import { insertUsers } from '../support/sharing-fixtures';
 import { startTestServer, type TestServer, type TestUser } from '../support/test-server';
 
 const METRICS_TOKEN = 'token-of-the-metrics-scraper';
@@ -78,8 +79,43 @@ describe('request limits', () => {
     });
   });
 
+  it('limits the length of every array in a request body', async () => {
+    const { paths } = await (await server.sendRequest('/api/openapi.json')).json();
+    const listArraySchemas = (value) =>
+      typeof value === 'object' && value !== null
+        ? [
+            ...(value.type === 'array' ? [value] : []),
+            ...Object.values(value).flatMap(listArraySchemas),
+          ]
+        : [];
+    const operations = Object.values(paths).flatMap(Object.values);
+    const schemas = operations.flatMap(({ requestBody }) => listArraySchemas(requestBody));
+    expect(schemas).not.toEqual([]);
+    expect(schemas.filter(({ maxItems }) => maxItems === undefined)).toEqual([]);
+  });
+
   it('refuses a body that is not JSON', async () => {
     expect((await postBody('{}', { 'content-type': 'text/plain' })).status).toBe(415);
+  });
+
+  it('ignores the content type of an empty body', async () => {
+    const { accessToken } = await server.signIn(user);
+    const headers = {
+      authorization: `Bearer ${accessToken}`,
+      'content-type': 'application/x-www-form-urlencoded',
+    };
+    const response = await server.sendRequest('/auth/signout', { method: 'POST', headers });
+    expect(response.status).toBe(204);
+  });
+
+  it('refuses a request whose user is deleted while it runs', async () => {
+    const [{ id, api }] = await insertUsers(server, 1);
+    // Caches the authentication, so that the next request passes it after the deletion.
+    await api.getAccount();
+    await server.pool.query('DELETE FROM users WHERE id = $1', [id]);
+    await expect(api.createAssociation({ body: { method: 'challenge' } })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   });
 
   it.each([

@@ -9,6 +9,7 @@ const MAX_ENTRY_AGE_MS = 10_000;
 /** Spares most requests the signature check and the session query. */
 export class AuthenticationCache {
   private readonly entries = new LRUCache<string, VerifiedToken>({ max: MAX_ENTRY_COUNT });
+  private readonly pendingVerifications = new Map<string, Promise<VerifiedToken>>();
   private invalidationCount = 0;
 
   constructor(private readonly clock: Clock) {}
@@ -22,7 +23,7 @@ export class AuthenticationCache {
     if (entry !== undefined && nowMs < entry.expiresAtMs) return entry.principal;
 
     const { invalidationCount } = this;
-    const { principal, expiresAtMs } = await verifyToken();
+    const { principal, expiresAtMs } = await this.shareVerification(accessToken, verifyToken);
     // The result may predate a revocation that arrived while the query ran.
     if (invalidationCount !== this.invalidationCount) {
       return this.getPrincipal(accessToken, verifyToken);
@@ -37,5 +38,15 @@ export class AuthenticationCache {
   invalidateEntries(): void {
     this.invalidationCount++;
     this.entries.clear();
+    this.pendingVerifications.clear();
+  }
+
+  /** Rate limits apply after authentication, so a burst would otherwise fill the connection pool. */
+  private shareVerification(accessToken: string, verifyToken: () => Promise<VerifiedToken>) {
+    const verification =
+      this.pendingVerifications.get(accessToken) ??
+      verifyToken().finally(() => this.pendingVerifications.delete(accessToken));
+    this.pendingVerifications.set(accessToken, verification);
+    return verification;
   }
 }

@@ -128,8 +128,9 @@ const LIMIT_CHECKS = {
 
   async 'the 101st share request'(scenario) {
     const body = { nodeIds: [scenario.node.nodeId], toEmail: 'guest@example.com' };
-    const countsByStatus = await sendBurst(scenario, '/api/share-requests', body, 500);
-    expect(countsByStatus).toEqual({ 404: 100, 429: 400 });
+    const sendRequests = (count) => sendBurst(scenario, '/api/share-requests', body, count);
+    expect(await sendRequests(50)).toEqual({ 404: 50 });
+    expect(await sendRequests(500)).toEqual({ 404: 50, 429: 450 });
   },
 
   async 'the 2,001st claim'(scenario) {

@@ -65,7 +65,7 @@ describe('recording', () => {
 
   it('keeps different samples of one second, and uses the report if the node clock is wrong', async () => {
     const { node, ownerApi } = await fixture.addNode();
-    for (const value of [1, 2, 1]) await publishSamples(node, [[getTimeMs() - 1000, value]]);
+    for (const value of [1, 2, 2, 1]) await publishSamples(node, [[getTimeMs() - 1000, value]]);
     await publishSamples(node, [
       [5000, 7],
       [getTimeMs() - 5000, null],
@@ -121,6 +121,40 @@ describe('charts', () => {
     expect(points.at(-1)?.last).toBe(0);
   });
 
+  it.each([DAY_MS, 20 * DAY_MS])('counts no sample outside a range of %i ms', async (rangeMs) => {
+    const { node, ownerApi } = await fixture.addNode();
+    const endMs = getHourStartMs() - 2 * HOUR_MS + 32 * MINUTE_MS;
+    const startMs = endMs - rangeMs;
+    const edgeSamples = [0, 10 * MINUTE_MS].flatMap((offsetMs, index) => [
+      [startMs + offsetMs, [1, 31][index]],
+      [endMs - offsetMs, [2, 32][index]],
+      [startMs - offsetMs - 1000, -99],
+      [endMs + offsetMs + 1000, 99],
+    ]);
+    await publishSamples(node, [
+      ...edgeSamples,
+      ...Array.from({ length: 501 }, (_, index) => [startMs + rangeMs / 2 + index * 1000, 20]),
+    ]);
+
+    const { points } = await ownerApi.getHistory('Temperature', startMs, endMs);
+    const edgePoints = points.filter(({ value }) => value !== 20);
+    expect(new Set(edgePoints.flatMap(({ min, max }) => [min, max]))).toEqual(
+      new Set([1, 31, 32, 2]),
+    );
+    expect(points.at(-1)?.last).toBe(2);
+  });
+
+  it('returns the time from a factory reset to the new association as an offline interval', async () => {
+    const { node, ownerApi } = await fixture.addNode();
+    const startTime = new Date(getTimeMs()).toISOString();
+    await node.reportFactoryReset();
+    await fixture.server.clock.advanceTime(2000);
+    await node.associateUser(fixture.owner);
+    expect((await getRecentHistory(ownerApi)).offlineIntervals).toEqual([
+      { startTime, endTime: new Date(getTimeMs()).toISOString() },
+    ]);
+  });
+
   it('returns the value before the range and the offline intervals within it', async () => {
     const { node, ownerApi } = await fixture.addNode();
     const startMs = getTimeMs();
@@ -137,7 +171,7 @@ describe('charts', () => {
       previousValue: 1,
       offlineIntervals: [
         { startTime: formatOffset(1000), endTime: formatOffset(2000) },
-        { startTime: formatOffset(4000), endTime: formatOffset(6000) },
+        { startTime: formatOffset(4000), endTime: formatOffset(HOUR_MS) },
       ],
     });
   });
@@ -193,7 +227,8 @@ it('keeps raw samples for 30 days and hourly aggregates, with late samples, as c
   const hourStartMs = getHourStartMs();
   const getHour = () => ownerApi.getHistory('Temperature', hourStartMs, hourStartMs + HOUR_MS - 1);
   await fixture.server.clock.advanceTime(1);
-  await node.reportValues({ Light: { Temperature: 10 } });
+  const reportTimeMs = getTimeMs();
+  await node.reportValues({ Light: { Temperature: 10, Power: true } });
   await node.reportValues({ Light: { Temperature: 20 } });
   await fixture.jumpTime(31 * DAY_MS);
   await deleteExpiredRows();
@@ -206,6 +241,10 @@ it('keeps raw samples for 30 days and hourly aggregates, with late samples, as c
   const timestamp = new Date(hourStartMs).toISOString();
   expect((await getHour()).points).toEqual([{ timestamp, value: 30, min: 10, max: 60, last: 20 }]);
   expect((await getRecentHistory(ownerApi)).previousValue).toBe(20);
+  expect((await ownerApi.getHistory('Power', hourStartMs, getTimeMs())).points).toMatchObject([
+    { timestamp: new Date(reportTimeMs).toISOString() },
+  ]);
+  expect((await ownerApi.getHistory('Power', reportTimeMs + 1, getTimeMs())).points).toEqual([]);
 
   await fixture.jumpTime(30 * DAY_MS);
   await deleteExpiredRows();

@@ -25,7 +25,9 @@ export type HistoryPoint = z.infer<typeof historyPointSchema>;
 export const historySchema = z.object({
   points: z.array(historyPointSchema).describe('In ascending time order.'),
   previousValue: z.number().nullable().describe('Last value before `startTime`.'),
-  offlineIntervals: z.array(z.object({ startTime: timestampSchema, endTime: timestampSchema })),
+  offlineIntervals: z
+    .array(z.object({ startTime: timestampSchema, endTime: timestampSchema }))
+    .describe('The 500 longest. One that has not ended lasts until `endTime`.'),
 });
 export type History = z.infer<typeof historySchema>;
 

@@ -7,3 +7,7 @@ export const HOURLY_PERIOD_US = HOUR_MS * 1000;
 export function floorToPeriod(timeUs: number, periodUs: number): number {
   return Math.floor(timeUs / periodUs) * periodUs;
 }
+
+export function ceilToPeriod(timeUs: number, periodUs: number): number {
+  return Math.ceil(timeUs / periodUs) * periodUs;
+}

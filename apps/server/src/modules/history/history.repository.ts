@@ -1,6 +1,11 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Database } from '../../database/database';
-import { HOURLY_PERIOD_US } from './aggregate-periods';
+import {
+  ceilToPeriod,
+  floorToPeriod,
+  HOURLY_PERIOD_US,
+  SHORT_PERIOD_US,
+} from './aggregate-periods';
 import { aggregateColumns, aggregateGroupColumns, sampleGroupColumns } from './aggregate-sql';
 
 /** The samples of one param from `startUs` up to, but excluding, `endUs`. */
@@ -24,9 +29,38 @@ function matchSeries({ ownershipId, paramKey }: SeriesRange) {
   return sql<boolean>`ownership_id = ${ownershipId} and param_key = ${paramKey}`;
 }
 
-function matchOverlappingAggregates(range: SeriesRange, periodUs: number) {
-  return sql<boolean>`${matchSeries(range)} and period_us = ${periodUs}
-    and time_us > ${range.startUs - periodUs} and time_us < ${range.endUs}`;
+function shrinkToWholePeriods({ startUs, endUs }: SeriesRange, periodUs: number) {
+  return { startUs: ceilToPeriod(startUs, periodUs), endUs: floorToPeriod(endUs, periodUs) };
+}
+
+/**
+ * Returns queries that together count each sample of `range` once. An aggregate that crosses an
+ * edge also counts samples outside the range, so the edges are read at a finer resolution.
+ */
+function selectBucketParts(range: SeriesRange, bucketUs: number, periodUs: number | null) {
+  const selectSamples = (startUs: number | Expression<unknown>, endUs: number) => sql`
+    select min(time_us) as time_us, ${sampleGroupColumns} from history_samples
+    where ${matchSeries(range)} and time_us >= ${startUs} and time_us < ${endUs}
+    group by time_us / ${bucketUs}`;
+  if (periodUs === null) return [selectSamples(range.startUs, range.endUs)];
+
+  const selectAggregates = (aggregatePeriodUs: number, startUs: number, endUs: number) => sql`
+    select time_us, ${aggregateColumns} from history_aggregates
+    where ${matchSeries(range)} and period_us = ${aggregatePeriodUs}
+      and time_us >= ${startUs} and time_us < ${endUs}`;
+  const outerRange = shrinkToWholePeriods(range, SHORT_PERIOD_US);
+  const innerRange = shrinkToWholePeriods(range, periodUs);
+  const aggregatedUntilUs = sql`greatest(
+    ${outerRange.startUs}::bigint,
+    least(${outerRange.endUs}::bigint, (select aggregated_until_us from history_watermark))
+  )`;
+  return [
+    selectSamples(range.startUs, outerRange.startUs),
+    selectAggregates(SHORT_PERIOD_US, outerRange.startUs, innerRange.startUs),
+    selectAggregates(periodUs, innerRange.startUs, innerRange.endUs),
+    selectAggregates(SHORT_PERIOD_US, innerRange.endUs, outerRange.endUs),
+    selectSamples(aggregatedUntilUs, range.endUs),
+  ];
 }
 
 export class HistoryRepository {
@@ -49,7 +83,10 @@ export class HistoryRepository {
     const row = await this.database
       .selectFrom('historyAggregates')
       .select('timeUs')
-      .where(matchOverlappingAggregates(range, HOURLY_PERIOD_US))
+      .where(matchSeries(range))
+      .where('periodUs', '=', HOURLY_PERIOD_US)
+      .where('timeUs', '>', range.startUs - HOURLY_PERIOD_US)
+      .where('timeUs', '<', range.endUs)
       .orderBy('timeUs')
       .limit(1)
       .executeTakeFirst();
@@ -61,19 +98,7 @@ export class HistoryRepository {
    * `bucketUs`. With a `periodUs` of null, it groups all raw samples instead.
    */
   async listBuckets(range: SeriesRange, bucketUs: number, periodUs: number | null) {
-    const watermark = sql`(select aggregated_until_us from history_watermark)`;
-    const rawParts = sql`
-      select min(time_us) as time_us, ${sampleGroupColumns}
-      from history_samples
-      where ${matchSeries(range)} and time_us < ${range.endUs}
-        and time_us >= greatest(${range.startUs}::bigint, ${periodUs === null ? 0 : watermark})
-      group by time_us / ${bucketUs}`;
-    const parts =
-      periodUs === null
-        ? rawParts
-        : sql`${rawParts} union all
-            select time_us, ${aggregateColumns} from history_aggregates
-            where ${matchOverlappingAggregates(range, periodUs)}`;
+    const parts = sql.join(selectBucketParts(range, bucketUs, periodUs), sql` union all `);
     const { rows } = await sql<Bucket>`
       select min(time_us) as time_us, ${aggregateGroupColumns}
       from (${parts}) parts
@@ -98,7 +123,7 @@ export class HistoryRepository {
     return rows[0]?.value ?? null;
   }
 
-  /** Returns the `limit` longest intervals within the range, including one that has not ended. */
+  /** Returns at most `limit` intervals: the one that lasts until `endTime`, and the longest. */
   async listOfflineIntervals(ownershipId: number, startTime: Date, endTime: Date, limit: number) {
     const { rows } = await sql<{ startTime: Date; endTime: Date }>`
       with intervals as (
@@ -116,7 +141,7 @@ export class HistoryRepository {
       )
       select * from (
         select * from clipped where start_time < end_time
-        order by end_time - start_time desc limit ${limit}
+        order by end_time = ${endTime} desc, end_time - start_time desc limit ${limit}
       ) longest
       order by start_time
     `.execute(this.database);

@@ -10,10 +10,15 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { ServiceError } from '../../infrastructure/service-error';
 import type { NodeAccessService, NodeRequest } from '../nodes/node-access.service';
 import type { NodeConfigService } from '../nodes/node-configs.service';
-import { HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregate-periods';
+import {
+  ceilToPeriod,
+  floorToPeriod,
+  HOURLY_PERIOD_US,
+  SHORT_PERIOD_US,
+} from './aggregate-periods';
 import { formatTimeUs, generateCsv } from './history-csv';
 import { getRetentionCutoffUs } from './history-maintenance';
-import { HistoryRepository, type SeriesRange } from './history.repository';
+import { HistoryRepository, type Bucket, type SeriesRange } from './history.repository';
 import { hasHistory } from './sample-recorder';
 
 /** A longer range is read from aggregates, whose number does not depend on the sample rate. */
@@ -31,6 +36,32 @@ function selectPeriodUs({ startUs, endUs }: SeriesRange, hasExpiredSamples: bool
   return endUs - startUs > MAX_RAW_RANGE_US ? SHORT_PERIOD_US : null;
 }
 
+/** Before `cutoffUs`, which `startUs` precedes, only the aggregates of whole hours remain. */
+function widenExpiredEdges(range: SeriesRange, cutoffUs: number): SeriesRange {
+  const { startUs, endUs } = range;
+  return {
+    ...range,
+    startUs: floorToPeriod(startUs, HOURLY_PERIOD_US),
+    endUs: endUs < cutoffUs ? ceilToPeriod(endUs, HOURLY_PERIOD_US) : endUs,
+  };
+}
+
+/** Returns null for a widened edge whose samples are known to lie outside the range. */
+function createPoint(bucket: Bucket, { startUs, endUs }: SeriesRange): HistoryPoint | null {
+  const { sampleCount, valueSum, minValue, maxValue } = bucket;
+  const [lastTimeUs, lastValue] = bucket.lastSample;
+  const timeUs = sampleCount === 1 ? lastTimeUs : Math.max(bucket.timeUs, startUs);
+  if (lastTimeUs < startUs || timeUs >= endUs) return null;
+  return {
+    timestamp: formatTimeUs(timeUs),
+    // Rounding errors of the sum must not move the mean outside the samples.
+    value: Math.min(maxValue, Math.max(minValue, valueSum / sampleCount)),
+    min: minValue,
+    max: maxValue,
+    last: lastValue,
+  };
+}
+
 export class HistoryService {
   private readonly repository: HistoryRepository;
 
@@ -40,14 +71,13 @@ export class HistoryService {
 
   async getHistory(request: NodeRequest, query: HistoryQuery): Promise<History> {
     const range = await this.resolveRange(request, query);
-    const elapsedEndMs = Math.min(Date.parse(query.endTime), this.dependencies.clock.getTimeMs());
     const [points, previousValue, offlineIntervals] = await Promise.all([
       this.listPoints(range),
       this.repository.findPreviousValue(range),
       this.repository.listOfflineIntervals(
         range.ownershipId,
         new Date(query.startTime),
-        new Date(elapsedEndMs),
+        new Date(query.endTime),
         MAX_HISTORY_POINT_COUNT,
       ),
     ]);
@@ -91,7 +121,12 @@ export class HistoryService {
   }
 
   private async listPoints(range: SeriesRange): Promise<HistoryPoint[]> {
-    const hasExpiredSamples = await this.hasExpiredSamples(range);
+    const { clock, config } = this.dependencies;
+    const { startUs, endUs } = range;
+    const cutoffUs = getRetentionCutoffUs(clock.getTimeMs(), config.history.rawRetentionDays);
+    const hasExpiredSamples =
+      startUs < cutoffUs &&
+      (await this.repository.hasHourlyAggregates({ ...range, endUs: Math.min(endUs, cutoffUs) }));
     if (!hasExpiredSamples) {
       const samples = await this.repository.listSamples(range, MAX_HISTORY_POINT_COUNT + 1);
       if (samples.length <= MAX_HISTORY_POINT_COUNT) {
@@ -107,29 +142,12 @@ export class HistoryService {
     const periodUs = selectPeriodUs(range, hasExpiredSamples);
     const unitUs = periodUs ?? 1000;
     // Buckets are aligned to the epoch, so the range can overlap one more than it contains.
-    const unitCount = (range.endUs - range.startUs) / (MAX_HISTORY_POINT_COUNT - 1) / unitUs;
+    const unitCount = (endUs - startUs) / (MAX_HISTORY_POINT_COUNT - 1) / unitUs;
     const buckets = await this.repository.listBuckets(
-      range,
+      hasExpiredSamples ? widenExpiredEdges(range, cutoffUs) : range,
       Math.ceil(unitCount) * unitUs,
       periodUs,
     );
-    return buckets.map(({ timeUs, sampleCount, valueSum, minValue, maxValue, lastSample }) => ({
-      timestamp: formatTimeUs(Math.max(timeUs, range.startUs)),
-      // Rounding errors of the sum must not move the mean outside the samples.
-      value: Math.min(maxValue, Math.max(minValue, valueSum / sampleCount)),
-      min: minValue,
-      max: maxValue,
-      last: lastSample[1],
-    }));
-  }
-
-  private async hasExpiredSamples(range: SeriesRange): Promise<boolean> {
-    const { clock, config } = this.dependencies;
-    const cutoffUs = getRetentionCutoffUs(clock.getTimeMs(), config.history.rawRetentionDays);
-    if (range.startUs >= cutoffUs) return false;
-    return this.repository.hasHourlyAggregates({
-      ...range,
-      endUs: Math.min(range.endUs, cutoffUs),
-    });
+    return buckets.flatMap((bucket) => createPoint(bucket, range) ?? []);
   }
 }

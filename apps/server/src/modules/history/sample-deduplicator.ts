@@ -1,3 +1,5 @@
+import { floorToPeriod } from './aggregate-periods';
+
 /** Firmware publishes a time-series sample and the report of the same reading back to back. */
 const PAIRING_WINDOW_MS = 10_000;
 const SECOND_US = 1_000_000;
@@ -47,8 +49,10 @@ export class SampleDeduplicator {
 
   /** Node timestamps count seconds, so each further value within a second adds a microsecond. */
   private getOrderedTimeUs({ paramKey, timeUs, value }: Sample): number {
-    const previous = this.latestByKey.get(paramKey)?.sample;
-    if (!previous || previous.timeUs - (previous.timeUs % SECOND_US) !== timeUs) return timeUs;
-    return previous.value === value ? timeUs : previous.timeUs + 1;
+    const latest = this.latestByKey.get(paramKey);
+    if (!latest || floorToPeriod(latest.sample.timeUs, SECOND_US) !== timeUs) return timeUs;
+    if (latest.sample.value !== value) return latest.sample.timeUs + 1;
+    // A report is replaced. A repeated sample keeps its offset, so that the next value follows it.
+    return latest.source === 'report' ? timeUs : latest.sample.timeUs;
   }
 }

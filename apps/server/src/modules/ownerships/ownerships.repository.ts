@@ -29,17 +29,33 @@ export class OwnershipRepository {
     return rows;
   }
 
-  /** Makes the retained ownership of `userId` current again, if there is one. */
-  async restoreOwnerships(nodeId: string, userId: string, currentTime: Date): Promise<Ownership[]> {
+  /**
+   * Makes the retained ownership of `userId` current again, if there is one. It recorded no samples
+   * since the reset, `restorePeriodMs` before its expiry, so that time becomes an offline interval.
+   */
+  async restoreOwnerships(
+    nodeId: string,
+    userId: string,
+    currentTime: Date,
+    restorePeriodMs: number,
+  ): Promise<Ownership[]> {
     const { rows } = await sql<Ownership>`
-      with restored as (
-        update ownerships set retained_until = null
-        where id = (
-          select max(id) from ownerships
-          where primary_user_id = ${userId} and node_id = ${nodeId}
-            and retained_until > ${currentTime}
-        )
-        returning id
+      with retained as (
+        select id, retained_until from ownerships
+        where primary_user_id = ${userId} and node_id = ${nodeId}
+          and retained_until > ${currentTime}
+        order by id desc limit 1
+      ),
+      restored as (
+        update ownerships set retained_until = null from retained where ownerships.id = retained.id
+        returning retained.id,
+          retained.retained_until - ${restorePeriodMs} * interval '1 ms' as reset_at
+      ),
+      inserted_intervals as (
+        insert into offline_intervals (ownership_id, start_time, end_time)
+        select restored.id, reset_at,
+          case when is_online then ${currentTime} else greatest(online_changed_at, reset_at) end
+        from restored, node_states where node_id = ${nodeId}
       )
       update node_states set ownership_id = restored.id
       from restored where node_id = ${nodeId}

@@ -36,7 +36,12 @@ export class OwnershipService {
   async startOwnership(nodeTransaction: NodeTransaction, { userId, nodeId }: NodeRequest) {
     const repository = new OwnershipRepository(nodeTransaction.transaction);
     const currentTime = new Date(this.dependencies.clock.getTimeMs());
-    let ownerships = await repository.restoreOwnerships(nodeId, userId, currentTime);
+    let ownerships = await repository.restoreOwnerships(
+      nodeId,
+      userId,
+      currentTime,
+      RESTORE_PERIOD_MS,
+    );
     if (ownerships.length === 0) {
       ownerships = await repository.insertOwnerships([nodeId], userId, currentTime);
     }

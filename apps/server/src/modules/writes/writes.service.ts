@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   canPerformNodeAction,
   labelSchema,
+  MAX_WRITES_PER_SECOND,
   PARAM_TYPES,
   type ParamWrite,
   type WriteRequest,
@@ -19,7 +20,7 @@ import { writeRequestedChannel } from './write-channels';
 import { requireValidValue, requireWritableParam } from './write-target';
 import { WriteRepository } from './writes.repository';
 
-const WRITE_RATE_LIMIT = { name: 'writes', limit: 200, windowMs: 1000 };
+const WRITE_RATE_LIMIT = { name: 'writes', limit: MAX_WRITES_PER_SECOND, windowMs: 1000 };
 const WRITE_RETENTION_MS = 7 * DAY_MS;
 
 interface WriteDependencies extends Infrastructure {

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { useServerBundle } from '../support/server-bundle';
+import { startServerProcess } from '../support/server-process';
 import { dropSchema } from '../support/test-database';
 import { startTestMailbox } from '../support/test-mailbox';
 import { createTestSettings, TEST_PASSWORD } from '../support/test-server';
@@ -41,6 +42,24 @@ it('serves with the settings in .env, loads its optional modules, and exits on S
 
   subprocess.kill('SIGTERM');
   expect(await subprocess).toMatchObject({ exitCode: 0, stderr: '' });
+});
+
+it("sets and reads a browser's refresh cookie", async () => {
+  const server = await startServerProcess({ directory, runBundle });
+  const { email, password } = await server.createUser();
+  const signInResponse = await server.sendRequest('/auth/signin', {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ email, password, useCookie: true }),
+  });
+  expect(signInResponse.status).toBe(200);
+
+  const [cookie] = signInResponse.headers.get('set-cookie').split(';');
+  const response = await server.sendRequest('/auth/refresh', {
+    method: 'POST',
+    headers: { cookie },
+  });
+  expect(await response.json()).toEqual({ accessToken: expect.any(String) });
 });
 
 it('names invalid settings without a stack trace', async () => {

@@ -29,6 +29,7 @@ export class MqttSocket {
   private listener?: SocketListener;
   private onFirstPacket?: (packet: Packet) => void;
   private isSuspended = false;
+  private pendingTaskCount = 0;
 
   /** `tlsSocket` has completed a mutual TLS handshake over `tcpSocket`. */
   constructor(
@@ -75,6 +76,14 @@ export class MqttSocket {
     this.updateFlow();
   }
 
+  async suspendDuringTask(task: Promise<void>): Promise<void> {
+    this.pendingTaskCount++;
+    this.updateFlow();
+    await task;
+    this.pendingTaskCount--;
+    this.updateFlow();
+  }
+
   /** Unlike a normal close, a reset discards the data that the kernel is still retransmitting. */
   resetConnection(): void {
     if (!this.tcpSocket.destroyed && this.tlsSocket.writable) this.tcpSocket.resetAndDestroy();
@@ -101,7 +110,7 @@ export class MqttSocket {
     try {
       this.parser.parse(chunk);
     } catch (cause) {
-      // The parser throws instead of emitting an error for some truncated MQTT 5 properties.
+      // No packet may end the process, whether the parser or the listener throws.
       this.close(new Error('MQTT packet was not processed', { cause }));
     }
     this.updateFlow();
@@ -118,7 +127,8 @@ export class MqttSocket {
 
   private updateFlow(): void {
     const { tlsSocket } = this;
-    const isBacklogged = this.heldPackets.length > 0 || tlsSocket.writableNeedDrain;
+    const isBacklogged =
+      this.heldPackets.length > 0 || this.pendingTaskCount > 0 || tlsSocket.writableNeedDrain;
     if (this.isSuspended || isBacklogged || this.throttle.isExhausted()) tlsSocket.pause();
     else tlsSocket.resume();
   }

@@ -123,7 +123,7 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   /** Stores the presence first, so a node that has its SUBACK is online in the API. */
   private async acceptSubscriptions({ messageId, subscriptions }: ISubscribePacket): Promise<void> {
     if (subscriptions.some(({ topic }) => topic === this.topics.writeTopic)) {
-      await this.presenceMonitor.handleSubscription();
+      await this.socket.suspendDuringTask(this.presenceMonitor.handleSubscription());
     }
     const granted = subscriptions.map(({ topic }) =>
       this.topics.canSubscribe(topic) ? DELIVERY_QOS : SUBSCRIPTION_FAILURE_CODE,

@@ -199,15 +199,15 @@ test('the owner sees all activity live, and a guest only their own', async ({ ho
       .toBeGreaterThan(ratio * 100 - 5);
   }
   await guestPage.mouse.up();
-  board.pressButton();
   await addSchedule(owner, node);
 
   await expect(getEntries(ownerPage, 'You added the schedule “Night” to Floor lamp')).toBeVisible();
-  await expect(getEntries(ownerPage, 'Floor lamp was turned off at the device')).toBeVisible();
   await expect(getEntries(ownerPage, 'Brightness')).toContainText(
     `${guest.email} set Brightness of Floor lamp to 100%`,
   );
   await expect(getEntries(ownerPage, 'Brightness')).toHaveCount(1);
+  board.pressButton();
+  await expect(getEntries(ownerPage, 'Floor lamp was turned off at the device')).toBeVisible();
 
   await pressButton(guestPage, 'Node details');
   await pressButton(guestPage, 'Activity');

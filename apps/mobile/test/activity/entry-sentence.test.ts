@@ -49,6 +49,13 @@ it.each([
   expect(describeChange('Outlet 1', 'Power', true, actor)).toBe(expectedSentence);
 });
 
+it('names the schedule that made a change', () => {
+  const detail = { type: 'param.changed', deviceName: 'Outlet 1', param: 'Power', value: true };
+  expect(describeDetail({ ...detail, scheduleName: 'Morning' }, null)).toBe(
+    'The schedule “Morning” turned Kettle on',
+  );
+});
+
 it.each([
   ['You turned Kettle off', 'Power', false],
   ['You turned on Child lock for Kettle', 'Child lock', true],

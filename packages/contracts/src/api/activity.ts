@@ -9,6 +9,10 @@ export const activityDetailSchema = z.discriminatedUnion('type', [
     deviceName: z.string().describe('Config name of a device or a service.'),
     param: z.string(),
     value: paramValueSchema.describe('The value that the actor wrote, or else the reported value.'),
+    scheduleName: z
+      .string()
+      .optional()
+      .describe('The schedule that was due at the time of a change without an actor.'),
   }),
   z.object({ type: z.enum(['node.added', 'node.online', 'node.offline', 'share.left']) }),
   z.object({

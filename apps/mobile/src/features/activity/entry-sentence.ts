@@ -24,5 +24,9 @@ export function describeEntry(
   const service = findByName(node.services, detail.deviceName);
   if (service) return describeServiceChange(detail, service, names);
   const device = findByName(node.devices, detail.deviceName);
-  return describeDeviceChange(detail, device, entry.actor && names.actor);
+  const actor =
+    detail.scheduleName === undefined
+      ? entry.actor && names.actor
+      : t('activity.actors.schedule', { name: detail.scheduleName });
+  return describeDeviceChange(detail, device, actor);
 }

@@ -1,5 +1,6 @@
 import type { WriteRequest } from '@sdc/contracts';
 import { BatchQueue } from '../../concurrency/batch-queue';
+import { isDatabaseUnavailableError } from '../../database/database-errors';
 import type { Timer } from '../../infrastructure/clock';
 import { MINUTE_MS } from '../../infrastructure/durations';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -21,6 +22,7 @@ export interface ParamChange extends WriteRequest {
   paramKey: number;
   /** Null for a change at the device. */
   actorUserId: string | null;
+  scheduleName?: string;
 }
 
 interface OpenEntry extends NewActivityEntry {
@@ -46,12 +48,14 @@ function isSaveDue({ createdAtMs, changedAtMs, savedAtMs }: OpenEntry, timeMs: n
  */
 export class ParamActivityRecorder {
   private readonly openEntries = new Map<string, OpenEntry>();
+  private readonly failedEntries = new Set<OpenEntry>();
   private readonly queue = new BatchQueue<OpenEntry>(MAX_BATCH_SIZE, (entries) =>
     this.saveEntries([...new Set(entries)]),
   );
   private readonly deviceEntryCountsByOwnershipId = new Map<number, number>();
   private windowStartMs = 0;
   private saveTimer: Timer | null = null;
+  private isStopped = false;
 
   constructor(private readonly dependencies: RecorderDependencies) {}
 
@@ -59,12 +63,13 @@ export class ParamActivityRecorder {
     ownershipId,
     paramKey,
     actorUserId,
+    scheduleName,
     deviceName,
     param,
     value,
   }: ParamChange): void {
     const changedAtMs = this.dependencies.clock.getTimeMs();
-    const detail = { type: 'param.changed' as const, deviceName, param, value };
+    const detail = { type: 'param.changed' as const, deviceName, param, value, scheduleName };
     const entryKey = `${ownershipId}:${paramKey}`;
     let entry = this.openEntries.get(entryKey);
     if (entry?.actorUserId !== actorUserId || changedAtMs - entry.changedAtMs > MERGE_WINDOW_MS) {
@@ -90,7 +95,9 @@ export class ParamActivityRecorder {
   }
 
   async stop(): Promise<void> {
+    this.isStopped = true;
     this.saveTimer?.cancel();
+    this.retryFailedEntries();
     for (const entry of this.openEntries.values()) this.queueUnsavedChange(entry);
     await this.queue.waitUntilIdle();
   }
@@ -106,9 +113,11 @@ export class ParamActivityRecorder {
   }
 
   private startSaveTimer(): void {
-    if (this.saveTimer !== null || this.openEntries.size === 0) return;
+    if (this.saveTimer !== null || this.isStopped) return;
+    if (this.openEntries.size === 0 && this.failedEntries.size === 0) return;
     const { clock } = this.dependencies;
     this.saveTimer = clock.startTimeout(SAVE_INTERVAL_MS, () => {
+      this.retryFailedEntries();
       const currentTimeMs = clock.getTimeMs();
       for (const [entryKey, entry] of this.openEntries) {
         if (isSaveDue(entry, currentTimeMs)) this.queueUnsavedChange(entry);
@@ -119,6 +128,11 @@ export class ParamActivityRecorder {
     });
   }
 
+  private retryFailedEntries(): void {
+    for (const entry of this.failedEntries) this.queueUnsavedChange(entry);
+    this.failedEntries.clear();
+  }
+
   private queueUnsavedChange(entry: OpenEntry): void {
     if (!entry.hasUnsavedChange) return;
     entry.hasUnsavedChange = false;
@@ -126,6 +140,8 @@ export class ParamActivityRecorder {
     this.queue.addItem(entry, (error) => {
       if (!error) return;
       entry.hasUnsavedChange = true;
+      if (isDatabaseUnavailableError(error.cause)) this.failedEntries.add(entry);
+      this.startSaveTimer();
       const { ownershipId } = entry;
       this.dependencies.logger.warn({ err: error, ownershipId }, 'Activity entry was not saved');
     });

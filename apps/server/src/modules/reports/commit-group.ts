@@ -6,7 +6,7 @@ import type { ReportMatch } from '../writes/write-dispatcher';
 import type { CommittedReport } from './report-channels';
 import type { ReportedParam } from './reported-state';
 
-export interface PendingReport extends ReportMatch {
+export interface PendingReport extends Pick<ReportMatch, 'confirmedWrites'> {
   nodeId: string;
   config: NodeConfig;
   receivedAtMs: number;

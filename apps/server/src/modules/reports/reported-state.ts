@@ -26,6 +26,20 @@ export interface ReportedParam {
   isChanged: boolean;
 }
 
+const serviceParamKeysByConfig = new WeakMap<NodeConfig, Map<string | null, number>>();
+
+/** Returns the keys of the service params by param type. */
+function getServiceParamKeys(config: NodeConfig): Map<string | null, number> {
+  let paramKeys = serviceParamKeysByConfig.get(config);
+  if (paramKeys === undefined) {
+    const services = [...config.devices.values()].filter(({ isService }) => isService);
+    const params = services.flatMap((service) => [...service.params.values()]);
+    paramKeys = new Map(params.map(({ key, definition }) => [definition.type, key]));
+    serviceParamKeysByConfig.set(config, paramKeys);
+  }
+  return paramKeys;
+}
+
 function getValueSize(valueJson: string | undefined): number {
   return valueJson === undefined ? 0 : valueJson.length + VALUE_OVERHEAD_SIZE;
 }
@@ -105,6 +119,11 @@ export class ReportedState {
       isUnaltered &&= unalteredCount > 0 && unalteredCount === entries.length;
     }
     return { params, values: isUnaltered ? values : nestValues(params) };
+  }
+
+  findServiceValueJson(paramType: string): string | undefined {
+    const paramKey = getServiceParamKeys(this.config).get(paramType);
+    return paramKey === undefined ? undefined : this.valueJsonByKey.get(paramKey);
   }
 
   private storeValue(paramKey: number, valueJson: string): boolean {

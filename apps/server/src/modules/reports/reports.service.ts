@@ -10,6 +10,7 @@ import type { WriteDispatcher } from '../writes/write-dispatcher';
 import type { WriteSettlement } from '../writes/write-settlement';
 import { buildCommitGroup, buildCommittedReport, type PendingReport } from './commit-group';
 import { reportsCommittedChannel, type CommittedReport } from './report-channels';
+import { listReportedChanges, type ReportedChange } from './reported-changes';
 import { ReportedState } from './reported-state';
 import { ReportRepository } from './reports.repository';
 
@@ -21,7 +22,7 @@ export interface Report {
   isBootReport: boolean;
 }
 
-type QueuedReport = PendingReport & Pick<Report, 'isBootReport'>;
+type QueuedReport = PendingReport & { changes: ReportedChange[] };
 
 interface ReportDependencies extends Infrastructure {
   nodeConfigService: NodeConfigService;
@@ -78,20 +79,14 @@ export class ReportService {
     }
     const receivedAtMs = clock.getTimeMs();
     const samples = sampleRecorder.createReportSamples(state, params, receivedAtMs);
-    const { confirmedWrites, writtenParamKeys } = writeDispatcher.matchReport(nodeId, params);
-    const { isBootReport } = report;
+    const match = writeDispatcher.matchReport(nodeId, params);
+    const { confirmedWrites } = match;
+    // Listed now, because the next report disables a one-time schedule that has just run.
+    const changes = report.isBootReport
+      ? []
+      : listReportedChanges(state, params, match, receivedAtMs);
     this.queue.addItem(
-      {
-        nodeId,
-        config,
-        receivedAtMs,
-        params,
-        values,
-        samples,
-        confirmedWrites,
-        writtenParamKeys,
-        isBootReport,
-      },
+      { nodeId, config, receivedAtMs, params, values, samples, confirmedWrites, changes },
       callback,
     );
   }
@@ -110,7 +105,7 @@ export class ReportService {
   }
 
   private async commitReports(reports: QueuedReport[]): Promise<void> {
-    const { eventBus, writeSettlement } = this.dependencies;
+    const { eventBus, paramActivityRecorder, writeSettlement } = this.dependencies;
     const group = buildCommitGroup(reports);
     const { nodeStates, appliedWriteIds } = await this.repository.commitGroup(group);
     this.reportCounter.inc(reports.length);
@@ -125,7 +120,9 @@ export class ReportService {
       const node = ownedNodes.get(report.nodeId);
       if (node === undefined) continue;
       committedReports.push(buildCommittedReport(report, node.ownershipId, ++node.stateVersion));
-      if (!report.isBootReport) this.recordDeviceChanges(report, node.ownershipId);
+      for (const change of report.changes) {
+        paramActivityRecorder.recordChange({ ...change, ownershipId: node.ownershipId });
+      }
     }
     if (committedReports.length > 0) {
       eventBus.publishMessage(reportsCommittedChannel, committedReports);
@@ -135,23 +132,6 @@ export class ReportService {
       writeSettlement.announceAppliedWrites(
         writes.filter(({ write }) => appliedWriteIds.includes(write.id)),
       );
-    }
-  }
-
-  /** Records the changed controls that no write explains. A read-only param is a sensor reading. */
-  private recordDeviceChanges(report: QueuedReport, ownershipId: number): void {
-    for (const { device, definition, paramKey, value, isChanged } of report.params) {
-      if (!isChanged || value === null || report.writtenParamKeys.includes(paramKey)) continue;
-      if (device?.isService !== false || !definition?.properties.includes('write')) continue;
-      if (definition.uiType === 'hidden') continue;
-      this.dependencies.paramActivityRecorder.recordChange({
-        ownershipId,
-        paramKey,
-        actorUserId: null,
-        deviceName: device.name,
-        param: definition.name,
-        value,
-      });
     }
   }
 }

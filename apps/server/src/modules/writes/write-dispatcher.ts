@@ -23,13 +23,23 @@ export interface ReportMatch {
   confirmedWrites: readonly RequestedWrite[];
   /** The reported params that are the result of a write. */
   writtenParamKeys: readonly number[];
+  /** By param key, the user whose write changed a param that it did not address. */
+  sideEffectUserIds: ReadonlyMap<number, string>;
 }
 
-const EMPTY_MATCH: ReportMatch = { confirmedWrites: [], writtenParamKeys: [] };
+const EMPTY_MATCH: ReportMatch = {
+  confirmedWrites: [],
+  writtenParamKeys: [],
+  sideEffectUserIds: new Map(),
+};
+
+/** A later change counts as made at the device, also if the write is still unanswered. */
+const SIDE_EFFECT_WINDOW_MS = 2000;
 
 interface TrackedWrite extends RequestedWrite {
   isSettled: boolean;
   unreportedKeys: Set<number>;
+  sideEffectKeys: Set<number>;
   timer: Timer;
 }
 
@@ -75,6 +85,7 @@ export class WriteDispatcher {
   matchReport(nodeId: string, params: ReportedParam[]): ReportMatch {
     const nodeWrites = this.writesByNodeId.get(nodeId);
     if (nodeWrites === undefined) return EMPTY_MATCH;
+    const sideEffectUserIds = this.matchSideEffects(nodeWrites, params);
     const confirmedWrites: RequestedWrite[] = [];
     const writtenParamKeys: number[] = [];
     for (const param of params) {
@@ -90,7 +101,29 @@ export class WriteDispatcher {
         if (tracked.isSettled && tracked.unreportedKeys.size === 0) this.untrackWrite(tracked);
       }
     }
-    return { confirmedWrites, writtenParamKeys };
+    return { confirmedWrites, writtenParamKeys, sideEffectUserIds };
+  }
+
+  /**
+   * The firmware handles writes in order, and reports the side effects of one before or with its
+   * echo: a light that is off turns on when it gets a brightness.
+   */
+  private matchSideEffects(nodeWrites: Set<TrackedWrite>, params: ReportedParam[]) {
+    const userIds = new Map<number, string>();
+    const earliestTimeMs = this.dependencies.clock.getTimeMs() - SIDE_EFFECT_WINDOW_MS;
+    const tracked = [...nodeWrites].find(
+      ({ write }) => Date.parse(write.createdAt) >= earliestTimeMs,
+    );
+    if (tracked === undefined) return userIds;
+    const { write, confirmation, unreportedKeys, sideEffectKeys } = tracked;
+    for (const { deviceName, paramKey, isChanged } of params) {
+      if (!isChanged || unreportedKeys.has(paramKey) || sideEffectKeys.has(paramKey)) continue;
+      // Only a scene or a trigger is assumed to affect other devices of the node.
+      if (deviceName !== write.deviceName && !confirmation.isAppliedOnDelivery) continue;
+      sideEffectKeys.add(paramKey);
+      userIds.set(paramKey, write.userId);
+    }
+    return userIds;
   }
 
   private dispatchWrite(requestedWrite: RequestedWrite): void {
@@ -101,6 +134,7 @@ export class WriteDispatcher {
       ...requestedWrite,
       isSettled: false,
       unreportedKeys: new Set(confirmation.resultParamKeys),
+      sideEffectKeys: new Set(),
       timer: clock.startTimeout(Math.max(timeoutMs, 0), () => void this.expireWrite(tracked)),
     };
     const nodeWrites = this.writesByNodeId.get(write.nodeId) ?? new Set();

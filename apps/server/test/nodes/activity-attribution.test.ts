@@ -1,0 +1,120 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { MINUTE_MS } from '../../src/infrastructure/durations';
+import { ActivityRepository } from '../../src/modules/activity/activity.repository';
+import { waitUntil } from '../support/test-node';
+import { useNodeFixture } from './node-fixture';
+
+const fixture = useNodeFixture();
+
+/** Waits until the changes of Power, oldest first, have these users' e-mails or schedule names. */
+function waitForCauses(nodeApi, expectedCauses: (string | null)[]) {
+  return waitUntil(async () => {
+    const causes = (await nodeApi.listActivity())
+      .filter(({ detail }) => detail.param === 'Power')
+      .map(({ actor, detail }) => actor?.email ?? detail.scheduleName ?? null);
+    expect(causes.reverse()).toEqual(expectedCauses);
+  });
+}
+
+it('saves the entry of a write after a database failure', async () => {
+  const { ownerApi } = await fixture.addNode();
+  const saveSpy = vi
+    .spyOn(ActivityRepository.prototype, 'saveEntries')
+    .mockRejectedValueOnce(new Error('Connection terminated unexpectedly'));
+  onTestFinished(() => saveSpy.mockRestore());
+
+  await ownerApi.writeValue('Power', true);
+  await waitUntil(() => expect(saveSpy).toHaveBeenCalled());
+  await fixture.server.clock.advanceTime(2000);
+
+  await waitForCauses(ownerApi, ['owner@example.com']);
+});
+
+describe('a change of another param than the written one', () => {
+  it('belongs to the writer before the echo, and to the device after it', async () => {
+    const { node, nodeId, ownerApi, guestApi } = await fixture.addNode();
+    await fixture.shareNode(nodeId);
+    node.isEchoEnabled = false;
+
+    await guestApi.writeValue('Brightness', 60);
+    await ownerApi.writeValue('Mode', 'warm');
+    for (const Light of [{ Power: true }, { Brightness: 60 }, { Mode: 'warm' }, { Power: false }])
+      await node.reportValues({ Light });
+
+    await waitForCauses(ownerApi, ['guest@example.com', null]);
+  });
+
+  it.each([
+    ['activate', 'owner@example.com'],
+    ['remove', null],
+  ])('during the scene operation "%s" has the actor %s', async (operation, expectedCause) => {
+    const { node, ownerApi } = await fixture.addNode();
+    const scene = { id: 'a', name: 'Evening', action: { Light: { Brightness: 10 } } };
+    await node.reportValues({ Scenes: { Scenes: [scene] } });
+    node.isEchoEnabled = false;
+
+    await ownerApi.writeValue('Scenes', [{ id: 'a', operation }], 'Scenes');
+    await node.reportValues({ Light: { Power: true } });
+
+    await waitForCauses(ownerApi, [expectedCause]);
+  });
+
+  it('belongs to the device once the write has been unanswered for 2 s', async () => {
+    const { node, ownerApi } = await fixture.addNode();
+    node.isEchoEnabled = false;
+
+    await ownerApi.writeValue('Brightness', 60);
+    await fixture.server.clock.advanceTime(2001);
+    await node.reportValues({ Light: { Power: true } });
+
+    await waitForCauses(ownerApi, [null]);
+  });
+});
+
+describe('a change without a write', () => {
+  const TIME_ZONE = 'Asia/Kolkata';
+  const UTC_OFFSET_MS = 330 * MINUTE_MS;
+
+  it('names only an enabled schedule that is due and can cause it', async () => {
+    const { clock } = fixture.server;
+    await fixture.jumpTime(MINUTE_MS - (clock.getTimeMs() % MINUTE_MS) + 1000);
+    const localTime = new Date(clock.getTimeMs() + UTC_OFFSET_MS);
+    const m = localTime.getUTCHours() * 60 + localTime.getUTCMinutes();
+    const d = [64, 1, 2, 4, 8, 16, 32][localTime.getUTCDay()];
+    const ts = clock.getTimeMs() / 1000;
+    const cases = [
+      ['Morning', {}],
+      [
+        'Morning',
+        { triggers: [{ m, dd: localTime.getUTCDate(), mm: 1 << localTime.getUTCMonth() }] },
+      ],
+      ['Morning', { triggers: [{ rsec: 60, ts }] }],
+      ['Morning', { action: { Light: { Brightness: 10 } } }],
+      [null, { enabled: false }],
+      [null, { action: { Light: { Power: true } } }],
+      [null, { action: { System: { Reboot: true } } }],
+      [null, { triggers: [{ m: (m + 1) % 1440, d }] }],
+      [null, { triggers: [{ m, d: 127 - d }] }],
+      [null, { triggers: [{ rsec: 60, ts: ts + 6 }] }],
+      [null, { triggers: 'invalid' }],
+      [null, {}, 'Europe/Oslo'],
+      [null, {}, ''],
+    ];
+    const { node, ownerApi } = await fixture.addNode();
+
+    for (const [index, [, fields, TZ = TIME_ZONE]] of cases.entries()) {
+      const action = { Light: { Power: index % 2 === 0 } };
+      const schedule = { id: 'a', name: 'Morning', enabled: true, triggers: [{ m, d }], action };
+      await node.reportValues({
+        Time: { TZ },
+        Schedule: { Schedules: [{ ...schedule, ...fields }] },
+      });
+      await node.reportValues(action);
+    }
+
+    await waitForCauses(
+      ownerApi,
+      cases.map(([expectedCause]) => expectedCause),
+    );
+  });
+});

@@ -27,7 +27,7 @@ export class AuthService {
     private readonly signupAllowlist: string[] | null,
   ) {}
 
-  /** Stores only a code, so an unverified sign-up reserves nothing. */
+  /** Stores only a code, so that a sign-up with somebody else's address cannot block it. */
   async signUp({ email, password }: Credentials): Promise<void> {
     this.requireAllowedEmail(email);
     await this.codeService.issueCode({ purpose: 'signUp', email, password }, async (code) => {

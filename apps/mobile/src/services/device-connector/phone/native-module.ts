@@ -13,7 +13,7 @@ export const PREFERRED_SECURITY_VERSION = 2;
 
 /**
  * The native module of @orbital-systems/react-native-esp-idf-provisioning. The package's
- * `ESPDevice` class is not used: its `sendData` converts through UTF-8, which corrupts protobuf.
+ * `ESPDevice` class is not used: its `sendData` treats binary messages as UTF-8 text.
  */
 export interface NativeProvisioningModule extends TurboModule {
   searchESPDevices(

@@ -1,5 +1,6 @@
 import { nodeSchema } from '@sdc/contracts';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { OwnershipService } from '../../src/modules/ownerships/ownerships.service';
 import { LIGHT_CONFIG } from '../support/node-configs';
 import { claimTestNode, createTestNode, waitUntil } from '../support/test-node';
 import { createNodeApi, useNodeFixture } from './node-fixture';
@@ -152,6 +153,18 @@ describe('removal', () => {
   it('releases the nodes of a deleted account', async () => {
     const user = await fixture.server.createUser();
     const node = await createTestNode(fixture.server, user);
+    await user.api.deleteAccount({ body: { password: user.password } });
+    expect(await node.associateUser(fixture.guest)).toMatchObject({ status: 'confirmed' });
+  });
+
+  it('also releases a node that is added while its account is being deleted', async () => {
+    const user = await fixture.server.createUser();
+    let node;
+    vi.spyOn(OwnershipService.prototype, 'removeUserOwnerships').mockImplementationOnce(
+      async () => {
+        node = await createTestNode(fixture.server, user);
+      },
+    );
     await user.api.deleteAccount({ body: { password: user.password } });
     expect(await node.associateUser(fixture.guest)).toMatchObject({ status: 'confirmed' });
   });

@@ -1,4 +1,5 @@
 import type { User } from '@sdc/contracts';
+import { isConstraintViolation } from '../../database/database-errors';
 import type { Clock } from '../../infrastructure/clock';
 import { MINUTE_MS } from '../../infrastructure/durations';
 import type { RateLimiter, RateLimiterFactory } from '../../infrastructure/rate-limiter';
@@ -94,8 +95,14 @@ export class UserService {
 
   async deleteUser(userId: string): Promise<void> {
     for (const hook of this.deletionHooks) await hook(userId);
-    await this.sessionService.revokeUserSessions({ userId }, (transaction) =>
-      this.userRepository.deleteUser(transaction, userId),
-    );
+    try {
+      await this.sessionService.revokeUserSessions({ userId }, (transaction) =>
+        this.userRepository.deleteUser(transaction, userId),
+      );
+    } catch (error) {
+      if (!isConstraintViolation(error, 'ownerships_check')) throw error;
+      // The user became the owner of a node after the hooks had released the others.
+      await this.deleteUser(userId);
+    }
   }
 }

@@ -89,6 +89,11 @@ describe('verificationCodeSchema', () => {
     );
   });
 
+  it('refuses more than 256 characters without normalizing them', () => {
+    expect(verificationCodeSchema.parse('004217'.padEnd(256))).toBe('004217');
+    expect(verificationCodeSchema.safeParse('004217'.padEnd(257)).success).toBe(false);
+  });
+
   it.each(['4217', '0042177', '00421a', 104217])('refuses %j', (code) => {
     expect(verificationCodeSchema.safeParse(code).error?.issues).toMatchObject([
       { message: 'Enter the 6-digit code' },

@@ -38,6 +38,11 @@ describe('labels', () => {
     expect(labelSchema.safeParse(label).error?.issues).toMatchObject([{ message }]);
   });
 
+  it('truncates a run of combining marks, whose normalization takes quadratic time', () => {
+    const label = `0${'\u0301'.repeat(50_000)}${'\u0316'.repeat(50_000)}`;
+    expect(normalizeLabel(label)).toBe(label.slice(0, 31));
+  });
+
   it('is idempotent, and leaves only characters that PostgreSQL can store', () => {
     const unit = fc.oneof(
       fc.constantFrom(' ', '\0', '\ud83d', '\ude00', '\u0308'),

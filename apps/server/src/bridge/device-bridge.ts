@@ -26,6 +26,8 @@ interface BridgeDependencies
 /** Admits the MQTT connections of nodes with a valid certificate, and closes obsolete ones. */
 export class DeviceBridge {
   private isRunning = false;
+  /** Counts the announced revocations, and the bus interruptions that may have hidden one. */
+  private invalidationCount = 0;
   private removeListeners: (() => void)[] = [];
   /** Covers a revocation whose message did not arrive. */
   private readonly certificateCheck: PeriodicTask;
@@ -55,8 +57,14 @@ export class DeviceBridge {
     this.isRunning = true;
     this.certificateCheck.start();
     this.removeListeners = [
-      eventBus.addListener(certificateRevocationChannel, ({ nodeId }) => closeConnection(nodeId)),
-      eventBus.addListener(busInterruptionChannel, () => this.certificateCheck.requestRun()),
+      eventBus.addListener(certificateRevocationChannel, ({ nodeId }) => {
+        this.invalidationCount++;
+        closeConnection(nodeId);
+      }),
+      eventBus.addListener(busInterruptionChannel, () => {
+        this.invalidationCount++;
+        this.certificateCheck.requestRun();
+      }),
       eventBus.addListener(nodesConnectedChannel, ({ processId, nodeIds }) => {
         if (processId !== processLock.processId) nodeIds.forEach(closeConnection);
       }),
@@ -85,9 +93,14 @@ export class DeviceBridge {
     clientId: string,
   ): Promise<NodeConnection | null> {
     const { identityService, connectionRegistry, logger } = this.dependencies;
+    const { invalidationCount } = this;
     const nodeId = await identityService.authenticateSocket(socket.tlsSocket);
     if (!this.isRunning) socket.close();
     if (socket.isClosed) return null;
+    // A revocation that arrived during the query found no connection to close.
+    if (invalidationCount !== this.invalidationCount) {
+      return this.authenticateClient(socket, clientId);
+    }
     if (nodeId !== clientId) {
       logger.info({ nodeId, clientId }, 'Certificate is not valid for the client id');
       return null;

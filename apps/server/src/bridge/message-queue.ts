@@ -7,6 +7,8 @@ import type { MessageKind } from './topics';
 
 const RATE_WINDOW_MS = 1000;
 const MAX_MESSAGES_PER_WINDOW = 200;
+/** Validating a config or a time series against its schema costs far more per byte than a report. */
+const MAX_VALIDATED_BYTES_PER_WINDOW = 32 * 1024;
 /** With this many unacknowledged messages, the connection is not read. */
 const BACKPRESSURE_MESSAGE_COUNT = 32;
 /** A commit group takes one larger report per node, since every other node waits for the group. */
@@ -38,6 +40,7 @@ export class MessageQueue {
   private isStopped = false;
   private windowStartMs = 0;
   private windowMessageCount = 0;
+  private windowValidatedByteCount = 0;
   private windowTimer: Timer | null = null;
   private emptyCallback?: () => void;
 
@@ -93,7 +96,7 @@ export class MessageQueue {
     const firstMessage = this.messages[0];
     if (!message || !firstMessage) return false;
     const mustWait = this.startedCount > 0 && !(canOverlap(firstMessage) && canOverlap(message));
-    if (mustWait || !this.consumeQuota()) return false;
+    if (mustWait || !this.consumeQuota(message)) return false;
 
     this.startedCount++;
     if (this.options.duplicateFilter.isDuplicate(message.packet)) {
@@ -113,15 +116,20 @@ export class MessageQueue {
     return true;
   }
 
-  private consumeQuota(): boolean {
+  private consumeQuota({ kind, packet }: QueuedMessage): boolean {
     const { clock } = this.options;
     const elapsedMs = clock.getTimeMs() - this.windowStartMs;
     if (elapsedMs >= RATE_WINDOW_MS || elapsedMs < 0) {
       this.windowStartMs += elapsedMs;
       this.windowMessageCount = 0;
+      this.windowValidatedByteCount = 0;
     }
-    if (this.windowMessageCount < MAX_MESSAGES_PER_WINDOW) {
+    const isValidated = kind === 'config' || kind === 'timeSeries';
+    const hasByteQuota =
+      !isValidated || this.windowValidatedByteCount < MAX_VALIDATED_BYTES_PER_WINDOW;
+    if (hasByteQuota && this.windowMessageCount < MAX_MESSAGES_PER_WINDOW) {
       this.windowMessageCount++;
+      if (isValidated) this.windowValidatedByteCount += packet.payload.length;
       return true;
     }
     this.windowTimer ??= clock.startTimeout(RATE_WINDOW_MS - elapsedMs, () => {

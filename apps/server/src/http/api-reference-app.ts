@@ -9,6 +9,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { PRODUCT_NAME, SERVER_VERSION } from '../infrastructure/product';
+import { sendError, throwRouteNotFound } from './error-handler';
 
 function describeEndpoint(operationId: string, endpoint: Endpoint): FastifySchema {
   const { path, summary, isPublic, params, query, body, successStatus, response } = endpoint;
@@ -32,6 +33,7 @@ export async function createApiReferenceApp(paths: {
   page: string;
 }): Promise<FastifyInstance> {
   const app = fastify();
+  app.setErrorHandler(sendError).setNotFoundHandler(throwRouteNotFound);
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   await app.register(swagger, {
     openapi: {

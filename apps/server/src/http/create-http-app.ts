@@ -3,7 +3,8 @@ import type { Infrastructure } from '../infrastructure/infrastructure';
 import { ServiceError } from '../infrastructure/service-error';
 import { registerApiReference } from './api-reference';
 import { registerAuthentication, type AccessTokenAuthenticator } from './authentication';
-import { sendError } from './error-handler';
+import { sendClientError } from './client-error-handler';
+import { sendError, throwRouteNotFound } from './error-handler';
 import { registerHttpsRedirect } from './https-redirect';
 import { registerJsonBodyParser } from './json-body-parser';
 import { registerMetrics } from './metrics';
@@ -36,6 +37,7 @@ export async function createHttpApp(
     // The schemas of the endpoints limit the length of path parameters.
     routerOptions: { maxParamLength: Number.MAX_SAFE_INTEGER },
     frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
     // The layers run until the last request has ended, so none has to be refused.
     return503OnClosing: false,
   });
@@ -44,10 +46,7 @@ export async function createHttpApp(
     // A HEAD route has the hooks and the handler of its GET route.
     for (const method of [methods].flat()) if (method !== 'HEAD') routes.push({ method, url });
   });
-  app.setErrorHandler(sendError);
-  app.setNotFoundHandler(({ method, url }) => {
-    throw new ServiceError('route_not_found', `Route not found: method=${method}, url=${url}`);
-  });
+  app.setErrorHandler(sendError).setNotFoundHandler(throwRouteNotFound);
   registerJsonBodyParser(app);
   registerAuthentication(app, authenticateAccessToken);
   if (config.httpsPort !== null) registerHttpsRedirect(app, config.publicUrl);

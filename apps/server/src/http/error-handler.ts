@@ -1,4 +1,4 @@
-import { HTTP_STATUS_BY_ERROR_CODE, type ErrorResponse } from '@sdc/contracts';
+import { HTTP_STATUS_BY_ERROR_CODE } from '@sdc/contracts';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import {
   isDatabaseUnavailableError,
@@ -32,7 +32,8 @@ function convertError(error: HttpError, request: FastifyRequest): ServiceError {
 }
 
 export function sendError(error: HttpError, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, userMessage, message, retryAfterMs } = convertError(error, request);
+  const serviceError = convertError(error, request);
+  const { code, message, retryAfterMs } = serviceError;
   const status = HTTP_STATUS_BY_ERROR_CODE[code];
   if (status >= 500) request.log[status === 500 ? 'error' : 'warn']({ err: error }, message);
   if (retryAfterMs !== undefined) {
@@ -40,5 +41,9 @@ export function sendError(error: HttpError, request: FastifyRequest, reply: Fast
   }
   // A handler that fails while preparing a download has already set headers for the file.
   reply.removeHeader('content-disposition').type('application/json');
-  reply.code(status).send({ code, message: userMessage, detail: message } satisfies ErrorResponse);
+  reply.code(status).send(serviceError.formatResponse());
+}
+
+export function throwRouteNotFound({ method, url }: FastifyRequest): never {
+  throw new ServiceError('route_not_found', `Route not found: method=${method}, url=${url}`);
 }

@@ -1,9 +1,9 @@
 import { errorCodes, type FastifyInstance } from 'fastify';
-import { exceedsJsonDepth, MAX_JSON_DEPTH } from '../infrastructure/json-depth';
+import { findExceededJsonLimit } from '../infrastructure/json-limits';
 import { ServiceError } from '../infrastructure/service-error';
 
 /**
- * Replaces Fastify's parsers, which refuse the key `__proto__` and have no depth limit. Accepting
+ * Replaces Fastify's parsers, which refuse the key `__proto__` and limit only the size. Accepting
  * only JSON also means that a form on another site cannot post to the API.
  */
 export function registerJsonBodyParser(app: FastifyInstance): void {
@@ -11,8 +11,9 @@ export function registerJsonBodyParser(app: FastifyInstance): void {
   app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (_, body, done) => {
     // trim() also removes a byte order mark.
     const text = body.toString().trim();
-    if (exceedsJsonDepth(text)) {
-      done(new ServiceError('invalid_request', `body: Nesting exceeds ${MAX_JSON_DEPTH} levels`));
+    const exceededLimit = findExceededJsonLimit(text);
+    if (exceededLimit !== null) {
+      done(new ServiceError('invalid_request', `body: JSON exceeds a limit: ${exceededLimit}`));
       return;
     }
     let value: unknown;

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@sdc/contracts';
+import type { ErrorCode, ErrorResponse } from '@sdc/contracts';
 
 const USER_MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   invalid_request: 'Check what you entered and try again',
@@ -11,6 +11,7 @@ const USER_MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   signup_not_allowed: 'This server is closed to new accounts. Ask the person who runs it.',
   route_not_found: "This page doesn't exist",
   user_not_found: 'No user with this e-mail',
+  request_timeout: 'The request took too long. Check your connection and try again.',
   node_offline: 'The device is offline',
   already_shared: 'This person already has access',
   share_request_pending: 'This person already has a pending request',
@@ -18,6 +19,7 @@ const USER_MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   payload_too_large: 'That is too much data to send at once',
   unsupported_media_type: 'The server accepts only JSON',
   rate_limited: 'Too many attempts. Try again later.',
+  headers_too_large: "The request is too large. Clear this site's cookies and try again.",
   internal_error: 'Something went wrong on the server. Try again.',
   mail_not_configured: "This server can't send e-mail. Ask the person who runs it for help.",
   mail_not_sent: 'The e-mail was not sent. Check the address and try again.',
@@ -42,5 +44,9 @@ export class ServiceError extends Error {
     this.code = code;
     this.userMessage = options.userMessage ?? USER_MESSAGE_BY_CODE[code];
     this.retryAfterMs = options.retryAfterMs;
+  }
+
+  formatResponse(): ErrorResponse {
+    return { code: this.code, message: this.userMessage, detail: this.message };
   }
 }

@@ -2,6 +2,7 @@ import fastifyWebsocket from '@fastify/websocket';
 import { EVENTS_PATH } from '@sdc/contracts';
 import { Gauge, type Registry } from 'prom-client';
 import type { HttpApp } from '../http/register-endpoint';
+import { ServiceError } from '../infrastructure/service-error';
 import { EventConnection, type ConnectionDependencies } from './event-connection';
 
 const MAX_CLIENT_MESSAGE_BYTES = 8 * 1024;
@@ -27,8 +28,18 @@ export async function registerEventRoutes(
       app.websocketServer.close(finishHook);
     },
   });
-  app.get(EVENTS_PATH, { websocket: true }, (webSocket, request) => {
-    new EventConnection(webSocket, request.socket, dependencies);
+  app.route({
+    method: 'GET',
+    url: EVENTS_PATH,
+    wsHandler(webSocket, request) {
+      new EventConnection(webSocket, request.socket, dependencies);
+    },
+    handler() {
+      throw new ServiceError(
+        'route_not_found',
+        `Route needs a WebSocket upgrade: url=${EVENTS_PATH}`,
+      );
+    },
   });
   new Gauge({
     name: 'sdc_websocket_connections',

@@ -1,6 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { IdentityService } from '../../src/modules/identities/identities.service';
 import { useNodeFixture } from '../nodes/node-fixture';
 import { connectMqttClient } from '../support/mqtt-test-client';
+import { LIGHT_CONFIG } from '../support/node-configs';
 import { createCertificateRequest } from '../support/test-certificates';
 import { waitUntil } from '../support/test-node';
 
@@ -22,6 +24,16 @@ describe('identity', () => {
     const { csr } = await createCertificateRequest(nodeId);
     await fixture.owner.api.verifyClaim({ body: { csr } });
     await node.client.closed;
+    await expect(node.connect()).rejects.toThrow('returnCode=5');
+  });
+
+  it('refuses a certificate that is replaced while its CONNECT is being authenticated', async () => {
+    const { node, nodeId } = await fixture.addNode();
+    const { csr } = await createCertificateRequest(nodeId);
+    vi.spyOn(IdentityService.prototype, 'authenticateSocket').mockImplementationOnce(async () => {
+      await fixture.owner.api.verifyClaim({ body: { csr } });
+      return nodeId;
+    });
     await expect(node.connect()).rejects.toThrow('returnCode=5');
   });
 
@@ -142,6 +154,25 @@ describe('limits', () => {
     await fixture.server.clock.advanceTime(1000);
     await Promise.all(acknowledgements);
     await waitForBrightness(350);
+  });
+
+  it('delays the configs beyond 32 KB a second, but not the reports', async () => {
+    const [{ node, ownerApi }, other] = [await fixture.addNode(), await fixture.addNode()];
+    const publishConfig = (version) =>
+      node.publishMessage(
+        'config',
+        JSON.stringify({ ...LIGHT_CONFIG, config_version: version }).padEnd(32 * 1024),
+      );
+    await publishConfig('first');
+    await node.reportValues(POWER_ON_PAYLOAD);
+
+    const acknowledgement = publishConfig('second');
+    await node.client.exchangePing();
+    await other.node.publishMessage('config', { ...LIGHT_CONFIG, config_version: 'other' });
+    expect((await ownerApi.getNode()).configVersion).toBe('first');
+    await fixture.server.clock.advanceTime(1000);
+    await acknowledgement;
+    expect((await ownerApi.getNode()).configVersion).toBe('second');
   });
 
   it('stops reading a connection beyond 1,000 packets a second of any type', async () => {

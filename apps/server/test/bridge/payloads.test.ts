@@ -58,6 +58,19 @@ describe('parseConfig', () => {
     expect(computeHash({ attributes: [] })).not.toBe(computeHash({}));
   });
 
+  it('reads 900 standard params, and refuses 43,000 malformed ones before validating them', () => {
+    const fields = {
+      type: 'esp.param.range',
+      ui_type: 'esp.ui.slider',
+      bounds: { ...bounds, step: 1 },
+    };
+    const params = Array.from({ length: 900 }, (_, index) =>
+      buildParam(`Level ${index}`, 'int', fields),
+    );
+    expect(parseDefinitions(params)).toHaveLength(900);
+    expect(() => parseDefinitions(Array(43_000).fill({}))).toThrow('maxValueCount=12000');
+  });
+
   it('returns only params that satisfy the contract, and a malformed one hides no other', () => {
     const numberArbitrary = fc.oneof(fc.double(), fc.jsonValue());
     const paramArbitrary = fc.record({

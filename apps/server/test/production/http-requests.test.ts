@@ -1,7 +1,9 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { endpoints, errorResponseSchema } from '@sdc/contracts';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { exceedsJsonDepth } from '../../src/infrastructure/json-depth';
+import { findExceededJsonLimit } from '../../src/infrastructure/json-limits';
 import { createLogger } from '../../src/infrastructure/logger';
 import { insertUsers } from '../support/sharing-fixtures';
 import { startTestServer, type TestServer, type TestUser } from '../support/test-server';
@@ -34,6 +36,7 @@ function postBody(body, headers = {}) {
 }
 
 const nestJson = (depth, json = '0') => '{"a":'.repeat(depth) + json + '}'.repeat(depth);
+const buildDenseJson = (valueCount) => JSON.stringify({ items: Array(valueCount - 2).fill(0) });
 
 describe('request limits', () => {
   it.each([
@@ -43,6 +46,9 @@ describe('request limits', () => {
     ['NUL and a lone surrogate', '{"refreshToken":"\\u0000\\ud800"}', 'unauthenticated'],
     ['32 levels', nestJson(32), 'unauthenticated'],
     ['256 KB', '{}'.padEnd(256 * 1024), 'unauthenticated'],
+    ['12,000 values', buildDenseJson(12_000), 'unauthenticated'],
+    ['commas in a string', JSON.stringify({ refreshToken: ','.repeat(20_000) }), 'unauthenticated'],
+    ['12,001 values', buildDenseJson(12_001), 'invalid_request'],
     ['33 levels', nestJson(33), 'invalid_request'],
     ['200,000 open brackets', '['.repeat(200_000), 'invalid_request'],
     ['invalid JSON', '{"refreshToken":', 'invalid_request'],
@@ -64,8 +70,8 @@ describe('request limits', () => {
     );
     fc.assert(
       fc.property(values, fc.integer({ min: 28, max: 33 }), (value, depth) => {
-        expect(exceedsJsonDepth(nestJson(depth, JSON.stringify(value)))).toBe(
-          depth + getDepth(value) > 32,
+        expect(findExceededJsonLimit(nestJson(depth, JSON.stringify(value)))).toBe(
+          depth + getDepth(value) > 32 ? 'maxDepth=32' : null,
         );
       }),
     );
@@ -127,6 +133,26 @@ describe('request limits', () => {
     const headers = { authorization: `bearer ${user.accessToken}` };
     const response = await server.sendRequest(path, { method: 'DELETE', headers });
     expect(await response.json()).toMatchObject({ code });
+  });
+
+  it.each(['/api/docs/unknown', '/api/docs/static/unknown.js', '/api/events'])(
+    'answers a plain GET %s in the error format',
+    async (path) => {
+      const response = await server.sendRequest(path);
+      expect(response.status).toBe(404);
+      expect(errorResponseSchema.parse(await response.json()).code).toBe('route_not_found');
+    },
+  );
+
+  it.each([
+    [431, 'headers_too_large', `Cookie: ${'a'.repeat(17_000)}`],
+    [400, 'invalid_request', 'Malformed header'],
+  ])("answers a refusal of Node's HTTP parser with %i %s", async (status, code, headerLine) => {
+    const socket = connect(server.httpPort, '127.0.0.1');
+    socket.write(`GET /api/health HTTP/1.1\r\nHost: localhost\r\n${headerLine}\r\n\r\n`);
+    const [head, body] = (await text(socket)).split('\r\n\r\n');
+    expect(head).toContain(`HTTP/1.1 ${status} `);
+    expect(errorResponseSchema.parse(JSON.parse(body)).code).toBe(code);
   });
 
   it('allows 300 requests a minute to /auth per IP address', async () => {

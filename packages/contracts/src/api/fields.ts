@@ -24,9 +24,13 @@ export const timestampSchema = z
 export const idPathSchema = z.object({ id: idSchema });
 export const nodePathSchema = z.object({ nodeId: idSchema });
 
+/** Unicode normalization sorts a run of combining marks in quadratic time. UAX #15 allows 30. */
+const EXCESS_MARKS_PATTERN = /(\p{M}{30})\p{M}+/gu;
+
 /** Collapses whitespace and control characters, so that " Living  room" equals "Living room". */
 export function normalizeLabel(label: string): string {
   return label
+    .replace(EXCESS_MARKS_PATTERN, '$1')
     .normalize('NFC')
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();

@@ -114,7 +114,7 @@ export const nodeSchema = z.object({
 });
 export type Node = z.infer<typeof nodeSchema>;
 
-/** Without a maximum, zod would build an issue for each of the 85,000 items that fit a body. */
+/** Without a maximum, zod would build an issue for each of the 12,000 items that a body may hold. */
 const MAX_RENAMED_DEVICE_COUNT = 1000;
 
 export const nodeChangesSchema = z.object({

@@ -7,6 +7,8 @@ export const CODE_RESEND_COOLDOWN_MS = 60_000;
 const MAX_EMAIL_LENGTH = 254;
 /** NFKC composes at most 4 code points, of 2 UTF-16 code units each, into one. */
 const MAX_RAW_PASSWORD_LENGTH = 8 * MAX_PASSWORD_LENGTH;
+/** Checked before NFKC, which takes quadratic time for a run of combining marks. */
+const MAX_RAW_CODE_LENGTH = 256;
 const LONG_PASSWORD_MESSAGE = `Use at most ${MAX_PASSWORD_LENGTH} characters`;
 
 export function normalizeEmail(email: string): string {
@@ -68,5 +70,6 @@ const INVALID_CODE_MESSAGE = `Enter the ${VERIFICATION_CODE_LENGTH}-digit code`;
 
 export const verificationCodeSchema = z
   .string(INVALID_CODE_MESSAGE)
+  .max(MAX_RAW_CODE_LENGTH, { error: INVALID_CODE_MESSAGE, abort: true })
   .overwrite(normalizeVerificationCode)
   .regex(new RegExp(`^\\d{${VERIFICATION_CODE_LENGTH}}$`), INVALID_CODE_MESSAGE);

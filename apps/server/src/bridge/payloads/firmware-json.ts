@@ -1,4 +1,4 @@
-import { exceedsJsonDepth, MAX_JSON_DEPTH } from '../../infrastructure/json-depth';
+import { findExceededJsonLimit } from '../../infrastructure/json-limits';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Matches every escape sequence, and captures those of NUL and of an unpaired surrogate. */
@@ -31,8 +31,9 @@ function repairJson(text: string): string {
 
 /** Parses the result of `decodePayload`. No string of the result holds an unstorable character. */
 export function parseFirmwareJson(text: string): unknown {
-  if (exceedsJsonDepth(text)) {
-    throw new InvalidPayloadError(`JSON nesting exceeds the limit: maxDepth=${MAX_JSON_DEPTH}`);
+  const exceededLimit = findExceededJsonLimit(text);
+  if (exceededLimit !== null) {
+    throw new InvalidPayloadError(`JSON exceeds a limit: ${exceededLimit}`);
   }
   const storableText = text.includes('\\u')
     ? text.replace(ESCAPE_PATTERN, (escape, unstorableEscape?: string) =>

@@ -59,6 +59,14 @@ describe('schedules', () => {
     expect(await countRunsAfter(10 * MINUTE_MS)).toBe(1);
   });
 
+  it('runs and reports a sunrise trigger with a date', async () => {
+    const trigger = { sr: 0, lat: 52.5, lon: 13.5, dd: 5, mm: 4 };
+    const { countRunsAfter, listSchedules } = await createScheduledBoard(trigger);
+    expect(listSchedules()[0].triggers).toMatchObject([trigger]);
+    expect(await countRunsAfter(4 * DAY_MS)).toBe(0);
+    expect(await countRunsAfter(4 * DAY_MS)).toBe(1);
+  });
+
   it('runs on each selected weekday without internet, until it is disabled', async () => {
     const { board, countRunsAfter, writeSchedules } = await createScheduledBoard({ m: 420, d: 31 });
     board.setInternetAccess(false);

@@ -18,7 +18,9 @@ function matchesMask(mask: number, bitIndex: number): boolean {
 }
 
 function matchesDay(trigger: CalendarTrigger, day: Date): boolean {
-  if (trigger.type !== 'date') return matchesMask(trigger.weekdayMask, (day.getUTCDay() + 6) % 7);
+  if (trigger.type === 'weekly' || (trigger.type !== 'date' && trigger.dayOfMonth === 0)) {
+    return matchesMask(trigger.weekdayMask, (day.getUTCDay() + 6) % 7);
+  }
   return (
     day.getUTCDate() === trigger.dayOfMonth && matchesMask(trigger.monthMask, day.getUTCMonth())
   );

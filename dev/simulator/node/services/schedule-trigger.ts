@@ -17,6 +17,9 @@ export interface SolarTrigger {
   latitude: number;
   longitude: number;
   weekdayMask: number;
+  /** 0 if `weekdayMask` selects the days. */
+  dayOfMonth: number;
+  monthMask: number;
 }
 
 export type CalendarTrigger =
@@ -40,6 +43,8 @@ export function parseTrigger(fields: JsonReader): Trigger {
       latitude: fields.getFloat('lat') ?? 0,
       longitude: fields.getFloat('lon') ?? 0,
       weekdayMask: getInt('d'),
+      dayOfMonth: getInt('dd'),
+      monthMask: getInt('mm'),
     };
   }
   if (hasInt('rsec')) return { type: 'relative', delaySeconds: getInt('rsec') };
@@ -85,6 +90,8 @@ export function formatTrigger(trigger: Trigger, nextRunSeconds: number): string 
         ['lat', formatFloat(trigger.latitude)],
         ['lon', formatFloat(trigger.longitude)],
         ['d', trigger.weekdayMask > 0 ? String(trigger.weekdayMask) : undefined],
+        ['dd', trigger.dayOfMonth > 0 ? String(trigger.dayOfMonth) : undefined],
+        ['mm', trigger.monthMask > 0 ? String(trigger.monthMask) : undefined],
         ['ts', String(nextRunSeconds)],
       ]);
   }

@@ -20,3 +20,4 @@ export type * from './sharing/sharing-service';
 export { useNodeTimeZone, type NodeTimeZone } from './time-zone/node-time-zone';
 export { getViewerTimeZone } from './time-zone/time-zone-names';
 export { writeTimeZone } from './time-zone/write-time-zone';
+export { waitForDelay } from './wait-for-delay';

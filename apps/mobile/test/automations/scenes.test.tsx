@@ -1,4 +1,4 @@
-import { PARAM_WRITE_TIMEOUT_MS } from '@sdc/contracts';
+import { MAX_WRITES_PER_SECOND, PARAM_WRITE_TIMEOUT_MS } from '@sdc/contracts';
 import {
   buildDevice,
   buildLightNode,
@@ -129,6 +129,29 @@ it('keeps a scene listed for the offline node from which it could not be deleted
   await pressButton('Delete scene');
   await pressButton('Delete');
   expect(screen.getByText('No scenes yet')).toBeOnTheScreen();
+});
+
+it('edits a large scene through a search and saves it within the write rate limit', async () => {
+  const nodes = Array.from({ length: MAX_WRITES_PER_SECOND + 10 }, (_, index) =>
+    buildSceneNode(`Lamp ${index}`, [], { online: index !== 205 }),
+  );
+  const { writes } = await renderApp({ nodes, initialUrl: '/scenes/edit' });
+  await fillFields({ Name: 'All off' });
+  await pressButton('Choose devices');
+  await pressControl('checkbox', 'Select all');
+  await pressButton('Done');
+  expect(screen.getAllByLabelText(/^Remove Lamp/)).toHaveLength(20);
+  expect(screen.getByText('190 more. Search to narrow the list.')).toBeOnTheScreen();
+
+  await fillFields({ 'Search devices': 'lamp 209' });
+  await pressButton('Remove Lamp 209');
+  await pressButton('Save');
+  await advanceTimers(500);
+  expect(writes.receivedWrites.length).toBeLessThan(MAX_WRITES_PER_SECOND);
+  await advanceTimers(2000);
+  expect(screen.getByText('Saved on 208 of 209')).toBeOnTheScreen();
+  expect(screen.getByText('Offline. Try again when it is back online.')).toBeOnTheScreen();
+  expect(screen.getByText('159 more devices')).toBeOnTheScreen();
 });
 
 it('explains to a view-only user why a scene cannot be run or edited', async () => {

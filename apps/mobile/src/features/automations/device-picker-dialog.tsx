@@ -2,19 +2,12 @@ import type { Device, Node } from '@sdc/contracts';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import {
-  Button,
-  CheckboxRow,
-  Dialog,
-  matchesSearchQuery,
-  spacing,
-  Text,
-  TextField,
-} from '../../ui';
+import { Button, CheckboxRow, Dialog, matchesSearchQuery, spacing, Text } from '../../ui';
 import { describeFailure, findStorageFailure } from './automation-failure';
 import type { EntryKey } from './automation-list';
 import { getDeviceKey, hasSettings, type DeviceAction } from './device-actions';
 import { DeviceDisc } from './device-disc';
+import { describeOmittedMatches, DeviceSearchField } from './device-search';
 
 const MAX_ROW_COUNT = 50;
 const MAX_ROW_COUNT_WITHOUT_SEARCH = 8;
@@ -64,6 +57,7 @@ export function DevicePickerDialog({
   const selectableMatches = matches.filter(({ failure }) => failure === null);
   const selectedKeys = new Set(value.map(getDeviceKey));
   const selectedCount = selectableMatches.filter(({ key }) => selectedKeys.has(key)).length;
+  const note = describeOmittedMatches(matches.length, MAX_ROW_COUNT);
 
   function changeSelection(changedChoices: typeof choices, isSelected: boolean) {
     const changedKeys = new Set(changedChoices.map(({ key }) => key));
@@ -83,19 +77,10 @@ export function DevicePickerDialog({
       actions={<Button label={t('common.done')} onPress={onClose} />}
     >
       {choices.length > MAX_ROW_COUNT_WITHOUT_SEARCH && (
-        <TextField
-          type="verbatim"
-          icon="magnify"
-          label={t('automations.actions.searchDevices')}
-          placeholder={t('automations.actions.searchDevices')}
-          isLabelHidden
-          value={query}
-          onChangeText={setQuery}
-          style={styles.inset}
-        />
+        <DeviceSearchField value={query} onChangeText={setQuery} style={styles.inset} />
       )}
       <View style={styles.rows}>
-        {selectableMatches.length > 1 && selectableMatches.length <= MAX_ROW_COUNT && (
+        {selectableMatches.length > 1 && (
           <CheckboxRow
             title={t('automations.actions.selectAll')}
             value={selectedCount === selectableMatches.length || (selectedCount > 0 && 'mixed')}
@@ -116,11 +101,9 @@ export function DevicePickerDialog({
           />
         ))}
       </View>
-      {(matches.length === 0 || matches.length > MAX_ROW_COUNT) && (
+      {note !== null && (
         <Text color="onSurfaceVariant" style={styles.inset}>
-          {matches.length === 0
-            ? t('common.noMatches')
-            : t('automations.actions.moreMatches', { count: matches.length - MAX_ROW_COUNT })}
+          {note}
         </Text>
       )}
     </Dialog>

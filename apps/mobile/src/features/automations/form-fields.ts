@@ -28,12 +28,15 @@ export const nameFieldSchema = z
   })
   .pipe(automationNameSchema);
 
+export function findActionError({ settings }: DeviceAction): string | undefined {
+  if (settings.length === 0) return t('automations.actions.noSettings');
+  const emptySetting = settings.find(({ value }) => value === null);
+  return emptySetting && t('automations.actions.noValue', { name: emptySetting.name });
+}
+
 function findActionsError(deviceActions: DeviceAction[]): string | undefined {
   if (deviceActions.length === 0) return t('automations.actions.noDevices');
-  const settingLists = deviceActions.map(({ settings }) => settings);
-  if (settingLists.some(({ length }) => length === 0)) return t('automations.actions.noSettings');
-  const emptySetting = settingLists.flat().find(({ value }) => value === null);
-  return emptySetting && t('automations.actions.noValue', { name: emptySetting.name });
+  return deviceActions.map(findActionError).find((message) => message !== undefined);
 }
 
 export const actionsFieldSchema = z

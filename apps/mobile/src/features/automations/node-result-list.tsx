@@ -4,6 +4,8 @@ import { Icon, sizes, spacing, Spinner, Text } from '../../ui';
 import { describeFailure } from './automation-failure';
 import type { NodeResult } from './use-node-writes';
 
+const MAX_ROW_COUNT = 50;
+
 function isFailed({ outcome }: NodeResult): boolean {
   return typeof outcome === 'object';
 }
@@ -38,9 +40,16 @@ export function NodeResultList({ results, successText }: NodeResultListProps) {
   const otherResults = results.filter((result) => !isFailed(result));
   return (
     <View role="list" aria-live="polite" style={styles.list}>
-      {[...results.filter(isFailed), ...otherResults].map((result) => (
+      {[...results.filter(isFailed), ...otherResults].slice(0, MAX_ROW_COUNT).map((result) => (
         <ResultRow key={result.nodeId} result={result} successText={successText} />
       ))}
+      {results.length > MAX_ROW_COUNT && (
+        <View accessible role="listitem">
+          <Text color="onSurfaceVariant">
+            {t('automations.actions.moreDevices', { count: results.length - MAX_ROW_COUNT })}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

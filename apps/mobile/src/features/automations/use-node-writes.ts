@@ -1,8 +1,13 @@
+import { MAX_WRITES_PER_SECOND } from '@sdc/contracts';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useServices } from '../../services';
+import { useServices, waitForDelay } from '../../services';
 import type { AutomationFailure } from './automation-failure';
 import type { EntryKey } from './automation-list';
 import { createRetryPlanner, writeOperations, type OperationPlanner } from './automation-writer';
+
+// Three batches per second stay within the server's limit, also if a late fourth one joins them.
+const BATCH_SIZE = MAX_WRITES_PER_SECOND / 4;
+const BATCH_INTERVAL_MS = 350;
 
 export interface NodeResult {
   nodeId: string;
@@ -33,7 +38,11 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
     if (succeededAttempt) handleSuccess();
   }, [succeededAttempt]);
 
-  async function writeNode(nodeId: string, { planOperations, hasFailed: isRetry }: Attempt) {
+  async function writeNode(
+    nodeId: string,
+    index: number,
+    { planOperations, hasFailed: isRetry }: Attempt,
+  ) {
     const planner = isRetry ? createRetryPlanner(planOperations) : planOperations;
     const setOutcome = (outcome: NodeResult['outcome']) =>
       setAttempt((current) => {
@@ -44,6 +53,7 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
         return { planOperations, hasFailed, results: current.results.map(updateResult) };
       });
     setOutcome('pending');
+    if (index >= BATCH_SIZE) await waitForDelay(Math.floor(index / BATCH_SIZE) * BATCH_INTERVAL_MS);
     setOutcome((await writeOperations(nodeStore, { ...key, nodeId }, planner)) ?? 'succeeded');
   }
 
@@ -59,11 +69,11 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
         .map(({ id, name }): NodeResult => ({ nodeId: id, nodeName: name, outcome: 'pending' }));
       const newAttempt = { planOperations, results: newResults, hasFailed: false };
       setAttempt(newAttempt);
-      for (const { nodeId } of newResults) void writeNode(nodeId, newAttempt);
+      newResults.forEach(({ nodeId }, index) => void writeNode(nodeId, index, newAttempt));
     },
     retryFailedWrites: () => {
       if (attempt === null) return;
-      for (const { nodeId } of failedResults) void writeNode(nodeId, attempt);
+      failedResults.forEach(({ nodeId }, index) => void writeNode(nodeId, index, attempt));
     },
     clearResults: () => setAttempt(null),
   };

@@ -69,6 +69,13 @@ test('the chart shows reported values and exports them as CSV', async ({
   await expect(chart).toContainText(['18:00', '00:00', '06:00', '12:00'].join(''));
   await chart.tap({ position: { x: 5, y: 60 } });
   await expect(card.getByText('28 Mar 2037, 15:00')).toBeVisible();
+
+  // The gap must reach the end of the chart although the viewer's clock is ahead of the server's.
+  await page.clock.setFixedTime(Date.now() + 48.5 * HOUR_MS);
+  board.resetWifi();
+  await card.getByRole('radio', { name: 'Month' }).click();
+  await expect(card).toContainText(/Offline for 2 d/);
+  await expect(chart).toHaveAttribute('aria-valuetext', /^Offline/);
 });
 
 test('a schedule fires in local time while its board is disconnected', async ({

@@ -119,6 +119,23 @@ describe('chart segments', () => {
     expect(summarizeSeries(series, BRIGHTNESS)).toEqual(['Low 20%', 'High 20%']);
   });
 
+  it('give only bounds for the time on if a point combines both states', () => {
+    const pulse = [100, 0.5, { min: 0, max: 1, last: 0 }];
+    expect(summarizeSeries(createSeries({ samples: [pulse] }), POWER)).toEqual([
+      'On for up to 2 min',
+    ]);
+    expect(summarizeSeries(createSeries({ samples: [pulse, [990, 1]] }), POWER)).toEqual([
+      'On for 10 min to 12 min',
+    ]);
+  });
+
+  it('give a lower bound for the time offline if the server may have omitted intervals', () => {
+    const gaps = Array.from({ length: 500 }, (_, index) => [index * 2, index * 2 + 1.5]);
+    expect(summarizeSeries(createSeries({ samples: [[0, 20]], gaps }), BRIGHTNESS)).toContain(
+      'Offline for at least 12 h 30 min',
+    );
+  });
+
   it('merge repeated states into a timeline and total them', () => {
     const series = createSeries({
       previousValue: 0,
@@ -166,7 +183,7 @@ describe('HistoryCard', () => {
     await pressButton('History, Power');
     await pressControl('radio', 'Brightness');
     await advanceTimers(10);
-    expect(screen.getByRole('slider')).toHaveAccessibleName(
+    expect(screen.getByRole('adjustable')).toHaveAccessibleName(
       'History of Brightness over the last day. Low 50%. High 50%',
     );
 

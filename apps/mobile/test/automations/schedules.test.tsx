@@ -87,6 +87,11 @@ describe('triggers', () => {
     );
   });
 
+  it('at sunset run once if they select no days', () => {
+    const triggers = [{ ss: -15, lat: 52.5, lon: 13.4 }];
+    expect(describeSchedule({ ...MORNING, triggers })).toBe('Once, 15 min before sunset');
+  });
+
   it("expire by the node's clock", () => {
     const timing = parseTrigger({ m: 12 * 60, dd: 1, mm: 64, yy: 2027 });
     const currentTimeMs = Date.UTC(2027, 6, 1, 10, 30);

@@ -73,7 +73,7 @@ export function ChartCursorArea({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={label}
         aria-valuetext={valueText}

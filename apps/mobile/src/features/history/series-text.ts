@@ -1,4 +1,4 @@
-import type { Param } from '@sdc/contracts';
+import { MAX_HISTORY_POINT_COUNT, type Param } from '@sdc/contracts';
 import { secondsInMinute } from 'date-fns/constants';
 import { t } from '../../i18n';
 import { formatDuration } from '../../ui';
@@ -17,10 +17,13 @@ function describeOnTime(series: Series, param: Param): string {
   const onSeconds = sumSeconds(spans.filter(({ state }) => state === 'on'));
   const mixedSeconds = sumSeconds(spans.filter(({ state }) => state === 'mixed'));
   const wasOn = spans.some(({ state }) => state !== 'off');
-  return t(mixedSeconds > 0 ? 'history.summary.estimatedState' : 'history.summary.state', {
-    state: formatParamValue(param, wasOn),
-    duration: formatDuration(wasOn ? onSeconds + mixedSeconds / 2 : sumSeconds(spans)),
-  });
+  const state = formatParamValue(param, wasOn);
+  const duration = formatDuration(wasOn ? onSeconds + mixedSeconds : sumSeconds(spans));
+  if (mixedSeconds === 0) return t('history.summary.state', { state, duration });
+  // A point that combines both states does not tell for how long each lasted.
+  if (onSeconds === 0) return t('history.summary.stateAtMost', { state, duration });
+  const minDuration = formatDuration(onSeconds);
+  return t('history.summary.stateRange', { state, minDuration, duration });
 }
 
 /** Returns the facts that the chart shows, for a series with at least one point. */
@@ -37,7 +40,10 @@ export function summarizeSeries(series: Series, param: Param): string[] {
   // Every node is offline for some seconds during its setup and at each restart.
   if (offlineSeconds < secondsInMinute) return facts;
   const duration = formatDuration(offlineSeconds);
-  return [...facts, t('history.summary.state', { state: t('common.offline'), duration })];
+  // The server returns only the longest intervals of a node that sleeps between its readings.
+  const isComplete = series.offlineIntervals.length < MAX_HISTORY_POINT_COUNT;
+  const textKey = isComplete ? 'history.summary.state' : 'history.summary.stateAtLeast';
+  return [...facts, t(textKey, { state: t('common.offline'), duration })];
 }
 
 export function describeReading(reading: Reading, param: Param): string {

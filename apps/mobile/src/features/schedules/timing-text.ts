@@ -79,7 +79,7 @@ export function describeTiming(timing: Timing): string {
       const days =
         dayOfMonth > 0
           ? describeMonthDays(dayOfMonth, monthMask, null)
-          : describeWeekdays(weekdayMask || EVERY_DAY_MASK);
+          : describeWeekdays(weekdayMask);
       const event = t(`schedules.timing.${timing.type}`);
       if (offsetMinutes === 0) return t('schedules.timing.atTime', { days, time: event });
       const duration = formatDuration(Math.abs(offsetMinutes) * secondsInMinute);

@@ -63,7 +63,7 @@ export class WriteService {
       param: request.param,
       value,
       status: 'pending',
-      createdAt: new Date(clock.getTimeMs()).toISOString(),
+      createdAt: clock.getDate().toISOString(),
     };
     const requestedWrite = { processId, ownershipId, write, ...tracking };
     await this.repository.insertWrite(requestedWrite);
@@ -85,7 +85,7 @@ export class WriteService {
     return this.repository.deleteWritesBefore(new Date(currentTime.getTime() - WRITE_RETENTION_MS));
   }
 
-  /** Some firmware forgets a written name at reboot, so the primary user's is also stored. */
+  /** A name param may not be persistent, so the server also keeps the primary user's name. */
   private async storeWrittenName(grant: NodeGrant, write: ParamWrite): Promise<void> {
     const { nodeConfigService, ownershipService, clock } = this.dependencies;
     const device = (await nodeConfigService.loadConfig(grant)).devices.get(write.deviceName);

@@ -203,8 +203,11 @@ it('exports every raw sample as CSV in which names stay text', async () => {
   const { node, nodeId } = await fixture.addNode({ config });
   const startMs = getHourStartMs() - DAY_MS;
   const samples = Array.from({ length: 6000 }, (_, index) => [startMs + index * 1000, index - 1.5]);
-  for (const part of [samples.slice(0, 3000), samples.slice(3000)])
+  for (const part of [samples.slice(0, 3000), samples.slice(3000)]) {
     await publishSamples(node, part, `${deviceName}.${param}`);
+    // The bridge limits the time-series bytes of a connection per second.
+    await fixture.server.clock.advanceTime(1000);
+  }
 
   const [startTime, endTime] = [startMs, getTimeMs()].map((timeMs) =>
     new Date(timeMs).toISOString(),

@@ -9,7 +9,7 @@ const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|ico|js|json|svg|ttf|wasm|webmanif
 
 async function bundleServer(outputDirectory: string): Promise<void> {
   await rm(join(outputDirectory, 'chunks'), { recursive: true, force: true });
-  await build({
+  const { metafile } = await build({
     absWorkingDir: import.meta.dirname,
     entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
     outdir: resolve(outputDirectory),
@@ -35,7 +35,9 @@ async function bundleServer(outputDirectory: string): Promise<void> {
       js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
     },
     logLevel: 'warning',
+    metafile: true,
   });
+  await writeFile(join(outputDirectory, 'metafile.json'), JSON.stringify(metafile));
 }
 
 /** Writes the .br and .gz files that the server sends in place of the originals. */

@@ -1,7 +1,7 @@
 import { createFakeServices } from '@sdc/dev/fakes/fake-services';
 import { createMemoryStorage } from '@sdc/dev/fakes/memory-storage';
 import { WRONG_WIFI_PASSWORD } from '@sdc/dev/fakes/fake-board';
-import { buildLightNode } from '@sdc/dev/fakes/node-builders';
+import { buildDevice, buildLightNode, buildNode } from '@sdc/dev/fakes/node-builders';
 import { GUEST, OWNER, SAMPLE_SERVER_URL } from '@sdc/dev/fakes/sample-users';
 import { buildTimeService } from '@sdc/dev/fakes/service-builders';
 import {
@@ -9,8 +9,10 @@ import {
   provisioningMachine,
   resumePendingAssociations,
 } from '@sdc/provisioning';
+import { mock } from 'jest-mock-extended';
 import { createActor } from 'xstate';
-import { configureNode } from '../../src/services/provisioning/configure-node';
+import type { NodeStore } from '../../src/services/nodes/node-store';
+import { applyNodeSettings, configureNode } from '../../src/services/provisioning/configure-node';
 import { HEALTH_POLL_INTERVAL_MS } from '../../src/services/provisioning/provisioning-backend';
 import { buildProvisioningDependencies } from '../../src/services/provisioning/provisioning-dependencies';
 import { createSearchPrefixStore } from '../../src/services/provisioning/search-prefix-store';
@@ -135,6 +137,14 @@ it("names a new node at once and writes the phone's time zone when it comes onli
   account.setNodeOnline(node.id, true);
   await advanceTime();
   expect(writes.receivedWrites[0]).toMatchObject({ param: 'TZ', value: 'Asia/Kolkata' });
+});
+
+it('keeps the device names of a multi-device node, and sends no empty update', async () => {
+  const nodeStore = mock<NodeStore>();
+  const node = buildNode({ devices: [buildDevice('Light'), buildDevice('Fan')] });
+  await applyNodeSettings(nodeStore, node, {});
+  await applyNodeSettings(nodeStore, node, { name: 'Hall' });
+  expect(nodeStore.updateNode.mock.calls).toEqual([[node.id, { name: 'Hall' }]]);
 });
 
 describe('provisioning dependencies on the fakes', () => {

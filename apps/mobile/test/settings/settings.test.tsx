@@ -1,9 +1,20 @@
 import { buildLightNode, buildSharedFields, UNLIMITED_CONTROL } from '@sdc/dev/fakes/node-builders';
-import { GUEST, SAMPLE_PASSWORD } from '@sdc/dev/fakes/sample-users';
+import { GUEST, OWNER, SAMPLE_PASSWORD } from '@sdc/dev/fakes/sample-users';
 import { act, screen } from '@testing-library/react-native';
 import { advanceTimers } from '../support/advance-timers';
 import { renderApp } from '../support/render-with-services';
 import { fillFields, pressButton, pressControl } from '../support/user-actions';
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { version: '1.2.3' } },
+}));
+
+it('shows the e-mail address and the app version', async () => {
+  await renderApp({ initialUrl: '/settings' });
+  for (const text of [OWNER.email, '1.2.3']) expect(screen.getByText(text)).toBeOnTheScreen();
+});
 
 it('changes the password only with the current one, then returns to Settings', async () => {
   const { view } = await renderApp({ initialUrl: '/settings/password' });

@@ -1,6 +1,6 @@
 const MAX_DEPTH = 32;
-/** Bounds the cost of parsing and validation. A 128 KB config of standard params has fewer. */
-const MAX_VALUE_COUNT = 12_000;
+/** Bounds the cost of parsing and validation. A valid 128 KB config or time series has fewer. */
+const MAX_VALUE_COUNT = 18_000;
 
 /**
  * Describes the limit that JSON text exceeds, or returns null. It does not parse `text`, so a

@@ -68,7 +68,7 @@ describe('parseConfig', () => {
       buildParam(`Level ${index}`, 'int', fields),
     );
     expect(parseDefinitions(params)).toHaveLength(900);
-    expect(() => parseDefinitions(Array(43_000).fill({}))).toThrow('maxValueCount=12000');
+    expect(() => parseDefinitions(Array(43_000).fill({}))).toThrow('maxValueCount=18000');
   });
 
   it('returns only params that satisfy the contract, and a malformed one hides no other', () => {

@@ -10,7 +10,7 @@ import { paramDefinitionSchema } from './param-definition';
 /** The examples of ESP-IDF and Arduino name every node "ESP RainMaker Device" or the like. */
 const STOCK_NODE_NAME_PATTERN = /^ESP RainMaker\b/i;
 
-const textSchema = z.string().catch('');
+const textSchema = z.string().default('').catch('');
 
 const attributesSchema = createLenientListSchema(
   z.object({

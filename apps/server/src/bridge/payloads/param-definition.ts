@@ -5,14 +5,16 @@ import { createLenientListSchema, optionalTextSchema } from './lenient-schemas';
 
 const MAX_STEPPER_STEP_COUNT = 20;
 const MAX_DROPDOWN_STEP_COUNT = 100;
+const EMPTY_BOUNDS = { min: null, max: null, step: null };
 
 type ParamDefinition = ParamConfig['definition'];
 
-const optionalNumberSchema = z.number().nullable().catch(null);
+const optionalNumberSchema = z.number().nullable().default(null).catch(null);
 
 const declaredBoundsSchema = z
   .object({ min: optionalNumberSchema, max: optionalNumberSchema, step: optionalNumberSchema })
-  .catch({ min: null, max: null, step: null });
+  .default(EMPTY_BOUNDS)
+  .catch(EMPTY_BOUNDS);
 
 function deriveBounds(
   dataType: DataType,

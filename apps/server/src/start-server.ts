@@ -59,7 +59,7 @@ async function startServices(
   const ports = await listeners.openPorts({
     caCertificatePem,
     serverCertificate: identityLayer.serverCertificate,
-    handleNodeConnection: (...sockets) => nodeLayer.handleNodeConnection(...sockets),
+    handleNodeConnection: nodeLayer.handleNodeConnection,
   });
   return { ...ports, httpUrl: app.listeningOrigin, caCertificatePem, routes };
 }

@@ -1,5 +1,3 @@
-import type { Socket } from 'node:net';
-import type { TLSSocket } from 'node:tls';
 import { ConnectionRegistry } from '../bridge/connection-registry';
 import { DeviceBridge } from '../bridge/device-bridge';
 import type { AlertHook } from '../bridge/message-processor';
@@ -34,6 +32,7 @@ import { WriteDispatcher } from '../modules/writes/write-dispatcher';
 import { WriteSettlement } from '../modules/writes/write-settlement';
 import { registerWriteRoutes } from '../modules/writes/writes.routes';
 import { WriteService } from '../modules/writes/writes.service';
+import type { TlsConnectionHandler } from '../tls/tls-acceptor';
 import type { AccountLayer } from './account-layer';
 import type { IdentityLayer } from './identity-layer';
 import type { Layer } from './layer';
@@ -47,7 +46,7 @@ export interface NodeLayer extends Layer {
   associationService: AssociationService;
   /** The node's alert is acknowledged after `hook` has resolved. The node may have no owner. */
   addAlertHook(hook: AlertHook): void;
-  handleNodeConnection(tlsSocket: TLSSocket, tcpSocket: Socket): void;
+  handleNodeConnection: TlsConnectionHandler;
 }
 
 /** The services that work on stored nodes, whichever process holds their connections. */

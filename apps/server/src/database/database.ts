@@ -1,6 +1,5 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
-import Cursor from 'pg-cursor';
 import type { AccountTables } from './tables/account-tables';
 import type { HistoryTables } from './tables/history-tables';
 import type { IdentityTables } from './tables/identity-tables';
@@ -17,7 +16,7 @@ export type Database = Kysely<Tables>;
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -5,12 +5,14 @@ export interface Timer {
 /** Source of all time-dependent behaviour. Tests supply one that they advance. */
 export interface Clock {
   getTimeMs(): number;
+  getDate(): Date;
   startTimeout(delayMs: number, callback: () => void): Timer;
   startInterval(intervalMs: number, callback: () => void): Timer;
 }
 
 export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
+  getDate: () => new Date(),
   startTimeout(delayMs, callback) {
     const handle = setTimeout(callback, delayMs);
     return { cancel: () => clearTimeout(handle) };

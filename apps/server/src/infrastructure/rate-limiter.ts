@@ -2,7 +2,7 @@ import type { Redis } from 'ioredis';
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 import { ServiceError } from './service-error';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   limit: number;
   windowMs: number;

@@ -14,7 +14,7 @@ export function createRetentionSchedule(
 ): PeriodicTask {
   async function runTask(): Promise<void> {
     for (const task of tasks) {
-      await task.deleteExpiredRows(new Date(clock.getTimeMs())).catch((error: unknown) => {
+      await task.deleteExpiredRows(clock.getDate()).catch((error: unknown) => {
         logger.warn({ err: error, task: task.name }, 'Retention task failed');
       });
     }

@@ -1,6 +1,9 @@
 import type { Logger } from 'pino';
 import type { Channel, EventBus } from './event-bus';
 
+/** A link is often silent, so only TCP keepalive detects that its peer is unreachable. */
+export const LINK_KEEPALIVE_DELAY_MS = 5000;
+
 /** A message as it travels between processes. */
 interface BusEnvelope {
   channelName: string;

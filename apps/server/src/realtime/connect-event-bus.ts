@@ -4,7 +4,7 @@ import { InProcessEventBus } from './in-process-event-bus';
 import { connectOperatorLink } from './operator-link';
 import type { RedisLink } from './redis-link';
 
-export interface ConnectedEventBus extends EventBus {
+interface ConnectedEventBus extends EventBus {
   close(): Promise<void>;
 }
 

@@ -1,11 +1,10 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import pg from 'pg';
-import { deliverEnvelope, type LinkOptions } from './bus-envelope';
+import { deliverEnvelope, LINK_KEEPALIVE_DELAY_MS, type LinkOptions } from './bus-envelope';
 import { busInterruptionChannel } from './event-bus';
 
 const RECONNECT_DELAY_MS = 1000;
 const CONNECTION_TIMEOUT_MS = 5000;
-const TCP_KEEPALIVE_DELAY_MS = 5000;
 
 interface OperatorLinkOptions extends LinkOptions {
   databaseUrl: string;
@@ -18,7 +17,7 @@ async function connectListener(options: OperatorLinkOptions) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
-    keepAliveInitialDelayMillis: TCP_KEEPALIVE_DELAY_MS,
+    keepAliveInitialDelayMillis: LINK_KEEPALIVE_DELAY_MS,
   });
   client.on('error', (error) => logger.warn({ err: error }, 'LISTEN connection failed'));
   client.on('notification', ({ payload = '' }) => deliverEnvelope(payload, options));

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { Redis } from 'ioredis';
 import { createConnectionError } from '../infrastructure/connection-error';
-import { deliverEnvelope, serializeEnvelope, type LinkOptions } from './bus-envelope';
+import {
+  deliverEnvelope,
+  LINK_KEEPALIVE_DELAY_MS,
+  serializeEnvelope,
+  type LinkOptions,
+} from './bus-envelope';
 import { busInterruptionChannel } from './event-bus';
 
-const TCP_KEEPALIVE_DELAY_MS = 5000;
 const PUBLISH_REPLY_TIMEOUT_MS = 10_000;
 
 export interface RedisLink {
@@ -26,7 +30,7 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
     autoResendUnfulfilledCommands: false,
     autoResubscribe: false,
     maxRetriesPerRequest: 0,
-    keepAlive: TCP_KEEPALIVE_DELAY_MS,
+    keepAlive: LINK_KEEPALIVE_DELAY_MS,
   });
   const publisher = subscriber.duplicate({ socketTimeout: PUBLISH_REPLY_TIMEOUT_MS });
   const clients = [subscriber, publisher];

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import type { Clock, Timer } from '../infrastructure/clock';
 
 /** PEM text, named as in the options of `node:tls`. `cert` is the whole chain, leaf first. */
-export interface TlsCredentials {
+interface TlsCredentials {
   cert: string;
   key: string;
 }

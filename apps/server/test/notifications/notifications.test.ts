@@ -90,7 +90,7 @@ describe('feed', () => {
     await server.pool.query(
       `insert into notifications (id, user_id, type, title, body, created_at, is_read)
       select generate_series(1, $1), $2, 'node.alert', 'Cellar', 'Leak', $3, false`,
-      [NOTIFICATION_FEED_SIZE, guest.id, new Date(server.clock.getTimeMs())],
+      [NOTIFICATION_FEED_SIZE, guest.id, server.clock.getDate()],
     );
     server.clock.jumpTime(HOUR_MS);
     await requestShare(owner, guest, nodeIds);
@@ -141,16 +141,19 @@ describe('push', () => {
   it.each([
     ['fails', () => Promise.reject(new Error('Push service is unavailable'))],
     ['never responds', () => new Promise<never>(() => undefined)],
-  ])('keeps the request and the feed item when the push service %s', async (_description, send) => {
-    await registerPushToken(guest);
-    const sendSpy = vi.spyOn(notifier, 'sendMessages').mockImplementation(send);
+  ])(
+    'keeps the request and the feed item when the push service %s',
+    async (_description, sendMessages) => {
+      await registerPushToken(guest);
+      const sendSpy = vi.spyOn(notifier, 'sendMessages').mockImplementation(sendMessages);
 
-    await requestShare(owner, guest, nodeIds);
+      await requestShare(owner, guest, nodeIds);
 
-    await waitUntil(() => expect(sendSpy).toHaveBeenCalledOnce());
-    expect((await guest.api.listShareRequests()).incoming).toHaveLength(1);
-    expect(await listFeed(guest)).toHaveLength(1);
-  });
+      await waitUntil(() => expect(sendSpy).toHaveBeenCalledOnce());
+      expect((await guest.api.listShareRequests()).incoming).toHaveLength(1);
+      expect(await listFeed(guest)).toHaveLength(1);
+    },
+  );
 
   it('removes the tokens that a ticket or a receipt reports as unregistered', async () => {
     const [tablet, oldPhone] = [

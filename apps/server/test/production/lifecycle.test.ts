@@ -4,6 +4,7 @@ import { loadConfig } from '../../src/config/config';
 import { createConnectionPool } from '../../src/database/connection-pool';
 import { createLogger } from '../../src/infrastructure/logger';
 import { startServer } from '../../src/start-server';
+import { getOutcome } from '../support/sharing-fixtures';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { dropSchema, TEST_DATABASE_URL } from '../support/test-database';
 import { createTestSettings, startTestServer } from '../support/test-server';
@@ -87,15 +88,7 @@ describe('with the database behind a proxy', () => {
 
   it.each(['drop', 'reset'])('answers 503 in proxy mode %s, then recovers', async (mode) => {
     const requests = [server.api.getHealth, user.api.listSessions, user.refreshAccessToken];
-    const getResults = () =>
-      Promise.all(
-        requests.map((sendRequest) =>
-          sendRequest().then(
-            () => 'ok',
-            ({ code }) => code,
-          ),
-        ),
-      );
+    const getResults = () => Promise.all(requests.map((sendRequest) => getOutcome(sendRequest())));
     proxy.setMode(mode);
     expect(await getResults()).toEqual(Array(3).fill('service_unavailable'));
     proxy.setMode('forward');
@@ -116,9 +109,7 @@ it.each([
   await expect.poll(() => server.pool.query(waiterQuery)).toMatchObject({ rowCount: 1 });
 
   const shutdown = server.stop();
-  await expect
-    .poll(() => server.api.getHealth().catch(({ code }) => code))
-    .toBe('server_unreachable');
+  await expect.poll(() => getOutcome(server.api.getHealth())).toBe('server_unreachable');
   await client.query('COMMIT');
   client.release();
   await shutdown;

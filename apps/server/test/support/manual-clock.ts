@@ -3,10 +3,11 @@ import { createClock } from '@sinonjs/fake-timers';
 export type ManualClock = ReturnType<typeof createManualClock>;
 
 /** A `Clock` that starts at the system time and moves only when a test advances it. */
-export function createManualClock(startTimeMs = Date.now()) {
-  const fakeClock = createClock(startTimeMs);
+export function createManualClock() {
+  const fakeClock = createClock(Date.now());
   return {
     getTimeMs: () => fakeClock.now,
+    getDate: () => new Date(fakeClock.now),
     startTimeout(delayMs: number, callback: () => void) {
       const handle = fakeClock.setTimeout(callback, delayMs);
       return { cancel: () => fakeClock.clearTimeout(handle) };

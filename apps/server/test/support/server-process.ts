@@ -70,10 +70,9 @@ export async function startServerProcess({ runBundle }: ServerBundle, overrides 
       onTestFailed(() => printProblems(startedProcess));
       Object.assign(server, await readBoundPorts(startedProcess));
     },
-    sendSignal: (signal: NodeJS.Signals) => void subprocess.kill(signal),
     /** Resolves to the exit code and the output of the process. */
     async stopProcess(signal: NodeJS.Signals) {
-      server.sendSignal(signal);
+      subprocess.kill(signal);
       return await subprocess;
     },
     /** Returns `user` with a client that sends the requests of the same session to this process. */

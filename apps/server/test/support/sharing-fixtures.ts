@@ -16,7 +16,7 @@ export async function insertSession(
   server: TestServer,
   { id, email }: { id: string; email: string },
 ) {
-  const createdAt = new Date(server.clock.getTimeMs());
+  const createdAt = server.clock.getDate();
   const lastUsedAt = new Date('2200-01-01');
   const session = await server.database
     .insertInto('sessions')
@@ -46,7 +46,7 @@ export async function insertSession(
 export async function insertUsers(server: TestServer, userCount: number) {
   const columns = {
     passwordHash: await passwordHash,
-    createdAt: new Date(server.clock.getTimeMs()),
+    createdAt: server.clock.getDate(),
   };
   const emails = Array.from({ length: userCount }, () => `${randomUUID()}@example.com`);
   const users = await server.database
@@ -69,7 +69,7 @@ export async function insertNodes(server: TestServer, owner: FixtureUser, nodeCo
     )
     insert into node_states (node_id, ownership_id, online_changed_at)
     select node_id, id, $3 from owned`,
-    [nodeIds, owner.id, new Date(server.clock.getTimeMs())],
+    [nodeIds, owner.id, server.clock.getDate()],
   );
   return nodeIds;
 }

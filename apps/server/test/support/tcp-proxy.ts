@@ -8,10 +8,11 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
  */
 type ProxyMode = 'forward' | 'drop' | 'reset';
 
+const DEFAULT_POSTGRES_PORT = 5432;
 const SOCKET_OPTIONS = { noDelay: true, allowHalfOpen: true };
 
 /** Starts a loopback proxy to the host and port of `targetUrl`. */
-export async function startTcpProxy(targetUrl: string, defaultPort = 5432) {
+export async function startTcpProxy(targetUrl: string) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
   const delayedActions: (() => void)[] = [];
@@ -38,7 +39,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort = 5432) {
 
   const server = createServer(SOCKET_OPTIONS, (client) => {
     if (mode === 'reset') return void client.resetAndDestroy();
-    const port = Number(target.port || defaultPort);
+    const port = Number(target.port || DEFAULT_POSTGRES_PORT);
     const upstream = connect({ host: target.hostname, port, ...SOCKET_OPTIONS });
     forwardData(client, upstream);
     forwardData(upstream, client);
@@ -55,7 +56,6 @@ export async function startTcpProxy(targetUrl: string, defaultPort = 5432) {
 
   return {
     url: proxyUrl.href,
-    port: proxyUrl.port,
     setMode,
     async stop() {
       setMode('reset');

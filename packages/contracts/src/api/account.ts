@@ -4,7 +4,7 @@ import { userSchema } from './auth';
 import type { EndpointTable } from './endpoint';
 import { idPathSchema, idSchema, timestampSchema } from './fields';
 
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   id: idSchema,
   clientName: z.string().nullable(),
   createdAt: timestampSchema,
@@ -13,7 +13,7 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const passwordChangeSchema = z.object({
+const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,
 });

@@ -3,7 +3,7 @@ import type { EndpointTable } from './endpoint';
 import { idSchema, nodePathSchema, timestampSchema } from './fields';
 import { paramValueSchema, shareTermsSchema } from './nodes';
 
-export const activityDetailSchema = z.discriminatedUnion('type', [
+const activityDetailSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('param.changed'),
     deviceName: z.string().describe('Config name of a device or a service.'),
@@ -46,7 +46,7 @@ export const activityEntrySchema = z.object({
 });
 export type ActivityEntry = z.infer<typeof activityEntrySchema>;
 
-export const activityPageSchema = z.object({
+const activityPageSchema = z.object({
   entries: z.array(activityEntrySchema).describe('Newest first.'),
   nextCursor: z.string().nullable(),
 });

@@ -2,14 +2,14 @@ import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
 import { idPathSchema, idSchema } from './fields';
 
-export const associationSchema = z.object({
+const associationSchema = z.object({
   id: idSchema,
   nodeId: idSchema.nullable().describe('Null until a challenge has been answered.'),
   status: z.enum(['pending', 'confirmed', 'conflict', 'expired']),
 });
 export type Association = z.infer<typeof associationSchema>;
 
-export const createdAssociationSchema = associationSchema.extend({
+const createdAssociationSchema = associationSchema.extend({
   challenge: z
     .string()
     .optional()

@@ -31,7 +31,7 @@ export const resetRequestSchema = z.object({ email: emailSchema });
 
 export const resetConfirmationSchema = signUpRequestSchema.extend({ code: verificationCodeSchema });
 
-export const signInResponseSchema = z.object({
+const signInResponseSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string().optional().describe('Omitted with `useCookie`.'),
   user: userSchema,

@@ -11,7 +11,7 @@ export const stockFirmwareProblemSchema = z.enum([
 ]);
 export type StockFirmwareProblem = z.infer<typeof stockFirmwareProblemSchema>;
 
-export const claimReadinessSchema = z.object({
+const claimReadinessSchema = z.object({
   mqttHost: z.string(),
   mqttPort: z.int(),
   problems: z

@@ -4,7 +4,7 @@ import { nodePathSchema, timestampSchema } from './fields';
 
 export const MAX_HISTORY_POINT_COUNT = 500;
 
-export const historyQuerySchema = z.object({
+const historyQuerySchema = z.object({
   deviceName: z.string(),
   param: z.string(),
   startTime: timestampSchema,
@@ -13,7 +13,7 @@ export const historyQuerySchema = z.object({
 });
 export type HistoryQuery = Omit<z.infer<typeof historyQuerySchema>, 'format'>;
 
-export const historyPointSchema = z.object({
+const historyPointSchema = z.object({
   timestamp: timestampSchema,
   value: z.number().describe('Mean of the samples; false counts as 0 and true as 1.'),
   min: z.number(),
@@ -22,7 +22,7 @@ export const historyPointSchema = z.object({
 });
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
 
-export const historySchema = z.object({
+const historySchema = z.object({
   points: z.array(historyPointSchema).describe('In ascending time order.'),
   previousValue: z.number().nullable().describe('Last value before `startTime`.'),
   offlineIntervals: z

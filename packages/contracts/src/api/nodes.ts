@@ -23,7 +23,7 @@ export const paramValuesSchema = z
   .refine((values) => isJsonObject(values) && Object.values(values).every(isJsonObject))
   .describe('Values by device name, then by param name.') as z.ZodType<ParamValues, ParamValues>;
 
-export const boundsSchema = z.object({
+const boundsSchema = z.object({
   min: z.number(),
   max: z.number(),
   step: z.number().describe('0 for a float that is not snapped.'),
@@ -57,10 +57,10 @@ export type Param = z.infer<typeof paramSchema>;
 export type DataType = Param['dataType'];
 export type UiType = Param['uiType'];
 
-export const attributeSchema = z.object({ name: z.string(), value: z.string() });
+const attributeSchema = z.object({ name: z.string(), value: z.string() });
 export type Attribute = z.infer<typeof attributeSchema>;
 
-export const serviceSchema = z.object({
+const serviceSchema = z.object({
   name: z.string().describe('Name in the node config; the key for writes and reports.'),
   type: z.string(),
   attributes: z.array(attributeSchema),
@@ -84,7 +84,7 @@ export const shareTermsSchema = z.object({
 });
 export type ShareTerms = z.infer<typeof shareTermsSchema>;
 
-export const nodeAccessSchema = shareTermsSchema.extend({ role: z.enum(['primary', 'secondary']) });
+const nodeAccessSchema = shareTermsSchema.extend({ role: z.enum(['primary', 'secondary']) });
 export type NodeAccess = z.infer<typeof nodeAccessSchema>;
 
 export const shareSchema = shareTermsSchema.extend({ userId: idSchema, email: z.string() });
@@ -114,7 +114,7 @@ export const nodeSchema = z.object({
 });
 export type Node = z.infer<typeof nodeSchema>;
 
-/** Without a maximum, zod would build an issue for each of the 12,000 items that a body may hold. */
+/** Without a maximum, zod would build an issue for each of the 18,000 items that a body may hold. */
 const MAX_RENAMED_DEVICE_COUNT = 1000;
 
 export const nodeChangesSchema = z.object({

@@ -5,7 +5,7 @@ import { idPathSchema, idSchema, nodePathSchema, timestampSchema } from './field
 import { accessLevelSchema, shareSchema, shareTermsSchema } from './nodes';
 
 export const SHARE_REQUEST_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
-export const MAX_NODES_PER_SHARE_REQUEST = 1000;
+const MAX_NODES_PER_SHARE_REQUEST = 1000;
 
 const shareRequestKindSchema = z
   .enum(['share', 'transfer'])

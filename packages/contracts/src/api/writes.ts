@@ -9,7 +9,7 @@ export const PARAM_WRITE_TIMEOUT_MS = 10_000;
 /** Applies to each user, across all nodes. */
 export const MAX_WRITES_PER_SECOND = 200;
 
-export const writeRequestSchema = z.object({
+const writeRequestSchema = z.object({
   deviceName: z.string().describe('Config name of a device or a service.'),
   param: z.string(),
   value: paramValueSchema,

@@ -49,7 +49,7 @@ function isCompleteTrigger({ m, d, dd, rsec, sr, ss, lat, lon }: ScheduleTrigger
   return rsec !== undefined || (m !== undefined && (d !== undefined || dd !== undefined));
 }
 
-export const sceneSchema = z.object({
+const sceneSchema = z.object({
   id: automationIdSchema,
   name: automationNameSchema,
   action: paramValuesSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 export const VERIFICATION_CODE_LENGTH = 6;
 export const CODE_RESEND_COOLDOWN_MS = 60_000;
 const MAX_EMAIL_LENGTH = 254;
@@ -32,7 +32,7 @@ export function validatePassword(password: string): string | null {
 }
 
 /** Removes the separators of a pasted code such as "004 217". Leading zeros are significant. */
-export function normalizeVerificationCode(code: string): string {
+function normalizeVerificationCode(code: string): string {
   return code.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, '');
 }
 

@@ -1,13 +1,13 @@
-import type { Bounds, Param, ParamValue } from '../api/nodes';
+import { isJsonObject, type Bounds, type Param, type ParamValue } from '../api/nodes';
 
-export const MAX_PARAM_VALUE_BYTES = 4096;
+const MAX_PARAM_VALUE_BYTES = 4096;
 const MIN_INT32 = -(2 ** 31);
 const MAX_INT32 = 2 ** 31 - 1;
 /** Firmware prints floats with five decimals, so bounds and steps have no more. */
 const FIRMWARE_DECIMAL_COUNT = 5;
 const FLOAT32_RELATIVE_ERROR = 2 ** -23;
 
-export type ParamConstraints = Pick<Param, 'dataType' | 'bounds' | 'validStrs' | 'maxItemCount'>;
+type ParamConstraints = Pick<Param, 'dataType' | 'bounds' | 'validStrs' | 'maxItemCount'>;
 
 export type NormalizedParamValue =
   { isValid: true; value: NonNullable<ParamValue> } | { isValid: false; message: string };
@@ -82,9 +82,7 @@ export function normalizeParamValue(
       }
       return checkStorableValue(value);
     case 'object':
-      return typeof value === 'object' && value !== null && !Array.isArray(value)
-        ? checkStorableValue(value)
-        : refuseValue('Enter a JSON object');
+      return isJsonObject(value) ? checkStorableValue(value) : refuseValue('Enter a JSON object');
   }
 }
 

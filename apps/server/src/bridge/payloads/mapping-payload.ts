@@ -11,7 +11,7 @@ const mappingSchema = z.object({
   reset: z.boolean().catch(false),
 });
 
-export type Mapping = { type: 'factoryReset' } | ({ type: 'secret' } & SecretReport);
+type Mapping = { type: 'factoryReset' } | ({ type: 'secret' } & SecretReport);
 
 export function parseMapping(text: string, nodeId: string): Mapping {
   const { data } = mappingSchema.safeParse(parseFirmwareJson(text));

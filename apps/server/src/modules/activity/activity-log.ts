@@ -18,7 +18,7 @@ export class ActivityLog {
     entries: NewActivityEntry[],
   ): Promise<SavedActivityEntry[]> {
     if (entries.length === 0) return [];
-    const createdAt = new Date(this.dependencies.clock.getTimeMs());
+    const createdAt = this.dependencies.clock.getDate();
     return new ActivityRepository(database).saveEntries(entries, createdAt);
   }
 

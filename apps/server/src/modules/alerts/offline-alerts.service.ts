@@ -72,7 +72,7 @@ export class OfflineAlertService {
       const claimedIds = await new OfflineAlertRepository(nodeTransaction.transaction).claimAlerts(
         { userId, ownershipIds: ownerships.map(({ ownershipId }) => ownershipId) },
         filter,
-        new Date(clock.getTimeMs()),
+        clock.getDate(),
       );
       const nodes = ownerships.flatMap(({ nodeId, ownershipId }) => {
         const label = labels.get(nodeId);

@@ -6,7 +6,7 @@ const MAX_SECRETS_PER_NODE = 8;
 
 export type AssociationRow = Selectable<Tables['associations']>;
 
-export interface NodeSecret {
+interface NodeSecret {
   nodeId: string;
   secretHash: string;
 }

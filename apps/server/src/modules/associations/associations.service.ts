@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { Association, CreatedAssociation } from '@sdc/contracts';
 import { DAY_MS, MINUTE_MS } from '../../infrastructure/durations';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
@@ -32,7 +32,7 @@ interface AssociationDependencies extends Pick<Infrastructure, 'database' | 'clo
 }
 
 function hashSecret(secretKey: string): string {
-  return createHash('sha256').update(secretKey).digest('base64url');
+  return hash('sha256', secretKey, 'base64url');
 }
 
 /** Starts an ownership once a signed-in user and an authenticated node have proved their contact. */
@@ -90,7 +90,8 @@ export class AssociationService {
       const repository = new AssociationRepository(nodeTransaction.transaction);
       await repository.insertAssociation(row);
       const report = await repository.findReportedSecret(secret);
-      if (report === undefined || report.expiresAt <= this.getCurrentTime()) return row.status;
+      if (report === undefined || report.expiresAt <= this.dependencies.clock.getDate())
+        return row.status;
       // A used secret only confirms the repeated request of the user who already owns the node.
       if (report.isUsed && node.primaryUserId !== userId) return row.status;
       return this.settleAssociation(nodeTransaction, node, row);
@@ -108,7 +109,10 @@ export class AssociationService {
     await this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
       const node = await this.lockNode(nodeTransaction, nodeId);
       const repository = new AssociationRepository(nodeTransaction.transaction);
-      const associations = await repository.listPendingAssociations(secret, this.getCurrentTime());
+      const associations = await repository.listPendingAssociations(
+        secret,
+        this.dependencies.clock.getDate(),
+      );
       const isDuplicate = (await repository.findReportedSecret(secret)) !== undefined;
       if (!isDuplicate) {
         const userId = associations[0]?.userId ?? report.userId;
@@ -171,7 +175,7 @@ export class AssociationService {
   }
 
   private async lockNode(nodeTransaction: NodeTransaction, nodeId: string): Promise<LockedNode> {
-    await nodeTransaction.createNodeState(nodeId, this.getCurrentTime());
+    await nodeTransaction.createNodeState(nodeId, this.dependencies.clock.getDate());
     const [node] = await nodeTransaction.lockNodes([nodeId]);
     return node ?? { nodeId, ownershipId: null, primaryUserId: null };
   }
@@ -180,7 +184,8 @@ export class AssociationService {
     const row = await this.repository.findAssociation(id, userId);
     if (!row)
       throw new ServiceError('forbidden', `No such association: id=${id}, userId=${userId}`);
-    const isExpired = row.status === 'pending' && row.expiresAt <= this.getCurrentTime();
+    const isExpired =
+      row.status === 'pending' && row.expiresAt <= this.dependencies.clock.getDate();
     const status: Association['status'] = isExpired ? 'expired' : row.status;
     return { id, nodeId: row.nodeId, status, challenge: row.challenge };
   }
@@ -194,10 +199,6 @@ export class AssociationService {
       expiresAt: this.getExpiryTime(),
       ...proof,
     };
-  }
-
-  private getCurrentTime(): Date {
-    return new Date(this.dependencies.clock.getTimeMs());
   }
 
   private getExpiryTime(): Date {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 
 export interface StoredCertificate {
@@ -52,7 +53,7 @@ export class IdentityRepository {
     await transaction
       .updateTable('nodeIdentities')
       .set({ claimantUserId: null })
-      .where((builder) => builder('id', '=', builder.fn.any(builder.val(nodeIds))))
+      .where('id', '=', sql<string>`any(${nodeIds})`)
       .where('claimantUserId', '<>', userId)
       .execute();
   }
@@ -71,9 +72,7 @@ export class IdentityRepository {
     const identities = await this.database
       .selectFrom('nodeIdentities')
       .select(['id', 'certificateFingerprint'])
-      .where((builder) =>
-        builder('certificateFingerprint', '=', builder.fn.any(builder.val(fingerprints))),
-      )
+      .where('certificateFingerprint', '=', sql<string>`any(${fingerprints})`)
       .execute();
     const nodeIds = new Map(identities.map((row) => [row.certificateFingerprint, row.id]));
     return fingerprints.map((fingerprint) => nodeIds.get(fingerprint) ?? null);

@@ -54,7 +54,7 @@ export class IdentityService {
       id: generateNodeId(),
       claimantUserId: userId,
       macAddress,
-      claimedAt: new Date(this.clock.getTimeMs()),
+      claimedAt: this.clock.getDate(),
     });
   }
 
@@ -76,7 +76,7 @@ export class IdentityService {
     const credentials = await this.certificateService.issueCredentials({ commonName: nodeId });
     await this.identityRepository.insertIdentity({
       id: nodeId,
-      claimedAt: new Date(this.clock.getTimeMs()),
+      claimedAt: this.clock.getDate(),
       ...describeCertificate(credentials.certificatePem),
     });
     return { nodeId, ...credentials };
@@ -103,7 +103,7 @@ export class IdentityService {
 
   /** Permanently bars the node id from connecting. Returns false if it is unknown. */
   async revokeIdentity(nodeId: string): Promise<boolean> {
-    const now = new Date(this.clock.getTimeMs());
+    const now = this.clock.getDate();
     const isKnown = await this.identityRepository.revokeIdentity(nodeId, now);
     if (isKnown) this.eventBus.publishMessage(certificateRevocationChannel, { nodeId });
     return isKnown;

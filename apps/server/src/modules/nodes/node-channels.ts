@@ -1,6 +1,6 @@
 import { defineChannel } from '../../realtime/event-bus';
 
-export interface NodesChangedMessage {
+interface NodesChangedMessage {
   nodeIds: string[];
   /** Users whose access to one of the nodes began, changed or ended. */
   userIds: string[];

@@ -11,7 +11,7 @@ export interface NodeView {
   node: Node;
 }
 
-export interface NodeLabel {
+interface NodeLabel {
   name: string;
   deviceNames: string[];
 }

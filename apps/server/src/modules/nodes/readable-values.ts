@@ -24,10 +24,13 @@ export function isAutomationService({ type }: DeviceConfig): boolean {
   return type === SERVICE_TYPES.scenes || type === SERVICE_TYPES.schedule;
 }
 
-/** Returns the devices and services that a stored scene or schedule writes. */
+/** Returns the values by device name that a stored scene or schedule writes. */
+export function getEntryAction(entry: unknown): Record<string, unknown> {
+  return isJsonObject(entry) && isJsonObject(entry.action) ? entry.action : {};
+}
+
 export function listActionTargets(config: NodeConfig, entry: unknown) {
-  const action = isJsonObject(entry) && isJsonObject(entry.action) ? entry.action : {};
-  return Object.keys(action).map((deviceName) => config.devices.get(deviceName));
+  return Object.keys(getEntryAction(entry)).map((deviceName) => config.devices.get(deviceName));
 }
 
 /** Whether everybody who may read the node may read `device`. */

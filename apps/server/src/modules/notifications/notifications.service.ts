@@ -42,7 +42,7 @@ export class NotificationService {
       ...content,
       title: formatNotificationText(content.title, MAX_TITLE_LENGTH),
       body: formatNotificationText(content.body, MAX_BODY_LENGTH),
-      createdAt: new Date(this.dependencies.clock.getTimeMs()).toISOString(),
+      createdAt: this.dependencies.clock.getDate().toISOString(),
       isRead: false,
     };
     const notifications = userIds.map((userId) => ({

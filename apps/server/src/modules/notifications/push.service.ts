@@ -32,7 +32,7 @@ export class PushService {
     if (messages.length === 0) return;
 
     const { tickets, unregisteredTokens } = await notifier.sendMessages(messages);
-    await this.repository.insertTickets(tickets, new Date(clock.getTimeMs()));
+    await this.repository.insertTickets(tickets, clock.getDate());
     if (unregisteredTokens.length > 0) await sessionService.removePushTokens(unregisteredTokens);
   }
 

@@ -12,7 +12,7 @@ export type OwnershipCleanup = PeriodicTask;
  */
 export function createOwnershipCleanup({ database, clock, logger }: Infrastructure) {
   async function runTask(stopSignal: AbortSignal): Promise<void> {
-    const currentTime = new Date(clock.getTimeMs());
+    const currentTime = clock.getDate();
     for (const id of await new OwnershipRepository(database).listUnrestorableIds(currentTime)) {
       if (stopSignal.aborted) return;
       await database.transaction().execute(async (transaction) => {

@@ -35,7 +35,7 @@ export class OwnershipService {
   /** Gives a node without an owner to `userId`, with any names and history kept after a reset. */
   async startOwnership(nodeTransaction: NodeTransaction, { userId, nodeId }: NodeRequest) {
     const repository = new OwnershipRepository(nodeTransaction.transaction);
-    const currentTime = new Date(this.dependencies.clock.getTimeMs());
+    const currentTime = this.dependencies.clock.getDate();
     let ownerships = await repository.restoreOwnerships(
       nodeId,
       userId,
@@ -77,7 +77,7 @@ export class OwnershipService {
     await this.removeOwnerships(nodeTransaction, ownerships);
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);
     await this.recordOwner(nodeTransaction, nodeIds, newUserId);
-    const createdAt = new Date(this.dependencies.clock.getTimeMs());
+    const createdAt = this.dependencies.clock.getDate();
     const repository = new OwnershipRepository(nodeTransaction.transaction);
     return repository.insertOwnerships(nodeIds, newUserId, createdAt);
   }

@@ -73,7 +73,7 @@ export class PresenceService {
   private async assignNodes(nodeIds: string[]): Promise<void> {
     const { clock, eventBus, processLock } = this.dependencies;
     const { processId } = processLock;
-    await this.repository.assignProcess(nodeIds, processId, new Date(clock.getTimeMs()));
+    await this.repository.assignProcess(nodeIds, processId, clock.getDate());
     eventBus.publishMessage(nodesConnectedChannel, { processId, nodeIds });
   }
 
@@ -93,7 +93,7 @@ export class PresenceService {
     await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
       await nodeTransaction.lockNodes(update.nodeIds);
       const repository = new PresenceRepository(nodeTransaction.transaction);
-      const transitions = await repository.updatePresence(update, new Date(clock.getTimeMs()));
+      const transitions = await repository.updatePresence(update, clock.getDate());
       for (const { nodeId, ownershipId, isOnline } of transitions) {
         nodeTransaction.markNodesChanged([nodeId]);
         if (ownershipId === null) continue;

@@ -32,7 +32,7 @@ export class AccessTokenCodec {
   signToken({ userId, sessionId }: Principal): Promise<string> {
     return new SignJWT({ sub: userId, sid: sessionId })
       .setProtectedHeader({ alg: ALGORITHM })
-      .setIssuedAt(new Date(this.clock.getTimeMs()))
+      .setIssuedAt(this.clock.getDate())
       .setExpirationTime(new Date(this.clock.getTimeMs() + ACCESS_TOKEN_LIFETIME_MS))
       .sign(this.key);
   }
@@ -42,7 +42,7 @@ export class AccessTokenCodec {
       const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(
         accessToken,
         this.key,
-        { algorithms: [ALGORITHM], currentDate: new Date(this.clock.getTimeMs()) },
+        { algorithms: [ALGORITHM], currentDate: this.clock.getDate() },
       );
       const principal = { userId: payload.sub, sessionId: payload.sid };
       return { principal, expiresAtMs: payload.exp * 1000 };

@@ -69,7 +69,7 @@ export class ShareDecisionService {
     if (request.status === 'pending') {
       // Nodes are locked before requests. A request can only lose nodes between the two reads.
       await nodeTransaction.lockNodes(request.nodes.map(({ id }) => id));
-      const currentTime = new Date(this.dependencies.clock.getTimeMs());
+      const currentTime = this.dependencies.clock.getDate();
       const openRequest = await repository.lockOpenRequest(requestId, currentTime);
       if (openRequest !== undefined) return openRequest;
     }

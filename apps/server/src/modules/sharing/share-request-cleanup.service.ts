@@ -32,7 +32,7 @@ export class ShareRequestCleanupService {
 
   /** Updates open screens. Reads and decisions check `expiresAt` themselves. */
   closeExpiredRequests(): Promise<void> {
-    const currentTime = new Date(this.dependencies.clock.getTimeMs());
+    const currentTime = this.dependencies.clock.getDate();
     return this.closeRequests('expired', (repository) =>
       repository.lockExpiredRequests(currentTime),
     );

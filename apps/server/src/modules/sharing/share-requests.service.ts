@@ -140,7 +140,7 @@ export class ShareRequestService {
   }
 
   async listPendingRequests(userId: string): Promise<PendingShareRequests> {
-    const currentTime = new Date(this.dependencies.clock.getTimeMs());
+    const currentTime = this.dependencies.clock.getDate();
     const [incoming, outgoing] = await Promise.all([
       this.repository.listOpenRequests({ toUserId: userId }, currentTime),
       this.repository.listOpenRequests({ fromUserId: userId }, currentTime),
@@ -162,7 +162,7 @@ export class ShareRequestService {
     }
     const openRequests = await new ShareRequestRepository(transaction).listOpenRequests(
       { fromUserId, toUserId },
-      new Date(clock.getTimeMs()),
+      clock.getDate(),
     );
     const requestedNodeIds = openRequests.flatMap(({ nodes }) => nodes.map(({ id }) => id));
     refuseConflictingNodes(request, requestedNodeIds, 'share_request_pending');

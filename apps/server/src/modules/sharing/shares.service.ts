@@ -73,7 +73,7 @@ export class ShareService {
 
   /** Records the expiry in the activity. Access has already ended at `accessExpiresAt`. */
   removeExpiredShares(): Promise<void> {
-    const expiredAt = new Date(this.dependencies.clock.getTimeMs());
+    const expiredAt = this.dependencies.clock.getDate();
     return this.removeMatchingShares({ expiredAt }, { type: 'share.expired', actorUserId: null });
   }
 

@@ -43,7 +43,7 @@ export class UserService {
   /** Returns undefined if `email` is already registered. */
   async createUser(email: string, password: string): Promise<UserCredentials | undefined> {
     const passwordHash = await hashPassword(password);
-    const createdAt = new Date(this.clock.getTimeMs());
+    const createdAt = this.clock.getDate();
     return this.userRepository.insertUser({ email, passwordHash, createdAt });
   }
 

@@ -11,6 +11,7 @@ import {
 } from '@sdc/contracts';
 import type { DeviceConfig, ParamConfig } from '../nodes/node-config';
 import {
+  getEntryAction,
   getRequiredActions,
   isAutomationService,
   listActionTargets,
@@ -98,8 +99,7 @@ function applyOperation(write: AutomationWrite, entries: EntriesById, operation:
 }
 
 function listActionParamKeys({ config }: WriteContext, entry: unknown): number[] {
-  const action = isJsonObject(entry) && isJsonObject(entry.action) ? entry.action : {};
-  return Object.entries(action).flatMap(([deviceName, values]) =>
+  return Object.entries(getEntryAction(entry)).flatMap(([deviceName, values]) =>
     Object.keys(values ?? {}).flatMap(
       (paramName) => config.devices.get(deviceName)?.params.get(paramName)?.key ?? [],
     ),

@@ -1,5 +1,5 @@
 import type { ParamValue } from '@sdc/contracts';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Pool } from 'pg';
 import type { Database, Tables } from '../../database/database';
 import type { RequestedWrite, SettledWrite } from './write-channels';
@@ -61,7 +61,7 @@ export class WriteRepository {
     const rows = await this.database
       .updateTable('paramWrites')
       .set({ status })
-      .where((builder) => builder('id', '=', builder.fn.any(builder.val(ids))))
+      .where('id', '=', sql<string>`any(${ids})`)
       .where('status', 'not in', ['applied', 'rejected'])
       .returningAll()
       .execute();

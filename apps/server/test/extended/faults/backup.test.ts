@@ -10,7 +10,7 @@ import { shareNodes } from '../../support/sharing-fixtures';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
 import { generateSchemaName, TEST_DATABASE_URL } from '../../support/test-database';
 import { createTestNode } from '../../support/test-node';
-import { createHousehold, expectWriteRoundTrip } from './fault-fixtures';
+import { createTenant, expectWriteRoundTrip } from './fault-fixtures';
 
 const MANUAL_PATH = join(import.meta.dirname, '../../../../../docs/operations.md');
 const bundle = useServerBundle();
@@ -39,7 +39,7 @@ it('serves the same users and nodes from a backup that was taken while it ran', 
     await createEmptyDatabase(),
   ];
   const server = await startServerProcess(bundle, { DATABASE_URL, DATABASE_SCHEMA: 'public' });
-  const { owner, ownerApi, node } = await createHousehold(server);
+  const { owner, ownerApi, node } = await createTenant(server);
   const guest = await server.createUser();
   await shareNodes(owner, guest, [node.nodeId]);
   await ownerApi.updateNode({ name: 'Porch', room: 'Outside' });

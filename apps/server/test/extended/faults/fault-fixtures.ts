@@ -9,7 +9,7 @@ export const MAX_MEMORY_MIB = 256;
 /** Covers the server's own timeouts and periodic tasks, which run in real time here. */
 export const RECOVERY_POLL_OPTIONS = { timeout: 45_000, interval: 200 };
 
-export type Household = Awaited<ReturnType<typeof createHousehold>>;
+export type Tenant = Awaited<ReturnType<typeof createTenant>>;
 
 let writeCount = 0;
 
@@ -18,7 +18,7 @@ export function runInParallel<Result>(count: number, runTask: (index: number) =>
 }
 
 /** Creates a user who owns one online node. */
-export async function createHousehold(server: ServerProcess, nodeOptions = {}) {
+export async function createTenant(server: ServerProcess, nodeOptions = {}) {
   const owner = await server.createUser();
   const node = await createTestNode(server, owner, nodeOptions);
   return { owner, node, ownerApi: createNodeApi(owner, node.nodeId) };
@@ -27,7 +27,7 @@ export async function createHousehold(server: ServerProcess, nodeOptions = {}) {
 /** Checks the whole path through `server`: request, delivery to the node, commit and event. */
 export async function expectWriteRoundTrip(
   server: ServerProcess,
-  { owner, node }: Pick<Household, 'owner' | 'node'>,
+  { owner, node }: Pick<Tenant, 'owner' | 'node'>,
 ) {
   const events = await connectEventClient(server, owner);
   const nodeApi = createNodeApi(server.bindUser(owner), node.nodeId);
@@ -47,7 +47,7 @@ export async function listOnlineNodeIds(user) {
   return new Set(nodes.filter(({ online }) => online).map(({ id }) => id));
 }
 
-export async function listActivityTypes(nodeApi: Household['ownerApi']) {
+export async function listActivityTypes(nodeApi: Tenant['ownerApi']) {
   return (await nodeApi.listActivity()).map(({ detail }) => detail.type);
 }
 

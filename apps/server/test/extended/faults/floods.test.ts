@@ -6,7 +6,7 @@ import { buildParam, LIGHT_CONFIG } from '../../support/node-configs';
 import { useServerBundle } from '../../support/server-bundle';
 import { startServerProcess } from '../../support/server-process';
 import {
-  createHousehold,
+  createTenant,
   expectWriteRoundTrip,
   MAX_MEMORY_MIB,
   runInParallel,
@@ -53,17 +53,17 @@ const PACKET_BUILDERS = {
   pings: () => ({ cmd: 'pingreq' }),
 };
 
-async function startServerWithHouseholds() {
+async function startServerWithTenants() {
   const server = await startServerProcess(bundle);
-  const household = await createHousehold(server, { config: CONFIG });
-  return { server, household, otherHousehold: await createHousehold(server) };
+  const tenant = await createTenant(server, { config: CONFIG });
+  return { server, tenant, otherTenant: await createTenant(server) };
 }
 
 it.each(Object.entries(PACKET_BUILDERS))(
   'serves other users while a node floods %s and reads nothing',
   async (_name, buildPacket) => {
-    const { server, household, otherHousehold } = await startServerWithHouseholds();
-    const { node } = household;
+    const { server, tenant, otherTenant } = await startServerWithTenants();
+    const { node } = tenant;
     const packets = [true, false].map((isOn) => generate(buildPacket(`node/${node.nodeId}`, isOn)));
 
     const peakMemoryMib = await server.measurePeakMemoryMib(async () => {
@@ -71,7 +71,7 @@ it.each(Object.entries(PACKET_BUILDERS))(
       const floodSignal = AbortSignal.timeout(FLOOD_DURATION_MS);
       while (!floodSignal.aborted) {
         await waitForTimeout(ROUND_TRIP_INTERVAL_MS);
-        await expectWriteRoundTrip(server, otherHousehold);
+        await expectWriteRoundTrip(server, otherTenant);
       }
       await node.disconnect();
       await flood;
@@ -79,13 +79,13 @@ it.each(Object.entries(PACKET_BUILDERS))(
 
     expect(peakMemoryMib).toBeLessThan(MAX_MEMORY_MIB);
     await node.connect();
-    await expectWriteRoundTrip(server, household);
+    await expectWriteRoundTrip(server, tenant);
   },
 );
 
 it('closes a WebSocket that stops reading, and sends another one every event', async () => {
-  const { server, household, otherHousehold } = await startServerWithHouseholds();
-  const { owner, node } = household;
+  const { server, tenant, otherTenant } = await startServerWithTenants();
+  const { owner, node } = tenant;
   const [stalledClient, client] = await runInParallel(2, () => connectEventClient(server, owner));
   stalledClient.webSocket.pause();
   let reportCount = 0;
@@ -103,6 +103,6 @@ it('closes a WebSocket that stops reading, and sends another one every event', a
   expect(client.listEvents('params.reported')).toHaveLength(reportCount);
   stalledClient.webSocket.resume();
   expect(await stalledClient.closeCode).toBe(ABNORMAL_CLOSE_CODE);
-  await expectWriteRoundTrip(server, household);
-  await expectWriteRoundTrip(server, otherHousehold);
+  await expectWriteRoundTrip(server, tenant);
+  await expectWriteRoundTrip(server, otherTenant);
 });

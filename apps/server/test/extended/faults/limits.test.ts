@@ -10,7 +10,7 @@ import { startServerProcess } from '../../support/server-process';
 import { getOutcome } from '../../support/sharing-fixtures';
 import { TEST_PASSWORD } from '../../support/test-clients';
 import {
-  createHousehold,
+  createTenant,
   expectWriteRoundTrip,
   MAX_MEMORY_MIB,
   runInParallel,
@@ -155,13 +155,13 @@ it.each(Object.entries(LIMIT_CHECKS))(
   'refuses %s within bounded memory',
   async (_name, checkLimit) => {
     const server = await startServerProcess(bundle);
-    const household = await createHousehold(server);
+    const tenant = await createTenant(server);
 
     const peakMemoryMib = await server.measurePeakMemoryMib(() =>
-      checkLimit({ server, ...household }),
+      checkLimit({ server, ...tenant }),
     );
 
     expect(peakMemoryMib).toBeLessThan(MAX_MEMORY_MIB);
-    await expectWriteRoundTrip(server, household);
+    await expectWriteRoundTrip(server, tenant);
   },
 );

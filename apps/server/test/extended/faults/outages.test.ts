@@ -10,7 +10,7 @@ import { TEST_DATABASE_URL } from '../../support/test-database';
 import { startTestMailbox } from '../../support/test-mailbox';
 import {
   countPendingWrites,
-  createHousehold,
+  createTenant,
   expectWriteRoundTrip,
   listActivityTypes,
   lockTable,
@@ -47,15 +47,15 @@ async function expectRefusals(server, { owner, node, ownerApi }) {
 
 it.each(['reset', 'drop'])('resumes after 30 s without PostgreSQL (%s)', async (mode) => {
   const { proxy, server } = await startServerBehindDatabaseProxy();
-  const [idle, reporting, unplugged] = await runInParallel(3, () => createHousehold(server));
+  const [idle, reporting, disconnected] = await runInParallel(3, () => createTenant(server));
   const idleClient = idle.node.client;
-  unplugged.node.isEchoEnabled = false;
-  const unconfirmedWrite = await unplugged.ownerApi.writeValue('Power', true);
+  disconnected.node.isEchoEnabled = false;
+  const unconfirmedWrite = await disconnected.ownerApi.writeValue('Power', true);
 
   proxy.setMode(mode);
   const outageSignal = AbortSignal.timeout(OUTAGE_DURATION_MS);
   const peakMemoryMib = await server.measurePeakMemoryMib(async () => {
-    await unplugged.node.disconnect();
+    await disconnected.node.disconnect();
     await expect(reporting.node.reportValues({ Light: { Fade: 1 } })).rejects.toThrow('closed');
     while (!outageSignal.aborted) {
       await expectRefusals(server, reporting);
@@ -66,10 +66,10 @@ it.each(['reset', 'drop'])('resumes after 30 s without PostgreSQL (%s)', async (
 
   expect(peakMemoryMib).toBeLessThan(MAX_MEMORY_MIB);
   await expect
-    .poll(unplugged.ownerApi.getNode, RECOVERY_POLL_OPTIONS)
+    .poll(disconnected.ownerApi.getNode, RECOVERY_POLL_OPTIONS)
     .toMatchObject({ online: false });
   await expect.poll(() => countPendingWrites(server), RECOVERY_POLL_OPTIONS).toBe(0);
-  expect(await unplugged.ownerApi.getWriteStatus(unconfirmedWrite)).toBe('rejected');
+  expect(await disconnected.ownerApi.getWriteStatus(unconfirmedWrite)).toBe('rejected');
   await reporting.node.connect();
   await expectWriteRoundTrip(server, reporting);
   expect(reporting.node.receivedWrites).toHaveLength(1);
@@ -80,9 +80,9 @@ it.each(['reset', 'drop'])('resumes after 30 s without PostgreSQL (%s)', async (
 
 it('is not blocked by the locks of a transaction that a network partition left open', async () => {
   const { proxy, server } = await startServerBehindDatabaseProxy();
-  const [household, otherHousehold] = await runInParallel(2, () => createHousehold(server));
+  const [tenant, otherTenant] = await runInParallel(2, () => createTenant(server));
   const tableLock = await lockTable(server, 'ownerships');
-  const renaming = getOutcome(household.ownerApi.updateNode({ name: 'Porch' }));
+  const renaming = getOutcome(tenant.ownerApi.updateNode({ name: 'Porch' }));
   await tableLock.waitForBlockedStatement();
 
   proxy.setMode('drop');
@@ -90,9 +90,9 @@ it('is not blocked by the locks of a transaction that a network partition left o
   expect(await renaming).toBe('service_unavailable');
   proxy.setMode('forward');
 
-  await household.node.reportValues({ Light: { Power: true } });
-  await expectWriteRoundTrip(server, otherHousehold);
-  expect((await household.ownerApi.getNode()).name).not.toBe('Porch');
+  await tenant.node.reportValues({ Light: { Power: true } });
+  await expectWriteRoundTrip(server, otherTenant);
+  expect((await tenant.ownerApi.getNode()).name).not.toBe('Porch');
 });
 
 it.each(['reset', 'drop'])(
@@ -104,9 +104,9 @@ it.each(['reset', 'drop'])(
     onTestFinished(proxy.stop);
     const server = await startServerProcess(bundle, { SMTP_URL: proxy.url });
     server.mailbox.takeCode = mailbox.takeCode;
-    const household = await createHousehold(server);
-    const events = await connectEventClient(server, household.owner);
-    const { email } = household.owner;
+    const tenant = await createTenant(server);
+    const events = await connectEventClient(server, tenant.owner);
+    const { email } = tenant.owner;
 
     proxy.setMode(mode);
     // More requests than database connections, so a request that held one would block the others.
@@ -116,8 +116,8 @@ it.each(['reset', 'drop'])(
     });
     const resetRequest = getOutcome(server.api.requestPasswordReset({ body: { email } }));
     await expectWriteRoundTrip(server, {
-      ...household,
-      owner: await server.signIn(household.owner),
+      ...tenant,
+      owner: await server.signIn(tenant.owner),
     });
     expect(new Set([...(await signUps), await resetRequest])).toEqual(new Set(['mail_not_sent']));
     await events.exchangePing();

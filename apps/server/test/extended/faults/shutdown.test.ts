@@ -4,7 +4,7 @@ import { useServerBundle } from '../../support/server-bundle';
 import { startServerProcess } from '../../support/server-process';
 import { startTcpProxy } from '../../support/tcp-proxy';
 import { TEST_DATABASE_URL } from '../../support/test-database';
-import { countPendingWrites, createHousehold, lockTable } from './fault-fixtures';
+import { countPendingWrites, createTenant, lockTable } from './fault-fixtures';
 import { METER_OPTIONS, startReportLoad } from './meter-load';
 
 const GOING_AWAY_CLOSE_CODE = 1001;
@@ -12,7 +12,7 @@ const bundle = useServerBundle();
 
 it.each(['SIGTERM', 'SIGINT'])('completes its work and exits with 0 on %s', async (signal) => {
   const server = await startServerProcess(bundle);
-  const { owner, ownerApi, node } = await createHousehold(server, METER_OPTIONS);
+  const { owner, ownerApi, node } = await createTenant(server, METER_OPTIONS);
   const events = await connectEventClient(server, owner);
   const { acknowledgedCounts, completion } = startReportLoad(node);
   await expect.poll(() => acknowledgedCounts).not.toEqual([]);
@@ -45,7 +45,7 @@ it.each([
   const proxy = await startTcpProxy(TEST_DATABASE_URL);
   const server = await startServerProcess(bundle, { DATABASE_URL: proxy.url });
   onTestFinished(proxy.stop);
-  await createHousehold(server);
+  await createTenant(server);
 
   proxy.setMode(mode);
 

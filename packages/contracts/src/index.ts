@@ -12,6 +12,7 @@ export * from './api/fields';
 export * from './api/history';
 export * from './api/nodes';
 export * from './api/notifications';
+export * from './api/params';
 export * from './api/server-info';
 export * from './api/sharing';
 export * from './api/writes';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
 import { idSchema, nodePathSchema, timestampSchema } from './fields';
-import { paramValueSchema, shareTermsSchema } from './nodes';
+import { shareTermsSchema } from './nodes';
+import { paramValueSchema } from './params';
 
 const activityDetailSchema = z.discriminatedUnion('type', [
   z.object({

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { activityEntrySchema } from './activity';
 import { idSchema, timestampSchema } from './fields';
-import { nodeSchema, paramValuesSchema } from './nodes';
+import { nodeSchema } from './nodes';
 import { notificationSchema } from './notifications';
+import { paramValuesSchema } from './params';
 import { pendingShareRequestsSchema, shareRequestSchema } from './sharing';
 import { paramWriteSchema } from './writes';
 

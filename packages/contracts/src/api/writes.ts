@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
 import { idSchema, nodePathSchema, timestampSchema } from './fields';
-import { paramValueSchema } from './nodes';
+import { paramValueSchema } from './params';
 
 /** A write that the node has not confirmed within this time is rejected. */
 export const PARAM_WRITE_TIMEOUT_MS = 10_000;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { paramValuesSchema } from '../api/nodes';
+import { paramValuesSchema } from '../api/params';
 
 // Entries of the firmware's schedule and scene services. The field names are the firmware's.
 

@@ -1,4 +1,4 @@
-import { isJsonObject, type Bounds, type Param, type ParamValue } from '../api/nodes';
+import { isJsonObject, type Bounds, type Param, type ParamValue } from '../api/params';
 
 const MAX_PARAM_VALUE_BYTES = 4096;
 const MIN_INT32 = -(2 ** 31);

@@ -3,12 +3,17 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { AppState } from 'react-native';
 import { createFileService } from '../../src/services/files/create-file-service';
 import { decodeText } from '../../src/services/files/decode-text';
-import { exportCsvFile, openPickedFile } from '../../src/services/files/file-access';
+import {
+  deletePickedCopy,
+  exportCsvFile,
+  openPickedFile,
+} from '../../src/services/files/file-access';
 import { observeLifecycle } from '../../src/services/platform/observe-lifecycle';
 import { fc } from '../support/fast-check';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('../../src/services/files/file-access', () => ({
+  deletePickedCopy: jest.fn(),
   exportCsvFile: jest.fn(),
   openPickedFile: jest.fn(),
 }));
@@ -79,12 +84,14 @@ describe('FileService', () => {
       { status: 'picked', file: { name: 'boards.csv', text: 'name,pop' } },
     ],
   ])(
-    'maps the assets %j with a limit of %d bytes to %j',
+    'maps the assets %j with a limit of %d bytes to %j and deletes their copies',
     async (assets, maxByteCount, expectedResult) => {
       const bytes = Uint8Array.from(Buffer.from('name,pop'));
+      deletePickedCopy.mockClear();
       getDocumentAsync.mockResolvedValue({ assets });
       openPickedFile.mockReturnValue({ size: bytes.length, arrayBuffer: async () => bytes.buffer });
       expect(await createFileService().pickTextFile({ maxByteCount })).toEqual(expectedResult);
+      expect(deletePickedCopy.mock.calls.flat()).toEqual(assets ?? []);
     },
   );
 

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { decodeText } from './decode-text';
-import { exportCsvFile, openPickedFile } from './file-access';
+import { deletePickedCopy, exportCsvFile, openPickedFile } from './file-access';
 import type { FileService } from './file-service';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this mark. */
@@ -15,12 +15,17 @@ export function createFileService(): FileService {
   return {
     async pickTextFile({ maxByteCount }) {
       // No type filter: file providers disagree on the media type of a CSV file.
-      const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+      const { assets } = await getDocumentAsync({ base64: false, copyToCacheDirectory: true });
+      const asset = assets?.[0];
       if (asset === undefined) return { status: 'cancelled' };
-      const file = openPickedFile(asset);
-      if (file.size > maxByteCount) return { status: 'tooLarge' };
-      const text = decodeText(new Uint8Array(await file.arrayBuffer()));
-      return { status: 'picked', file: { name: asset.name, text } };
+      try {
+        const file = openPickedFile(asset);
+        if (file.size > maxByteCount) return { status: 'tooLarge' };
+        const text = decodeText(new Uint8Array(await file.arrayBuffer()));
+        return { status: 'picked', file: { name: asset.name, text } };
+      } finally {
+        deletePickedCopy(asset);
+      }
     },
     saveCsvFile: ({ name, text }) =>
       exportCsvFile({

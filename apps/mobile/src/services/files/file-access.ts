@@ -7,6 +7,11 @@ export function openPickedFile({ uri }: DocumentPickerAsset): Pick<Blob, 'size' 
   return new File(uri);
 }
 
+/** The picker copies the file to the app's cache, where its device codes would outlast sign-out. */
+export function deletePickedCopy({ uri }: DocumentPickerAsset): void {
+  new File(uri).delete();
+}
+
 export async function exportCsvFile({ name, text }: TextFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });

@@ -9,6 +9,10 @@ export function openPickedFile({ name, file }: DocumentPickerAsset): Blob {
   return file;
 }
 
+export function deletePickedCopy({ uri }: DocumentPickerAsset): void {
+  URL.revokeObjectURL(uri);
+}
+
 export function exportCsvFile({ name, text }: TextFile): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));

@@ -56,3 +56,8 @@ export function toProvisioningError(
 export function hasErrorCode(error: unknown, ...codes: ProvisioningErrorCode[]): boolean {
   return error instanceof ProvisioningError && codes.includes(error.code);
 }
+
+/** Whether a different proof of possession could resolve the error. */
+export function isPopError(code: ProvisioningErrorCode | null): boolean {
+  return code === 'handshake_failed' || code === 'pop_required';
+}

@@ -14,7 +14,6 @@ export const TIMEOUTS_MS = {
   wifiApply: 60_000,
   association: 30_000,
   onlineConfirmation: 90_000,
-  nodeConfiguration: 5_000,
   nodeRemoval: 3_000,
 } as const;
 

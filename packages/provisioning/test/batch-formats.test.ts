@@ -66,6 +66,9 @@ describe('parseDeviceList', () => {
 
   it.each([
     [',1234,ble', 'missing_name'],
+    ['PROV_x,1.23E+71,ble', 'converted_pop'],
+    ['PROV_x,"1,2E+07",ble', 'converted_pop'],
+    ['PROV_x,1E+07,ble', 'converted_pop'],
     ['PROV_x,1234,zigbee', 'unknown_transport'],
     ['"PROV_x,1,ble\nPROV_y",2,ble', 'malformed_row'],
     ['PROV_x,12,34,ble', 'malformed_row'],

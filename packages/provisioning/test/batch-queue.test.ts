@@ -105,6 +105,33 @@ it('does not send a rejected password to the next device after a skip', async ()
   expect(devices[0].credentials).toBeNull();
 });
 
+it('asks for a verified password when two devices in a row reject it', async () => {
+  const changedRouter = { routerPassword: 'changed password' };
+  const { queue, getResults } = createBatch([
+    {},
+    changedRouter,
+    {},
+    ...Array(3).fill(changedRouter),
+  ]);
+  await advanceClock(120_000);
+  const rejection = 'wifi_authentication_failed';
+  expect(getResults()).toEqual(['online', rejection, 'online', rejection, 'running', 'queued']);
+
+  queue.submitCredentials(buildCredentials({ password: changedRouter.routerPassword }));
+  queue.retryFailedRows();
+  await advanceClock(60_000);
+  expect(getResults()).toEqual(Array(6).fill('online'));
+});
+
+it('joins a hotspot only when no other device needs the server', async () => {
+  const hotspot = { transport: 'softap' };
+  const { getResults } = createBatch([{}, hotspot, hotspot, {}]);
+  await advanceClock(20_000);
+  expect(getResults()).toEqual(['online', 'running', 'queued', 'running']);
+  await advanceClock(30_000);
+  expect(getResults()).toEqual(Array(4).fill('online'));
+});
+
 it("offers the first device's networks if none was chosen", async () => {
   const { queue, devices } = createBatch([{ ssids: [] }, {}], { credentials: null });
   await advanceClock(0);
@@ -143,6 +170,19 @@ it('fails only the row that lacks a code, and retries it with one', async () => 
   queue.retryRow('PROV_A', POP);
   await advanceClock(FLOW_MS);
   expect(getResults()).toEqual(['online', 'online']);
+});
+
+it('retries a row whose code was refused when it is added with another code', async () => {
+  const { queue, devices, getResults } = createBatch([]);
+  devices.push(new FakeDevice());
+  const mistypedTarget = { ...devices[0].target, pop: 'mistyped' };
+  queue.addTarget(mistypedTarget);
+  await advanceClock(FLOW_MS);
+  expect(queue.addTarget(mistypedTarget)).toBe('duplicate');
+  expect(queue.addTarget(devices[0].target)).toBe('added');
+  await advanceClock(FLOW_MS);
+  expect(queue.addTarget(mistypedTarget)).toBe('duplicate');
+  expect(getResults()).toEqual(['online']);
 });
 
 it('restarts a row that cannot continue from its failed step', async () => {

@@ -207,14 +207,26 @@ describe('confirming', () => {
     ]);
   });
 
-  it.each([
-    ['rejects', () => Promise.reject(new Error('Write was rejected'))],
-    ['hangs', () => new Promise(() => {})],
-  ])('succeeds if configureNode %s', async (_title, configureNode) => {
-    const flow = createFlow();
-    flow.environment.dependencies.configureNode.mockImplementation(configureNode);
-    await flow.provisionDevice(FLOW_MS + 5_000);
+  it('configures the node after an outage that outlasts the confirmation', async () => {
+    const flow = createFlow({ associationMethod: 'challenge' });
+    flow.environment.backend.getNode.mockReturnValueOnce(new Promise(() => {}));
+    await flow.provisionDevice(RADIO_PHASE_MS + 90_000);
     expect(flow.getSession().state).toBe('done');
+    expect(flow.environment.dependencies.configureNode).toHaveBeenCalledOnce();
+  });
+
+  it.each([
+    ['server_unreachable', { state: 'done', error: null }],
+    ['forbidden', { state: 'failed', error: 'server_rejected' }],
+  ])('does not finish without the name and room after %s', async (code, expectedSession) => {
+    const flow = createFlow();
+    const { configureNode } = flow.environment.dependencies;
+    configureNode.mockRejectedValueOnce(buildApiError(code));
+    await flow.provisionDevice();
+    expect(flow.getSession()).toMatchObject(expectedSession);
+    await flow.retryStep();
+    expect(flow.getSession().state).toBe('done');
+    expect(configureNode).toHaveBeenCalledTimes(2);
   });
 });
 

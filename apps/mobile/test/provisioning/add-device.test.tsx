@@ -1,8 +1,11 @@
 import { buildLightNode } from '@sdc/dev/fakes/node-builders';
-import { MAX_BATCH_ROW_COUNT, TIMEOUTS_MS } from '@sdc/provisioning';
+import { MAX_BATCH_ROW_COUNT, ProvisioningError, TIMEOUTS_MS } from '@sdc/provisioning';
 import { act, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 import { NetworkChooser, useNetworkForm } from '../../src/features/provisioning';
 import { advanceTimers } from '../support/advance-timers';
+import { measureLists } from '../support/measure-lists';
 import { renderWithServices } from '../support/render-with-services';
 import { fillFields, pressButton, pressControl } from '../support/user-actions';
 import {
@@ -13,6 +16,8 @@ import {
   renderAddDevice,
   scanCode,
 } from './render-add-device';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 function getLastNetwork(services) {
   return services.wifiCredentialStore.state.getState().lastNetwork;
@@ -175,6 +180,38 @@ describe('Add several', () => {
     await pressButton('Connect next');
     await advanceTimers(FLOW_MS);
     expect(screen.getByText('Choose a network')).toBeOnTheScreen();
+  });
+
+  it('shows a refused code for correction, and asks before it discards the failed row', async () => {
+    const { services } = await renderImportDialog();
+    const refusal = new ProvisioningError('handshake_failed', 'Refused');
+    jest.spyOn(services.deviceConnector, 'openSession').mockRejectedValue(refusal);
+    await importList('name,pop\nPROV_1,123456');
+    await advanceTimers(FLOW_MS);
+    await pressButton('Close');
+    expect(screen.getByText(/1 device isn't finished/)).toBeOnTheScreen();
+
+    await pressButton('Keep going');
+    await measureLists();
+    await pressButton('Details of PROV_1');
+    expect(screen.getByLabelText('Proof-of-possession code')).toHaveDisplayValue('123456');
+  });
+
+  it('says how to continue if the server is unreachable after a hotspot', async () => {
+    const { account } = await renderImportDialog();
+    await importList('NP:PROV_1|a|s');
+    await advanceTimers(FLOW_MS);
+    act(() => account.setServerReachable(false));
+    await joinHomeNetwork();
+    expect(screen.getByText(/switch back to your own Wi-Fi/)).toBeOnTheScreen();
+  });
+
+  it('requests a new wake lock when the app becomes visible again', async () => {
+    AppState.addEventListener.mockClear();
+    await renderImportDialog();
+    const [initialTag] = useKeepAwake.mock.lastCall;
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+    expect(useKeepAwake.mock.lastCall[0]).not.toBe(initialTag);
   });
 
   it('starts the first device only after the permission prompt is answered', async () => {

@@ -39,6 +39,8 @@ export class BatchQueue {
   /** The row that started last; no other row can hold the radio or wait at a prompt. */
   private activeRow: BatchRow | null = null;
   private credentials: WifiCredentials | null;
+  /** Whether a device has rejected the password and none has joined the network since. */
+  private wasPasswordRejected = false;
   private sequenceNumber = 0;
   private claimAnswer: 'confirmed' | 'declined' | null = null;
   private pauseCount = 0;
@@ -58,9 +60,17 @@ export class BatchQueue {
     return () => this.listeners.delete(listener);
   };
 
-  /** Nothing tells a repeated read from a second device of that name, except `isAnotherDevice`. */
+  /**
+   * Nothing tells a repeated read from a second device of that name, except `isAnotherDevice`. A row
+   * that failed because of its proof of possession is queued again if `target` has another one.
+   */
   addTarget(target: ProvisioningTarget, { isAnotherDevice = false } = {}): AddTargetResult {
-    if (this.rowsByName.has(target.name) && !isAnotherDevice) return 'duplicate';
+    const existingRow = this.rowsByName.get(target.name);
+    if (existingRow !== undefined && !isAnotherDevice) {
+      if (!existingRow.isPopCorrection(target.pop)) return 'duplicate';
+      this.retryRow(target.name, target.pop);
+      return 'added';
+    }
     if (this.rowsByName.size >= MAX_BATCH_ROW_COUNT) return 'limit_reached';
     let name = target.name;
     for (let number = 2; this.rowsByName.has(name); number++) name = `${target.name} (${number})`;
@@ -89,7 +99,12 @@ export class BatchQueue {
     row.startAttempt(this.credentials);
   }
 
-  retryRow(deviceName: string, pop?: string): void {
+  /** Not part of the snapshot, whose rows are exported. */
+  getPop(deviceName: string): string | null {
+    return this.rowsByName.get(deviceName)?.target.pop ?? null;
+  }
+
+  retryRow(deviceName: string, pop?: string | null): void {
     if (this.claimAnswer === 'declined') this.claimAnswer = null;
     this.rowsByName.get(deviceName)?.enqueueRetry(pop);
     this.scheduleUpdate();
@@ -179,14 +194,23 @@ export class BatchQueue {
     return this.dependencies.connector.requiresUserGesture(row.target);
   }
 
+  /**
+   * A running device may still advertise, and would be mistaken for the next one of its name. It
+   * also needs the server, which consecutive hotspots would block until its association expires.
+   */
+  private canOverlap({ name, transport }: ProvisioningTarget, runningTarget: ProvisioningTarget) {
+    return (
+      name !== runningTarget.name && !this.dependencies.connector.blocksServerAccess(transport)
+    );
+  }
+
   /** Returns the row that may start now. Rows that need no tap go first. */
   private findNextRow(): BatchRow | undefined {
     if (this.pauseCount > 0 || this.isRadioInUse()) return undefined;
     if (this.activeRow?.getStatus() === 'running' && !this.isNetworkVerified()) return undefined;
-    // A running device may still advertise, and would be mistaken for the next one of its name.
-    const runningNames = new Set(this.findRows('running').map(({ target }) => target.name));
-    const queuedRows = this.findRows('queued').filter(
-      ({ target }) => !runningNames.has(target.name),
+    const runningRows = this.findRows('running');
+    const queuedRows = this.findRows('queued').filter((row) =>
+      runningRows.every((runningRow) => this.canOverlap(row.target, runningRow.target)),
     );
     return queuedRows.find((row) => !this.requiresGesture(row)) ?? queuedRows[0];
   }
@@ -199,10 +223,19 @@ export class BatchQueue {
       if (this.claimAnswer === 'declined') this.declineClaim();
     }
     if (prompt?.type === 'pop') this.dismissPrompt();
-    if (prompt?.type !== 'credentials') return;
-    if (prompt.errorCode !== null && this.isNetworkVerified()) this.dismissPrompt();
+    if (prompt?.type === 'credentials' && prompt.errorCode !== null) {
+      this.resolveWifiFailure(prompt.errorCode);
+    }
+  }
+
+  /** A weak signal also causes a rejection, so a verified password is asked for at the second. */
+  private resolveWifiFailure(errorCode: ProvisioningErrorCode): void {
+    const isRejection = errorCode === 'wifi_authentication_failed';
+    const isRepeatedRejection = isRejection && this.wasPasswordRejected;
+    this.wasPasswordRejected ||= isRejection;
+    if (this.isNetworkVerified() && !isRepeatedRejection) this.dismissPrompt();
     // A rejected password must not reach further devices, also if this one is skipped.
-    else if (prompt.errorCode === 'wifi_authentication_failed') this.credentials = null;
+    else if (isRejection) this.credentials = null;
   }
 
   /** Coalesces changes in a microtask, which also keeps updates from re-entering each other. */
@@ -211,6 +244,7 @@ export class BatchQueue {
     this.isUpdateScheduled = true;
     void Promise.resolve().then(() => {
       this.isUpdateScheduled = false;
+      if (this.activeRow?.hasJoinedWifi() === true) this.wasPasswordRejected = false;
       this.resolvePrompt();
       const nextRow = this.findNextRow();
       if (nextRow !== undefined && !this.requiresGesture(nextRow)) this.startNextRow();

@@ -8,7 +8,7 @@ import type {
 import { provisioningMachine, type ProvisioningActor } from '../machine/provisioning-machine';
 import { selectState } from '../machine/selectors';
 import type { WifiCredentials } from '../protocol/wifi-credentials';
-import type { ProvisioningErrorCode } from '../provisioning-error';
+import { isPopError, type ProvisioningErrorCode } from '../provisioning-error';
 
 /** `added` means associated, but not online when the confirmation timed out. */
 export type BatchRowStatus =
@@ -77,6 +77,15 @@ export class BatchRow {
       startedAtMs: this.startedAtMs,
       durationMs: this.durationMs,
     };
+  }
+
+  hasJoinedWifi(): boolean {
+    return this.actor.getSnapshot().context.isWifiConnected;
+  }
+
+  /** Whether the row failed because of its proof of possession and `pop` is a different one. */
+  isPopCorrection(pop: string | null): boolean {
+    return pop !== null && pop !== this.target.pop && isPopError(this.getSnapshot().errorCode);
   }
 
   /** Continues from the failed step where the machine allows it, otherwise from the beginning. */

@@ -29,7 +29,11 @@ const TRANSPORT_BY_KEYWORD = new Map<string, TransportType>([
   ['hotspot', 'softap'],
 ]);
 
-export type RowProblem = 'invalid_qr_code' | 'missing_name' | 'unknown_transport' | 'malformed_row';
+/** A spreadsheet saves the hexadecimal PoP `12345e67` as `1.23E+71`, which cannot be reversed. */
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?e\+\d+$/i;
+
+export type RowProblem =
+  'invalid_qr_code' | 'missing_name' | 'converted_pop' | 'unknown_transport' | 'malformed_row';
 
 export interface TableHeader {
   lineIndex: number;
@@ -78,6 +82,7 @@ export function parseTableRow(
   // Two stray quotes have joined several rows into one cell.
   if (`${getCell('name')}${getCell('pop')}`.includes('\n')) return 'malformed_row';
   if (getCell('name') === '') return 'missing_name';
+  if (SCIENTIFIC_NOTATION_PATTERN.test(getCell('pop'))) return 'converted_pop';
   const transport = TRANSPORT_BY_KEYWORD.get(normalizeKeyword(getCell('transport')));
   if (transport === undefined) return 'unknown_transport';
   return {

@@ -70,7 +70,7 @@ export const actors = {
   waitForServer: defineStep(({ backend, signal }) => backend.waitUntilReachable(signal)),
   waitForAssociation: defineAssociationStep(waitForAssociation),
   fetchNode: defineAssociationStep(fetchNode),
-  configureNode: defineStep(async ({ configureNode }, { node, nodeSettings }) => {
-    if (node !== null) await configureNode(node, nodeSettings);
-  }),
+  configureNode: defineStep(({ configureNode }, { node, nodeSettings }) =>
+    configureNode(requireValue(node, 'node'), nodeSettings),
+  ),
 };

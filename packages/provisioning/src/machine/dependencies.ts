@@ -63,7 +63,7 @@ export interface ProvisioningDependencies {
   associationStore: PendingAssociationStore;
   claimStore: ClaimStore;
   getRandomBytes: RandomBytesGenerator;
-  /** Sets time zone, name and room after association. A rejection does not fail the flow. */
+  /** Sets time zone, name and room after association. Repeated if the server is unreachable. */
   configureNode: (node: Node, settings: NodeSettings) => Promise<void>;
   trackEvent: (event: ProvisioningAnalyticsEvent) => void;
 }

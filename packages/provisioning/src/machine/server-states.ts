@@ -109,14 +109,22 @@ export const confirmingState = machineSetup.createStateConfig({
       },
       after: {
         onlineConfirmation: [
+          {
+            guard: ({ context }) => context.node === null,
+            target: '#associating.waitingForServer',
+          },
           { guard: 'isWifiConnected', target: 'configuringNode' },
           UNKNOWN_WIFI_RESULT_TRANSITION,
         ],
       },
     },
     configuringNode: {
-      invoke: { src: 'configureNode', input: selectContext, onDone: '#done', onError: '#done' },
-      after: { nodeConfiguration: '#done' },
+      invoke: {
+        src: 'configureNode',
+        input: selectContext,
+        onDone: '#done',
+        onError: SERVER_ERROR_TRANSITIONS,
+      },
     },
   },
 });

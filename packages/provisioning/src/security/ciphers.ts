@@ -15,7 +15,7 @@ export const PLAINTEXT_CIPHER: SessionCipher = {
   decrypt: (ciphertext) => ciphertext,
 };
 
-/** Security 1: one AES-256-CTR keystream serves both directions and continues mid-block. */
+/** Security 1: requests and responses consume the same AES-256-CTR keystream, without gaps. */
 export function createCtrCipher(key: Uint8Array, deviceRandom: Uint8Array): SessionCipher {
   let keystreamOffset = 0;
 

@@ -41,6 +41,7 @@ export class FakeDevice {
   isPowered = true;
   isNodeKnown = true;
   hasOtherOwner = false;
+  routerPassword = WIFI_PASSWORD;
   wifiJoinMs = WIFI_JOIN_MS;
   mqttConnectMs = MQTT_CONNECT_MS;
   ssids = [WIFI_SSID, 'Attic', 'Garage', 'Guests', 'Office', 'Porch'];
@@ -154,7 +155,7 @@ export class FakeDevice {
 
   finishWifiJoin() {
     const isFound = this.ssids.includes(Buffer.from(this.credentials.ssid).toString());
-    if (isFound && Buffer.from(this.credentials.passphrase).toString() === WIFI_PASSWORD) {
+    if (isFound && Buffer.from(this.credentials.passphrase).toString() === this.routerPassword) {
       this.wifiStatus = { stationState: StationState.CONNECTED };
       setTimeout(() => (this.isOnline = true), this.mqttConnectMs);
       return;

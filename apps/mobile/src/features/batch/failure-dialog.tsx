@@ -1,14 +1,13 @@
-import type { BatchQueue, ProvisioningErrorCode, TransportType } from '@sdc/provisioning';
+import {
+  isPopError,
+  type BatchQueue,
+  type ProvisioningErrorCode,
+  type TransportType,
+} from '@sdc/provisioning';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { Button, ButtonRow, Dialog, Notice, TextField } from '../../ui';
-import {
-  describeErrorCode,
-  isPopError,
-  parsePopInput,
-  PermissionGate,
-  POP_FIELD_PROPS,
-} from '../provisioning';
+import { describeErrorCode, parsePopInput, PermissionGate, POP_FIELD_PROPS } from '../provisioning';
 
 export interface RowFailure {
   deviceName: string;
@@ -24,10 +23,10 @@ interface FailureDialogProps {
 
 export function FailureDialog({ queue, failure, onClose }: FailureDialogProps) {
   const { deviceName, transport, errorCode } = failure;
-  const [popText, setPopText] = useState('');
+  const [editedPop, setEditedPop] = useState<string | null>(null);
 
   function retryRow() {
-    queue.retryRow(deviceName, parsePopInput(popText) ?? undefined);
+    queue.retryRow(deviceName, editedPop === null ? undefined : parsePopInput(editedPop));
     onClose();
   }
 
@@ -53,8 +52,8 @@ export function FailureDialog({ queue, failure, onClose }: FailureDialogProps) {
         <TextField
           {...POP_FIELD_PROPS}
           hint={errorCode === 'handshake_failed' ? t('batch.row.popHint') : undefined}
-          value={popText}
-          onChangeText={setPopText}
+          value={editedPop ?? queue.getPop(deviceName) ?? ''}
+          onChangeText={setEditedPop}
           onSubmitEditing={retryRow}
         />
       )}

@@ -1,7 +1,8 @@
 import type { BatchSettings } from '@sdc/provisioning';
 import { use, useState } from 'react';
 import { t } from '../../i18n';
-import { LeaveGuard, ScreenBannerContext } from '../../ui';
+import { useIsServerReachable } from '../../services';
+import { LeaveGuard, Notice, ScreenBannerContext } from '../../ui';
 import { ClaimDialog } from '../provisioning';
 import { DeviceSources } from './device-sources';
 import { FailureDialog, type RowFailure } from './failure-dialog';
@@ -20,7 +21,8 @@ export function RunningBatch({ settings }: { settings: BatchSettings }) {
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const banner = use(ScreenBannerContext);
   const isOnHotspot = rows.some((row) => row.status === 'running' && row.transport === 'softap');
-  const { unfinishedCount } = countRows(rows);
+  const isServerReachable = useIsServerReachable();
+  const { rowCount, addedCount } = countRows(rows);
   const closeDialog = () => setDialog(null);
 
   return (
@@ -38,6 +40,9 @@ export function RunningBatch({ settings }: { settings: BatchSettings }) {
             onSearch={() => setDialog({ type: 'search' })}
             onImport={() => setDialog({ type: 'import' })}
           />
+          {isOnHotspot && !isRadioInUse && !isServerReachable && (
+            <Notice message={t('provisioning.progress.leaveHotspot')} />
+          )}
         </QueueScreen>
       )}
       {dialog?.type === 'import' && <ImportDialog addTarget={addTarget} onClose={closeDialog} />}
@@ -57,9 +62,9 @@ export function RunningBatch({ settings }: { settings: BatchSettings }) {
         />
       )}
       <LeaveGuard
-        isActive={unfinishedCount > 0}
+        isActive={addedCount < rowCount}
         title={t('batch.leave.title')}
-        message={t('batch.leave.message', { count: unfinishedCount })}
+        message={t('batch.leave.message', { count: rowCount - addedCount })}
         confirmLabel={t('batch.leave.confirm')}
         cancelLabel={t('batch.leave.cancel')}
       />

@@ -1,18 +1,17 @@
 import { provisioningMachine, type ProvisioningTarget } from '@sdc/provisioning';
 import { useActorRef } from '@xstate/react';
-import { useKeepAwake } from 'expo-keep-awake';
 import { router, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AddDeviceFlowContext, type DeviceResult } from './flow-context';
 import { useProvisioningDependencies } from './use-provisioning-dependencies';
+import { useWakeLock } from './use-wake-lock';
 
 /** Owns the provisioning actor. Unmounting stops it, which disconnects the device. */
 export function AddDeviceLayout() {
   const actor = useActorRef(provisioningMachine, { input: useProvisioningDependencies() });
   const [target, setTarget] = useState<ProvisioningTarget | null>(null);
   const [resultByDeviceName, setResultByDeviceName] = useState(new Map<string, DeviceResult>());
-  // A browser may refuse the wake lock, and then has none to release.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useWakeLock();
 
   useEffect(() => {
     const subscription = actor.subscribe((snapshot) => {

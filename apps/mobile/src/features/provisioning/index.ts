@@ -5,7 +5,7 @@ export { DeviceSearch } from './manual/device-search';
 export { ManualScreen } from './manual/manual-screen';
 export { PermissionGate } from './permissions/permission-gate';
 export { requestAccessOnce } from './permissions/use-permission';
-export { isPopError, parsePopInput, POP_FIELD_PROPS } from './pop-input';
+export { parsePopInput, POP_FIELD_PROPS } from './pop-input';
 export { RoomField } from './room-field';
 export { DeviceScanner, type ScanFeedback } from './scan/device-scanner';
 export { ScanScreen } from './scan/scan-screen';

@@ -1,4 +1,3 @@
-import type { ProvisioningErrorCode } from '@sdc/provisioning';
 import { t } from '../../i18n';
 
 export const POP_FIELD_PROPS = {
@@ -12,9 +11,4 @@ export const POP_FIELD_PROPS = {
 /** Removes the spaces that pasting adds; null if nothing was entered. */
 export function parsePopInput(text: string): string | null {
   return text.trim() || null;
-}
-
-/** Whether a different proof of possession could resolve the error. */
-export function isPopError(code: ProvisioningErrorCode): boolean {
-  return code === 'handshake_failed' || code === 'pop_required';
 }

@@ -46,7 +46,7 @@ export const batch = {
     remove: 'Remove',
     removeDevice: 'Remove {{deviceName}}',
     details: 'Details of {{deviceName}}',
-    popHint: 'Leave it empty to try the same code again.',
+    popHint: 'Compare it with the label. A spreadsheet may have removed leading zeros.',
   },
   search: {
     title: 'Search nearby',
@@ -67,6 +67,8 @@ export const batch = {
     rowProblems: {
       invalid_qr_code: 'not a device provisioning code',
       missing_name: 'the name is missing',
+      converted_pop:
+        'a spreadsheet turned the code into a number. Format the column as text and enter it again',
       unknown_transport: 'the transport must be ble or softap',
       malformed_row: 'a quote or separator is out of place',
     },

@@ -1,4 +1,10 @@
-import type { ProvisioningError, ProvisioningSnapshot, TransportType } from '@sdc/provisioning';
+import {
+  isPopError,
+  selectProvisionSession,
+  type ProvisioningError,
+  type ProvisioningSnapshot,
+  type TransportType,
+} from '@sdc/provisioning';
 import { useState } from 'react';
 import { t } from '../../../i18n';
 import { Button, ButtonRow, TextField } from '../../../ui';
@@ -6,7 +12,7 @@ import { describeError } from '../error-description';
 import { useAddDeviceFlow } from '../flow-context';
 import { returnToDeviceChoice } from '../flow-navigation';
 import { PermissionGate } from '../permissions/permission-gate';
-import { isPopError, parsePopInput, POP_FIELD_PROPS } from '../pop-input';
+import { parsePopInput, POP_FIELD_PROPS } from '../pop-input';
 import { StepHeading } from '../step-heading';
 import { WizardScreen } from '../wizard-screen';
 import { ProgressRing } from './progress-ring';
@@ -21,7 +27,7 @@ interface FailureStepProps {
 
 export function FailureStep({ snapshot, error, transport }: FailureStepProps) {
   const { actor } = useAddDeviceFlow();
-  const { step, target } = snapshot.context;
+  const { step } = snapshot.context;
   const [editedPop, setEditedPop] = useState<string | null>(null);
   const canRetry = snapshot.can({ type: 'retry' });
 
@@ -48,7 +54,7 @@ export function FailureStep({ snapshot, error, transport }: FailureStepProps) {
       {isPopError(error.code) && (
         <TextField
           {...POP_FIELD_PROPS}
-          value={editedPop ?? target?.pop ?? ''}
+          value={editedPop ?? selectProvisionSession(snapshot)?.pop ?? ''}
           onChangeText={setEditedPop}
           onSubmitEditing={retryStep}
         />

@@ -9,7 +9,7 @@ const MAX_SCHEDULE_INFO_BYTES = 128;
 const MAX_SCENE_INFO_BYTES = 100;
 
 /** Firmware before 2.0.0 stores a string with its JSON escapes, so they count toward a limit. */
-function countStoredBytes(text: string): number {
+export function countStoredBytes(text: string): number {
   return new TextEncoder().encode(JSON.stringify(text).slice(1, -1)).length;
 }
 

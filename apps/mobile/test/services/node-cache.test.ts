@@ -1,3 +1,4 @@
+import { createFakeServices } from '@sdc/dev/fakes/fake-services';
 import { buildLightNode, buildSharedFields } from '@sdc/dev/fakes/node-builders';
 import { buildParam } from '@sdc/dev/fakes/param-builders';
 import { getTimestamp, HOUR_MS } from '@sdc/dev/fakes/relative-time';
@@ -10,6 +11,7 @@ import { NODES_PER_PAGE } from '../../src/services/cache/cache-format';
 import { MAX_CACHE_LENGTH, MAX_PAGE_LENGTH } from '../../src/services/cache/cache-writer';
 import { REPORT_SAVE_INTERVAL_MS } from '../../src/services/cache/node-cache';
 import { REMAINING_PAGES_DELAY_MS } from '../../src/services/cache/restore-cache';
+import { ACCESS_CHECK_INTERVAL_MS } from '../../src/services/nodes/access-expiry';
 import { selectParam } from '../../src/services/nodes/node-selectors';
 import {
   advanceTime,
@@ -117,6 +119,49 @@ it('omits a cached node whose share has ended', async () => {
   expect((await client.launchApp()).getNodeState()).toMatchObject({
     dataStatus: 'cached',
     directory: [],
+  });
+});
+
+describe('a share that ends while the app is open', () => {
+  function createFixture() {
+    const { services, account } = createFakeServices({
+      nodes: [
+        buildLightNode({
+          id: 'one-hour',
+          ...buildSharedFields({ accessExpiresAt: getTimestamp(1) }),
+        }),
+        buildLightNode({ id: 'owned' }),
+        buildLightNode({
+          id: 'two-hours',
+          ...buildSharedFields({ accessExpiresAt: getTimestamp(2) }),
+        }),
+      ],
+    });
+    const { getState } = services.nodeStore.state;
+    return { account, getState, listNodeIds: () => getState().directory.map(({ id }) => id) };
+  }
+
+  it('removes each node at its end time while the server is unreachable', async () => {
+    const { account, getState, listNodeIds } = createFixture();
+    account.setServerReachable(false);
+    jest.advanceTimersByTime(HOUR_MS - 1);
+    expect(listNodeIds()).toEqual(['one-hour', 'owned', 'two-hours']);
+    await advanceTime(1);
+    expect(listNodeIds()).toEqual(['owned', 'two-hours']);
+
+    // The clock advances without the timers, as on a sleeping phone.
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    await advanceTime(ACCESS_CHECK_INTERVAL_MS);
+    expect([...getState().nodesById.keys()]).toEqual(['owned']);
+    expect(getState().summary.deviceCount).toBe(1);
+  });
+
+  it('leaves the removal to the server until the connection is lost', async () => {
+    const { account, listNodeIds } = createFixture();
+    await advanceTime(HOUR_MS);
+    expect(listNodeIds()).toContain('one-hour');
+    account.setServerReachable(false);
+    expect(listNodeIds()).toEqual(['owned', 'two-hours']);
   });
 });
 

@@ -4,6 +4,7 @@ import { ignoreError } from '../ignore-error';
 import type { Subscribe } from '../observable';
 import type { LifecycleEvent } from '../platform/app-platform';
 import type { UserSession } from '../session/session-scope';
+import { startAccessExpiry } from './access-expiry';
 import { createEventProcessor, type EventProcessor } from './event-processor';
 import type { NodeStateStore } from './node-state';
 import type { NodeStore, WriteFailureEvent } from './node-store';
@@ -36,6 +37,7 @@ export function startNodeSynchronizer(
   const processor = createEventProcessor(store, userId);
   const tracker = createWriteTracker(api);
   const writer = createOptimisticWriter(store, tracker, onWriteFailure);
+  const stopAccessExpiry = startAccessExpiry(store);
   const refreshResolvers: (() => void)[] = [];
 
   function finishRefreshes() {
@@ -95,6 +97,7 @@ export function startNodeSynchronizer(
       api.getNode({ params: { nodeId } }).then(processor.applyNodeResponse, ignoreError),
     stop() {
       unsubscribeFromLifecycle();
+      stopAccessExpiry();
       stream.close();
       processor.stop();
       writer.cancelWrites();

@@ -1,4 +1,5 @@
 import type { Association } from '@sdc/contracts';
+import { hasNamePrefix } from '@sdc/mobile/src/services/device-connector/name-prefix';
 import type { Services } from '@sdc/mobile/src/services/services';
 import { ProvisioningError } from '@sdc/provisioning/provisioning-error';
 import type { FakeAccount } from './fake-account';
@@ -10,7 +11,7 @@ import { buildStandardServices } from './service-builders';
 
 export const FAKE_BOARD_NAMES = ['PROV_1a2b3c', 'PROV_4d5e6f', 'PROV_7a8b9c'];
 
-function refuseUnusedRequest(): Promise<never> {
+function rejectUnsupportedRequest(): Promise<never> {
   return Promise.reject(createApiError('forbidden', 'A demo device has no certificate'));
 }
 
@@ -32,9 +33,7 @@ export function createFakeProvisioning(
     deviceConnector: {
       searchDevices: (prefix) =>
         Promise.resolve(
-          FAKE_BOARD_NAMES.filter((name) =>
-            name.toLowerCase().startsWith(prefix.toLowerCase()),
-          ).map((name) => ({ name })),
+          FAKE_BOARD_NAMES.filter((name) => hasNamePrefix(name, prefix)).map((name) => ({ name })),
         ),
       openSession: ({ name, pop }) =>
         pop === null
@@ -44,15 +43,15 @@ export function createFakeProvisioning(
       blocksServerAccess: () => false,
     },
     provisioningBackend: {
-      getClaimReadiness: refuseUnusedRequest,
-      initiateClaim: refuseUnusedRequest,
-      verifyClaim: refuseUnusedRequest,
-      submitChallengeResponse: refuseUnusedRequest,
-      removeNode: refuseUnusedRequest,
+      getClaimReadiness: rejectUnsupportedRequest,
+      initiateClaim: rejectUnsupportedRequest,
+      verifyClaim: rejectUnsupportedRequest,
+      submitChallengeResponse: rejectUnsupportedRequest,
+      removeNode: rejectUnsupportedRequest,
       createAssociation: ({ body }) =>
         body.method === 'secret'
           ? runRequest(() => ({ id: body.nodeId, nodeId: body.nodeId, status: 'pending' }))
-          : refuseUnusedRequest(),
+          : rejectUnsupportedRequest(),
       getAssociation: ({ params }) => runRequest(() => confirmAssociation(params.id)),
       getNode: ({ params }) => runRequest(() => account.getNode(params.nodeId)),
       waitUntilReachable: () => account.waitUntilReachable(),

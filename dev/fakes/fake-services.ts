@@ -3,8 +3,10 @@ import { createNodeStateStore } from '@sdc/mobile/src/services/nodes/node-state'
 import { createEmitter } from '@sdc/mobile/src/services/observable';
 import { createFixedPermission } from '@sdc/mobile/src/services/permissions/fixed-permission';
 import type { LifecycleEvent } from '@sdc/mobile/src/services/platform/app-platform';
-import { createAssociationStore } from '@sdc/mobile/src/services/provisioning/association-store';
-import { createClaimStore } from '@sdc/mobile/src/services/provisioning/claim-store';
+import {
+  createAssociationStore,
+  createClaimStore,
+} from '@sdc/mobile/src/services/provisioning/node-record-stores';
 import { createSearchPrefixStore } from '@sdc/mobile/src/services/provisioning/search-prefix-store';
 import { createWifiCredentialStore } from '@sdc/mobile/src/services/provisioning/wifi-credential-store';
 import type { Services } from '@sdc/mobile/src/services/services';

@@ -1,8 +1,10 @@
 import { base64 } from '@scure/base';
+import { hasNamePrefix } from '@sdc/mobile/src/services/device-connector/name-prefix';
 import {
   ExclusiveRadio,
   type RadioOperation,
 } from '@sdc/mobile/src/services/device-connector/radio-operation';
+import { getRandomBytes } from '@sdc/mobile/src/services/random-bytes';
 import {
   getRequestTimeoutMs,
   openSecureSession,
@@ -11,12 +13,7 @@ import {
   type DeviceConnector,
   type ProvisioningTransport,
 } from '@sdc/provisioning';
-import { getRandomValues } from 'expo-crypto';
 import { SIMULATOR_PATH, type RadioResponses } from '../simulator/http/simulator-contract';
-
-function getRandomBytes(byteCount: number): Uint8Array {
-  return getRandomValues(new Uint8Array(byteCount));
-}
 
 /** A phone's radio, over HTTP: the simulator is at the same origin as the selected server. */
 export function createSimulatorConnector(getServerUrl: () => string | null): DeviceConnector {
@@ -63,9 +60,7 @@ export function createSimulatorConnector(getServerUrl: () => string | null): Dev
       const { deviceNames } = await operation.runAbortableTask(signal, () =>
         operation.runCall('search', () => callSimulator('search', {})),
       );
-      return deviceNames
-        .filter((name) => name.toLowerCase().startsWith(prefix.trim().toLowerCase()))
-        .map((name) => ({ name }));
+      return deviceNames.filter((name) => hasNamePrefix(name, prefix)).map((name) => ({ name }));
     },
 
     openSession(target, signal) {

@@ -43,7 +43,7 @@ export class FirmwareRuntime {
   /** Stops at once, without notice to the broker. */
   haltFirmware(): void {
     this.provisioning?.stopService();
-    this.cloudSession?.client.abandonConnection();
+    this.cloudSession?.client.detachSocket();
     this.cloudSession?.client.clearOutbox();
   }
 

@@ -97,7 +97,7 @@ export class SimulatedBoard implements SystemActions {
     this.isInternetAvailable = hasInternet;
     const client = this.runtime?.cloudSession?.client;
     if (hasInternet) client?.openConnection();
-    else client?.abandonConnection();
+    else client?.detachSocket();
   }
 
   /** Writes over the serial cable and resets. `{ credentials: undefined }` erases `fctry`. */

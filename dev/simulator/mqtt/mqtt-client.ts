@@ -36,7 +36,7 @@ export class MqttClient {
   }
 
   openConnection(): void {
-    this.abandonConnection();
+    this.detachSocket();
     const socket = this.options.openSocket();
     if (!socket) return;
     this.socket = socket;
@@ -48,7 +48,7 @@ export class MqttClient {
     socket.on('error', () => socket.destroy());
     socket.on('close', () => {
       if (this.socket !== socket) return;
-      this.abandonConnection();
+      this.detachSocket();
       this.reconnectTimer = setTimeout(() => this.openConnection(), this.options.reconnectDelayMs);
     });
     this.sendPacket({
@@ -62,7 +62,7 @@ export class MqttClient {
   }
 
   /** Stops sending and responding. The socket stays open, as it does when a board loses power. */
-  abandonConnection(): void {
+  detachSocket(): void {
     clearInterval(this.keepaliveTimer);
     clearTimeout(this.reconnectTimer);
     this.socket = undefined;
@@ -78,7 +78,7 @@ export class MqttClient {
       this.sendPacket({ cmd: 'disconnect' });
     }
     this.socket?.end();
-    this.abandonConnection();
+    this.detachSocket();
   }
 
   clearOutbox(): void {

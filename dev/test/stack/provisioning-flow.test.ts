@@ -27,7 +27,7 @@ function buildCredentials(password = HOME_NETWORK.password) {
 
 /** Starts the app's state machine over the dev entry's radio. */
 function startProvisioning(board, credentials) {
-  const doNothing = async () => undefined;
+  const ignoreCall = async () => undefined;
   const actor = createActor(provisioningMachine, {
     input: {
       userId: user.id,
@@ -35,12 +35,12 @@ function startProvisioning(board, credentials) {
       backend: {
         ...user.api,
         getClaimReadiness: async () => (await fetch(`${stack.url}/api/claims/readiness`)).json(),
-        waitUntilReachable: doNothing,
+        waitUntilReachable: ignoreCall,
       },
       associationStore: {
         listAssociations: async () => [],
-        saveAssociation: doNothing,
-        removeAssociation: doNothing,
+        saveAssociation: ignoreCall,
+        removeAssociation: ignoreCall,
       },
       claimStore: {
         listClaims: async () => [...storedClaims.values()],
@@ -48,8 +48,8 @@ function startProvisioning(board, credentials) {
         removeClaim: async (nodeId) => void storedClaims.delete(nodeId),
       },
       getRandomBytes: randomBytes,
-      configureNode: doNothing,
-      trackEvent: doNothing,
+      configureNode: ignoreCall,
+      trackEvent: ignoreCall,
     },
   }).start();
   actor.send({ type: 'start', target: parseQrPayload(board.qrPayload), credentials });

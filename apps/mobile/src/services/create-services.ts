@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { resumePendingAssociations } from '@sdc/provisioning';
-import { getRandomValues } from 'expo-crypto';
 import { createServerServices } from './create-server-services';
 import { createDeviceConnector } from './device-connector/create-device-connector';
 import { createFileService } from './files/create-file-service';
@@ -12,6 +11,7 @@ import { observeLifecycle } from './platform/observe-lifecycle';
 import { buildProvisioningDependencies } from './provisioning/provisioning-dependencies';
 import { createSearchPrefixStore } from './provisioning/search-prefix-store';
 import { createPushService } from './push/create-push-service';
+import { getRandomBytes } from './random-bytes';
 import type { Services } from './services';
 
 export function createServices(): Services {
@@ -30,8 +30,7 @@ export function createServices(): Services {
     pushService: createPushService(sessionScope, subscribeToLifecycle),
     fileService: createFileService(),
     searchPrefixStore: createSearchPrefixStore(AsyncStorage),
-    // expo-crypto's own getRandomBytes can fall back to Math.random in a development build.
-    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    getRandomBytes,
     deviceConnector: createDeviceConnector(),
     transportPermissions: createTransportPermissions(),
     cameraPermission: createCameraPermission(),

@@ -1,13 +1,8 @@
-import type { Device, Node, NodeAction, Param } from '@sdc/contracts';
+import type { Device, Node } from '@sdc/contracts';
 import { useStore } from 'zustand';
 import type { AuthState } from './auth/auth-service';
-import {
-  getParamKey,
-  isNodeActionAllowed,
-  selectDevice,
-  selectParam,
-} from './nodes/node-selectors';
-import type { DeviceAddress, NodeStoreState, ParamAddress, PendingWrite } from './nodes/node-store';
+import { selectDevice } from './nodes/node-selectors';
+import type { DeviceAddress, NodeStoreState } from './nodes/node-store';
 import type { ServerState } from './server/server-service';
 import { useServices } from './services';
 
@@ -33,23 +28,10 @@ export function useDevice(address: DeviceAddress): Device | undefined {
   return useNodeStore((state) => selectDevice(state, address));
 }
 
-export function useParam(address: ParamAddress): Param | undefined {
-  return useNodeStore((state) => selectParam(state, address));
-}
-
-export function usePendingWrite(address: ParamAddress): PendingWrite | undefined {
-  const paramKey = getParamKey(address);
-  return useNodeStore((state) => state.pendingWrites.get(paramKey));
-}
-
 export function useIsNodeOnline(nodeId: string): boolean {
   return useNodeStore((state) => state.nodesById.get(nodeId)?.online ?? false);
 }
 
 export function useIsServerReachable(): boolean {
   return useNodeStore((state) => state.isServerReachable);
-}
-
-export function useCanPerformNodeAction(nodeId: string, action: NodeAction): boolean {
-  return useNodeStore((state) => isNodeActionAllowed(state.nodesById.get(nodeId), action));
 }

@@ -3,14 +3,14 @@ export { QrScanner } from './camera/qr-scanner';
 export { Notice } from './feedback/notice';
 export { OrbitIllustration, Rings } from './feedback/orbit-illustration';
 export { ListSkeleton, Skeleton, SkeletonGroup } from './feedback/skeleton';
-export { EmptyState, ErrorState, IconIllustration } from './feedback/state-views';
+export { EmptyState, ErrorState } from './feedback/state-views';
 export { useAnnouncement } from './feedback/use-announcement';
 
 export { formatDate, formatDateTime, formatTime } from './formatting/date-time';
 export { formatDuration } from './formatting/duration';
 export { getErrorMessage } from './formatting/error-message';
 export { useTimeAgo, useTimeUntil } from './formatting/relative-time';
-export { matchesSearchQuery } from './formatting/search-query';
+export { describeOmittedMatches, matchesSearchQuery } from './formatting/search-query';
 
 export { Chip } from './inputs/chip';
 export { DateTimeField } from './inputs/date-time-field';
@@ -41,6 +41,7 @@ export { useColumnStyle } from './layout/use-column-style';
 export { ConfirmationDialog } from './overlays/confirmation-dialog';
 export { Dialog } from './overlays/dialog';
 export { LeaveGuard } from './overlays/leave-guard';
+export { ListDialog } from './overlays/list-dialog';
 export { OptionDialog } from './overlays/option-dialog';
 export { SnackbarProvider, useSnackbar } from './overlays/snackbar';
 

@@ -3,7 +3,7 @@ import { buildDevice, buildLightNode, buildNode } from '@sdc/dev/fakes/node-buil
 import {
   canReleaseNode,
   getNotificationHref,
-  selectAttentionCount,
+  selectBadgeCount,
 } from '../../src/features/notifications/notification-rules';
 
 const LIGHT_NODE = buildLightNode();
@@ -17,7 +17,7 @@ it('counts a request once while it is pending, and other notifications while the
     buildNotification({ type: 'node.offline', isRead: true }),
   ];
   const getCount = (incoming) =>
-    selectAttentionCount({ notifications, shareRequests: { incoming, outgoing: [] } });
+    selectBadgeCount({ notifications, shareRequests: { incoming, outgoing: [] } });
 
   expect(getCount([request])).toBe(2);
   expect(getCount([])).toBe(1);

@@ -2,23 +2,23 @@ import { createFakeServices } from '@sdc/dev/fakes/fake-services';
 import { buildDevice, buildNode, buildSharedFields } from '@sdc/dev/fakes/node-builders';
 import { act, renderHook } from '@testing-library/react-native';
 import {
+  isNodeActionAllowed,
   ServicesContext,
-  useCanPerformNodeAction,
   useDevice,
   useIsNodeOnline,
   useIsServerReachable,
   useNodeStore,
-  usePendingWrite,
 } from '../../src/services';
 
 function useTileState(deviceName) {
   const address = { nodeId: 'node-1', deviceName };
   return {
     device: useDevice(address),
-    pendingWrite: usePendingWrite({ ...address, param: 'Power' }),
     isNodeOnline: useIsNodeOnline(address.nodeId),
     isServerReachable: useIsServerReachable(),
-    canControl: useCanPerformNodeAction(address.nodeId, 'control'),
+    canControl: useNodeStore(({ nodesById }) =>
+      isNodeActionAllowed(nodesById.get(address.nodeId), 'control'),
+    ),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Node } from '@sdc/contracts';
 import { t } from '../../i18n';
-import { useCanPerformNodeAction } from '../../services';
+import { isNodeActionAllowed } from '../../services';
 import { Screen } from '../../ui';
 import { getNodeHref, NodeGuard } from '../node-routing';
 import { SnapshotGate } from '../snapshot';
@@ -16,18 +16,19 @@ export function ActivityScreen() {
   );
 }
 
-function NodeActivity({ node: { id, name } }: { node: Node }) {
-  const canSeeAll = useCanPerformNodeAction(id, 'manage');
+function NodeActivity({ node }: { node: Node }) {
+  const { id, name } = node;
+  const canManage = isNodeActionAllowed(node, 'manage');
   return (
     <Screen
       title={t('activity.title')}
-      subtitle={canSeeAll ? name : t('activity.ownActions', { name })}
+      subtitle={canManage ? name : t('activity.ownActions', { name })}
       parentHref={getNodeHref(id)}
       isScrollable={false}
     >
       <ActivityList
         nodeId={id}
-        emptyMessage={canSeeAll ? t('activity.empty.message') : t('activity.empty.secondary')}
+        emptyMessage={canManage ? t('activity.empty.message') : t('activity.empty.secondary')}
       />
     </Screen>
   );

@@ -2,11 +2,10 @@ import type { Node } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { selectDevice, useServices, type NodeStoreState } from '../../services';
-import { Button, matchesSearchQuery, Text } from '../../ui';
+import { Button, describeOmittedMatches, matchesSearchQuery, SearchField, Text } from '../../ui';
 import { DeviceActionCard } from './device-action-card';
 import { getDeviceKey, type DeviceAction } from './device-actions';
 import { DevicePickerDialog, type DevicePickerProps } from './device-picker-dialog';
-import { describeOmittedMatches, DeviceSearchField } from './device-search';
 import { findActionError } from './form-fields';
 
 /** A card holds all controls of its device, so the remaining ones are rendered only by a search. */
@@ -37,11 +36,13 @@ export function ActionEditor({ listNodes, ...pickerProps }: ActionEditorProps) {
   const shownActions = matches.filter(
     (action, index) => index < MAX_CARD_COUNT || action === invalidAction,
   );
-  const note = hasSearch ? describeOmittedMatches(matches.length, shownActions.length) : null;
+  const hint = hasSearch ? describeOmittedMatches(matches.length, shownActions.length) : null;
 
   return (
     <>
-      {hasSearch && <DeviceSearchField value={query} onChangeText={setQuery} />}
+      {hasSearch && (
+        <SearchField label={t('devices.search')} value={query} onChangeText={setQuery} />
+      )}
       {shownActions.map((action) => (
         <DeviceActionCard
           key={getDeviceKey(action)}
@@ -53,7 +54,7 @@ export function ActionEditor({ listNodes, ...pickerProps }: ActionEditorProps) {
           onRemove={() => onChange(value.filter((item) => item !== action))}
         />
       ))}
-      {note !== null && <Text color="onSurfaceVariant">{note}</Text>}
+      {hint !== null && <Text color="onSurfaceVariant">{hint}</Text>}
       <Button
         variant="tonal"
         icon="plus"

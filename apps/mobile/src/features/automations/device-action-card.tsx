@@ -2,11 +2,19 @@ import type { Param } from '@sdc/contracts';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { findByName, useDevice, useIsNodeOnline, useNodeStore } from '../../services';
-import { Card, Chip, IconButton, spacing, StatusBadge, Text, useDeviceAppearance } from '../../ui';
+import {
+  Card,
+  Chip,
+  DeviceDisc,
+  IconButton,
+  spacing,
+  StatusBadge,
+  Text,
+  useDeviceAppearance,
+} from '../../ui';
 import { listWritableParams, ParamControl } from '../controls';
 import { canWriteAutomations, type AutomationKind } from './automation-list';
 import { captureSetting, changeSetting, type DeviceAction, type Setting } from './device-actions';
-import { DeviceDisc } from './device-disc';
 
 interface DeviceActionCardProps {
   kind: AutomationKind;
@@ -68,7 +76,7 @@ export function DeviceActionCard({
   return (
     <Card role="group" aria-label={name}>
       <View style={styles.row}>
-        <DeviceDisc deviceType={device?.type ?? ''} />
+        <DeviceDisc deviceType={device?.type} />
         <View style={styles.texts}>
           <Text variant="titleMedium">{name}</Text>
           {Boolean(subtitle) && (

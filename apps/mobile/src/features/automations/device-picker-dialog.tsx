@@ -1,13 +1,17 @@
 import type { Device, Node } from '@sdc/contracts';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { Button, CheckboxRow, Dialog, matchesSearchQuery, spacing, Text } from '../../ui';
+import {
+  Button,
+  CheckboxRow,
+  describeOmittedMatches,
+  DeviceDisc,
+  ListDialog,
+  matchesSearchQuery,
+} from '../../ui';
 import { describeFailure, findStorageFailure } from './automation-failure';
 import type { EntryKey } from './automation-list';
 import { getDeviceKey, hasSettings, type DeviceAction } from './device-actions';
-import { DeviceDisc } from './device-disc';
-import { describeOmittedMatches, DeviceSearchField } from './device-search';
 
 const MAX_ROW_COUNT = 50;
 const MAX_ROW_COUNT_WITHOUT_SEARCH = 8;
@@ -57,7 +61,6 @@ export function DevicePickerDialog({
   const selectableMatches = matches.filter(({ failure }) => failure === null);
   const selectedKeys = new Set(value.map(getDeviceKey));
   const selectedCount = selectableMatches.filter(({ key }) => selectedKeys.has(key)).length;
-  const note = describeOmittedMatches(matches.length, MAX_ROW_COUNT);
 
   function changeSelection(changedChoices: typeof choices, isSelected: boolean) {
     const changedKeys = new Set(changedChoices.map(({ key }) => key));
@@ -70,47 +73,34 @@ export function DevicePickerDialog({
   }
 
   return (
-    <Dialog
+    <ListDialog
       title={t('automations.actions.chooseDevices')}
-      isPadded={false}
+      role="group"
+      searchLabel={choices.length > MAX_ROW_COUNT_WITHOUT_SEARCH ? t('devices.search') : null}
+      query={query}
+      onChangeQuery={setQuery}
+      hint={describeOmittedMatches(matches.length, MAX_ROW_COUNT)}
       onClose={onClose}
       actions={<Button label={t('common.done')} onPress={onClose} />}
     >
-      {choices.length > MAX_ROW_COUNT_WITHOUT_SEARCH && (
-        <DeviceSearchField value={query} onChangeText={setQuery} style={styles.inset} />
+      {selectableMatches.length > 1 && (
+        <CheckboxRow
+          title={t('automations.actions.selectAll')}
+          value={selectedCount === selectableMatches.length || (selectedCount > 0 && 'mixed')}
+          onValueChange={(isSelected) => changeSelection(selectableMatches, isSelected)}
+        />
       )}
-      <View style={styles.rows}>
-        {selectableMatches.length > 1 && (
-          <CheckboxRow
-            title={t('automations.actions.selectAll')}
-            value={selectedCount === selectableMatches.length || (selectedCount > 0 && 'mixed')}
-            onValueChange={(isSelected) => changeSelection(selectableMatches, isSelected)}
-          />
-        )}
-        {matches.slice(0, MAX_ROW_COUNT).map((choice) => (
-          <CheckboxRow
-            key={choice.key}
-            leading={<DeviceDisc deviceType={choice.device.type} />}
-            title={choice.device.displayName}
-            subtitle={
-              choice.failure ? describeFailure(choice.failure) : choice.details || undefined
-            }
-            value={selectedKeys.has(choice.key)}
-            disabled={choice.failure !== null}
-            onValueChange={(isSelected) => changeSelection([choice], isSelected)}
-          />
-        ))}
-      </View>
-      {note !== null && (
-        <Text color="onSurfaceVariant" style={styles.inset}>
-          {note}
-        </Text>
-      )}
-    </Dialog>
+      {matches.slice(0, MAX_ROW_COUNT).map((choice) => (
+        <CheckboxRow
+          key={choice.key}
+          leading={<DeviceDisc deviceType={choice.device.type} />}
+          title={choice.device.displayName}
+          subtitle={choice.failure ? describeFailure(choice.failure) : choice.details || undefined}
+          value={selectedKeys.has(choice.key)}
+          disabled={choice.failure !== null}
+          onValueChange={(isSelected) => changeSelection([choice], isSelected)}
+        />
+      ))}
+    </ListDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  inset: { marginHorizontal: spacing.xl, marginVertical: spacing.sm },
-  rows: { paddingHorizontal: spacing.xs },
-});

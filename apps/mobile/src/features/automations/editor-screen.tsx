@@ -1,7 +1,6 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { t } from '../../i18n';
-import { useNodeStore } from '../../services';
 import {
   Button,
   IconButton,
@@ -15,18 +14,6 @@ import type { EntryKey } from './automation-list';
 import type { OperationPlanner } from './automation-writer';
 import { DeleteDialog, SaveResultDialog } from './result-dialogs';
 import { useNodeWrites } from './use-node-writes';
-
-/**
- * Returns the first `value` that came from the server. A form must not start from the cache, and
- * must outlive the removal of its entry.
- */
-export function useFirstLiveValue<Value>(value: Value | undefined): Value | undefined {
-  const isLive = useNodeStore(({ dataStatus }) => dataStatus === 'live');
-  const [firstValue, setFirstValue] = useState<Value>();
-  const currentValue = firstValue ?? (isLive ? value : undefined);
-  if (currentValue !== firstValue) setFirstValue(currentValue);
-  return currentValue;
-}
 
 interface EditorScreenProps<Input extends FieldValues, Output> {
   entryKey: EntryKey;

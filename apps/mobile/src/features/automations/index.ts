@@ -9,13 +9,7 @@ export {
   type AutomationList,
   type EntryKey,
 } from './automation-list';
-export {
-  generateEntryId,
-  planRemoval,
-  planSave,
-  writeOperations,
-  type OperationPlanner,
-} from './automation-writer';
+export { generateEntryId, planRemoval, planSave, writeOperations } from './automation-writer';
 export {
   buildNodeAction,
   captureDeviceState,
@@ -24,7 +18,8 @@ export {
   listDeviceActions,
   type DeviceAction,
 } from './device-actions';
-export { EditorScreen, useFirstLiveValue } from './editor-screen';
+export { EditorScreen } from './editor-screen';
 export { actionsFieldSchema, nameFieldSchema } from './form-fields';
 export { NodeResultList } from './node-result-list';
+export { useFirstLiveValue } from './use-first-live-value';
 export { useNodeWrites } from './use-node-writes';

@@ -70,9 +70,9 @@ export function HistoryContent({ device, param, range, width }: HistoryContentPr
       <HistoryChart series={data.series} {...{ param, range, palette, width }} />
       <View style={styles.footer}>
         <View style={styles.summary}>
-          {summarizeSeries(data.series, param).map((fact) => (
-            <Text key={fact} variant="labelMedium" color="onSurfaceVariant">
-              {fact}
+          {summarizeSeries(data.series, param).map((summaryText) => (
+            <Text key={summaryText} variant="labelMedium" color="onSurfaceVariant">
+              {summaryText}
             </Text>
           ))}
         </View>

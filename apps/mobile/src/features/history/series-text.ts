@@ -26,10 +26,10 @@ function describeOnTime(series: Series, param: Param): string {
   return t('history.summary.stateRange', { state, minDuration, duration });
 }
 
-/** Returns the facts that the chart shows, for a series with at least one point. */
+/** Returns the summary texts of a series with at least one point. */
 export function summarizeSeries(series: Series, param: Param): string[] {
   const [min, max] = getValueExtent(series);
-  const facts: string[] =
+  const valueTexts: string[] =
     param.dataType === 'bool'
       ? [describeOnTime(series, param)]
       : [
@@ -38,12 +38,12 @@ export function summarizeSeries(series: Series, param: Param): string[] {
         ];
   const offlineSeconds = sumSeconds(series.offlineIntervals);
   // Every node is offline for some seconds during its setup and at each restart.
-  if (offlineSeconds < secondsInMinute) return facts;
+  if (offlineSeconds < secondsInMinute) return valueTexts;
   const duration = formatDuration(offlineSeconds);
   // The server returns only the longest intervals of a node that sleeps between its readings.
   const isComplete = series.offlineIntervals.length < MAX_HISTORY_POINT_COUNT;
   const textKey = isComplete ? 'history.summary.state' : 'history.summary.stateAtLeast';
-  return [...facts, t(textKey, { state: t('common.offline'), duration })];
+  return [...valueTexts, t(textKey, { state: t('common.offline'), duration })];
 }
 
 export function describeReading(reading: Reading, param: Param): string {

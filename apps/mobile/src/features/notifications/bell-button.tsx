@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { t } from '../../i18n';
 import { useNodeStore } from '../../services';
 import { IconButton } from '../../ui';
-import { selectAttentionCount } from './notification-rules';
+import { selectBadgeCount } from './notification-rules';
 
 export function BellButton() {
-  const attentionCount = useNodeStore(selectAttentionCount);
+  const badgeCount = useNodeStore(selectBadgeCount);
   return (
     <IconButton
       icon="bell-outline"
       label={t('sharing.requests.title')}
-      badgeCount={attentionCount}
+      badgeCount={badgeCount}
       onPress={() => router.navigate('/sharing-requests')}
     />
   );

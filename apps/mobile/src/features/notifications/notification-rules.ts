@@ -4,8 +4,8 @@ import { getDeviceHref, getNodeHref } from '../node-routing';
 
 type FeedState = Pick<NodeStoreState, 'notifications' | 'shareRequests'>;
 
-/** A received request needs attention while it is pending, whether or not it was read. */
-export function selectAttentionCount({ notifications, shareRequests }: FeedState): number {
+/** A received request counts while it is pending, whether or not it was read. */
+export function selectBadgeCount({ notifications, shareRequests }: FeedState): number {
   const otherNotifications = notifications.filter(
     ({ type, isRead }) => !isRead && type !== 'shareRequest.received',
   );

@@ -1,1 +1,2 @@
 export { SnapshotGate } from './snapshot-gate';
+export { SnapshotPlaceholder } from './snapshot-placeholder';

@@ -24,9 +24,7 @@ export const automations = {
   },
   actions: {
     chooseDevices: 'Choose devices',
-    searchDevices: 'Search devices',
     selectAll: 'Select all',
-    moreMatches: '{{count}} more. Search to narrow the list.',
     remove: 'Remove {{name}}',
     settings: 'Settings to change',
     set: 'Set {{name}}',

@@ -1,5 +1,7 @@
 export const common = {
   appName: 'Smart Device Control',
+  browser: 'Browser',
+  browserOnSystem: 'Browser on {{osName}}',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -14,6 +16,7 @@ export const common = {
   search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'No matches',
+  moreMatches: '{{count}} more. Search to narrow the list.',
   choose: 'Choose',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
@@ -21,6 +24,7 @@ export const common = {
   decrease: 'Decrease {{label}}',
   labelWithValue: '{{label}}, {{value}}',
   labelWithBadge: '{{label}}, {{badgeCount}} new',
+  checkConnection: 'Check your connection and that your server is running.',
   unexpectedError: 'Something went wrong. Try again.',
   camera: {
     preview: 'Camera preview. Point it at the QR code.',

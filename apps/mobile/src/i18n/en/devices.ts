@@ -18,10 +18,7 @@ export const devices = {
     message: 'Try another name or room.',
     action: 'Show all devices',
   },
-  loadFailure: {
-    title: "Can't load your devices",
-    message: 'Check your connection and that your server is running.',
-  },
+  loadFailed: "Can't load your devices",
   tile: {
     shared: 'Shared',
     lastSeen: 'Last seen {{time}}',

@@ -29,7 +29,6 @@ export const maintenance = {
     label: 'Time zone',
     search: 'City, country or time zone',
     searchHint: 'Search for any other time zone.',
-    moreMatches: '{{count}} more. Keep typing to narrow the list.',
     yours: 'Your time zone',
     offset: 'UTC{{offset}}',
     default: "Factory setting. The node hasn't confirmed another time zone.",

@@ -1,5 +1,6 @@
 export const notifications = {
   title: 'Notifications',
+  androidChannel: 'Alerts and sharing',
   unread: 'New',
   unreadCount: '{{count}} unread',
   markAllRead: 'Mark all read',

@@ -11,16 +11,12 @@ export const scenes = {
   viewOnly: "You can only view these devices, so you can't run or edit this scene.",
   empty: {
     title: 'No scenes yet',
-    addDevice: 'Add device',
     message: 'Set several devices with one tap, such as everything off at night.',
     noDevices: 'Add a device first. A scene then sets several devices with one tap.',
     unsupported: 'None of your devices has firmware that supports scenes.',
     viewOnly: 'You can only view the devices that support scenes. Ask their owner for control.',
   },
-  loadFailure: {
-    title: "Can't load your scenes",
-    message: 'Check your connection and that your server is running.',
-  },
+  loadFailed: "Can't load your scenes",
   unavailable: 'This scene is no longer available',
   run: {
     done: '{{name}} ran',

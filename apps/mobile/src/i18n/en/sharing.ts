@@ -67,7 +67,6 @@ export const sharing = {
     title: 'Share devices',
     link: 'Share several devices',
     description: 'Pick them one by one or by room',
-    search: 'Search devices',
     selectAll: 'Select all',
     clear: 'Clear',
     noRoom: 'No room',
@@ -81,7 +80,6 @@ export const sharing = {
     empty: {
       title: 'Nothing to share yet',
       message: 'You can share the devices that you own.',
-      action: 'Add device',
     },
   },
   requests: {

@@ -10,10 +10,7 @@ export const shell = {
     cachedAt: 'Showing your devices as of {{time}}',
     reconnecting: 'Trying to reach your server',
   },
-  loadFailure: {
-    title: "Can't reach your server",
-    message: 'Check your connection and that your server is running.',
-  },
+  loadFailed: "Can't reach your server",
   writeFailure: {
     turnOn: "Couldn't turn on {{name}}. {{reason}}",
     turnOff: "Couldn't turn off {{name}}. {{reason}}",

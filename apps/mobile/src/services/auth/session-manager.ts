@@ -91,7 +91,7 @@ export function createSessionManager(platform: AppPlatform): SessionManager {
   }
 
   // Tabs share one cookie, so each follows a sign-in or sign-out in another.
-  async function adoptStoredSession() {
+  async function reloadStoredSession() {
     const record = await storedRecord.loadValue();
     if (record !== null) {
       activateSession(record, null);
@@ -102,7 +102,7 @@ export function createSessionManager(platform: AppPlatform): SessionManager {
   }
 
   platform.subscribeToStorageChanges((key) => {
-    if (key === SESSION_KEY || key === null) void adoptStoredSession();
+    if (key === SESSION_KEY || key === null) void reloadStoredSession();
   });
 
   return {

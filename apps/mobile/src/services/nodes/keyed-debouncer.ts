@@ -8,20 +8,20 @@ export interface KeyedDebouncer {
 }
 
 export function createKeyedDebouncer(delayMs: number): KeyedDebouncer {
-  const finishersByKey = new Map<string, (hasElapsed: boolean) => void>();
+  const resolversByKey = new Map<string, (hasElapsed: boolean) => void>();
   return {
     waitForDelay: (key) =>
       new Promise((resolve) => {
-        finishersByKey.get(key)?.(false);
+        resolversByKey.get(key)?.(false);
         const timer = setTimeout(() => finishDelay(true), delayMs);
         function finishDelay(hasElapsed: boolean) {
           clearTimeout(timer);
-          finishersByKey.delete(key);
+          resolversByKey.delete(key);
           resolve(hasElapsed);
         }
-        finishersByKey.set(key, finishDelay);
+        resolversByKey.set(key, finishDelay);
       }),
-    flushDelays: () => finishersByKey.forEach((finishDelay) => finishDelay(true)),
-    cancelDelays: () => finishersByKey.forEach((finishDelay) => finishDelay(false)),
+    flushDelays: () => resolversByKey.forEach((finishDelay) => finishDelay(true)),
+    cancelDelays: () => resolversByKey.forEach((finishDelay) => finishDelay(false)),
   };
 }

@@ -3,7 +3,10 @@ import type { NodeApi } from '../gateway/server-gateway';
 import { ignoreError } from '../ignore-error';
 import type { ParamAddress, WriteFailure, WriteOutcome } from './node-store';
 
-const NOT_CONFIRMED: WriteOutcome = { status: 'failed', failure: { reason: 'not_confirmed' } };
+export const NOT_CONFIRMED: WriteOutcome = {
+  status: 'failed',
+  failure: { reason: 'not_confirmed' },
+};
 
 interface SentWrite {
   /** Resolves with the server's record, or with undefined if the request failed. */

@@ -1,10 +1,11 @@
 import { osName } from 'expo-device';
+import { t } from '../../i18n';
 import type { HostEnvironment } from './app-platform';
 
 export function getHostEnvironment(): HostEnvironment {
   return {
     originUrl: window.location.origin,
-    clientName: osName ? `Browser on ${osName}` : 'Browser',
+    clientName: osName ? t('common.browserOnSystem', { osName }) : t('common.browser'),
     secureStorage: null,
     subscribeToStorageChanges(listener) {
       const handleChange = (event: StorageEvent) => listener(event.key);

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { t } from '../../i18n';
 import type { HttpSession } from '../gateway/http-gateway';
 import { ignoreError } from '../ignore-error';
 import type { Subscribe } from '../observable';
@@ -13,7 +14,7 @@ import type { PushService, PushStatus } from './push-service';
 /** Android shows its permission prompt only after the app has created a channel. */
 async function createAndroidChannel() {
   await Notifications.setNotificationChannelAsync('default', {
-    name: 'Alerts and sharing',
+    name: t('notifications.androidChannel'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

@@ -1,10 +1,9 @@
 import { PARAM_TYPES, scheduleSchema, type ParamValue } from '@sdc/contracts';
 import { findServiceParam } from '../nodes/node-selectors';
 import type { NodeStore, WriteOutcome } from '../nodes/node-store';
+import { NOT_CONFIRMED } from '../nodes/write-tracker';
 import { arePosixTimeZonesEqual, buildPosixTimeZone } from './posix-time-zone';
 import { getFirmwareZoneName } from './time-zone-names';
-
-const NOT_CONFIRMED: WriteOutcome = { status: 'failed', failure: { reason: 'not_confirmed' } };
 
 /** The firmware keeps the timers that it set in the former zone until each schedule is edited. */
 function listRescheduleOperations(schedules: ParamValue | undefined) {

@@ -24,8 +24,8 @@ export function ListPlaceholder({
     >
       {status === 'failed' && (
         <ErrorState
-          title={t('devices.loadFailure.title')}
-          message={t('devices.loadFailure.message')}
+          title={t('devices.loadFailed')}
+          message={t('common.checkConnection')}
           isRetrying={isRefreshing}
           onRetry={onRefresh}
         />

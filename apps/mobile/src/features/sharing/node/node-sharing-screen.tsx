@@ -2,7 +2,7 @@ import type { Node } from '@sdc/contracts';
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
-import { useCanPerformNodeAction } from '../../../services';
+import { isNodeActionAllowed } from '../../../services';
 import {
   Button,
   Card,
@@ -19,7 +19,7 @@ import { ShareDevicesRow } from '../picker/share-devices-row';
 import { ShareFields } from '../share-fields';
 import { useShareForm } from '../use-share-form';
 import { PendingSection } from './pending-section';
-import { PeopleSection } from './people-section';
+import { SharesSection } from './shares-section';
 import { TransferDialog } from './transfer-dialog';
 
 function InvitationCard({ node }: { node: Node }) {
@@ -45,12 +45,12 @@ function InvitationCard({ node }: { node: Node }) {
   );
 }
 
-function OwnerContent({ node }: { node: Node }) {
+function PrimaryUserContent({ node }: { node: Node }) {
   const [isTransferOpen, setIsTransferOpen] = useState(false);
   return (
     <>
       <InvitationCard node={node} />
-      <PeopleSection node={node} />
+      <SharesSection node={node} />
       <PendingSection nodeId={node.id} />
       <ListCard dividerInset="icon" style={styles.links}>
         <ShareDevicesRow nodeId={node.id} />
@@ -73,7 +73,7 @@ function OwnerContent({ node }: { node: Node }) {
 }
 
 function NodeSharing({ node }: { node: Node }) {
-  const canManage = useCanPerformNodeAction(node.id, 'manage');
+  const canManage = isNodeActionAllowed(node, 'manage');
   return (
     <Screen
       title={t('sharing.title')}
@@ -82,7 +82,7 @@ function NodeSharing({ node }: { node: Node }) {
       parentHref={getNodeHref(node.id)}
     >
       {canManage ? (
-        <OwnerContent node={node} />
+        <PrimaryUserContent node={node} />
       ) : (
         <EmptyState
           illustration="icon"

@@ -66,7 +66,7 @@ function EmptyPicker({ hasOwnedNodes }: { hasOwnedNodes: boolean }) {
           action={
             <Button
               icon="plus"
-              label={t('sharing.picker.empty.action')}
+              label={t('devices.add')}
               onPress={() => router.navigate('/add-device')}
             />
           }
@@ -110,7 +110,7 @@ export function ShareDevicesScreen() {
       }
       subheader={
         hasOwnedNodes && (
-          <SearchField label={t('sharing.picker.search')} value={query} onChangeText={setQuery} />
+          <SearchField label={t('devices.search')} value={query} onChangeText={setQuery} />
         )
       }
       footer={hasOwnedNodes && <ShareFooter nodes={selectedNodes} deviceCount={deviceCount} />}

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { ProvisioningError, type DeviceCapabilities } from '@sdc/provisioning';
 
+import { waitForDelay } from '../../wait-for-delay';
 import type { NativeLink, PlatformDriver } from './native-link';
 import { PREFERRED_SECURITY_VERSION, type SecurityVersion } from './native-module';
 
@@ -14,9 +15,7 @@ async function waitForVersionInfo(link: NativeLink, connection: Promise<unknown>
   const settlement = Promise.allSettled([connection]).then(() => true);
   let isSettled = false;
   while (!isSettled) {
-    const pollDelay = new Promise<boolean>((resolve) => {
-      setTimeout(() => resolve(false), VERSION_POLL_INTERVAL_MS);
-    });
+    const pollDelay = waitForDelay(VERSION_POLL_INTERVAL_MS).then(() => false);
     isSettled = await Promise.race([settlement, pollDelay]);
     if (await link.getVersionInfo()) return;
   }

@@ -1,5 +1,6 @@
-import { ProvisioningError, type DeviceConnector } from '@sdc/provisioning';
+import { hasErrorCode, type DeviceConnector } from '@sdc/provisioning';
 
+import { hasNamePrefix } from '../name-prefix';
 import { ExclusiveRadio } from '../radio-operation';
 import {
   NativeLink,
@@ -26,7 +27,7 @@ export function createPhoneConnector(
         .searchESPDevices('', 'ble', PREFERRED_SECURITY_VERSION)
         .catch(rethrowNativeError);
     } catch (error) {
-      if (error instanceof ProvisioningError && error.code === 'device_not_found') return [];
+      if (hasErrorCode(error, 'device_not_found')) return [];
       throw error;
     }
   }
@@ -39,7 +40,7 @@ export function createPhoneConnector(
       );
       // Android's own prefix filter is case-sensitive.
       return devices
-        .filter(({ name }) => name.toLowerCase().startsWith(prefix.trim().toLowerCase()))
+        .filter(({ name }) => hasNamePrefix(name, prefix))
         .map(({ name }) => ({ name }))
         .sort((first, second) => first.name.localeCompare(second.name));
     },

@@ -83,7 +83,7 @@ function ShareRow({ node, share, onAccessReduced }: ShareRowProps) {
   );
 }
 
-export function PeopleSection({ node }: { node: Node }) {
+export function SharesSection({ node }: { node: Node }) {
   const [hasReducedAccess, setHasReducedAccess] = useState(false);
   return (
     <Section title={t('sharing.people.title')}>

@@ -6,6 +6,7 @@ import {
   openNodeDetail,
 } from './support/device-steps';
 import { expect, test } from './support/fixtures';
+import { shareNode } from './support/sharing-steps';
 
 const OFFLINE_DETECTION_TIMEOUT_MS = 30_000;
 
@@ -48,9 +49,7 @@ test('check 8: Adaptive controls', async ({ user, addNode, openSignedInPage }) =
 test('check 12: Removing a node', async ({ user, createUser, addNode, openSignedInPage }) => {
   const { node } = await addNode(user, { model: 'switch' }, { name: 'Hall' });
   const guest = await createUser();
-  const body = { nodeIds: [node.id], toEmail: guest.email };
-  const { id } = await user.api.createShareRequest({ body });
-  await guest.api.acceptShareRequest({ params: { id } });
+  await shareNode(user, guest, node);
   const [ownerPage, guestPage] = await Promise.all([
     openSignedInPage(user),
     openSignedInPage(guest),

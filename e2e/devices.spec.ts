@@ -9,7 +9,7 @@ import { expect, test } from './support/fixtures';
 
 const NETWORK_ERROR_PATTERN = /Failed to load resource|WebSocket connection/;
 
-function getButton(page, name) {
+function getMatchingButton(page, name) {
   return page.getByRole('button', { name });
 }
 
@@ -26,13 +26,13 @@ test('every kind of control writes to the board', async ({ user, addNode, openSi
   await expect(page.getByText('IRR-0042')).toBeVisible();
   await expect(page.getByText('Calibration')).toHaveCount(0);
 
-  await getButton(page, 'Mode, Auto').click();
+  await getMatchingButton(page, 'Mode, Auto').click();
   await page.getByRole('radio', { name: 'Eco' }).click();
   await expectBoardValue('Mode').toBe('Eco');
-  await getButton(page, 'Zone, 1').click();
+  await getMatchingButton(page, 'Zone, 1').click();
   await page.getByRole('radio', { name: '3' }).click();
   await expectBoardValue('Zone').toBe(3);
-  await getButton(page, 'Increase Cycles').click();
+  await getMatchingButton(page, 'Increase Cycles').click();
   await expectBoardValue('Cycles').toBe(3);
   await page.getByRole('slider', { name: 'Flow rate' }).press('ArrowRight');
   await expectBoardValue('Flow rate').toBeCloseTo(0.4);
@@ -46,7 +46,7 @@ test('every kind of control writes to the board', async ({ user, addNode, openSi
   await numberField.press('Enter');
   await expect(numberField).toHaveAccessibleDescription('Enter a number');
   await page.getByRole('textbox', { name: 'Note' }).fill('Beans & peas 🌱');
-  await getButton(page, 'Save Note').click();
+  await getMatchingButton(page, 'Save Note').click();
   await expectBoardValue('Note').toBe('Beans & peas 🌱');
   await expectBoardValue('Frost limit').toBe(-12.5);
 
@@ -68,7 +68,7 @@ test('every kind of control writes to the board', async ({ user, addNode, openSi
     await expect(slider).toHaveAttribute('aria-valuenow', '170');
   });
 
-  await getButton(page, 'Water now').click();
+  await getMatchingButton(page, 'Water now').click();
   await expect(page.getByText('617', { exact: true })).toBeVisible();
 });
 
@@ -83,19 +83,19 @@ test('a device is renamed, put in a room and found', async ({
   const tiles = page.getByRole('group');
 
   await openDevice(page, 'Irrigation');
-  await getButton(page, 'Name Irrigation').click();
+  await getMatchingButton(page, 'Name Irrigation').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Café terrace');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('heading', { name: 'Café terrace' })).toBeVisible();
   await expect.poll(() => board.getParamValue('Irrigation', 'Name')).toBe('Café terrace');
 
-  await getButton(page, 'Node details').click();
-  await getButton(page, 'Room No room').click();
+  await getMatchingButton(page, 'Node details').click();
+  await getMatchingButton(page, 'Room No room').click();
   await page.getByRole('textbox', { name: 'Room' }).fill('Garden');
-  await getButton(page, 'Save').click();
-  await expect(getButton(page, 'Room Garden')).toBeVisible();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await getMatchingButton(page, 'Save').click();
+  await expect(getMatchingButton(page, 'Room Garden')).toBeVisible();
+  await getMatchingButton(page, 'Back').click();
+  await getMatchingButton(page, 'Back').click();
 
   await expect(tiles).toContainText(['Café terrace', 'Switch', 'Light', 'Fan', 'Temperature']);
   await page.getByRole('radio', { name: 'Kitchen' }).click();
@@ -164,13 +164,13 @@ for (const isOffline of [false, true]) {
     await page.getByRole('tab', { name: 'Settings' }).click();
 
     await page.context().setOffline(isOffline);
-    await getButton(page, 'Sign out').click();
-    await expect(getButton(page, 'Sign in')).toBeVisible();
+    await getMatchingButton(page, 'Sign out').click();
+    await expect(getMatchingButton(page, 'Sign in')).toBeVisible();
     await expect.poll(() => readStorage(page)).not.toContain(node.id);
 
     await page.context().setOffline(false);
     await page.reload();
-    await expect(getButton(page, 'Sign in')).toBeVisible();
+    await expect(getMatchingButton(page, 'Sign in')).toBeVisible();
     expect(await readStorage(page)).not.toContain(node.id);
   });
 }
@@ -187,7 +187,7 @@ test('reload, Back and deep links keep the screen', async ({ user, addNode, open
   await expect(page).toHaveURL(deviceUrl);
   await page.reload();
   await expect(deviceHeading).toBeVisible();
-  await getButton(page, 'Back').click();
+  await getMatchingButton(page, 'Back').click();
   await expect(getTile(page, 'Fan')).toBeVisible();
 
   await page.goto('/nodes/unknown/devices/Light');
@@ -205,7 +205,7 @@ test('reload, Back and deep links keep the screen', async ({ user, addNode, open
     await pane.getByRole('switch', { name: 'Power' }).click();
     await expect(getTile(page, 'Switch')).toContainText('Off');
     await expect.poll(() => getStoredValue(user, node, 'Power')).toBe(false);
-    await getButton(pane, 'Close').click();
+    await getMatchingButton(pane, 'Close').click();
     await expect(page).toHaveURL('/');
   });
 });

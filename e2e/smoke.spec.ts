@@ -1,3 +1,4 @@
+import { getStoredValue } from './support/device-steps';
 import { expect, test } from './support/fixtures';
 
 test('the app signs in against the real server', async ({ user, openSignedInPage }) => {
@@ -8,10 +9,7 @@ test('the app signs in against the real server', async ({ user, openSignedInPage
 
 test('the simulator page operates a board', async ({ page, stack, user, addNode }) => {
   const { board, node } = await addNode(user, { model: 'switch' });
-  const getStoredPower = async () => {
-    const { devices } = await user.api.getNode({ params: { nodeId: node.id } });
-    return devices[0].params.find(({ name }) => name === 'Power').value;
-  };
+  const getStoredPower = () => getStoredValue(user, node, 'Power');
   await page.goto(stack.simulatorUrl);
   const card = page.getByRole('article', { name: board.name });
   await expect(card).toContainText(board.qrPayload);

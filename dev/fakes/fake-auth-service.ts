@@ -7,7 +7,7 @@ import { OWNER, SAMPLE_CODE, SAMPLE_PASSWORD, SAMPLE_SERVER_URL } from './sample
 
 const SIGNED_OUT_STATE = { status: 'signedOut', user: null, isSessionExpired: false } as const;
 
-export interface FakeAuthService extends AuthService {
+interface FakeAuthService extends AuthService {
   /** Ends the session as a revocation on the server does. */
   expireSession: () => void;
 }

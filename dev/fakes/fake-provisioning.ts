@@ -9,7 +9,7 @@ import { buildLightNode } from './node-builders';
 import { getTimestamp } from './relative-time';
 import { buildStandardServices } from './service-builders';
 
-export const FAKE_BOARD_NAMES = ['PROV_1a2b3c', 'PROV_4d5e6f', 'PROV_7a8b9c'];
+const FAKE_BOARD_NAMES = ['PROV_1a2b3c', 'PROV_4d5e6f', 'PROV_7a8b9c'];
 
 function rejectUnsupportedRequest(): Promise<never> {
   return Promise.reject(createApiError('forbidden', 'A demo device has no certificate'));

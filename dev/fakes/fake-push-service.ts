@@ -6,12 +6,12 @@ import type {
 } from '@sdc/mobile/src/services/push/push-service';
 import { createStore } from 'zustand/vanilla';
 
-export interface FakePushService extends PushService {
+interface FakePushService extends PushService {
   tapNotification: (target: PushTarget) => void;
 }
 
-export function createFakePushService(initialStatus: PushStatus = 'disabled'): FakePushService {
-  const state = createStore(() => ({ status: initialStatus }));
+export function createFakePushService(): FakePushService {
+  const state = createStore<{ status: PushStatus }>(() => ({ status: 'disabled' }));
   const taps = createEmitter<PushTarget>();
 
   function changeStatus(previousStatus: PushStatus, status: PushStatus) {

@@ -14,7 +14,6 @@ import { createSessionScope } from '@sdc/mobile/src/services/session/session-sco
 import type { ProvisioningAnalyticsEvent } from '@sdc/provisioning';
 import { FakeAccount, type AccountData } from './fake-account';
 import { createFakeAuthService } from './fake-auth-service';
-import { createFakeFileService } from './fake-file-service';
 import { createFakeGateway } from './fake-gateway';
 import { createFakeProvisioning } from './fake-provisioning';
 import { createFakePushService } from './fake-push-service';
@@ -22,7 +21,7 @@ import { createFakeServerService, type FakeServerOptions } from './fake-server-s
 import { FakeWrites } from './fake-writes';
 import { createMemoryStorage } from './memory-storage';
 
-export interface FakeServicesOptions extends AccountData {
+interface FakeServicesOptions extends AccountData {
   isSignedIn?: boolean;
   server?: FakeServerOptions;
 }
@@ -60,7 +59,10 @@ export function createFakeServices({
     serverService: createFakeServerService(server),
     authService,
     pushService: createFakePushService(),
-    fileService: createFakeFileService(),
+    fileService: {
+      pickTextFile: () => Promise.resolve({ status: 'cancelled' }),
+      saveCsvFile: () => Promise.resolve(),
+    },
     analytics: { trackEvent: (event) => trackedEvents.push(event) },
     associationStore: createAssociationStore(sessionScope),
     claimStore: createClaimStore(sessionScope),

@@ -1,6 +1,6 @@
 import type { ListableStorage } from '@sdc/mobile/src/services/storage/account-storage';
 
-export interface MemoryStorage extends ListableStorage {
+interface MemoryStorage extends ListableStorage {
   items: Map<string, string>;
 }
 

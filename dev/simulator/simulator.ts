@@ -7,7 +7,7 @@ import { SimulatedBoard } from './board/simulated-board';
 import { DEFAULT_NETWORKS, type SimulatedNetwork } from './board/wifi-networks';
 import type { SocketOpener } from './mqtt/broker-socket';
 
-export interface SimulatorOptions {
+interface SimulatorOptions {
   openSocket: SocketOpener;
   /** Issues the credentials that a maker flashes onto a board that cannot be claimed in the app. */
   issueCredentials: (flash: Flash) => Promise<NodeCredentials>;

@@ -16,7 +16,7 @@ import { createUserSessionFactory, type UserCredentials, type UserSession } from
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const MQTT_HOST = 'localhost';
 
-export interface StackOptions {
+interface StackOptions {
   /** A schema that is kept. Default: a new schema, which `stop` drops. */
   schemaName?: string;
   /** Where the gateway and the mail page listen. Everything else listens on loopback. */

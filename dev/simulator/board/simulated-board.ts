@@ -11,7 +11,7 @@ import { FirmwareRuntime } from './firmware-runtime';
 import type { Flash } from './flash';
 import { formatQrPayload, getProvisioningName } from './qr-payload';
 
-export type BoardStatus =
+type BoardStatus =
   | 'poweredOff'
   | 'booting'
   | 'provisioning'

@@ -5,7 +5,7 @@ import type { NodeCredentials } from '../board/flash';
 /** Returns undefined if the host in `credentials` is unreachable. */
 export type SocketOpener = (credentials: NodeCredentials) => Duplex | undefined;
 
-export interface BrokerAddress {
+interface BrokerAddress {
   /** The only `mqtt_host` that resolves, so a simulated board never contacts another server. */
   hostName: string;
   ipAddress: string;

@@ -11,7 +11,7 @@ export type FaultStep =
   | 'status'
   | 'reset';
 
-export interface Fault {
+interface Fault {
   step: FaultStep;
   /**
    * - `linkDrop`: the link closes before the board processes the request.

@@ -48,7 +48,7 @@ export interface SecureSession {
   close(): Promise<void>;
 }
 
-export interface DiscoveredDevice {
+interface DiscoveredDevice {
   name: string;
 }
 

@@ -9,7 +9,7 @@ export type ReadonlyStore<State> = Pick<
 export type Unsubscribe = () => void;
 export type Subscribe<Value> = (listener: (value: Value) => void) => Unsubscribe;
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   subscribe: Subscribe<Value>;
   emit: (value: Value) => void;
 }

@@ -16,7 +16,7 @@ export interface Automation {
   action: string;
 }
 
-export interface AutomationRequest<Entry> {
+interface AutomationRequest<Entry> {
   operation: string;
   entry: Entry;
   fields: JsonReader;

@@ -17,7 +17,7 @@ export interface BatchSettings {
   room: string;
 }
 
-export interface BatchSnapshot {
+interface BatchSnapshot {
   rows: BatchRowSnapshot[];
   /** While there is a prompt, the queue is paused. */
   prompt: (Exclude<ProvisioningPrompt, { type: 'pop' }> & { deviceName: string }) | null;

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 /** A PEM certificate, the only multi-line cell of a manufacturing file, has about 20 lines. */
 const MAX_RECORD_LINE_COUNT = 64;
 
-export interface CsvRecord {
+interface CsvRecord {
   /** The line on which the record starts. */
   lineNumber: number;
   /** Null if the record's quotes are malformed. */

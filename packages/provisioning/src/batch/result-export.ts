@@ -10,8 +10,6 @@ const HEADER = [
   'duration_seconds',
   'device_name',
 ];
-/** Makes Excel read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\uFEFF';
 /** A formula, or text that a spreadsheet converts to a number or date: `1.10`, `007`, `12E4`. */
 const CONVERTIBLE_TEXT_PATTERN = /^\s*[=+\-@]|^[\t\r]|^[\d.,:/\s-]+(e[+-]?\d+)?%?$/i;
 
@@ -28,5 +26,5 @@ export function formatBatchResults(rows: BatchRowSnapshot[]): string {
   ]);
   // Quotes keep a cell whole in a spreadsheet that also splits on semicolons or tabs.
   const options = { quotes: true, escapeFormulae: CONVERTIBLE_TEXT_PATTERN };
-  return `${BYTE_ORDER_MARK}${Papa.unparse([HEADER, ...data], options)}\r\n`;
+  return `${Papa.unparse([HEADER, ...data], options)}\r\n`;
 }

@@ -5,7 +5,7 @@ import type { ProvisioningErrorCode } from '../provisioning-error';
 import type { ProvisioningStep } from './dependencies';
 import type { ProvisioningSnapshot } from './provisioning-machine';
 
-export type ProvisioningState = 'idle' | ProvisioningStep | 'done' | 'failed';
+type ProvisioningState = 'idle' | ProvisioningStep | 'done' | 'failed';
 
 export interface ProvisionSession {
   transport: TransportType;
@@ -34,8 +34,8 @@ export type ProvisioningPrompt =
     };
 
 export function selectState(snapshot: ProvisioningSnapshot): ProvisioningState {
-  const restingStates = ['idle', 'done', 'failed'] as const;
-  return restingStates.find((state) => snapshot.matches(state)) ?? snapshot.context.step;
+  const statesWithoutStep = ['idle', 'done', 'failed'] as const;
+  return statesWithoutStep.find((state) => snapshot.matches(state)) ?? snapshot.context.step;
 }
 
 /** Null while no device is selected. */

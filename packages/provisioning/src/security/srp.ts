@@ -31,14 +31,14 @@ export const SRP_PRIME = hexToNumber(
 export const SRP_GENERATOR = 5n;
 const PRIME_LENGTH = 384;
 
-export interface SrpCredentials {
+interface SrpCredentials {
   username: string;
   pop: string;
   salt: Uint8Array;
 }
 
 /** A and B, exactly as they were transmitted. */
-export interface SrpPublicKeys {
+interface SrpPublicKeys {
   clientPublicKey: Uint8Array;
   devicePublicKey: Uint8Array;
 }

@@ -15,8 +15,8 @@ import { ScanMessageSchema } from '../../src/messages/wifi-scan_pb';
 export const POP = 'c0de4242';
 export const WIFI_SSID = 'Workshop';
 export const WIFI_PASSWORD = 'correct horse';
-export const WIFI_JOIN_MS = 2_500;
-export const MQTT_CONNECT_MS = 8_000;
+const WIFI_JOIN_MS = 2_500;
+const MQTT_CONNECT_MS = 8_000;
 export const CSR = 'R'.repeat(450);
 
 const SCHEMA_BY_ENDPOINT = {

@@ -11,7 +11,7 @@ export function buildApiError(code) {
   return new ApiError(null, { code, message: 'Refused', detail: `code=${code}` });
 }
 
-function delayBy(durationMs) {
+function waitForDelay(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -73,7 +73,7 @@ export class FakeEnvironment {
     return {
       capabilities: { canScanWifi, requiresClaim, associationMethod },
       sendRequest: (endpoint, request) => device.handleRequest(endpoint, request),
-      close: () => delayBy(CLOSE_MS).then(() => void this.connectedDevices.delete(device)),
+      close: () => waitForDelay(CLOSE_MS).then(() => void this.connectedDevices.delete(device)),
     };
   }
 
@@ -132,7 +132,7 @@ export class FakeEnvironment {
     return {
       ...Object.fromEntries(methods),
       waitUntilReachable: async (signal) => {
-        while (!this.isServerReachable && !signal.aborted) await delayBy(1_000);
+        while (!this.isServerReachable && !signal.aborted) await waitForDelay(1_000);
       },
     };
   }

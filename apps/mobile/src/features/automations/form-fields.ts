@@ -1,4 +1,4 @@
-import { automationNameSchema, MAX_AUTOMATION_NAME_BYTES } from '@sdc/contracts';
+import { automationNameSchema, countStoredBytes, MAX_AUTOMATION_NAME_BYTES } from '@sdc/contracts';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import type { DeviceAction } from './device-actions';
@@ -10,11 +10,11 @@ declare module 'react-hook-form' {
   }
 }
 
-/** The firmware limits UTF-8 bytes, but the user can only count characters. */
+/** The firmware limits bytes, but the user can only count characters. */
 function countExcessCharacters(name: string): number {
   let byteCount = 0;
   return Array.from(name).filter((character) => {
-    byteCount += new TextEncoder().encode(character).length;
+    byteCount += countStoredBytes(character);
     return byteCount > MAX_AUTOMATION_NAME_BYTES;
   }).length;
 }

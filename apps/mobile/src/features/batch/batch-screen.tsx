@@ -1,9 +1,9 @@
 import type { BatchSettings } from '@sdc/provisioning';
 import { useState } from 'react';
 import { useServices } from '../../services';
+import { BatchSettingsScreen, type SettingsDraft } from './batch-settings-screen';
 import { NetworkEntryScreen } from './network-screens';
 import { RunningBatch } from './running-batch';
-import { SettingsScreen, type SettingsDraft } from './settings-screen';
 
 export function BatchScreen() {
   const [{ lastNetwork }] = useState(useServices().wifiCredentialStore.state.getState);
@@ -28,7 +28,7 @@ export function BatchScreen() {
       onBack={() => setIsEnteringNetwork(false)}
     />
   ) : (
-    <SettingsScreen
+    <BatchSettingsScreen
       draft={draft}
       lastSsid={lastNetwork?.ssid}
       onChange={(changes) => setDraft({ ...draft, ...changes })}

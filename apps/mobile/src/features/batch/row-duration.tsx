@@ -1,7 +1,6 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { formatDuration, Text } from '../../ui';
-
-const SECOND_MS = 1000;
 
 interface RowDurationProps {
   startedAtMs: number;
@@ -15,14 +14,14 @@ export function RowDuration({ startedAtMs, durationMs }: RowDurationProps) {
 
   useEffect(() => {
     if (!isRunning) return undefined;
-    const timer = setInterval(() => setNowMs(Date.now()), SECOND_MS);
+    const timer = setInterval(() => setNowMs(Date.now()), millisecondsInSecond);
     return () => clearInterval(timer);
   }, [isRunning]);
 
   const elapsedMs = durationMs ?? Math.max(0, nowMs - startedAtMs);
   return (
     <Text variant="labelMedium" color="onSurfaceVariant">
-      {formatDuration(Math.round(elapsedMs / SECOND_MS))}
+      {formatDuration(Math.round(elapsedMs / millisecondsInSecond))}
     </Text>
   );
 }

@@ -103,7 +103,7 @@ export function getValueExtent({ segments }: Series): [min: number, max: number]
   return [Math.min(...points.map(({ min }) => min)), Math.max(...points.map(({ max }) => max))];
 }
 
-export interface StateSpan extends Interval {
+interface StateSpan extends Interval {
   /** `mixed` if the state changed faster than the chart resolves. */
   state: 'on' | 'off' | 'mixed';
 }

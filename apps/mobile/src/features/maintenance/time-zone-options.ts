@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import type { NodeTimeZone } from '../../services';
 import { matchesSearchQuery } from '../../ui';
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   name: string;
   description?: string;
 }

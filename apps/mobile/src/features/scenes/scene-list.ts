@@ -24,7 +24,7 @@ export interface Scene {
   actions: DeviceAction[];
 }
 
-export function groupScenes(lists: AutomationList[]): Scene[] {
+function groupScenes(lists: AutomationList[]): Scene[] {
   const scenesById = new Map<string, Scene>();
   for (const { address, entries } of lists) {
     for (const { id, name, action } of entries) {

@@ -15,7 +15,7 @@ export interface Credentials {
   password: string;
 }
 
-export interface CodeConfirmation extends Credentials {
+interface CodeConfirmation extends Credentials {
   code: string;
 }
 

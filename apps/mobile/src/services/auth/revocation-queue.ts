@@ -18,7 +18,7 @@ export const sessionCredentialSchema = z.object({
 type SessionCredential = z.infer<typeof sessionCredentialSchema>;
 
 /** Sessions that the user ended but whose revocation the server has not confirmed. */
-export interface RevocationQueue {
+interface RevocationQueue {
   /** Resolves once `credential` is stored, without waiting for the server. */
   enqueueRevocation: (credential: SessionCredential) => Promise<void>;
   processRevocations: () => Promise<void>;

@@ -5,7 +5,7 @@ export const OPEN_TIMEOUT_MS = 8000;
 export const SNAPSHOT_TIMEOUT_MS = 45_000;
 export const HEARTBEAT_INTERVAL_MS = 10_000;
 
-export type DisconnectReason = 'closed' | 'unauthenticated' | 'timeout';
+type DisconnectReason = 'closed' | 'unauthenticated' | 'timeout';
 
 interface EventSocketOptions {
   accessToken: string;

@@ -17,7 +17,7 @@ import { openWebSocketEventStream } from './websocket-event-stream';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 
-export interface HttpGateway extends ServerGateway {
+interface HttpGateway extends ServerGateway {
   api: ApiClient;
 }
 

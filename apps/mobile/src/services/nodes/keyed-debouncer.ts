@@ -1,4 +1,4 @@
-export interface KeyedDebouncer {
+interface KeyedDebouncer {
   /** Resolves with true after the delay, or with false once a later call for `key` replaces it. */
   waitForDelay: (key: string) => Promise<boolean>;
   /** Ends every delay now, with true. */

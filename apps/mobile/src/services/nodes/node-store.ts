@@ -79,7 +79,7 @@ export type WriteOutcome =
   | { status: 'cancelled' }
   | { status: 'failed'; failure: WriteFailure };
 
-export interface WriteOptions {
+interface WriteOptions {
   /** Omits a failure from `subscribeToWriteFailures`, for a caller that shows the outcome. */
   isSilent?: boolean;
 }

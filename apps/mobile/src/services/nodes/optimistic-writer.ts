@@ -15,7 +15,7 @@ import { validateWrite } from './write-validation';
 export const SLIDER_DEBOUNCE_MS = 300;
 const DEBOUNCED_UI_TYPES = new Set<UiType>(['slider', 'hue']);
 
-export interface OptimisticWriter extends Pick<NodeStore, 'writeParam'> {
+interface OptimisticWriter extends Pick<NodeStore, 'writeParam'> {
   flushDebouncedWrites: () => void;
   cancelWrites: () => void;
 }

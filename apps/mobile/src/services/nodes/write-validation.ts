@@ -7,7 +7,7 @@ import {
 import { findByName, isNodeActionAllowed, selectDevice, selectParam } from './node-selectors';
 import type { NodeStoreState, ParamAddress, WriteFailure } from './node-store';
 
-export type WriteValidation =
+type WriteValidation =
   { isValid: true; value: ParamValue; uiType: UiType } | { isValid: false; failure: WriteFailure };
 
 function refuseWrite(failure: WriteFailure): WriteValidation {

@@ -6,7 +6,7 @@ import type { ReadonlyStore } from '../observable';
 import type { SessionScope } from '../session/session-scope';
 import { createStoredValue, type KeyValueStorage } from '../storage/stored-value';
 
-export interface LastNetwork extends WifiCredentials {
+interface LastNetwork extends WifiCredentials {
   /** Whether the network is in secure storage and so survives a restart. */
   isRemembered: boolean;
 }

@@ -8,7 +8,7 @@ export interface ServerState {
   info: ServerInfo | null;
 }
 
-export type ServerSelectionErrorCode =
+type ServerSelectionErrorCode =
   | 'invalid_address'
   /** Plain HTTP to an address that is not private, loopback or `.local`. */
   | 'insecure_address'

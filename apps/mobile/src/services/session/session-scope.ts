@@ -22,7 +22,7 @@ export interface SessionScope<Session = UserSession> {
   addEffect: (effect: SessionEffect<Session>) => void;
 }
 
-export interface MutableSessionScope<Session> extends SessionScope<Session> {
+interface MutableSessionScope<Session> extends SessionScope<Session> {
   setSession: (session: Session | null) => void;
 }
 

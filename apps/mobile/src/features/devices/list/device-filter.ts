@@ -1,7 +1,7 @@
 import type { DirectoryEntry } from '../../../services';
 import { matchesSearchQuery } from '../../../ui';
 
-export interface DeviceFilter {
+interface DeviceFilter {
   query: string;
   /** Null matches every room. */
   room: string | null;

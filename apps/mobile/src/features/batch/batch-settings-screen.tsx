@@ -10,7 +10,7 @@ export interface SettingsDraft {
   room: string;
 }
 
-interface SettingsScreenProps {
+interface BatchSettingsScreenProps {
   draft: SettingsDraft;
   lastSsid: string | undefined;
   onChange: (changes: Partial<SettingsDraft>) => void;
@@ -31,7 +31,12 @@ function describeNamePattern(text: string): string {
   });
 }
 
-export function SettingsScreen({ draft, lastSsid, onChange, onSubmit }: SettingsScreenProps) {
+export function BatchSettingsScreen({
+  draft,
+  lastSsid,
+  onChange,
+  onSubmit,
+}: BatchSettingsScreenProps) {
   const bindSource = (networkSource: SettingsDraft['networkSource']) => ({
     isSelected: draft.networkSource === networkSource,
     onPress: () => onChange({ networkSource }),

@@ -1,8 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const createMetroConfig = require('@sdc/mobile/create-metro-config');
 
-const config = getDefaultConfig(__dirname);
-
-// As in apps/mobile/metro.config.js: the web build serves the QR decoder itself.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -94,10 +94,10 @@ describe('sessions', () => {
 });
 
 describe('refresh cookie', () => {
-  async function signInWithCookie({ email, password }) {
+  async function signInWithCookie({ email, password }, headers) {
     const response = await server.sendRequest('/auth/signin', {
       method: 'POST',
-      headers: { 'content-type': 'application/json' },
+      headers: { 'content-type': 'application/json', ...headers },
       body: JSON.stringify({ email, password, useCookie: true }),
     });
     const [cookie, ...attributes] = response.headers.get('set-cookie').split('; ');
@@ -120,6 +120,17 @@ describe('refresh cookie', () => {
     });
     expect(await response.json()).toEqual({ accessToken: expect.any(String) });
     expect(response.headers.get('set-cookie')).toContain(cookie);
+  });
+
+  it('loses its session when a new sign-in replaces it', async () => {
+    const user = await server.createUser();
+    const { cookie: oldCookie } = await signInWithCookie(user);
+    const { cookie: newCookie } = await signInWithCookie(user, { cookie: oldCookie });
+    const refreshSession = (cookie) =>
+      server.sendRequest('/auth/refresh', { method: 'POST', headers: { cookie } });
+
+    expect(await refreshSession(oldCookie)).toHaveProperty('status', 401);
+    expect(await refreshSession(newCookie)).toHaveProperty('status', 200);
   });
 
   it('is cleared by the sign-out of its own session only', async () => {

@@ -32,8 +32,14 @@ export async function registerAuthRoutes(app: HttpApp, options: AuthRouteOptions
     reply.setCookie(COOKIE_NAME, refreshToken, { ...cookieOptions, secure });
   }
 
-  function moveTokenToCookie(reply: FastifyReply, session: NewSession): SignInResponse {
+  async function moveTokenToCookie(
+    reply: FastifyReply,
+    session: NewSession,
+  ): Promise<SignInResponse> {
     const { refreshToken, ...response } = session;
+    // Once its cookie is replaced, the browser can no longer end the previous session.
+    const replacedToken = reply.request.cookies[COOKIE_NAME];
+    if (replacedToken) await sessionService.revokeRefreshToken(replacedToken);
     setRefreshCookie(reply, refreshToken);
     return response;
   }

@@ -71,6 +71,16 @@ export class SessionRepository {
     return numDeletedRows > 0;
   }
 
+  /** Returns the id of the deleted session. */
+  async deleteSessionByToken(refreshTokenHash: Buffer): Promise<string | undefined> {
+    const session = await this.database
+      .deleteFrom('sessions')
+      .where('refreshTokenHash', '=', refreshTokenHash)
+      .returning('id')
+      .executeTakeFirst();
+    return session?.id;
+  }
+
   /** Runs `changeUser` in the same transaction. Returns the ids of the deleted sessions. */
   deleteUserSessions(filter: UserSessionFilter, changeUser: UserChange): Promise<string[]> {
     const { userId, retainedSessionId = null } = filter;

@@ -99,6 +99,14 @@ export class SessionService {
     this.eventBus.publishMessage(sessionRevocationChannel, { sessionIds: [sessionId] });
   }
 
+  async revokeRefreshToken(refreshToken: string): Promise<void> {
+    const sessionId = await this.sessionRepository.deleteSessionByToken(
+      hashRefreshToken(refreshToken),
+    );
+    if (sessionId === undefined) return;
+    this.eventBus.publishMessage(sessionRevocationChannel, { sessionIds: [sessionId] });
+  }
+
   /** Commits the revocation atomically with `changeUser`, the change that requires it. */
   async revokeUserSessions(filter: UserSessionFilter, changeUser: UserChange): Promise<void> {
     const sessionIds = await this.sessionRepository.deleteUserSessions(filter, changeUser);

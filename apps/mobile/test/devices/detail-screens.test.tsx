@@ -5,6 +5,7 @@ import {
   buildSharedFields,
   DEFAULT_NODE_ID,
 } from '@sdc/dev/fakes/node-builders';
+import { buildPowerParam } from '@sdc/dev/fakes/param-builders';
 import { GUEST } from '@sdc/dev/fakes/sample-users';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -28,6 +29,25 @@ describe('Device detail', () => {
     }
   });
 
+  it.each(['', '.', '..', '...'])('opens a device named "%s"', async (deviceName) => {
+    const devices = [buildDevice(deviceName, { displayName: 'Shed' })];
+    await renderApp({ nodes: [buildNode({ devices })] });
+    act(() => router.navigate(getDeviceHref({ nodeId: DEFAULT_NODE_ID, deviceName })));
+    await advanceTimers(0);
+    expect(screen.getByRole('heading', { name: 'Shed' })).toBeOnTheScreen();
+  });
+
+  it('offers both Off and On until the power has been reported', async () => {
+    const devices = [buildDevice('Light', { params: [buildPowerParam(null)] })];
+    const { writes } = await renderApp({ initialUrl: LIGHT_URL, nodes: [buildNode({ devices })] });
+    expect(screen.queryByRole('switch', { name: 'Power' })).toBeNull();
+
+    await pressButton('Turn off Power');
+    await advanceTimers(1000);
+    expect(writes.receivedWrites).toMatchObject([{ value: false }]);
+    expect(screen.getByRole('switch', { name: 'Power' })).not.toBeChecked();
+  });
+
   it('disables the controls at once when access becomes view-only', async () => {
     const nodes = [buildLightNode(buildSharedFields())];
     const { account } = await renderApp({ initialUrl: LIGHT_URL, nodes });
@@ -37,7 +57,7 @@ describe('Device detail', () => {
     act(() => void account.updateNode(DEFAULT_NODE_ID, buildSharedFields({ accessLevel: 'view' })));
     expect(screen.getByText('You can view this device, but not control it.')).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Power' })).toBeDisabled();
-    expect(screen.getByRole('slider', { name: 'Brightness' })).toBeDisabled();
+    expect(screen.getByRole('adjustable', { name: 'Brightness' })).toBeDisabled();
   });
 
   it('renames one device of a node without renaming the node', async () => {

@@ -81,6 +81,7 @@ it.each([
   ],
   ['a read-only bool', buildReadOnlyParam('Open', { dataType: 'bool', value: true }), /Open: Yes/],
   ['unreported', buildReadOnlyParam('Air', { value: null }), /Air: Unknown/],
+  ['an unreported toggle', buildParam('Power', { value: null }), /Power: Unknown/],
   ['hidden', buildParam('Secret', { uiType: 'hidden' }), /ShedOnline$/],
   ['a trigger', buildParam('Ring', { uiType: 'trigger' }), /ShedOnline$/],
   ['write-only', buildParam('Unlock', { properties: ['write'] }), /ShedOnline$/],

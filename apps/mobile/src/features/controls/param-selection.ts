@@ -13,9 +13,10 @@ export function isWriteOnly(param: Param): boolean {
   return isWritable(param) && !param.properties.includes('read');
 }
 
-/** Whether `param` has an on or off state that the user can both see and change. */
+/** Whether `param` has a known on or off state that the user can change. */
 export function isSwitchParam(param: Param): boolean {
-  return (param.uiType === 'toggle' || param.uiType === 'pushButton') && !isWriteOnly(param);
+  const isToggle = param.uiType === 'toggle' || param.uiType === 'pushButton';
+  return isToggle && !isWriteOnly(param) && param.value !== null;
 }
 
 /** A trigger and a write-only param accept writes, but have no value to show. */

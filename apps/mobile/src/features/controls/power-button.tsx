@@ -36,11 +36,7 @@ export function PowerButton({
       style={[styles.button, { width: size, height: size, backgroundColor: container }]}
     >
       {isBusy ? (
-        <Spinner
-          size={size < sizes.powerButton ? 'small' : 'large'}
-          tintColor={content}
-          isDecorative
-        />
+        <Spinner size={size > sizes.field ? 'large' : 'small'} tintColor={content} isDecorative />
       ) : (
         <Icon name="power" size={size / 2} tintColor={content} />
       )}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import type { DeviceAddress } from '../../services';
 import { useWindowLayout } from '../../ui';
-import { getDeviceHref } from '../node-routing';
+import { escapeDeviceName, getDeviceHref } from '../node-routing';
 import { DevicePane } from './detail/device-pane';
 import { DeviceList } from './list/device-list';
 import { useRouteDeviceAddress } from './use-route-device-address';
@@ -12,7 +12,7 @@ function openDeviceScreen(address: DeviceAddress) {
 }
 
 function openDevicePane({ nodeId, deviceName }: DeviceAddress) {
-  router.setParams({ nodeId, deviceName });
+  router.setParams({ nodeId, deviceName: escapeDeviceName(deviceName) });
 }
 
 function closeDevicePane() {

@@ -2,8 +2,12 @@ import { useRoute } from 'expo-router';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import type { DeviceAddress } from '../../services';
+import { unescapeDeviceName } from '../node-routing';
 
-const deviceAddressSchema = z.object({ nodeId: z.string(), deviceName: z.string() });
+const deviceAddressSchema = z.object({
+  nodeId: z.string(),
+  deviceName: z.string().transform(unescapeDeviceName),
+});
 
 /** Returns the device that the route's path or query names. */
 export function useRouteDeviceAddress(): DeviceAddress | undefined {

@@ -1,2 +1,2 @@
-export { getDeviceHref, getNodeHref } from './node-hrefs';
+export { escapeDeviceName, getDeviceHref, getNodeHref, unescapeDeviceName } from './node-hrefs';
 export { NodeGuard, NodePlaceholder, NodePlaceholderScreen } from './node-guard';

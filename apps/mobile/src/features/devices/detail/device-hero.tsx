@@ -25,6 +25,7 @@ import { Reading } from '../reading';
 import { LastUpdate } from './last-update';
 
 const RING_OFFSETS = [20, 42, 64];
+const NARROW_BUTTON_SIZE = 88;
 
 function HeroValue({ param, value }: { param: Param; value: ParamValue }) {
   if (typeof value === 'number') {
@@ -87,7 +88,12 @@ export function DeviceHero({ device, param }: { device: Device; param: Param | u
             />
           ))}
         {hasSwitch ? (
-          <PowerButton param={param} palette={appearance} {...binding} />
+          <PowerButton
+            param={param}
+            palette={appearance}
+            size={isNarrow ? NARROW_BUTTON_SIZE : sizes.powerButton}
+            {...binding}
+          />
         ) : (
           <IconDisc
             icon={appearance.icon}

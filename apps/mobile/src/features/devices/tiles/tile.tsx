@@ -30,11 +30,12 @@ function LastSeenText({ timestamp }: { timestamp: string }) {
   return t('devices.tile.lastSeen', { time: useTimeAgo(timestamp) });
 }
 
-function SharedTag({ isOnTint }: { isOnTint: boolean }) {
+function SharedTag({ isOnTint, isStale }: { isOnTint: boolean; isStale: boolean }) {
   const { isNarrow } = useWindowLayout();
   return (
     <Tag
-      icon={isNarrow ? undefined : 'account-multiple'}
+      // With the icon, the tag would wrap under the longer status of a stale node.
+      icon={isNarrow || isStale ? undefined : 'account-multiple'}
       label={t('devices.tile.shared')}
       tone={isOnTint ? 'surface' : 'primary'}
     />
@@ -77,7 +78,7 @@ export function Tile({
         </Text>
         <View style={styles.bottomLine}>
           <StatusBadge isOnline={isOnline} isStale={isStale} />
-          {isShared && <SharedTag isOnTint={tintColor !== undefined} />}
+          {isShared && <SharedTag isOnTint={tintColor !== undefined} isStale={isStale} />}
         </View>
       </Touchable>
       {control && <View style={styles.control}>{control}</View>}

@@ -1,4 +1,5 @@
 import { buildLightNode, DEFAULT_NODE_ID } from '@sdc/dev/fakes/node-builders';
+import { GUEST } from '@sdc/dev/fakes/sample-users';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { advanceTimers } from '../support/advance-timers';
@@ -28,6 +29,16 @@ it('explains a session that the server ended', async () => {
   await advanceTimers(0);
   expect(view.getPathname()).toBe('/sign-in');
   expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
+});
+
+it("discards the previous user's queries when another tab signs in", async () => {
+  const { services } = await renderApp({ initialUrl: '/settings/sessions' });
+  expect(await screen.findByText('Tablet')).toBeOnTheScreen();
+
+  jest.spyOn(services.authService, 'listSessions').mockResolvedValue([]);
+  act(() => services.authService.state.setState({ user: GUEST }));
+  await advanceTimers(0);
+  expect(screen.queryByText('Tablet')).toBeNull();
 });
 
 it('leads from an unknown path back to the tabs', async () => {

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { useAuthState } from '../../services';
 import { ScreenBannerContext, useWindowLayout } from '../../ui';
 import { ConnectionBanner } from './connection-banner';
 import { ConsumedInset } from './consumed-inset';
@@ -31,8 +32,10 @@ function SignedInNavigator() {
 }
 
 export function SignedInLayout() {
+  // A sign-in in another browser tab can replace the user without a signed-out state in between.
+  const userId = useAuthState().user?.id;
   return (
-    <SessionProviders>
+    <SessionProviders key={userId}>
       <ScreenBannerContext value={connectionBanner}>
         <SignedInNavigator />
       </ScreenBannerContext>

@@ -1,8 +1,10 @@
 import { OWNER, SAMPLE_CODE, SAMPLE_PASSWORD } from '@sdc/dev/fakes/sample-users';
 import { SAMPLE_SERVER_INFO } from '@sdc/dev/fakes/fake-server-service';
 import { CODE_RESEND_COOLDOWN_MS } from '@sdc/contracts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { BackHandler } from 'react-native';
+import { createNodeStateStore } from '../../src/services/nodes/node-state';
 import { advanceTimers } from '../support/advance-timers';
 import { renderApp } from '../support/render-with-services';
 import { fillFields, pressButton } from '../support/user-actions';
@@ -34,6 +36,20 @@ describe('sign in', () => {
     await pressButton('Sign out');
     await signIn();
     expect(view.getPathname()).toBe('/');
+  });
+
+  it('keeps the deep link if the stored session has expired', async () => {
+    const { services, view } = await renderApp({
+      initialUrl: '/settings',
+      overrideServices: ({ nodeStore }) => ({
+        nodeStore: { ...nodeStore, state: createNodeStateStore() },
+      }),
+    });
+    act(() => services.authService.expireSession());
+    await advanceTimers(0);
+
+    await signIn();
+    expect(view.getPathname()).toBe('/settings');
   });
 
   it("distinguishes the server's refusal from an unreachable server, and keeps the input", async () => {
@@ -83,6 +99,16 @@ describe('sign up', () => {
     await fillFields({ 'Verification code': SAMPLE_CODE.replace(/^.../, '$& ') });
     await pressButton('Confirm');
     expect(view.getPathname()).toBe('/');
+  });
+
+  it("returns from the code to the filled form with Android's Back", async () => {
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await renderSignedOutApp({ initialUrl: '/sign-up' });
+    await submitSignUp();
+
+    const [, handleBackPress] = listenerSpy.mock.lastCall;
+    act(() => expect(handleBackPress()).toBe(true));
+    expect(screen.getByLabelText('Confirm password')).toHaveDisplayValue('new password 1');
   });
 
   it('resends the code only after the cooldown', async () => {

@@ -55,7 +55,7 @@ it('shows an unreported bool as unknown and offers both values', async () => {
 it('shows a slider as unknown, then an out-of-range report unchanged', async () => {
   const param = buildSliderParam('Brightness', { type: PARAM_TYPES.brightness, value: null });
   const { reportValue, listWrittenValues } = await renderControl(param);
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'Unknown' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: 'Unknown' });
 
   reportValue(150);
   expect(screen.getByText('150%')).toBeOnTheScreen();

@@ -38,7 +38,7 @@ it('loads the sessions when the connection returns, and revokes one', async () =
   await pressButton(/^Sessions/);
   await advanceTimers(10);
   expect(screen.getByText('No connection')).toBeOnTheScreen();
-  expect(screen.getByText("Couldn't load your sessions")).toBeOnTheScreen();
+  expect(screen.getByText("Can't load your sessions")).toBeOnTheScreen();
 
   act(() => account.setServerReachable(true));
   await advanceTimers(10);

@@ -1,6 +1,14 @@
 import { snapToBounds } from '@sdc/contracts';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ConfirmationDialog, matchesSearchQuery, Slider, Text, useTimeAgo } from '../../src/ui';
+import { Keyboard } from 'react-native';
+import {
+  ConfirmationDialog,
+  Dialog,
+  matchesSearchQuery,
+  Slider,
+  Text,
+  useTimeAgo,
+} from '../../src/ui';
 import { formatTimeAgo, formatTimeUntil } from '../../src/ui/formatting/relative-time';
 import { addSteps, convertRatioToValue } from '../../src/ui/inputs/slider-math';
 import { advanceTimers } from '../support/advance-timers';
@@ -53,7 +61,7 @@ describe('slider', () => {
           onValueChange={onValueChange}
         />,
       );
-      fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
         nativeEvent: { actionName: 'increment' },
       });
       expect(onValueChange.mock.calls).toEqual(expectedCalls);
@@ -109,5 +117,20 @@ it('keeps a confirmation open until its action succeeds', async () => {
   expect(onClose).not.toHaveBeenCalled();
 
   await pressButton('Remove');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('closes the keyboard before the dialog when the backdrop is tapped', async () => {
+  const onClose = jest.fn();
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+  await renderWithServices(<Dialog title="Rename" onClose={onClose} />);
+  const backdrop = screen.getByTestId('dialog-backdrop');
+
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  fireEvent(backdrop, 'responderRelease');
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
+  expect(onClose).not.toHaveBeenCalled();
+
+  fireEvent(backdrop, 'responderRelease');
   expect(onClose).toHaveBeenCalledTimes(1);
 });

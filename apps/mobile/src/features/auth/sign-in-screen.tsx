@@ -18,11 +18,11 @@ export function SignInScreen() {
   const serverUrl = useServerState().url;
   const [emailDraft] = useEmailDraft();
   const [isServerDialogOpen, setIsServerDialogOpen] = useState(false);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  const contentHeight = TITLE_AND_FORM_HEIGHT + (canSelectServer ? SERVER_ROW_HEIGHT : 0);
   // The illustration shrinks so that the Sign in button is visible without scrolling.
-  const freeHeight =
-    height - top - bottom - TITLE_AND_FORM_HEIGHT - (canSelectServer ? SERVER_ROW_HEIGHT : 0);
+  const freeHeight = height - top - bottom - contentHeight * Math.max(1, fontScale);
   const openServerDialog = () => setIsServerDialogOpen(true);
 
   return (

@@ -1,15 +1,14 @@
 import type { Device } from '@sdc/contracts';
 import { router } from 'expo-router';
 import { t } from '../../i18n';
-import { IconDisc, ListCard, ListRow, Section, useDeviceAppearance } from '../../ui';
+import { DeviceDisc, ListCard, ListRow, Section } from '../../ui';
 import { getDeviceHref } from '../node-routing';
 
 function DeviceRow({ device }: { device: Device }) {
-  const { icon, fillColor } = useDeviceAppearance(device.type);
   const href = getDeviceHref({ nodeId: device.nodeId, deviceName: device.name });
   return (
     <ListRow
-      leading={<IconDisc icon={icon} backgroundColor={fillColor} />}
+      leading={<DeviceDisc deviceType={device.type} />}
       title={device.displayName}
       onPress={() => router.navigate(href)}
     />

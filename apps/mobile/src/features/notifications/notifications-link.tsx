@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { selectUnreadCount, useNodeStore } from '../../services';
-import { Icon, ListCard, ListRow, spacing, Tag } from '../../ui';
+import { ListCard, ListRow, spacing, Tag } from '../../ui';
 
 export function NotificationsLink() {
   const count = useNodeStore(selectUnreadCount);
@@ -11,12 +11,7 @@ export function NotificationsLink() {
       <ListRow
         icon={count > 0 ? 'bell-badge-outline' : 'bell-outline'}
         title={t('notifications.title')}
-        trailing={
-          <>
-            {count > 0 && <Tag tone="error" label={t('notifications.unreadCount', { count })} />}
-            <Icon name="chevron-right" />
-          </>
-        }
+        tag={count > 0 && <Tag tone="error" label={t('notifications.unreadCount', { count })} />}
         onPress={() => router.navigate('/notifications')}
       />
     </ListCard>

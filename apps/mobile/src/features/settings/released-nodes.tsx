@@ -2,15 +2,7 @@ import type { Node } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { useNodeStore, type DirectoryEntry } from '../../services';
-import {
-  IconDisc,
-  ListCard,
-  ListRow,
-  ListSkeleton,
-  Section,
-  Text,
-  useDeviceAppearance,
-} from '../../ui';
+import { DeviceDisc, ListCard, ListRow, ListSkeleton, Section, Text } from '../../ui';
 
 const COLLAPSED_ROW_COUNT = 20;
 
@@ -21,14 +13,13 @@ function describeShares({ access, primaryEmail, shares }: Node): string {
 }
 
 function NodeRow({ entry }: { entry: DirectoryEntry }) {
-  const { icon, fillColor } = useDeviceAppearance(entry.devices[0]?.type ?? '');
   const subtitle = useNodeStore((state) => {
     const node = state.nodesById.get(entry.id);
     return node && describeShares(node);
   });
   return (
     <ListRow
-      leading={<IconDisc icon={icon} backgroundColor={fillColor} />}
+      leading={<DeviceDisc deviceType={entry.devices[0]?.type} />}
       title={entry.name}
       subtitle={subtitle}
     />

@@ -4,7 +4,7 @@ export const activity = {
   yesterday: 'Yesterday',
   ownActions: '{{name}} · Your own actions',
   showOlder: 'Show older activity',
-  loadFailed: "Couldn't load the activity",
+  loadFailed: "Can't load the activity",
   empty: {
     title: 'No activity yet',
     message: 'See who switched what, and when a device went offline.',

@@ -56,7 +56,7 @@ export const nodes = {
     title: 'Change Wi-Fi',
     introduction: 'The node keeps its names, history and sharing when you set it up again.',
     steps: {
-      reset: 'Reset its Wi-Fi. On most devices, hold the button for about 3 seconds.',
+      reset: 'Reset its Wi-Fi. On most devices, hold the button for 4 seconds.',
       scan: 'Choose Add device and scan its QR code again.',
       join: 'Pick the new network and enter its password.',
     },
@@ -67,7 +67,7 @@ export const nodes = {
     message:
       'Its names, history and activity are deleted, and everyone you shared it with loses access. Schedules saved on it keep running.',
     reset:
-      'Removing does not reset the device. Before you add it again or pass it on, reset it to factory settings: on most devices, hold the button for 10 seconds.',
+      'Removing does not reset the device. Before you add it again or pass it on, reset it to factory settings: on most devices, hold the button for more than 10 seconds.',
     confirm: 'Remove',
     done: '{{name}} was removed',
   },

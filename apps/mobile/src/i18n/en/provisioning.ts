@@ -204,7 +204,7 @@ export const provisioning = {
   wifi: {
     title: 'Choose a network',
     manualTitle: 'Enter your network',
-    message: 'Your device works with 2.4 GHz Wi-Fi.',
+    message: 'Your device works with 2.4\u00A0GHz Wi\u2011Fi.',
     foundBy: 'Found by {{deviceName}}',
     networks: 'Wi-Fi networks',
     rescan: 'Rescan',

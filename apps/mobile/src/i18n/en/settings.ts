@@ -30,14 +30,14 @@ export const settings = {
     title: 'Sessions',
     description: "Where you're signed in",
     introduction:
-      "If you don't recognize a phone or browser, sign it out and change your password.",
+      "If you don't recognise a phone or browser, sign it out and change your password.",
     unknownClient: 'Unknown app',
     current: 'This device',
     lastUsed: 'Active {{timeAgo}}',
     revoke: 'Sign out',
     revokeLabel: 'Sign out {{clientName}}',
     revoked: '{{clientName}} was signed out',
-    loadFailed: "Couldn't load your sessions",
+    loadFailed: "Can't load your sessions",
   },
   deletion: {
     title: 'Delete account',

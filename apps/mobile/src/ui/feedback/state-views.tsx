@@ -5,7 +5,7 @@ import { Button } from '../primitives/button';
 import type { IconName } from '../primitives/icon';
 import { IconDisc } from '../primitives/icon-disc';
 import { Text } from '../primitives/text';
-import { spacing, useTheme } from '../theme';
+import { spacing, useTheme, useWindowLayout } from '../theme';
 import { OrbitIllustration, Rings } from './orbit-illustration';
 
 /** An icon on a disc inside `Rings`. */
@@ -32,9 +32,11 @@ interface StateLayoutProps {
 }
 
 function StateLayout({ title, message, action, children }: PropsWithChildren<StateLayoutProps>) {
+  const { isLargeText } = useWindowLayout();
   return (
     <View style={styles.layout}>
-      {children}
+      {/* With large text, the illustration would push the action off the screen. */}
+      {!isLargeText && children}
       <View aria-live="polite" style={styles.texts}>
         <Text headingLevel={2} variant="titleLarge" align="center">
           {title}

@@ -96,7 +96,8 @@ export function Slider({
     <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // `role="slider"` does not set the trait that lets VoiceOver change the value.
+        accessibilityRole="adjustable"
         tabIndex={disabled ? -1 : 0}
         aria-label={label}
         aria-disabled={disabled}

@@ -9,6 +9,8 @@ export interface RowContentProps {
   subtitle?: string;
   /** Shown after the title, or under it if both do not fit on one line. */
   value?: string;
+  /** A `Tag` in the position of `value`. */
+  tag?: ReactNode;
   icon?: IconName;
   /** Replaces `icon` with an `Avatar` or an `IconDisc`. */
   leading?: ReactNode;
@@ -16,7 +18,7 @@ export interface RowContentProps {
   tone?: 'primary' | 'error';
 }
 
-export function RowContent({ title, subtitle, value, icon, leading, tone }: RowContentProps) {
+export function RowContent({ title, subtitle, value, tag, icon, leading, tone }: RowContentProps) {
   return (
     <>
       {leading ?? (icon && <Icon name={icon} color={tone} />)}
@@ -30,6 +32,7 @@ export function RowContent({ title, subtitle, value, icon, leading, tone }: RowC
               {value}
             </Text>
           )}
+          {tag}
         </View>
         {subtitle !== undefined && (
           <Text variant="bodyMedium" color="onSurfaceVariant">

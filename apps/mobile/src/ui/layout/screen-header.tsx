@@ -7,7 +7,8 @@ import { Text } from '../primitives/text';
 import { spacing } from '../theme';
 import { navigateBack } from './navigate-back';
 
-/** The actions of a tab wrap under its title rather than leave the title less than this width. */
+/** The actions wrap under the title rather than leave it less than this width. */
+const MIN_TITLE_WIDTH = 90;
 const MIN_TAB_TITLE_WIDTH = 106;
 
 export interface ScreenHeaderProps {
@@ -17,7 +18,7 @@ export interface ScreenHeaderProps {
   variant?: 'back' | 'close' | 'tab' | 'pane';
   /** Where Back or Close leads when there is no history. Defaults to Devices. */
   parentHref?: Href;
-  /** Replaces the navigation of Back or Close. */
+  /** Replaces the navigation of Back or Close, and of Android's Back. */
   onBack?: () => void;
   actions?: ReactNode;
 }
@@ -32,6 +33,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const isTab = variant === 'tab';
   const { fontScale } = useWindowDimensions();
+  const minTitleWidth = (isTab ? MIN_TAB_TITLE_WIDTH : MIN_TITLE_WIDTH) * fontScale;
   return (
     <View style={[styles.header, isTab && styles.tabHeader]}>
       {(variant === 'back' || variant === 'close') && (
@@ -43,7 +45,7 @@ export function ScreenHeader({
           />
         </View>
       )}
-      <View style={[styles.titles, isTab && { flexBasis: MIN_TAB_TITLE_WIDTH * fontScale }]}>
+      <View style={[styles.titles, { flexBasis: minTitleWidth }]}>
         <Text
           headingLevel={variant === 'pane' ? 2 : 1}
           variant={isTab ? 'headlineMedium' : 'titleLarge'}
@@ -67,11 +69,14 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 72,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  tabHeader: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', columnGap: 0 },
+  tabHeader: { columnGap: 0 },
   backButton: { marginLeft: -spacing.md },
   titles: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 2 },

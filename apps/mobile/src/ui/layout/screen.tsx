@@ -6,6 +6,7 @@ import { createThemedStyles, sizes, spacing } from '../theme';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useColumnStyle, type ColumnWidth } from './use-column-style';
 import { useDocumentTitle } from './use-document-title';
+import { useHardwareBack } from './use-hardware-back';
 
 /** App-wide status that every screen shows under its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -41,6 +42,7 @@ export function Screen({
   const banner = use(ScreenBannerContext);
   const [footerHeight, setFooterHeight] = useState(0);
   useDocumentTitle(headerProps.title);
+  useHardwareBack(headerProps.onBack);
 
   return (
     <View

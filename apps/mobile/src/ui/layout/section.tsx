@@ -13,7 +13,7 @@ interface SectionProps {
 export function Section({ title, action, children }: PropsWithChildren<SectionProps>) {
   return (
     <View style={styles.section}>
-      <View style={[styles.titleLine, !action && styles.plainTitleLine]}>
+      <View style={styles.titleLine}>
         <Text headingLevel={2} variant="labelLarge" color="onSurfaceVariant" style={styles.title}>
           {title}
         </Text>
@@ -27,6 +27,5 @@ export function Section({ title, action, children }: PropsWithChildren<SectionPr
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   titleLine: { flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.sm },
-  plainTitleLine: { marginTop: spacing.sm, marginBottom: 0 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { t } from '../../i18n';
 import { IconButton } from '../primitives/icon-button';
 import { Text } from '../primitives/text';
 import { createThemedStyles, radii, sizes, spacing, useWindowLayout } from '../theme';
+import { useFocusRestoration } from './use-focus-restoration';
 
 interface DialogProps {
   title: string;
@@ -31,6 +32,13 @@ export function Dialog({
 }: PropsWithChildren<DialogProps>) {
   const styles = useStyles();
   const { isCompact } = useWindowLayout();
+  useFocusRestoration();
+
+  // People tap outside a field to close the keyboard, which must not discard what they typed.
+  function handleBackdropPress() {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
 
   return (
     <Modal
@@ -52,9 +60,10 @@ export function Dialog({
               style={[styles.layer, isCompact ? styles.sheetLayer : styles.dialogLayer]}
             >
               <View
+                testID="dialog-backdrop"
                 style={StyleSheet.absoluteFill}
                 onStartShouldSetResponder={() => true}
-                onResponderRelease={onClose}
+                onResponderRelease={handleBackdropPress}
               />
               <SafeAreaView
                 edges={isCompact ? ['bottom'] : []}

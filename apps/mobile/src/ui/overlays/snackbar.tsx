@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '../feedback/use-announcement';
 import { radii, sizes, spacing } from '../theme';
@@ -31,6 +32,7 @@ export function useSnackbar(): ShowSnackbar {
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   useAnnouncement(snackbar?.message);
 
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
@@ -49,7 +51,8 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
           duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
           action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
           onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
-          wrapperStyle={styles.wrapper}
+          // The offset clears the tab bar, or the keyboard and a footer that is pinned above it.
+          wrapperStyle={[styles.wrapper, { bottom: keyboardHeight + sizes.tabBarHeight }]}
           style={styles.snackbar}
         >
           {snackbar.message}
@@ -60,9 +63,7 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  // The offset clears the tab bar and a screen's pinned footer.
   wrapper: {
-    bottom: sizes.tabBarHeight,
     maxWidth: sizes.formMaxWidth + 2 * spacing.lg,
     alignSelf: 'center',
   },

@@ -19,6 +19,12 @@ interface TextProps extends NativeTextProps {
 
 const variantStyles = StyleSheet.create(typography);
 
+/** As in the systems' own type scales, text that is already large grows less than body text. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  displaySmall: 1.5,
+  headlineMedium: 1.5,
+};
+
 export function Text({
   variant = 'bodyLarge',
   color = 'onSurface',
@@ -33,6 +39,7 @@ export function Text({
     <NativeText
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
       style={[
         variantStyles[variant],
         { color: colors[color], textAlign: align },

@@ -1,28 +1,22 @@
 import { StyleSheet } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme as usePaperTheme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme as usePaperTheme } from 'react-native-paper';
 import { darkColors, darkPalettes, lightColors, lightPalettes } from './colors';
 import { typography } from './typography';
 
-const fonts = configureFonts({ config: typography });
-
+// Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper, despite its Babel plugin.
 export const lightTheme = {
-  ...MD3LightTheme,
-  fonts,
-  colors: { ...MD3LightTheme.colors, ...lightColors },
+  ...DefaultTheme,
+  fonts: configureFonts({ config: typography }),
+  colors: { ...DefaultTheme.colors, ...lightColors },
   palettes: lightPalettes,
 };
 
 export type Theme = typeof lightTheme;
 
 export const darkTheme: Theme = {
-  ...MD3DarkTheme,
-  fonts,
-  colors: { ...MD3DarkTheme.colors, ...darkColors },
+  ...lightTheme,
+  dark: true,
+  colors: { ...lightTheme.colors, ...darkColors },
   palettes: darkPalettes,
 };
 

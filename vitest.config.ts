@@ -21,6 +21,8 @@ export default defineConfig({
       defineSuite('standard', {
         include: [`${TEST_DIRECTORIES}/**/*.test.ts`],
         exclude: ['**/test/{extended,conformance}/**'],
+        // Each file starts its own server, so a worker can reuse the loaded modules.
+        isolate: false,
       }),
       defineSuite('extended', {
         include: [`${TEST_DIRECTORIES}/extended/**/*.test.ts`],

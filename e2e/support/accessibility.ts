@@ -3,8 +3,10 @@ import { expect } from '@playwright/test';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-async function listViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+export async function listViolations(page) {
+  // The default mode opens a page per analysis for the sake of iframes, and the app has none.
+  const builder = new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS);
+  const { violations } = await builder.analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
   );

@@ -1,0 +1,46 @@
+import { createCredentials, fillFields, pressButton, submitSignIn } from '../support/account-steps';
+import { signInUser, test } from '../support/fixtures';
+import { auditDialog, auditScreen, openTab } from '../support/screen-audit';
+import { buildLightNames } from '../support/sharing-steps';
+
+test('the signed-out screens are accessible', async ({ page, consoleMonitor }) => {
+  consoleMonitor.allowHttpRefusal(401, '/auth/signin');
+  const { email, password } = createCredentials();
+  await page.goto('/unknown-page');
+  await auditScreen(page, 'not-found', 'Page not found');
+  await pressButton(page, 'Sign in');
+  await auditScreen(page, 'sign-in', 'Forgot password?');
+  await submitSignIn(page, { email, password });
+  await auditScreen(page, 'sign-in-refused', 'Wrong e-mail or password');
+
+  await pressButton(page, 'Forgot password?');
+  await auditScreen(page, 'password-reset', 'Reset your password');
+  await pressButton(page, 'Send code');
+  await auditScreen(page, 'password-reset-code', 'Check your e-mail');
+  await page.goBack();
+
+  await pressButton(page, 'Sign up');
+  await fillFields(page, { 'Confirm password': password, Password: 'short' });
+  await pressButton(page, 'Sign up');
+  await auditScreen(page, 'sign-up-invalid', "The passwords don't match");
+  await fillFields(page, { Password: password });
+  await pressButton(page, 'Sign up');
+  await auditScreen(page, 'sign-up-code', 'Check your e-mail');
+});
+
+test('the settings are accessible', async ({ page, user, addNode }) => {
+  await Promise.all([signInUser(page, user), addNode(user, {}, buildLightNames('Floor lamp'))]);
+  await openTab(page, 'Settings');
+  await auditScreen(page, 'settings', 'Signed in as');
+  await auditDialog(page, 'server-code', /^Server/, 'Connect another phone');
+
+  await pressButton(page, 'Change password');
+  await auditScreen(page, 'change-password', 'Current password');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Sessions/);
+  await auditScreen(page, 'sessions', 'This device');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Delete account');
+  await auditScreen(page, 'delete-account', 'will be released');
+  await auditDialog(page, 'delete-account-confirmation', 'Delete account', 'Delete your account?');
+});

@@ -5,8 +5,9 @@ import {
   type Notification,
   type ShareRequest,
 } from '@sdc/contracts';
+import { millisecondsInHour } from 'date-fns/constants';
 import { DEFAULT_NODE_ID, UNLIMITED_CONTROL } from './node-builders';
-import { getTimestamp, HOUR_MS } from './relative-time';
+import { getTimestamp } from './relative-time';
 import { GUEST, OWNER } from './sample-users';
 
 let idCount = 0;
@@ -34,7 +35,7 @@ export function buildIncomingRequest(
     toEmail: OWNER.email,
     status: 'pending',
     createdAt: getTimestamp(),
-    expiresAt: getTimestamp(SHARE_REQUEST_LIFETIME_MS / HOUR_MS),
+    expiresAt: getTimestamp(SHARE_REQUEST_LIFETIME_MS / millisecondsInHour),
     ...UNLIMITED_CONTROL,
     ...fields,
   };

@@ -1,12 +1,12 @@
 import type { History, HistoryQuery, Node } from '@sdc/contracts';
 import { findByName } from '@sdc/mobile/src/services/nodes/node-selectors';
-import { HOUR_MS } from './relative-time';
+import { millisecondsInHour } from 'date-fns/constants';
 
 const POINT_COUNT = 120;
 
 /** Returns a daily cycle with a faster ripple, between -1 and 1. */
 function getCycleValue(timeMs: number): number {
-  const dayAngle = (2 * Math.PI * timeMs) / (24 * HOUR_MS);
+  const dayAngle = (2 * Math.PI * timeMs) / (24 * millisecondsInHour);
   return 0.8 * Math.sin(dayAngle) + 0.2 * Math.sin(4.3 * dayAngle);
 }
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import getPort from 'get-port';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -12,7 +13,6 @@ import { restoreBoards } from '../../launcher/restore-boards';
 import { dropSchema, getDatabaseUrl } from '../../stack/database-schema';
 import { startStack } from '../../stack/start-stack';
 
-const DAY_MS = 86_400_000;
 const POLL_OPTIONS = { timeout: 15_000 };
 
 async function listOnlineNodeIds({ api }) {
@@ -22,7 +22,7 @@ async function listOnlineNodeIds({ api }) {
 
 async function countPointsOlderThanSixDays({ api }, nodeId) {
   const [startTime, endTime] = [7, 6].map((dayCount) =>
-    new Date(Date.now() - dayCount * DAY_MS).toISOString(),
+    new Date(Date.now() - dayCount * millisecondsInDay).toISOString(),
   );
   const query = { deviceName: 'Light', param: 'Brightness', startTime, endTime };
   return (await api.getHistory({ params: { nodeId }, query })).points.length;

@@ -1,11 +1,10 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { parsePosixTimeZone } from '../../simulator/node/services/posix-time-zone';
 import { findPosixTimeZone } from '../../simulator/node/services/time-zone-names';
 import { createOnlineBoard } from './support/test-board';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 1440 * MINUTE_MS;
 const ENTRY = {
   id: 'a',
   operation: 'add',
@@ -55,26 +54,26 @@ describe('schedules', () => {
       lon: 13.4,
       d: 127,
     });
-    expect(await countRunsAfter((16 * 60 + 10) * MINUTE_MS)).toBe(0);
-    expect(await countRunsAfter(10 * MINUTE_MS)).toBe(1);
+    expect(await countRunsAfter((16 * 60 + 10) * millisecondsInMinute)).toBe(0);
+    expect(await countRunsAfter(10 * millisecondsInMinute)).toBe(1);
   });
 
   it('runs and reports a sunrise trigger with a date', async () => {
     const trigger = { sr: 0, lat: 52.5, lon: 13.5, dd: 5, mm: 4 };
     const { countRunsAfter, listSchedules } = await createScheduledBoard(trigger);
     expect(listSchedules()[0].triggers).toMatchObject([trigger]);
-    expect(await countRunsAfter(4 * DAY_MS)).toBe(0);
-    expect(await countRunsAfter(4 * DAY_MS)).toBe(1);
+    expect(await countRunsAfter(4 * millisecondsInDay)).toBe(0);
+    expect(await countRunsAfter(4 * millisecondsInDay)).toBe(1);
   });
 
   it('runs on each selected weekday without internet, until it is disabled', async () => {
     const { board, countRunsAfter, writeSchedules } = await createScheduledBoard({ m: 420, d: 31 });
     board.setInternetAccess(false);
-    expect(await countRunsAfter(14 * DAY_MS)).toBe(10);
+    expect(await countRunsAfter(14 * millisecondsInDay)).toBe(10);
 
     board.setInternetAccess(true);
     await writeSchedules({ id: 'a', operation: 'disable' });
-    expect(await countRunsAfter(7 * DAY_MS)).toBe(10);
+    expect(await countRunsAfter(7 * millisecondsInDay)).toBe(10);
   });
 
   it.for([
@@ -83,7 +82,7 @@ describe('schedules', () => {
     [{ m: 60, dd: 5, mm: 0 }, 1, false],
   ])('runs %j %i times in two years', async ([trigger, expectedRunCount, isEnabled]) => {
     const { countRunsAfter, listSchedules } = await createScheduledBoard(trigger);
-    expect(await countRunsAfter(730 * DAY_MS)).toBe(expectedRunCount);
+    expect(await countRunsAfter(730 * millisecondsInDay)).toBe(expectedRunCount);
     expect(listSchedules()[0].enabled).toBe(isEnabled);
   });
 
@@ -115,7 +114,7 @@ describe('schedules', () => {
     );
     await writeSchedules(...[...'bcdefghijk'].map((id) => ({ ...ENTRY, id, triggers })));
     expect(listSchedules().map(({ id }) => id)).toEqual([...'abcdefghij']);
-    expect(await countRunsAfter(MINUTE_MS)).toBe(10);
+    expect(await countRunsAfter(millisecondsInMinute)).toBe(10);
   });
 });
 

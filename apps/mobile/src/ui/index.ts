@@ -16,6 +16,11 @@ export { Chip } from './inputs/chip';
 export { DateTimeField } from './inputs/date-time-field';
 export { Form, UsernameHint } from './inputs/form';
 export { FormTextField } from './inputs/form-text-field';
+export {
+  bindStepActions,
+  createHorizontalPan,
+  DRAG_THRESHOLD,
+} from './inputs/horizontal-adjustment';
 export type { Option } from './inputs/option';
 export { SearchField } from './inputs/search-field';
 export { SegmentedControl } from './inputs/segmented-control';
@@ -23,6 +28,7 @@ export { Select } from './inputs/select';
 export { CheckboxRow, RadioRow, SwitchRow } from './inputs/selection-rows';
 export { Slider } from './inputs/slider';
 export { Stepper } from './inputs/stepper';
+export { SubmitButton } from './inputs/submit-button';
 export { Switch } from './inputs/switch';
 export { TextField } from './inputs/text-field';
 export { useZodForm } from './inputs/use-zod-form';
@@ -40,6 +46,7 @@ export { useColumnStyle } from './layout/use-column-style';
 
 export { ConfirmationDialog } from './overlays/confirmation-dialog';
 export { Dialog } from './overlays/dialog';
+export { EditDialog } from './overlays/edit-dialog';
 export { LeaveGuard } from './overlays/leave-guard';
 export { ListDialog } from './overlays/list-dialog';
 export { OptionDialog } from './overlays/option-dialog';
@@ -52,7 +59,6 @@ export { DeviceDisc } from './primitives/device-disc';
 export { Icon, type IconName } from './primitives/icon';
 export { IconButton } from './primitives/icon-button';
 export { IconDisc } from './primitives/icon-disc';
-export { bindKeyboardActions } from './primitives/keyboard-actions';
 export { Spinner } from './primitives/spinner';
 export { StatusBadge } from './primitives/status-badge';
 export { Tag } from './primitives/tag';

@@ -1,5 +1,6 @@
 import { buildLightNode } from '@sdc/dev/fakes/node-builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { HistoryCard } from '../../src/features/history';
 import { REPORT_REFRESH_DELAY_MS } from '../../src/features/history/history-query';
 import { buildSeries, getValueExtent, listStateSpans } from '../../src/features/history/series';
@@ -11,12 +12,11 @@ import { fc } from '../support/fast-check';
 import { renderWithServices } from '../support/render-with-services';
 import { pressButton, pressControl } from '../support/user-actions';
 
-const MINUTE_MS = 60_000;
 const END_MINUTE = 1000;
 const [POWER, BRIGHTNESS] = buildLightNode().devices[0].params;
 
 function formatMinute(minute) {
-  return new Date(minute * MINUTE_MS).toISOString();
+  return new Date(minute * millisecondsInMinute).toISOString();
 }
 
 function buildInterval([startMinute, endMinute]) {
@@ -36,7 +36,7 @@ function createSeries({ samples, gaps = [], previousValue = null, isStepped = tr
 }
 
 function describeMinute(series, minute, param = BRIGHTNESS) {
-  return describeReading(getReading(series, minute * MINUTE_MS), param);
+  return describeReading(getReading(series, minute * millisecondsInMinute), param);
 }
 
 function generateAscendingNumbers(max) {
@@ -65,7 +65,7 @@ describe('chart segments', () => {
         expect(times).toEqual([...times].sort((first, second) => first - second));
         for (const points of segments.filter(({ length }) => length > 1)) {
           const [startMinute, endMinute] = [points[0], points.at(-1)].map(
-            ({ timeMs }) => timeMs / MINUTE_MS,
+            ({ timeMs }) => timeMs / millisecondsInMinute,
           );
           expect(input.gaps.filter((gap) => startMinute < gap[1] && gap[0] < endMinute)).toEqual(
             [],
@@ -80,7 +80,9 @@ describe('chart segments', () => {
       fc.property(seriesInputArbitrary, (input) => {
         const series = createSeries(input);
         for (const [minute, value] of input.samples) {
-          expect(moveCursor(series, minute * MINUTE_MS + 1, -1)).toBe(minute * MINUTE_MS);
+          expect(moveCursor(series, minute * millisecondsInMinute + 1, -1)).toBe(
+            minute * millisecondsInMinute,
+          );
           expect(describeMinute(series, minute)).toBe(`${value}%`);
         }
       }),
@@ -146,7 +148,10 @@ describe('chart segments', () => {
       ],
       gaps: [[940, 1000]],
     });
-    const spans = listStateSpans(series).map(({ state, endMs }) => [state, endMs / MINUTE_MS]);
+    const spans = listStateSpans(series).map(({ state, endMs }) => [
+      state,
+      endMs / millisecondsInMinute,
+    ]);
     expect(spans).toEqual([
       ['off', 100],
       ['on', 190],

@@ -1,12 +1,13 @@
 import { createFakeServices } from '@sdc/dev/fakes/fake-services';
 import { buildLightNode, buildSharedFields } from '@sdc/dev/fakes/node-builders';
 import { buildParam } from '@sdc/dev/fakes/param-builders';
-import { getTimestamp, HOUR_MS } from '@sdc/dev/fakes/relative-time';
+import { getTimestamp } from '@sdc/dev/fakes/relative-time';
 import {
   buildService,
   buildStandardServices,
   buildTimeService,
 } from '@sdc/dev/fakes/service-builders';
+import { millisecondsInHour } from 'date-fns/constants';
 import { NODES_PER_PAGE } from '../../src/services/cache/cache-format';
 import { MAX_CACHE_LENGTH, MAX_PAGE_LENGTH } from '../../src/services/cache/cache-writer';
 import { REPORT_SAVE_INTERVAL_MS } from '../../src/services/cache/node-cache';
@@ -115,7 +116,7 @@ it('omits a cached node whose share has ended', async () => {
   const { client } = await launchConnectedApp([
     buildLightNode(buildSharedFields({ accessExpiresAt: getTimestamp(1) })),
   ]);
-  jest.setSystemTime(Date.now() + HOUR_MS);
+  jest.setSystemTime(Date.now() + millisecondsInHour);
   expect((await client.launchApp()).getNodeState()).toMatchObject({
     dataStatus: 'cached',
     directory: [],
@@ -144,13 +145,13 @@ describe('a share that ends while the app is open', () => {
   it('removes each node at its end time while the server is unreachable', async () => {
     const { account, getState, listNodeIds } = createFixture();
     account.setServerReachable(false);
-    jest.advanceTimersByTime(HOUR_MS - 1);
+    jest.advanceTimersByTime(millisecondsInHour - 1);
     expect(listNodeIds()).toEqual(['one-hour', 'owned', 'two-hours']);
     await advanceTime(1);
     expect(listNodeIds()).toEqual(['owned', 'two-hours']);
 
     // The clock advances without the timers, as on a sleeping phone.
-    jest.setSystemTime(Date.now() + HOUR_MS);
+    jest.setSystemTime(Date.now() + millisecondsInHour);
     await advanceTime(ACCESS_CHECK_INTERVAL_MS);
     expect([...getState().nodesById.keys()]).toEqual(['owned']);
     expect(getState().summary.deviceCount).toBe(1);
@@ -158,7 +159,7 @@ describe('a share that ends while the app is open', () => {
 
   it('leaves the removal to the server until the connection is lost', async () => {
     const { account, listNodeIds } = createFixture();
-    await advanceTime(HOUR_MS);
+    await advanceTime(millisecondsInHour);
     expect(listNodeIds()).toContain('one-hour');
     account.setServerReachable(false);
     expect(listNodeIds()).toEqual(['owned', 'two-hours']);

@@ -23,6 +23,16 @@ it('reports an unconfirmed write on any screen, and resends it only on Retry', a
   expect(writes.receivedWrites.map(({ value }) => value)).toEqual([true, true]);
 });
 
+it.each([
+  ['shareRequest.received', '/sharing-requests'],
+  ['node.alert', '/notifications'],
+])('a tap on the push notification %s opens %s', async (type, expectedPathname) => {
+  const { services, view } = await renderApp({ initialUrl: '/settings' });
+  act(() => services.pushService.tapNotification({ type, nodeId: null, shareRequestId: null }));
+  await advanceTimers(0);
+  expect(view.getPathname()).toBe(expectedPathname);
+});
+
 it('explains a session that the server ended', async () => {
   const { services, view } = await renderApp({ initialUrl: '/settings' });
   act(() => services.authService.expireSession());

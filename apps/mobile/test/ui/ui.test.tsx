@@ -1,5 +1,6 @@
 import { snapToBounds } from '@sdc/contracts';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { Keyboard } from 'react-native';
 import {
   ConfirmationDialog,
@@ -15,9 +16,6 @@ import { advanceTimers } from '../support/advance-timers';
 import { fc } from '../support/fast-check';
 import { renderWithServices } from '../support/render-with-services';
 import { pressButton } from '../support/user-actions';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 const boundsArbitrary = fc
   .record({
@@ -71,17 +69,17 @@ describe('slider', () => {
 
 describe('relative time', () => {
   it.each([
-    [-5 * MINUTE_MS, 'just now'],
-    [59 * MINUTE_MS, '59 min ago'],
-    [150 * MINUTE_MS, '2 h ago'],
-    [DAY_MS, '1 day ago'],
-    [3 * DAY_MS, '3 days ago'],
+    [-5 * millisecondsInMinute, 'just now'],
+    [59 * millisecondsInMinute, '59 min ago'],
+    [150 * millisecondsInMinute, '2 h ago'],
+    [millisecondsInDay, '1 day ago'],
+    [3 * millisecondsInDay, '3 days ago'],
   ])('formats an age of %i ms as "%s"', (ageMs, expectedText) => {
     expect(formatTimeAgo(0, ageMs)).toBe(expectedText);
   });
 
   it('rounds a remaining time to the nearest unit', () => {
-    expect(formatTimeUntil(7 * DAY_MS, MINUTE_MS)).toBe('in 7 days');
+    expect(formatTimeUntil(7 * millisecondsInDay, millisecondsInMinute)).toBe('in 7 days');
   });
 
   it('refreshes as time passes', async () => {
@@ -90,7 +88,7 @@ describe('relative time', () => {
     }
     await renderWithServices(<Age date={Date.now()} />);
     expect(screen.getByText('just now')).toBeOnTheScreen();
-    await advanceTimers(2 * MINUTE_MS);
+    await advanceTimers(2 * millisecondsInMinute);
     expect(screen.getByText('2 min ago')).toBeOnTheScreen();
   });
 });

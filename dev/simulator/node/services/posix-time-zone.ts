@@ -1,7 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 /** Returns local time minus UTC at `time`, both in milliseconds. */
 export type UtcOffsetGetter = (time: number) => number;
 
-const HOUR_MS = 3_600_000;
 const ABBREVIATION = '(?:[A-Za-z]{3,}|<[^>]+>)';
 const DURATION = String.raw`[+-]?\d+(?::\d+){0,2}`;
 const RULE = String.raw`M\d+\.\d\.\d(?:/${DURATION})?`;
@@ -30,7 +31,9 @@ export function parsePosixTimeZone(text: string): UtcOffsetGetter {
   // POSIX offsets are positive west of Greenwich.
   const standardOffset = 0 - parseDuration(standard);
   if (!startRule || !endRule) return () => standardOffset;
-  const daylightOffset = daylight ? 0 - parseDuration(daylight) : standardOffset + HOUR_MS;
+  const daylightOffset = daylight
+    ? 0 - parseDuration(daylight)
+    : standardOffset + millisecondsInHour;
 
   return (time) => {
     const year = new Date(time).getUTCFullYear();

@@ -1,11 +1,10 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { getTimes } from 'suncalc';
 import type { UtcOffsetGetter } from './posix-time-zone';
 import type { CalendarTrigger, SolarTrigger, Trigger } from './schedule-trigger';
 
 // A local time is held as the epoch time at which UTC shows the same date and time of day.
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 1440 * MINUTE_MS;
 /** Long enough to reach the next February 29. */
 const MAX_SEARCH_DAYS = 8 * 366;
 
@@ -28,7 +27,7 @@ function matchesDay(trigger: CalendarTrigger, day: Date): boolean {
 
 function getSolarTime(trigger: SolarTrigger, noonTime: number): number {
   const times = getTimes(new Date(noonTime), trigger.latitude, trigger.longitude);
-  return Number(times[trigger.type]) + trigger.offsetMinutes * MINUTE_MS;
+  return Number(times[trigger.type]) + trigger.offsetMinutes * millisecondsInMinute;
 }
 
 /** Returns the first occurrence after `startTime`, or undefined if the date does not exist. */
@@ -37,16 +36,17 @@ export function findNextOccurrence(
   startTime: number,
   getUtcOffset: UtcOffsetGetter,
 ): number | undefined {
-  const startDay = Math.floor((startTime + getUtcOffset(startTime)) / DAY_MS) * DAY_MS;
+  const startDay =
+    Math.floor((startTime + getUtcOffset(startTime)) / millisecondsInDay) * millisecondsInDay;
   const firstDay = Math.max(startDay, trigger.type === 'date' ? Date.UTC(trigger.year, 0) : 0);
 
   for (let dayIndex = 0; dayIndex < MAX_SEARCH_DAYS; dayIndex += 1) {
-    const day = firstDay + dayIndex * DAY_MS;
+    const day = firstDay + dayIndex * millisecondsInDay;
     if (!matchesDay(trigger, new Date(day))) continue;
     const time =
       'minuteOfDay' in trigger
-        ? convertLocalToUtc(day + trigger.minuteOfDay * MINUTE_MS, getUtcOffset)
-        : getSolarTime(trigger, convertLocalToUtc(day + DAY_MS / 2, getUtcOffset));
+        ? convertLocalToUtc(day + trigger.minuteOfDay * millisecondsInMinute, getUtcOffset)
+        : getSolarTime(trigger, convertLocalToUtc(day + millisecondsInDay / 2, getUtcOffset));
     if (time > startTime) return time;
   }
   return undefined;

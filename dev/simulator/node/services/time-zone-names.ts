@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 // The firmware has a fixed table of the geographic IANA zones of 2019. The simulator derives the
 // same mapping from the runtime's time zone data.
 
@@ -14,8 +16,6 @@ const UNLISTED_ZONES = [
   /^Europe\/Kyiv$/i,
   /^Pacific\/(Kanton|Ponape|Truk)$/i,
 ];
-
-const MINUTE_MS = 60_000;
 
 function getZoneLabel(
   timeZone: string,
@@ -50,15 +50,16 @@ function formatAbbreviation(timeZone: string, time: number): string {
 /** Finds the one change of offset between `startTime` and `endTime` by bisection. */
 function formatTransitionRule(timeZone: string, startTime: number, endTime: number): string {
   const previousOffset = getOffsetMinutes(timeZone, startTime);
-  let [lowMinute, highMinute] = [startTime / MINUTE_MS, endTime / MINUTE_MS];
+  let [lowMinute, highMinute] = [startTime / millisecondsInMinute, endTime / millisecondsInMinute];
   while (highMinute - lowMinute > 1) {
     const minute = Math.floor((lowMinute + highMinute) / 2);
-    if (getOffsetMinutes(timeZone, minute * MINUTE_MS) === previousOffset) lowMinute = minute;
+    if (getOffsetMinutes(timeZone, minute * millisecondsInMinute) === previousOffset)
+      lowMinute = minute;
     else highMinute = minute;
   }
   const localMinute = highMinute + previousOffset;
-  const date = new Date(localMinute * MINUTE_MS);
-  const nextWeek = new Date((localMinute + 7 * 1440) * MINUTE_MS);
+  const date = new Date(localMinute * millisecondsInMinute);
+  const nextWeek = new Date((localMinute + 7 * 1440) * millisecondsInMinute);
   const week = nextWeek.getUTCMonth() === date.getUTCMonth() ? Math.ceil(date.getUTCDate() / 7) : 5;
   const rule = `M${date.getUTCMonth() + 1}.${week}.${date.getUTCDay()}`;
   const timeOfDay = formatDuration(localMinute % 1440);

@@ -2,7 +2,7 @@ import { resetRequestSchema } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { useServerState, useServices } from '../../services';
-import { Button, FormTextField, Notice, useZodForm } from '../../ui';
+import { FormTextField, SubmitButton, useZodForm } from '../../ui';
 import { getAuthErrorMessage } from './auth-error-message';
 import { AuthStep } from './auth-step';
 import { useEmailDraft } from './email-draft';
@@ -43,12 +43,7 @@ export function ForgotPasswordScreen() {
         enterKeyHint="send"
         onSubmitEditing={form.submitForm}
       />
-      <Notice tone="error" message={form.submitError} />
-      <Button
-        label={t('auth.reset.sendCode')}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label={t('auth.reset.sendCode')} />
     </AuthStep>
   );
 }

@@ -2,10 +2,9 @@ import { resetConfirmationSchema } from '@sdc/contracts';
 import { t } from '../../i18n';
 import { useServices } from '../../services';
 import {
-  Button,
   FormTextField,
   navigateBack,
-  Notice,
+  SubmitButton,
   UsernameHint,
   useSnackbar,
   useZodForm,
@@ -53,12 +52,7 @@ export function NewPasswordStep({ email, onBack }: { email: string; onBack: () =
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />
-      <Notice tone="error" message={form.submitError} />
-      <Button
-        label={t('auth.reset.submit')}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label={t('auth.reset.submit')} />
       <ResendCodeButton sendCode={() => authService.requestPasswordReset({ email })} />
     </AuthStep>
   );

@@ -1,7 +1,7 @@
 import { verifyRequestSchema } from '@sdc/contracts';
 import { t } from '../../i18n';
 import { useServices, type Credentials } from '../../services';
-import { Button, FormTextField, Notice, useZodForm } from '../../ui';
+import { FormTextField, SubmitButton, useZodForm } from '../../ui';
 import { getAuthErrorMessage } from './auth-error-message';
 import { AuthStep } from './auth-step';
 import { CODE_FIELD_PROPS } from './code-field';
@@ -38,12 +38,7 @@ export function SignUpCodeStep({ credentials, onBack }: SignUpCodeStepProps) {
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />
-      <Notice tone="error" message={form.submitError} />
-      <Button
-        label={t('auth.signUp.confirm')}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label={t('auth.signUp.confirm')} />
       <ResendCodeButton sendCode={() => authService.signUp(credentials)} />
     </AuthStep>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { useServerState, useServices, type Credentials } from '../../services';
-import { Button, FormTextField, Notice, useZodForm } from '../../ui';
+import { FormTextField, SubmitButton, useZodForm } from '../../ui';
 import { getAuthErrorMessage } from './auth-error-message';
 import { AuthStep } from './auth-step';
 import { useEmailDraft } from './email-draft';
@@ -64,12 +64,7 @@ export function SignUpScreen() {
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />
-      <Notice tone="error" message={form.submitError} />
-      <Button
-        label={t('auth.signUp.title')}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label={t('auth.signUp.title')} />
     </AuthStep>
   );
 }

@@ -1,16 +1,19 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { bindKeyboardActions, createThemedStyles, spacing } from '../../ui';
+import {
+  bindStepActions,
+  createHorizontalPan,
+  createThemedStyles,
+  DRAG_THRESHOLD,
+  spacing,
+} from '../../ui';
 import type { ChartLayout } from './chart-layout';
 import type { Series } from './series';
 import { moveCursor } from './series-cursor';
 
-const DRAG_THRESHOLD = 6;
-const SCROLL_THRESHOLD = 14;
 const TAP_CURSOR_DURATION_MS = 4000;
 const PAGE_STEP_COUNT = 20;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ChartCursorAreaProps {
   series: Series;
@@ -61,19 +64,17 @@ export function ChartCursorArea({
     Gesture.Hover().runOnJS(true).onBegin(moveToPointer).onUpdate(moveToPointer),
     Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(moveToTap),
     Gesture.LongPress().runOnJS(true).onStart(moveToPointer).onEnd(moveToTap),
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
-      .onUpdate(moveToPointer)
-      .onEnd(hideCursor),
+    createHorizontalPan().onUpdate(moveToPointer).onEnd(hideCursor),
   );
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        accessibilityRole="adjustable"
+        {...bindStepActions(
+          moveBySteps,
+          { page: PAGE_STEP_COUNT, screenReader: 1 },
+          { Escape: hideCursor },
+        )}
         tabIndex={0}
         aria-label={label}
         aria-valuetext={valueText}
@@ -82,21 +83,6 @@ export function ChartCursorArea({
           'aria-valuemin': series.startMs,
           'aria-valuemax': series.endMs,
           'aria-valuenow': cursorTimeMs,
-        })}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveBySteps(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
-        {...bindKeyboardActions({
-          ArrowRight: () => moveBySteps(1),
-          ArrowUp: () => moveBySteps(1),
-          ArrowLeft: () => moveBySteps(-1),
-          ArrowDown: () => moveBySteps(-1),
-          PageUp: () => moveBySteps(PAGE_STEP_COUNT),
-          PageDown: () => moveBySteps(-PAGE_STEP_COUNT),
-          Home: () => moveBySteps(-Infinity),
-          End: () => moveBySteps(Infinity),
-          Escape: hideCursor,
         })}
         onBlur={hideCursor}
         onPointerLeave={({ nativeEvent }) => {

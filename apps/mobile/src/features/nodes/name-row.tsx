@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { applyNodeSettings, useServices } from '../../services';
-import { FormTextField, ListRow, useZodForm } from '../../ui';
-import { EditDialog } from './edit-dialog';
+import { EditDialog, FormTextField, ListRow, useZodForm } from '../../ui';
 
 const nameFormSchema = z.object({ name: labelSchema });
 

@@ -9,7 +9,7 @@ import { ChangeWifiRow } from './change-wifi-row';
 import { EndAccessRow, type EndAccessRowProps } from './end-access-row';
 import { NameRow } from './name-row';
 import { NodeDevices } from './node-devices';
-import { AccessTerms, NodeFacts } from './node-facts';
+import { AccessTerms, NodeProperties } from './node-properties';
 import { NodeLinks } from './node-links';
 import { NodeSummary } from './node-summary';
 import { OfflineAlertRow } from './offline-alert-row';
@@ -32,7 +32,7 @@ function NodeDetail({ node, onCloseMessageChange }: EndAccessRowProps) {
         </ListCard>
       </Section>
       <TimeZoneSection node={node} />
-      <NodeFacts node={node} />
+      <NodeProperties node={node} />
       <MaintenanceSection node={node} />
       <ListCard style={styles.endAccess}>
         <EndAccessRow node={node} onCloseMessageChange={onCloseMessageChange} />

@@ -4,9 +4,8 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { useServices } from '../../services';
-import { ListRow, Text, useZodForm } from '../../ui';
+import { EditDialog, ListRow, Text, useZodForm } from '../../ui';
 import { RoomField } from '../provisioning';
-import { EditDialog } from './edit-dialog';
 
 const roomFormSchema = z.object({
   room: z

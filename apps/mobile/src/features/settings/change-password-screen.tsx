@@ -3,12 +3,11 @@ import { z } from 'zod';
 import { t } from '../../i18n';
 import { useAuthState, useServices } from '../../services';
 import {
-  Button,
   Form,
   FormTextField,
   navigateBack,
-  Notice,
   Screen,
+  SubmitButton,
   Text,
   UsernameHint,
   useSnackbar,
@@ -68,12 +67,7 @@ export function ChangePasswordScreen() {
           enterKeyHint="go"
           onSubmitEditing={form.submitForm}
         />
-        <Notice tone="error" message={form.submitError} />
-        <Button
-          label={t('settings.password.title')}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton form={form} label={t('settings.password.title')} />
       </Form>
     </Screen>
   );

@@ -1,10 +1,7 @@
 export const nodes = {
   title: 'Node details',
   unavailable: 'This device is no longer available',
-  loadFailure: {
-    title: "Can't load this device",
-    message: 'Check your connection and that your server is running.',
-  },
+  loadFailed: "Can't load this device",
   since: 'since {{time}}',
   name: 'Name',
   rename: 'Rename',

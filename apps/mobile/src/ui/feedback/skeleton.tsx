@@ -12,6 +12,7 @@ import { ListCard } from '../layout/card';
 import { rowStyles } from '../layout/row-content';
 import { radii, sizes, spacing, useTheme } from '../theme';
 
+const LIST_ROW_COUNT = 3;
 const PULSE_ANIMATION = {
   animationName: { to: { opacity: 0.55 } },
   animationDuration: '900ms',
@@ -53,11 +54,11 @@ export function SkeletonGroup({
   );
 }
 
-export function ListSkeleton({ rowCount = 3 }: { rowCount?: number }) {
+export function ListSkeleton() {
   return (
     <SkeletonGroup>
       <ListCard dividerInset="disc">
-        {Array.from({ length: rowCount }, (_, index) => (
+        {Array.from({ length: LIST_ROW_COUNT }, (_, index) => (
           <View key={index} style={rowStyles.row}>
             <Skeleton width={sizes.iconDisc} height={sizes.iconDisc} />
             <View style={styles.lines}>

@@ -9,12 +9,12 @@ import { spacing, useTheme, useWindowLayout } from '../theme';
 import { OrbitIllustration, Rings } from './orbit-illustration';
 
 /** An icon on a disc inside `Rings`. */
-export function IconIllustration({
+function IconIllustration({
   icon,
   color = 'primary',
 }: {
   icon: IconName;
-  color?: 'primary' | 'success' | 'error';
+  color?: 'primary' | 'error';
 }) {
   const { colors } = useTheme();
   return (

@@ -9,8 +9,8 @@ const TARGET_PADDING = (sizes.touchTarget - sizes.chip) / 2;
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** `radio` for one of several, `checkbox` for any of several, `button` for an action. */
-  role?: 'radio' | 'checkbox' | 'button';
+  /** `radio` for one of several, `checkbox` for any of several. */
+  role?: 'radio' | 'checkbox';
   isSelected?: boolean;
   icon?: IconName;
   disabled?: boolean;
@@ -30,7 +30,7 @@ export function Chip({
     <Touchable
       {...touchableProps}
       role={role}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      aria-checked={isSelected}
       stateLayerColor={contentColor}
       stateLayerStyle={styles.stateLayer}
       style={[styles.target, touchableProps.disabled && styles.disabled]}

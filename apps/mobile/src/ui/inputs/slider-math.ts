@@ -18,6 +18,7 @@ export function convertRatioToValue(ratio: number, bounds: Bounds): number {
 /** Returns the allowed value that is `stepCount` steps above `value`, or below it if negative. */
 export function addSteps(value: number, stepCount: number, bounds: Bounds): number {
   const { min, max, step } = resolveStep(bounds);
+  if (!Number.isFinite(stepCount)) return stepCount > 0 ? max : min;
   if (value > max) return max;
   // A value between two steps, such as max=10 with min=1 and step=4, first moves to the adjacent
   // step. toFixed removes the floating-point error of the division.

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { IconName } from '../primitives/icon';
-import { bindKeyboardActions } from '../primitives/keyboard-actions';
 import { createThemedStyles, radii } from '../theme';
+import { bindStepActions, createHorizontalPan, SCROLL_THRESHOLD } from './horizontal-adjustment';
 import {
   addSteps,
   convertRatioToValue,
@@ -12,10 +12,6 @@ import {
   getPageStepCount,
 } from './slider-math';
 import { FillTrack, HANDLE_WIDTH_BY_VARIANT, HueTrack } from './slider-tracks';
-
-const DRAG_THRESHOLD = 6;
-const SCROLL_THRESHOLD = 14;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SliderProps {
   /** The accessible name. */
@@ -71,11 +67,8 @@ export function Slider({
     changeValue(getValueAt(x));
   }
 
-  const panGesture = Gesture.Pan()
-    .runOnJS(true)
+  const panGesture = createHorizontalPan()
     .enabled(!disabled)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
     .onStart((event) => {
       onDraggingChange?.(true);
       dragHandle(event);
@@ -95,9 +88,7 @@ export function Slider({
   return (
     <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
       <View
-        accessible
-        // `role="slider"` does not set the trait that lets VoiceOver change the value.
-        accessibilityRole="adjustable"
+        {...bindStepActions(moveBySteps, { page: pageStepCount, screenReader: pageStepCount })}
         tabIndex={disabled ? -1 : 0}
         aria-label={label}
         aria-disabled={disabled}
@@ -107,20 +98,6 @@ export function Slider({
           'aria-valuemin': bounds.min,
           'aria-valuemax': bounds.max,
           'aria-valuenow': displayedValue,
-        })}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveBySteps(nativeEvent.actionName === 'increment' ? pageStepCount : -pageStepCount)
-        }
-        {...bindKeyboardActions({
-          ArrowRight: () => moveBySteps(1),
-          ArrowUp: () => moveBySteps(1),
-          ArrowLeft: () => moveBySteps(-1),
-          ArrowDown: () => moveBySteps(-1),
-          PageUp: () => moveBySteps(pageStepCount),
-          PageDown: () => moveBySteps(-pageStepCount),
-          Home: () => changeValue(bounds.min),
-          End: () => changeValue(bounds.max),
         })}
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
         style={[styles.slider, !disabled && styles.enabledSlider]}

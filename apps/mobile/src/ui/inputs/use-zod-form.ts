@@ -15,6 +15,12 @@ interface ZodFormOptions<Input extends FieldValues, Output> {
   describeError?: (error: unknown) => string;
 }
 
+export interface FormSubmission {
+  isSubmitting: boolean;
+  submitError: string | null;
+  submitForm: () => void;
+}
+
 /** react-hook-form with a zod schema and the state of the submission. */
 export function useZodForm<Input extends FieldValues, Output extends FieldValues>({
   schema,

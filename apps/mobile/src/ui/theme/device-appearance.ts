@@ -2,7 +2,7 @@ import type { IconName } from '../primitives/icon';
 import type { DevicePalette, PaletteName } from './colors';
 import { useTheme } from './theme';
 
-export interface DeviceAppearance extends DevicePalette {
+interface DeviceAppearance extends DevicePalette {
   icon: IconName;
 }
 

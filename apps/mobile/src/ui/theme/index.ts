@@ -1,5 +1,5 @@
 export { getHueColor, type ColorName, type DevicePalette, type PaletteName } from './colors';
-export { useDeviceAppearance, type DeviceAppearance } from './device-appearance';
+export { useDeviceAppearance } from './device-appearance';
 export { opacities, radii, sizes, spacing } from './scales';
 export { createThemedStyles, useTheme } from './theme';
 export { DarkThemeProvider, ThemeProvider } from './theme-provider';

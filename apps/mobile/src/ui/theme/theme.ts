@@ -11,7 +11,7 @@ export const lightTheme = {
   palettes: lightPalettes,
 };
 
-export type Theme = typeof lightTheme;
+type Theme = typeof lightTheme;
 
 export const darkTheme: Theme = {
   ...lightTheme,

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
-import { Button, ButtonRow, Dialog, Notice, Text, useSnackbar, useZodForm } from '../../../ui';
+import { EditDialog, Text, useSnackbar, useZodForm } from '../../../ui';
 import { TermsFields } from '../terms-fields';
 
 const termsFormSchema = z.object({ terms: shareTermsSchema });
@@ -35,23 +35,9 @@ export function TermsDialog({ nodeId, share, onSaved, onClose }: TermsDialogProp
   } = useController({ control: form.control, name: 'terms' });
 
   return (
-    <Dialog
-      title={t('sharing.people.change')}
-      onClose={onClose}
-      actions={
-        <ButtonRow>
-          <Button variant="tonal" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            label={t('common.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </ButtonRow>
-      }
-    >
+    <EditDialog title={t('sharing.people.change')} form={form} onClose={onClose}>
       <Text color="onSurfaceVariant">{email}</Text>
       <TermsFields terms={value} error={fieldState.error?.message} onChange={onChange} />
-      <Notice tone="error" message={form.submitError} />
-    </Dialog>
+    </EditDialog>
   );
 }

@@ -6,7 +6,7 @@ import { formatDate, formatDateTime, ListCard, Section, spacing, Text } from '..
 const NODE_FIELD_NAMES = ['id', 'type', 'model', 'fwVersion', 'configVersion'] as const;
 
 /** Unlike that of a `ListRow`, the value can be selected and copied. */
-function FactRow({ label, value }: { label: string; value: string }) {
+function PropertyRow({ label, value }: { label: string; value: string }) {
   return (
     <View accessible style={styles.row}>
       <Text weight="medium" style={styles.text}>
@@ -19,20 +19,20 @@ function FactRow({ label, value }: { label: string; value: string }) {
   );
 }
 
-export function NodeFacts({ node }: { node: Node }) {
+export function NodeProperties({ node }: { node: Node }) {
   return (
     <Section title={t('nodes.sections.about')}>
       <ListCard>
         {NODE_FIELD_NAMES.map((fieldName) => (
-          <FactRow
+          <PropertyRow
             key={fieldName}
             label={t(`nodes.fields.${fieldName}`)}
             value={node[fieldName] || t('controls.unknown')}
           />
         ))}
-        <FactRow label={t('nodes.fields.createdAt')} value={formatDate(node.createdAt)} />
+        <PropertyRow label={t('nodes.fields.createdAt')} value={formatDate(node.createdAt)} />
         {node.attributes.map(({ name, value }, index) => (
-          <FactRow key={index} label={name} value={value} />
+          <PropertyRow key={index} label={name} value={value} />
         ))}
       </ListCard>
     </Section>
@@ -45,9 +45,12 @@ export function AccessTerms({ node: { primaryEmail, access } }: { node: Node }) 
   return (
     <Section title={t('nodes.sections.access')}>
       <ListCard>
-        <FactRow label={t('nodes.access.owner')} value={primaryEmail} />
-        <FactRow label={t('nodes.access.level')} value={t(`nodes.access.levels.${accessLevel}`)} />
-        <FactRow
+        <PropertyRow label={t('nodes.access.owner')} value={primaryEmail} />
+        <PropertyRow
+          label={t('nodes.access.level')}
+          value={t(`nodes.access.levels.${accessLevel}`)}
+        />
+        <PropertyRow
           label={t('nodes.access.end')}
           value={
             accessExpiresAt === null ? t('nodes.access.noEnd') : formatDateTime(accessExpiresAt)

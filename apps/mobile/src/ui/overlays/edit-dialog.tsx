@@ -1,10 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { t } from '../../i18n';
-import { Button, ButtonRow, Dialog, Notice } from '../../ui';
+import { Notice } from '../feedback/notice';
+import type { FormSubmission } from '../inputs/use-zod-form';
+import { ButtonRow } from '../layout/button-row';
+import { Button } from '../primitives/button';
+import { Dialog } from './dialog';
 
 interface EditDialogProps {
   title: string;
-  form: { isSubmitting: boolean; submitError: string | null; submitForm: () => void };
+  form: FormSubmission;
   onClose: () => void;
 }
 

@@ -1,12 +1,26 @@
-import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Snackbar } from 'react-native-paper';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../feedback/use-announcement';
-import { radii, sizes, spacing } from '../theme';
+import { Text } from '../primitives/text';
+import { Touchable } from '../primitives/touchable';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
 
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 10_000;
+const FADE_IN_ANIMATION = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: '150ms',
+} satisfies CSSAnimationProperties;
 
 interface SnackbarAction {
   label: string;
@@ -30,11 +44,46 @@ export function useSnackbar(): ShowSnackbar {
   return showSnackbar;
 }
 
+/** Replaces Paper's Snackbar, whose fixed `useNativeDriver` logs a warning in every browser. */
+function Snackbar({ message, action, onDismiss }: SnackbarState & { onDismiss: () => void }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  // The offset clears the tab bar, or the keyboard and a footer that is pinned above it.
+  const bottom = insets.bottom + keyboardHeight + sizes.tabBarHeight;
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(onDismiss, action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [action, onDismiss]);
+
+  function runAction() {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.wrapper, { bottom }]}>
+      <Animated.View role="alert" aria-live="polite" style={[styles.snackbar, FADE_IN_ANIMATION]}>
+        <Text variant="bodyMedium" color="inverseOnSurface" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={runAction} stateLayerColor="inversePrimary" style={styles.action}>
+            <Text variant="labelLarge" color="inversePrimary">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  useAnnouncement(snackbar?.message);
-
+  const dismissSnackbar = useCallback(() => setSnackbar(null), []);
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
     setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, action }));
   }, []);
@@ -42,36 +91,35 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
   return (
     <SnackbarContext value={showSnackbar}>
       {children}
-      {snackbar && (
-        <Snackbar
-          key={snackbar.id}
-          visible
-          role="alert"
-          elevation={0}
-          duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-          action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
-          onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
-          // The offset clears the tab bar, or the keyboard and a footer that is pinned above it.
-          wrapperStyle={[styles.wrapper, { bottom: keyboardHeight + sizes.tabBarHeight }]}
-          style={styles.snackbar}
-        >
-          {snackbar.message}
-        </Snackbar>
-      )}
+      {snackbar && <Snackbar key={snackbar.id} {...snackbar} onDismiss={dismissSnackbar} />}
     </SnackbarContext>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   wrapper: {
+    position: 'absolute',
+    width: '100%',
     maxWidth: sizes.formMaxWidth + 2 * spacing.lg,
     alignSelf: 'center',
+    pointerEvents: 'box-none',
   },
   snackbar: {
     minHeight: sizes.row,
+    flexDirection: 'row',
     alignItems: 'center',
+    marginVertical: spacing.sm,
     marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.field,
+    backgroundColor: colors.inverseSurface,
   },
-  action: { minHeight: sizes.touchTarget },
-});
+  message: { flex: 1, marginVertical: spacing.md, marginHorizontal: spacing.sm },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.full,
+    outlineColor: colors.inversePrimary,
+  },
+}));

@@ -5,6 +5,8 @@ import { runLauncher } from './run-launcher';
 await runLauncher(async (signal) => {
   const { host, publicHost, isLanEnabled } = readHostSetting();
   const port = await readPortSetting('PORT', 8082, host);
+
+  console.log('Starting Metro…');
   const metro = await startMetro({
     port,
     isLanEnabled,

@@ -35,6 +35,7 @@ await runLauncher(async (signal) => {
   const mqttPort = await readPortSetting('MQTT_PORT', 8883, '127.0.0.1');
   await prepareDatabase(getDatabaseUrl());
 
+  console.log('Starting Metro, the server and the simulated boards…');
   const metro = await startMetro({ isLanEnabled, signal });
   const logger = pino(
     { level: process.env.LOG_LEVEL || 'warn' },

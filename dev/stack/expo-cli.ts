@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { waitUntil } from './wait-until';
 
 const METRO_TIMEOUT_MS = 180_000;
+const METRO_BANNER_PATTERN = /^(Waiting on |Logs for your project |$)/;
 const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -16,6 +17,11 @@ const runExpoCli = execaNode({
   stdin: 'ignore',
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
 });
+
+/** The banner names Metro's URL, which serves the app without the API. */
+function* omitMetroBanner(line: unknown) {
+  if (!METRO_BANNER_PATTERN.test(String(line))) yield line;
+}
 
 interface MetroOptions {
   /** Default: 8081 if it is free, otherwise any free port. */
@@ -32,7 +38,15 @@ export async function startMetro({ port, isLanEnabled, environment = {}, signal 
   const exit = runExpoCli(
     EXPO_CLI_PATH,
     ['start', isLanEnabled ? '--lan' : '--localhost', '--port', String(metroPort)],
-    { env: environment, stdout: 'inherit', stderr: 'inherit', cancelSignal: signal, reject: false },
+    {
+      env: environment,
+      // Piped: on a TTY the CLI prints an Expo Go QR code and key commands, and neither works here.
+      stdout: [omitMetroBanner, 'inherit'],
+      stderr: 'inherit',
+      cancelSignal: signal,
+      buffer: false,
+      reject: false,
+    },
   ).then(({ exitCode }) => {
     if (!signal.aborted) throw new Error(`Metro stopped: exitCode=${String(exitCode)}`);
   });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
 import { createThemedStyles, radii, sizes, spacing, Text, Touchable } from '../../ui';
 import { formatWeekday } from './timing-text';
@@ -13,6 +13,7 @@ interface WeekdayPickerProps {
 /** The seven days on one line, which wraps only for large text. */
 export function WeekdayPicker({ weekdayMask, onChange }: WeekdayPickerProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="group" aria-label={t('schedules.form.days')} style={styles.days}>
       {WEEKDAY_INDEXES.map((index) => {
@@ -26,7 +27,7 @@ export function WeekdayPicker({ weekdayMask, onChange }: WeekdayPickerProps) {
             aria-checked={isSelected}
             onPress={() => onChange(weekdayMask ^ (1 << index))}
             stateLayerColor={color}
-            style={styles.target}
+            style={[styles.target, { minWidth: sizes.chip * fontScale }]}
           >
             <View style={[styles.day, isSelected && styles.selectedDay]}>
               <Text variant="labelMedium" weight="semibold" color={color}>
@@ -42,7 +43,7 @@ export function WeekdayPicker({ weekdayMask, onChange }: WeekdayPickerProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   days: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
-  target: { flexGrow: 1, minWidth: sizes.chip, padding: 2, borderRadius: radii.field },
+  target: { flexGrow: 1, padding: 2, borderRadius: radii.field },
   day: {
     minHeight: sizes.touchTarget - spacing.xs,
     alignItems: 'center',

@@ -14,6 +14,11 @@ await runLauncher(async (signal) => {
     signal,
   });
 
-  console.log(`\n  Demo, on sample data: http://${publicHost}:${port}\n  Press Ctrl-C to stop.\n`);
+  console.log(`
+  Demo, on sample data: http://${publicHost}:${port}
+
+  The page stays blank while it is bundled, the first time for a minute or more.
+  Press Ctrl-C to stop.
+`);
   await metro.exit;
 });

@@ -25,7 +25,8 @@ function printAddresses(stack: Stack, mailUrl: string): void {
   Demo account   ${OWNER_ACCOUNT.email}  ${OWNER_ACCOUNT.password}
   Its guest      ${GUEST_ACCOUNT.email}  ${GUEST_ACCOUNT.password}
 
-  The app is bundled when you first open it. Press Ctrl-C to stop.
+  The app's page stays blank while it is bundled, the first time for a minute or more.
+  Press Ctrl-C to stop.
 `);
 }
 

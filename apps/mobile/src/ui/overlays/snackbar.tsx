@@ -8,7 +8,6 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../feedback/use-announcement';
 import { Text } from '../primitives/text';
@@ -17,10 +16,6 @@ import { createThemedStyles, radii, sizes, spacing } from '../theme';
 
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 10_000;
-const FADE_IN_ANIMATION = {
-  animationName: { from: { opacity: 0 } },
-  animationDuration: '150ms',
-} satisfies CSSAnimationProperties;
 
 interface SnackbarAction {
   label: string;
@@ -65,7 +60,7 @@ function Snackbar({ message, action, onDismiss }: SnackbarState & { onDismiss: (
 
   return (
     <View style={[styles.wrapper, { bottom }]}>
-      <Animated.View role="alert" aria-live="polite" style={[styles.snackbar, FADE_IN_ANIMATION]}>
+      <View role="alert" aria-live="polite" style={styles.snackbar}>
         <Text variant="bodyMedium" color="inverseOnSurface" style={styles.message}>
           {message}
         </Text>
@@ -76,7 +71,7 @@ function Snackbar({ message, action, onDismiss }: SnackbarState & { onDismiss: (
             </Text>
           </Touchable>
         )}
-      </Animated.View>
+      </View>
     </View>
   );
 }

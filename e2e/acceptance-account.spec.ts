@@ -1,11 +1,6 @@
-import {
-  createCredentials,
-  fillFields,
-  pressButton,
-  startSignUp,
-  submitSignIn,
-} from './support/account-steps';
+import { createCredentials, startSignUp, submitSignIn } from './support/account-steps';
 import { expect, test } from './support/fixtures';
+import { expectHeading, fillFields, pressButton } from './support/page-steps';
 
 test('check 1: Sign-up', async ({ page, readMailedCode }) => {
   const credentials = createCredentials();
@@ -14,7 +9,7 @@ test('check 1: Sign-up', async ({ page, readMailedCode }) => {
   await fillFields(page, { 'Verification code': await readMailedCode(credentials.email) });
   await pressButton(page, 'Confirm');
 
-  await expect(page.getByRole('heading', { name: 'Devices', exact: true })).toBeVisible();
+  await expectHeading(page, 'Devices');
   await expect(page.getByText('No devices yet')).toBeVisible();
 });
 
@@ -36,5 +31,5 @@ test('check 2: Password reset', async ({ page, user, readMailedCode, consoleMoni
   await expect(page.getByText('Wrong e-mail or password')).toBeVisible();
 
   await submitSignIn(page, { email: user.email, password: newPassword });
-  await expect(page.getByRole('heading', { name: 'Devices', exact: true })).toBeVisible();
+  await expectHeading(page, 'Devices');
 });

@@ -1,18 +1,16 @@
 import {
-  expectHeading,
   expectProvisionedBoard,
   getNetworkRow,
   joinHomeNetwork,
   openScanner,
   pasteCode,
-  pressButton,
   startProvisioning,
   submitPop,
   submitWifiPassword,
-  getTextField,
 } from './support/add-device-steps';
 import { getTile } from './support/device-steps';
 import { expect, HOME_NETWORK, test } from './support/fixtures';
+import { expectHeading, getTextField, pressButton } from './support/page-steps';
 
 test('check 3: Valid QR', async ({ user, openSignedInPage, addBoard, showQrCode }) => {
   const board = await addBoard();

@@ -1,6 +1,6 @@
-import { pressButton } from './support/account-steps';
 import { getTile } from './support/device-steps';
 import { expect } from './support/fixtures';
+import { pressButton } from './support/page-steps';
 import { test } from './support/sharing-fixtures';
 import {
   getRequestCard,

@@ -2,13 +2,12 @@ import { CODE_RESEND_COOLDOWN_MS } from '@sdc/contracts';
 import {
   createCredentials,
   expectSignInScreen,
-  fillFields,
-  pressButton,
   startSignUp,
   submitSignIn,
 } from './support/account-steps';
 import { getTile } from './support/device-steps';
 import { expect, test } from './support/fixtures';
+import { fillFields, pressButton } from './support/page-steps';
 import { buildLightNames, shareNode } from './support/sharing-steps';
 
 async function openSetting(page, name) {

@@ -1,12 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { readFile } from 'node:fs/promises';
 import { openDevice, openNodeDetail } from './support/device-steps';
 import { expect, test } from './support/fixtures';
-
-const HOUR_MS = 3_600_000;
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/page-steps';
 
 function listStoredEntries(board, serviceName, paramName) {
   return JSON.parse(board.getParamValue(serviceName, paramName));
@@ -25,7 +21,7 @@ test('the chart shows reported values and exports them as CSV', async ({
   openSignedInPage,
 }) => {
   const { board } = await addNode(user, { model: 'sensor' });
-  const sampleTimes = [18, 12, 6].map((hourCount) => Date.now() - hourCount * HOUR_MS);
+  const sampleTimes = [18, 12, 6].map((hourCount) => Date.now() - hourCount * millisecondsInHour);
   board.node.reportSamples(
     'Temperature Sensor',
     'Temperature',
@@ -70,7 +66,7 @@ test('the chart shows reported values and exports them as CSV', async ({
   await expect(card.getByText('28 Mar 2037, 15:00')).toBeVisible();
 
   // The gap must reach the end of the chart although the viewer's clock is ahead of the server's.
-  await page.clock.setFixedTime(Date.now() + 48.5 * HOUR_MS);
+  await page.clock.setFixedTime(Date.now() + 48.5 * millisecondsInHour);
   board.resetWifi();
   await card.getByRole('radio', { name: 'Month' }).click();
   await expect(card).toContainText(/Offline for 2 d/);

@@ -1,8 +1,9 @@
 import { OFFLINE_ALERT_DELAY_MS } from '@sdc/contracts';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createManualClock } from '../apps/server/test/support/manual-clock';
-import { fillFields, pressButton } from './support/account-steps';
 import { getStoredValue, getTile, openDevice, openNodeDetail } from './support/device-steps';
 import { expect, provisionBoard } from './support/fixtures';
+import { fillFields, pressButton } from './support/page-steps';
 import { test } from './support/sharing-fixtures';
 import {
   buildLightNames,
@@ -14,7 +15,6 @@ import {
   submitShareForm,
 } from './support/sharing-steps';
 
-const MINUTE_MS = 60_000;
 // This zone has an offset from UTC, and no daylight saving time that makes a local time ambiguous.
 const TIME_ZONE = 'Asia/Kolkata';
 const serverClock = createManualClock();
@@ -100,7 +100,9 @@ test("a guest's open screen loses the device at the end time", async ({
 }) => {
   consoleMonitor.allowHttpRefusal(400, '/api/share-requests');
   const { owner, guest, ownerPage, guestPage } = household;
-  const endTime = new Date(Math.max(Date.now(), serverClock.getTimeMs()) + 3 * MINUTE_MS);
+  const endTime = new Date(
+    Math.max(Date.now(), serverClock.getTimeMs()) + 3 * millisecondsInMinute,
+  );
   endTime.setSeconds(0, 0);
   const [date, time] = endTime
     .toLocaleString('sv-SE', { timeZone: TIME_ZONE, dateStyle: 'short', timeStyle: 'short' })
@@ -239,10 +241,10 @@ test('a firmware alert reaches everyone, and an offline alert those who asked', 
 
   board.setPower(false);
   await expect(async () => {
-    serverClock.jumpTime(MINUTE_MS / 4);
+    serverClock.jumpTime(millisecondsInMinute / 4);
     expect(await getGuestNode()).toMatchObject({ online: false });
   }).toPass();
-  serverClock.jumpTime(OFFLINE_ALERT_DELAY_MS + MINUTE_MS);
+  serverClock.jumpTime(OFFLINE_ALERT_DELAY_MS + millisecondsInMinute);
   await expect(guestPage.getByRole('button', { name: 'Floor lamp is offline' })).toBeVisible();
 
   await pressButton(ownerPage, 'Mark all read');

@@ -1,10 +1,11 @@
 import { getStoredValue } from './support/device-steps';
 import { expect, test } from './support/fixtures';
+import { expectHeading } from './support/page-steps';
 
 test('the app signs in against the real server', async ({ user, openSignedInPage }) => {
   const page = await openSignedInPage(user);
 
-  await expect(page.getByRole('heading', { name: 'Devices', exact: true })).toBeVisible();
+  await expectHeading(page, 'Devices');
 });
 
 test('the simulator page operates a board', async ({ page, stack, user, addNode }) => {

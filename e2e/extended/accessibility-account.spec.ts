@@ -1,6 +1,7 @@
-import { createCredentials, fillFields, pressButton, submitSignIn } from '../support/account-steps';
+import { createCredentials, submitSignIn } from '../support/account-steps';
 import { signInUser, test } from '../support/fixtures';
-import { auditDialog, auditScreen, openTab } from '../support/screen-audit';
+import { fillFields, openTab, pressButton } from '../support/page-steps';
+import { auditDialog, auditScreen } from '../support/screen-audit';
 import { buildLightNames } from '../support/sharing-steps';
 
 test('the signed-out screens are accessible', async ({ page, consoleMonitor }) => {

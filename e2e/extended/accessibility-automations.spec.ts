@@ -1,7 +1,7 @@
-import { pressButton } from '../support/account-steps';
 import { openDevice } from '../support/device-steps';
 import { expect, signInUser, test } from '../support/fixtures';
-import { auditDialog, auditScreen, openTab } from '../support/screen-audit';
+import { openTab, pressButton } from '../support/page-steps';
+import { auditDialog, auditScreen } from '../support/screen-audit';
 import { buildLightNames } from '../support/sharing-steps';
 
 test('scenes and schedules are accessible', async ({ page, user, addNode }) => {

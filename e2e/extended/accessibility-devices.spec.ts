@@ -1,7 +1,7 @@
-import { pressButton } from '../support/account-steps';
 import { getTile, openDevice } from '../support/device-steps';
 import { expect, expectAccessiblePage, signInUser, test } from '../support/fixtures';
-import { auditDialog, auditScreen, openTab } from '../support/screen-audit';
+import { openTab, pressButton } from '../support/page-steps';
+import { auditDialog, auditScreen } from '../support/screen-audit';
 import { buildLightNames, shareNode } from '../support/sharing-steps';
 
 const NETWORK_ERROR_PATTERN = /Failed to load resource|WebSocket connection/;

@@ -1,14 +1,13 @@
 import {
   getNetworkRow,
-  getTextField,
   importDeviceList,
   openScanner,
   pasteCode,
-  pressButton,
   submitPop,
   submitWifiPassword,
 } from '../support/add-device-steps';
 import { HOME_NETWORK, signInUser, test } from '../support/fixtures';
+import { getTextField, pressButton } from '../support/page-steps';
 import { auditDialog, auditScreen } from '../support/screen-audit';
 
 test('the steps of Add device are accessible', async ({ page, user, addBoard, showQrCode }) => {

@@ -1,6 +1,6 @@
-import { fillFields, pressButton } from '../support/account-steps';
 import { expect, provisionBoard, signInUser, test } from '../support/fixtures';
-import { auditDialog, auditScreen, openTab } from '../support/screen-audit';
+import { fillFields, openTab, pressButton } from '../support/page-steps';
+import { auditDialog, auditScreen } from '../support/screen-audit';
 import { buildLightNames, openNodeSharing, shareNode } from '../support/sharing-steps';
 
 function requestShare(owner, recipient, node) {

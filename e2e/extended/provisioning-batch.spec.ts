@@ -2,17 +2,15 @@ import { profileNameSchema } from '@sdc/dev/simulator/board/firmware-profiles';
 import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import {
-  expectHeading,
   getNetworkRow,
-  getTextField,
   importDeviceList,
   joinHomeNetwork,
   openScanner,
-  pressButton,
   submitPop,
   submitWifiPassword,
 } from '../support/add-device-steps';
 import { expect, expectAccessiblePage, HOME_NETWORK, test } from '../support/fixtures';
+import { expectHeading, getTextField, pressButton } from '../support/page-steps';
 
 const PROFILES = profileNameSchema.options;
 

@@ -1,16 +1,14 @@
 import {
-  expectHeading,
   expectProvisionedBoard,
-  getTextField,
   joinHomeNetwork,
   openScanner,
   pasteCode,
-  pressButton,
   startProvisioning,
   submitPop,
   submitWifiPassword,
 } from '../support/add-device-steps';
 import { expect, expectAccessiblePage, test as base } from '../support/fixtures';
+import { expectHeading, getTextField, pressButton } from '../support/page-steps';
 
 /** Longer than the 30 s after which the app gives up on a request or an association. */
 const STEP_TIMEOUT = { timeout: 45_000 };

@@ -1,11 +1,7 @@
-import {
-  expectHeading,
-  expectProvisionedBoard,
-  pressButton,
-  startProvisioning,
-} from '../support/add-device-steps';
+import { expectProvisionedBoard, startProvisioning } from '../support/add-device-steps';
 import { getTile } from '../support/device-steps';
 import { expect, test } from '../support/fixtures';
+import { expectHeading, pressButton } from '../support/page-steps';
 
 async function getStoredTimeZone(user) {
   const { nodes } = await user.api.listNodes();

@@ -1,18 +1,16 @@
 import { profileNameSchema } from '@sdc/dev/simulator/board/firmware-profiles';
 import {
-  expectHeading,
   expectProvisionedBoard,
   getNetworkRow,
-  getTextField,
   joinHomeNetwork,
   openScanner,
   pasteCode,
-  pressButton,
   startProvisioning,
   submitPop,
   submitWifiPassword,
 } from '../support/add-device-steps';
 import { expect, expectAccessiblePage, HOME_NETWORK, test } from '../support/fixtures';
+import { expectHeading, getTextField, pressButton } from '../support/page-steps';
 
 const BOARD_VARIANTS = [
   ...profileNameSchema.options.flatMap((profile) =>

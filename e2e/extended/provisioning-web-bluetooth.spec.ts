@@ -4,16 +4,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import {
-  expectHeading,
   expectProvisionedBoard,
   importDeviceList,
   joinHomeNetwork,
   openScanner,
-  pressButton,
   submitPop,
 } from '../support/add-device-steps';
 import { emulateBluetoothBoards } from '../support/bluetooth-emulation';
 import { expect, expectAccessiblePage, signInUser, test as base } from '../support/fixtures';
+import { expectHeading, pressButton } from '../support/page-steps';
 
 const APP_DIRECTORY = fileURLToPath(new URL('../../apps/mobile', import.meta.url));
 

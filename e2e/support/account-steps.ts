@@ -1,19 +1,9 @@
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { fillFields, pressButton } from './page-steps';
 
 export function createCredentials() {
   return { email: `new-${randomUUID().slice(0, 8)}@example.com`, password: 'first-password-1' };
-}
-
-export function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
-/** Screens under the current one stay in the document, so only visible fields are filled. */
-export async function fillFields(scope, textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await scope.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-  }
 }
 
 export async function startSignUp(page, { email, password }) {
@@ -33,4 +23,10 @@ export async function submitSignIn(page, { email, password }) {
 
 export async function expectSignInScreen(page) {
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+}
+
+export async function signInUser(page, credentials) {
+  await page.goto('/');
+  await submitSignIn(page, credentials);
+  await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
 }

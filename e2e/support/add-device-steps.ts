@@ -1,17 +1,6 @@
 import { expect } from '@playwright/test';
 import { HOME_NETWORK } from '@sdc/dev/simulator/board/wifi-networks';
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function getTextField(page, name) {
-  return page.getByRole('textbox', { name });
-}
-
-export function expectHeading(page, name, options) {
-  return expect(page.getByRole('heading', { name, exact: true })).toBeVisible(options);
-}
+import { expectHeading, getTextField, pressButton } from './page-steps';
 
 export function getNetworkRow(page, ssid) {
   return page.getByRole('radio', { name: `${ssid},` });

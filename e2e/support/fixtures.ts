@@ -4,8 +4,8 @@ import { provisionBoard } from '@sdc/dev/stack/provision-board';
 import { startStack } from '@sdc/dev/stack/start-stack';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { signInUser } from './account-steps';
 import { createConsoleMonitor } from './console-monitor';
-import { signInUser } from './sign-in';
 
 export { HOME_NETWORK } from '@sdc/dev/simulator/board/wifi-networks';
 export { expectAccessiblePage } from './accessibility';

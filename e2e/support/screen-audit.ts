@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { listViolations } from './accessibility';
+import { pressButton } from './page-steps';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const NARROW_VIEWPORT = { width: 320, height: 640 };
@@ -51,13 +52,9 @@ export async function auditScreen(page, screenName, expectedText) {
 
 /** Opens the dialog of the button `buttonName`, audits it and closes it with Escape. */
 export async function auditDialog(page, screenName, buttonName, expectedText) {
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
+  await pressButton(page, buttonName);
   await expect(page.getByRole('dialog')).toBeVisible();
   await auditScreen(page, screenName, expectedText);
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-export function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
 }

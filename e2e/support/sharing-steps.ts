@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { fillFields, pressButton } from './account-steps';
 import { openNodeDetail } from './device-steps';
+import { expectHeading, fillFields, pressButton } from './page-steps';
 
 /** Returns the `nodeChanges` that give a light's node and its only device the same name. */
 export function buildLightNames(name, room) {
@@ -34,7 +34,7 @@ export async function openSharingRequests(page) {
 export async function openNotifications(page) {
   await openSharingRequests(page);
   await pressButton(page, /^Notifications/);
-  await expect(page.getByRole('heading', { name: 'Notifications', exact: true })).toBeVisible();
+  await expectHeading(page, 'Notifications');
 }
 
 /** `email` is that of the other party. */

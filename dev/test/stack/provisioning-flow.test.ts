@@ -1,11 +1,13 @@
 import { parseQrPayload, provisioningMachine, selectPrompt } from '@sdc/provisioning';
-import { randomBytes } from 'node:crypto';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { getRandomValues, randomBytes } from 'node:crypto';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { createActor, waitFor } from 'xstate';
 import { createSimulatorConnector } from '../../radio/simulator-connector';
 import { HOME_NETWORK } from '../../simulator/board/wifi-networks';
 import { provisionBoard } from '../../stack/provision-board';
 import { startStack } from '../../stack/start-stack';
+
+vi.mock('expo-crypto', () => ({ getRandomValues }));
 
 let stack;
 let user;

@@ -54,7 +54,9 @@ it('keeps the keyboard from changing an SSID or a Wi-Fi password', async () => {
 
 it('lists an enterprise network as not supported', async () => {
   const ssidBytes = new TextEncoder().encode('Office');
-  const networks = [{ ssid: 'Office', ssidBytes, rssi: -50, authMode: 5, security: 'enterprise' }];
+  const networks = [
+    { id: 'office', ssid: 'Office', ssidBytes, rssi: -50, authMode: 5, security: 'enterprise' },
+  ];
   const prompt = { networks, canScan: true, isRescanning: false, errorCode: null };
   function OfficeChooser() {
     return <NetworkChooser form={useNetworkForm(prompt)} prompt={prompt} deviceName="PROV_1" />;

@@ -1,6 +1,5 @@
 import { fastify } from 'fastify';
 import type { Infrastructure } from '../infrastructure/infrastructure';
-import { ServiceError } from '../infrastructure/service-error';
 import { registerApiReference } from './api-reference';
 import { registerAuthentication, type AccessTokenAuthenticator } from './authentication';
 import { sendClientError } from './client-error-handler';

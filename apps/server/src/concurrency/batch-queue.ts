@@ -1,3 +1,5 @@
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
+
 export type CompletionCallback = (error?: Error) => void;
 
 /**
@@ -33,7 +35,7 @@ export class BatchQueue<Item> {
 
   private async processBatches(): Promise<void> {
     // The first batch includes all items of this turn of the event loop.
-    await new Promise((resolve) => setImmediate(resolve));
+    await waitForImmediate();
     while (this.items.length > 0) {
       const callbacks = this.callbacks.splice(0, this.maxBatchSize);
       let failure: Error | undefined;
@@ -42,7 +44,11 @@ export class BatchQueue<Item> {
       } catch (error) {
         failure = new Error(`Batch failed: itemCount=${callbacks.length}`, { cause: error });
       }
-      for (const callback of callbacks) callback(failure);
+      // Deferred, so that the database works on the next batch while these callbacks run.
+      const completion = waitForImmediate().then(() => {
+        for (const callback of callbacks) callback(failure);
+      });
+      if (this.items.length === 0) await completion;
     }
     this.activeRun = null;
   }

@@ -140,11 +140,11 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
 /** Starts the real server, a mail inbox and the simulator behind one origin. */
 export async function startStack(options: StackOptions = {}) {
   const cleanupStack = new CleanupStack();
-  const stop = () => cleanupStack.runCleanups();
+  const stopStack = () => cleanupStack.runCleanups();
   try {
-    return { ...(await startComponents(options, cleanupStack)), stop };
+    return { ...(await startComponents(options, cleanupStack)), stop: stopStack };
   } catch (error) {
-    await stop();
+    await stopStack();
     throw error;
   }
 }

@@ -62,7 +62,7 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
     logger.warn({ err: error }, 'Redis link of the event bus failed');
   }
 
-  async function close(): Promise<void> {
+  async function closeConnections(): Promise<void> {
     subscriber.off('close', reportInterruption);
     await Promise.allSettled(clients.map((client) => client.quit()));
     for (const client of clients) client.disconnect();
@@ -74,11 +74,11 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
     await Promise.all(clients.map((client) => client.connect()));
     await subscriber.subscribe(redisChannelName);
   } catch (error) {
-    await close();
+    await closeConnections();
     throw createConnectionError('REDIS_URL', redisUrl, error);
   }
   // Each failed reconnection attempt also emits `close`, which limits the age of derived state.
   subscriber.on('close', reportInterruption);
   for (const client of clients) client.on('ready', () => void restoreLink().catch(logFailure));
-  return { sendEnvelope, close };
+  return { sendEnvelope, close: closeConnections };
 }

@@ -18,6 +18,7 @@ interface QueuedMessage {
   kind: MessageKind;
   packet: IPublishPacket;
   isProcessed: boolean;
+  removalCallbacks?: (() => void)[];
 }
 
 interface MessageQueueOptions {
@@ -30,6 +31,10 @@ interface MessageQueueOptions {
 /** The commit groups keep reports in order. A retransmission must wait for its original. */
 function canOverlap({ kind, packet }: QueuedMessage): boolean {
   return kind === 'report' && !packet.dup && packet.payload.length <= MAX_OVERLAPPING_PAYLOAD_BYTES;
+}
+
+function notifyRemoval({ removalCallbacks }: QueuedMessage): void {
+  removalCallbacks?.forEach((callback) => callback());
 }
 
 /** Processes and acknowledges the messages of one connection in order, at a limited rate. */
@@ -57,6 +62,15 @@ export class MessageQueue {
     return this.messages.length > 0;
   }
 
+  /** Resolves once every config received so far has been acknowledged or discarded. */
+  waitForConfig(): Promise<void> {
+    const message = this.messages.findLast(({ kind }) => kind === 'config');
+    return new Promise((resolve) => {
+      if (message) (message.removalCallbacks ??= []).push(resolve);
+      else resolve();
+    });
+  }
+
   /** Calls `callback` whenever the last message has been acknowledged or discarded. */
   setEmptyCallback(callback: () => void): void {
     this.emptyCallback = callback;
@@ -65,7 +79,7 @@ export class MessageQueue {
   /** Discards the waiting messages. The node sends them again, since none was acknowledged. */
   stop(): void {
     this.isStopped = true;
-    this.messages.length = 0;
+    this.messages.splice(0).forEach(notifyRemoval);
     this.windowTimer?.cancel();
     this.emptyCallback?.();
   }
@@ -88,6 +102,7 @@ export class MessageQueue {
     this.options.duplicateFilter.recordPacket(message.packet);
     const { qos, messageId } = message.packet;
     if (qos === 1) this.options.socket.sendPacket({ cmd: 'puback', messageId });
+    notifyRemoval(message);
     return true;
   }
 

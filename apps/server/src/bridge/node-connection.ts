@@ -100,6 +100,10 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     return this.messageQueue?.hasMessages() ?? false;
   }
 
+  async waitForConfig(): Promise<void> {
+    await this.messageQueue?.waitForConfig();
+  }
+
   async savePresence(presence: { isOnline: boolean }): Promise<void> {
     if (!this.isReplaced)
       await this.dependencies.presenceService.setPresence(this.nodeId, presence);

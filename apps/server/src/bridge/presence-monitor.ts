@@ -10,6 +10,7 @@ export interface MonitoredConnection {
   sendProbe(): void;
   /** While true, a reply may be waiting unread behind uncommitted messages. */
   hasPendingMessages(): boolean;
+  waitForConfig(): Promise<void>;
   savePresence(presence: { isOnline: boolean }): Promise<void>;
 }
 
@@ -46,7 +47,9 @@ export class PresenceMonitor {
     this.status = 'responsive';
     this.lastActivityMs = this.clock.getTimeMs();
     this.checkSilence();
-    await this.connection.savePresence({ isOnline: true });
+    // Firmware subscribes without awaiting the PUBACK of its config, and writes need that config.
+    await this.connection.waitForConfig();
+    if (this.isOnline()) await this.connection.savePresence({ isOnline: true });
   }
 
   handleUnsubscription(): void {

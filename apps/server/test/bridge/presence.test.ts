@@ -2,6 +2,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { startServer } from '../../src/start-server';
 import { useNodeFixture } from '../nodes/node-fixture';
 import { connectMqttClient } from '../support/mqtt-test-client';
+import { LIGHT_CONFIG } from '../support/node-configs';
 import { waitUntil } from '../support/test-node';
 
 const fixture = useNodeFixture();
@@ -27,6 +28,20 @@ describe('presence', () => {
     expect(await ownerApi.getValue('Brightness')).toBe(25);
     node.client.acknowledgeMessage(probe);
     await node.waitForPresence(fixture.owner, { online: true });
+  });
+
+  it('marks a node online only after the configs that preceded its subscription', async () => {
+    const { node, nodeId, ownerApi } = await fixture.addNode();
+    await node.disconnect();
+    await node.waitForPresence(fixture.owner, { online: false });
+    node.client = await connectMqttClient(fixture.server, node.identity);
+    const acknowledgements = Array.from({ length: 10 }, (_, index) => {
+      const info = { ...LIGHT_CONFIG.info, fw_version: `2.${index}` };
+      return node.publishMessage('config', { ...LIGHT_CONFIG, node_id: nodeId, info });
+    });
+    await node.client.subscribeToTopic(`node/${nodeId}/params/remote`);
+    expect(await ownerApi.getNode()).toMatchObject({ online: true, fwVersion: '2.9' });
+    await Promise.all(acknowledgements);
   });
 
   it('keeps a node online that answers its probes', async () => {

@@ -66,6 +66,24 @@ describe('schedules', () => {
     expect(await countRunsAfter(4 * millisecondsInDay)).toBe(1);
   });
 
+  it('runs a solar trigger without days once per start, and leaves it enabled', async () => {
+    const { board, countRunsAfter, listSchedules, writeSchedules } = await createScheduledBoard({
+      ss: 0,
+      lat: 52.5,
+      lon: 13.5,
+    });
+    const [{ triggers }] = listSchedules();
+    expect(await countRunsAfter(3 * millisecondsInDay)).toBe(1);
+    expect(listSchedules()).toMatchObject([{ enabled: true, triggers }]);
+
+    await writeSchedules({ id: 'a', operation: 'enable' });
+    expect(await countRunsAfter(3 * millisecondsInDay)).toBe(2);
+
+    board.restartFirmware();
+    const runCountAfterBoot = await countRunsAfter(millisecondsInMinute);
+    expect(await countRunsAfter(3 * millisecondsInDay)).toBe(runCountAfterBoot + 1);
+  });
+
   it('runs on each selected weekday without internet, until it is disabled', async () => {
     const { board, countRunsAfter, writeSchedules } = await createScheduledBoard({ m: 420, d: 31 });
     board.setInternetAccess(false);
@@ -80,6 +98,7 @@ describe('schedules', () => {
     [{ m: 60, dd: 5, mm: 12, yy: 2027, r: 0 }, 2, false],
     [{ m: 60, dd: 5, mm: 12, yy: 2027, r: 1 }, 4, true],
     [{ m: 60, dd: 5, mm: 0 }, 1, false],
+    [{ sr: 0, lat: 52.5, lon: 13.5, dd: 5 }, 24, true],
   ])('runs %j %i times in two years', async ([trigger, expectedRunCount, isEnabled]) => {
     const { countRunsAfter, listSchedules } = await createScheduledBoard(trigger);
     expect(await countRunsAfter(730 * millisecondsInDay)).toBe(expectedRunCount);

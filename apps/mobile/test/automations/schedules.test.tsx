@@ -87,10 +87,17 @@ describe('triggers', () => {
     );
   });
 
-  it('at sunset run once if they select no days', () => {
-    const triggers = [{ ss: -15, lat: 52.5, lon: 13.4 }];
-    expect(describeSchedule({ ...MORNING, triggers })).toBe('Once, 15 min before sunset');
-  });
+  it.each([
+    [{}, true, 'Once, 15 min before sunset\nRuns once more after each restart of the device'],
+    [{}, false, 'Once, 15 min before sunset'],
+    [{ dd: 5 }, true, 'Day 5 of every month, 15 min before sunset'],
+  ])(
+    'at sunset with the days %j and enabled=%s say when they repeat',
+    (days, enabled, expected) => {
+      const triggers = [{ ss: -15, lat: 52.5, lon: 13.4, ...days }];
+      expect(describeSchedule({ ...MORNING, enabled, triggers })).toBe(expected);
+    },
+  );
 
   it("expire by the node's clock", () => {
     const timing = parseTrigger({ m: 12 * 60, dd: 1, mm: 64, yy: 2027 });

@@ -70,6 +70,14 @@ export function isOneTimeTrigger(trigger: Trigger): boolean {
   );
 }
 
+/**
+ * esp_schedule does not restart the timer of such a trigger, but RainMaker does not count it as
+ * expired. It stays enabled with its past `ts`, and a reboot, an edit or `enable` starts it again.
+ */
+export function isSingleRunSolarTrigger(trigger: Trigger): boolean {
+  return 'offsetMinutes' in trigger && trigger.weekdayMask === 0 && trigger.dayOfMonth === 0;
+}
+
 export function formatTrigger(trigger: Trigger, nextRunSeconds: number): string {
   const ts = isOneTimeTrigger(trigger) ? nextRunSeconds : undefined;
   switch (trigger.type) {

@@ -3,7 +3,12 @@ import type { JsonReader } from '../json-reader';
 import type { RainMakerNode } from '../rainmaker-node';
 import { AutomationList, type Automation } from './automation-list';
 import { findNextOccurrence, hasLastDatePassed } from './schedule-calendar';
-import { isOneTimeTrigger, parseTrigger, type Trigger } from './schedule-trigger';
+import {
+  isOneTimeTrigger,
+  isSingleRunSolarTrigger,
+  parseTrigger,
+  type Trigger,
+} from './schedule-trigger';
 import { getNodeTimeZone } from './time-service';
 
 const MAX_INFO_BYTES = 128;
@@ -78,7 +83,7 @@ export class Scheduler {
 
     const { clock } = this.node;
     schedule.cancelTimer = clock.setTimer(nextRunSeconds * 1000 - clock.getTime(), () => {
-      this.setEnabled(schedule, true);
+      if (!isSingleRunSolarTrigger(schedule.trigger)) this.setEnabled(schedule, true);
       this.node.applyWrite(schedule.action);
       if (!schedule.isEnabled) this.onExpiry();
     });

@@ -76,9 +76,10 @@ export function describeTiming(timing: Timing): string {
     case 'sunrise':
     case 'sunset': {
       const { offsetMinutes, weekdayMask, dayOfMonth, monthMask } = timing;
+      // Unlike a time of day, a solar event on a day of the month repeats without a month mask.
       const days =
         dayOfMonth > 0
-          ? describeMonthDays(dayOfMonth, monthMask, null)
+          ? describeMonthDays(dayOfMonth, monthMask || EVERY_MONTH_MASK, null)
           : describeWeekdays(weekdayMask);
       const event = t(`schedules.timing.${timing.type}`);
       if (offsetMinutes === 0) return t('schedules.timing.atTime', { days, time: event });
@@ -94,6 +95,11 @@ export function describeTiming(timing: Timing): string {
   }
 }
 
+/** The firmware leaves such a schedule enabled after its run, and starts it at every boot. */
+function isRepeatedAfterRestart(timing: Timing): boolean {
+  return 'offsetMinutes' in timing && timing.weekdayMask === 0 && timing.dayOfMonth === 0;
+}
+
 /** Returns the timing of `entry`, then the end of a running timer and the limits of its validity. */
 export function describeSchedule({
   enabled,
@@ -106,10 +112,11 @@ export function describeSchedule({
     ['validFrom', validity?.start],
     ['validUntil', validity?.end],
   ] as const;
-  const details = instants.flatMap(([textKey, epochSeconds = 0]) => {
+  const details: string[] = instants.flatMap(([textKey, epochSeconds = 0]) => {
     const time = fromUnixTime(epochSeconds);
     if (epochSeconds === 0 || !isValid(time)) return [];
     return t(`schedules.timing.${textKey}`, { time: formatDateTime(time) });
   });
+  if (enabled && isRepeatedAfterRestart(timing)) details.push(t('schedules.timing.afterRestart'));
   return [describeTiming(timing), ...details].join('\n');
 }

@@ -66,6 +66,7 @@ export const schedules = {
     sunset: 'sunset',
     before: '{{days}}, {{duration}} before {{event}}',
     after: '{{days}}, {{duration}} after {{event}}',
+    afterRestart: 'Runs once more after each restart of the device',
     unknown: "Its time can't be read",
   },
 } as const;

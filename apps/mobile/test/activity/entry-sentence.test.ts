@@ -108,6 +108,7 @@ it.each([
   ['share.requested', 'You invited guest@example.com to Socket', SELF],
   ['share.updated', "You changed guest@example.com's access to Socket", SELF],
   ['share.expired', "guest@example.com's access to Socket ended", null],
+  ['share.unanswered', 'The request to guest@example.com for Socket ended without an answer', null],
   ['share.left', 'guest@example.com left Socket', OTHER_USER],
   ['transfer.accepted', 'You took over Socket from guest@example.com', SELF],
 ])('describes %s: %s', (type, expectedSentence, actor) => {

@@ -130,6 +130,17 @@ describe('loss of a node or an account', () => {
     expect(await remainingUser.api.listShareRequests()).toEqual({ incoming: [], outgoing: [] });
     expect(JSON.stringify(await remainingUser.api.listNodes())).not.toContain(deletedUser.id);
   });
+
+  it('records the request to a deleted user as unanswered', async () => {
+    await requestShare(owner, guest, [nodeIds[0]]);
+
+    await guest.api.deleteAccount({ body: { password: TEST_PASSWORD } });
+
+    expect(await listActivityDetails(owner)).toMatchObject([
+      { type: 'share.requested' },
+      { type: 'share.unanswered', email: guest.email },
+    ]);
+  });
 });
 
 describe('transfer', () => {

@@ -7,6 +7,7 @@ import {
   getOutcome,
   insertNodes,
   insertUsers,
+  listActivityDetails,
   listNodeIds,
   requestShare,
   shareNodes,
@@ -180,4 +181,24 @@ describe('expiry', () => {
       ({ shareRequest }) => shareRequest.id === id && shareRequest.status === 'expired',
     );
   });
+
+  it.each(['share', 'transfer'] as const)(
+    'records an unanswered %s once in the activity of each node',
+    async (kind) => {
+      await requestShare(owner, guest, nodeIds, { kind });
+      const ownerEvents = await owner.connectEvents();
+
+      server.clock.jumpTime(SHARE_REQUEST_LIFETIME_MS);
+      await ownerEvents.waitForEvent('shareRequest.updated');
+
+      for (const nodeId of nodeIds) {
+        const { entries } = await owner.api.listNodeActivity({ params: { nodeId }, query: {} });
+        expect(entries).toMatchObject([
+          { actor: null, detail: { type: 'share.unanswered', email: guest.email } },
+          { detail: { type: `${kind}.requested` } },
+        ]);
+      }
+      expect(await listActivityDetails(guest)).toEqual([]);
+    },
+  );
 });

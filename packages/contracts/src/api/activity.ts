@@ -25,6 +25,7 @@ const activityDetailSchema = z.discriminatedUnion('type', [
     type: z.enum([
       'share.declined',
       'share.cancelled',
+      'share.unanswered',
       'share.removed',
       'share.expired',
       'transfer.requested',

@@ -18,6 +18,7 @@ const ICON_BY_ENTRY_TYPE: Record<Exclude<ActivityDetail['type'], 'param.changed'
   'share.updated': 'account-edit',
   'share.declined': 'account-remove',
   'share.cancelled': 'account-remove',
+  'share.unanswered': 'account-clock',
   'share.removed': 'account-minus',
   'share.left': 'account-minus',
   'share.expired': 'account-clock',

@@ -69,6 +69,7 @@ export const activity = {
     accepted: '{{actor}} accepted the invitation to {{node}}',
     declined: '{{actor}} declined the request for {{node}}',
     cancelled: '{{actor}} cancelled the request to {{email}} for {{node}}',
+    unanswered: 'The request to {{email}} for {{node}} ended without an answer',
     updated: "{{actor}} changed {{email}}'s access to {{node}}",
     removed: "{{actor}} removed {{email}}'s access to {{node}}",
     expired: "{{email}}'s access to {{node}} ended",

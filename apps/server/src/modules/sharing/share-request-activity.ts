@@ -1,9 +1,13 @@
-import type { ActivityDetail } from '@sdc/contracts';
+import type { ActivityDetail, ShareRequest } from '@sdc/contracts';
 import type { NodeTransaction } from '../nodes/node-transaction';
 import type { Ownership } from '../ownerships/ownerships.service';
 import type { StoredShareRequest } from './share-requests.repository';
 
-function buildActivityDetail(request: StoredShareRequest): ActivityDetail {
+type UserChangedRequest = StoredShareRequest & {
+  status: Exclude<ShareRequest['status'], 'expired'>;
+};
+
+function buildActivityDetail(request: UserChangedRequest): ActivityDetail {
   const { kind, status, fromEmail, toEmail: email, accessLevel, accessExpiresAt } = request;
   const terms = { accessLevel, accessExpiresAt };
   switch (status) {
@@ -23,7 +27,7 @@ function buildActivityDetail(request: StoredShareRequest): ActivityDetail {
 /** Records the status that `actorUserId` gave to `request` in the activity of each ownership. */
 export function addRequestActivity(
   nodeTransaction: NodeTransaction,
-  request: StoredShareRequest,
+  request: UserChangedRequest,
   { actorUserId, ownerships }: { actorUserId: string; ownerships: Ownership[] },
 ): void {
   const detail = buildActivityDetail(request);

@@ -30,7 +30,7 @@ export class ShareRequestCleanupService {
     return this.closeRequests('cancelled', (repository) => repository.lockIncomingRequests(userId));
   }
 
-  /** Updates open screens. Reads and decisions check `expiresAt` themselves. */
+  /** Updates open screens and the activity. Reads and decisions check `expiresAt` themselves. */
   closeExpiredRequests(): Promise<void> {
     const currentTime = this.dependencies.clock.getDate();
     return this.closeRequests('expired', (repository) =>
@@ -48,8 +48,13 @@ export class ShareRequestCleanupService {
     lockRequests: (repository: ShareRequestRepository) => Promise<StoredShareRequest[]>,
   ): Promise<void> {
     return this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
-      const requests = await lockRequests(new ShareRequestRepository(nodeTransaction.transaction));
-      for (const request of requests) {
+      const repository = new ShareRequestRepository(nodeTransaction.transaction);
+      for (const request of await lockRequests(repository)) {
+        const detail = { type: 'share.unanswered' as const, email: request.toEmail };
+        const ownershipIds = await repository.listOwnershipIds(request);
+        nodeTransaction.addActivityEntries(
+          ownershipIds.map((ownershipId) => ({ ownershipId, actorUserId: null, detail })),
+        );
         await this.saveRequest(nodeTransaction, { ...request, status });
       }
     });

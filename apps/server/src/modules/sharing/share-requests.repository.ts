@@ -79,6 +79,17 @@ export class ShareRequestRepository {
     return readRequests(query.forUpdate().skipLocked());
   }
 
+  /** `request` must be locked and pending, which keeps the ownerships of its nodes from ending. */
+  async listOwnershipIds({ nodes }: StoredShareRequest): Promise<number[]> {
+    const ownerships = await this.database
+      .selectFrom('ownerships')
+      .select('id')
+      .where('nodeId', '=', sql<string>`any(${nodes.map(({ id }) => id)})`)
+      .where('retainedUntil', 'is', null)
+      .execute();
+    return ownerships.map(({ id }) => id);
+  }
+
   async deleteRequestsBefore(time: Date): Promise<void> {
     await this.database.deleteFrom('shareRequests').where('createdAt', '<', time).execute();
   }

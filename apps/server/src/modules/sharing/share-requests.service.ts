@@ -118,7 +118,7 @@ export class ShareRequestService {
       if (sender === undefined || recipient === undefined || recipient.id === sender.id) {
         throw new ServiceError('user_not_found', 'toEmail is not the address of another user');
       }
-      const request: StoredShareRequest = {
+      const request = {
         ...fields,
         fromUserId: sender.id,
         fromEmail: sender.email,

@@ -1,8 +1,15 @@
+import type { MessageInitShape } from '@bufbuild/protobuf';
 import { equalBytes } from '@noble/curves/utils.js';
 import type { ProvisioningTransport, RandomBytesGenerator } from '../device-connector';
+import { SessionMessageSchema } from '../messages/session_pb';
+import { exchangeMessage, requirePayload } from '../protocol/message-exchange';
 import { ProvisioningError } from '../provisioning-error';
 
 export const PRIVATE_KEY_LENGTH = 32;
+
+const VERSION_BY_SCHEME = { security0: 0, security1: 1, security2: 2 };
+
+type SessionPayload = MessageInitShape<typeof SessionMessageSchema>['payload'];
 
 export interface HandshakeOptions {
   transport: ProvisioningTransport;
@@ -11,6 +18,19 @@ export interface HandshakeOptions {
   pop: string;
   securityPatchVersion: number;
   getRandomBytes: RandomBytesGenerator;
+}
+
+/** Returns the response's message of the same security scheme as `payload`. */
+export async function exchangeHandshakeMessage<Scheme extends keyof typeof VERSION_BY_SCHEME>(
+  transport: ProvisioningTransport,
+  payload: SessionPayload & { case: Scheme },
+) {
+  const scheme: Scheme = payload.case;
+  const response = await exchangeMessage(transport, 'prov-session', SessionMessageSchema, {
+    securityVersion: VERSION_BY_SCHEME[scheme],
+    payload,
+  });
+  return requirePayload(response, scheme);
 }
 
 /** Firmware has no status for a wrong PoP: it fails the request that carries the client proof. */

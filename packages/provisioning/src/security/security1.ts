@@ -1,17 +1,11 @@
-import type { MessageInitShape } from '@bufbuild/protobuf';
 import { x25519 } from '@noble/curves/ed25519.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import type { ProvisioningTransport } from '../device-connector';
-import {
-  HandshakeMessageType,
-  SessionMessageSchema,
-  type Security1Message,
-  type Security1MessageSchema,
-} from '../messages/session_pb';
-import { exchangeMessage, requirePayload } from '../protocol/message-exchange';
+import { HandshakeMessageType } from '../messages/session_pb';
+import { requirePayload } from '../protocol/message-exchange';
 import { encodeUtf8 } from '../utf8';
 import { createCtrCipher, type SessionCipher } from './ciphers';
 import {
+  exchangeHandshakeMessage,
   PRIVATE_KEY_LENGTH,
   throwProofRejection,
   verifyDeviceProof,
@@ -29,33 +23,28 @@ export function deriveSecurity1Key(
   return pop === '' ? sharedSecret : xorBytes(sharedSecret, sha256(encodeUtf8(pop)));
 }
 
-async function exchangeSecurity1Message(
-  transport: ProvisioningTransport,
-  request: MessageInitShape<typeof Security1MessageSchema>,
-): Promise<Security1Message> {
-  const response = await exchangeMessage(transport, 'prov-session', SessionMessageSchema, {
-    securityVersion: 1,
-    payload: { case: 'security1', value: request },
-  });
-  return requirePayload(response, 'security1');
-}
-
 export async function runSecurity1Handshake(options: HandshakeOptions): Promise<SessionCipher> {
   const { transport, pop, getRandomBytes } = options;
   const privateKey = getRandomBytes(PRIVATE_KEY_LENGTH);
   const clientPublicKey = x25519.getPublicKey(privateKey);
 
-  const startResponse = await exchangeSecurity1Message(transport, {
-    type: HandshakeMessageType.START_REQUEST,
-    payload: { case: 'startRequest', value: { clientPublicKey } },
+  const startResponse = await exchangeHandshakeMessage(transport, {
+    case: 'security1',
+    value: {
+      type: HandshakeMessageType.START_REQUEST,
+      payload: { case: 'startRequest', value: { clientPublicKey } },
+    },
   });
   const { devicePublicKey, deviceRandom } = requirePayload(startResponse, 'startResponse');
   const key = deriveSecurity1Key(privateKey, devicePublicKey, pop);
   const cipher = createCtrCipher(key, deviceRandom);
 
-  const verifyResponse = await exchangeSecurity1Message(transport, {
-    type: HandshakeMessageType.VERIFY_REQUEST,
-    payload: { case: 'verifyRequest', value: { clientProof: cipher.encrypt(devicePublicKey) } },
+  const verifyResponse = await exchangeHandshakeMessage(transport, {
+    case: 'security1',
+    value: {
+      type: HandshakeMessageType.VERIFY_REQUEST,
+      payload: { case: 'verifyRequest', value: { clientProof: cipher.encrypt(devicePublicKey) } },
+    },
   }).catch(throwProofRejection);
   const { deviceProof } = requirePayload(verifyResponse, 'verifyResponse', 'handshake_failed');
   verifyDeviceProof(cipher.decrypt(deviceProof), clientPublicKey);

@@ -135,6 +135,16 @@ describe('Node detail', () => {
     expect(account.getNode(DEFAULT_NODE_ID).room).toBe(expectedRoom);
   });
 
+  it("lists the maker's attributes, but not that of the protocol", async () => {
+    const attributes = [
+      { name: 'cmd-resp', value: '1' },
+      { name: 'Serial number', value: 'A-17' },
+    ];
+    await renderApp({ initialUrl: NODE_URL, nodes: [buildLightNode({ attributes })] });
+    expect(screen.getByText('A-17')).toBeOnTheScreen();
+    expect(screen.queryByText('cmd-resp')).toBeNull();
+  });
+
   it('refuses an empty name, and keeps a typed name when saving fails', async () => {
     const { account } = await renderApp({ initialUrl: NODE_URL, nodes: [buildLightNode()] });
     await pressButton(/Name/);

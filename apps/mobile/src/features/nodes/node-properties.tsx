@@ -4,6 +4,8 @@ import { t } from '../../i18n';
 import { formatDate, formatDateTime, ListCard, Section, spacing, Text } from '../../ui';
 
 const NODE_FIELD_NAMES = ['id', 'type', 'model', 'fwVersion', 'configVersion'] as const;
+/** The RainMaker library adds this attribute to announce its command-response protocol. */
+const PROTOCOL_ATTRIBUTE_NAME = 'cmd-resp';
 
 /** Unlike that of a `ListRow`, the value can be selected and copied. */
 function PropertyRow({ label, value }: { label: string; value: string }) {
@@ -20,6 +22,7 @@ function PropertyRow({ label, value }: { label: string; value: string }) {
 }
 
 export function NodeProperties({ node }: { node: Node }) {
+  const attributes = node.attributes.filter(({ name }) => name !== PROTOCOL_ATTRIBUTE_NAME);
   return (
     <Section title={t('nodes.sections.about')}>
       <ListCard>
@@ -31,7 +34,7 @@ export function NodeProperties({ node }: { node: Node }) {
           />
         ))}
         <PropertyRow label={t('nodes.fields.createdAt')} value={formatDate(node.createdAt)} />
-        {node.attributes.map(({ name, value }, index) => (
+        {attributes.map(({ name, value }, index) => (
           <PropertyRow key={index} label={name} value={value} />
         ))}
       </ListCard>

@@ -69,6 +69,10 @@ describe('parseDeviceList', () => {
     ['PROV_x,1.23E+71,ble', 'converted_pop'],
     ['PROV_x,"1,2E+07",ble', 'converted_pop'],
     ['PROV_x,1E+07,ble', 'converted_pop'],
+    ['PROV_x,"1,234,567",ble', 'converted_pop'],
+    ['PROV_x,"12.345.678,00",ble', 'converted_pop'],
+    ['PROV_x,12\u00A0345\u00A0678,ble', 'converted_pop'],
+    ['PROV_x,1234567.0,ble', 'converted_pop'],
     ['PROV_x,1234,zigbee', 'unknown_transport'],
     ['"PROV_x,1,ble\nPROV_y",2,ble', 'malformed_row'],
     ['PROV_x,12,34,ble', 'malformed_row'],
@@ -78,6 +82,17 @@ describe('parseDeviceList', () => {
       targets: TARGETS,
       invalidRows: [{ lineNumber: 3, problem }],
     });
+  });
+
+  it.each([
+    ['００１２ａｂ３４', '0012ab34'],
+    ['12345e67', '12345e67'],
+    ['1234 5678', '1234 5678'],
+    ['1.2.3', '1.2.3'],
+    ['m²', 'm²'],
+  ])('reads the PoP %s as %s', (cell, pop) => {
+    const { targets } = parseDeviceList(`name,pop,transport\nPROV_x,${cell},ｂｌｅ`);
+    expect(targets).toEqual([{ name: 'PROV_x', pop, transport: 'ble' }]);
   });
 
   it('names bad payload lines, also the first', () => {

@@ -29,8 +29,13 @@ const TRANSPORT_BY_KEYWORD = new Map<string, TransportType>([
   ['hotspot', 'softap'],
 ]);
 
-/** A spreadsheet saves the hexadecimal PoP `12345e67` as `1.23E+71`, which cannot be reversed. */
-const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?e\+\d+$/i;
+/** What a spreadsheet saves for a PoP that it took for a number. Digits or leading zeros are lost. */
+const FORMATTED_NUMBER_PATTERNS = [
+  // The hexadecimal `12345e67` becomes `1.23E+71`.
+  /^\d(?:[.,]\d+)?e\+\d+$/i,
+  /^[1-9]\d{0,2}(?:[.,\s'’]\d{3})+(?:[.,]0+)?$/,
+  /^[1-9]\d*[.,]0+$/,
+];
 
 export type RowProblem =
   'invalid_qr_code' | 'missing_name' | 'converted_pop' | 'unknown_transport' | 'malformed_row';
@@ -42,8 +47,15 @@ export interface TableHeader {
   columns: (Column | undefined)[];
 }
 
+/** East Asian input methods type digits and Latin letters in their full-width forms. */
+function convertFullWidthToAscii(text: string): string {
+  return text.replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize('NFKC'));
+}
+
 function normalizeKeyword(text: string): string {
-  return text.toLowerCase().replace(/[\s_"-]/g, '');
+  return convertFullWidthToAscii(text)
+    .toLowerCase()
+    .replace(/[\s_"-]/g, '');
 }
 
 export function parseColumns(cells: string[]): TableHeader['columns'] {
@@ -82,13 +94,14 @@ export function parseTableRow(
   // Two stray quotes have joined several rows into one cell.
   if (`${getCell('name')}${getCell('pop')}`.includes('\n')) return 'malformed_row';
   if (getCell('name') === '') return 'missing_name';
-  if (SCIENTIFIC_NOTATION_PATTERN.test(getCell('pop'))) return 'converted_pop';
+  const pop = convertFullWidthToAscii(getCell('pop'));
+  if (FORMATTED_NUMBER_PATTERNS.some((pattern) => pattern.test(pop))) return 'converted_pop';
   const transport = TRANSPORT_BY_KEYWORD.get(normalizeKeyword(getCell('transport')));
   if (transport === undefined) return 'unknown_transport';
   return {
     name: getCell('name'),
     transport,
-    pop: getCell('pop') || null,
+    pop: pop || null,
     username: getCell('username') || undefined,
   };
 }

@@ -47,7 +47,7 @@ export class FakeAccount {
   readonly runRequest: RequestRunner = (handleRequest) =>
     this.isReachable
       ? Promise.resolve().then(handleRequest)
-      : Promise.reject(createApiError('server_unreachable', "Can't reach the server"));
+      : Promise.reject(createApiError('server_unreachable'));
 
   openEventStream(listener: EventStreamListener): EventStream {
     this.listener = listener;

@@ -2,15 +2,18 @@ import type { Endpoint, EndpointInput, EndpointResult } from './api/endpoint';
 import { endpoints, type EndpointName, type Endpoints } from './api/endpoints';
 import { errorResponseSchema, type ErrorCode, type ErrorResponse } from './api/errors';
 
+type ErrorFields = Omit<ErrorResponse, 'message'> & { message?: string };
+
 /** A request that the server refused, or that did not reach it (`server_unreachable`). */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: ErrorCode | 'server_unreachable';
-  readonly userMessage: string;
+  /** The server's text for users. Undefined if the error did not come from the server. */
+  readonly userMessage: string | undefined;
   /** Null if there was no HTTP response. */
   readonly status: number | null;
 
-  constructor(status: number | null, response: ErrorResponse, options?: ErrorOptions) {
+  constructor(status: number | null, response: ErrorFields, options?: ErrorOptions) {
     super(response.detail, options);
     this.status = status;
     this.code = response.code as ApiError['code'];
@@ -42,7 +45,6 @@ function encodePathSegment(name: string, value = ''): string {
   if (!/^\.{0,2}$/.test(value)) return encodeURIComponent(value);
   throw new ApiError(null, {
     code: 'invalid_request',
-    message: 'This link is not valid',
     detail: `Path parameter is not a valid segment: name=${name}, value=${JSON.stringify(value)}`,
   });
 }
@@ -91,7 +93,6 @@ export async function executeApiRequest<Result>(
       status,
       {
         code: 'server_unreachable',
-        message: "Can't reach the server",
         detail: `No valid response: method=${method}, path=${path}, status=${String(status)}`,
       },
       { cause: error },

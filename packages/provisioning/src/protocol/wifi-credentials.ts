@@ -10,28 +10,32 @@ export interface WifiCredentials extends Pick<WifiNetwork, 'ssid' | 'ssidBytes'>
   password: string;
 }
 
-function createBoundedTextSchema(maxByteLength: number, message: string) {
+type WifiFormError = 'ssidRequired' | 'ssidTooLong' | 'passwordRequired' | 'passwordTooLong';
+
+function createBoundedTextSchema(maxByteLength: number, message: string | undefined) {
   return z.string().refine((text) => encodeUtf8(text).length <= maxByteLength, message);
 }
-
-const ssidSchema = createBoundedTextSchema(MAX_SSID_BYTE_LENGTH, 'This network name is too long');
-const passwordSchema = createBoundedTextSchema(
-  MAX_PASSWORD_BYTE_LENGTH,
-  'This password is too long',
-);
 
 /**
  * Rules of the Wi-Fi form for a listed `network`, whose `ssid` field is then ignored, or for a
  * typed SSID (null), which may name an open network. Nothing is trimmed.
  */
-export function createWifiFormSchema(network: WifiNetwork | null) {
+export function createWifiFormSchema(
+  network: WifiNetwork | null,
+  messages: Partial<Record<WifiFormError, string>> = {},
+) {
+  const ssidSchema = createBoundedTextSchema(MAX_SSID_BYTE_LENGTH, messages.ssidTooLong);
+  const passwordSchema = createBoundedTextSchema(
+    MAX_PASSWORD_BYTE_LENGTH,
+    messages.passwordTooLong,
+  );
   return z
     .object({
-      ssid: network === null ? ssidSchema.min(1, 'Enter the network name') : z.string(),
+      ssid: network === null ? ssidSchema.min(1, messages.ssidRequired) : z.string(),
       password:
         network === null || network.security === 'open'
           ? passwordSchema
-          : passwordSchema.min(1, 'Enter the Wi-Fi password'),
+          : passwordSchema.min(1, messages.passwordRequired),
     })
     .transform(({ ssid, password }): WifiCredentials => ({
       ssid: network?.ssid ?? ssid,

@@ -1,6 +1,7 @@
 import { ApiError } from '@sdc/contracts';
 import { toProvisioningError, type ProvisioningErrorCode } from '@sdc/provisioning';
 import { t } from '../../i18n';
+import { getErrorMessage } from '../../ui';
 
 interface ErrorDescription {
   /** What failed. */
@@ -20,5 +21,7 @@ export function describeErrorCode(code: ProvisioningErrorCode): ErrorDescription
 export function describeError(error: unknown): ErrorDescription {
   const { code, cause } = toProvisioningError(error, 'unexpected_error');
   const description = describeErrorCode(code);
-  return cause instanceof ApiError ? { ...description, message: cause.userMessage } : description;
+  return cause instanceof ApiError
+    ? { ...description, message: getErrorMessage(cause) }
+    : description;
 }

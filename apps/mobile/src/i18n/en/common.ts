@@ -16,7 +16,6 @@ export const common = {
   search: 'Search',
   clearSearch: 'Clear search',
   noMatches: 'No matches',
-  moreMatches: '{{count}} more. Search to narrow the list.',
   choose: 'Choose',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
@@ -26,6 +25,11 @@ export const common = {
   labelWithBadge: '{{label}}, {{badgeCount}} new',
   checkConnection: 'Check your connection and that your server is running.',
   unexpectedError: 'Something went wrong. Try again.',
+  clientErrors: {
+    server_unreachable: "Can't reach the server",
+    unauthenticated: 'Sign in to continue',
+    invalid_request: 'This link is not valid',
+  },
   camera: {
     preview: 'Camera preview. Point it at the QR code.',
     torchOn: 'Turn on the torch',

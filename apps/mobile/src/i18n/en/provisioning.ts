@@ -211,6 +211,12 @@ export const provisioning = {
     other: 'Join other network',
     ssid: 'Network name',
     password: 'Wi-Fi password',
+    errors: {
+      ssidRequired: 'Enter the network name',
+      ssidTooLong: 'This network name is too long',
+      passwordRequired: 'Enter the Wi-Fi password',
+      passwordTooLong: 'This password is too long',
+    },
     openHint: 'Leave empty for an open network.',
     outerSpace: 'This starts or ends with a space, which will be sent too.',
     remember: 'Remember on this phone',

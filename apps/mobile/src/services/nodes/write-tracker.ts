@@ -24,9 +24,11 @@ export interface WriteTracker {
 }
 
 function toWriteFailure(error: unknown): WriteFailure {
-  if (!(error instanceof ApiError)) return { reason: 'server_unreachable' };
+  if (!(error instanceof ApiError) || error.userMessage === undefined) {
+    return { reason: 'server_unreachable' };
+  }
   const { code, userMessage } = error;
-  return code === 'server_unreachable' || code === 'node_offline' || code === 'forbidden'
+  return code === 'node_offline' || code === 'forbidden'
     ? { reason: code }
     : { reason: 'refused', userMessage };
 }

@@ -29,7 +29,6 @@ interface MutableSessionScope<Session> extends SessionScope<Session> {
 export function createSignedOutError(): ApiError {
   return new ApiError(null, {
     code: 'unauthenticated',
-    message: 'Sign in to continue',
     detail: 'The operation requires an active session',
   });
 }

@@ -9,6 +9,8 @@ import { useServices } from '../../../services';
 import { useSnackbar, useZodForm } from '../../../ui';
 import { getInitialSelection, hasSameSsid, type NetworkSelection } from './network-selection';
 
+const ERROR_MESSAGES = t('provisioning.wifi.errors', { returnObjects: true });
+
 export type CredentialsPrompt = Extract<ProvisioningPrompt, { type: 'credentials' }>;
 export type NetworkForm = ReturnType<typeof useNetworkForm>;
 
@@ -25,7 +27,7 @@ export function useNetworkForm(
   const selection = userSelection ?? initialSelection;
 
   const fields = useZodForm({
-    schema: createWifiFormSchema(selection === 'other' ? null : selection),
+    schema: createWifiFormSchema(selection === 'other' ? null : selection, ERROR_MESSAGES),
     defaultValues: { ssid: lastNetwork?.ssid ?? '', password: lastNetwork?.password ?? '' },
     onSubmit: (credentials) => {
       // Saved before the result is known, so that a rejected password can be corrected.

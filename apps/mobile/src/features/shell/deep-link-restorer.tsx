@@ -1,27 +1,40 @@
 import { router, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { Linking } from 'react-native';
 import { useAuthState, useNodeStore } from '../../services';
 
-/** After sign-in, opens the protected link with which the app was started. */
+const URL_SCHEME_PATTERN = /^[^:]+:\/*/;
+
+/** After sign-in, opens the latest link: the one that started the app, or one received since. */
 export function DeepLinkRestorer({ isNavigatorMounted }: { isNavigatorMounted: boolean }) {
   const isSignedIn = useAuthState().status === 'signedIn';
   const isSessionConfirmed = useNodeStore((state) => state.dataStatus === 'live');
   const href = useUnstableGlobalHref();
   const isProtected = useSegments()[0] === '(app)';
-  const launchHrefRef = useRef(isProtected ? href : null);
-  const wasRedirectedRef = useRef(false);
+  const pendingHrefRef = useRef(isProtected ? href : null);
+  const wasBlockedRef = useRef(false);
 
   useEffect(() => {
-    const launchHref = launchHrefRef.current;
-    if (!isNavigatorMounted || launchHref === null) return;
+    if (isSignedIn) return;
+    // Fires only on a phone. The listener of expo-linking would also fire on a page's messages.
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      pendingHrefRef.current = url.replace(URL_SCHEME_PATTERN, '/');
+      wasBlockedRef.current = true;
+    });
+    return () => subscription.remove();
+  }, [isSignedIn]);
+
+  useEffect(() => {
+    const pendingHref = pendingHrefRef.current;
+    if (!isNavigatorMounted || pendingHref === null) return;
     if (isSignedIn) {
       // A stored session may have expired, and the link must then outlast the next sign-in.
-      if (!wasRedirectedRef.current && !isSessionConfirmed) return;
-      launchHrefRef.current = null;
-      if (wasRedirectedRef.current && launchHref !== '/') router.replace(launchHref);
+      if (!wasBlockedRef.current && !isSessionConfirmed) return;
+      pendingHrefRef.current = null;
+      if (wasBlockedRef.current && pendingHref !== '/') router.replace(pendingHref);
     } else {
       // For the initial route, Stack.Protected shows Sign in but does not update the URL.
-      wasRedirectedRef.current = true;
+      wasBlockedRef.current = true;
       router.replace('/sign-in');
     }
   }, [isNavigatorMounted, isSignedIn, isSessionConfirmed]);

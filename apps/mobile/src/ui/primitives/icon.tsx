@@ -1,7 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { sizes, useTheme, type ColorName } from '../theme';
+import { ICON_PATHS } from './icon-paths';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_PATHS;
 
 interface IconProps {
   name: IconName;
@@ -20,11 +22,11 @@ export function Icon({
 }: IconProps) {
   const { colors } = useTheme();
   return (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={tintColor ?? colors[color]}
-    />
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
+      <Path d={ICON_PATHS[name]} fill={tintColor ?? colors[color]} />
+    </Svg>
   );
 }
+
+// Unlike a View, an <svg> element would shrink and lie under its positioned siblings.
+const styles = StyleSheet.create({ icon: { flexShrink: 0, position: 'relative' } });

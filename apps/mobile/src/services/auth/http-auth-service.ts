@@ -12,7 +12,7 @@ export function createHttpAuthService(
   serverState: ReadonlyStore<ServerState>,
   sessionManager: SessionManager,
 ): AuthService {
-  const { fetch, clientName } = platform;
+  const { fetch, getClientName } = platform;
   const useCookie = platform.secureStorage === null;
   const revocationQueue = createRevocationQueue(platform);
   void revocationQueue.processRevocations();
@@ -38,10 +38,14 @@ export function createHttpAuthService(
     signUp: async ({ email, password }) => getPublicApi().signUp({ body: { email, password } }),
     verifySignUp: ({ email, password, code }) =>
       createSession((api) =>
-        api.verifySignUp({ body: { email, password, code, useCookie, clientName } }),
+        api.verifySignUp({
+          body: { email, password, code, useCookie, clientName: getClientName() },
+        }),
       ),
     signIn: ({ email, password }) =>
-      createSession((api) => api.signIn({ body: { email, password, useCookie, clientName } })),
+      createSession((api) =>
+        api.signIn({ body: { email, password, useCookie, clientName: getClientName() } }),
+      ),
     async signOut() {
       const record = sessionManager.getRecord();
       if (record === null) return;

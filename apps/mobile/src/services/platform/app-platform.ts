@@ -15,7 +15,7 @@ export interface HostEnvironment {
   /** The server that delivered the page; null on a phone. */
   originUrl: string | null;
   /** Identifies this client in the session list. */
-  clientName: string | undefined;
+  getClientName: () => string | undefined;
   /** Null in a browser, which keeps the refresh token in an HttpOnly cookie. */
   secureStorage: KeyValueStorage | null;
   /** Delivers the storage key that another tab changed, or null if it cleared the storage. */

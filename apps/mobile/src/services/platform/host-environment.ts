@@ -11,7 +11,7 @@ const SECURE_STORE_OPTIONS = {
 export function getHostEnvironment(): HostEnvironment {
   return {
     originUrl: null,
-    clientName: labelSchema.safeParse(modelName).data,
+    getClientName: () => labelSchema.safeParse(modelName).data,
     secureStorage: {
       getItem: (key) => SecureStore.getItemAsync(key, SECURE_STORE_OPTIONS),
       setItem: (key, value) => SecureStore.setItemAsync(key, value, SECURE_STORE_OPTIONS),

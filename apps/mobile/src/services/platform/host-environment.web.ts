@@ -5,7 +5,8 @@ import type { HostEnvironment } from './app-platform';
 export function getHostEnvironment(): HostEnvironment {
   return {
     originUrl: window.location.origin,
-    clientName: osName ? t('common.browserOnSystem', { osName }) : t('common.browser'),
+    // expo-device parses the user agent at its first use, which would delay the first screen.
+    getClientName: () => (osName ? t('common.browserOnSystem', { osName }) : t('common.browser')),
     secureStorage: null,
     subscribeToStorageChanges(listener) {
       const handleChange = (event: StorageEvent) => listener(event.key);

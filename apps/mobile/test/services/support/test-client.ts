@@ -82,7 +82,7 @@ export function createTestClient({ isBrowser = false, loadPostHog = jest.fn() } 
     const lifecycle = createEmitter();
     const { services, sessionScope } = createServerServices({
       originUrl: isBrowser ? SAMPLE_SERVER_URL : null,
-      clientName: 'Test client',
+      getClientName: () => 'Test client',
       storage: client.storage,
       secureStorage: client.secureStorage,
       subscribeToStorageChanges: storageChanges.subscribe,

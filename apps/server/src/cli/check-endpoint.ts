@@ -22,7 +22,8 @@ const MESSAGE_BY_PROBLEM: Record<StockFirmwareProblem, string> = {
 export async function checkEndpoint({ identityLayer, config, printLine }: CommandContext) {
   const { identityService } = identityLayer;
   const endpoint = { host: config.mqttPublicHost, port: config.mqttPublicPort };
-  const credentials = await identityService.createCredentials();
+  const credentials = await identityService.generateCredentials();
+  await identityService.registerCredentials([credentials]);
   const { chain, failure } = await probeEndpoint(endpoint, credentials).finally(() =>
     identityService.deleteIdentity(credentials.nodeId),
   );

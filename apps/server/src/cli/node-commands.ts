@@ -1,17 +1,9 @@
-import { access, constants, mkdir, writeFile } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
 import { InvalidArgumentError, type Command } from 'commander';
-import { getErrorMessage } from '../infrastructure/error-message';
 import { CommandError, type CommandContext, type OperationRunner } from './command-context';
-import { formatFactoryPartitionCsv } from './factory-partition';
+import { createCredentials, type CredentialOptions } from './create-credentials';
 import { formatTable } from './format-table';
 
 const MAX_CREDENTIAL_COUNT = 10_000;
-
-interface CredentialOptions {
-  count: number;
-  outputDirectory: string;
-}
 
 function parseCount(value: string): number {
   const count = Number(value);
@@ -48,32 +40,6 @@ async function revokeNode({ identityLayer, printLine }: CommandContext, nodeId: 
     throw new CommandError(`Node is unknown: nodeId=${nodeId}`);
   }
   printLine(`Revoked ${nodeId}`);
-}
-
-async function createCredentials(
-  { identityLayer, config, printLine }: CommandContext,
-  { count, outputDirectory }: CredentialOptions,
-): Promise<void> {
-  try {
-    await mkdir(outputDirectory, { recursive: true });
-    await access(outputDirectory, constants.W_OK);
-  } catch (error) {
-    throw new CommandError(`--output-directory is not writable: ${getErrorMessage(error)}`);
-  }
-  for (let index = 0; index < count; index++) {
-    const credentials = await identityLayer.identityService.createCredentials();
-    const nodeDirectory = resolve(outputDirectory, credentials.nodeId);
-    const files = Object.entries({
-      'fctry.csv': formatFactoryPartitionCsv(credentials, config.mqttPublicHost),
-      'node.crt': credentials.certificatePem,
-      'node.key': credentials.privateKeyPem,
-    });
-    await mkdir(nodeDirectory, { mode: 0o700 });
-    await Promise.all(
-      files.map(([name, text]) => writeFile(join(nodeDirectory, name), text, { mode: 0o600 })),
-    );
-    printLine(nodeDirectory);
-  }
 }
 
 export function addNodeCommands(program: Command, runOperation: OperationRunner): void {

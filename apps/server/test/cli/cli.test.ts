@@ -140,6 +140,20 @@ describe('node', () => {
     expect(client.connected).toBe(true);
   });
 
+  it('registers and prints every identity of a count that takes several inserts', async () => {
+    const directory = await createTemporaryDirectory();
+    const options = ['--count=101', `--output-directory=${directory}`];
+    const { stdout } = await runCommand(['node', 'create-credentials', ...options]);
+
+    const nodeIds = (await readdir(directory)).toSorted();
+    expect(nodeIds).toHaveLength(101);
+    expect(stdout.trimEnd().split('\n').toSorted()).toEqual(
+      nodeIds.map((id) => join(directory, id)),
+    );
+    const nodeList = await runCommand(['node', 'list']);
+    expect(nodeIds.filter((id) => !nodeList.stdout.includes(id))).toEqual([]);
+  });
+
   it('refuses an output directory that is a file', async () => {
     const path = join(await createTemporaryDirectory(), 'file');
     await writeFile(path, '');

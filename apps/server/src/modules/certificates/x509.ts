@@ -45,8 +45,7 @@ export async function createAuthority(): Promise<KeyAndCertificate> {
   return { certificatePem: `${certificate.toString()}\n`, privateKeyPem: privateKeyPem.toString() };
 }
 
-function buildUsageExtensions(serverHosts: string[] | undefined): x509.Extension[] {
-  if (!serverHosts) return [new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.clientAuth])];
+function buildServerExtensions(serverHosts: string[]): x509.Extension[] {
   return [
     new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth]),
     new x509.SubjectAlternativeNameExtension([
@@ -71,7 +70,9 @@ export async function createCertificateSigner(
     new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
     await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
   ];
+  const clientExtensions = [new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.clientAuth])];
   return async ({ commonName, publicKey, serverHosts }) => {
+    const usageExtensions = serverHosts ? buildServerExtensions(serverHosts) : clientExtensions;
     const certificate = await x509.X509CertificateGenerator.create({
       subject: [{ CN: [commonName] }],
       issuer: issuer.subjectName,
@@ -79,7 +80,7 @@ export async function createCertificateSigner(
       signingKey,
       signingAlgorithm: KEY_ALGORITHM,
       ...getValidity(serverHosts ? SERVER_VALIDITY_MS : DEVICE_VALIDITY_MS),
-      extensions: [...commonExtensions, ...buildUsageExtensions(serverHosts)],
+      extensions: [...commonExtensions, ...usageExtensions],
     });
     return `${certificate.toString()}\n`;
   };

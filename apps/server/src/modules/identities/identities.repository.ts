@@ -34,8 +34,8 @@ export class IdentityRepository {
     return id;
   }
 
-  async insertIdentity(identity: NewIdentity & StoredCertificate): Promise<void> {
-    await this.database.insertInto('nodeIdentities').values(identity).execute();
+  async insertIdentities(identities: (NewIdentity & StoredCertificate)[]): Promise<void> {
+    await this.database.insertInto('nodeIdentities').values(identities).execute();
   }
 
   /** Returns false unless `userId` is the claimant of the node. */
@@ -94,6 +94,7 @@ export class IdentityRepository {
       .select(['id', 'macAddress', 'revokedAt'])
       .where((builder) => builder('certificatePem', 'is not', null).or('revokedAt', 'is not', null))
       .orderBy('claimedAt')
+      .orderBy('id')
       .execute();
   }
 

@@ -70,16 +70,22 @@ export class IdentityService {
     return certificate.certificatePem;
   }
 
-  /** Creates an identity for a board that is flashed instead of claimed. Its key is not stored. */
-  async createCredentials(): Promise<NodeCredentials> {
+  /** For a board that is flashed instead of claimed. It can connect after `registerCredentials`. */
+  async generateCredentials(): Promise<NodeCredentials> {
     const nodeId = generateNodeId();
-    const credentials = await this.certificateService.issueCredentials({ commonName: nodeId });
-    await this.identityRepository.insertIdentity({
-      id: nodeId,
-      claimedAt: this.clock.getDate(),
-      ...describeCertificate(credentials.certificatePem),
-    });
-    return { nodeId, ...credentials };
+    return { nodeId, ...(await this.certificateService.issueCredentials({ commonName: nodeId })) };
+  }
+
+  /** The private keys are not stored. */
+  registerCredentials(credentialsList: NodeCredentials[]): Promise<void> {
+    const claimedAt = this.clock.getDate();
+    return this.identityRepository.insertIdentities(
+      credentialsList.map(({ nodeId, certificatePem }) => ({
+        id: nodeId,
+        claimedAt,
+        ...describeCertificate(certificatePem),
+      })),
+    );
   }
 
   /** Returns the node id of the client certificate, or null if it is unknown or revoked. */

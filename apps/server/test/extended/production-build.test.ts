@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { useServerBundle } from '../support/server-bundle';
@@ -7,6 +7,7 @@ import { dropSchema } from '../support/test-database';
 import { startTestMailbox } from '../support/test-mailbox';
 import { createTestSettings, TEST_PASSWORD } from '../support/test-server';
 
+const SERVER_DIRECTORY = join(import.meta.dirname, '../..');
 const settings = createTestSettings({ LOG_LEVEL: 'info', WEB_APP_DIRECTORY: 'web' });
 const { directory, runBundle } = useServerBundle();
 
@@ -73,4 +74,17 @@ it('runs the CLI, also when the reader closes the pipe', async () => {
   const subprocess = runBundle(['dist/cli.js', 'user', 'list']);
   subprocess.stdout.destroy();
   expect(await subprocess).toMatchObject({ exitCode: 0, stderr: '' });
+});
+
+it('starts the CLI from the build, or from the source where there is no build', async () => {
+  await mkdir(join(directory, 'unbuilt'));
+  await symlink(join(SERVER_DIRECTORY, 'src'), join(directory, 'unbuilt/src'));
+
+  for (const launcherPath of ['cli.js', 'unbuilt/cli.js']) {
+    await copyFile(join(SERVER_DIRECTORY, 'cli.js'), join(directory, launcherPath));
+    expect(await runBundle([launcherPath, 'node', 'list'])).toMatchObject({
+      exitCode: 0,
+      stdout: expect.stringContaining('NODE ID'),
+    });
+  }
 });

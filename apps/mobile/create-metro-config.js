@@ -4,8 +4,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
 
-  // The web build serves the QR decoder itself; by default it is fetched from a CDN.
-  config.resolver.assetExts.push('wasm');
+  // The web build serves the QR decoder, which otherwise comes from a CDN, and a font subset.
+  config.resolver.assetExts.push('wasm', 'woff2');
+
+  // Expo reads other files on demand. Watching node_modules would take most of Metro's start time.
+  config.watchFolders = config.watchFolders.filter((path) => !path.endsWith('node_modules'));
 
   // A browser then evaluates a module at its first use instead of before the first screen.
   config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({

@@ -13,6 +13,7 @@ await runLauncher(async (signal) => {
     environment: { EXPO_PUBLIC_DEMO: '1' },
     signal,
   });
+  await metro.readiness;
 
   console.log(`
   Demo, on sample data: http://${publicHost}:${port}

@@ -6,6 +6,7 @@ import { waitUntil } from './wait-until';
 
 const METRO_TIMEOUT_MS = 180_000;
 const METRO_BANNER_PATTERN = /^(Waiting on |Logs for your project |$)/;
+const BUNDLE_PATH_PATTERN = /(?<=<script src=")[^"]+\.bundle\?[^"]+/;
 const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -23,6 +24,13 @@ function* omitMetroBanner(line: unknown) {
   if (!METRO_BANNER_PATTERN.test(String(line))) yield line;
 }
 
+/** Metro builds a bundle only on request, and shares that build with later requests. */
+async function requestWebBundle(metroUrl: string, signal: AbortSignal): Promise<void> {
+  const page = await fetch(metroUrl, { headers: { accept: 'text/html' }, signal });
+  const bundlePath = BUNDLE_PATH_PATTERN.exec(await page.text())?.[0];
+  if (bundlePath) await fetch(metroUrl + bundlePath, { method: 'HEAD', signal });
+}
+
 interface MetroOptions {
   /** Default: 8081 if it is free, otherwise any free port. */
   port?: number;
@@ -31,7 +39,12 @@ interface MetroOptions {
   signal: AbortSignal;
 }
 
-/** Starts Metro for the dev entry. `exit` resolves after `signal` aborts, and rejects on a crash. */
+export type Metro = Awaited<ReturnType<typeof startMetro>>;
+
+/**
+ * Starts Metro for the dev entry and bundles the web app in the background. `readiness` resolves
+ * when Metro listens. `exit` resolves after `signal` aborts, and rejects on a crash.
+ */
 export async function startMetro({ port, isLanEnabled, environment = {}, signal }: MetroOptions) {
   const metroPort = port ?? (await getPort({ port: 8081 }));
   const url = `http://localhost:${metroPort}`;
@@ -56,11 +69,12 @@ export async function startMetro({ port, isLanEnabled, environment = {}, signal 
       ({ ok }) => ok,
       () => false,
     );
-  await waitUntil('Metro listens', METRO_TIMEOUT_MS, () =>
+  const readiness = waitUntil('Metro listens', METRO_TIMEOUT_MS, () =>
     Promise.race([exit.then(() => true), isListening()]),
-  );
-  signal.throwIfAborted();
-  return { url, exit };
+  ).then(() => signal.throwIfAborted());
+  // The caller awaits `readiness`, and Metro prints a bundling error itself.
+  readiness.then(() => requestWebBundle(url, signal)).catch(() => undefined);
+  return { url, readiness, exit };
 }
 
 /** Builds an Expo project for the web; by default the dev entry. */

@@ -1,0 +1,66 @@
+import getPort from 'get-port';
+import { fileURLToPath } from 'node:url';
+import { pino } from 'pino';
+import createPrettyStream from 'pino-pretty';
+import { REALISTIC_DELAYS } from '../simulator/board/delays';
+import type { Metro } from '../stack/expo-cli';
+import { startStack, type Stack } from '../stack/start-stack';
+import { GUEST_ACCOUNT, OWNER_ACCOUNT } from './demo-data';
+import { restoreBoards } from './restore-boards';
+
+const CACHE_DIRECTORY = fileURLToPath(new URL('../.cache', import.meta.url));
+const SAVE_INTERVAL_MS = 1000;
+
+function printAddresses(stack: Stack, mailUrl: string): void {
+  console.log(`
+  App            ${stack.url}
+  Simulator      ${stack.simulatorUrl}
+  Mail inbox     ${mailUrl}
+  MQTT           mqtts://localhost:${stack.mqttPort}
+
+  Demo account   ${OWNER_ACCOUNT.email}  ${OWNER_ACCOUNT.password}
+  Its guest      ${GUEST_ACCOUNT.email}  ${GUEST_ACCOUNT.password}
+
+  The app's page stays blank while it is bundled, the first time for a minute or more.
+  Press Ctrl-C to stop.
+`);
+}
+
+interface Addresses {
+  host: string;
+  publicHost: string;
+  port: number;
+  mqttPort: number;
+}
+
+/** Runs the server, the mail inbox and the simulated boards until Metro exits. */
+export async function runStack(addresses: Addresses, metro: Metro, signal: AbortSignal) {
+  const logger = pino(
+    { level: process.env.LOG_LEVEL || 'warn' },
+    createPrettyStream({ sync: true }),
+  );
+  const mailPagePort = await getPort({ port: 1080 });
+  const stack = await startStack({
+    schemaName: 'dev',
+    ...addresses,
+    mailPagePort,
+    metroUrl: metro.url,
+    delays: REALISTIC_DELAYS,
+    serverDependencies: { logger },
+  });
+  try {
+    const saveBoards = await restoreBoards(stack, CACHE_DIRECTORY);
+    const saveTimer = setInterval(saveBoards, SAVE_INTERVAL_MS);
+    try {
+      await metro.readiness;
+      signal.throwIfAborted();
+      printAddresses(stack, `http://${addresses.publicHost}:${mailPagePort}`);
+      await metro.exit;
+    } finally {
+      clearInterval(saveTimer);
+      saveBoards();
+    }
+  } finally {
+    await stack.stop();
+  }
+}

@@ -8,6 +8,27 @@ test('the app signs in against the real server', async ({ user, openSignedInPage
   await expectHeading(page, 'Devices');
 });
 
+test('the app downloads a complete font only for a name outside the Latin subset', async ({
+  user,
+  addNode,
+  openSignedInPage,
+}) => {
+  await addNode(user, { model: 'switch' }, { room: 'Küche' });
+  const page = await openSignedInPage(user);
+  const listFontExtensions = () =>
+    page.evaluate(async () => {
+      await document.fonts.ready;
+      const urls = performance.getEntriesByType('resource').map(({ name }) => name);
+      return [...new Set(urls.flatMap((url) => url.match(/\.(?:woff2|ttf)$/) ?? []))];
+    });
+  await expect(page.getByRole('radio', { name: 'Küche' })).toBeVisible();
+  await expect.poll(listFontExtensions).toEqual(['.woff2']);
+
+  await addNode(user, { model: 'switch' }, { room: 'Кухня' });
+
+  await expect.poll(listFontExtensions).toEqual(['.woff2', '.ttf']);
+});
+
 test('the simulator page operates a board', async ({ page, stack, user, addNode }) => {
   const { board, node } = await addNode(user, { model: 'switch' });
   const getStoredPower = () => getStoredValue(user, node, 'Power');

@@ -13,7 +13,6 @@ jest.mock(
 );
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
-  isLoaded: () => true,
   useFonts: () => [true, null],
 }));
 // expo-router's testing library installs Reanimated's own mock, which lacks this hook.

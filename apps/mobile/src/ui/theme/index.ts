@@ -3,11 +3,6 @@ export { useDeviceAppearance } from './device-appearance';
 export { opacities, radii, sizes, spacing } from './scales';
 export { createThemedStyles, useTheme } from './theme';
 export { DarkThemeProvider, ThemeProvider } from './theme-provider';
-export {
-  fontFamilies,
-  typography,
-  useAppFonts,
-  type FontWeightName,
-  type TextVariant,
-} from './typography';
+export { fontFamilies, typography, type FontWeightName, type TextVariant } from './typography';
+export { useAppFonts } from './use-app-fonts';
 export { useWindowLayout } from './use-window-layout';

@@ -1,19 +1,8 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { FontDisplay, useFonts } from 'expo-font';
 import { Platform } from 'react-native';
+import type { FontFamily } from './fonts';
 
-const FONT_SOURCES = {
-  Inter400: { uri: Inter_400Regular, display: FontDisplay.SWAP },
-  Inter500: { uri: Inter_500Medium, display: FontDisplay.SWAP },
-  Inter600: { uri: Inter_600SemiBold, display: FontDisplay.SWAP },
-  Inter700: { uri: Inter_700Bold, display: FontDisplay.SWAP },
-};
-
-function getFontFamily(fontName: keyof typeof FONT_SOURCES): string {
-  return Platform.select({ web: `${fontName}, system-ui, sans-serif`, default: fontName });
+function getFontFamily(family: FontFamily): string {
+  return Platform.select({ web: `${family}, system-ui, sans-serif`, default: family });
 }
 
 export const fontFamilies = {
@@ -39,12 +28,3 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
-
-/**
- * Loads Inter and returns whether text can render. A browser paints with a system font meanwhile;
- * a phone does not lay text out again when a font arrives, and reads it from the app bundle.
- */
-export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts(FONT_SOURCES);
-  return Platform.OS === 'web' || isLoaded || error !== null;
-}

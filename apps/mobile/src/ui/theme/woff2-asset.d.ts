@@ -1,0 +1,4 @@
+declare module '*.woff2' {
+  const assetModule: string | number;
+  export default assetModule;
+}

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { resumePendingAssociations } from '@sdc/provisioning';
+import { resumePendingAssociations } from '@sdc/provisioning/machine/resume-associations';
 import { createServerServices } from './create-server-services';
 import { createDeviceConnector } from './device-connector/create-device-connector';
 import { createFileService } from './files/create-file-service';

@@ -1,8 +1,6 @@
-import {
-  pendingAssociationSchema,
-  type ClaimStore,
-  type PendingAssociationStore,
-} from '@sdc/provisioning';
+import type { ClaimStore, PendingAssociationStore } from '@sdc/provisioning';
+// This runs at the app's start, where the package's index would also build the state machine.
+import { pendingAssociationSchema } from '@sdc/provisioning/machine/pending-association';
 import { z } from 'zod';
 import type { SessionScope } from '../session/session-scope';
 import { createStoredValue, type StoredValue } from '../storage/stored-value';

@@ -50,13 +50,17 @@ describe('authentication', () => {
     expect(client.events).toEqual([]);
   });
 
-  it('closes a socket that sends more than 8 KB in a message', async () => {
-    const client = await openEventSocket(server);
+  it.each([true, false])(
+    'closes a socket that sends more than 8 KB in a message (compress=%s)',
+    async (compress) => {
+      const client = await openEventSocket(server);
 
-    client.sendMessage({ type: 'authenticate', accessToken: 'x'.repeat(8192) });
+      const message = { type: 'authenticate', accessToken: 'x'.repeat(8192) };
+      client.webSocket.send(JSON.stringify(message), { compress });
 
-    expect(await client.closeCode).toBe(1009);
-  });
+      expect(await client.closeCode).toBe(1009);
+    },
+  );
 
   it('does not let a socket change its user', async () => {
     const client = await guest.connectEvents();
@@ -119,6 +123,21 @@ describe('revocation', () => {
 });
 
 describe('delivery', () => {
+  it('compresses a large snapshot, but no small message', async () => {
+    await insertNodes(server, owner, 300);
+
+    const client = await owner.connectEvents();
+    const networkSocket = await client.networkSocket;
+    const snapshotBytes = networkSocket.bytesRead;
+    await client.exchangePing();
+
+    expect(snapshotBytes).toBeLessThan(JSON.stringify(client.snapshot).length / 5);
+    const frameHeaderBytes = 2;
+    expect(networkSocket.bytesRead - snapshotBytes).toBe(
+      frameHeaderBytes + '{"type":"pong"}'.length,
+    );
+  });
+
   it('starts with a snapshot that equals the HTTP lists', async () => {
     await insertNodes(server, guest, 2);
     await requestShare(owner, guest, await insertNodes(server, owner, 1));

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Socket } from 'node:net';
 import {
   EVENTS_PATH,
   serverEventSchema,
@@ -18,6 +19,9 @@ export async function openEventSocket(server: { httpUrl: string }) {
     events.push(serverEventSchema.parse(JSON.parse(data.toString())));
   });
   const closeCode = new Promise<number>((resolve) => webSocket.once('close', resolve));
+  const networkSocket = new Promise<Socket>((resolve) =>
+    webSocket.once('upgrade', ({ socket }) => resolve(socket)),
+  );
   await once(webSocket, 'open');
 
   function listEvents<Type extends ServerEvent['type']>(type: Type) {
@@ -46,6 +50,7 @@ export async function openEventSocket(server: { httpUrl: string }) {
 
   return {
     webSocket,
+    networkSocket,
     events,
     closeCode,
     listEvents,

@@ -1,20 +1,20 @@
 import {
+  connectBoard,
   expectProvisionedBoard,
   getNetworkRow,
-  joinHomeNetwork,
   openScanner,
-  pasteCode,
   startProvisioning,
   submitPop,
   submitWifiPassword,
+  submitWrongWifiPassword,
 } from './support/add-device-steps';
 import { getTile } from './support/device-steps';
-import { expect, HOME_NETWORK, test } from './support/fixtures';
+import { expect, HOME_NETWORK } from './support/fixtures';
 import { expectHeading, getTextField, pressButton } from './support/page-steps';
+import { test } from './support/provisioning-fixtures';
 
-test('check 3: Valid QR', async ({ user, openSignedInPage, addBoard, showQrCode }) => {
+test('check 3: Valid QR', async ({ page, user, addBoard, showQrCode }) => {
   const board = await addBoard();
-  const page = await openSignedInPage(user);
   await showQrCode(page, 'A shopping list');
   await openScanner(page);
   await expect(page.getByText('Not a device provisioning code')).toBeVisible();
@@ -31,9 +31,8 @@ test('check 3: Valid QR', async ({ user, openSignedInPage, addBoard, showQrCode 
   ]);
 });
 
-test('check 4: Manual flow', async ({ user, openSignedInPage, addBoard }) => {
+test('check 4: Manual flow', async ({ page, user, addBoard }) => {
   const board = await addBoard({ profile: 'arduino' });
-  const page = await openSignedInPage(user);
   await openScanner(page);
   await expect(page.getByText('The camera is used only to read the QR code')).toBeVisible();
 
@@ -50,26 +49,22 @@ test('check 4: Manual flow', async ({ user, openSignedInPage, addBoard }) => {
   await expect.poll(() => board.isAdvertising()).toBe(true);
 });
 
-test('check 5: Wrong Wi-Fi password', async ({ user, openSignedInPage, addBoard }) => {
+test('check 5: Wrong Wi-Fi password', async ({ page, user, addBoard }) => {
   const board = await addBoard();
-  const page = await openSignedInPage(user);
-  await openScanner(page);
-  await pasteCode(page, board.qrPayload);
+  await connectBoard(page, board);
   await expectHeading(page, 'Choose a network');
   // From here on, only the session that is already open can reach the board.
   board.faults.injectFault({ step: 'connect', type: 'linkDrop', isPersistent: true });
 
-  await joinHomeNetwork(page, 'mistyped-password');
-  await expect(page.getByText('Wrong password', { exact: true })).toBeVisible();
+  await submitWrongWifiPassword(page);
   await expect(getNetworkRow(page, HOME_NETWORK.ssid)).toBeChecked();
 
   await submitWifiPassword(page);
   await expectProvisionedBoard(page, user, board);
 });
 
-test('check 6: Full provisioning', async ({ user, openSignedInPage, addBoard }) => {
+test('check 6: Full provisioning', async ({ page, user, addBoard }) => {
   const board = await addBoard();
-  const page = await openSignedInPage(user);
   await startProvisioning(page, board);
   await expectProvisionedBoard(page, user, board);
 

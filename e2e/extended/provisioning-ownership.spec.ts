@@ -1,7 +1,8 @@
 import { expectProvisionedBoard, startProvisioning } from '../support/add-device-steps';
 import { getTile } from '../support/device-steps';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { expectHeading, pressButton } from '../support/page-steps';
+import { test } from '../support/provisioning-fixtures';
 
 async function getStoredTimeZone(user) {
   const { nodes } = await user.api.listNodes();
@@ -13,16 +14,15 @@ function waitForStatus(board, status) {
 }
 
 test("another account's board is refused until its owner removes it", async ({
+  page,
   user,
   createUser,
-  openSignedInPage,
   addNode,
 }) => {
   const owner = await createUser();
   const { board, node } = await addNode(owner);
   board.resetWifi();
   await waitForStatus(board, 'provisioning');
-  const page = await openSignedInPage(user);
   await startProvisioning(page, board);
   await expectHeading(page, 'This device belongs to another account');
   expect(await user.api.listNodes()).toEqual({ nodes: [] });
@@ -34,33 +34,32 @@ test("another account's board is refused until its owner removes it", async ({
   await expectProvisionedBoard(page, user, board);
 });
 
-test('secret-key firmware reports a new user as a reset, which ends the ownership', async ({
-  user,
-  createUser,
-  openSignedInPage,
-  addNode,
-}) => {
-  const previousOwner = await createUser();
-  const { board } = await addNode(previousOwner, { profile: 'arduino' });
-  board.resetWifi();
-  await waitForStatus(board, 'provisioning');
-  const page = await openSignedInPage(user);
-  await startProvisioning(page, board);
-  await expectProvisionedBoard(page, user, board);
-  expect(await previousOwner.api.listNodes()).toEqual({ nodes: [] });
-});
+for (const [title, profile, resetMethod] of [
+  ['a factory reset frees an esp-idf board for a new owner', 'esp-idf', 'resetToFactory'],
+  ['a factory reset frees an arduino board for a new owner', 'arduino', 'resetToFactory'],
+  ['secret-key firmware reports a new user as a reset, which frees it', 'arduino', 'resetWifi'],
+]) {
+  test(title, async ({ page, user, createUser, addNode }) => {
+    const previousOwner = await createUser();
+    const { board } = await addNode(previousOwner, { profile });
+    board[resetMethod]();
+    await waitForStatus(board, 'provisioning');
+    await startProvisioning(page, board);
+    await expectProvisionedBoard(page, user, board);
+    expect(await previousOwner.api.listNodes()).toEqual({ nodes: [] });
+  });
+}
 
 for (const profile of ['esp-idf', 'arduino']) {
   test.describe(profile, () => {
     test('the same owner adds a board again and keeps its name', async ({
+      page,
       user,
-      openSignedInPage,
       addNode,
     }) => {
       const { board } = await addNode(user, { profile }, { name: 'Porch', room: 'Garden' });
       board.resetWifi();
       await waitForStatus(board, 'provisioning');
-      const page = await openSignedInPage(user);
       await startProvisioning(page, board);
       await expectProvisionedBoard(page, user, board);
       await pressButton(page, 'Close');
@@ -68,43 +67,21 @@ for (const profile of ['esp-idf', 'arduino']) {
       expect((await user.api.listNodes()).nodes).toMatchObject([{ name: 'Porch', room: 'Garden' }]);
     });
 
-    test('a factory reset frees the board for a new owner', async ({
-      user,
-      createUser,
-      openSignedInPage,
-      addNode,
-    }) => {
-      const previousOwner = await createUser();
-      const { board } = await addNode(previousOwner, { profile });
-      board.resetToFactory();
-      await waitForStatus(board, 'provisioning');
-      const page = await openSignedInPage(user);
-      await startProvisioning(page, board);
-      await expectProvisionedBoard(page, user, board);
-      expect(await previousOwner.api.listNodes()).toEqual({ nodes: [] });
-    });
-
     test('a board for another server gets no Wi-Fi password', async ({
+      page,
       user,
-      openSignedInPage,
       addBoard,
       consoleMonitor,
     }) => {
       consoleMonitor.allowHttpRefusal(403, '/api/associations');
       const board = await addBoard({ profile, identity: 'otherServer' });
-      const page = await openSignedInPage(user);
       await startProvisioning(page, board);
       await expectHeading(page, 'This board is set up for another server');
       expect(board.flash.nvs.wifi).toBeUndefined();
     });
 
-    test('the association finishes after the app is closed', async ({
-      user,
-      openSignedInPage,
-      addBoard,
-    }) => {
+    test('the association finishes after the app is closed', async ({ page, user, addBoard }) => {
       const board = await addBoard({ profile, hasInternet: false });
-      const page = await openSignedInPage(user);
       await startProvisioning(page, board);
       await waitForStatus(board, 'connectingToServer');
       await page.close();

@@ -1,16 +1,17 @@
 import { profileNameSchema } from '@sdc/dev/simulator/board/firmware-profiles';
 import {
+  connectBoard,
   expectProvisionedBoard,
   getNetworkRow,
   joinHomeNetwork,
   openScanner,
-  pasteCode,
   startProvisioning,
   submitPop,
   submitWifiPassword,
 } from '../support/add-device-steps';
-import { expect, expectAccessiblePage, HOME_NETWORK, test } from '../support/fixtures';
+import { expect, expectAccessiblePage, HOME_NETWORK } from '../support/fixtures';
 import { expectHeading, getTextField, pressButton } from '../support/page-steps';
+import { test } from '../support/provisioning-fixtures';
 
 const BOARD_VARIANTS = [
   ...profileNameSchema.options.flatMap((profile) =>
@@ -24,21 +25,15 @@ const BOARD_VARIANTS = [
 ];
 
 for (const [title, boardOptions] of BOARD_VARIANTS) {
-  test(`provisions ${title}`, async ({ user, openSignedInPage, addBoard }) => {
+  test(`provisions ${title}`, async ({ page, user, addBoard }) => {
     const board = await addBoard(boardOptions);
-    const page = await openSignedInPage(user);
     await startProvisioning(page, board);
     await expectProvisionedBoard(page, user, board);
   });
 }
 
-test('provisions over a hotspot that the user joined', async ({
-  user,
-  openSignedInPage,
-  addBoard,
-}) => {
+test('provisions over a hotspot that the user joined', async ({ page, user, addBoard }) => {
   const board = await addBoard({ transport: 'softap' });
-  const page = await openSignedInPage(user);
   await openScanner(page);
   await pressButton(page, "I don't have a QR code");
   await page.getByRole('radio', { name: 'Wi-Fi hotspot' }).click();
@@ -52,8 +47,8 @@ test('provisions over a hotspot that the user joined', async ({
 });
 
 test('sends a typed 32-byte SSID unchanged to a board that cannot scan', async ({
+  page,
   user,
-  openSignedInPage,
   addBoard,
 }) => {
   const credentials = { ssid: 'é'.repeat(16), password: '100%s%d+a&b=c' };
@@ -61,9 +56,7 @@ test('sends a typed 32-byte SSID unchanged to a board that cannot scan', async (
     firmware: { hasWifiScan: false },
     networks: [{ ...HOME_NETWORK, ...credentials }],
   });
-  const page = await openSignedInPage(user);
-  await openScanner(page);
-  await pasteCode(page, board.qrPayload);
+  await connectBoard(page, board);
 
   await getTextField(page, 'Network name').fill('Elsewhere');
   await submitWifiPassword(page, credentials.password);
@@ -76,13 +69,12 @@ test('sends a typed 32-byte SSID unchanged to a board that cannot scan', async (
 });
 
 test('Add another ignores the previous code and reuses the network', async ({
+  page,
   user,
-  openSignedInPage,
   addBoard,
   showQrCode,
 }) => {
   const [firstBoard, secondBoard] = [await addBoard(), await addBoard()];
-  const page = await openSignedInPage(user);
   await showQrCode(page, firstBoard.qrPayload);
   await openScanner(page);
   await joinHomeNetwork(page);

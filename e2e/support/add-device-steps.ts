@@ -33,10 +33,20 @@ export async function joinHomeNetwork(page, password) {
   await submitWifiPassword(page, password);
 }
 
+export async function submitWrongWifiPassword(page) {
+  await joinHomeNetwork(page, 'mistyped-password');
+  await expect(page.getByText('Wrong password', { exact: true })).toBeVisible();
+}
+
+/** Goes from Devices up to the submitted code of the board. */
+export async function connectBoard(page, { qrPayload }) {
+  await openScanner(page);
+  await pasteCode(page, qrPayload);
+}
+
 /** Goes from Devices up to the submitted Wi-Fi password. */
 export async function startProvisioning(page, board) {
-  await openScanner(page);
-  await pasteCode(page, board.qrPayload);
+  await connectBoard(page, board);
   await joinHomeNetwork(page);
 }
 

@@ -22,3 +22,12 @@ export async function measureLists() {
   }
   await advanceTimers(LIST_SETTLE_TIME_MS);
 }
+
+/** Scrolls the screen's only list to the offset `y`. */
+export async function scrollList(y) {
+  const [list] = findMeasuredViews(screen.root, 'RCTScrollView');
+  const contentSize = { ...LIST_SIZE, height: y + 2 * LIST_SIZE.height };
+  const nativeEvent = { contentOffset: { x: 0, y }, contentSize, layoutMeasurement: LIST_SIZE };
+  act(() => list.props.onScroll({ nativeEvent }));
+  await measureLists();
+}

@@ -12,8 +12,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../feedback/use-announcement';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
-import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { createThemedStyles, radii, sizes, spacing, useWindowLayout } from '../theme';
 
+const MIN_WIDTH = 360;
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 10_000;
 
@@ -42,6 +43,7 @@ export function useSnackbar(): ShowSnackbar {
 /** Replaces Paper's Snackbar, whose fixed `useNativeDriver` logs a warning in every browser. */
 function Snackbar({ message, action, onDismiss }: SnackbarState & { onDismiss: () => void }) {
   const styles = useStyles();
+  const { isCompact } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   // The offset clears the tab bar, or the keyboard and a footer that is pinned above it.
@@ -59,7 +61,7 @@ function Snackbar({ message, action, onDismiss }: SnackbarState & { onDismiss: (
   }
 
   return (
-    <View style={[styles.wrapper, { bottom }]}>
+    <View style={[styles.wrapper, isCompact ? styles.fullWidth : styles.textWidth, { bottom }]}>
       <View role="alert" aria-live="polite" style={styles.snackbar}>
         <Text variant="bodyMedium" color="inverseOnSurface" style={styles.message}>
           {message}
@@ -94,11 +96,12 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
 const useStyles = createThemedStyles(({ colors }) => ({
   wrapper: {
     position: 'absolute',
-    width: '100%',
-    maxWidth: sizes.formMaxWidth + 2 * spacing.lg,
+    maxWidth: sizes.contentMaxWidth,
     alignSelf: 'center',
     pointerEvents: 'box-none',
   },
+  fullWidth: { width: '100%' },
+  textWidth: { minWidth: MIN_WIDTH },
   snackbar: {
     minHeight: sizes.row,
     flexDirection: 'row',
@@ -109,7 +112,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.inverseSurface,
   },
-  message: { flex: 1, marginVertical: spacing.md, marginHorizontal: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, marginVertical: spacing.md, marginHorizontal: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

@@ -200,7 +200,7 @@ test('the owner changes the time zone, restarts and resets a node', async ({
     ['utc', 'UTC', /^UTC0$/],
   ]) {
     await timeZoneRow.click();
-    await page.getByRole('textbox', { name: 'City, country or time zone' }).fill(query);
+    await page.getByRole('searchbox', { name: 'City, country or time zone' }).fill(query);
     await page.getByRole('radio', { name }).click();
     await expect(page.getByText(`Time zone set to ${name}`)).toBeVisible();
     await expect(timeZoneRow).toContainText(name);

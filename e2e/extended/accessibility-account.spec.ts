@@ -1,5 +1,5 @@
 import { createCredentials, submitSignIn } from '../support/account-steps';
-import { signInUser, test } from '../support/fixtures';
+import { expect, signInUser, test } from '../support/fixtures';
 import { fillFields, openTab, pressButton } from '../support/page-steps';
 import { auditDialog, auditScreen } from '../support/screen-audit';
 import { buildLightNames } from '../support/sharing-steps';
@@ -27,6 +27,36 @@ test('the signed-out screens are accessible', async ({ page, consoleMonitor }) =
   await fillFields(page, { Password: password });
   await pressButton(page, 'Sign up');
   await auditScreen(page, 'sign-up-code', 'Check your e-mail');
+});
+
+test('the screen of a server without mail is accessible', async ({ page }) => {
+  await page.route('/api/server-info', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ json: { ...(await response.json()), canSendEmail: false } });
+  });
+  await page.goto('/sign-up');
+  await auditScreen(page, 'mail-unavailable', "This server can't send e-mail");
+});
+
+test('the crash screen is accessible, and Retry leaves it', async ({
+  page,
+  user,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowError(/not valid as a React child|React error #31/);
+  // React cannot render an object as the name of a session.
+  const session = { id: 'session', clientName: {}, lastUsedAt: new Date(), isCurrent: true };
+  await page.route(
+    '/api/account/sessions',
+    (route) => route.fulfill({ json: { sessions: [session] } }),
+    { times: 1 },
+  );
+  await signInUser(page, user);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Sessions/);
+  await auditScreen(page, 'crash', 'This screen stopped working');
+  await pressButton(page, 'Retry');
+  await expect(page.getByRole('heading', { name: /^(Devices|Sessions)$/ })).toBeVisible();
 });
 
 test('the settings are accessible', async ({ page, user, addNode }) => {

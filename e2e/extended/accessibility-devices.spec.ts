@@ -54,6 +54,10 @@ test('the device screens are accessible', async ({
   await auditDialog(page, 'device-dropdown', 'Mode, Auto', 'Eco');
   await pressButton(page, 'Back');
 
+  await page.route('/api/nodes/*/writes', (route) => route.abort(), { times: 1 });
+  await getTile(page, 'Floor lamp').getByRole('switch').click();
+  await auditScreen(page, 'snackbar', "Couldn't turn off Floor lamp");
+
   await page.getByRole('searchbox').fill('Cellar');
   await auditScreen(page, 'devices-no-match', 'No matching devices');
   await pressButton(page, 'Show all devices');
@@ -83,6 +87,9 @@ test('the node screens are accessible', async ({ page, user, addNode }) => {
   await auditDialog(page, 'node-time-zone', /^Time zone/, 'Your time zone');
   await auditDialog(page, 'node-factory-reset', 'Factory reset', 'Erase Kitchen hub?');
   await auditDialog(page, 'node-removal', 'Remove node', 'Remove Kitchen hub?');
+  await pressButton(page, /^Time zone/);
+  await page.getByRole('dialog').getByRole('searchbox').fill('america');
+  await auditScreen(page, 'node-time-zone-search', 'America/');
 });
 
 test('the empty states are accessible', async ({ page, user }) => {

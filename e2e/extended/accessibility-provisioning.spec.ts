@@ -73,6 +73,7 @@ test('the steps of Add several are accessible', async ({ page, user, addBoard, s
     boards.map((board) => board.qrPayload),
   );
   await auditScreen(page, 'batch-queue', '1 of 2 added · 1 failed');
+  await auditDialog(page, 'batch-failure', `Details of ${boards[1].name}`, 'Connection lost');
 });
 
 test('the simulator page is accessible', async ({ page, stack, addBoard }) => {

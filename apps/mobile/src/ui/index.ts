@@ -10,11 +10,12 @@ export { formatDate, formatDateTime, formatTime } from './formatting/date-time';
 export { formatDuration } from './formatting/duration';
 export { getErrorMessage } from './formatting/error-message';
 export { useTimeAgo, useTimeUntil } from './formatting/relative-time';
-export { describeOmittedMatches, matchesSearchQuery } from './formatting/search-query';
+export { matchesSearchQuery } from './formatting/search-query';
 
 export { Chip } from './inputs/chip';
 export { DateTimeField } from './inputs/date-time-field';
 export { Form, UsernameHint } from './inputs/form';
+export { FormFields } from './inputs/form-fields';
 export { FormTextField } from './inputs/form-text-field';
 export {
   bindStepActions,
@@ -38,15 +39,17 @@ export { Card, ListCard } from './layout/card';
 export { CardList, type CardListSection } from './layout/card-list';
 export { ListRow } from './layout/list-row';
 export { navigateBack } from './layout/navigate-back';
+export { rowStyles } from './layout/row-content';
 export { Screen, ScreenBannerContext } from './layout/screen';
 export { ScreenHeader } from './layout/screen-header';
 export { ScrollColumn } from './layout/scroll-column';
 export { Section } from './layout/section';
 export { useColumnStyle } from './layout/use-column-style';
+export { VirtualList } from './layout/virtual-list';
 
 export { ConfirmationDialog } from './overlays/confirmation-dialog';
 export { Dialog } from './overlays/dialog';
-export { EditDialog } from './overlays/edit-dialog';
+export { FormDialog } from './overlays/form-dialog';
 export { LeaveGuard } from './overlays/leave-guard';
 export { ListDialog } from './overlays/list-dialog';
 export { OptionDialog } from './overlays/option-dialog';

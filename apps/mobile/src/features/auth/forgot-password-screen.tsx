@@ -2,7 +2,8 @@ import { resetRequestSchema } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { useServerState, useServices } from '../../services';
-import { FormTextField, SubmitButton, useZodForm } from '../../ui';
+import { FormFields, SubmitButton, useZodForm } from '../../ui';
+import { EMAIL_FIELD } from './account-fields';
 import { getAuthErrorMessage } from './auth-error-message';
 import { AuthStep } from './auth-step';
 import { useEmailDraft } from './email-draft';
@@ -34,15 +35,7 @@ export function ForgotPasswordScreen() {
       heading={t('auth.reset.heading')}
       introduction={t('auth.reset.introduction')}
     >
-      <FormTextField
-        control={form.control}
-        name="email"
-        type="email"
-        autoComplete="username"
-        label={t('auth.email')}
-        enterKeyHint="send"
-        onSubmitEditing={form.submitForm}
-      />
+      <FormFields form={form} fields={[EMAIL_FIELD]} />
       <SubmitButton form={form} label={t('auth.reset.sendCode')} />
     </AuthStep>
   );

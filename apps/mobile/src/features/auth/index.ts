@@ -1,5 +1,10 @@
+export {
+  CONFIRMATION_FIELD,
+  NEW_PASSWORD_FIELD,
+  PASSWORD_FIELD,
+  requirePasswordConfirmation,
+} from './account-fields';
 export { AuthLayout } from './auth-layout';
 export { ForgotPasswordScreen } from './forgot-password-screen';
-export { NEW_PASSWORD_FIELD_PROPS, requirePasswordConfirmation } from './password-fields';
 export { SignInScreen } from './sign-in-screen';
 export { SignUpScreen } from './sign-up-screen';

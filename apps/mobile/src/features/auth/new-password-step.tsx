@@ -2,17 +2,16 @@ import { resetConfirmationSchema } from '@sdc/contracts';
 import { t } from '../../i18n';
 import { useServices } from '../../services';
 import {
-  FormTextField,
+  FormFields,
   navigateBack,
   SubmitButton,
   UsernameHint,
   useSnackbar,
   useZodForm,
 } from '../../ui';
+import { CODE_FIELD, NEW_PASSWORD_FIELD } from './account-fields';
 import { getAuthErrorMessage } from './auth-error-message';
 import { AuthStep } from './auth-step';
-import { CODE_FIELD_PROPS } from './code-field';
-import { NEW_PASSWORD_FIELD_PROPS } from './password-fields';
 import { ResendCodeButton } from './resend-code-button';
 
 export function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void }) {
@@ -38,20 +37,7 @@ export function NewPasswordStep({ email, onBack }: { email: string; onBack: () =
       onBack={onBack}
     >
       <UsernameHint username={email} />
-      <FormTextField
-        {...CODE_FIELD_PROPS}
-        control={form.control}
-        name="code"
-        onNext={() => form.setFocus('password')}
-      />
-      <FormTextField
-        {...NEW_PASSWORD_FIELD_PROPS}
-        control={form.control}
-        name="password"
-        label={t('auth.newPassword')}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-      />
+      <FormFields form={form} fields={[CODE_FIELD, NEW_PASSWORD_FIELD]} />
       <SubmitButton form={form} label={t('auth.reset.submit')} />
       <ResendCodeButton sendCode={() => authService.requestPasswordReset({ email })} />
     </AuthStep>

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { useAuthState, useServerState, useServices } from '../../services';
-import { Button, Form, FormTextField, Notice, spacing, Text, useZodForm } from '../../ui';
+import { Button, Form, FormFields, Notice, spacing, Text, useZodForm } from '../../ui';
+import { EMAIL_FIELD, PASSWORD_FIELD } from './account-fields';
 import { getAuthErrorMessage } from './auth-error-message';
 import { useEmailDraft } from './email-draft';
 
@@ -36,23 +37,7 @@ export function SignInForm({ onServerRequired }: { onServerRequired: () => void 
       {authState.status === 'signedOut' && authState.isSessionExpired && (
         <Notice message={t('auth.signIn.sessionExpired')} />
       )}
-      <FormTextField
-        control={form.control}
-        name="email"
-        type="email"
-        autoComplete="username"
-        label={t('auth.email')}
-        onNext={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        type="password"
-        autoComplete="current-password"
-        label={t('auth.password')}
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-      />
+      <FormFields form={{ ...form, submitForm }} fields={[EMAIL_FIELD, PASSWORD_FIELD]} />
       <Button
         variant="text"
         size="small"

@@ -1,10 +1,10 @@
 import { verifyRequestSchema } from '@sdc/contracts';
 import { t } from '../../i18n';
 import { useServices, type Credentials } from '../../services';
-import { FormTextField, SubmitButton, useZodForm } from '../../ui';
+import { FormFields, SubmitButton, useZodForm } from '../../ui';
+import { CODE_FIELD } from './account-fields';
 import { getAuthErrorMessage } from './auth-error-message';
 import { AuthStep } from './auth-step';
-import { CODE_FIELD_PROPS } from './code-field';
 import { ResendCodeButton } from './resend-code-button';
 
 const codeFormSchema = verifyRequestSchema.pick({ code: true });
@@ -31,13 +31,7 @@ export function SignUpCodeStep({ credentials, onBack }: SignUpCodeStepProps) {
       introduction={t('auth.signUp.codeSent', { email: credentials.email })}
       onBack={onBack}
     >
-      <FormTextField
-        {...CODE_FIELD_PROPS}
-        control={form.control}
-        name="code"
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-      />
+      <FormFields form={form} fields={[CODE_FIELD]} />
       <SubmitButton form={form} label={t('auth.signUp.confirm')} />
       <ResendCodeButton sendCode={() => authService.signUp(credentials)} />
     </AuthStep>

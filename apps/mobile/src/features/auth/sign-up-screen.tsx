@@ -3,12 +3,17 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { useServerState, useServices, type Credentials } from '../../services';
-import { FormTextField, SubmitButton, useZodForm } from '../../ui';
+import { FormFields, SubmitButton, useZodForm } from '../../ui';
+import {
+  CONFIRMATION_FIELD,
+  EMAIL_FIELD,
+  NEW_PASSWORD_FIELD,
+  requirePasswordConfirmation,
+} from './account-fields';
 import { getAuthErrorMessage } from './auth-error-message';
 import { AuthStep } from './auth-step';
 import { useEmailDraft } from './email-draft';
 import { MailUnavailableScreen } from './mail-unavailable-screen';
-import { NEW_PASSWORD_FIELD_PROPS, requirePasswordConfirmation } from './password-fields';
 import { SignUpCodeStep } from './sign-up-code-step';
 
 const signUpFormSchema = signUpRequestSchema
@@ -40,29 +45,13 @@ export function SignUpScreen() {
       heading={t('auth.signUp.heading')}
       introduction={t('auth.signUp.introduction')}
     >
-      <FormTextField
-        control={form.control}
-        name="email"
-        type="email"
-        autoComplete="username"
-        label={t('auth.email')}
-        onNext={() => form.setFocus('password')}
-      />
-      <FormTextField
-        {...NEW_PASSWORD_FIELD_PROPS}
-        control={form.control}
-        name="password"
-        label={t('auth.password')}
-        onNext={() => form.setFocus('confirmation')}
-      />
-      <FormTextField
-        control={form.control}
-        name="confirmation"
-        type="password"
-        autoComplete="new-password"
-        label={t('auth.passwordConfirmation')}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
+      <FormFields
+        form={form}
+        fields={[
+          EMAIL_FIELD,
+          { ...NEW_PASSWORD_FIELD, label: t('auth.password') },
+          CONFIRMATION_FIELD,
+        ]}
       />
       <SubmitButton form={form} label={t('auth.signUp.title')} />
     </AuthStep>

@@ -23,6 +23,11 @@ interface DeviceActionCardProps {
   onRemove: () => void;
 }
 
+function RemoveButton({ name, onPress }: { name: string; onPress: () => void }) {
+  const label = t('automations.actions.remove', { name });
+  return <IconButton icon="close" color="onSurfaceVariant" label={label} onPress={onPress} />;
+}
+
 /** A setting that another app made for a hidden param or a service, or that new firmware lacks. */
 function ForeignSettingRow({ setting, onRemove }: { setting: Setting; onRemove?: () => void }) {
   const { name, value } = setting;
@@ -36,14 +41,7 @@ function ForeignSettingRow({ setting, onRemove }: { setting: Setting; onRemove?:
           {t('automations.actions.notEditable')}
         </Text>
       </View>
-      {onRemove && (
-        <IconButton
-          icon="close"
-          color="onSurfaceVariant"
-          label={t('automations.actions.remove', { name })}
-          onPress={onRemove}
-        />
-      )}
+      {onRemove && <RemoveButton name={name} onPress={onRemove} />}
     </View>
   );
 }
@@ -86,14 +84,7 @@ export function DeviceActionCard({
           )}
           {!isOnline && <StatusBadge isOnline={false} />}
         </View>
-        {(canEdit || !device) && (
-          <IconButton
-            icon="close"
-            color="onSurfaceVariant"
-            label={t('automations.actions.remove', { name })}
-            onPress={onRemove}
-          />
-        )}
+        {(canEdit || !device) && <RemoveButton name={name} onPress={onRemove} />}
       </View>
       {params.length > 0 && (
         <View role="group" aria-label={t('automations.actions.settings')} style={styles.chips}>

@@ -1,19 +1,11 @@
 import type { Device, Node } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../i18n';
-import {
-  Button,
-  CheckboxRow,
-  describeOmittedMatches,
-  DeviceDisc,
-  ListDialog,
-  matchesSearchQuery,
-} from '../../ui';
+import { Button, CheckboxRow, DeviceDisc, ListDialog, matchesSearchQuery } from '../../ui';
 import { describeFailure, findStorageFailure } from './automation-failure';
 import type { EntryKey } from './automation-list';
 import { getDeviceKey, hasSettings, type DeviceAction } from './device-actions';
 
-const MAX_ROW_COUNT = 50;
 const MAX_ROW_COUNT_WITHOUT_SEARCH = 8;
 
 export interface DevicePickerProps {
@@ -79,7 +71,18 @@ export function DevicePickerDialog({
       searchLabel={choices.length > MAX_ROW_COUNT_WITHOUT_SEARCH ? t('devices.search') : null}
       query={query}
       onChangeQuery={setQuery}
-      hint={describeOmittedMatches(matches.length, MAX_ROW_COUNT)}
+      items={matches}
+      getKey={({ key }) => key}
+      renderRow={(choice) => (
+        <CheckboxRow
+          leading={<DeviceDisc deviceType={choice.device.type} />}
+          title={choice.device.displayName}
+          subtitle={choice.failure ? describeFailure(choice.failure) : choice.details || undefined}
+          value={selectedKeys.has(choice.key)}
+          disabled={choice.failure !== null}
+          onValueChange={(isSelected) => changeSelection([choice], isSelected)}
+        />
+      )}
       onClose={onClose}
       actions={<Button label={t('common.done')} onPress={onClose} />}
     >
@@ -90,17 +93,6 @@ export function DevicePickerDialog({
           onValueChange={(isSelected) => changeSelection(selectableMatches, isSelected)}
         />
       )}
-      {matches.slice(0, MAX_ROW_COUNT).map((choice) => (
-        <CheckboxRow
-          key={choice.key}
-          leading={<DeviceDisc deviceType={choice.device.type} />}
-          title={choice.device.displayName}
-          subtitle={choice.failure ? describeFailure(choice.failure) : choice.details || undefined}
-          value={selectedKeys.has(choice.key)}
-          disabled={choice.failure !== null}
-          onValueChange={(isSelected) => changeSelection([choice], isSelected)}
-        />
-      ))}
     </ListDialog>
   );
 }

@@ -8,6 +8,7 @@ import {
   navigateBack,
   Notice,
   Screen,
+  Text,
   useSnackbar,
 } from '../../ui';
 import type { EntryKey } from './automation-list';
@@ -61,6 +62,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
     <Screen
       variant="close"
       width="form"
+      isScrollable={false}
       title={t(`automations.${storedName === undefined ? 'create' : 'edit'}.${kind}`)}
       subtitle={subtitle}
       parentHref={parentHref}
@@ -77,6 +79,11 @@ export function EditorScreen<Input extends FieldValues, Output>({
       footer={
         <>
           <Notice tone="error" message={formError ?? null} />
+          {writes.hasProgress && (
+            <Text color="onSurfaceVariant" align="center">
+              {t('automations.results.partlySaved', writes.counts)}
+            </Text>
+          )}
           <Button
             label={t('common.save')}
             isLoading={writes.isPending}

@@ -5,6 +5,8 @@ import { describeFailure } from './automation-failure';
 import type { NodeResult } from './use-node-writes';
 
 const MAX_ROW_COUNT = 50;
+/** Nodes that did not fail fill the list only up to this length. */
+const MIN_ROW_COUNT = 5;
 
 function isFailed({ outcome }: NodeResult): boolean {
   return typeof outcome === 'object';
@@ -37,16 +39,18 @@ interface NodeResultListProps {
 
 /** Lists the failed nodes first. */
 export function NodeResultList({ results, successText }: NodeResultListProps) {
+  const failedResults = results.filter(isFailed);
   const otherResults = results.filter((result) => !isFailed(result));
+  const rowCount = Math.min(Math.max(failedResults.length, MIN_ROW_COUNT), MAX_ROW_COUNT);
   return (
     <View role="list" aria-live="polite" style={styles.list}>
-      {[...results.filter(isFailed), ...otherResults].slice(0, MAX_ROW_COUNT).map((result) => (
+      {[...failedResults, ...otherResults].slice(0, rowCount).map((result) => (
         <ResultRow key={result.nodeId} result={result} successText={successText} />
       ))}
-      {results.length > MAX_ROW_COUNT && (
+      {results.length > rowCount && (
         <View accessible role="listitem">
           <Text color="onSurfaceVariant">
-            {t('automations.actions.moreDevices', { count: results.length - MAX_ROW_COUNT })}
+            {t('automations.actions.moreDevices', { count: results.length - rowCount })}
           </Text>
         </View>
       )}

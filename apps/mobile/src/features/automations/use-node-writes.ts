@@ -1,13 +1,9 @@
-import { MAX_WRITES_PER_SECOND } from '@sdc/contracts';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useServices, waitForDelay } from '../../services';
+import { useServices } from '../../services';
 import type { AutomationFailure } from './automation-failure';
 import type { EntryKey } from './automation-list';
 import { createRetryPlanner, writeOperations, type OperationPlanner } from './automation-writer';
-
-// Three batches per second stay within the server's limit, also if a late fourth one joins them.
-const BATCH_SIZE = MAX_WRITES_PER_SECOND / 4;
-const BATCH_INTERVAL_MS = 350;
+import { MAX_CONCURRENT_WRITES, startPacedWrites } from './paced-writes';
 
 export interface NodeResult {
   nodeId: string;
@@ -31,6 +27,7 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
   const results = attempt?.results ?? [];
   const failedResults = results.filter(({ outcome }) => typeof outcome === 'object');
   const successCount = results.filter(({ outcome }) => outcome === 'succeeded').length;
+  const isPending = results.some(({ outcome }) => outcome === 'pending');
   const succeededAttempt = successCount === results.length ? attempt : null;
 
   const handleSuccess = useEffectEvent(onSuccess);
@@ -38,13 +35,9 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
     if (succeededAttempt) handleSuccess();
   }, [succeededAttempt]);
 
-  async function writeNode(
-    nodeId: string,
-    index: number,
-    { planOperations, hasFailed: isRetry }: Attempt,
-  ) {
+  function writeNodes(targets: NodeResult[], { planOperations, hasFailed: isRetry }: Attempt) {
     const planner = isRetry ? createRetryPlanner(planOperations) : planOperations;
-    const setOutcome = (outcome: NodeResult['outcome']) =>
+    const setOutcome = (nodeId: string, outcome: NodeResult['outcome']) =>
       setAttempt((current) => {
         if (current?.planOperations !== planOperations) return current;
         const updateResult = (result: NodeResult) =>
@@ -52,15 +45,20 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
         const hasFailed = current.hasFailed || typeof outcome === 'object';
         return { planOperations, hasFailed, results: current.results.map(updateResult) };
       });
-    setOutcome('pending');
-    if (index >= BATCH_SIZE) await waitForDelay(Math.floor(index / BATCH_SIZE) * BATCH_INTERVAL_MS);
-    setOutcome((await writeOperations(nodeStore, { ...key, nodeId }, planner)) ?? 'succeeded');
+    const nodeIds = targets.map(({ nodeId }) => nodeId);
+    for (const nodeId of nodeIds) setOutcome(nodeId, 'pending');
+    startPacedWrites(nodeIds, async (nodeId) => {
+      const failure = await writeOperations(nodeStore, { ...key, nodeId }, planner);
+      setOutcome(nodeId, failure ?? 'succeeded');
+    });
   }
 
   return {
     results,
     counts: { successCount, nodeCount: results.length },
-    isPending: results.some(({ outcome }) => outcome === 'pending'),
+    isPending,
+    /** Writing to many nodes takes seconds, during which `counts` is the progress to show. */
+    hasProgress: isPending && results.length > MAX_CONCURRENT_WRITES,
     hasFailed: attempt?.hasFailed === true && succeededAttempt === null,
     /** Writes to each node for which `planOperations` returns an operation. */
     startWrites: (planOperations: OperationPlanner) => {
@@ -69,11 +67,10 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
         .map(({ id, name }): NodeResult => ({ nodeId: id, nodeName: name, outcome: 'pending' }));
       const newAttempt = { planOperations, results: newResults, hasFailed: false };
       setAttempt(newAttempt);
-      newResults.forEach(({ nodeId }, index) => void writeNode(nodeId, index, newAttempt));
+      writeNodes(newResults, newAttempt);
     },
     retryFailedWrites: () => {
-      if (attempt === null) return;
-      failedResults.forEach(({ nodeId }, index) => void writeNode(nodeId, index, attempt));
+      if (attempt !== null) writeNodes(failedResults, attempt);
     },
     clearResults: () => setAttempt(null),
   };

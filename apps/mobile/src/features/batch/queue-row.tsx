@@ -14,7 +14,7 @@ import { describeErrorCode, StepMarker, type StepStatus } from '../provisioning'
 import type { RowFailure } from './failure-dialog';
 import { RowDuration } from './row-duration';
 
-export const ESTIMATED_ROW_HEIGHT = 72;
+export const TYPICAL_ROW_HEIGHT = 72;
 
 const APPEARANCE_BY_STATUS: Record<BatchRowStatus, { marker: StepStatus; color: ColorName }> = {
   queued: { marker: 'pending', color: 'onSurfaceVariant' },
@@ -97,7 +97,7 @@ export function QueueRow({ queue, row, onShowFailure }: QueueRowProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
-    minHeight: ESTIMATED_ROW_HEIGHT - spacing.sm,
+    minHeight: TYPICAL_ROW_HEIGHT - spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,14 +1,13 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { BatchQueue, BatchRowSnapshot } from '@sdc/provisioning';
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { Chip, EmptyState, Screen, Section, spacing, useColumnStyle } from '../../ui';
+import { Chip, EmptyState, Screen, Section, spacing, useColumnStyle, VirtualList } from '../../ui';
 import { closeFlow } from '../provisioning';
 import type { RowFailure } from './failure-dialog';
 import { QueueFooter } from './queue-footer';
 import { QueueProgress } from './queue-progress';
-import { ESTIMATED_ROW_HEIGHT, QueueRow } from './queue-row';
+import { QueueRow, TYPICAL_ROW_HEIGHT } from './queue-row';
 import { countRows } from './row-counts';
 
 interface QueueScreenProps {
@@ -56,11 +55,10 @@ export function QueueScreen({
       subheader={<QueueProgress counts={counts} />}
       footer={hasRows && <QueueFooter queue={queue} rows={rows} />}
     >
-      <LegendList
+      <VirtualList
         data={isFailedOnly ? rows.filter(({ status }) => status === 'failed') : rows}
         keyExtractor={({ deviceName }) => deviceName}
-        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-        recycleItems={false}
+        typicalRowHeight={TYPICAL_ROW_HEIGHT}
         contentContainerStyle={columnStyle}
         renderItem={({ item }) => (
           <QueueRow queue={queue} row={item} onShowFailure={onShowFailure} />

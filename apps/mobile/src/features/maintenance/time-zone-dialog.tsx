@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { getViewerTimeZone } from '../../services';
-import { describeOmittedMatches, ListDialog, RadioRow } from '../../ui';
+import { ListDialog, RadioRow } from '../../ui';
 import { formatZoneName, searchTimeZones } from './time-zone-options';
-
-const MAX_ROW_COUNT = 20;
 
 interface TimeZoneDialogProps {
   selectedName: string | null;
@@ -18,9 +16,6 @@ export function TimeZoneDialog({ selectedName, onSelect, onClose }: TimeZoneDial
   const options = hasQuery
     ? searchTimeZones(query)
     : [{ name: getViewerTimeZone(), description: t('maintenance.timeZone.yours') }];
-  const hint = hasQuery
-    ? describeOmittedMatches(options.length, MAX_ROW_COUNT)
-    : t('maintenance.timeZone.searchHint');
 
   return (
     <ListDialog
@@ -29,12 +24,12 @@ export function TimeZoneDialog({ selectedName, onSelect, onClose }: TimeZoneDial
       searchLabel={t('maintenance.timeZone.search')}
       query={query}
       onChangeQuery={setQuery}
-      hint={hint}
+      hint={hasQuery ? undefined : t('maintenance.timeZone.searchHint')}
       onClose={onClose}
-    >
-      {options.slice(0, MAX_ROW_COUNT).map(({ name, description }) => (
+      items={options}
+      getKey={({ name }) => name}
+      renderRow={({ name, description }) => (
         <RadioRow
-          key={name}
           title={formatZoneName(name)}
           subtitle={description}
           isSelected={name === selectedName}
@@ -43,7 +38,7 @@ export function TimeZoneDialog({ selectedName, onSelect, onClose }: TimeZoneDial
             onClose();
           }}
         />
-      ))}
-    </ListDialog>
+      )}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { applyNodeSettings, useServices } from '../../services';
-import { EditDialog, FormTextField, ListRow, useZodForm } from '../../ui';
+import { FormDialog, FormTextField, ListRow, useZodForm } from '../../ui';
 
 const nameFormSchema = z.object({ name: labelSchema });
 
@@ -20,7 +20,7 @@ function NameDialog({ currentName, onSave, onClose }: NameDialogProps) {
     onSubmit: ({ name }) => onSave(name).then(onClose),
   });
   return (
-    <EditDialog title={t('nodes.rename')} form={form} onClose={onClose}>
+    <FormDialog title={t('nodes.rename')} form={form} onClose={onClose}>
       <FormTextField
         control={form.control}
         name="name"
@@ -31,7 +31,7 @@ function NameDialog({ currentName, onSave, onClose }: NameDialogProps) {
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-    </EditDialog>
+    </FormDialog>
   );
 }
 

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { useServices } from '../../services';
-import { EditDialog, ListRow, Text, useZodForm } from '../../ui';
+import { FormDialog, ListRow, Text, useZodForm } from '../../ui';
 import { RoomField } from '../provisioning';
 
 const roomFormSchema = z.object({
@@ -23,10 +23,10 @@ function RoomDialog({ node, onClose }: { node: Node; onClose: () => void }) {
   });
   const { value, onChange } = useController({ control: form.control, name: 'room' }).field;
   return (
-    <EditDialog title={t('nodes.room.title')} form={form} onClose={onClose}>
+    <FormDialog title={t('nodes.room.title')} form={form} onClose={onClose}>
       <Text color="onSurfaceVariant">{t('nodes.room.hint')}</Text>
       <RoomField placeholder={t('nodes.room.none')} value={value} onChangeText={onChange} />
-    </EditDialog>
+    </FormDialog>
   );
 }
 

@@ -54,7 +54,12 @@ function RunResults({ run }: { run: ReturnType<typeof useNodeWrites> }) {
   );
 }
 
-export const SceneCard = memo(function SceneCard({ scene }: { scene: Scene }) {
+interface SceneCardProps {
+  scene: Scene;
+  onStart: (sceneId: string) => void;
+}
+
+export const SceneCard = memo(function SceneCard({ scene, onStart }: SceneCardProps) {
   const { id, nodeIds } = scene;
   const { colors } = useTheme();
   const showSnackbar = useSnackbar();
@@ -73,6 +78,7 @@ export const SceneCard = memo(function SceneCard({ scene }: { scene: Scene }) {
 
   function runScene() {
     if (run.isPending) return;
+    onStart(id);
     run.startWrites((node) => (findEntry(node, entryKey) ? [{ id, operation: 'activate' }] : []));
   }
 
@@ -101,6 +107,9 @@ export const SceneCard = memo(function SceneCard({ scene }: { scene: Scene }) {
         <Text variant="bodyMedium" color="onSurfaceVariant">
           {summary}
         </Text>
+        {run.hasProgress && !run.hasFailed && (
+          <Text variant="labelLarge">{t('scenes.run.partial', run.counts)}</Text>
+        )}
         {!canControl && <Text variant="bodyMedium">{t('scenes.viewOnly')}</Text>}
       </View>
     </>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../i18n';
@@ -24,7 +24,8 @@ import { planSceneSave, useScenes, type Scene } from './scene-list';
 const SCENES_HREF = '/scenes';
 const sceneFormSchema = z.object({ name: nameFieldSchema, actions: actionsFieldSchema });
 
-function SceneForm({ scene }: { scene: Scene | undefined }) {
+// Each node that saves the scene renders the parent again.
+const SceneForm = memo(function SceneForm({ scene }: { scene: Scene | undefined }) {
   const services = useServices();
   const { getState } = services.nodeStore.state;
   const [id] = useState(() => scene?.id ?? generateEntryId(services));
@@ -57,38 +58,40 @@ function SceneForm({ scene }: { scene: Scene | undefined }) {
       createSavePlanner={(values) => (node) => planSceneSave(node, entryKey, values)}
       planDeletion={(node) => planRemoval(node, entryKey)}
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('automations.name')}
-        placeholder={t('scenes.namePlaceholder')}
-        autoComplete="off"
-      />
-      <Section
-        title={t('scenes.devices')}
-        action={
-          actions.length > 0 && (
-            <Button
-              variant="text"
-              size="small"
-              label={t('scenes.useCurrentState')}
-              onPress={captureCurrentState}
-            />
-          )
-        }
+      <ActionEditor
+        entryKey={entryKey}
+        value={actions}
+        onChange={onChange}
+        listNodes={() => [...getState().nodesById.values()]}
+        createAction={captureDeviceState}
+        submitCount={form.formState.submitCount}
       >
-        {actions.length === 0 && <Text color="onSurfaceVariant">{t('scenes.introduction')}</Text>}
-        <ActionEditor
-          entryKey={entryKey}
-          value={actions}
-          onChange={onChange}
-          listNodes={() => [...getState().nodesById.values()]}
-          createAction={captureDeviceState}
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('automations.name')}
+          placeholder={t('scenes.namePlaceholder')}
+          autoComplete="off"
         />
-      </Section>
+        <Section
+          title={t('scenes.devices', { count: actions.length })}
+          action={
+            actions.length > 0 && (
+              <Button
+                variant="text"
+                size="small"
+                label={t('scenes.useCurrentState')}
+                onPress={captureCurrentState}
+              />
+            )
+          }
+        >
+          {actions.length === 0 && <Text color="onSurfaceVariant">{t('scenes.introduction')}</Text>}
+        </Section>
+      </ActionEditor>
     </EditorScreen>
   );
-}
+});
 
 /** Edits the scene in the `id` query parameter, or creates one without it. */
 export function SceneEditorScreen() {

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { t } from '../../i18n';
 import { useIsServerReachable, useNodeStore } from '../../services';
-import { Button, EmptyState, Screen } from '../../ui';
+import { Button, EmptyState, Screen, ScrollColumn } from '../../ui';
+import { AddDeviceButton } from '../node-routing';
 import { SnapshotPlaceholder } from '../snapshot';
-import { SceneCard } from './scene-card';
+import { SceneCards } from './scene-cards';
 import { selectCreationRestriction, useScenes } from './scene-list';
 
 function CreateButton({ isInHeader }: { isInHeader?: boolean }) {
@@ -34,17 +35,7 @@ function ScenesPlaceholder() {
         icon="creation"
         title={t('scenes.empty.title')}
         message={t(`scenes.empty.${restriction ?? 'message'}`)}
-        action={
-          restriction === 'noDevices' ? (
-            <Button
-              icon="plus"
-              label={t('devices.add')}
-              onPress={() => router.push('/add-device')}
-            />
-          ) : (
-            <CreateButton />
-          )
-        }
+        action={restriction === 'noDevices' ? <AddDeviceButton /> : <CreateButton />}
       />
     );
   }
@@ -56,13 +47,17 @@ export function ScenesScreen() {
   return (
     <Screen
       variant="tab"
+      isScrollable={false}
       title={t('scenes.title')}
       actions={scenes.length > 0 && <CreateButton isInHeader />}
     >
-      {scenes.length === 0 && <ScenesPlaceholder />}
-      {scenes.map((scene) => (
-        <SceneCard key={scene.id} scene={scene} />
-      ))}
+      {scenes.length > 0 ? (
+        <SceneCards scenes={scenes} />
+      ) : (
+        <ScrollColumn>
+          <ScenesPlaceholder />
+        </ScrollColumn>
+      )}
     </Screen>
   );
 }

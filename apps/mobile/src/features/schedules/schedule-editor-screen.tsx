@@ -50,31 +50,32 @@ function ScheduleForm({ node, entry }: { node: Node; entry: AutomationEntry | un
       }
       planDeletion={(target) => (target.id === node.id ? planRemoval(target, entryKey) : [])}
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={t('automations.name')}
-        placeholder={t('schedules.namePlaceholder')}
-        autoComplete="off"
-      />
-      <Section title={t('schedules.form.when')}>
-        <TimingEditor
-          fields={timing.field.value}
-          onChange={(changes) => timing.field.onChange({ ...timing.field.value, ...changes })}
-          storedTiming={parseTrigger(entry?.triggers[0])}
-          timeZoneText={describeNodeTimeZone(timeZone)}
-          error={timing.fieldState.error?.message}
+      <ActionEditor
+        entryKey={entryKey}
+        value={actions.field.value}
+        onChange={actions.field.onChange}
+        listNodes={() => [node]}
+        createAction={capturePrimarySetting}
+        submitCount={form.formState.submitCount}
+      >
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('automations.name')}
+          placeholder={t('schedules.namePlaceholder')}
+          autoComplete="off"
         />
-      </Section>
-      <Section title={t('schedules.form.action')}>
-        <ActionEditor
-          entryKey={entryKey}
-          value={actions.field.value}
-          onChange={actions.field.onChange}
-          listNodes={() => [node]}
-          createAction={capturePrimarySetting}
-        />
-      </Section>
+        <Section title={t('schedules.form.when')}>
+          <TimingEditor
+            fields={timing.field.value}
+            onChange={(changes) => timing.field.onChange({ ...timing.field.value, ...changes })}
+            storedTiming={parseTrigger(entry?.triggers[0])}
+            timeZoneText={describeNodeTimeZone(timeZone)}
+            error={timing.fieldState.error?.message}
+          />
+        </Section>
+        <Section title={t('schedules.form.action')} />
+      </ActionEditor>
     </EditorScreen>
   );
 }

@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import { useAuthState, useServices } from '../../services';
 import {
   Form,
-  FormTextField,
+  FormFields,
   navigateBack,
   Screen,
   SubmitButton,
@@ -13,7 +13,12 @@ import {
   useSnackbar,
   useZodForm,
 } from '../../ui';
-import { NEW_PASSWORD_FIELD_PROPS, requirePasswordConfirmation } from '../auth';
+import {
+  CONFIRMATION_FIELD,
+  NEW_PASSWORD_FIELD,
+  PASSWORD_FIELD,
+  requirePasswordConfirmation,
+} from '../auth';
 
 const passwordFormSchema = z
   .object({
@@ -43,29 +48,13 @@ export function ChangePasswordScreen() {
       <Form>
         <Text color="onSurfaceVariant">{t('settings.password.introduction')}</Text>
         {user && <UsernameHint username={user.email} />}
-        <FormTextField
-          control={form.control}
-          name="currentPassword"
-          type="password"
-          autoComplete="current-password"
-          label={t('settings.password.current')}
-          onNext={() => form.setFocus('password')}
-        />
-        <FormTextField
-          {...NEW_PASSWORD_FIELD_PROPS}
-          control={form.control}
-          name="password"
-          label={t('auth.newPassword')}
-          onNext={() => form.setFocus('confirmation')}
-        />
-        <FormTextField
-          control={form.control}
-          name="confirmation"
-          type="password"
-          autoComplete="new-password"
-          label={t('settings.password.confirmation')}
-          enterKeyHint="go"
-          onSubmitEditing={form.submitForm}
+        <FormFields
+          form={form}
+          fields={[
+            { ...PASSWORD_FIELD, name: 'currentPassword', label: t('settings.password.current') },
+            NEW_PASSWORD_FIELD,
+            { ...CONFIRMATION_FIELD, label: t('settings.password.confirmation') },
+          ]}
         />
         <SubmitButton form={form} label={t('settings.password.title')} />
       </Form>

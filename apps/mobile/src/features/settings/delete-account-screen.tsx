@@ -4,16 +4,16 @@ import { t } from '../../i18n';
 import { useAuthState, useServices } from '../../services';
 import {
   Button,
-  ButtonRow,
-  Dialog,
   Form,
-  FormTextField,
+  FormDialog,
+  FormFields,
   Notice,
   Screen,
   Text,
   UsernameHint,
   useZodForm,
 } from '../../ui';
+import { PASSWORD_FIELD } from '../auth';
 import { ReleasedNodes } from './released-nodes';
 
 function DeletionDialog({ email, onClose }: { email: string; onClose: () => void }) {
@@ -26,41 +26,19 @@ function DeletionDialog({ email, onClose }: { email: string; onClose: () => void
   });
 
   return (
-    <Dialog
+    <FormDialog
       title={t('settings.deletion.confirmationTitle')}
+      form={form}
+      confirmLabel={t('settings.deletion.confirm')}
+      isDestructive
       onClose={onClose}
-      actions={
-        <ButtonRow>
-          <Button
-            variant="tonal"
-            label={t('common.cancel')}
-            disabled={form.isSubmitting}
-            onPress={onClose}
-          />
-          <Button
-            variant="destructive"
-            label={t('settings.deletion.confirm')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </ButtonRow>
-      }
     >
       <Form>
         <Text color="onSurfaceVariant">{t('settings.deletion.confirmation', { email })}</Text>
         <UsernameHint username={email} />
-        <FormTextField
-          control={form.control}
-          name="password"
-          type="password"
-          autoComplete="current-password"
-          autoFocus
-          label={t('auth.password')}
-          onSubmitEditing={form.submitForm}
-        />
-        <Notice tone="error" message={form.submitError} />
+        <FormFields form={form} fields={[{ ...PASSWORD_FIELD, autoFocus: true }]} />
       </Form>
-    </Dialog>
+    </FormDialog>
   );
 }
 

@@ -25,6 +25,8 @@ export const automations = {
   actions: {
     chooseDevices: 'Choose devices',
     selectAll: 'Select all',
+    allOn: 'Set all {{count}} to on',
+    allOff: 'Set all {{count}} to off',
     remove: 'Remove {{name}}',
     settings: 'Settings to change',
     set: 'Set {{name}}',

@@ -3,7 +3,9 @@ export const scenes = {
   editLabel: 'Edit {{name}}',
   runLabel: 'Run {{name}}',
   namePlaceholder: 'Such as Movie night',
-  devices: 'Devices',
+  devices_zero: 'Devices',
+  devices_one: '{{count}} device',
+  devices_other: '{{count}} devices',
   introduction:
     'Set your devices the way you like them, then choose them here. The scene starts from their current state.',
   useCurrentState: 'Use current state',

@@ -28,7 +28,7 @@ function toWriteFailure(error: unknown): WriteFailure {
     return { reason: 'server_unreachable' };
   }
   const { code, userMessage } = error;
-  return code === 'node_offline' || code === 'forbidden'
+  return code === 'server_unreachable' || code === 'node_offline' || code === 'forbidden'
     ? { reason: code }
     : { reason: 'refused', userMessage };
 }

@@ -1,12 +1,12 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { ListCardSegment } from './card';
 import { Section } from './section';
 import { useColumnStyle } from './use-column-style';
+import { VirtualList } from './virtual-list';
 
-const ESTIMATED_ROW_HEIGHT = 68;
+const TYPICAL_ROW_HEIGHT = 68;
 
 export interface CardListSection<Item> {
   /** Must be unique in the list. */
@@ -67,26 +67,21 @@ export function CardList<Item extends { id: string }>({
   }
 
   return (
-    <LegendList
+    <VirtualList
       {...listProps}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      recycleItems={false}
+      typicalRowHeight={TYPICAL_ROW_HEIGHT}
       maintainVisibleContentPosition={{ data: isAnchored }}
-      // In a browser, LegendList would pass this property to a DOM element.
-      {...(Platform.OS !== 'web' && { keyboardShouldPersistTaps: 'handled' })}
       contentContainerStyle={columnStyle}
       ListFooterComponent={footer}
-      style={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   title: { paddingBottom: spacing.sm },
   lastRow: { paddingBottom: spacing.md },
 });

@@ -9,14 +9,16 @@ import { Text } from '../primitives/text';
 import { createThemedStyles, radii, sizes, spacing, useWindowLayout } from '../theme';
 import { useFocusRestoration } from './use-focus-restoration';
 
+const LIST_HEIGHT = 560;
+
 interface DialogProps {
   title: string;
   /** Called for Close, the backdrop, Escape and Android's Back. */
   onClose: () => void;
   /** Pinned under the content: a `Button` or a `ButtonRow`. */
   actions?: ReactNode;
-  /** False for rows, which bring their own side padding. */
-  isPadded?: boolean;
+  /** `rows` bring their own side padding. A `list` also scrolls by itself, in a fixed height. */
+  contentType?: 'padded' | 'rows' | 'list';
 }
 
 /**
@@ -27,7 +29,7 @@ export function Dialog({
   title,
   onClose,
   actions,
-  isPadded = true,
+  contentType = 'padded',
   children,
 }: PropsWithChildren<DialogProps>) {
   const styles = useStyles();
@@ -86,13 +88,17 @@ export function Dialog({
                     onPress={onClose}
                   />
                 </View>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  alwaysBounceVertical={false}
-                  contentContainerStyle={isPadded && styles.paddedContent}
-                >
-                  {children}
-                </ScrollView>
+                {contentType === 'list' ? (
+                  <View style={styles.list}>{children}</View>
+                ) : (
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    alwaysBounceVertical={false}
+                    contentContainerStyle={contentType === 'padded' && styles.paddedContent}
+                  >
+                    {children}
+                  </ScrollView>
+                )}
                 <View style={[styles.footer, Boolean(actions) && styles.actions]}>{actions}</View>
               </SafeAreaView>
             </SafeAreaView>
@@ -126,6 +132,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   title: { flex: 1, paddingVertical: spacing.sm },
   paddedContent: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  list: { height: LIST_HEIGHT, flexShrink: 1 },
   footer: { paddingBottom: spacing.xl },
   actions: { gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
 }));

@@ -33,12 +33,11 @@ export function OptionDialog<Value extends string | number>({
       searchLabel={options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH ? t('common.search') : null}
       query={query}
       onChangeQuery={setQuery}
-      hint={matchingOptions.length === 0 ? t('common.noMatches') : null}
       onClose={onClose}
-    >
-      {matchingOptions.map((option) => (
+      items={matchingOptions}
+      getKey={(option) => String(option.value)}
+      renderRow={(option) => (
         <RadioRow
-          key={option.value}
           title={option.label}
           isSelected={option.value === value}
           onPress={() => {
@@ -46,7 +45,7 @@ export function OptionDialog<Value extends string | number>({
             onClose();
           }}
         />
-      ))}
-    </ListDialog>
+      )}
+    />
   );
 }

@@ -1,17 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useMemo } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { sizes, useWindowLayout } from '../../../ui';
+import { sizes, useWindowLayout, VirtualList } from '../../../ui';
 import type { NodeMatch } from './device-filter';
 import { buildGridRows } from './grid-layout';
 import { GridRowView, type GridOptions } from './grid-row-view';
 import { useGridScrolling } from './use-grid-scrolling';
-
-// In a browser, LegendList would pass these to a DOM element.
-const KEYBOARD_PROPS = {
-  keyboardDismissMode: 'on-drag',
-  keyboardShouldPersistTaps: 'handled',
-} as const;
 
 interface DeviceGridProps extends GridOptions {
   matches: NodeMatch[];
@@ -38,21 +30,17 @@ export function DeviceGrid({
   const listRef = useGridScrolling({ rows, filterKey, selectedAddress });
 
   return (
-    <LegendList
+    <VirtualList
       ref={listRef}
       data={rows}
       extraData={options}
       renderItem={({ item }) => <GridRowView row={item} {...options} />}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
-      estimatedItemSize={sizes.tileHeight + tileGap}
+      typicalRowHeight={sizes.tileHeight + tileGap}
       recycleItems
       refreshing={isRefreshing}
       onRefresh={onRefresh}
-      {...(Platform.OS !== 'web' && KEYBOARD_PROPS)}
-      style={styles.list}
     />
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { t } from '../../../i18n';
 import { useNodeStore, type DeviceSummary } from '../../../services';
-import { Button, Screen, useWindowLayout } from '../../../ui';
+import { Screen, useWindowLayout } from '../../../ui';
+import { AddDeviceButton } from '../../node-routing';
 import { BellButton } from '../../notifications';
 
 function describeSummary(summary: DeviceSummary): string | undefined {
@@ -38,13 +38,7 @@ export function DeviceListLayout({
         <>
           {isExpanded && searchBar}
           <BellButton />
-          <Button
-            variant="tonal"
-            size="small"
-            icon="plus"
-            label={t('devices.add')}
-            onPress={() => router.navigate('/add-device')}
-          />
+          <AddDeviceButton isInHeader />
         </>
       }
     >

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { t } from '../../../i18n';
 import { Button, EmptyState, ErrorState } from '../../../ui';
+import { AddDeviceButton } from '../../node-routing';
 
 interface ListPlaceholderProps {
   status: 'failed' | 'empty' | 'noResults';
@@ -35,13 +35,7 @@ export function ListPlaceholder({
           icon="home-plus"
           title={t('devices.empty.title')}
           message={t('devices.empty.message')}
-          action={
-            <Button
-              icon="plus"
-              label={t('devices.add')}
-              onPress={() => router.navigate('/add-device')}
-            />
-          }
+          action={<AddDeviceButton />}
         />
       )}
       {status === 'noResults' && (

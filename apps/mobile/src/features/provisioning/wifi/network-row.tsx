@@ -1,7 +1,16 @@
 import type { WifiNetwork } from '@sdc/provisioning';
 import { View } from 'react-native';
 import { t } from '../../../i18n';
-import { createThemedStyles, Icon, sizes, spacing, Text, Touchable, useTheme } from '../../../ui';
+import {
+  createThemedStyles,
+  Icon,
+  rowStyles,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 import { BAR_THRESHOLDS_DBM, countSignalBars } from './network-selection';
 
 const BAR_HEIGHT_STEP = 4.5;
@@ -49,7 +58,7 @@ export function NetworkRow({ network, isSelected, onPress }: RowProps & { networ
       })}
       disabled={!isSupported}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyles.row}
     >
       <SignalBars barCount={barCount} color={colors[isSelected ? 'primary' : color]} />
       <Text weight={isSelected ? 'semibold' : 'regular'} color={color} style={styles.name}>
@@ -68,7 +77,7 @@ export function NetworkRow({ network, isSelected, onPress }: RowProps & { networ
 export function OtherNetworkRow({ isSelected, onPress }: RowProps) {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={rowStyles.row}>
       <Icon name="plus" color="primary" />
       <Text weight="semibold" color="primary" style={styles.name}>
         {t('provisioning.wifi.other')}
@@ -78,14 +87,6 @@ export function OtherNetworkRow({ isSelected, onPress }: RowProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    outlineOffset: -4,
-  },
   name: { flex: 1, paddingVertical: spacing.md },
   bars: {
     width: sizes.icon,

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
-import { EditDialog, Text, useSnackbar, useZodForm } from '../../../ui';
+import { FormDialog, Text, useSnackbar, useZodForm } from '../../../ui';
 import { TermsFields } from '../terms-fields';
 
 const termsFormSchema = z.object({ terms: shareTermsSchema });
@@ -35,9 +35,9 @@ export function TermsDialog({ nodeId, share, onSaved, onClose }: TermsDialogProp
   } = useController({ control: form.control, name: 'terms' });
 
   return (
-    <EditDialog title={t('sharing.people.change')} form={form} onClose={onClose}>
+    <FormDialog title={t('sharing.people.change')} form={form} onClose={onClose}>
       <Text color="onSurfaceVariant">{email}</Text>
       <TermsFields terms={value} error={fieldState.error?.message} onChange={onChange} />
-    </EditDialog>
+    </FormDialog>
   );
 }

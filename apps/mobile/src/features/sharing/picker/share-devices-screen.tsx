@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { t } from '../../../i18n';
 import type { DirectoryEntry } from '../../../services';
 import { Button, Dialog, EmptyState, Notice, Screen, ScrollColumn, SearchField } from '../../../ui';
+import { AddDeviceButton } from '../../node-routing';
 import { SnapshotGate } from '../../snapshot';
 import { ShareFields } from '../share-fields';
 import { listDeviceNames } from '../share-format';
@@ -63,13 +64,7 @@ function EmptyPicker({ hasOwnedNodes }: { hasOwnedNodes: boolean }) {
           icon="account-multiple-plus"
           title={t('sharing.picker.empty.title')}
           message={t('sharing.picker.empty.message')}
-          action={
-            <Button
-              icon="plus"
-              label={t('devices.add')}
-              onPress={() => router.navigate('/add-device')}
-            />
-          }
+          action={<AddDeviceButton />}
         />
       )}
     </ScrollColumn>

@@ -1,15 +1,21 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ShareRequest } from '@sdc/contracts';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import { useNodeStore } from '../../../services';
-import { Button, EmptyState, ScrollColumn, spacing, useColumnStyle } from '../../../ui';
+import {
+  Button,
+  EmptyState,
+  ScrollColumn,
+  spacing,
+  useColumnStyle,
+  VirtualList,
+} from '../../../ui';
 import { ScheduleReminder } from '../schedule-reminder';
 import { RequestCard, type RequestDirection } from './request-card';
 
-const ESTIMATED_CARD_HEIGHT = 280;
+const TYPICAL_CARD_HEIGHT = 280;
 
 export function RequestList({ direction }: { direction: RequestDirection }) {
   const requests = useNodeStore((state) => state.shareRequests[direction]);
@@ -49,7 +55,7 @@ export function RequestList({ direction }: { direction: RequestDirection }) {
   }
 
   return (
-    <LegendList
+    <VirtualList
       key={direction}
       data={requests}
       keyExtractor={({ id }) => id}
@@ -58,17 +64,14 @@ export function RequestList({ direction }: { direction: RequestDirection }) {
           <RequestCard request={item} direction={direction} onAccepted={recordTransfer} />
         </View>
       )}
-      estimatedItemSize={ESTIMATED_CARD_HEIGHT}
-      recycleItems={false}
+      typicalRowHeight={TYPICAL_CARD_HEIGHT}
       ListHeaderComponent={reminders}
       contentContainerStyle={columnStyle}
-      style={styles.list}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   item: { paddingBottom: spacing.md },
   reminder: { marginBottom: spacing.md },
 });

@@ -58,7 +58,7 @@ function addHooks(services: ReturnType<typeof createServices>, nodeLayer: NodeLa
   nodeLayer.ownershipService.addEndHook(async (nodeTransaction, ownerships) => {
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);
     await requestCleanupService.removeNodes(nodeTransaction, nodeIds);
-    nodeTransaction.addCommitCallback(() => nodeAlertService.resetAlerts(nodeIds));
+    await nodeAlertService.resetAlerts(nodeTransaction, nodeIds);
   });
   userService.addDeletionHook(async (userId) => {
     await requestCleanupService.cancelIncomingRequests(userId);
@@ -104,9 +104,6 @@ export function createSharingLayer(
     },
     async stop() {
       await Promise.all(periodicTasks.map((task) => task.stop()));
-      await services.nodeAlertService.flushSummaries().catch((error: unknown) => {
-        logger.warn({ err: error }, 'Deferred alerts were not saved');
-      });
     },
   };
 }

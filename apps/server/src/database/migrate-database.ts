@@ -7,6 +7,7 @@ import * as identities from './migrations/002-identities';
 import * as nodes from './migrations/003-nodes';
 import * as sharing from './migrations/004-sharing';
 import * as history from './migrations/005-history';
+import * as alertSummaries from './migrations/006-alert-summaries';
 
 const MIGRATIONS = new Map<string, Migration>([
   ['001-accounts', accounts],
@@ -14,6 +15,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['003-nodes', nodes],
   ['004-sharing', sharing],
   ['005-history', history],
+  ['006-alert-summaries', alertSummaries],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -32,8 +32,16 @@ interface PushTicketsTable {
   createdAt: Date;
 }
 
+interface AlertSummariesTable {
+  nodeId: string;
+  /** Null while no alert is deferred. */
+  summary: ColumnType<{ texts: string[]; omittedCount: number } | null, string, string | null>;
+  lastSentAt: Date | null;
+}
+
 export interface SharingTables {
   shareRequests: ShareRequestsTable;
   notifications: NotificationsTable;
   pushTickets: PushTicketsTable;
+  alertSummaries: AlertSummariesTable;
 }

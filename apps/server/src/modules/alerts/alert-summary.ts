@@ -19,10 +19,9 @@ function sortByRarity(texts: string[]): string[] {
 }
 
 /** Past the length limit, omits the oldest texts of the most frequent kind. */
-export function mergeSummaries(newer: AlertSummary, older: AlertSummary | undefined): AlertSummary {
-  if (older === undefined) return newer;
-  let texts = sortByRarity([...new Set([...newer.texts, ...older.texts])]);
-  let omittedCount = newer.omittedCount + older.omittedCount;
+export function extendSummary(summary: AlertSummary | undefined, text: string): AlertSummary {
+  let texts = sortByRarity([...new Set([text, ...(summary?.texts ?? [])])]);
+  let omittedCount = summary?.omittedCount ?? 0;
   while (texts.join(SEPARATOR).length > MAX_SUMMARY_LENGTH) {
     texts = sortByRarity(texts.slice(0, -1));
     omittedCount++;

@@ -16,7 +16,14 @@ interface SentAlert {
   timeMs: number;
 }
 
-/** Limits alerts per node in memory, so that a flooding node causes no database work. */
+interface AlertHandlers {
+  /** The alert counts against the limits only if this resolves to true. */
+  sendAlert: () => Promise<boolean>;
+  /** Without it, an alert past a limit is dropped. */
+  deferAlert?: () => Promise<void>;
+}
+
+/** Limits alerts per node, in memory. */
 export class AlertThrottle {
   private readonly alertsByNodeId = new LRUCache<string, SentAlert[]>({
     max: MAX_TRACKED_NODE_COUNT,
@@ -31,14 +38,14 @@ export class AlertThrottle {
   ) {}
 
   /**
-   * Calls `sendAlert` unless a limit applies. The alert counts only if it resolves to true. It is a
-   * duplicate only directly after the same text: the last of "on", "off", "on" is new information.
+   * Calls one of the handlers, unless the alert is a duplicate. It is one only directly after the
+   * same text: the last of "on", "off", "on" is new information.
    */
   async throttleAlert(
     nodeId: string,
     text: string,
-    sendAlert: () => Promise<boolean>,
-  ): Promise<'passed' | 'duplicate' | 'overLimit'> {
+    { sendAlert, deferAlert }: AlertHandlers,
+  ): Promise<void> {
     const timeMs = this.clock.getTimeMs();
     const { windowMs, maxAlertCount, repeatIntervalMs } = this.limits;
     const recentAlerts = this.listAlerts(nodeId).filter(
@@ -47,12 +54,17 @@ export class AlertThrottle {
     const isRepetition = recentAlerts.some(
       (alert) => alert.text === text && timeMs - alert.timeMs < repeatIntervalMs,
     );
-    if (isRepetition && this.lastTextsByNodeId.get(nodeId) === text) return 'duplicate';
-    this.lastTextsByNodeId.set(nodeId, text);
-    if (isRepetition || recentAlerts.length >= maxAlertCount) return 'overLimit';
+    if (isRepetition && this.lastTextsByNodeId.get(nodeId) === text) return;
+    if (isRepetition || recentAlerts.length >= maxAlertCount) {
+      await deferAlert?.();
+      // Not before, or the retransmission after a failure would be dropped as a duplicate.
+      this.lastTextsByNodeId.set(nodeId, text);
+      return;
+    }
 
     const newAlert = { text, timeMs };
     this.alertsByNodeId.set(nodeId, [...recentAlerts, newAlert]);
+    this.lastTextsByNodeId.set(nodeId, text);
     let isSent = false;
     try {
       isSent = await sendAlert();
@@ -62,7 +74,6 @@ export class AlertThrottle {
         this.alertsByNodeId.set(nodeId, sentAlerts);
       }
     }
-    return 'passed';
   }
 
   resetLimits(nodeId: string): void {

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../../infrastructure/durations';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { defineChannel } from '../../realtime/event-bus';
 import type { NodeAccessService } from '../nodes/node-access.service';
-import type { NodeTransactionRunner } from '../nodes/node-transaction';
+import type { NodeTransaction, NodeTransactionRunner } from '../nodes/node-transaction';
 import type { NodeViewService } from '../nodes/node-views.service';
 import type {
   NotificationContent,
@@ -13,7 +13,8 @@ import {
   buildFirmwareNotification,
   type NamedNode,
 } from './alert-notifications';
-import { formatSummary, mergeSummaries, type AlertSummary } from './alert-summary';
+import { AlertSummaryRepository } from './alert-summaries.repository';
+import { extendSummary, formatSummary } from './alert-summary';
 import { AlertThrottle } from './alert-throttle';
 
 /** One repeated text uses at most 3 of the 5 alerts, so it cannot delay a different alert. */
@@ -22,12 +23,18 @@ const FIRMWARE_ALERT_LIMITS = {
   maxAlertCount: 5,
   repeatIntervalMs: 5 * MINUTE_MS,
 };
-const SUMMARY_LIMITS = { windowMs: 5 * MINUTE_MS, maxAlertCount: 1, repeatIntervalMs: 0 };
+const SUMMARY_INTERVAL_MS = 5 * MINUTE_MS;
 const CONFLICT_ALERT_LIMITS = { windowMs: HOUR_MS, maxAlertCount: 1, repeatIntervalMs: HOUR_MS };
 
 const alertResetChannel = defineChannel<string[]>('alert-reset');
 
-interface NodeAlertDependencies extends Pick<Infrastructure, 'clock' | 'eventBus'> {
+/** Runs in the transaction that stores the notification. Null sends none. */
+type ContentBuilder = (
+  node: NamedNode,
+  nodeTransaction: NodeTransaction,
+) => NotificationContent | Promise<NotificationContent | null>;
+
+interface NodeAlertDependencies extends Pick<Infrastructure, 'clock' | 'database' | 'eventBus'> {
   nodeAccessService: NodeAccessService;
   nodeTransactionRunner: NodeTransactionRunner;
   nodeViewService: NodeViewService;
@@ -37,94 +44,91 @@ interface NodeAlertDependencies extends Pick<Infrastructure, 'clock' | 'eventBus
 /** Turns firmware alerts and association conflicts into notifications. */
 export class NodeAlertService {
   private readonly firmwareThrottle: AlertThrottle;
-  private readonly summaryThrottle: AlertThrottle;
   private readonly conflictThrottle: AlertThrottle;
-  private readonly summariesByNodeId = new Map<string, AlertSummary>();
 
   constructor(private readonly dependencies: NodeAlertDependencies) {
     const { clock, eventBus } = dependencies;
     this.firmwareThrottle = new AlertThrottle(FIRMWARE_ALERT_LIMITS, clock);
-    this.summaryThrottle = new AlertThrottle(SUMMARY_LIMITS, clock);
     this.conflictThrottle = new AlertThrottle(CONFLICT_ALERT_LIMITS, clock);
     eventBus.addListener(alertResetChannel, (nodeIds) => {
-      for (const nodeId of nodeIds) this.deleteNodeState(nodeId);
+      for (const nodeId of nodeIds) {
+        this.firmwareThrottle.resetLimits(nodeId);
+        this.conflictThrottle.resetLimits(nodeId);
+      }
     });
   }
 
-  /** An alert past the limit is deferred until `sendSummaries`. */
+  /** An alert past the limit is stored for `sendSummaries`. */
   async sendFirmwareAlert({ nodeId, text }: { nodeId: string; text: string }): Promise<void> {
-    const outcome = await this.firmwareThrottle.throttleAlert(nodeId, text, () =>
-      this.notifyReaders(nodeId, text),
-    );
-    if (outcome !== 'overLimit') return;
-    const summary = { texts: [text], omittedCount: 0 };
-    this.summariesByNodeId.set(nodeId, mergeSummaries(summary, this.summariesByNodeId.get(nodeId)));
+    await this.firmwareThrottle.throttleAlert(nodeId, text, {
+      sendAlert: () => this.notifyReaders(nodeId, (node) => buildFirmwareNotification(node, text)),
+      deferAlert: () => this.deferAlert(nodeId, text),
+    });
   }
 
   async sendSummaries(): Promise<void> {
-    for (const nodeId of [...this.summariesByNodeId.keys()]) {
-      await this.summaryThrottle.throttleAlert(nodeId, 'summary', () => this.sendSummary(nodeId));
+    const { clock, database } = this.dependencies;
+    const lastSentBefore = new Date(clock.getTimeMs() - SUMMARY_INTERVAL_MS);
+    const rows = await new AlertSummaryRepository(database).listDueSummaries(lastSentBefore);
+    for (const { nodeId } of rows) {
+      await this.notifyReaders(nodeId, async (node, nodeTransaction) => {
+        await nodeTransaction.lockNodes([nodeId]);
+        const repository = new AlertSummaryRepository(nodeTransaction.transaction);
+        // Read again, because an alert or another process can change it until the node is locked.
+        const [row] = await repository.listDueSummaries(lastSentBefore, nodeId);
+        if (row === undefined) return null;
+        await repository.markSummarySent(nodeId, clock.getDate());
+        return buildFirmwareNotification(node, formatSummary(row.summary));
+      });
     }
-  }
-
-  /** Ignores the limit, because the deferred alerts are only in memory. */
-  async flushSummaries(): Promise<void> {
-    for (const nodeId of [...this.summariesByNodeId.keys()]) await this.sendSummary(nodeId);
   }
 
   async sendConflictAlert(conflict: { nodeId: string; primaryUserId: string }): Promise<void> {
     const { nodeId, primaryUserId } = conflict;
-    await this.conflictThrottle.throttleAlert(nodeId, 'conflict', () =>
-      this.notifyUsers([primaryUserId], nodeId, buildConflictNotification),
-    );
+    await this.conflictThrottle.throttleAlert(nodeId, 'conflict', {
+      sendAlert: () => this.notifyUsers([primaryUserId], nodeId, buildConflictNotification),
+    });
   }
 
   /**
    * The alerts of a former owner must neither reach the next owner nor delay that owner's alerts.
-   * They are in the process that holds the node's connection, which may be another one.
+   * The limits are in the process that holds the node's connection, which may be another one.
    */
-  resetAlerts(nodeIds: string[]): void {
-    this.dependencies.eventBus.publishMessage(alertResetChannel, nodeIds);
+  async resetAlerts(nodeTransaction: NodeTransaction, nodeIds: string[]): Promise<void> {
+    await new AlertSummaryRepository(nodeTransaction.transaction).deleteSummaries(nodeIds);
+    nodeTransaction.addCommitCallback(() =>
+      this.dependencies.eventBus.publishMessage(alertResetChannel, nodeIds),
+    );
   }
 
-  private deleteNodeState(nodeId: string): void {
-    this.summariesByNodeId.delete(nodeId);
-    for (const throttle of [this.firmwareThrottle, this.summaryThrottle, this.conflictThrottle]) {
-      throttle.resetLimits(nodeId);
-    }
+  private deferAlert(nodeId: string, text: string): Promise<void> {
+    return this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const [node] = await nodeTransaction.lockNodes([nodeId]);
+      if (!node?.primaryUserId) return;
+      const repository = new AlertSummaryRepository(nodeTransaction.transaction);
+      const summary = await repository.findSummary(nodeId);
+      await repository.saveSummary(nodeId, extendSummary(summary, text));
+    });
   }
 
-  private async sendSummary(nodeId: string): Promise<boolean> {
-    const summary = this.summariesByNodeId.get(nodeId);
-    if (summary === undefined) return false;
-    this.summariesByNodeId.delete(nodeId);
-    try {
-      return await this.notifyReaders(nodeId, formatSummary(summary));
-    } catch (error) {
-      const newer = this.summariesByNodeId.get(nodeId);
-      this.summariesByNodeId.set(nodeId, newer ? mergeSummaries(newer, summary) : summary);
-      throw error;
-    }
-  }
-
-  private async notifyReaders(nodeId: string, text: string): Promise<boolean> {
+  private async notifyReaders(nodeId: string, buildContent: ContentBuilder): Promise<boolean> {
     const userIds = await this.dependencies.nodeAccessService.listReaderIds(nodeId);
-    return this.notifyUsers(userIds, nodeId, (node) => buildFirmwareNotification(node, text));
+    return this.notifyUsers(userIds, nodeId, buildContent);
   }
 
   /** Returns false if the node has no owner. */
   private async notifyUsers(
     userIds: string[],
     nodeId: string,
-    buildContent: (node: NamedNode) => NotificationContent,
+    buildContent: ContentBuilder,
   ): Promise<boolean> {
     const { nodeTransactionRunner, nodeViewService, notificationService } = this.dependencies;
     const label = (await nodeViewService.loadNodeLabels([nodeId])).get(nodeId);
     if (label === undefined) return false;
-    const content = buildContent({ id: nodeId, name: label.name });
-    await nodeTransactionRunner.runTransaction((nodeTransaction) =>
-      notificationService.notifyUsers(nodeTransaction, userIds, content),
-    );
+    await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const content = await buildContent({ id: nodeId, name: label.name }, nodeTransaction);
+      if (content) await notificationService.notifyUsers(nodeTransaction, userIds, content);
+    });
     return true;
   }
 }

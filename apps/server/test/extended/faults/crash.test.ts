@@ -120,3 +120,18 @@ it('loses nothing acknowledged and replays no write in 20 kills under load', asy
     expect(nodes.flatMap(({ receivedWrites }) => receivedWrites)).toEqual([]);
   }
 });
+
+it('delivers a deferred alert that was acknowledged before a kill', async () => {
+  const server = await startServerProcess(bundle);
+  const owner = await server.createUser();
+  const node = await createTestNode(server, owner);
+  const texts = ['Leak is on', 'Leak is off', 'Leak is on'];
+  for (const text of texts) await node.publishMessage('alert', { 'esp.alert.str': text });
+
+  await server.stopProcess('SIGKILL');
+  await server.startProcess();
+
+  await expect
+    .poll(() => owner.api.listNotifications(), { timeout: 30_000, interval: 500 })
+    .toMatchObject({ notifications: texts.map((body) => ({ body })) });
+});

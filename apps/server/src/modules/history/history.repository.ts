@@ -1,5 +1,5 @@
 import { sql, type Expression } from 'kysely';
-import type { Database } from '../../database/database';
+import type { Database, Tables } from '../../database/database';
 import {
   ceilToPeriod,
   floorToPeriod,
@@ -16,14 +16,7 @@ export interface SeriesRange {
   endUs: number;
 }
 
-export interface Bucket {
-  timeUs: number;
-  sampleCount: number;
-  valueSum: number;
-  minValue: number;
-  maxValue: number;
-  lastSample: [timeUs: number, value: number];
-}
+export type Bucket = Omit<Tables['historyAggregates'], 'ownershipId' | 'paramKey' | 'periodUs'>;
 
 function matchSeries({ ownershipId, paramKey }: SeriesRange) {
   return sql<boolean>`ownership_id = ${ownershipId} and param_key = ${paramKey}`;

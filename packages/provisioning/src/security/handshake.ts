@@ -25,12 +25,11 @@ export async function exchangeHandshakeMessage<Scheme extends keyof typeof VERSI
   transport: ProvisioningTransport,
   payload: SessionPayload & { case: Scheme },
 ) {
-  const scheme: Scheme = payload.case;
   const response = await exchangeMessage(transport, 'prov-session', SessionMessageSchema, {
-    securityVersion: VERSION_BY_SCHEME[scheme],
+    securityVersion: VERSION_BY_SCHEME[payload.case],
     payload,
   });
-  return requirePayload(response, scheme);
+  return requirePayload(response, payload.case);
 }
 
 /** Firmware has no status for a wrong PoP: it fails the request that carries the client proof. */

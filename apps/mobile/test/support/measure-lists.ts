@@ -13,12 +13,19 @@ function findMeasuredViews(root, type) {
   return root.findAll((element) => element.type === type && element.props.onLayout);
 }
 
+/** Rows that are smaller than the list's estimate make it render further ones. */
+function measureRows(list) {
+  const rows = findMeasuredViews(list, 'View');
+  for (const row of rows) emitLayout(row, ROW_SIZE);
+  if (findMeasuredViews(list, 'View').length > rows.length) measureRows(list);
+}
+
 /** LegendList renders rows and accepts presses only after it and its rows have been measured. */
 export async function measureLists() {
   for (const list of findMeasuredViews(screen.root, 'RCTScrollView')) {
     emitLayout(list, LIST_SIZE);
     await advanceTimers(0);
-    for (const row of findMeasuredViews(list, 'View')) emitLayout(row, ROW_SIZE);
+    measureRows(list);
   }
   await advanceTimers(LIST_SETTLE_TIME_MS);
 }

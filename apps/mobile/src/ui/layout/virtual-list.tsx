@@ -1,6 +1,6 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import type { Ref } from 'react';
-import { Platform, StyleSheet, type ScrollViewProps } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { sizes, spacing } from '../theme';
 
@@ -8,7 +8,7 @@ import { sizes, spacing } from '../theme';
  * LegendList sizes its pool of row containers by the estimate, and gives a short list no spare ones.
  * A lower estimate, which its warning advises, reserves those that the list needs when it grows.
  */
-const ESTIMATE_FACTOR = 0.5;
+const SHORT_LIST_ESTIMATE_FACTOR = 0.5;
 
 /** A pinned footer with one button, and the error of the focused field. */
 const KEYBOARD_OFFSET = sizes.button + 2 * spacing.md + sizes.field;
@@ -18,6 +18,7 @@ function renderFormScrollView(scrollProps: ScrollViewProps) {
 }
 
 type VirtualListProps<Item> = LegendListProps<Item> & {
+  data: readonly Item[];
   typicalRowHeight: number;
   /** Keeps a focused field above the keyboard. */
   isForm?: boolean;
@@ -30,6 +31,8 @@ export function VirtualList<Item>({
   isForm,
   ...listProps
 }: VirtualListProps<Item>) {
+  const windowHeight = useWindowDimensions().height;
+  const isShort = listProps.data.length * typicalRowHeight < 2 * windowHeight;
   const keyboardProps = {
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: isForm ? 'none' : 'on-drag',
@@ -38,7 +41,7 @@ export function VirtualList<Item>({
 
   return (
     <LegendList
-      estimatedItemSize={typicalRowHeight * ESTIMATE_FACTOR}
+      estimatedItemSize={typicalRowHeight * (isShort ? SHORT_LIST_ESTIMATE_FACTOR : 1)}
       recycleItems={false}
       style={styles.list}
       // In a browser, LegendList would pass these properties to a DOM element.

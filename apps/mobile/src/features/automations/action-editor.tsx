@@ -15,12 +15,15 @@ const MAX_CARD_COUNT_WITHOUT_SEARCH = 8;
 interface ActionEditorProps extends DevicePickerProps {
   /** Returns the nodes whose devices the picker offers, as they are when it opens. */
   listNodes: () => Node[];
+  /** For a form in which there is no other device to choose. */
+  isPickerHidden?: boolean;
   submitCount: number;
 }
 
 /** The scrolling body of an `EditorScreen`: the fields in `children`, then a card per device. */
 export function ActionEditor({
   listNodes,
+  isPickerHidden,
   submitCount,
   children,
   ...pickerProps
@@ -55,16 +58,20 @@ export function ActionEditor({
   const header = (
     <View style={styles.item}>
       {children}
-      <Button
-        variant="tonal"
-        icon="plus"
-        label={t('automations.actions.chooseDevices')}
-        onPress={() => setPickerNodes(listNodes())}
-      />
-      {(value.length > MAX_CARD_COUNT_WITHOUT_SEARCH || query !== '') && (
-        <SearchField label={t('devices.search')} value={query} onChangeText={setQuery} />
+      {!isPickerHidden && (
+        <Button
+          variant="tonal"
+          icon="plus"
+          label={t('automations.actions.chooseDevices')}
+          onPress={() => setPickerNodes(listNodes())}
+        />
       )}
-      <PowerButtons kind={entryKey.kind} actions={matches} onChange={replaceSettings} />
+      {(value.length > MAX_CARD_COUNT_WITHOUT_SEARCH || query !== '') && (
+        <>
+          <SearchField label={t('devices.search')} value={query} onChangeText={setQuery} />
+          <PowerButtons kind={entryKey.kind} actions={matches} onChange={replaceSettings} />
+        </>
+      )}
       {query !== '' && matches.length === 0 && (
         <Text color="onSurfaceVariant">{t('common.noMatches')}</Text>
       )}

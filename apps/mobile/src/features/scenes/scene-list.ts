@@ -24,6 +24,8 @@ export interface Scene {
   actions: DeviceAction[];
 }
 
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
+
 function groupScenes(lists: AutomationList[]): Scene[] {
   const scenesById = new Map<string, Scene>();
   for (const { address, entries } of lists) {
@@ -36,7 +38,7 @@ function groupScenes(lists: AutomationList[]): Scene[] {
     }
   }
   return [...scenesById.values()].sort((first, second) =>
-    first.names.join().localeCompare(second.names.join()),
+    nameCollator.compare(first.names.join(), second.names.join()),
   );
 }
 

@@ -12,6 +12,7 @@ import {
   EditorScreen,
   findEntry,
   generateEntryId,
+  hasSettings,
   planRemoval,
   useFirstLiveValue,
   type AutomationEntry,
@@ -35,6 +36,10 @@ function ScheduleForm({ node, entry }: { node: Node; entry: AutomationEntry | un
   });
   const timing = useController({ control: form.control, name: 'timing' });
   const actions = useController({ control: form.control, name: 'actions' });
+  const devices = node.devices.filter(hasSettings);
+  const isOnlyDeviceChosen =
+    devices.length === 1 &&
+    actions.field.value.some(({ deviceName }) => deviceName === devices[0]?.name);
 
   // Another app may use the same id on other nodes, whose schedules this screen must not change.
   return (
@@ -55,6 +60,7 @@ function ScheduleForm({ node, entry }: { node: Node; entry: AutomationEntry | un
         value={actions.field.value}
         onChange={actions.field.onChange}
         listNodes={() => [node]}
+        isPickerHidden={isOnlyDeviceChosen}
         createAction={capturePrimarySetting}
         submitCount={form.formState.submitCount}
       >

@@ -13,7 +13,7 @@ import { expect, HOME_NETWORK } from './support/fixtures';
 import { expectHeading, getTextField, pressButton } from './support/page-steps';
 import { test } from './support/provisioning-fixtures';
 
-test('check 3: Valid QR', async ({ page, user, addBoard, showQrCode }) => {
+test('check 3: Valid QR', async ({ page, addBoard, showQrCode }) => {
   const board = await addBoard();
   await showQrCode(page, 'A shopping list');
   await openScanner(page);
@@ -31,7 +31,7 @@ test('check 3: Valid QR', async ({ page, user, addBoard, showQrCode }) => {
   ]);
 });
 
-test('check 4: Manual flow', async ({ page, user, addBoard }) => {
+test('check 4: Manual flow', async ({ page, addBoard }) => {
   const board = await addBoard({ profile: 'arduino' });
   await openScanner(page);
   await expect(page.getByText('The camera is used only to read the QR code')).toBeVisible();

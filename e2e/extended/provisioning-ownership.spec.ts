@@ -69,7 +69,6 @@ for (const profile of ['esp-idf', 'arduino']) {
 
     test('a board for another server gets no Wi-Fi password', async ({
       page,
-      user,
       addBoard,
       consoleMonitor,
     }) => {

@@ -26,6 +26,19 @@ async function submitSignUp(confirmation = 'new password 1') {
 }
 
 describe('sign in', () => {
+  it('submits with the return key of the last field only', async () => {
+    const { view } = await renderSignedOutApp();
+    await fillFields({ 'E-mail': OWNER.email, Password: SAMPLE_PASSWORD });
+    for (const [label, expectedPath] of [
+      ['E-mail', '/sign-in'],
+      ['Password', '/'],
+    ]) {
+      fireEvent(screen.getByLabelText(label), 'submitEditing');
+      await advanceTimers(0);
+      expect(view.getPathname()).toBe(expectedPath);
+    }
+  });
+
   it('opens the requested deep link, but not again for the next session', async () => {
     const { view } = await renderSignedOutApp({ initialUrl: '/settings' });
     expect(view.getPathname()).toBe('/sign-in');

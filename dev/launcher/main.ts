@@ -17,5 +17,6 @@ await runLauncher(async (signal) => {
   const metro = await startMetro({ isLanEnabled, signal });
   // The server's modules take seconds to load, which Metro uses for its own start.
   const { runStack } = await import('./run-stack');
+  signal.throwIfAborted();
   await runStack({ host, publicHost, port, mqttPort }, metro, signal);
 });

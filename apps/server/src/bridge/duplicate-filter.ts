@@ -4,7 +4,7 @@ import type { IPublishPacket } from 'mqtt-packet';
 const MAX_FINGERPRINT_COUNT = 256;
 
 /** Firmware chooses packet ids at random, so the id alone does not identify a message. */
-function computeFingerprint({ payload, messageId }: IPublishPacket): number {
+export function computeFingerprint({ payload, messageId }: IPublishPacket): number {
   // A signed 32-bit integer needs no heap allocation.
   return crc32(payload, messageId) | 0;
 }
@@ -14,12 +14,12 @@ export class DuplicateFilter {
   private readonly fingerprints: number[] = [];
   private nextIndex = 0;
 
-  recordPacket(packet: IPublishPacket): void {
-    this.fingerprints[this.nextIndex] = computeFingerprint(packet);
+  recordFingerprint(fingerprint: number): void {
+    this.fingerprints[this.nextIndex] = fingerprint;
     this.nextIndex = (this.nextIndex + 1) % MAX_FINGERPRINT_COUNT;
   }
 
-  isDuplicate(packet: IPublishPacket): boolean {
-    return packet.dup && this.fingerprints.includes(computeFingerprint(packet));
+  hasFingerprint(fingerprint: number): boolean {
+    return this.fingerprints.includes(fingerprint);
   }
 }

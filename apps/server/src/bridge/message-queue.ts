@@ -1,6 +1,6 @@
 import type { IPublishPacket } from 'mqtt-packet';
 import type { Clock, Timer } from '../infrastructure/clock';
-import type { DuplicateFilter } from './duplicate-filter';
+import { computeFingerprint, type DuplicateFilter } from './duplicate-filter';
 import type { MessageProcessor } from './message-processor';
 import type { MqttSocket } from './mqtt-socket';
 import type { MessageKind } from './topics';
@@ -14,22 +14,25 @@ const BACKPRESSURE_MESSAGE_COUNT = 32;
 /** A commit group takes one larger report per node, since every other node waits for the group. */
 const MAX_OVERLAPPING_PAYLOAD_BYTES = 1024;
 
-interface QueuedMessage {
+interface QueuedMessage extends Pick<IPublishPacket, 'qos' | 'messageId'> {
   kind: MessageKind;
-  packet: IPublishPacket;
+  /** Released when processing starts, so that its buffers do not outlive a garbage collection. */
+  packet: IPublishPacket | null;
+  fingerprint: number;
+  canOverlap: boolean;
   isProcessed: boolean;
   removalCallbacks?: (() => void)[];
 }
 
 interface MessageQueueOptions {
   clock: Clock;
-  socket: Pick<MqttSocket, 'sendPacket' | 'setSuspended' | 'close'>;
+  socket: Pick<MqttSocket, 'sendAcknowledgement' | 'setSuspended' | 'close'>;
   processor: Pick<MessageProcessor, 'processMessage'>;
   duplicateFilter: DuplicateFilter;
 }
 
 /** The commit groups keep reports in order. A retransmission must wait for its original. */
-function canOverlap({ kind, packet }: QueuedMessage): boolean {
+function canOverlap(kind: MessageKind, packet: IPublishPacket): boolean {
   return kind === 'report' && !packet.dup && packet.payload.length <= MAX_OVERLAPPING_PAYLOAD_BYTES;
 }
 
@@ -54,7 +57,15 @@ export class MessageQueue {
   /** Sends the PUBACK once the message is committed, or closes the connection if that fails. */
   addMessage(kind: MessageKind, packet: IPublishPacket): void {
     if (this.isStopped) return;
-    this.messages.push({ kind, packet, isProcessed: false });
+    this.messages.push({
+      kind,
+      packet,
+      qos: packet.qos,
+      messageId: packet.messageId,
+      fingerprint: computeFingerprint(packet),
+      canOverlap: canOverlap(kind, packet),
+      isProcessed: false,
+    });
     this.advanceQueue();
   }
 
@@ -99,9 +110,9 @@ export class MessageQueue {
     if (!message?.isProcessed) return false;
     this.messages.shift();
     this.startedCount--;
-    this.options.duplicateFilter.recordPacket(message.packet);
-    const { qos, messageId } = message.packet;
-    if (qos === 1) this.options.socket.sendPacket({ cmd: 'puback', messageId });
+    const { qos, messageId, fingerprint } = message;
+    this.options.duplicateFilter.recordFingerprint(fingerprint);
+    if (qos === 1) this.options.socket.sendAcknowledgement(messageId);
     notifyRemoval(message);
     return true;
   }
@@ -109,16 +120,18 @@ export class MessageQueue {
   private startNextMessage(): boolean {
     const message = this.messages[this.startedCount];
     const firstMessage = this.messages[0];
-    if (!message || !firstMessage) return false;
-    const mustWait = this.startedCount > 0 && !(canOverlap(firstMessage) && canOverlap(message));
-    if (mustWait || !this.consumeQuota(message)) return false;
+    if (!message?.packet || !firstMessage) return false;
+    const { kind, packet, fingerprint } = message;
+    const mustWait = this.startedCount > 0 && !(firstMessage.canOverlap && message.canOverlap);
+    if (mustWait || !this.consumeQuota(kind, packet)) return false;
 
     this.startedCount++;
-    if (this.options.duplicateFilter.isDuplicate(message.packet)) {
+    message.packet = null;
+    if (packet.dup && this.options.duplicateFilter.hasFingerprint(fingerprint)) {
       message.isProcessed = true;
       return true;
     }
-    this.options.processor.processMessage(message.kind, message.packet.payload, (error) => {
+    this.options.processor.processMessage(kind, packet.payload, (error) => {
       if (this.isStopped) return;
       if (error) {
         this.stop();
@@ -131,7 +144,7 @@ export class MessageQueue {
     return true;
   }
 
-  private consumeQuota({ kind, packet }: QueuedMessage): boolean {
+  private consumeQuota(kind: MessageKind, packet: IPublishPacket): boolean {
     const { clock } = this.options;
     const elapsedMs = clock.getTimeMs() - this.windowStartMs;
     if (elapsedMs >= RATE_WINDOW_MS || elapsedMs < 0) {

@@ -46,7 +46,9 @@ async function answerConnect(
     socket.tlsSocket.destroySoon();
     return;
   }
-  socket.tlsSocket.setTimeout((packet.keepalive ?? 0) * TIMEOUT_MS_PER_KEEPALIVE_SECOND);
+  if (packet.keepalive) {
+    socket.startSilenceTimeout(packet.keepalive * TIMEOUT_MS_PER_KEEPALIVE_SECOND);
+  }
   socket.setListener(admission);
 }
 

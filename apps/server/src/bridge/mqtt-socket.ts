@@ -1,12 +1,15 @@
 import type { Socket } from 'node:net';
 import type { TLSSocket } from 'node:tls';
-import { generate, parser as createParser, writeToStream, type Packet } from 'mqtt-packet';
+import { generate, writeToStream, type Packet } from 'mqtt-packet';
 import type { Infrastructure } from '../infrastructure/infrastructure';
-import { MAX_PACKET_BYTES, PacketSizeGuard } from './packet-size-guard';
+import { PacketParser } from './packet-parser';
+import { PacketSplitter } from './packet-splitter';
 import { PacketThrottle } from './packet-throttle';
 
 // The cache would hold 65,536 buffers.
 writeToStream.cacheNumbers = false;
+
+const parser = new PacketParser();
 
 export interface SocketListener {
   /** Called whenever the node has sent something, even a part of a packet. */
@@ -14,15 +17,19 @@ export interface SocketListener {
   handlePacket(packet: Packet): void;
 }
 
-/** Exchanges MQTT packets with a node, within the limits on their size and rate. */
+/**
+ * Exchanges MQTT packets with a node, within the limits on their size and rate.
+ *
+ * Reading, processing and acknowledging each run for all connections in a row, which keeps their
+ * code in the CPU's caches.
+ */
 export class MqttSocket {
   isClosed = false;
   /** From the CONNECT packet, for the log. */
   clientId?: string;
   /** Called just before the socket closes, the last moment for `resetConnection`. */
   onClosing?: () => void;
-  private readonly parser = createParser();
-  private readonly packetSizeGuard = new PacketSizeGuard();
+  private readonly splitter = new PacketSplitter();
   private readonly throttle: PacketThrottle;
   /** A client may send packets without waiting for the CONNACK. */
   private readonly heldPackets: Packet[] = [];
@@ -30,6 +37,8 @@ export class MqttSocket {
   private onFirstPacket?: (packet: Packet) => void;
   private isSuspended = false;
   private pendingTaskCount = 0;
+  private pendingChunkCount = 0;
+  private silenceTimer?: NodeJS.Timeout;
 
   /** `tlsSocket` has completed a mutual TLS handshake over `tcpSocket`. */
   constructor(
@@ -38,14 +47,12 @@ export class MqttSocket {
     private readonly dependencies: Pick<Infrastructure, 'clock' | 'logger'>,
   ) {
     const updateFlow = () => this.updateFlow();
-    const closeWithError = (error: Error) => this.close(error);
     this.throttle = new PacketThrottle(dependencies.clock, updateFlow);
-    this.parser.on('packet', (packet) => this.receivePacket(packet)).on('error', closeWithError);
     tlsSocket
       .on('data', (chunk: Buffer) => this.receiveChunk(chunk))
       .on('drain', updateFlow)
-      .on('timeout', () => this.close(new Error('Connection timed out')))
-      .on('error', closeWithError)
+      // Deferred like the chunks, so that those before the error are still processed.
+      .on('error', (error: Error) => setImmediate(() => this.close(error)))
       .on('close', () => this.close());
   }
 
@@ -68,6 +75,19 @@ export class MqttSocket {
       // The parser accepts some malformed packets, such as an empty SUBSCRIBE, that have no reply.
       this.close(new Error(`MQTT reply is invalid: type=${packet.cmd}`, { cause }));
     }
+  }
+
+  sendAcknowledgement(messageId: Packet['messageId']): void {
+    const bytes = generate({ cmd: 'puback', messageId });
+    process.nextTick(() => this.tlsSocket.writable && this.tlsSocket.write(bytes));
+  }
+
+  /** Closes the connection once the node has sent nothing for `timeoutMs`. */
+  startSilenceTimeout(timeoutMs: number): void {
+    if (this.isClosed) return;
+    this.silenceTimer = setTimeout(() => {
+      this.close(new Error(`Connection timed out: timeoutMs=${timeoutMs}`));
+    }, timeoutMs);
   }
 
   /** While suspended, the socket is not read, so TCP flow control slows the node down. */
@@ -95,20 +115,26 @@ export class MqttSocket {
     const { clientId } = this;
     if (error) this.dependencies.logger.info({ err: error, clientId }, 'MQTT connection failed');
     this.throttle.stop();
+    clearTimeout(this.silenceTimer);
     this.onClosing?.();
     this.tlsSocket.destroy();
   }
 
   private receiveChunk(chunk: Buffer): void {
-    const previousPacketCount = this.packetSizeGuard.packetCount;
-    if (!this.packetSizeGuard.acceptChunk(chunk)) {
-      this.close(new Error(`MQTT packet exceeds the limit: maxBytes=${MAX_PACKET_BYTES}`));
-      return;
-    }
+    // The throttle has not counted the pending chunks yet.
+    if (++this.pendingChunkCount > 1) this.tlsSocket.pause();
+    setImmediate(() => this.processChunk(chunk));
+  }
+
+  private processChunk(chunk: Buffer): void {
+    this.pendingChunkCount--;
+    if (this.isClosed) return;
+    this.silenceTimer?.refresh();
     this.listener?.handleActivity();
-    this.throttle.consumeQuota(this.packetSizeGuard.packetCount - previousPacketCount);
     try {
-      this.parser.parse(chunk);
+      const packets = this.splitter.splitChunk(chunk);
+      this.throttle.consumeQuota(packets.length);
+      for (const bytes of packets) this.receivePacket(parser.parsePacket(bytes));
     } catch (cause) {
       // No packet may end the process, whether the parser or the listener throws.
       this.close(new Error('MQTT packet was not processed', { cause }));

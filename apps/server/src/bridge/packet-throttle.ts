@@ -22,6 +22,7 @@ export class PacketThrottle {
     this.lastRefillTimeMs = timeMs;
     this.packetQuota = Math.min(this.packetQuota + refill, MAX_PACKETS_PER_SECOND) - packetCount;
     if (this.packetQuota >= 0) return;
+    this.refillTimer?.cancel();
     this.refillTimer = this.clock.startTimeout(-this.packetQuota * PACKET_INTERVAL_MS, () => {
       this.refillTimer = null;
       this.onRefilled();

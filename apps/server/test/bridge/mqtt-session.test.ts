@@ -82,6 +82,17 @@ describe('MQTT session', () => {
     expect(replies).toMatchObject([{ cmd: 'connack', returnCode: 0 }]);
   });
 
+  it('keeps a connection that sends packets within its keepalive', async () => {
+    const { node } = await fixture.addNode();
+    const client = await connectMqttClient(fixture.server, node.identity, { keepalive: 1 });
+    // A silent connection that opened later shows when the first timeout has passed.
+    const { node: silentNode } = await fixture.addNode();
+    const { socket } = sendBytes(silentNode, [buildConnect(silentNode, { keepalive: 1 })]);
+    while (!socket.closed) await client.exchangePing();
+    await client.exchangePing();
+    expect(client.socket.closed).toBe(false);
+  });
+
   it('matches a PUBACK to its write by the message id', async () => {
     const { node, ownerApi } = await fixture.addNode();
     node.client.onMessage = undefined;

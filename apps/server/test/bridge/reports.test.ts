@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { buildCommitGroup } from '../../src/modules/reports/commit-group';
+import { ReportRepository } from '../../src/modules/reports/reports.repository';
 import { useNodeFixture } from '../nodes/node-fixture';
 import { buildParam, LIGHT_CONFIG } from '../support/node-configs';
 
@@ -21,6 +23,19 @@ describe('reports', () => {
       150,
       false,
     ]);
+  });
+
+  it('commits with a cached plan that scans no table', async () => {
+    const { database, pool } = fixture.server;
+    const client = await pool.connect();
+    onTestFinished(() => client.release(true));
+    await client.query('set plan_cache_mode = force_generic_plan');
+    await new ReportRepository(database, client).commitGroup(buildCommitGroup([]));
+    const parameters = Array(8).fill(`'{}'`).join();
+    const { rows } = await client.query(`explain execute "commit-report-group"(${parameters})`);
+    const plan = rows.map((row) => row['QUERY PLAN']).join('\n');
+    expect(plan).toContain('param_writes_pkey');
+    expect(plan).not.toContain('Seq Scan');
   });
 
   it('stores text with the characters of array literals and escapes unchanged', async () => {

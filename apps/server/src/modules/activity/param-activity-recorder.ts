@@ -1,4 +1,4 @@
-import type { WriteRequest } from '@sdc/contracts';
+import type { ActivityDetail, WriteRequest } from '@sdc/contracts';
 import { BatchQueue } from '../../concurrency/batch-queue';
 import { isDatabaseUnavailableError } from '../../database/database-errors';
 import type { Timer } from '../../infrastructure/clock';
@@ -18,7 +18,6 @@ const MAX_BATCH_SIZE = 500;
 const MAX_DEVICE_ENTRIES_PER_MINUTE = 300;
 
 export interface ParamChange extends WriteRequest {
-  ownershipId: number;
   paramKey: number;
   /** Null for a change at the device. */
   actorUserId: string | null;
@@ -26,6 +25,7 @@ export interface ParamChange extends WriteRequest {
 }
 
 interface OpenEntry extends NewActivityEntry {
+  detail: Extract<ActivityDetail, { type: 'param.changed' }>;
   changeCount: number;
   createdAtMs: number;
   changedAtMs: number;
@@ -47,7 +47,8 @@ function isSaveDue({ createdAtMs, changedAtMs, savedAtMs }: OpenEntry, timeMs: n
  * that holds its connection, so they are merged in memory.
  */
 export class ParamActivityRecorder {
-  private readonly openEntries = new Map<string, OpenEntry>();
+  /** By param key, then by ownership id. */
+  private readonly openEntries = new Map<number, Map<number, OpenEntry>>();
   private readonly failedEntries = new Set<OpenEntry>();
   private readonly queue = new BatchQueue<OpenEntry>(MAX_BATCH_SIZE, (entries) =>
     this.saveEntries([...new Set(entries)]),
@@ -59,35 +60,27 @@ export class ParamActivityRecorder {
 
   constructor(private readonly dependencies: RecorderDependencies) {}
 
-  recordChange({
-    ownershipId,
-    paramKey,
-    actorUserId,
-    scheduleName,
-    deviceName,
-    param,
-    value,
-  }: ParamChange): void {
+  recordChange(ownershipId: number, change: ParamChange): void {
+    const { paramKey, actorUserId, scheduleName, deviceName, param, value } = change;
     const changedAtMs = this.dependencies.clock.getTimeMs();
-    const detail = { type: 'param.changed' as const, deviceName, param, value, scheduleName };
-    const entryKey = `${ownershipId}:${paramKey}`;
-    let entry = this.openEntries.get(entryKey);
+    let entry = this.openEntries.get(paramKey)?.get(ownershipId);
     if (entry?.actorUserId !== actorUserId || changedAtMs - entry.changedAtMs > MERGE_WINDOW_MS) {
       if (actorUserId === null && !this.consumeDeviceQuota(ownershipId, changedAtMs)) return;
       if (entry) this.queueUnsavedChange(entry);
       entry = {
         ownershipId,
         actorUserId,
-        detail,
+        detail: { type: 'param.changed', deviceName, param, value, scheduleName },
         changeCount: 0,
         createdAtMs: changedAtMs,
         changedAtMs,
         savedAtMs: changedAtMs,
         hasUnsavedChange: true,
       };
-      if (typeof value === 'number') this.openEntries.set(entryKey, entry);
+      if (typeof value === 'number') this.addOpenEntry(paramKey, entry);
     }
-    entry.detail = detail;
+    entry.detail.value = value;
+    entry.detail.scheduleName = scheduleName;
     entry.changedAtMs = changedAtMs;
     entry.hasUnsavedChange = true;
     if (++entry.changeCount <= MAX_IMMEDIATE_SAVE_COUNT) this.queueUnsavedChange(entry);
@@ -98,8 +91,15 @@ export class ParamActivityRecorder {
     this.isStopped = true;
     this.saveTimer?.cancel();
     this.retryFailedEntries();
-    for (const entry of this.openEntries.values()) this.queueUnsavedChange(entry);
+    for (const entries of this.openEntries.values()) {
+      for (const entry of entries.values()) this.queueUnsavedChange(entry);
+    }
     await this.queue.waitUntilIdle();
+  }
+
+  private addOpenEntry(paramKey: number, entry: OpenEntry): void {
+    const entries = this.openEntries.get(paramKey) ?? new Map<number, OpenEntry>();
+    this.openEntries.set(paramKey, entries.set(entry.ownershipId, entry));
   }
 
   private consumeDeviceQuota(ownershipId: number, timeMs: number): boolean {
@@ -118,14 +118,20 @@ export class ParamActivityRecorder {
     const { clock } = this.dependencies;
     this.saveTimer = clock.startTimeout(SAVE_INTERVAL_MS, () => {
       this.retryFailedEntries();
-      const currentTimeMs = clock.getTimeMs();
-      for (const [entryKey, entry] of this.openEntries) {
-        if (isSaveDue(entry, currentTimeMs)) this.queueUnsavedChange(entry);
-        if (currentTimeMs - entry.changedAtMs > MERGE_WINDOW_MS) this.openEntries.delete(entryKey);
-      }
+      this.saveDueEntries(clock.getTimeMs());
       this.saveTimer = null;
       this.startSaveTimer();
     });
+  }
+
+  private saveDueEntries(timeMs: number): void {
+    for (const [paramKey, entries] of this.openEntries) {
+      for (const entry of entries.values()) {
+        if (isSaveDue(entry, timeMs)) this.queueUnsavedChange(entry);
+        if (timeMs - entry.changedAtMs > MERGE_WINDOW_MS) entries.delete(entry.ownershipId);
+      }
+      if (entries.size === 0) this.openEntries.delete(paramKey);
+    }
   }
 
   private retryFailedEntries(): void {

@@ -11,9 +11,11 @@ export interface Sample {
   value: number;
 }
 
-interface LatestSample {
-  sample: Sample;
-  source: 'report' | 'timeSeries' | 'both';
+type Reading = Omit<Sample, 'nodeId'>;
+type SampleSource = 'report' | 'timeSeries' | 'both';
+
+interface LatestSample extends Pick<Sample, 'timeUs' | 'value'> {
+  source: SampleSource;
   receivedAtMs: number;
 }
 
@@ -22,27 +24,41 @@ export class SampleDeduplicator {
   private readonly latestByKey = new Map<number, LatestSample>();
 
   /** Returns false if the reading has already been stored with the node's timestamp. */
-  addReportSample(sample: Sample, receivedAtMs: number): boolean {
+  addReportSample(sample: Reading, receivedAtMs: number): boolean {
     const counterpart = this.findCounterpart(sample, 'timeSeries', receivedAtMs);
     if (counterpart) counterpart.source = 'both';
-    else this.latestByKey.set(sample.paramKey, { sample, source: 'report', receivedAtMs });
+    else this.setLatestSample(sample, 'report', receivedAtMs);
     return counterpart === undefined;
   }
 
   /** Returns the sample to store, and the report sample that it replaces, as after a boot. */
   addTimeSeriesSample(receivedSample: Sample, receivedAtMs: number) {
-    const replacedSample = this.findCounterpart(receivedSample, 'report', receivedAtMs)?.sample;
+    const counterpart = this.findCounterpart(receivedSample, 'report', receivedAtMs);
+    const replacedSample = counterpart && { ...receivedSample, timeUs: counterpart.timeUs };
     const sample = { ...receivedSample, timeUs: this.getOrderedTimeUs(receivedSample) };
-    const source = replacedSample ? 'both' : 'timeSeries';
-    this.latestByKey.set(sample.paramKey, { sample, source, receivedAtMs });
+    this.setLatestSample(sample, replacedSample ? 'both' : 'timeSeries', receivedAtMs);
     return { sample, replacedSample };
   }
 
-  private findCounterpart(sample: Sample, source: LatestSample['source'], receivedAtMs: number) {
+  private setLatestSample(sample: Reading, source: SampleSource, receivedAtMs: number): void {
+    const { paramKey, timeUs, value } = sample;
+    const latest = this.latestByKey.get(paramKey);
+    if (latest === undefined) {
+      this.latestByKey.set(paramKey, { timeUs, value, source, receivedAtMs });
+      return;
+    }
+    // An object per report would live long enough to reach the old generation of the heap.
+    latest.timeUs = timeUs;
+    latest.value = value;
+    latest.source = source;
+    latest.receivedAtMs = receivedAtMs;
+  }
+
+  private findCounterpart(sample: Reading, source: SampleSource, receivedAtMs: number) {
     const latest = this.latestByKey.get(sample.paramKey);
     const isCounterpart =
       latest?.source === source &&
-      latest.sample.value === sample.value &&
+      latest.value === sample.value &&
       receivedAtMs - latest.receivedAtMs <= PAIRING_WINDOW_MS;
     return isCounterpart ? latest : undefined;
   }
@@ -50,9 +66,9 @@ export class SampleDeduplicator {
   /** Node timestamps count seconds, so each further value within a second adds a microsecond. */
   private getOrderedTimeUs({ paramKey, timeUs, value }: Sample): number {
     const latest = this.latestByKey.get(paramKey);
-    if (!latest || floorToPeriod(latest.sample.timeUs, SECOND_US) !== timeUs) return timeUs;
-    if (latest.sample.value !== value) return latest.sample.timeUs + 1;
+    if (!latest || floorToPeriod(latest.timeUs, SECOND_US) !== timeUs) return timeUs;
+    if (latest.value !== value) return latest.timeUs + 1;
     // A report is replaced. A repeated sample keeps its offset, so that the next value follows it.
-    return latest.source === 'report' ? timeUs : latest.sample.timeUs;
+    return latest.source === 'report' ? timeUs : latest.timeUs;
   }
 }

@@ -5,7 +5,6 @@ import type { Infrastructure } from '../../infrastructure/infrastructure';
 import { isValueOfDataType, type DeviceConfig, type ParamConfig } from '../nodes/node-config';
 import type { ReportedParam, ReportedState } from '../reports/reported-state';
 import { HistoryStorageRepository, type SampleChanges } from './history-storage.repository';
-import type { Sample } from './sample-deduplicator';
 
 const MAX_BATCH_SIZE = 100;
 /** A timestamp outside these limits comes from a node whose clock is not set or is wrong. */
@@ -16,6 +15,12 @@ export interface TimeSeries {
   device: DeviceConfig;
   param: ParamConfig;
   records: { timeMs: number; value: unknown }[];
+}
+
+export interface ReportSamples {
+  timeUs: number;
+  /** One element per reported param; null if it adds no sample. */
+  values: (number | null)[];
 }
 
 export function hasHistory({ isService }: DeviceConfig, dataType: DataType): boolean {
@@ -46,20 +51,23 @@ export class SampleRecorder {
     );
   }
 
-  /** Returns the samples that the caller commits together with the report. */
-  createReportSamples(state: ReportedState, params: ReportedParam[], receivedAtMs: number) {
+  /** The caller commits the result together with the report. */
+  createReportSamples(
+    { sampleDeduplicator }: ReportedState,
+    params: ReportedParam[],
+    receivedAtMs: number,
+  ): ReportSamples {
     // The microseconds keep the order of the reports that arrive within one millisecond.
     const isSameMillisecond = Math.floor(this.lastReportTimeUs / 1000) === receivedAtMs;
     const timeUs = isSameMillisecond ? this.lastReportTimeUs + 1 : receivedAtMs * 1000;
     this.lastReportTimeUs = timeUs;
 
-    const samples: Sample[] = [];
-    for (const { device, definition, paramKey, value } of params) {
-      if (!device || !definition || !isSampleValue(device, definition.dataType, value)) continue;
-      const sample = { nodeId: state.nodeId, paramKey, timeUs, value: Number(value) };
-      if (state.sampleDeduplicator.addReportSample(sample, receivedAtMs)) samples.push(sample);
-    }
-    return samples;
+    const values = params.map(({ device, definition, paramKey, value }) => {
+      if (!device || !definition || !isSampleValue(device, definition.dataType, value)) return null;
+      const sample = { paramKey, timeUs, value: Number(value) };
+      return sampleDeduplicator.addReportSample(sample, receivedAtMs) ? sample.value : null;
+    });
+    return { timeUs, values };
   }
 
   /** Must not overlap with a report of the same node. */

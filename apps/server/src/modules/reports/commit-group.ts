@@ -1,5 +1,6 @@
 import type { ParamValues } from '@sdc/contracts';
-import type { Sample } from '../history/sample-deduplicator';
+import type { ParamChange } from '../activity/param-activity-recorder';
+import type { ReportSamples } from '../history/sample-recorder';
 import type { NodeConfig } from '../nodes/node-config';
 import { omitRestrictedValues } from '../nodes/readable-values';
 import type { ReportMatch } from '../writes/write-dispatcher';
@@ -9,10 +10,11 @@ import type { ReportedParam } from './reported-state';
 export interface PendingReport extends Pick<ReportMatch, 'confirmedWrites'> {
   nodeId: string;
   config: NodeConfig;
-  receivedAtMs: number;
+  reportedAt: string;
   params: ReportedParam[];
   values: ParamValues;
-  samples: Sample[];
+  samples: ReportSamples;
+  changes: ParamChange[];
 }
 
 /** The rows of one commit as parallel arrays, the form that `unnest` takes. */
@@ -22,29 +24,28 @@ export function buildCommitGroup(reports: PendingReport[]) {
     nodeIds: new Array<string>(),
     paramKeys: new Array<number>(),
     jsonTexts: new Array<string>(),
-    timesMs: new Array<number>(),
+    timesUs: new Array<number>(),
+    sampleValues: new Array<number | null>(),
   };
-  const samples: Sample[] = [];
   const confirmedWriteIds: string[] = [];
-  for (const report of reports) {
-    const { nodeId } = report;
+  for (const { nodeId, params, samples, confirmedWrites } of reports) {
     reportCounts.set(nodeId, (reportCounts.get(nodeId) ?? 0) + 1);
-    for (const { paramKey, valueJson } of report.params) {
+    for (const { paramKey, valueJson } of params) {
       values.nodeIds.push(nodeId);
       values.paramKeys.push(paramKey);
       values.jsonTexts.push(valueJson);
-      values.timesMs.push(report.receivedAtMs);
+      values.timesUs.push(samples.timeUs);
     }
-    samples.push(...report.samples);
-    for (const { write } of report.confirmedWrites) confirmedWriteIds.push(write.id);
+    for (const sampleValue of samples.values) values.sampleValues.push(sampleValue);
+    for (const { write } of confirmedWrites) confirmedWriteIds.push(write.id);
   }
-  return { reportCounts, values, samples, confirmedWriteIds };
+  return { reportCounts, values, confirmedWriteIds };
 }
 
 export type CommitGroup = ReturnType<typeof buildCommitGroup>;
 
 export function buildCommittedReport(
-  { nodeId, config, receivedAtMs, params, values }: PendingReport,
+  { nodeId, config, reportedAt, params, values }: PendingReport,
   ownershipId: number,
   stateVersion: number,
 ): CommittedReport {
@@ -53,7 +54,7 @@ export function buildCommittedReport(
     nodeId,
     ownershipId,
     stateVersion,
-    reportedAt: new Date(receivedAtMs).toISOString(),
+    reportedAt,
     values,
     unrestrictedValues: hasOnlyDeviceParams ? undefined : omitRestrictedValues(config, values),
   };

@@ -4,16 +4,14 @@ import type { ReportMatch } from '../writes/write-dispatcher';
 import { canCauseChange, listDueSchedules } from './due-schedules';
 import type { ReportedParam, ReportedState } from './reported-state';
 
-export type ReportedChange = Omit<ParamChange, 'ownershipId'>;
-
 /** Lists the changed controls that are not the echo of a write. A read-only param is a reading. */
 export function listReportedChanges(
   state: ReportedState,
   params: ReportedParam[],
   { writtenParamKeys, sideEffectUserIds }: ReportMatch,
   receivedAtMs: number,
-): ReportedChange[] {
-  const changes: ReportedChange[] = [];
+): ParamChange[] {
+  const changes: ParamChange[] = [];
   let dueSchedules: Schedule[] | undefined;
   for (const param of params) {
     const { device, deviceName, definition, paramKey, value, isChanged } = param;

@@ -3,7 +3,7 @@ import type { Pool } from 'pg';
 import type { Database } from '../../database/database';
 import type { CommitGroup } from './commit-group';
 
-interface CommitResult {
+export interface CommitResult {
   nodeStates: [nodeId: string, ownershipId: number | null, stateVersion: number][];
   appliedWriteIds: string[];
 }
@@ -11,6 +11,7 @@ interface CommitResult {
 // One statement covers state, history and write status, so that a group costs one round trip and
 // one WAL flush. The node_states rows always exist: an upsert is used because, unlike a join, it
 // locks them in a defined order and uses the primary key whatever the table statistics are.
+// The limit lowers the planner's estimate from 10 ids, for which it would scan all writes, to one.
 // The condition status = 'pending' would select the partial index, which is full of dead entries.
 const COMMIT_GROUP_STATEMENT = `
   with states as (
@@ -22,26 +23,28 @@ const COMMIT_GROUP_STATEMENT = `
       set state_version = node_states.state_version + excluded.state_version
     returning node_id, ownership_id, state_version
   ),
+  reported as (
+    select * from unnest($3::text[], $4::bigint[], $5::json[], $6::bigint[], $7::float8[])
+      with ordinality as reported (node_id, param_key, value, time_us, sample_value)
+  ),
   latest_values as (
     insert into param_values (node_id, param_key, value, updated_at_ms)
-    select distinct on (1, 2) node_id collate "C", param_key, value, time_ms
-    from unnest($3::text[], $4::bigint[], $5::json[], $6::bigint[])
-      with ordinality as reported (node_id, param_key, value, time_ms)
+    select distinct on (1, 2) node_id collate "C", param_key, value, time_us / 1000
+    from reported
     order by 1, 2, ordinality desc
     on conflict (node_id, param_key) do update
       set value = excluded.value, updated_at_ms = excluded.updated_at_ms
   ),
   samples as (
     insert into history_samples (ownership_id, param_key, time_us, value)
-    select ownership_id, param_key, time_us, value
-    from unnest($7::text[], $8::bigint[], $9::bigint[], $10::float8[])
-      as reported (node_id, param_key, time_us, value)
-    join states using (node_id)
-    where ownership_id is not null
+    select ownership_id, param_key, time_us, sample_value
+    from reported join states using (node_id)
+    where ownership_id is not null and sample_value is not null
   ),
   applied_writes as (
     update param_writes set status = 'applied'
-    where cardinality($11::text[]) > 0 and id = any($11) and status not in ('applied', 'rejected')
+    where id in (select unnest($8::text[]) limit cardinality($8))
+      and status not in ('applied', 'rejected')
     returning id
   )
   select
@@ -53,7 +56,7 @@ const COMMIT_GROUP_STATEMENT = `
  * Formats a PostgreSQL array faster than pg, which runs two replacements on every element. JSON
  * escapes the same way, provided that no string holds a control character, as no JSON text does.
  */
-function formatArray(elements: (number | string)[]): string {
+function formatArray(elements: (number | string | null)[]): string {
   return `{${JSON.stringify(elements).slice(1, -1)}}`;
 }
 
@@ -76,7 +79,7 @@ export class ReportRepository {
   }
 
   async commitGroup(group: CommitGroup): Promise<CommitResult> {
-    const { reportCounts, values, samples, confirmedWriteIds } = group;
+    const { reportCounts, values, confirmedWriteIds } = group;
     const { rows } = await this.pool.query<CommitResult>({
       name: 'commit-report-group',
       text: COMMIT_GROUP_STATEMENT,
@@ -86,11 +89,8 @@ export class ReportRepository {
         values.nodeIds,
         values.paramKeys,
         values.jsonTexts,
-        values.timesMs,
-        samples.map(({ nodeId }) => nodeId),
-        samples.map(({ paramKey }) => paramKey),
-        samples.map(({ timeUs }) => timeUs),
-        samples.map(({ value }) => value),
+        values.timesUs,
+        values.sampleValues,
         confirmedWriteIds,
       ].map(formatArray),
     });

@@ -8,11 +8,16 @@ import type { SampleRecorder } from '../history/sample-recorder';
 import type { NodeConfigService, ParsedConfig } from '../nodes/node-configs.service';
 import type { WriteDispatcher } from '../writes/write-dispatcher';
 import type { WriteSettlement } from '../writes/write-settlement';
-import { buildCommitGroup, buildCommittedReport, type PendingReport } from './commit-group';
+import {
+  buildCommitGroup,
+  buildCommittedReport,
+  type CommitGroup,
+  type PendingReport,
+} from './commit-group';
 import { reportsCommittedChannel, type CommittedReport } from './report-channels';
-import { listReportedChanges, type ReportedChange } from './reported-changes';
+import { listReportedChanges } from './reported-changes';
 import { ReportedState } from './reported-state';
-import { ReportRepository } from './reports.repository';
+import { ReportRepository, type CommitResult } from './reports.repository';
 
 const MAX_GROUP_SIZE = 500;
 
@@ -21,8 +26,6 @@ export interface Report {
   /** The boot report repeats all values, so it is no activity. */
   isBootReport: boolean;
 }
-
-type QueuedReport = PendingReport & { changes: ReportedChange[] };
 
 interface ReportDependencies extends Infrastructure {
   nodeConfigService: NodeConfigService;
@@ -36,7 +39,7 @@ interface ReportDependencies extends Infrastructure {
 export class ReportService {
   private readonly repository: ReportRepository;
   private readonly reportCounter: Counter;
-  private readonly queue = new BatchQueue<QueuedReport>(MAX_GROUP_SIZE, (reports) =>
+  private readonly queue = new BatchQueue<PendingReport>(MAX_GROUP_SIZE, (reports) =>
     this.commitReports(reports).catch((error: unknown) => {
       const reportCount = reports.length;
       this.dependencies.logger.warn({ err: error, reportCount }, 'Reports were not committed');
@@ -47,6 +50,7 @@ export class ReportService {
     (nodeIds) => this.loadStates(nodeIds),
     { cache: false },
   );
+  private lastFormattedTime = { timeMs: NaN, text: '' };
 
   constructor(private readonly dependencies: ReportDependencies) {
     this.repository = new ReportRepository(dependencies.database, dependencies.pool);
@@ -85,8 +89,9 @@ export class ReportService {
     const changes = report.isBootReport
       ? []
       : listReportedChanges(state, params, match, receivedAtMs);
+    const reportedAt = this.formatTime(receivedAtMs);
     this.queue.addItem(
-      { nodeId, config, receivedAtMs, params, values, samples, confirmedWrites, changes },
+      { nodeId, config, reportedAt, params, values, samples, confirmedWrites, changes },
       callback,
     );
   }
@@ -104,34 +109,48 @@ export class ReportService {
     return nodeIds.map((id) => states.get(id) ?? new Error(`Node has no state: nodeId=${id}`));
   }
 
-  private async commitReports(reports: QueuedReport[]): Promise<void> {
-    const { eventBus, paramActivityRecorder, writeSettlement } = this.dependencies;
+  /** toISOString() is slow, and under load many reports arrive within one millisecond. */
+  private formatTime(timeMs: number): string {
+    if (timeMs !== this.lastFormattedTime.timeMs) {
+      this.lastFormattedTime = { timeMs, text: new Date(timeMs).toISOString() };
+    }
+    return this.lastFormattedTime.text;
+  }
+
+  private async commitReports(reports: PendingReport[]): Promise<void> {
     const group = buildCommitGroup(reports);
     const { nodeStates, appliedWriteIds } = await this.repository.commitGroup(group);
     this.reportCounter.inc(reports.length);
+    this.announceReports(reports, group, nodeStates);
+    if (appliedWriteIds.length > 0) {
+      const writes = reports.flatMap(({ confirmedWrites }) => confirmedWrites);
+      this.dependencies.writeSettlement.announceAppliedWrites(
+        writes.filter(({ write }) => appliedWriteIds.includes(write.id)),
+      );
+    }
+  }
 
+  private announceReports(
+    reports: PendingReport[],
+    { reportCounts }: CommitGroup,
+    nodeStates: CommitResult['nodeStates'],
+  ): void {
+    const { eventBus, paramActivityRecorder } = this.dependencies;
     const ownedNodes = new Map<string, { ownershipId: number; stateVersion: number }>();
     for (const [nodeId, ownershipId, finalVersion] of nodeStates) {
-      const stateVersion = finalVersion - (group.reportCounts.get(nodeId) ?? 0);
+      const stateVersion = finalVersion - (reportCounts.get(nodeId) ?? 0);
       if (ownershipId !== null) ownedNodes.set(nodeId, { ownershipId, stateVersion });
     }
     const committedReports: CommittedReport[] = [];
     for (const report of reports) {
       const node = ownedNodes.get(report.nodeId);
       if (node === undefined) continue;
-      committedReports.push(buildCommittedReport(report, node.ownershipId, ++node.stateVersion));
-      for (const change of report.changes) {
-        paramActivityRecorder.recordChange({ ...change, ownershipId: node.ownershipId });
-      }
+      const { ownershipId } = node;
+      committedReports.push(buildCommittedReport(report, ownershipId, ++node.stateVersion));
+      for (const change of report.changes) paramActivityRecorder.recordChange(ownershipId, change);
     }
     if (committedReports.length > 0) {
       eventBus.publishMessage(reportsCommittedChannel, committedReports);
-    }
-    if (appliedWriteIds.length > 0) {
-      const writes = reports.flatMap(({ confirmedWrites }) => confirmedWrites);
-      writeSettlement.announceAppliedWrites(
-        writes.filter(({ write }) => appliedWriteIds.includes(write.id)),
-      );
     }
   }
 }

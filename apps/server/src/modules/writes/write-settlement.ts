@@ -36,8 +36,7 @@ export class WriteSettlement {
     for (const { ownershipId, write, confirmation, activityValue } of writes) {
       const { userId: actorUserId, deviceName, param, value } = write;
       const { paramKey } = confirmation;
-      paramActivityRecorder.recordChange({
-        ownershipId,
+      paramActivityRecorder.recordChange(ownershipId, {
         paramKey,
         actorUserId,
         deviceName,

@@ -8,6 +8,7 @@ import * as nodes from './migrations/003-nodes';
 import * as sharing from './migrations/004-sharing';
 import * as history from './migrations/005-history';
 import * as alertSummaries from './migrations/006-alert-summaries';
+import * as nodeGrants from './migrations/007-node-grants';
 
 const MIGRATIONS = new Map<string, Migration>([
   ['001-accounts', accounts],
@@ -16,6 +17,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['004-sharing', sharing],
   ['005-history', history],
   ['006-alert-summaries', alertSummaries],
+  ['007-node-grants', nodeGrants],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

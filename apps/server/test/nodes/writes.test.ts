@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { buildParam } from '../support/node-configs';
 import { waitUntil } from '../support/test-node';
 import { useNodeFixture } from './node-fixture';
 
@@ -58,6 +59,43 @@ describe('validation', () => {
     const ownerWrite = await ownerApi.writeValue('Reboot', true, 'System');
     await expect(guestApi.getWriteStatus(ownerWrite)).rejects.toMatchObject({ status: 403 });
     await waitForStatus(guestApi, await guestApi.writeValue('Power', true), 'applied');
+  });
+});
+
+describe('after an earlier write of the same user', () => {
+  it('refuses a write once the access is reduced or removed', async () => {
+    const { node, nodeId, guestApi } = await fixture.addNode();
+    const { pool } = fixture.server;
+    await fixture.shareNode(nodeId);
+    await guestApi.writeValue('Brightness', 1);
+
+    // No event announces these changes, as in a process that has lost its link to the others.
+    await pool.query(`update shares set access_level = 'view'`);
+    await expect(guestApi.writeValue('Brightness', 2)).rejects.toMatchObject({ status: 403 });
+    await pool.query('delete from shares');
+    await expect(guestApi.writeValue('Brightness', 3)).rejects.toMatchObject({ status: 403 });
+    await expect(guestApi.writeValue('Color', 4)).rejects.toMatchObject({ status: 403 });
+    await node.client.exchangePing();
+    expect(node.receivedWrites).toEqual([{ Light: { Brightness: 1 } }]);
+  });
+
+  it('follows the presence of the node', async () => {
+    const { node, ownerApi } = await fixture.addNode();
+    await waitForStatus(ownerApi, await ownerApi.writeValue('Brightness', 1), 'applied');
+    await node.disconnect();
+    await node.waitForPresence(fixture.owner, { online: false });
+    await expect(ownerApi.writeValue('Brightness', 2)).rejects.toMatchObject({ status: 409 });
+    await node.connect();
+    await waitForStatus(ownerApi, await ownerApi.writeValue('Brightness', 3), 'applied');
+    expect(node.receivedWrites).toEqual([1, 3].map((value) => ({ Light: { Brightness: value } })));
+  });
+
+  it('validates against a new config', async () => {
+    const { node, ownerApi } = await fixture.addNode();
+    await ownerApi.writeValue('Brightness', 1);
+    const params = [buildParam('Brightness', 'int', { bounds: { min: 0, max: 10 } })];
+    await node.publishBootMessages({ devices: [{ name: 'Light', params }] }, {});
+    expect(await ownerApi.writeValue('Brightness', 50)).toMatchObject({ value: 10 });
   });
 });
 

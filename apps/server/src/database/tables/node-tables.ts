@@ -54,6 +54,15 @@ interface NodeAccessesView extends SharesTable {
   role: NodeAccess['role'];
 }
 
+/** An access with the state of its node. */
+interface NodeGrantsView extends NodeAccessesView {
+  isOnline: boolean;
+  processId: number | null;
+  configHash: string | null;
+  /** Changes with any other column. */
+  fingerprint: string;
+}
+
 /** A row means that the user asked to be notified when the node stays offline. */
 interface OfflineAlertsTable {
   ownershipId: number;
@@ -101,6 +110,7 @@ export interface NodeTables {
   ownerships: OwnershipsTable;
   shares: SharesTable;
   nodeAccesses: NodeAccessesView;
+  nodeGrants: NodeGrantsView;
   offlineAlerts: OfflineAlertsTable;
   associations: AssociationsTable;
   reportedSecrets: ReportedSecretsTable;

@@ -64,7 +64,7 @@ export class NodeService {
     await ownershipService.updateLabels(request, changes);
     for (const nameWrite of nameWrites) {
       // The stored name takes precedence, so an offline node or a read-only param is no failure.
-      await writeService.sendWrite(request.userId, grant, nameWrite).catch((error: unknown) => {
+      await writeService.sendWrite(grant, nameWrite).catch((error: unknown) => {
         logger.debug({ err: error, nodeId: grant.nodeId }, 'Name param was not written');
       });
     }

@@ -15,17 +15,25 @@ export class WriteRepository {
     private readonly pool: Pool,
   ) {}
 
-  async insertWrite({ write, ownershipId, processId }: RequestedWrite): Promise<void> {
+  /** Stores nothing and returns false if the user's grant no longer has `grantFingerprint`. */
+  async insertWrite(
+    { write, ownershipId, processId }: RequestedWrite,
+    grantFingerprint?: string,
+  ): Promise<boolean> {
     const { id, nodeId, userId, deviceName, param, createdAt } = write;
     const value = JSON.stringify(write.value);
-    await this.pool.query({
+    const row = [id, nodeId, ownershipId, userId, deviceName, param, value, processId, createdAt];
+    const { rowCount } = await this.pool.query({
       name: 'insert-write',
       text: `
         insert into param_writes
           (id, node_id, ownership_id, user_id, device_name, param, value, process_id, created_at)
-        values ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
-      values: [id, nodeId, ownershipId, userId, deviceName, param, value, processId, createdAt],
+        select $1, $2::text, $3, $4::text, $5, $6, $7, $8, $9
+        where $10::text is null
+          or $10 = (select fingerprint from node_grants where user_id = $4 and node_id = $2)`,
+      values: [...row, grantFingerprint],
     });
+    return rowCount === 1;
   }
 
   async findWrite(id: string, ownershipId: number) {

@@ -7,6 +7,7 @@ import {
   type ParamWrite,
   type WriteRequest,
 } from '@sdc/contracts';
+import { LRUCache } from 'lru-cache';
 import { DAY_MS } from '../../infrastructure/durations';
 import type { Infrastructure } from '../../infrastructure/infrastructure';
 import type { RateLimiter } from '../../infrastructure/rate-limiter';
@@ -16,12 +17,13 @@ import type { NodeConfigService } from '../nodes/node-configs.service';
 import { isAutomationService } from '../nodes/readable-values';
 import type { OwnershipService } from '../ownerships/ownerships.service';
 import { prepareAutomationWrite } from './automation-operations';
-import { writeRequestedChannel } from './write-channels';
+import { writeRequestedChannel, type RequestedWrite } from './write-channels';
 import { requireValidValue, requireWritableParam } from './write-target';
 import { WriteRepository } from './writes.repository';
 
 const WRITE_RATE_LIMIT = { name: 'writes', limit: MAX_WRITES_PER_SECOND, windowMs: 1000 };
 const WRITE_RETENTION_MS = 7 * DAY_MS;
+const MAX_CACHED_GRANT_COUNT = 10_000;
 
 interface WriteDependencies extends Infrastructure {
   nodeAccessService: NodeAccessService;
@@ -32,6 +34,7 @@ interface WriteDependencies extends Infrastructure {
 export class WriteService {
   private readonly repository: WriteRepository;
   private readonly rateLimiter: RateLimiter;
+  private readonly cachedGrants = new LRUCache<string, NodeGrant>({ max: MAX_CACHED_GRANT_COUNT });
 
   constructor(private readonly dependencies: WriteDependencies) {
     this.repository = new WriteRepository(dependencies.database, dependencies.pool);
@@ -41,34 +44,23 @@ export class WriteService {
   async createWrite({ userId, nodeId }: NodeRequest, request: WriteRequest): Promise<ParamWrite> {
     const { nodeAccessService } = this.dependencies;
     await this.rateLimiter.consumeQuota(userId);
-    const grant = await nodeAccessService.requireAccess({ userId, nodeId, action: 'control' });
-    const write = await this.sendWrite(userId, grant, request);
+    const grantKey = `${userId}/${nodeId}`;
+    let grant = this.cachedGrants.get(grantKey);
+    let write = grant && (await this.sendWriteIfGrantIsCurrent(grant, request));
+    if (!grant || !write) {
+      grant = await nodeAccessService.requireAccess({ userId, nodeId, action: 'control' });
+      this.cachedGrants.set(grantKey, grant);
+      write = await this.sendWrite(grant, request);
+    }
     await this.storeWrittenName(grant, write);
     return write;
   }
 
   /** Stores a pending write and passes it, once, to the process with the node's connection. */
-  async sendWrite(userId: string, grant: NodeGrant, request: WriteRequest): Promise<ParamWrite> {
-    const { clock, eventBus } = this.dependencies;
-    const { nodeId, ownershipId, isOnline, processId } = grant;
-    const { value, ...tracking } = await this.prepareWrite(grant, request);
-    if (!isOnline || processId === null) {
-      throw new ServiceError('node_offline', `Node is offline: nodeId=${nodeId}`);
-    }
-    const write: ParamWrite = {
-      id: randomUUID(),
-      nodeId,
-      userId,
-      deviceName: request.deviceName,
-      param: request.param,
-      value,
-      status: 'pending',
-      createdAt: clock.getDate().toISOString(),
-    };
-    const requestedWrite = { processId, ownershipId, write, ...tracking };
+  async sendWrite(grant: NodeGrant, request: WriteRequest): Promise<ParamWrite> {
+    const requestedWrite = await this.buildWrite(grant, request);
     await this.repository.insertWrite(requestedWrite);
-    eventBus.publishMessage(writeRequestedChannel, requestedWrite);
-    return write;
+    return this.publishWrite(requestedWrite);
   }
 
   /** A secondary user sees only their own writes, because others can hold restricted values. */
@@ -83,6 +75,45 @@ export class WriteService {
 
   deleteExpiredWrites(currentTime: Date): Promise<void> {
     return this.repository.deleteWritesBefore(new Date(currentTime.getTime() - WRITE_RETENTION_MS));
+  }
+
+  /**
+   * Saves the query for the grant: the insert verifies `cachedGrant`. Returns undefined, and has no
+   * effect, if that grant is outdated or refuses the write, since only the current one may refuse.
+   */
+  private async sendWriteIfGrantIsCurrent(cachedGrant: NodeGrant, request: WriteRequest) {
+    try {
+      const requestedWrite = await this.buildWrite(cachedGrant, request);
+      const isInserted = await this.repository.insertWrite(requestedWrite, cachedGrant.fingerprint);
+      return isInserted ? this.publishWrite(requestedWrite) : undefined;
+    } catch (error) {
+      if (error instanceof ServiceError) return undefined;
+      throw error;
+    }
+  }
+
+  private publishWrite(requestedWrite: RequestedWrite): ParamWrite {
+    this.dependencies.eventBus.publishMessage(writeRequestedChannel, requestedWrite);
+    return requestedWrite.write;
+  }
+
+  private async buildWrite(grant: NodeGrant, request: WriteRequest): Promise<RequestedWrite> {
+    const { userId, nodeId, ownershipId, isOnline, processId } = grant;
+    const { value, ...tracking } = await this.prepareWrite(grant, request);
+    if (!isOnline || processId === null) {
+      throw new ServiceError('node_offline', `Node is offline: nodeId=${nodeId}`);
+    }
+    const write: ParamWrite = {
+      id: randomUUID(),
+      nodeId,
+      userId,
+      deviceName: request.deviceName,
+      param: request.param,
+      value,
+      status: 'pending',
+      createdAt: this.dependencies.clock.getDate().toISOString(),
+    };
+    return { processId, ownershipId, write, ...tracking };
   }
 
   /** A name param may not be persistent, so the server also keeps the primary user's name. */

@@ -49,7 +49,7 @@ export async function createHttpApp(
   registerJsonBodyParser(app);
   registerAuthentication(app, authenticateAccessToken);
   if (config.httpsPort !== null) registerHttpsRedirect(app, config.publicUrl);
-  await registerSecurityHeaders(app, config);
+  registerSecurityHeaders(app, config);
 
   registerApiReference(app);
   if (config.metricsToken !== null) registerMetrics(app, metrics, config.metricsToken);

@@ -1,13 +1,14 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../config/config';
 
 const PERMISSIONS_POLICY = 'camera=(self), microphone=(), geolocation=()';
 
-export async function registerSecurityHeaders(app: FastifyInstance, config: Config): Promise<void> {
+export function registerSecurityHeaders(app: FastifyInstance, config: Config): void {
   const isHttps = config.publicUrl.startsWith('https:');
   const analyticsOrigins = config.analytics ? [new URL(config.analytics.posthogHost).origin] : [];
-  await app.register(helmet, {
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults include upgrade-insecure-requests, which breaks plain HTTP on a LAN.
       useDefaults: false,
@@ -33,8 +34,8 @@ export async function registerSecurityHeaders(app: FastifyInstance, config: Conf
     originAgentCluster: isHttps,
   });
   // Bluetooth is allowed for the own origin by default; browsers without it warn about its name.
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('permissions-policy', PERMISSIONS_POLICY);
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }

@@ -88,7 +88,10 @@ describe('MQTT session', () => {
     // A silent connection that opened later shows when the first timeout has passed.
     const { node: silentNode } = await fixture.addNode();
     const { socket } = sendBytes(silentNode, [buildConnect(silentNode, { keepalive: 1 })]);
-    while (!socket.closed) await client.exchangePing();
+    await waitUntil(async () => {
+      await client.exchangePing();
+      expect(socket.closed).toBe(true);
+    });
     await client.exchangePing();
     expect(client.socket.closed).toBe(false);
   });

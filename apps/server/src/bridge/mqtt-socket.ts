@@ -9,6 +9,9 @@ import { PacketThrottle } from './packet-throttle';
 // The cache would hold 65,536 buffers.
 writeToStream.cacheNumbers = false;
 
+/** Periodic checks cost less than restarting a timer for each packet. */
+const CHECKS_PER_SILENCE_TIMEOUT = 10;
+
 const parser = new PacketParser();
 
 export interface SocketListener {
@@ -36,8 +39,11 @@ export class MqttSocket {
   private listener?: SocketListener;
   private onFirstPacket?: (packet: Packet) => void;
   private isSuspended = false;
+  private isPaused = false;
+  private needsDrain = false;
   private pendingTaskCount = 0;
   private pendingChunkCount = 0;
+  private silentCheckCount = 0;
   private silenceTimer?: NodeJS.Timeout;
 
   /** `tlsSocket` has completed a mutual TLS handshake over `tcpSocket`. */
@@ -46,11 +52,10 @@ export class MqttSocket {
     private readonly tcpSocket: Socket,
     private readonly dependencies: Pick<Infrastructure, 'clock' | 'logger'>,
   ) {
-    const updateFlow = () => this.updateFlow();
-    this.throttle = new PacketThrottle(dependencies.clock, updateFlow);
+    this.throttle = new PacketThrottle(dependencies.clock, () => this.updateFlow());
     tlsSocket
       .on('data', (chunk: Buffer) => this.receiveChunk(chunk))
-      .on('drain', updateFlow)
+      .on('drain', () => this.setNeedsDrain(false))
       // Deferred like the chunks, so that those before the error are still processed.
       .on('error', (error: Error) => setImmediate(() => this.close(error)))
       .on('close', () => this.close());
@@ -68,9 +73,8 @@ export class MqttSocket {
   }
 
   sendPacket(packet: Packet): void {
-    if (!this.tlsSocket.writable) return;
     try {
-      this.tlsSocket.write(generate(packet));
+      this.writeBytes(generate(packet));
     } catch (cause) {
       // The parser accepts some malformed packets, such as an empty SUBSCRIBE, that have no reply.
       this.close(new Error(`MQTT reply is invalid: type=${packet.cmd}`, { cause }));
@@ -79,19 +83,21 @@ export class MqttSocket {
 
   sendAcknowledgement(messageId: Packet['messageId']): void {
     const bytes = generate({ cmd: 'puback', messageId });
-    process.nextTick(() => this.tlsSocket.writable && this.tlsSocket.write(bytes));
+    process.nextTick(() => this.writeBytes(bytes));
   }
 
   /** Closes the connection once the node has sent nothing for `timeoutMs`. */
   startSilenceTimeout(timeoutMs: number): void {
     if (this.isClosed) return;
-    this.silenceTimer = setTimeout(() => {
+    this.silenceTimer = setInterval(() => {
+      if (++this.silentCheckCount <= CHECKS_PER_SILENCE_TIMEOUT) return;
       this.close(new Error(`Connection timed out: timeoutMs=${timeoutMs}`));
-    }, timeoutMs);
+    }, timeoutMs / CHECKS_PER_SILENCE_TIMEOUT);
   }
 
   /** While suspended, the socket is not read, so TCP flow control slows the node down. */
   setSuspended(isSuspended: boolean): void {
+    if (isSuspended === this.isSuspended) return;
     this.isSuspended = isSuspended;
     this.updateFlow();
   }
@@ -115,21 +121,29 @@ export class MqttSocket {
     const { clientId } = this;
     if (error) this.dependencies.logger.info({ err: error, clientId }, 'MQTT connection failed');
     this.throttle.stop();
-    clearTimeout(this.silenceTimer);
+    clearInterval(this.silenceTimer);
     this.onClosing?.();
     this.tlsSocket.destroy();
   }
 
+  private writeBytes(bytes: Buffer): void {
+    if (this.tlsSocket.writable && !this.tlsSocket.write(bytes)) this.setNeedsDrain(true);
+  }
+
+  private setNeedsDrain(needsDrain: boolean): void {
+    this.needsDrain = needsDrain;
+    this.updateFlow();
+  }
+
   private receiveChunk(chunk: Buffer): void {
-    // The throttle has not counted the pending chunks yet.
-    if (++this.pendingChunkCount > 1) this.tlsSocket.pause();
+    this.silentCheckCount = 0;
+    if (++this.pendingChunkCount > 1) this.updateFlow();
     setImmediate(() => this.processChunk(chunk));
   }
 
   private processChunk(chunk: Buffer): void {
     this.pendingChunkCount--;
     if (this.isClosed) return;
-    this.silenceTimer?.refresh();
     this.listener?.handleActivity();
     try {
       const packets = this.splitter.splitChunk(chunk);
@@ -152,10 +166,13 @@ export class MqttSocket {
   }
 
   private updateFlow(): void {
-    const { tlsSocket } = this;
     const isBacklogged =
-      this.heldPackets.length > 0 || this.pendingTaskCount > 0 || tlsSocket.writableNeedDrain;
-    if (this.isSuspended || isBacklogged || this.throttle.isExhausted()) tlsSocket.pause();
-    else tlsSocket.resume();
+      this.heldPackets.length > 0 || this.pendingTaskCount > 0 || this.pendingChunkCount > 1;
+    const isPaused =
+      this.isSuspended || isBacklogged || this.needsDrain || this.throttle.isExhausted();
+    if (isPaused === this.isPaused) return;
+    this.isPaused = isPaused;
+    if (isPaused) this.tlsSocket.pause();
+    else this.tlsSocket.resume();
   }
 }

@@ -36,9 +36,7 @@ export class NodeConfigService {
     rows: Row[],
   ): Promise<(Row & { config: NodeConfig })[]> {
     const { database, parseConfig } = this.dependencies;
-    const cachedConfigs = rows.map(({ configHash }) =>
-      configHash === null ? EMPTY_NODE_CONFIG : this.configsByHash.get(configHash),
-    );
+    const cachedConfigs = rows.map(({ configHash }) => this.findCachedConfig(configHash));
     const uncachedNodeIds = rows.flatMap((row, index) => (cachedConfigs[index] ? [] : row.nodeId));
     const loadedConfigs = new Map<string, NodeConfig>();
     if (uncachedNodeIds.length > 0) {
@@ -55,6 +53,8 @@ export class NodeConfigService {
   }
 
   async loadConfig({ nodeId, configHash }: ConfigReference): Promise<NodeConfig> {
+    const cachedConfig = this.findCachedConfig(configHash);
+    if (cachedConfig) return cachedConfig;
     const [row] = await this.attachConfigs([{ nodeId, configHash }]);
     return row?.config ?? EMPTY_NODE_CONFIG;
   }
@@ -70,6 +70,10 @@ export class NodeConfigService {
       nodeTransaction.markNodesChanged([nodeId]);
     });
     return this.configsByHash.get(config.hash) ?? this.cacheConfig(parsedConfig);
+  }
+
+  private findCachedConfig(configHash: string | null): NodeConfig | undefined {
+    return configHash === null ? EMPTY_NODE_CONFIG : this.configsByHash.get(configHash);
   }
 
   private cacheConfig({ config, document }: ParsedConfig): NodeConfig {

@@ -29,8 +29,9 @@ export class WriteRepository {
         insert into param_writes
           (id, node_id, ownership_id, user_id, device_name, param, value, process_id, created_at)
         select $1, $2::text, $3, $4::text, $5, $6, $7, $8, $9
-        where $10::text is null
-          or $10 = (select fingerprint from node_grants where user_id = $4 and node_id = $2)`,
+        where $10::text is null or $10 = (
+          select fingerprint from node_grants where user_id = $4 and node_id = $2 limit 1
+        )`,
       values: [...row, grantFingerprint],
     });
     return rowCount === 1;

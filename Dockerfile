@@ -18,4 +18,4 @@ USER node
 EXPOSE 8080 8443 8883
 # With HTTPS_PORT, PORT answers with a redirect.
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT ?? 8080}/api/health`, { redirect: 'manual' }).then(({ status }) => process.exit(status < 400 ? 0 : 1))"]
-CMD ["node", "--max-semi-space-size=8", "apps/server/dist/main.js"]
+CMD ["node", "--max-semi-space-size=16", "apps/server/dist/main.js"]

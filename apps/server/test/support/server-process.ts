@@ -11,7 +11,7 @@ import { startTestMailbox } from './test-mailbox';
 import { createTestSettings } from './test-server';
 
 /** The flag of `npm start`, and a heap limit past which the process aborts. */
-const NODE_FLAGS = ['--max-semi-space-size=8', '--max-old-space-size=128'];
+const NODE_FLAGS = ['--max-semi-space-size=16', '--max-old-space-size=128'];
 const METRICS_TOKEN = 'metrics-token-of-the-tests';
 const MEMORY_SAMPLE_INTERVAL_MS = 100;
 

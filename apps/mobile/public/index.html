@@ -37,6 +37,16 @@
         flex: 1;
         height: 100%;
       }
+
+      /* The counterpart of a phone's splash screen. */
+      #root:empty::before {
+        content: '';
+        margin: auto;
+        width: 88px;
+        height: 88px;
+        border-radius: 20px;
+        background: url('/icon-192.png') center / cover;
+      }
     </style>
   </head>
   <body>

@@ -56,9 +56,9 @@ export class MqttSocket {
     tlsSocket
       .on('data', (chunk: Buffer) => this.receiveChunk(chunk))
       .on('drain', () => this.setNeedsDrain(false))
-      // Deferred like the chunks, so that those before the error are still processed.
+      // Deferred like the chunks, so that those already read are still processed.
       .on('error', (error: Error) => setImmediate(() => this.close(error)))
-      .on('close', () => this.close());
+      .on('close', () => setImmediate(() => this.close()));
   }
 
   /** Passes the first packet to `callback`, and holds the later ones until `setListener`. */
@@ -90,6 +90,8 @@ export class MqttSocket {
   startSilenceTimeout(timeoutMs: number): void {
     if (this.isClosed) return;
     this.silenceTimer = setInterval(() => {
+      // The node's packets wait unread during backpressure, unless the node itself does not read.
+      if (this.isPaused && !this.needsDrain) return;
       if (++this.silentCheckCount <= CHECKS_PER_SILENCE_TIMEOUT) return;
       this.close(new Error(`Connection timed out: timeoutMs=${timeoutMs}`));
     }, timeoutMs / CHECKS_PER_SILENCE_TIMEOUT);
@@ -150,8 +152,7 @@ export class MqttSocket {
       this.throttle.consumeQuota(packets.length);
       for (const bytes of packets) this.receivePacket(parser.parsePacket(bytes));
     } catch (cause) {
-      // No packet may end the process, whether the parser or the listener throws.
-      this.close(new Error('MQTT packet was not processed', { cause }));
+      this.close(new Error('MQTT packet was not parsed', { cause }));
     }
     this.updateFlow();
   }
@@ -160,9 +161,14 @@ export class MqttSocket {
     const { listener, onFirstPacket } = this;
     if (this.isClosed) return;
     this.onFirstPacket = undefined;
-    if (listener) listener.handlePacket(packet);
-    else if (onFirstPacket) onFirstPacket(packet);
-    else this.heldPackets.push(packet);
+    try {
+      if (listener) listener.handlePacket(packet);
+      else if (onFirstPacket) onFirstPacket(packet);
+      else this.heldPackets.push(packet);
+    } catch (cause) {
+      // No packet may end the process.
+      this.close(new Error(`MQTT packet was not processed: type=${packet.cmd}`, { cause }));
+    }
   }
 
   private updateFlow(): void {

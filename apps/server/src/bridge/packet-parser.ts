@@ -1,5 +1,8 @@
 import { parser as createParser, type Packet } from 'mqtt-packet';
 
+/** mqtt-packet reports no error for a packet that ends before its message id. */
+const MISSING_MESSAGE_ID = -1;
+
 /** Parses the packets of all connections, which saves a parser's memory and cache misses per node. */
 export class PacketParser {
   private parser = this.createParser();
@@ -9,7 +12,7 @@ export class PacketParser {
   parsePacket(bytes: Buffer): Packet {
     try {
       this.parser.parse(bytes);
-      if (this.packet) return this.packet;
+      if (this.packet && this.packet.messageId !== MISSING_MESSAGE_ID) return this.packet;
       throw new Error(`MQTT packet is incomplete: byteCount=${bytes.length}`);
     } finally {
       // A parser keeps the rest of a malformed packet, and the protocol version of a CONNECT.

@@ -75,6 +75,16 @@ describe('MQTT session', () => {
     await expect(node.waitForPresence(fixture.owner, { online: false })).resolves.toBeDefined();
   });
 
+  it('closes the connection after a PUBLISH without a message id before the CONNACK', async () => {
+    const { node } = await fixture.addNode();
+    const publishBytes = buildReport(node, 1, { qos: 0, payload: '' });
+    const qos1Flag = 0b10;
+    publishBytes[0] |= qos1Flag;
+    const { replies, closed } = sendBytes(node, [buildConnect(node), publishBytes]);
+    await closed;
+    expect(replies.filter(({ cmd }) => cmd !== 'connack')).toEqual([]);
+  });
+
   it('closes a connection that stays silent beyond its keepalive', async () => {
     const { node } = await fixture.addNode();
     const { replies, closed } = sendBytes(node, [buildConnect(node, { keepalive: 1 })]);

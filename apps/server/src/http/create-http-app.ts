@@ -9,7 +9,7 @@ import { registerJsonBodyParser } from './json-body-parser';
 import { registerMetrics } from './metrics';
 import type { HttpApp } from './register-endpoint';
 import { RequestLogController } from './request-log';
-import { registerSecurityHeaders } from './security-headers';
+import { createSecurityHeaderSetter } from './security-headers';
 import { registerWebApp } from './web-app';
 
 const MAX_BODY_BYTE_COUNT = 256 * 1024;
@@ -26,6 +26,7 @@ export async function createHttpApp(
   authenticateAccessToken: AccessTokenAuthenticator,
 ): Promise<{ app: HttpApp; routes: RouteAddress[] }> {
   const loggerInstance: HttpApp['log'] = logger;
+  const setSecurityHeaders = createSecurityHeaderSetter(config);
   const app = fastify({
     loggerInstance,
     logController: new RequestLogController(),
@@ -35,7 +36,10 @@ export async function createHttpApp(
     exposeHeadRoutes: false,
     // The schemas of the endpoints limit the length of path parameters.
     routerOptions: { maxParamLength: Number.MAX_SAFE_INTEGER },
-    frameworkErrors: sendError,
+    // No hook runs for these errors, such as a malformed URL.
+    frameworkErrors(error, request, reply) {
+      setSecurityHeaders(reply, () => sendError(error, request, reply));
+    },
     clientErrorHandler: sendClientError,
     // The layers run until the last request has ended, so none has to be refused.
     return503OnClosing: false,
@@ -45,11 +49,11 @@ export async function createHttpApp(
     // A HEAD route has the hooks and the handler of its GET route.
     for (const method of [methods].flat()) if (method !== 'HEAD') routes.push({ method, url });
   });
+  app.addHook('onRequest', (_request, reply, done) => setSecurityHeaders(reply, done));
   app.setErrorHandler(sendError).setNotFoundHandler(throwRouteNotFound);
   registerJsonBodyParser(app);
   registerAuthentication(app, authenticateAccessToken);
   if (config.httpsPort !== null) registerHttpsRedirect(app, config.publicUrl);
-  registerSecurityHeaders(app, config);
 
   registerApiReference(app);
   if (config.metricsToken !== null) registerMetrics(app, metrics, config.metricsToken);

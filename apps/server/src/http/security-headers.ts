@@ -1,14 +1,15 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import helmet from 'helmet';
 import type { Config } from '../config/config';
 
+/** Bluetooth is allowed for the own origin by default; browsers without it warn about its name. */
 const PERMISSIONS_POLICY = 'camera=(self), microphone=(), geolocation=()';
 
-export function registerSecurityHeaders(app: FastifyInstance, config: Config): void {
+export function createSecurityHeaderSetter(config: Config) {
   const isHttps = config.publicUrl.startsWith('https:');
   const analyticsOrigins = config.analytics ? [new URL(config.analytics.posthogHost).origin] : [];
   // @fastify/helmet would build this middleware again for every request.
-  const setSecurityHeaders = helmet({
+  const setHelmetHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults include upgrade-insecure-requests, which breaks plain HTTP on a LAN.
       useDefaults: false,
@@ -33,9 +34,9 @@ export function registerSecurityHeaders(app: FastifyInstance, config: Config): v
     crossOriginOpenerPolicy: isHttps,
     originAgentCluster: isHttps,
   });
-  // Bluetooth is allowed for the own origin by default; browsers without it warn about its name.
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header('permissions-policy', PERMISSIONS_POLICY);
-    setSecurityHeaders(request.raw, reply.raw, () => done());
-  });
+  // A hijacked reply sends only the headers of the raw response.
+  return ({ request, raw }: FastifyReply, done: () => void) => {
+    raw.setHeader('permissions-policy', PERMISSIONS_POLICY);
+    setHelmetHeaders(request.raw, raw, done);
+  };
 }

@@ -88,6 +88,7 @@ describe('with HTTPS_PORT', () => {
   it('only redirects on PORT', async () => {
     const response = await fetch(`${server.httpUrl}/api/health?a=1`, { redirect: 'manual' });
     expect(response.status).toBe(308);
+    expect(response.headers.get('x-content-type-options')).toBe('nosniff');
     expect(response.headers.get('location')).toBe('https://devices.example.com/api/health?a=1');
   });
 

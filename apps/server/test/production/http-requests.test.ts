@@ -152,6 +152,7 @@ describe('request limits', () => {
     socket.write(`GET /api/health HTTP/1.1\r\nHost: localhost\r\n${headerLine}\r\n\r\n`);
     const [head, body] = (await text(socket)).split('\r\n\r\n');
     expect(head).toContain(`HTTP/1.1 ${status} `);
+    expect(head).toContain('X-Content-Type-Options: nosniff');
     expect(errorResponseSchema.parse(JSON.parse(body)).code).toBe(code);
   });
 
@@ -192,6 +193,20 @@ describe('operation', () => {
       'x-content-type-options': 'nosniff',
       'x-frame-options': 'DENY',
       'cache-control': 'no-store',
+    });
+  });
+
+  it.each([
+    ['a refusal', '/api/nodes'],
+    ['an unknown route', '/api/unknown'],
+    ['a malformed URL', '/api/nodes/%zz'],
+    ['the reference page', '/api/docs'],
+  ])('sets the security headers for %s', async (_description, path) => {
+    const response = await server.sendRequest(path);
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'content-security-policy': expect.stringContaining("default-src 'self'"),
+      'permissions-policy': expect.stringContaining('microphone=()'),
+      'x-content-type-options': 'nosniff',
     });
   });
 

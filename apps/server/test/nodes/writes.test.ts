@@ -1,4 +1,5 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { WriteRepository } from '../../src/modules/writes/writes.repository';
 import { buildParam } from '../support/node-configs';
 import { waitUntil } from '../support/test-node';
 import { useNodeFixture } from './node-fixture';
@@ -77,6 +78,35 @@ describe('after an earlier write of the same user', () => {
     await expect(guestApi.writeValue('Color', 4)).rejects.toMatchObject({ status: 403 });
     await node.client.exchangePing();
     expect(node.receivedWrites).toEqual([{ Light: { Brightness: 1 } }]);
+  });
+
+  it('refuses a write at the end time of a share whose row has not changed', async () => {
+    const { nodeId, guestApi } = await fixture.addNode();
+    const { clock } = fixture.server;
+    const accessExpiresAt = new Date(clock.getTimeMs() + 1).toISOString();
+    await fixture.shareNode(nodeId, { accessExpiresAt });
+    await guestApi.writeValue('Brightness', 1);
+
+    // No timer fires, so the expired share stays in the table.
+    const timeSpy = vi.spyOn(clock, 'getTimeMs').mockReturnValue(Date.parse(accessExpiresAt));
+    onTestFinished(() => timeSpy.mockRestore());
+
+    await expect(guestApi.writeValue('Brightness', 2)).rejects.toMatchObject({ status: 403 });
+  });
+
+  it('evaluates a revoked grant only once, so later response times reveal nothing', async () => {
+    const { nodeId, guestApi } = await fixture.addNode();
+    await fixture.shareNode(nodeId);
+    await guestApi.writeValue('Brightness', 1);
+    await fixture.server.pool.query('delete from shares');
+    const insertSpy = vi.spyOn(WriteRepository.prototype, 'insertWrite');
+    onTestFinished(() => insertSpy.mockRestore());
+
+    for (const value of [2, 3]) {
+      await expect(guestApi.writeValue('Brightness', value)).rejects.toMatchObject({ status: 403 });
+    }
+
+    expect(insertSpy).toHaveBeenCalledOnce();
   });
 
   it('follows the presence of the node', async () => {

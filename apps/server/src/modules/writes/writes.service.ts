@@ -48,6 +48,7 @@ export class WriteService {
     let grant = this.cachedGrants.get(grantKey);
     let write = grant && (await this.sendWriteIfGrantIsCurrent(grant, request));
     if (!grant || !write) {
+      this.cachedGrants.delete(grantKey);
       grant = await nodeAccessService.requireAccess({ userId, nodeId, action: 'control' });
       this.cachedGrants.set(grantKey, grant);
       write = await this.sendWrite(grant, request);

@@ -4,12 +4,21 @@ import type { ServerEvent, ServerEventOfType } from '@sdc/contracts';
 
 export const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 export const HEARTBEAT_INTERVAL_MS = 30_000;
+export const COMPRESSION_OPTIONS = {
+  /** The snapshot of about 50 nodes. A socket keeps its zlib stream of 256 KB until it closes. */
+  threshold: 64 * 1024,
+  /** ws applies `threshold` only without context takeover. */
+  serverNoContextTakeover: true,
+};
+/** Large reports of one node would fill the zlib queue that all sockets share. */
+const EVENT_SEND_OPTIONS = { compress: false };
 
 /** Writes events to one WebSocket, and terminates it if the client stops reading or responding. */
 export class EventSocket {
   private isCorked = false;
   private hasPeerResponded = true;
-  private unsentSnapshotBytes = 0;
+  /** Replaces `bufferedAmount` while that includes a snapshot, whose compressed size is unknown. */
+  private bytesBehindSnapshot: number | null = null;
 
   constructor(
     private readonly webSocket: WebSocket,
@@ -24,9 +33,8 @@ export class EventSocket {
 
   /** The snapshot is exempt from MAX_UNSENT_BYTES, or a large account could never connect. */
   sendSnapshot(snapshot: ServerEventOfType<'snapshot'>): void {
-    const serializedSnapshot = JSON.stringify(snapshot);
-    this.unsentSnapshotBytes = Buffer.byteLength(serializedSnapshot);
-    this.webSocket.send(serializedSnapshot, () => (this.unsentSnapshotBytes = 0));
+    this.bytesBehindSnapshot = 0;
+    this.webSocket.send(JSON.stringify(snapshot), () => (this.bytesBehindSnapshot = null));
   }
 
   sendEvent(event: ServerEvent): void {
@@ -41,13 +49,16 @@ export class EventSocket {
       this.networkSocket.cork();
       process.nextTick(() => this.flushEvents());
     }
-    this.webSocket.send(serializedEvent);
+    if (this.bytesBehindSnapshot !== null) {
+      this.bytesBehindSnapshot += Buffer.byteLength(serializedEvent);
+    }
+    this.webSocket.send(serializedEvent, EVENT_SEND_OPTIONS);
   }
 
   private flushEvents(): void {
     this.isCorked = false;
     this.networkSocket.uncork();
-    if (this.webSocket.bufferedAmount - this.unsentSnapshotBytes > MAX_UNSENT_BYTES) {
+    if ((this.bytesBehindSnapshot ?? this.webSocket.bufferedAmount) > MAX_UNSENT_BYTES) {
       // A close frame would wait behind the unsent events and keep their memory allocated.
       this.webSocket.terminate();
     }

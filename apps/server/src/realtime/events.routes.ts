@@ -4,10 +4,9 @@ import { Gauge, type Registry } from 'prom-client';
 import type { HttpApp } from '../http/register-endpoint';
 import { ServiceError } from '../infrastructure/service-error';
 import { EventConnection, type ConnectionDependencies } from './event-connection';
+import { COMPRESSION_OPTIONS } from './event-socket';
 
 const MAX_CLIENT_MESSAGE_BYTES = 8 * 1024;
-/** Reached by the snapshot of about 50 nodes. Smaller messages are sent without zlib's delay. */
-const MIN_COMPRESSED_MESSAGE_BYTES = 64 * 1024;
 const GOING_AWAY_CLOSE_CODE = 1001;
 
 /** The route is public, because a browser cannot add a header; the first message authenticates. */
@@ -16,11 +15,7 @@ export async function registerEventRoutes(
   dependencies: ConnectionDependencies & { metrics: Registry },
 ): Promise<void> {
   await app.register(fastifyWebsocket, {
-    options: {
-      maxPayload: MAX_CLIENT_MESSAGE_BYTES,
-      // ws applies `threshold` only without context takeover.
-      perMessageDeflate: { serverNoContextTakeover: true, threshold: MIN_COMPRESSED_MESSAGE_BYTES },
-    },
+    options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES, perMessageDeflate: COMPRESSION_OPTIONS },
     errorHandler(error, webSocket, request) {
       request.log.debug({ err: error }, 'WebSocket failed');
       webSocket.terminate();

@@ -4,6 +4,7 @@ import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket, WebSocketServer, type ClientOptions } from 'ws';
 import {
+  COMPRESSION_OPTIONS,
   EventSocket,
   HEARTBEAT_INTERVAL_MS,
   MAX_UNSENT_BYTES,
@@ -11,8 +12,24 @@ import {
 
 afterEach(() => void vi.useRealTimers());
 
+const waitForNextTick = () => new Promise((resolve) => process.nextTick(resolve));
+
+function buildSnapshot(paddingLength: number) {
+  return {
+    type: 'snapshot' as const,
+    nodes: [],
+    shareRequests: { incoming: [], outgoing: [] },
+    notifications: [],
+    padding: 'x'.repeat(paddingLength),
+  };
+}
+
 async function connectSocketPair(clientOptions?: ClientOptions) {
-  const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
+  const server = new WebSocketServer({
+    host: '127.0.0.1',
+    port: 0,
+    perMessageDeflate: COMPRESSION_OPTIONS,
+  });
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   const client = new WebSocket(`ws://127.0.0.1:${port}`, clientOptions);
@@ -40,6 +57,16 @@ it('writes the events of one tick together and in order', async () => {
   expect(networkSocket.writableCorked).toBe(0);
 });
 
+it('does not compress a large event', async () => {
+  const { client, networkSocket, socket } = await connectSocketPair();
+  const event = 'x'.repeat(2 * COMPRESSION_OPTIONS.threshold);
+
+  socket.sendSerializedEvent(event);
+  await once(client, 'message');
+
+  expect(networkSocket.bytesWritten).toBeGreaterThan(event.length);
+});
+
 it('terminates a client that stops reading once 4 MB are unsent', async () => {
   const { client, webSocket, socket } = await connectSocketPair();
   const event = 'x'.repeat(256 * 1024);
@@ -57,26 +84,44 @@ it('terminates a client that stops reading once 4 MB are unsent', async () => {
   expect(maxUnsentBytes).toBeLessThanOrEqual(MAX_UNSENT_BYTES);
 });
 
-it('delivers a snapshot larger than the limit, and the events behind it, to a slow client', async () => {
-  const { client, webSocket, socket } = await connectSocketPair();
-  const receivedTypes: string[] = [];
-  client.on('message', (data) => receivedTypes.push(JSON.parse(String(data)).type));
-  client.pause();
-  const snapshot = {
-    type: 'snapshot' as const,
-    nodes: [],
-    shareRequests: { incoming: [], outgoing: [] },
-    notifications: [],
-    padding: 'x'.repeat(6 * MAX_UNSENT_BYTES),
-  };
+it.each([true, false])(
+  'delivers a snapshot larger than the limit, then the events, to a slow client (compression=%s)',
+  async (perMessageDeflate) => {
+    const { client, webSocket, socket } = await connectSocketPair({ perMessageDeflate });
+    const receivedTypes: string[] = [];
+    client.on('message', (data) => receivedTypes.push(JSON.parse(String(data)).type));
+    client.pause();
 
-  socket.sendSnapshot(snapshot);
-  socket.sendEvent({ type: 'pong' });
-  await waitForImmediate();
-  expect(webSocket.bufferedAmount).toBeGreaterThan(MAX_UNSENT_BYTES);
-  client.resume();
+    socket.sendSnapshot(buildSnapshot(6 * MAX_UNSENT_BYTES));
+    socket.sendEvent({ type: 'pong' });
+    await waitForNextTick();
+    expect(webSocket.bufferedAmount).toBeGreaterThan(MAX_UNSENT_BYTES);
+    client.resume();
 
-  await expect.poll(() => receivedTypes, { timeout: 15_000 }).toEqual(['snapshot', 'pong']);
+    await expect.poll(() => receivedTypes, { timeout: 15_000 }).toEqual(['snapshot', 'pong']);
+  },
+);
+
+it.each([
+  ['is being compressed', false],
+  ['is compressed but unsent', true],
+])('limits the events behind a snapshot that %s to 4 MB', async (_state, isCompressed) => {
+  const { webSocket, networkSocket, socket } = await connectSocketPair();
+  // Has the effect of full socket buffers in the kernel.
+  networkSocket.cork();
+  socket.sendSnapshot(buildSnapshot(MAX_UNSENT_BYTES));
+  if (isCompressed) {
+    await expect.poll(() => networkSocket.writableLength, { timeout: 15_000 }).toBeGreaterThan(0);
+  }
+
+  socket.sendSerializedEvent('x'.repeat(MAX_UNSENT_BYTES));
+  await waitForNextTick();
+  expect(webSocket.readyState).toBe(WebSocket.OPEN);
+  expect(networkSocket.writableLength > 0).toBe(isCompressed);
+  socket.sendSerializedEvent('x');
+  await waitForNextTick();
+
+  expect(webSocket.readyState).toBe(WebSocket.CLOSING);
 });
 
 it('keeps a client that answers the heartbeat', async () => {

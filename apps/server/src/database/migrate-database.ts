@@ -10,7 +10,7 @@ import * as history from './migrations/005-history';
 import * as alertSummaries from './migrations/006-alert-summaries';
 import * as nodeGrants from './migrations/007-node-grants';
 
-const MIGRATIONS = new Map<string, Migration>([
+export const MIGRATIONS = new Map<string, Migration>([
   ['001-accounts', accounts],
   ['002-identities', identities],
   ['003-nodes', nodes],
@@ -30,12 +30,16 @@ async function createMigrationTable(transaction: Database, schema: string): Prom
 }
 
 /**
- * Creates `schema` and applies the pending migrations in one transaction.
+ * Creates `schema` and applies the pending `migrations` in one transaction.
  *
  * Kysely's Migrator is unsuitable: it inspects the tables of every schema in the database, and
  * fails if one of those schemas is dropped meanwhile.
  */
-export async function migrateDatabase(database: Database, schema: string): Promise<void> {
+export async function migrateDatabase(
+  database: Database,
+  schema: string,
+  migrations = MIGRATIONS,
+): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await sql`SET LOCAL statement_timeout = 0`.execute(transaction);
     await acquireAdvisoryLock(transaction, `migrations:${schema}`);
@@ -43,13 +47,13 @@ export async function migrateDatabase(database: Database, schema: string): Promi
 
     const rows = await transaction.selectFrom('migrations').select('name').execute();
     const appliedNames = rows.map(({ name }) => name);
-    const unknownName = appliedNames.find((name) => !MIGRATIONS.has(name));
+    const unknownName = appliedNames.find((name) => !migrations.has(name));
     if (unknownName !== undefined) {
       throw new ConfigError([
         `DATABASE_URL names a database of a newer server version: migration=${unknownName}`,
       ]);
     }
-    for (const [name, migration] of MIGRATIONS) {
+    for (const [name, migration] of migrations) {
       if (appliedNames.includes(name)) continue;
       await migration.up(transaction);
       await transaction.insertInto('migrations').values({ name }).execute();

@@ -3,6 +3,7 @@ const expoPreset = require('jest-expo/jest-preset');
 const ES_MODULE_PACKAGE_PREFIXES = [
   '@expo',
   '@hookform',
+  '@iconify-icons',
   '@legendapp',
   '@noble',
   '@orbital-systems',

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { SvgXml } from 'react-native-svg';
 import { sizes, useTheme, type ColorName } from '../theme';
-import { ICON_PATHS } from './icon-paths';
+import { ICONS } from './icons';
 
-export type IconName = keyof typeof ICON_PATHS;
+export type IconName = keyof typeof ICONS;
 
 interface IconProps {
   name: IconName;
@@ -22,9 +22,17 @@ export function Icon({
 }: IconProps) {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
-      <Path d={ICON_PATHS[name]} fill={tintColor ?? colors[color]} />
-    </Svg>
+    <SvgXml
+      xml={`<svg viewBox="0 0 24 24">${ICONS[name].body}</svg>`}
+      // Without `override`, a browser would also get `xml` as an attribute.
+      override={{
+        'aria-hidden': true,
+        width: size,
+        height: size,
+        color: tintColor ?? colors[color],
+        style: styles.icon,
+      }}
+    />
   );
 }
 

@@ -8,10 +8,7 @@ import {
 import { buildParam } from '@sdc/dev/fakes/param-builders';
 import { buildSceneService } from '@sdc/dev/fakes/service-builders';
 import { act, screen } from '@testing-library/react-native';
-import {
-  MAX_CONCURRENT_WRITES,
-  startPacedWrites,
-} from '../../src/features/automations/paced-writes';
+import { getWriteQueue, MAX_CONCURRENT_WRITES } from '../../src/features/automations/write-queue';
 import { waitForDelay } from '../../src/services';
 import { advanceTimers } from '../support/advance-timers';
 import { measureLists, scrollList } from '../support/measure-lists';
@@ -169,13 +166,28 @@ it('edits a large scene through a search and saves it within the write rate limi
 
 it('starts no further write while the earlier ones are pending', async () => {
   jest.useFakeTimers();
+  const queue = getWriteQueue({});
   const nodeIds = Array.from({ length: 1000 }, (_, index) => String(index));
   const writeNode = jest.fn(() => waitForDelay(5000));
-  startPacedWrites(nodeIds, writeNode);
+  for (const nodeId of nodeIds) queue.addTask(() => writeNode(nodeId));
   await advanceTimers(4999);
   expect(writeNode).toHaveBeenCalledTimes(MAX_CONCURRENT_WRITES);
   await advanceTimers(100_000);
   expect(writeNode.mock.calls.flat()).toEqual(nodeIds);
+});
+
+it('runs two large scenes in order, and together within the write rate limit', async () => {
+  const scenes = [EVENING, { ...EVENING, id: 'b2', name: 'Night' }];
+  const nodes = Array.from({ length: 120 }, (_, index) => buildSceneNode(`Lamp ${index}`, scenes));
+  const { writes } = await renderScenes(nodes);
+  await pressControl('button', 'Run Evening');
+  await pressControl('button', 'Run Night');
+  await advanceTimers(900);
+  expect(writes.receivedWrites.length).toBeLessThanOrEqual(MAX_WRITES_PER_SECOND);
+  await advanceTimers(2000);
+  expect(writes.receivedWrites.map(({ value }) => value[0].id)).toEqual(
+    scenes.flatMap(({ id }) => nodes.map(() => id)),
+  );
 });
 
 it('sets the power of all devices that match the search and may be changed', async () => {

@@ -3,7 +3,7 @@ import { useServices } from '../../services';
 import type { AutomationFailure } from './automation-failure';
 import type { EntryKey } from './automation-list';
 import { createRetryPlanner, writeOperations, type OperationPlanner } from './automation-writer';
-import { MAX_CONCURRENT_WRITES, startPacedWrites } from './paced-writes';
+import { getWriteQueue, MAX_CONCURRENT_WRITES } from './write-queue';
 
 export interface NodeResult {
   nodeId: string;
@@ -45,12 +45,13 @@ export function useNodeWrites(key: EntryKey, onSuccess: () => void) {
         const hasFailed = current.hasFailed || typeof outcome === 'object';
         return { planOperations, hasFailed, results: current.results.map(updateResult) };
       });
-    const nodeIds = targets.map(({ nodeId }) => nodeId);
-    for (const nodeId of nodeIds) setOutcome(nodeId, 'pending');
-    startPacedWrites(nodeIds, async (nodeId) => {
-      const failure = await writeOperations(nodeStore, { ...key, nodeId }, planner);
-      setOutcome(nodeId, failure ?? 'succeeded');
-    });
+    for (const { nodeId } of targets) {
+      if (isRetry) setOutcome(nodeId, 'pending');
+      getWriteQueue(nodeStore).addTask(async () => {
+        const failure = await writeOperations(nodeStore, { ...key, nodeId }, planner);
+        setOutcome(nodeId, failure ?? 'succeeded');
+      });
+    }
   }
 
   return {

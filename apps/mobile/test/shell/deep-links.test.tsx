@@ -4,6 +4,7 @@ import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter, Linking } from 'react-native';
 import { advanceTimers } from '../support/advance-timers';
 import { renderApp } from '../support/render-with-services';
+import { pressControl } from '../support/user-actions';
 
 // The presets' mocks discard listeners. The router subscribes through expo-linking.
 beforeAll(() => {
@@ -70,6 +71,14 @@ describe('a link that arrives while the user is signed out', () => {
     await app.receiveLink('notifications');
     await app.signIn();
     expect(app.view.getPathname()).toBe('/notifications');
+  });
+
+  it('shows Page not found only once', async () => {
+    const app = await renderSignedOutApp();
+    await app.receiveLink('unknown-page');
+    await pressControl('button', 'Sign in');
+    await app.signIn();
+    expect(app.view.getPathname()).toBe('/');
   });
 
   it('opens at once if it needs no session', async () => {

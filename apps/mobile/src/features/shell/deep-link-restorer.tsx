@@ -10,8 +10,8 @@ export function DeepLinkRestorer({ isNavigatorMounted }: { isNavigatorMounted: b
   const isSignedIn = useAuthState().status === 'signedIn';
   const isSessionConfirmed = useNodeStore((state) => state.dataStatus === 'live');
   const href = useUnstableGlobalHref();
-  const isProtected = useSegments()[0] === '(app)';
-  const pendingHrefRef = useRef(isProtected ? href : null);
+  const [rootSegment] = useSegments();
+  const pendingHrefRef = useRef(rootSegment === '(app)' ? href : null);
   const wasBlockedRef = useRef(false);
 
   useEffect(() => {
@@ -23,6 +23,11 @@ export function DeepLinkRestorer({ isNavigatorMounted }: { isNavigatorMounted: b
     });
     return () => subscription.remove();
   }, [isSignedIn]);
+
+  // Page not found needs no session, so an unknown link has already opened.
+  useEffect(() => {
+    if (rootSegment === '+not-found') pendingHrefRef.current = null;
+  }, [rootSegment, href]);
 
   useEffect(() => {
     const pendingHref = pendingHrefRef.current;

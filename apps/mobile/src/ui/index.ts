@@ -37,6 +37,7 @@ export { useZodForm } from './inputs/use-zod-form';
 export { ButtonRow } from './layout/button-row';
 export { Card, ListCard } from './layout/card';
 export { CardList, type CardListSection } from './layout/card-list';
+export { FormScrollView } from './layout/form-scroll-view';
 export { ListRow } from './layout/list-row';
 export { navigateBack } from './layout/navigate-back';
 export { rowStyles } from './layout/row-content';

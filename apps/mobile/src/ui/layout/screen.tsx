@@ -1,8 +1,9 @@
 import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, sizes, spacing } from '../theme';
+import { createThemedStyles, spacing } from '../theme';
+import { FooterHeightContext, FormScrollView } from './form-scroll-view';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useColumnStyle, type ColumnWidth } from './use-column-style';
 import { useDocumentTitle } from './use-document-title';
@@ -62,20 +63,20 @@ export function Screen({
         {!isBannerHidden && banner}
         {subheader && <View style={styles.subheader}>{subheader}</View>}
       </View>
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          // Leaves room under the focused field for its error.
-          bottomOffset={(footer ? footerHeight : 0) + sizes.field}
-          // Lets a keyboard scroll content that has no controls.
-          tabIndex={Platform.select({ web: 0 as const })}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[columnStyle, styles.content]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.staticContent}>{children}</View>
-      )}
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        {isScrollable ? (
+          <FormScrollView
+            // Lets a keyboard scroll content that has no controls.
+            tabIndex={Platform.select({ web: 0 as const })}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[columnStyle, styles.content]}
+          >
+            {children}
+          </FormScrollView>
+        ) : (
+          <View style={styles.staticContent}>{children}</View>
+        )}
+      </FooterHeightContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View

@@ -1,8 +1,7 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import type { Ref } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { sizes, spacing } from '../theme';
+import { FormScrollView } from './form-scroll-view';
 
 /**
  * LegendList sizes its pool of row containers by the estimate, and gives a short list no spare ones.
@@ -10,11 +9,8 @@ import { sizes, spacing } from '../theme';
  */
 const SHORT_LIST_ESTIMATE_FACTOR = 0.5;
 
-/** A pinned footer with one button, and the error of the focused field. */
-const KEYBOARD_OFFSET = sizes.button + 2 * spacing.md + sizes.field;
-
 function renderFormScrollView(scrollProps: ScrollViewProps) {
-  return <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_OFFSET} />;
+  return <FormScrollView {...scrollProps} />;
 }
 
 type VirtualListProps<Item> = LegendListProps<Item> & {

@@ -1,9 +1,15 @@
 import { Platform, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../../i18n';
 import { useDevice, useNode, type DeviceAddress } from '../../../services';
-import { createThemedStyles, IconButton, ScreenHeader, sizes, spacing } from '../../../ui';
+import {
+  createThemedStyles,
+  FormScrollView,
+  IconButton,
+  ScreenHeader,
+  sizes,
+  spacing,
+} from '../../../ui';
 import { NodePlaceholder } from '../../node-routing';
 import { DetailActions } from './detail-actions';
 import { DeviceDetail } from './device-detail';
@@ -38,17 +44,13 @@ export function DevicePane({ address, onClose }: { address: DeviceAddress; onClo
           }
         />
       </View>
-      <KeyboardAwareScrollView
-        bottomOffset={sizes.field}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {node && device ? (
           <DeviceDetail node={node} device={device} />
         ) : (
           <NodePlaceholder onClose={onClose} />
         )}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </View>
   );
 }

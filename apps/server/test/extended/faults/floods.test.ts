@@ -44,6 +44,7 @@ const PACKET_BUILDERS = {
     }),
   configs: (prefix, isOn) =>
     buildPublishPacket(`${prefix}/config`, { ...CONFIG, config_version: String(isOn) }),
+  alerts: (prefix, isOn) => buildPublishPacket(`${prefix}/alert`, { Light: { Power: isOn } }),
   subscriptions: (prefix, isOn) => ({
     cmd: isOn ? 'subscribe' : 'unsubscribe',
     messageId: 1,

@@ -1,6 +1,7 @@
 import type { ActivityDetail, ActivityEntry } from '@sdc/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { formatArray } from '../../database/format-array';
 import type { ActivityUpdate } from './activity-channels';
 
 export interface NewActivityEntry {
@@ -31,6 +32,15 @@ interface ActivityRow {
   detail: ActivityDetail;
 }
 
+/** One JSON value for all rows is much faster to read than a result row for each. */
+type SavedRow = [
+  inputIndex: number,
+  id: number,
+  nodeId: string,
+  createdAtMs: number,
+  email: string | null,
+];
+
 function buildEntry({ id, nodeId, createdAt, actorUserId, email, detail }: ActivityRow) {
   const actor = actorUserId === null ? null : { userId: actorUserId, email };
   return { id: String(id), nodeId, createdAt: createdAt.toISOString(), actor, detail };
@@ -41,20 +51,21 @@ export class ActivityRepository {
 
   /** Skips the entries of ownerships that have ended. */
   async saveEntries(entries: NewActivityEntry[], createdAt: Date): Promise<SavedActivityEntry[]> {
-    const { rows } = await sql<ActivityRow & { ownershipId: number; inputIndex: number }>`
-      with input as (
-        select coalesce(id, nextval('activity_entry_ids')) as id, ownership_id, actor_user_id,
-          detail, ordinality - 1 as input_index
+    // The limit prevents a hash join, which would read all ownerships for each batch.
+    const { rows } = await sql<{ savedRows: SavedRow[] | null }>`
+      with owned as (
+        select coalesce(entries.id, nextval('activity_entry_ids')) as id, ownership_id,
+          actor_user_id, detail, ordinality - 1 as input_index, node_id, primary_user_id
         from unnest(
-          ${entries.map(({ id }) => id)}::bigint[],
-          ${entries.map(({ ownershipId }) => ownershipId)}::integer[],
-          ${entries.map(({ actorUserId }) => actorUserId)}::text[],
-          ${entries.map(({ detail }) => JSON.stringify(detail))}::json[]
+          ${formatArray(entries.map(({ id }) => id ?? null))}::bigint[],
+          ${formatArray(entries.map(({ ownershipId }) => ownershipId))}::integer[],
+          ${formatArray(entries.map(({ actorUserId }) => actorUserId))}::text[],
+          ${formatArray(entries.map(({ detail }) => JSON.stringify(detail)))}::json[]
         ) with ordinality as entries (id, ownership_id, actor_user_id, detail)
-      ),
-      owned as (
-        select input.*, node_id, primary_user_id
-        from input join ownerships on ownerships.id = ownership_id and retained_until is null
+        cross join lateral (
+          select node_id, primary_user_id from ownerships
+          where ownerships.id = ownership_id and retained_until is null limit 1
+        ) ownership
       ),
       saved as (
         insert into activity_entries
@@ -63,15 +74,19 @@ export class ActivityRepository {
         on conflict (ownership_id, id) do update set detail = excluded.detail
         returning id, created_at
       )
-      select owned.*, saved.created_at, (select email from users where id = actor_user_id)
+      select json_agg(json_build_array(
+        input_index, id, node_id, round(date_part('epoch', created_at) * 1000),
+        (select email from users where users.id = actor_user_id)
+      ) order by input_index) as saved_rows
       from owned join saved using (id)
-      order by input_index
     `.execute(this.database);
-    return rows.map(({ ownershipId, inputIndex, ...row }) => ({
-      ownershipId,
-      inputIndex,
-      entry: buildEntry(row),
-    }));
+    return (rows[0]?.savedRows ?? []).flatMap(([inputIndex, id, nodeId, createdAtMs, email]) => {
+      const input = entries[inputIndex];
+      if (input === undefined) return [];
+      const { ownershipId, actorUserId, detail } = input;
+      const row = { id, nodeId, createdAt: new Date(createdAtMs), actorUserId, email, detail };
+      return { ownershipId, inputIndex, entry: buildEntry(row) };
+    });
   }
 
   async listOwnershipEntries(ownershipId: number, range: ActivityRange): Promise<ActivityEntry[]> {

@@ -155,7 +155,9 @@ export class ParamActivityRecorder {
 
   private async saveEntries(entries: OpenEntry[]): Promise<void> {
     const { activityLog, database } = this.dependencies;
-    const savedEntries = await activityLog.saveEntries(database, entries);
+    // The details can change during the save, and the events must hold what was saved.
+    const snapshots = entries.map((entry) => ({ ...entry, detail: { ...entry.detail } }));
+    const savedEntries = await activityLog.saveEntries(database, snapshots);
     for (const { inputIndex, entry } of savedEntries) {
       const openEntry = entries[inputIndex];
       if (openEntry) openEntry.id = entry.id;

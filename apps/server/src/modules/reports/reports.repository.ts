@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import type { Database } from '../../database/database';
+import { formatArray } from '../../database/format-array';
 import type { CommitGroup } from './commit-group';
 
 export interface CommitResult {
@@ -51,14 +52,6 @@ const COMMIT_GROUP_STATEMENT = `
     (select json_agg(json_build_array(node_id, ownership_id, state_version)) from states)
       as "nodeStates",
     array(select id from applied_writes) as "appliedWriteIds"`;
-
-/**
- * Formats a PostgreSQL array faster than pg, which runs two replacements on every element. JSON
- * escapes the same way, provided that no string holds a control character, as no JSON text does.
- */
-function formatArray(elements: (number | string | null)[]): string {
-  return `{${JSON.stringify(elements).slice(1, -1)}}`;
-}
 
 export class ReportRepository {
   constructor(

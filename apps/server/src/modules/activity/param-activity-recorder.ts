@@ -11,6 +11,8 @@ const MERGE_WINDOW_MS = 5000;
 /** Later changes of an entry are saved once they have paused for `SAVE_INTERVAL_MS`. */
 const MAX_IMMEDIATE_SAVE_COUNT = 10;
 const SAVE_INTERVAL_MS = 2000;
+/** The same bound for all entries together, when much of a fleet changes at once. */
+const MAX_IMMEDIATE_UPDATES_PER_INTERVAL = 500;
 /** An entry whose changes never pause is saved after delays that double up to this one. */
 const MAX_SAVE_DELAY_MS = 20_000;
 const MAX_BATCH_SIZE = 500;
@@ -55,6 +57,7 @@ export class ParamActivityRecorder {
   );
   private readonly deviceEntryCountsByOwnershipId = new Map<number, number>();
   private windowStartMs = 0;
+  private immediateUpdateCount = 0;
   private saveTimer: Timer | null = null;
   private isStopped = false;
 
@@ -83,7 +86,7 @@ export class ParamActivityRecorder {
     entry.detail.scheduleName = scheduleName;
     entry.changedAtMs = changedAtMs;
     entry.hasUnsavedChange = true;
-    if (++entry.changeCount <= MAX_IMMEDIATE_SAVE_COUNT) this.queueUnsavedChange(entry);
+    if (++entry.changeCount === 1 || this.consumeUpdateQuota(entry)) this.queueUnsavedChange(entry);
     this.startSaveTimer();
   }
 
@@ -102,6 +105,13 @@ export class ParamActivityRecorder {
     this.openEntries.set(paramKey, entries.set(entry.ownershipId, entry));
   }
 
+  private consumeUpdateQuota({ changeCount }: OpenEntry): boolean {
+    return (
+      changeCount <= MAX_IMMEDIATE_SAVE_COUNT &&
+      ++this.immediateUpdateCount <= MAX_IMMEDIATE_UPDATES_PER_INTERVAL
+    );
+  }
+
   private consumeDeviceQuota(ownershipId: number, timeMs: number): boolean {
     if (Math.abs(timeMs - this.windowStartMs) >= MINUTE_MS) {
       this.windowStartMs = timeMs;
@@ -117,6 +127,7 @@ export class ParamActivityRecorder {
     if (this.openEntries.size === 0 && this.failedEntries.size === 0) return;
     const { clock } = this.dependencies;
     this.saveTimer = clock.startTimeout(SAVE_INTERVAL_MS, () => {
+      this.immediateUpdateCount = 0;
       this.retryFailedEntries();
       this.saveDueEntries(clock.getTimeMs());
       this.saveTimer = null;

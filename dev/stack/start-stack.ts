@@ -1,13 +1,13 @@
 import { loadConfig } from '@sdc/server/config/config';
 import { CleanupStack } from '@sdc/server/infrastructure/cleanup-stack';
 import { startServer, type ServerDependencies } from '@sdc/server/start-server';
-import getPort from 'get-port';
 import { randomBytes } from 'node:crypto';
 import type { BoardDelays } from '../simulator/board/delays';
 import { SIMULATOR_PATH } from '../simulator/http/simulator-contract';
 import { createSocketOpener } from '../simulator/mqtt/broker-socket';
 import { Simulator } from '../simulator/simulator';
 import { createDatabaseIfMissing, dropSchema, getDatabaseUrl } from './database-schema';
+import { findFreePort } from './free-port';
 import { startGateway } from './gateway';
 import { startMailInbox } from './mail-inbox';
 import { claimCredentials } from './provision-board';
@@ -54,7 +54,7 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
   const mailInbox = await startMailInbox(host, options.mailPagePort);
   cleanupStack.addCleanup(() => mailInbox.stop());
 
-  const port = options.port ?? (await getPort());
+  const port = options.port ?? (await findFreePort());
   const url = `http://${publicHost}:${port}`;
   const launchServer = (ports: { httpPort: number; mqttPort: number }) => {
     const config = loadConfig({

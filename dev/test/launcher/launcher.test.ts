@@ -1,5 +1,4 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import getPort from 'get-port';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -11,6 +10,7 @@ import { readPortSetting } from '../../launcher/listen-address';
 import { prepareDatabase } from '../../launcher/prepare-database';
 import { restoreBoards } from '../../launcher/restore-boards';
 import { dropSchema, getDatabaseUrl } from '../../stack/database-schema';
+import { findFreePort } from '../../stack/free-port';
 import { startStack } from '../../stack/start-stack';
 
 const POLL_OPTIONS = { timeout: 15_000 };
@@ -79,7 +79,7 @@ describe('start-up problems are explained in two lines', () => {
   });
 
   it('names the address of an unreachable PostgreSQL, but not the password', async () => {
-    const port = await getPort();
+    const port = await findFreePort();
     const error = await prepareDatabase(`postgres://user:s3cret@127.0.0.1:${port}/app`).catch(
       (cause) => cause,
     );

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { PassThrough, Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { EVENT_CLOSE_CODES } from '@sdc/contracts';
-import getPort from 'get-port';
+import { findFreePort } from '@sdc/dev/stack/free-port';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { runCli } from '../../src/cli/run-cli';
 import { connectEventClient } from '../support/event-client';
@@ -181,7 +181,7 @@ describe('mqtt check-endpoint', () => {
   });
 
   it('names the step that failed', async () => {
-    expect((await checkEndpoint(await getPort())).stderr).toMatch(
+    expect((await checkEndpoint(await findFreePort())).stderr).toMatch(
       /No TCP connection.*ECONNREFUSED/,
     );
     expect((await checkEndpoint(server.httpPort)).stderr).toContain('TLS 1.2 handshake failed');

@@ -1,4 +1,4 @@
-import getPort from 'get-port';
+import { findFreePort } from '@sdc/dev/stack/free-port';
 import { generate } from 'mqtt-packet';
 import { expect, it, onTestFinished } from 'vitest';
 import { startServer } from '../../src/start-server';
@@ -18,7 +18,7 @@ async function startServerWithNode(settings = {}) {
 }
 
 it('moves a connection to another server and delivers a write there once', async () => {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   await startRedisServer(port);
   const { server, node, ownerApi } = await startServerWithNode({
     REDIS_URL: `redis://127.0.0.1:${port}`,

@@ -1,5 +1,5 @@
 import { EVENT_CLOSE_CODES } from '@sdc/contracts';
-import getPort from 'get-port';
+import { findFreePort } from '@sdc/dev/stack/free-port';
 import { expect, it, onTestFinished } from 'vitest';
 import { createLogger } from '../../src/infrastructure/logger';
 import { connectEventBus } from '../../src/realtime/connect-event-bus';
@@ -32,7 +32,7 @@ async function connectProcess(port: number, namespace: string) {
 }
 
 async function startTwoProcesses() {
-  const port = await getPort({ host: HOST });
+  const port = await findFreePort();
   const stopRedisServer = await startRedisServer(port);
   const namespace = generateSchemaName();
   const sender = await connectProcess(port, namespace);
@@ -91,7 +91,7 @@ it('names REDIS_URL when the server is not running at the start', async () => {
 });
 
 it('applies shares, reports and revocations to a WebSocket on another server', async () => {
-  const port = await getPort({ host: HOST });
+  const port = await findFreePort();
   await startRedisServer(port);
   const server = await startTestServer({ settings: { REDIS_URL: `redis://${HOST}:${port}` } });
   onTestFinished(server.stop);

@@ -1,4 +1,4 @@
-import getPort from 'get-port';
+import { findFreePort } from '@sdc/dev/stack/free-port';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { loadConfig } from '../../src/config/config';
 import { createConnectionPool } from '../../src/database/connection-pool';
@@ -56,7 +56,7 @@ describe('start-up', () => {
     ['DATABASE_URL', 'postgres'],
     ['REDIS_URL', 'redis'],
   ])('names an unreachable %s without its password', async (name, protocol) => {
-    const url = `${protocol}://user:hunter2@127.0.0.1:${await getPort()}/0`;
+    const url = `${protocol}://user:hunter2@127.0.0.1:${await findFreePort()}/0`;
     const error = await startWithSettings({ [name]: url }).catch((failure) => failure);
     expect(error).toMatchObject(matchConfigError(`${name} .*ECONNREFUSED`));
     expect(error.message).not.toContain('hunter2');

@@ -1,5 +1,5 @@
 import { EVENT_CLOSE_CODES } from '@sdc/contracts';
-import getPort from 'get-port';
+import { findFreePort } from '@sdc/dev/stack/free-port';
 import { expect, it, vi } from 'vitest';
 import { createNodeApi } from '../../nodes/node-fixture';
 import { connectEventClient } from '../../support/event-client';
@@ -20,7 +20,7 @@ const bundle = useServerBundle();
 
 /** The node is connected to `nodeServer`; its owner's requests and WebSocket go to `appServer`. */
 async function startTwoProcesses() {
-  const redisPort = await getPort({ host: '127.0.0.1' });
+  const redisPort = await findFreePort();
   const stopRedisServer = await startRedisServer(redisPort);
   const appServer = await startServerProcess(bundle, {
     REDIS_URL: `redis://127.0.0.1:${redisPort}`,

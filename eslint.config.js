@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import eslint from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -5,6 +6,9 @@ import typescript from 'typescript-eslint';
 
 const UNTYPED_FILES = ['**/test/**', 'e2e/**', '**/*.{js,cjs,mjs}', '**/vitest*.config.ts'];
 const REACT_FILES = ['apps/mobile/**/*.{ts,tsx}', 'dev/**/*.tsx'];
+
+/** What stands above all modules of the server. */
+const SERVER_ENTRY_NAMES = ['bridge', 'realtime', 'cli', 'create-modules', 'start-server', 'main'];
 
 const TOOLING_IMPORTS = {
   regex: '^@sdc/(dev|e2e|bench)(/|$)|^(\\.\\./)+(dev|e2e|bench|test)(/|$)',
@@ -16,6 +20,35 @@ function restrictImports(files, ...patterns) {
     files,
     rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING_IMPORTS, ...patterns] }] },
   };
+}
+
+/** Returns the names of the server's modules in the order in which they are constructed. */
+function readServerModuleNames() {
+  const source = readFileSync(
+    new URL('apps/server/src/create-modules.ts', import.meta.url),
+    'utf8',
+  );
+  return Array.from(source.matchAll(/create(\w+)Module\(/g), ([, name]) => name.toLowerCase());
+}
+
+function restrictServerImports(directory, ...patterns) {
+  const appImports = { regex: '^@sdc/mobile', message: 'The server must not import the app.' };
+  return restrictImports([`apps/server/src/${directory}**`], appImports, ...patterns);
+}
+
+function restrictServerModule(name, index, names) {
+  const laterNames = [...names.slice(index + 1), ...SERVER_ENTRY_NAMES];
+  return restrictServerImports(
+    `modules/${name}/`,
+    {
+      regex: `^(\\.\\./)+(modules/)?(${laterNames.join('|')})(/|$)`,
+      message: `Module "${name}" may import only earlier modules; inform a later one by an event.`,
+    },
+    {
+      regex: `^(\\.\\./)+(modules/)?(${names.join('|')})/`,
+      message: 'Use another module only through its index.',
+    },
+  );
 }
 
 export default defineConfig(
@@ -73,14 +106,15 @@ export default defineConfig(
     regex: '^(@sdc/(server|mobile)|react|expo|node:)|/apps/',
     message: 'A package must not import an app, React or a platform API.',
   }),
-  restrictImports(['apps/server/src/**'], {
-    regex: '^@sdc/mobile',
-    message: 'The server must not import the app.',
+  restrictServerImports('', {
+    regex: '/modules/[^/]+/',
+    message: 'Use a module only through its index.',
   }),
-  restrictImports(['apps/server/src/{modules,bridge,realtime}/**'], {
-    regex: '^@sdc/mobile|^\\.\\./.*\\.(repository|routes)$',
-    message: 'Use another module only through its service, and do not import the app.',
+  restrictServerImports('platform/', {
+    regex: `^(\\.\\./)+(modules|${SERVER_ENTRY_NAMES.join('|')})(/|$)`,
+    message: 'The platform has no domain knowledge; pass what it needs as an argument.',
   }),
+  readServerModuleNames().map(restrictServerModule),
   restrictImports(['apps/mobile/index.ts', 'apps/mobile/src/**'], {
     regex: '^@sdc/server|/features/[^/]+/.',
     message: 'Use a feature only through its index, and do not import the server.',

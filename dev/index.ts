@@ -1,7 +1,7 @@
 import { registerApp } from '@sdc/mobile/src/register-app';
 import type { Services } from '@sdc/mobile/src/services';
 import { createServices } from '@sdc/mobile/src/services/create-services';
-import { createFixedPermission } from '@sdc/mobile/src/services/permissions/fixed-permission';
+import { createFixedPermission } from '@sdc/mobile/src/services/permissions/permission';
 import { createDemoServices } from './fakes/demo-services';
 import { createSimulatorConnector } from './radio/simulator-connector';
 

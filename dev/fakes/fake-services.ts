@@ -1,7 +1,7 @@
 import { createNodeServices } from '@sdc/mobile/src/services/create-node-services';
 import { createNodeStateStore } from '@sdc/mobile/src/services/nodes/node-state';
 import { createEmitter } from '@sdc/mobile/src/services/observable';
-import { createFixedPermission } from '@sdc/mobile/src/services/permissions/fixed-permission';
+import { createFixedPermission } from '@sdc/mobile/src/services/permissions/permission';
 import type { LifecycleEvent } from '@sdc/mobile/src/services/platform/app-platform';
 import {
   createAssociationStore,

@@ -1,5 +1,5 @@
-import { readEnvironment } from '@sdc/server/config/read-environment';
 import { fileURLToPath } from 'node:url';
+import { readEnvironment } from '@sdc/server/platform/config/parse-settings';
 
 const ENV_FILE_PATH = fileURLToPath(new URL('../../.env', import.meta.url));
 

@@ -1,5 +1,5 @@
-import { loadConfig } from '@sdc/server/config/config';
-import { CleanupStack } from '@sdc/server/infrastructure/cleanup-stack';
+import { loadConfig } from '@sdc/server/platform/config/config';
+import { CleanupStack } from '@sdc/server/platform/cleanup-stack';
 import { startServer, type ServerDependencies } from '@sdc/server/start-server';
 import { randomBytes } from 'node:crypto';
 import type { BoardDelays } from '../simulator/board/delays';

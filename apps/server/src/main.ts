@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import closeWithGrace from 'close-with-grace';
-import { loadConfig } from './config/config';
-import { ConfigError } from './config/config-error';
-import { readEnvironment } from './config/read-environment';
-import { createLogger } from './infrastructure/logger';
+import { loadConfig } from './platform/config/config';
+import { ConfigError } from './platform/config/config-error';
+import { readEnvironment } from './platform/config/parse-settings';
+import { createLogger } from './platform/logger';
 import { startServer } from './start-server';
 
 /** Shorter than the 10 s after which Docker sends SIGKILL. */

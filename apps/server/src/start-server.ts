@@ -1,17 +1,16 @@
 import type { Logger } from 'pino';
-import { connectInfrastructure } from './composition/connect-infrastructure';
-import { createLayers } from './composition/create-layers';
-import type { Layer } from './composition/layer';
-import { PortListeners, type BoundPorts } from './composition/port-listeners';
-import type { Config } from './config/config';
-import { createHttpApp, type RouteAddress } from './http/create-http-app';
-import { CleanupStack } from './infrastructure/cleanup-stack';
-import { systemClock, type Clock } from './infrastructure/clock';
-import type { Infrastructure } from './infrastructure/infrastructure';
-import { createLogger } from './infrastructure/logger';
-import { createRetentionSchedule } from './infrastructure/retention';
-import type { Notifier } from './modules/notifications/notifier';
-import { registerServerInfoRoutes } from './modules/server-info/server-info.routes';
+import { createDeviceBridge } from './bridge/device-bridge';
+import { parseConfig } from './bridge/payloads/config-payload';
+import { createModules } from './create-modules';
+import type { Notifier } from './modules/notifications';
+import { CleanupStack } from './platform/cleanup-stack';
+import { systemClock, type Clock } from './platform/clock';
+import type { Config } from './platform/config/config';
+import { createHttpApp, type RouteAddress } from './platform/http/create-http-app';
+import { createLogger } from './platform/logger';
+import { connectServerPlatform, type Platform } from './platform/platform';
+import { PortListeners, type BoundPorts } from './platform/port-listeners';
+import { registerEventRoutes } from './realtime/events.routes';
 
 export interface ServerDependencies {
   clock?: Clock;
@@ -28,38 +27,31 @@ export interface RunningServer extends BoundPorts {
 }
 
 async function startServices(
-  infrastructure: Infrastructure,
+  platform: Platform,
   notifier: Notifier | undefined,
   cleanupStack: CleanupStack,
 ): Promise<Omit<RunningServer, 'stop'>> {
-  const namedLayers = createLayers(infrastructure, notifier);
-  const { accountLayer, identityLayer, nodeLayer } = namedLayers;
-  const layers = Object.values<Layer>(namedLayers);
-  // Verifies APP_SECRET before any layer starts.
-  const caCertificatePem = await identityLayer.certificateService.getCaCertificatePem();
+  const { config, lifecycle, logger } = platform;
+  const modules = createModules(platform, { parseConfig, notifier });
+  const { accounts, identities } = modules;
+  const bridge = createDeviceBridge(platform, modules);
+  // Verifies APP_SECRET before any component starts.
+  const caCertificatePem = await identities.certificateService.getCaCertificatePem();
 
-  const { app, routes } = await createHttpApp(infrastructure, (accessToken) =>
-    accountLayer.sessionService.authenticateAccessToken(accessToken),
+  const { app, routes } = await createHttpApp(platform, (accessToken) =>
+    accounts.sessionService.authenticateAccessToken(accessToken),
   );
-  registerServerInfoRoutes(app, infrastructure);
-  for (const layer of layers) await layer.registerRoutes(app);
+  await lifecycle.registerRoutes(app);
+  await registerEventRoutes(app, platform, modules);
 
-  const listeners = new PortListeners(app, infrastructure.config, infrastructure.logger);
+  const listeners = new PortListeners(app, config, logger);
   cleanupStack.addCleanup(() => listeners.destroyConnections());
-  for (const layer of layers) {
-    await layer.start?.();
-    cleanupStack.addCleanup(() => layer.stop?.());
-  }
-  const retentionTasks = layers.flatMap((layer) => layer.retentionTasks);
-  const retentionSchedule = createRetentionSchedule(retentionTasks, infrastructure);
-  retentionSchedule.start();
-  cleanupStack.addCleanup(() => retentionSchedule.stop());
-
+  await lifecycle.startComponents(cleanupStack);
   cleanupStack.addCleanup(() => listeners.closePorts());
   const ports = await listeners.openPorts({
     caCertificatePem,
-    serverCertificate: identityLayer.serverCertificate,
-    handleNodeConnection: nodeLayer.handleNodeConnection,
+    serverCertificate: identities.serverCertificate,
+    handleNodeConnection: (tlsSocket, tcpSocket) => bridge.handleConnection(tlsSocket, tcpSocket),
   });
   return { ...ports, httpUrl: app.listeningOrigin, caCertificatePem, routes };
 }
@@ -72,8 +64,8 @@ export async function startServer(
   const { clock = systemClock, logger = createLogger(config.logLevel), notifier } = dependencies;
   const cleanupStack = new CleanupStack();
   try {
-    const infrastructure = await connectInfrastructure({ config, logger, clock }, cleanupStack);
-    const server = await startServices(infrastructure, notifier, cleanupStack);
+    const platform = await connectServerPlatform({ config, logger, clock }, cleanupStack);
+    const server = await startServices(platform, notifier, cleanupStack);
     const { httpPort, httpsPort, mqttPort } = server;
     logger.info({ publicUrl: config.publicUrl, httpPort, httpsPort, mqttPort }, 'Server started');
     let shutdown: Promise<void> | undefined;

@@ -1,6 +1,4 @@
-import type { ParamDefinition, ParamWrite } from '../node/definitions';
-import type { DeviceState } from '../node/device-state';
-import type { RainMakerNode } from '../node/rainmaker-node';
+import type { DeviceHandle, NodeHandle, ParamDefinition, ParamWrite } from '../node/definitions';
 
 type ParamOptions = Omit<ParamDefinition, 'name' | 'properties'>;
 
@@ -39,10 +37,10 @@ export function defineSliderParam(
   });
 }
 
-export function acceptWrite({ paramName, value }: ParamWrite, device: DeviceState): void {
+export function acceptWrite({ paramName, value }: ParamWrite, device: DeviceHandle): void {
   device.updateValue(paramName, value);
 }
 
-export function togglePower(node: RainMakerNode, deviceName: string): void {
+export function togglePower(node: NodeHandle, deviceName: string): void {
   node.reportValue(deviceName, 'Power', !node.getDevice(deviceName).getValue('Power'));
 }

@@ -1,5 +1,4 @@
-import type { DeviceState } from './device-state';
-import type { RainMakerNode } from './rainmaker-node';
+import type { BoardClock } from '../board/board-clock';
 
 /** As in the firmware, the value of an `object` or `array` param is its JSON text. */
 export type FirmwareValue = boolean | number | string;
@@ -17,6 +16,22 @@ export interface ParamDefinition {
   isPersistent?: boolean;
 }
 
+/** What the firmware offers to application code for one device or service. */
+export interface DeviceHandle {
+  readonly definition: DeviceDefinition;
+  getValue(paramName: string): FirmwareValue;
+  updateValue(paramName: string, value: FirmwareValue): void;
+}
+
+/** What the firmware offers to application code for the whole node. */
+export interface NodeHandle {
+  readonly clock: BoardClock;
+  getDevice(deviceName: string): DeviceHandle;
+  applyWrite(jsonText: string): void;
+  reportValue(deviceName: string, paramName: string, value: FirmwareValue): void;
+  raiseAlert(text: string): void;
+}
+
 /** A device or a service; the firmware treats both alike. */
 export interface DeviceDefinition {
   name: string;
@@ -24,9 +39,9 @@ export interface DeviceDefinition {
   attributes?: Record<string, string>;
   primary?: string;
   params: ParamDefinition[];
-  handleBoot?: (device: DeviceState, node: RainMakerNode) => void;
+  handleBoot?: (device: DeviceHandle, node: NodeHandle) => void;
   /** Without it, only the name param can be written. Updated params are reported afterwards. */
-  handleWrite?: (write: ParamWrite, device: DeviceState, node: RainMakerNode) => void;
+  handleWrite?: (write: ParamWrite, device: DeviceHandle, node: NodeHandle) => void;
 }
 
 export interface ParamWrite {
@@ -40,7 +55,7 @@ export interface BoardModel {
   projectName: string;
   devices: DeviceDefinition[];
   services: ('time' | 'schedule' | 'scenes' | 'system')[];
-  handleButtonPress: (node: RainMakerNode) => void;
+  handleButtonPress: (node: NodeHandle) => void;
 }
 
 export interface Sample {

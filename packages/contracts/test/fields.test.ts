@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { labelSchema, normalizeLabel, timestampSchema } from '../src';
+import { labelSchema, normalizeLabel, timestampSchema, resolveRoomName } from '../src';
 
 describe('timestampSchema', () => {
   it.each([
@@ -55,5 +55,23 @@ describe('labels', () => {
         expect(label.isWellFormed() && !label.includes('\0')).toBe(true);
       }),
     );
+  });
+});
+
+describe('resolveRoomName', () => {
+  const nodes = [
+    { id: 'a', room: 'Straße' },
+    { id: 'b', room: 'Living room' },
+    { id: 'c', room: null },
+  ];
+
+  it.each([
+    [' living  ROOM', 'c', 'Living room'],
+    ['STRASSE', 'c', 'Straße'],
+    ['STRAẞE', 'c', 'Straße'],
+    ['living room', 'b', 'living room'],
+    ['Hall', 'c', 'Hall'],
+  ])('resolves "%s" for node %s to "%s"', (room, nodeId, expectedRoom) => {
+    expect(resolveRoomName(room, nodeId, nodes)).toBe(expectedRoom);
   });
 });

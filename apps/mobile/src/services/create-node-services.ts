@@ -1,8 +1,7 @@
-import type { ActivityEntry } from '@sdc/contracts';
+import { resolveRoomName, type ActivityEntry } from '@sdc/contracts';
 import type { NodeStateStore } from './nodes/node-state';
 import type { WriteFailureEvent } from './nodes/node-store';
 import { startNodeSynchronizer, type NodeSynchronizer } from './nodes/node-synchronizer';
-import { resolveRoomSpelling } from './nodes/room-spelling';
 import { createEmitter, type Subscribe } from './observable';
 import type { LifecycleEvent } from './platform/app-platform';
 import type { Services } from './services';
@@ -51,7 +50,7 @@ export function createNodeServices(
       async updateNode(nodeId, { room, ...changes }) {
         const { api, processor } = requireSynchronizer();
         const { directory } = store.getState();
-        const body = { ...changes, room: room && resolveRoomSpelling(directory, nodeId, room) };
+        const body = { ...changes, room: room && resolveRoomName(room, nodeId, directory) };
         processor.applyNodeResponse(await api.updateNode({ params: { nodeId }, body }));
       },
       async removeNode(nodeId) {

@@ -3,11 +3,11 @@ import { resumePendingAssociations } from '@sdc/provisioning/machine/resume-asso
 import { createServerServices } from './create-server-services';
 import { createDeviceConnector } from './device-connector/create-device-connector';
 import { createFileService } from './files/create-file-service';
-import { ignoreError } from './ignore-error';
 import { createCameraPermission } from './permissions/camera-permission';
 import { createTransportPermissions } from './permissions/transport-permissions';
 import { getHostEnvironment } from './platform/host-environment';
 import { observeLifecycle } from './platform/observe-lifecycle';
+import { ignoreError } from './promises';
 import { buildProvisioningDependencies } from './provisioning/provisioning-dependencies';
 import { createSearchPrefixStore } from './provisioning/search-prefix-store';
 import { createPushService } from './push/create-push-service';

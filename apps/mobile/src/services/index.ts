@@ -1,12 +1,9 @@
 // Only interfaces, selectors and hooks are exported here, so importing them loads no native module.
-export type * from './activity/activity-service';
-export type * from './analytics/analytics';
+export type * from './analytics/posthog-analytics';
 export type * from './auth/auth-service';
 export type * from './files/file-service';
-export type * from './history/history-service';
 export * from './nodes/node-selectors';
 export type * from './nodes/node-store';
-export type * from './notifications/notification-service';
 export type * from './permissions/permission';
 export { applyNodeSettings } from './provisioning/configure-node';
 export * from './provisioning/provisioning-dependencies';
@@ -20,4 +17,4 @@ export type * from './sharing/sharing-service';
 export { useNodeTimeZone, type NodeTimeZone } from './time-zone/node-time-zone';
 export { getViewerTimeZone } from './time-zone/time-zone-names';
 export { writeTimeZone } from './time-zone/write-time-zone';
-export { waitForDelay } from './wait-for-delay';
+export { waitForDelay } from './promises';

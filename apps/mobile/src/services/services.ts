@@ -1,3 +1,4 @@
+import type { ActivityEntry, ActivityPage, History, HistoryQuery } from '@sdc/contracts';
 import type {
   ClaimStore,
   DeviceConnector,
@@ -6,19 +7,39 @@ import type {
   RandomBytesGenerator,
 } from '@sdc/provisioning';
 import { createContext, use } from 'react';
-import type { ActivityService } from './activity/activity-service';
-import type { Analytics } from './analytics/analytics';
+import type { Analytics } from './analytics/posthog-analytics';
 import type { AuthService } from './auth/auth-service';
 import type { FileService } from './files/file-service';
-import type { HistoryService } from './history/history-service';
 import type { NodeStore } from './nodes/node-store';
-import type { NotificationService } from './notifications/notification-service';
+import type { Subscribe } from './observable';
 import type { Permission, TransportPermissions } from './permissions/permission';
 import type { SearchPrefixStore } from './provisioning/search-prefix-store';
 import type { WifiCredentialStore } from './provisioning/wifi-credential-store';
 import type { PushService } from './push/push-service';
 import type { ServerService } from './server/server-service';
 import type { SharingService } from './sharing/sharing-service';
+
+/** The feed is in `NodeStore.state`. */
+export interface NotificationService {
+  /** Rejects with `ApiError`. */
+  markNotificationsRead: (ids: string[]) => Promise<void>;
+}
+
+/** Queries reject with `ApiError`. */
+export interface HistoryService {
+  getHistory: (nodeId: string, query: HistoryQuery) => Promise<History>;
+  getHistoryCsv: (nodeId: string, query: HistoryQuery) => Promise<string>;
+}
+
+export interface ActivityService {
+  /** Lists one node's activity or, without `nodeId`, the account's. Rejects with `ApiError`. */
+  listActivity: (query: { nodeId?: string; cursor?: string }) => Promise<ActivityPage>;
+  /**
+   * Delivers new entries and, under a known `id`, changed ones. Null means that entries may have
+   * been missed, so loaded pages are stale.
+   */
+  subscribeToActivity: Subscribe<ActivityEntry | null>;
+}
 
 /** Everything that screens use to reach the server or the platform. An entry point supplies it. */
 export interface Services {

@@ -14,7 +14,7 @@ export { matchesSearchQuery } from './formatting/search-query';
 
 export { Chip } from './inputs/chip';
 export { DateTimeField } from './inputs/date-time-field';
-export { Form, UsernameHint } from './inputs/form';
+export { Form, SubmitButton, UsernameHint } from './inputs/form';
 export { FormFields } from './inputs/form-fields';
 export { FormTextField } from './inputs/form-text-field';
 export {
@@ -22,14 +22,12 @@ export {
   createHorizontalPan,
   DRAG_THRESHOLD,
 } from './inputs/horizontal-adjustment';
-export type { Option } from './inputs/option';
 export { SearchField } from './inputs/search-field';
 export { SegmentedControl } from './inputs/segmented-control';
 export { Select } from './inputs/select';
 export { CheckboxRow, RadioRow, SwitchRow } from './inputs/selection-rows';
 export { Slider } from './inputs/slider';
 export { Stepper } from './inputs/stepper';
-export { SubmitButton } from './inputs/submit-button';
 export { Switch } from './inputs/switch';
 export { TextField } from './inputs/text-field';
 export { useZodForm } from './inputs/use-zod-form';
@@ -39,10 +37,9 @@ export { Card, ListCard } from './layout/card';
 export { CardList, type CardListSection } from './layout/card-list';
 export { FormScrollView } from './layout/form-scroll-view';
 export { ListRow } from './layout/list-row';
-export { navigateBack } from './layout/navigate-back';
 export { rowStyles } from './layout/row-content';
 export { Screen, ScreenBannerContext } from './layout/screen';
-export { ScreenHeader } from './layout/screen-header';
+export { navigateBack, ScreenHeader } from './layout/screen-header';
 export { ScrollColumn } from './layout/scroll-column';
 export { Section } from './layout/section';
 export { useColumnStyle } from './layout/use-column-style';
@@ -53,16 +50,16 @@ export { Dialog } from './overlays/dialog';
 export { FormDialog } from './overlays/form-dialog';
 export { LeaveGuard } from './overlays/leave-guard';
 export { ListDialog } from './overlays/list-dialog';
-export { OptionDialog } from './overlays/option-dialog';
+export { OptionDialog, type Option } from './overlays/option-dialog';
 export { SnackbarProvider, useSnackbar } from './overlays/snackbar';
 
 export { AppMark } from './primitives/app-mark';
 export { Avatar } from './primitives/avatar';
 export { Button } from './primitives/button';
-export { DeviceDisc } from './primitives/device-disc';
-export { Icon, type IconName } from './primitives/icon';
+export { Icon } from './primitives/icon';
+export type { IconName } from './primitives/icons';
 export { IconButton } from './primitives/icon-button';
-export { IconDisc } from './primitives/icon-disc';
+export { DeviceDisc, IconDisc } from './primitives/icon-disc';
 export { Spinner } from './primitives/spinner';
 export { StatusBadge } from './primitives/status-badge';
 export { Tag } from './primitives/tag';

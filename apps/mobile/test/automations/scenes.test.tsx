@@ -8,7 +8,7 @@ import {
 import { buildParam } from '@sdc/dev/fakes/param-builders';
 import { buildSceneService } from '@sdc/dev/fakes/service-builders';
 import { act, screen } from '@testing-library/react-native';
-import { getWriteQueue, MAX_CONCURRENT_WRITES } from '../../src/features/automations/write-queue';
+import { getWriteQueue, MAX_CONCURRENT_WRITES } from '../../src/features/action-editor/write-queue';
 import { waitForDelay } from '../../src/services';
 import { advanceTimers } from '../support/advance-timers';
 import { measureLists, scrollList } from '../support/measure-lists';

@@ -2,7 +2,7 @@ import { scheduleOperationSchema } from '@sdc/contracts';
 import { buildLightNode, buildSharedFields, DEFAULT_NODE_ID } from '@sdc/dev/fakes/node-builders';
 import { buildStandardServices } from '@sdc/dev/fakes/service-builders';
 import { act, screen } from '@testing-library/react-native';
-import { nameFieldSchema } from '../../src/features/automations';
+import { nameFieldSchema } from '../../src/features/action-editor';
 import {
   buildTiming,
   createScheduleFormSchema,

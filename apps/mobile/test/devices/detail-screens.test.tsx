@@ -9,7 +9,7 @@ import { buildPowerParam } from '@sdc/dev/fakes/param-builders';
 import { GUEST } from '@sdc/dev/fakes/sample-users';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { getDeviceHref } from '../../src/features/node-routing';
+import { getDeviceHref } from '../../src/features/device-links';
 import { advanceTimers } from '../support/advance-timers';
 import { renderApp } from '../support/render-with-services';
 import { fillFields, pressButton, pressControl } from '../support/user-actions';

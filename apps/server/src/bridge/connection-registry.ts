@@ -1,12 +1,11 @@
 import { LRUCache } from 'lru-cache';
-import type { WriteDelivery, WriteTransport } from '../modules/writes/write-dispatcher';
 import { DuplicateFilter } from './duplicate-filter';
 import type { NodeConnection } from './node-connection';
 
 const MAX_DUPLICATE_FILTER_COUNT = 10_000;
 
 /** The current connection of each node that is connected to this process. */
-export class ConnectionRegistry implements WriteTransport {
+export class ConnectionRegistry {
   private readonly connections = new Map<string, NodeConnection>();
   /** A filter outlives its connection, because a node also retransmits after it has reconnected. */
   private readonly duplicateFilters = new LRUCache<string, DuplicateFilter>({
@@ -30,9 +29,5 @@ export class ConnectionRegistry implements WriteTransport {
 
   listConnections(): NodeConnection[] {
     return [...this.connections.values()];
-  }
-
-  deliverWrite(delivery: WriteDelivery): boolean {
-    return this.connections.get(delivery.write.nodeId)?.deliverWrite(delivery) ?? false;
   }
 }

@@ -1,30 +1,27 @@
 import type { Socket } from 'node:net';
 import type { TLSSocket } from 'node:tls';
 import { Gauge } from 'prom-client';
-import { PeriodicTask } from '../concurrency/periodic-task';
-import { HOUR_MS } from '../infrastructure/durations';
-import type { Infrastructure } from '../infrastructure/infrastructure';
-import {
-  certificateRevocationChannel,
-  type IdentityService,
-} from '../modules/identities/identities.service';
-import { nodesConnectedChannel } from '../modules/presence/presence.service';
-import type { ProcessLock } from '../modules/presence/process-lock';
-import { busInterruptionChannel } from '../realtime/event-bus';
-import type { ConnectionRegistry } from './connection-registry';
+import type { Modules } from '../create-modules';
+import { certificateRevocationChannel, type IdentityService } from '../modules/identities';
+import { nodesConnectedChannel, type WriteDispatcher } from '../modules/state';
+import { HOUR_MS } from '../platform/clock';
+import { busInterruptionChannel } from '../platform/events/event-bus';
+import type { Platform } from '../platform/platform';
+import { PeriodicTask } from '../platform/tasks/periodic-task';
+import { ConnectionRegistry } from './connection-registry';
 import { performMqttHandshake } from './mqtt-handshake';
 import { MqttSocket } from './mqtt-socket';
 import { NodeConnection, type ConnectionDependencies } from './node-connection';
 
 interface BridgeDependencies
-  extends ConnectionDependencies, Pick<Infrastructure, 'eventBus' | 'metrics'> {
+  extends ConnectionDependencies, Pick<Platform, 'eventBus' | 'metrics' | 'processLock'> {
   identityService: IdentityService;
-  processLock: ProcessLock;
+  writeDispatcher: WriteDispatcher;
   connectionRegistry: ConnectionRegistry;
 }
 
 /** Admits the MQTT connections of nodes with a valid certificate, and closes obsolete ones. */
-export class DeviceBridge {
+class DeviceBridge {
   private isRunning = false;
   /** Counts the announced revocations, and the bus interruptions that may have hidden one. */
   private invalidationCount = 0;
@@ -52,10 +49,14 @@ export class DeviceBridge {
   }
 
   start(): void {
-    const { eventBus, processLock, connectionRegistry } = this.dependencies;
+    const { eventBus, processLock, connectionRegistry, writeDispatcher } = this.dependencies;
     const closeConnection = (nodeId: string) => connectionRegistry.findConnection(nodeId)?.close();
     this.isRunning = true;
     this.certificateCheck.start();
+    writeDispatcher.start(
+      (delivery) =>
+        connectionRegistry.findConnection(delivery.write.nodeId)?.deliverWrite(delivery) ?? false,
+    );
     this.removeListeners = [
       eventBus.addListener(certificateRevocationChannel, ({ nodeId }) => {
         this.invalidationCount++;
@@ -81,11 +82,15 @@ export class DeviceBridge {
   }
 
   async stop(): Promise<void> {
+    const { connectionRegistry, reportService, writeDispatcher } = this.dependencies;
     this.isRunning = false;
     for (const removeListener of this.removeListeners) removeListener();
-    for (const connection of this.dependencies.connectionRegistry.listConnections())
-      connection.close();
-    await this.certificateCheck.stop();
+    for (const connection of connectionRegistry.listConnections()) connection.close();
+    await Promise.all([
+      this.certificateCheck.stop(),
+      writeDispatcher.stop(),
+      reportService.waitUntilIdle(),
+    ]);
   }
 
   private async authenticateClient(
@@ -119,4 +124,27 @@ export class DeviceBridge {
       }),
     );
   }
+}
+
+export function createDeviceBridge(
+  { clock, eventBus, lifecycle, logger, metrics, processLock }: Platform,
+  { identities, nodes, state, history, alerts }: Modules,
+): DeviceBridge {
+  const bridge = new DeviceBridge({
+    clock,
+    eventBus,
+    logger,
+    metrics,
+    processLock,
+    connectionRegistry: new ConnectionRegistry(),
+    identityService: identities.identityService,
+    associationService: nodes.associationService,
+    presenceService: state.presenceService,
+    reportService: state.reportService,
+    writeDispatcher: state.writeDispatcher,
+    sampleRecorder: history.sampleRecorder,
+    nodeAlertService: alerts.nodeAlertService,
+  });
+  lifecycle.addComponent(bridge);
+  return bridge;
 }

@@ -1,10 +1,10 @@
-import type { CompletionCallback } from '../concurrency/batch-queue';
-import { MINUTE_MS } from '../infrastructure/durations';
-import type { Infrastructure } from '../infrastructure/infrastructure';
-import type { AssociationService } from '../modules/associations/associations.service';
-import type { SampleRecorder } from '../modules/history/sample-recorder';
-import type { ReportedState } from '../modules/reports/reported-state';
-import type { ReportService } from '../modules/reports/reports.service';
+import type { NodeAlertService } from '../modules/alerts';
+import type { SampleRecorder } from '../modules/history';
+import type { AssociationService } from '../modules/nodes';
+import type { ReportedState, ReportService } from '../modules/state';
+import { MINUTE_MS } from '../platform/clock';
+import type { Platform } from '../platform/platform';
+import type { CompletionCallback } from '../platform/tasks/batch-queue';
 import { parseAlert } from './payloads/alert-payload';
 import { parseConfig } from './payloads/config-payload';
 import { decodePayload, InvalidPayloadError } from './payloads/firmware-json';
@@ -16,13 +16,11 @@ import type { MessageKind } from './topics';
 /** Keeps a node that sends only invalid payloads from filling the log. */
 const LOG_INTERVAL_MS = MINUTE_MS;
 
-export type AlertHook = (alert: { nodeId: string; text: string }) => Promise<void>;
-
-export interface ProcessorDependencies extends Pick<Infrastructure, 'clock' | 'logger'> {
+export interface ProcessorDependencies extends Pick<Platform, 'clock' | 'logger'> {
   reportService: ReportService;
   sampleRecorder: SampleRecorder;
   associationService: AssociationService;
-  alertHooks: readonly AlertHook[];
+  nodeAlertService: NodeAlertService;
 }
 
 /** Translates the messages of one node and passes them to the modules. */
@@ -56,7 +54,8 @@ export class MessageProcessor {
   }
 
   private async processText(kind: 'config' | 'timeSeries' | 'mapping' | 'alert', text: string) {
-    const { reportService, sampleRecorder, associationService, alertHooks } = this.dependencies;
+    const { reportService, sampleRecorder, associationService, nodeAlertService } =
+      this.dependencies;
     const { nodeId, config } = this.state;
     switch (kind) {
       case 'config':
@@ -69,10 +68,8 @@ export class MessageProcessor {
           ? associationService.handleFactoryReset(nodeId)
           : associationService.handleSecretReport(nodeId, mapping);
       }
-      case 'alert': {
-        const alert = { nodeId, text: parseAlert(text, config) };
-        for (const hook of alertHooks) await hook(alert);
-      }
+      case 'alert':
+        return nodeAlertService.sendFirmwareAlert({ nodeId, text: parseAlert(text, config) });
     }
   }
 

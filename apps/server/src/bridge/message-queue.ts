@@ -1,5 +1,5 @@
 import type { IPublishPacket } from 'mqtt-packet';
-import type { Clock, Timer } from '../infrastructure/clock';
+import type { Clock, Timer } from '../platform/clock';
 import { computeFingerprint, type DuplicateFilter } from './duplicate-filter';
 import type { MessageProcessor } from './message-processor';
 import type { MqttSocket } from './mqtt-socket';

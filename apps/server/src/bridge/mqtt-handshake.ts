@@ -32,7 +32,7 @@ async function admitClient(
  * Every session is clean and has no will, whatever the client asks for: a persistent session could
  * replay writes, and a will could overwrite a newer report.
  */
-async function answerConnect(
+async function handleConnectPacket(
   socket: MqttSocket,
   packet: IConnectPacket,
   options: HandshakeOptions,
@@ -47,7 +47,7 @@ async function answerConnect(
     return;
   }
   if (packet.keepalive) {
-    socket.startSilenceTimeout(packet.keepalive * TIMEOUT_MS_PER_KEEPALIVE_SECOND);
+    socket.startInactivityTimeout(packet.keepalive * TIMEOUT_MS_PER_KEEPALIVE_SECOND);
   }
   socket.setListener(admission);
 }
@@ -60,7 +60,7 @@ export function performMqttHandshake(socket: MqttSocket, options: HandshakeOptio
   socket.onClosing = () => clearTimeout(timeout);
   socket.readFirstPacket((packet) => {
     clearTimeout(timeout);
-    if (packet.cmd === 'connect') void answerConnect(socket, packet, options);
+    if (packet.cmd === 'connect') void handleConnectPacket(socket, packet, options);
     else socket.close(new Error(`First packet is not CONNECT: type=${packet.cmd}`));
   });
 }

@@ -1,7 +1,7 @@
 import type { Socket } from 'node:net';
 import type { TLSSocket } from 'node:tls';
 import { generate, writeToStream, type Packet } from 'mqtt-packet';
-import type { Infrastructure } from '../infrastructure/infrastructure';
+import type { Platform } from '../platform/platform';
 import { PacketParser } from './packet-parser';
 import { PacketSplitter } from './packet-splitter';
 import { PacketThrottle } from './packet-throttle';
@@ -50,7 +50,7 @@ export class MqttSocket {
   constructor(
     readonly tlsSocket: TLSSocket,
     private readonly tcpSocket: Socket,
-    private readonly dependencies: Pick<Infrastructure, 'clock' | 'logger'>,
+    private readonly dependencies: Pick<Platform, 'clock' | 'logger'>,
   ) {
     this.throttle = new PacketThrottle(dependencies.clock, () => this.updateFlow());
     tlsSocket
@@ -87,7 +87,7 @@ export class MqttSocket {
   }
 
   /** Closes the connection once the node has sent nothing for `timeoutMs`. */
-  startSilenceTimeout(timeoutMs: number): void {
+  startInactivityTimeout(timeoutMs: number): void {
     if (this.isClosed) return;
     this.silenceTimer = setInterval(() => {
       // The node's packets wait unread during backpressure, unless the node itself does not read.

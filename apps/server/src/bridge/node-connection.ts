@@ -1,7 +1,6 @@
 import type { IPublishPacket, ISubscribePacket, IUnsubscribePacket, Packet } from 'mqtt-packet';
-import type { Timer } from '../infrastructure/clock';
-import type { PresenceService } from '../modules/presence/presence.service';
-import type { WriteDelivery } from '../modules/writes/write-dispatcher';
+import type { PresenceService, WriteDelivery } from '../modules/state';
+import type { Timer } from '../platform/clock';
 import type { DuplicateFilter } from './duplicate-filter';
 import { MessageProcessor, type ProcessorDependencies } from './message-processor';
 import { MessageQueue } from './message-queue';

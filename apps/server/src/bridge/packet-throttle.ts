@@ -1,4 +1,4 @@
-import type { Clock, Timer } from '../infrastructure/clock';
+import type { Clock, Timer } from '../platform/clock';
 
 /** Also bounds the packets that are no messages, such as PINGREQ, of which one chunk holds 8,192. */
 const MAX_PACKETS_PER_SECOND = 1000;

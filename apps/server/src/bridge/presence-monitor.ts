@@ -1,4 +1,4 @@
-import type { Clock, Timer } from '../infrastructure/clock';
+import type { Clock, Timer } from '../platform/clock';
 
 /** A connection that replaces another and subscribes within this time causes no transition. */
 const SUBSCRIPTION_TIMEOUT_MS = 10_000;

@@ -1,5 +1,5 @@
 import type { StockFirmwareProblem } from '@sdc/contracts';
-import { findStockFirmwareProblems } from '../tls/stock-firmware';
+import { findStockFirmwareProblems } from '../modules/identities';
 import { CommandError, type CommandContext } from './command-context';
 import { probeEndpoint, type ProbeStep } from './probe-endpoint';
 
@@ -19,8 +19,8 @@ const MESSAGE_BY_PROBLEM: Record<StockFirmwareProblem, string> = {
     'The host is a loopback address. Set PUBLIC_URL or MQTT_PUBLIC_HOST to a name that boards can reach.',
 };
 
-export async function checkEndpoint({ identityLayer, config, printLine }: CommandContext) {
-  const { identityService } = identityLayer;
+export async function checkEndpoint({ modules, config, printLine }: CommandContext) {
+  const { identityService } = modules.identities;
   const endpoint = { host: config.mqttPublicHost, port: config.mqttPublicPort };
   const credentials = await identityService.generateCredentials();
   await identityService.registerCredentials([credentials]);

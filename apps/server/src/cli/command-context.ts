@@ -1,7 +1,7 @@
 import type { Readable, Writable } from 'node:stream';
-import type { Layers } from '../composition/create-layers';
-import type { Config } from '../config/config';
-import type { Environment } from '../config/parse-settings';
+import type { Modules } from '../create-modules';
+import type { Config } from '../platform/config/config';
+import type { Environment } from '../platform/config/parse-settings';
 
 export interface ProcessContext {
   environment: Environment;
@@ -10,7 +10,8 @@ export interface ProcessContext {
   stderr: Writable;
 }
 
-export interface CommandContext extends Layers {
+export interface CommandContext {
+  modules: Modules;
   config: Config;
   stdin: Readable;
   printLine: (line: string) => void;

@@ -1,7 +1,7 @@
 import { accessSync, constants, mkdirSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { getErrorMessage } from '../infrastructure/error-message';
-import type { NodeCredentials } from '../modules/identities/identities.service';
+import type { NodeCredentials } from '../modules/identities';
+import { getErrorMessage } from '../platform/errors';
 import { CommandError, type CommandContext } from './command-context';
 import { formatFactoryPartitionCsv } from './factory-partition';
 
@@ -24,9 +24,10 @@ function writeCredentialFiles(directory: string, credentials: NodeCredentials, m
 }
 
 export async function createCredentials(
-  { identityLayer: { identityService }, config, printLine }: CommandContext,
+  { modules, config, printLine }: CommandContext,
   { count, outputDirectory }: CredentialOptions,
 ): Promise<void> {
+  const { identityService } = modules.identities;
   try {
     mkdirSync(outputDirectory, { recursive: true });
     accessSync(outputDirectory, constants.W_OK);

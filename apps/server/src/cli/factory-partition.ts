@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { NodeCredentials } from '../modules/identities/identities.service';
+import type { NodeCredentials } from '../modules/identities';
 
 /**
  * Formats the `fctry` partition as input for Espressif's NVS partition generator. The firmware

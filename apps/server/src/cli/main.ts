@@ -1,4 +1,4 @@
-import { readEnvironment } from '../config/read-environment';
+import { readEnvironment } from '../platform/config/parse-settings';
 import { runCli } from './run-cli';
 
 const { argv, stdin, stdout, stderr } = process;

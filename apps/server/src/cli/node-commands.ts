@@ -15,10 +15,10 @@ function normalizeNodeId(value: string): string {
   return value.trim().toLowerCase();
 }
 
-async function listNodes({ identityLayer, nodeLayer, printLine }: CommandContext): Promise<void> {
-  const summaries = await nodeLayer.nodeService.listNodeSummaries();
+async function listNodes({ modules, printLine }: CommandContext): Promise<void> {
+  const summaries = await modules.state.nodeViewService.listNodeSummaries();
   const summaryByNodeId = new Map(summaries.map((summary) => [summary.nodeId, summary]));
-  const identities = await identityLayer.identityService.listIdentities();
+  const identities = await modules.identities.identityService.listIdentities();
   const rows = identities.map(({ id, macAddress, revokedAt }) => {
     const summary = summaryByNodeId.get(id);
     const presence = summary?.online ? 'online' : 'offline';
@@ -28,15 +28,15 @@ async function listNodes({ identityLayer, nodeLayer, printLine }: CommandContext
   printLine(formatTable(['NODE ID', 'MAC ADDRESS', 'STATUS', 'OWNER', 'NAME'], rows));
 }
 
-async function releaseNode({ nodeLayer, printLine }: CommandContext, nodeId: string) {
-  if (!(await nodeLayer.nodeService.releaseNode(nodeId))) {
+async function releaseNode({ modules, printLine }: CommandContext, nodeId: string) {
+  if (!(await modules.nodes.ownershipService.releaseNode(nodeId))) {
     throw new CommandError(`Node is unknown or has no owner: nodeId=${nodeId}`);
   }
   printLine(`Released ${nodeId}`);
 }
 
-async function revokeNode({ identityLayer, printLine }: CommandContext, nodeId: string) {
-  if (!(await identityLayer.identityService.revokeIdentity(nodeId))) {
+async function revokeNode({ modules, printLine }: CommandContext, nodeId: string) {
+  if (!(await modules.identities.identityService.revokeIdentity(nodeId))) {
     throw new CommandError(`Node is unknown: nodeId=${nodeId}`);
   }
   printLine(`Revoked ${nodeId}`);

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { isIP } from 'node:net';
 import { connect, type TLSSocket } from 'node:tls';
 import { generate } from 'mqtt-packet';
-import { getErrorMessage } from '../infrastructure/error-message';
-import type { NodeCredentials } from '../modules/identities/identities.service';
-import { STOCK_FIRMWARE_ALPN_PROTOCOL } from '../tls/stock-firmware';
+import type { NodeCredentials } from '../modules/identities';
+import { getErrorMessage } from '../platform/errors';
+import { STOCK_FIRMWARE_ALPN_PROTOCOL } from '../platform/tls/tls-acceptor';
 
 const PROBE_TIMEOUT_MS = 10_000;
 

@@ -1,6 +1,6 @@
 import { Command, CommanderError } from 'commander';
-import { ConfigError } from '../config/config-error';
-import { PRODUCT_NAME, SERVER_VERSION } from '../infrastructure/product';
+import { PRODUCT_NAME, SERVER_VERSION } from '../platform/config/config';
+import { ConfigError } from '../platform/config/config-error';
 import { CommandError, type OperationRunner, type ProcessContext } from './command-context';
 import { addNodeCommands } from './node-commands';
 import { addTlsCommands } from './tls-commands';

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
 import type { CommandContext, OperationRunner } from './command-context';
 
-async function exportCaCertificate({ identityLayer, printLine }: CommandContext): Promise<void> {
-  printLine((await identityLayer.certificateService.getCaCertificatePem()).trimEnd());
+async function exportCaCertificate({ modules, printLine }: CommandContext): Promise<void> {
+  printLine((await modules.identities.certificateService.getCaCertificatePem()).trimEnd());
 }
 
 export function addTlsCommands(program: Command, runOperation: OperationRunner): void {

@@ -33,15 +33,15 @@ async function readPassword({ stdin }: CommandContext): Promise<string> {
   return password;
 }
 
-async function requireUserId({ accountLayer }: CommandContext, email: string): Promise<string> {
-  const user = await accountLayer.userService.findUserByEmail(email);
+async function requireUserId({ modules }: CommandContext, email: string): Promise<string> {
+  const user = await modules.accounts.userService.findUserByEmail(email);
   if (user === undefined) throw new CommandError(`User not found: email=${email}`);
   return user.id;
 }
 
 const createUser: UserOperation = async (context, email, { passwordStdin }) => {
   const password = passwordStdin ? await readPassword(context) : generatePassword();
-  const user = await context.accountLayer.userService.createUser(email, password);
+  const user = await context.modules.accounts.userService.createUser(email, password);
   if (user === undefined) throw new CommandError(`User already exists: email=${email}`);
   context.printLine(`Created ${email}`);
   if (!passwordStdin) context.printLine(`Password: ${password}`);
@@ -50,18 +50,18 @@ const createUser: UserOperation = async (context, email, { passwordStdin }) => {
 const resetPassword: UserOperation = async (context, email, { passwordStdin }) => {
   const userId = await requireUserId(context, email);
   const password = passwordStdin ? await readPassword(context) : generatePassword();
-  await context.accountLayer.userService.setPassword(userId, password);
+  await context.modules.accounts.userService.setPassword(userId, password);
   context.printLine(`Reset the password of ${email} and revoked the sessions`);
   if (!passwordStdin) context.printLine(`Password: ${password}`);
 };
 
 const deleteUser: UserOperation = async (context, email) => {
-  await context.accountLayer.userService.deleteUser(await requireUserId(context, email));
+  await context.modules.accounts.userService.deleteUser(await requireUserId(context, email));
   context.printLine(`Deleted ${email}`);
 };
 
-async function listUsers({ accountLayer, printLine }: CommandContext): Promise<void> {
-  const users = await accountLayer.userService.listUsers();
+async function listUsers({ modules, printLine }: CommandContext): Promise<void> {
+  const users = await modules.accounts.userService.listUsers();
   const rows = users.map(({ email, id, createdAt }) => [email, id, createdAt.toISOString()]);
   printLine(formatTable(['E-MAIL', 'ID', 'CREATED'], rows));
 }

@@ -2,14 +2,10 @@ import type { Writable } from 'node:stream';
 import type { WebSocket } from '@fastify/websocket';
 import { clientMessageSchema, EVENT_CLOSE_CODES, type ClientMessage } from '@sdc/contracts';
 import type { Logger } from 'pino';
-import type { Timer } from '../infrastructure/clock';
-import { MINUTE_MS } from '../infrastructure/durations';
-import { ServiceError } from '../infrastructure/service-error';
-import {
-  sessionRevocationChannel,
-  type SessionService,
-} from '../modules/sessions/sessions.service';
-import { busInterruptionChannel, type EventBus } from './event-bus';
+import { sessionRevocationChannel, type SessionService } from '../modules/accounts';
+import { MINUTE_MS, type Timer } from '../platform/clock';
+import { ServiceError } from '../platform/errors';
+import { busInterruptionChannel, type EventBus } from '../platform/events/event-bus';
 import { EventSocket } from './event-socket';
 import { EventSubscription, type SubscriptionDependencies } from './event-subscription';
 

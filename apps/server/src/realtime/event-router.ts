@@ -1,10 +1,14 @@
 import type { ParamValues, ServerEvent } from '@sdc/contracts';
-import { activityUpdatedChannel, type ActivityUpdate } from '../modules/activity/activity-channels';
-import { nodesChangedChannel } from '../modules/nodes/node-channels';
-import { reportsCommittedChannel, type CommittedReport } from '../modules/reports/report-channels';
-import { writesSettledChannel, type SettledWrite } from '../modules/writes/write-channels';
-import type { EventBus } from './event-bus';
-import { userEventChannel, type UserEvent } from './user-event-channel';
+import { activityUpdatedChannel, type ActivityUpdate } from '../modules/activity';
+import { nodesChangedChannel } from '../modules/nodes';
+import { userEventChannel, type UserEvent } from '../modules/notifications';
+import {
+  reportsCommittedChannel,
+  writesSettledChannel,
+  type CommittedReport,
+  type SettledWrite,
+} from '../modules/state';
+import type { EventBus } from '../platform/events/event-bus';
 
 export interface ReportMessage {
   type: 'report';

@@ -1,14 +1,13 @@
 import { setImmediate as waitForImmediate } from 'node:timers/promises';
-import type { Clock } from '../infrastructure/clock';
-import type { NodeAccessService } from '../modules/nodes/node-access.service';
-import type { NodeView, NodeViewService } from '../modules/nodes/node-views.service';
-import type { NotificationService } from '../modules/notifications/notifications.service';
-import type { ShareRequestService } from '../modules/sharing/share-requests.service';
+import type { NodeAccessService } from '../modules/nodes';
+import type { NotificationService, UserEvent } from '../modules/notifications';
+import type { ShareRequestService } from '../modules/sharing';
+import type { NodeView, NodeViewService } from '../modules/state';
+import type { Clock } from '../platform/clock';
 import type { EventRouter, RoutedMessage, Subscriber } from './event-router';
 import type { EventSocket } from './event-socket';
 import { NodeEventFilter } from './node-event-filter';
 import { NodeWatcher } from './node-watcher';
-import type { UserEvent } from './user-event-channel';
 
 export const MAX_QUEUED_MESSAGE_COUNT = 100_000;
 

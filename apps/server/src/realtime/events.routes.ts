@@ -1,9 +1,12 @@
 import fastifyWebsocket from '@fastify/websocket';
 import { EVENTS_PATH } from '@sdc/contracts';
-import { Gauge, type Registry } from 'prom-client';
-import type { HttpApp } from '../http/register-endpoint';
-import { ServiceError } from '../infrastructure/service-error';
+import { Gauge } from 'prom-client';
+import type { Modules } from '../create-modules';
+import { ServiceError } from '../platform/errors';
+import type { HttpApp } from '../platform/http/register-endpoint';
+import type { Platform } from '../platform/platform';
 import { EventConnection, type ConnectionDependencies } from './event-connection';
+import { EventRouter } from './event-router';
 import { COMPRESSION_OPTIONS } from './event-socket';
 
 const MAX_CLIENT_MESSAGE_BYTES = 8 * 1024;
@@ -12,8 +15,20 @@ const GOING_AWAY_CLOSE_CODE = 1001;
 /** The route is public, because a browser cannot add a header; the first message authenticates. */
 export async function registerEventRoutes(
   app: HttpApp,
-  dependencies: ConnectionDependencies & { metrics: Registry },
+  { clock, eventBus, logger, metrics }: Platform,
+  { accounts, nodes, state, notifications, sharing }: Modules,
 ): Promise<void> {
+  const dependencies: ConnectionDependencies = {
+    clock,
+    eventBus,
+    logger,
+    eventRouter: new EventRouter(eventBus),
+    sessionService: accounts.sessionService,
+    nodeAccessService: nodes.nodeAccessService,
+    nodeViewService: state.nodeViewService,
+    notificationService: notifications.notificationService,
+    shareRequestService: sharing.shareRequestService,
+  };
   await app.register(fastifyWebsocket, {
     options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES, perMessageDeflate: COMPRESSION_OPTIONS },
     errorHandler(error, webSocket, request) {
@@ -45,7 +60,7 @@ export async function registerEventRoutes(
   new Gauge({
     name: 'sdc_websocket_connections',
     help: 'Open WebSocket connections.',
-    registers: [dependencies.metrics],
+    registers: [metrics],
     collect() {
       this.set(app.websocketServer.clients.size);
     },

@@ -1,10 +1,12 @@
-import { canPerformNodeAction, type NodeAccess, type NodeAction } from '@sdc/contracts';
-import type { Clock } from '../infrastructure/clock';
-import type { ActivityUpdate } from '../modules/activity/activity-channels';
-import type { NodeView } from '../modules/nodes/node-views.service';
-import { selectReadableValues } from '../modules/nodes/readable-values';
-import type { CommittedReport } from '../modules/reports/report-channels';
-import type { SettledWrite } from '../modules/writes/write-channels';
+import {
+  canPerformNodeAction,
+  type NodeAccess,
+  type NodeAction,
+  type ParamValues,
+} from '@sdc/contracts';
+import type { ActivityUpdate } from '../modules/activity';
+import type { CommittedReport, NodeView, SettledWrite } from '../modules/state';
+import type { Clock } from '../platform/clock';
 import { buildReportEvent, type ReportMessage } from './event-router';
 import type { EventSocket } from './event-socket';
 
@@ -13,6 +15,16 @@ interface VisibleNode {
   access: NodeAccess;
   /** The latest version that the client has received. */
   stateVersion: number;
+}
+
+/** Returns the values of `report` that a reader of the node may see, or null if there are none. */
+function selectReadableValues(
+  { values, unrestrictedValues }: CommittedReport,
+  access: NodeAccess,
+  currentTimeMs: number,
+): ParamValues | null {
+  if (unrestrictedValues === undefined) return values;
+  return canPerformNodeAction(access, 'manage', currentTimeMs) ? values : unrestrictedValues;
 }
 
 /** Holds one client's access to its nodes, and sends the node events that this access permits. */

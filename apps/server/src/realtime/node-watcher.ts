@@ -1,5 +1,5 @@
 import type { Node } from '@sdc/contracts';
-import type { Clock, Timer } from '../infrastructure/clock';
+import type { Clock, Timer } from '../platform/clock';
 import type { EventRouter, Subscriber } from './event-router';
 
 /** setTimeout fires immediately for a longer delay. */

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../src/infrastructure/durations';
+import { HOUR_MS } from '../../src/platform/clock';
 import {
   formatFutureTime,
   insertUsers,

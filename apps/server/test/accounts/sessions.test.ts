@@ -1,7 +1,7 @@
-import { UnsecuredJWT, decodeJwt } from 'jose';
+import { decodeJwt, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../../src/infrastructure/durations';
-import { AuthenticationCache } from '../../src/modules/sessions/authentication-cache';
+import { AuthenticationCache } from '../../src/modules/accounts/sessions/authentication-cache';
+import { DAY_MS, MINUTE_MS } from '../../src/platform/clock';
 import { createManualClock } from '../support/manual-clock';
 import { startTestServer, type TestServer } from '../support/test-server';
 

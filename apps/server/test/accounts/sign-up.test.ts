@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/infrastructure/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/platform/clock';
 import { startTestServer, TEST_PASSWORD, type TestServer } from '../support/test-server';
 
 const INVALID_CODE = { status: 400, code: 'invalid_code' };

@@ -3,7 +3,7 @@ import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import { generate } from 'mqtt-packet';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { MqttSocket } from '../../src/bridge/mqtt-socket';
-import { createLogger } from '../../src/infrastructure/logger';
+import { createLogger } from '../../src/platform/logger';
 import { createManualClock } from '../support/manual-clock';
 
 const PING_BYTES = generate({ cmd: 'pingreq' });
@@ -48,7 +48,7 @@ it('processes a chunk that was read just before the stream closed', async () => 
 it('does not count the time under backpressure as silence of the node', () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   const { socket } = createSocket();
-  socket.startSilenceTimeout(SILENCE_TIMEOUT_MS);
+  socket.startInactivityTimeout(SILENCE_TIMEOUT_MS);
 
   socket.setSuspended(true);
   vi.advanceTimersByTime(5 * SILENCE_TIMEOUT_MS);
@@ -63,7 +63,7 @@ it('does not count the time under backpressure as silence of the node', () => {
 it('times out a node that does not read its replies', () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   const { stream, socket } = createSocket();
-  socket.startSilenceTimeout(SILENCE_TIMEOUT_MS);
+  socket.startInactivityTimeout(SILENCE_TIMEOUT_MS);
 
   socket.sendPacket({ cmd: 'pingresp' });
   expect(stream.isPaused()).toBe(true);

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { buildCommitGroup } from '../../src/modules/reports/commit-group';
-import { ReportRepository } from '../../src/modules/reports/reports.repository';
+import pg from 'pg';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { useNodeFixture } from '../nodes/node-fixture';
 import { buildParam, LIGHT_CONFIG } from '../support/node-configs';
 
@@ -26,12 +25,15 @@ describe('reports', () => {
   });
 
   it('commits with a cached plan that scans no table', async () => {
-    const { database, pool } = fixture.server;
-    const client = await pool.connect();
+    const querySpy = vi.spyOn(pg.Pool.prototype, 'query');
+    onTestFinished(() => querySpy.mockRestore());
+    await fixture.addNode();
+    const [statement] = querySpy.mock.calls.find(([{ name }]) => name === 'commit-report-group');
+    const client = await fixture.server.pool.connect();
     onTestFinished(() => client.release(true));
     await client.query('set plan_cache_mode = force_generic_plan');
-    await new ReportRepository(database, client).commitGroup(buildCommitGroup([]));
-    const parameters = Array(8).fill(`'{}'`).join();
+    await client.query({ ...statement, values: statement.values.map(() => '{}'), callback: null });
+    const parameters = statement.values.map(() => `'{}'`).join();
     const { rows } = await client.query(`explain execute "commit-report-group"(${parameters})`);
     const plan = rows.map((row) => row['QUERY PLAN']).join('\n');
     expect(plan).toContain('param_writes_pkey');

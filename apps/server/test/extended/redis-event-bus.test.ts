@@ -1,9 +1,9 @@
 import { EVENT_CLOSE_CODES } from '@sdc/contracts';
 import { findFreePort } from '@sdc/dev/stack/free-port';
 import { expect, it, onTestFinished } from 'vitest';
-import { createLogger } from '../../src/infrastructure/logger';
-import { connectEventBus } from '../../src/realtime/connect-event-bus';
-import { busInterruptionChannel, defineChannel } from '../../src/realtime/event-bus';
+import { createLogger } from '../../src/platform/logger';
+import { connectEventBus } from '../../src/platform/events/connect-event-bus';
+import { busInterruptionChannel, defineChannel } from '../../src/platform/events/event-bus';
 import { startServer } from '../../src/start-server';
 import { connectEventClient } from '../support/event-client';
 import { FakeNotifier } from '../support/fake-notifier';

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../src/infrastructure/durations';
+import { DAY_MS } from '../../src/platform/clock';
 import {
   associateIdentity,
   claimIdentity,

@@ -1,6 +1,6 @@
 import { constants, sign } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../../src/infrastructure/durations';
+import { DAY_MS, MINUTE_MS } from '../../src/platform/clock';
 import { RSA_ALGORITHM } from '../support/test-certificates';
 import { claimTestNode, generateSecretKey } from '../support/test-node';
 import { createNodeApi, useNodeFixture } from './node-fixture';

@@ -1,11 +1,11 @@
 import { buildApiRequest, endpoints } from '@sdc/contracts';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/infrastructure/durations';
 import {
   aggregateSamples,
   deleteExpiredHistory,
 } from '../../src/modules/history/history-maintenance';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/platform/clock';
 import { buildParam } from '../support/node-configs';
 import { useNodeFixture } from './node-fixture';
 

@@ -1,6 +1,6 @@
 import { nodeSchema } from '@sdc/contracts';
 import { describe, expect, it, vi } from 'vitest';
-import { OwnershipService } from '../../src/modules/ownerships/ownerships.service';
+import { OwnershipService } from '../../src/modules/nodes/ownerships/ownerships.service';
 import { LIGHT_CONFIG } from '../support/node-configs';
 import { claimTestNode, createTestNode, waitUntil } from '../support/test-node';
 import { createNodeApi, useNodeFixture } from './node-fixture';

@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { WriteRepository } from '../../src/modules/writes/writes.repository';
+import { WriteRepository } from '../../src/modules/state/writes/writes.repository';
 import { buildParam } from '../support/node-configs';
 import { waitUntil } from '../support/test-node';
 import { useNodeFixture } from './node-fixture';

@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
-import { systemClock } from '../../src/infrastructure/clock';
-import { HOUR_MS } from '../../src/infrastructure/durations';
 import { extendSummary, formatSummary } from '../../src/modules/alerts/alert-summary';
 import { AlertThrottle } from '../../src/modules/alerts/alert-throttle';
+import { HOUR_MS, systemClock } from '../../src/platform/clock';
 
 it('puts a rare text first in a summary, and counts the readings that do not fit', () => {
   fc.assert(

@@ -10,10 +10,10 @@ import {
   vi,
   type MockInstance,
 } from 'vitest';
-import { HOUR_MS, MINUTE_MS } from '../../src/infrastructure/durations';
 import { NodeAlertService } from '../../src/modules/alerts/node-alerts.service';
 import { OfflineAlertService } from '../../src/modules/alerts/offline-alerts.service';
 import { NotificationRepository } from '../../src/modules/notifications/notifications.repository';
+import { HOUR_MS, MINUTE_MS } from '../../src/platform/clock';
 import { startServer } from '../../src/start-server';
 import { FakeNotifier } from '../support/fake-notifier';
 import {

@@ -1,9 +1,9 @@
 import { NOTIFICATION_FEED_SIZE } from '@sdc/contracts';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { HOUR_MS } from '../../src/infrastructure/durations';
 import { formatNotificationText } from '../../src/modules/notifications/notification-text';
 import { NOTIFICATION_RETENTION_MS } from '../../src/modules/notifications/notifications.service';
+import { HOUR_MS } from '../../src/platform/clock';
 import { FakeNotifier } from '../support/fake-notifier';
 import {
   insertNodes,

@@ -1,9 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { loadConfig } from '../../src/config/config';
-import { readEnvironment } from '../../src/config/read-environment';
-import { settingsSchema } from '../../src/config/settings-schema';
+import { loadConfig } from '../../src/platform/config/config';
+import { readEnvironment } from '../../src/platform/config/parse-settings';
+import { settingsSchema } from '../../src/platform/config/settings-schema';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 
 const REQUIRED_SETTINGS = { DATABASE_URL: 'postgres://localhost/name', APP_SECRET: 's'.repeat(32) };

@@ -3,8 +3,8 @@ import { text } from 'node:stream/consumers';
 import { endpoints, errorResponseSchema } from '@sdc/contracts';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { findExceededJsonLimit } from '../../src/infrastructure/json-limits';
-import { createLogger } from '../../src/infrastructure/logger';
+import { findExceededJsonLimit } from '../../src/platform/json-limits';
+import { createLogger } from '../../src/platform/logger';
 import { insertUsers } from '../support/sharing-fixtures';
 import { startTestServer, type TestServer, type TestUser } from '../support/test-server';
 

@@ -1,8 +1,8 @@
 import { findFreePort } from '@sdc/dev/stack/free-port';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { loadConfig } from '../../src/config/config';
-import { createConnectionPool } from '../../src/database/connection-pool';
-import { createLogger } from '../../src/infrastructure/logger';
+import { loadConfig } from '../../src/platform/config/config';
+import { createConnectionPool } from '../../src/platform/database/connection-pool';
+import { createLogger } from '../../src/platform/logger';
 import { startServer } from '../../src/start-server';
 import { getOutcome } from '../support/sharing-fixtures';
 import { startTcpProxy } from '../support/tcp-proxy';

@@ -1,9 +1,9 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { createConnectionPool } from '../../src/database/connection-pool';
-import { createDatabase } from '../../src/database/database';
-import { migrateDatabase, MIGRATIONS } from '../../src/database/migrate-database';
-import { HOUR_MS } from '../../src/infrastructure/durations';
-import { createLogger } from '../../src/infrastructure/logger';
+import { HOUR_MS } from '../../src/platform/clock';
+import { createConnectionPool } from '../../src/platform/database/connection-pool';
+import { createDatabase } from '../../src/platform/database/database';
+import { migrateDatabase, MIGRATIONS } from '../../src/platform/database/migrate-database';
+import { createLogger } from '../../src/platform/logger';
 import { createNodeApi } from '../nodes/node-fixture';
 import { requestShare, shareNodes } from '../support/sharing-fixtures';
 import { dropSchema, generateSchemaName, TEST_DATABASE_URL } from '../support/test-database';

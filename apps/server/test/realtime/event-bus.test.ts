@@ -1,11 +1,11 @@
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createConnectionPool } from '../../src/database/connection-pool';
-import { createDatabase } from '../../src/database/database';
-import { createLogger } from '../../src/infrastructure/logger';
-import { connectEventBus } from '../../src/realtime/connect-event-bus';
-import { busInterruptionChannel, defineChannel } from '../../src/realtime/event-bus';
-import { InProcessEventBus } from '../../src/realtime/in-process-event-bus';
-import { OperatorEventBus } from '../../src/realtime/operator-event-bus';
+import { createConnectionPool } from '../../src/platform/database/connection-pool';
+import { createDatabase } from '../../src/platform/database/database';
+import { createLogger } from '../../src/platform/logger';
+import { connectEventBus } from '../../src/platform/events/connect-event-bus';
+import { busInterruptionChannel, defineChannel } from '../../src/platform/events/event-bus';
+import { InProcessEventBus } from '../../src/platform/events/in-process-event-bus';
+import { OperatorEventBus } from '../../src/platform/events/operator-event-bus';
 import { generateSchemaName, TEST_DATABASE_URL } from '../support/test-database';
 
 const WAIT_OPTIONS = { timeout: 15_000 };

@@ -1,11 +1,13 @@
 import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import type { Node, Notification, ParamWrite, ServerEvent } from '@sdc/contracts';
 import { describe, expect, it, vi } from 'vitest';
-import { createLogger } from '../../src/infrastructure/logger';
-import { nodesChangedChannel } from '../../src/modules/nodes/node-channels';
-import type { NodeView } from '../../src/modules/nodes/node-views.service';
-import { reportsCommittedChannel } from '../../src/modules/reports/report-channels';
-import { writesSettledChannel } from '../../src/modules/writes/write-channels';
+import { nodesChangedChannel } from '../../src/modules/nodes/node-events';
+import { userEventChannel } from '../../src/modules/notifications/notifications.service';
+import { reportsCommittedChannel } from '../../src/modules/state/state-events';
+import type { NodeView } from '../../src/modules/state/views/node-views.service';
+import { writesSettledChannel } from '../../src/modules/state/writes/write-channels';
+import { InProcessEventBus } from '../../src/platform/events/in-process-event-bus';
+import { createLogger } from '../../src/platform/logger';
 import { EventRouter } from '../../src/realtime/event-router';
 import type { EventSocket } from '../../src/realtime/event-socket';
 import {
@@ -13,8 +15,6 @@ import {
   MAX_QUEUED_MESSAGE_COUNT,
   type SubscriptionDependencies,
 } from '../../src/realtime/event-subscription';
-import { InProcessEventBus } from '../../src/realtime/in-process-event-bus';
-import { userEventChannel } from '../../src/realtime/user-event-channel';
 import { createManualClock } from '../support/manual-clock';
 
 const nodeId = 'node';

@@ -1,10 +1,10 @@
 import { EVENT_CLOSE_CODES } from '@sdc/contracts';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { NodeViewService } from '../../src/modules/nodes/node-views.service';
-import { SessionService } from '../../src/modules/sessions/sessions.service';
-import { busInterruptionChannel } from '../../src/realtime/event-bus';
+import { NodeViewService } from '../../src/modules/state/views/node-views.service';
+import { SessionService } from '../../src/modules/accounts/sessions/sessions.service';
+import { busInterruptionChannel } from '../../src/platform/events/event-bus';
 import { AUTHENTICATION_TIMEOUT_MS } from '../../src/realtime/event-connection';
-import { OperatorEventBus } from '../../src/realtime/operator-event-bus';
+import { OperatorEventBus } from '../../src/platform/events/operator-event-bus';
 import { openEventSocket } from '../support/event-client';
 import {
   insertNodes,

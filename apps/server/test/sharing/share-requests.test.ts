@@ -1,7 +1,7 @@
 import { SHARE_REQUEST_LIFETIME_MS, shareRequestSchema } from '@sdc/contracts';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { HOUR_MS } from '../../src/infrastructure/durations';
-import { UserService } from '../../src/modules/users/users.service';
+import { UserService } from '../../src/modules/accounts/users/users.service';
+import { HOUR_MS } from '../../src/platform/clock';
 import {
   formatFutureTime,
   getOutcome,

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { DAY_MS, HOUR_MS } from '../../src/infrastructure/durations';
+import { DAY_MS, HOUR_MS } from '../../src/platform/clock';
 import {
   formatFutureTime,
   getOutcome,

@@ -1,7 +1,7 @@
 import type { Node, PendingShareRequests, ShareRequest } from '@sdc/contracts';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { DAY_MS } from '../../src/infrastructure/durations';
+import { DAY_MS } from '../../src/platform/clock';
 import type { EventClient } from '../support/event-client';
 import {
   formatFutureTime,

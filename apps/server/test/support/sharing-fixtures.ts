@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { createApiClient, type ApiError, type NewShareRequest } from '@sdc/contracts';
 import { onTestFinished } from 'vitest';
-import { AccessTokenCodec } from '../../src/modules/sessions/access-tokens';
-import { hashPassword } from '../../src/modules/users/password-hashing';
+import { AccessTokenCodec } from '../../src/modules/accounts/sessions/access-tokens';
+import { hashPassword } from '../../src/modules/accounts/users/password-hashing';
 import { connectEventClient } from './event-client';
 import { TEST_PASSWORD, type TestServer } from './test-server';
 

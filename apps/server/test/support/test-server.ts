@@ -1,7 +1,7 @@
-import { loadConfig } from '../../src/config/config';
-import { createConnectionPool } from '../../src/database/connection-pool';
-import { createDatabase } from '../../src/database/database';
-import { createLogger } from '../../src/infrastructure/logger';
+import { loadConfig } from '../../src/platform/config/config';
+import { createConnectionPool } from '../../src/platform/database/connection-pool';
+import { createDatabase } from '../../src/platform/database/database';
+import { createLogger } from '../../src/platform/logger';
 import { startServer, type RunningServer, type ServerDependencies } from '../../src/start-server';
 import { FakeNotifier } from './fake-notifier';
 import { createManualClock, type ManualClock } from './manual-clock';

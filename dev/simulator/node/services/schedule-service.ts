@@ -1,6 +1,5 @@
-import type { DeviceDefinition } from '../definitions';
+import type { DeviceDefinition, NodeHandle } from '../definitions';
 import { formatArray, formatObject } from '../json-writer';
-import type { RainMakerNode } from '../rainmaker-node';
 import { defineListParam, formatOptionalMembers } from './automation-list';
 import { formatTrigger } from './schedule-trigger';
 import { Scheduler, type Schedule } from './scheduler';
@@ -24,7 +23,7 @@ export function createScheduleService(): DeviceDefinition {
 
   const formatSchedules = () =>
     formatArray([...scheduler.schedules.entries.values()].map(formatSchedule));
-  const reportSchedules = (node: RainMakerNode) =>
+  const reportSchedules = (node: NodeHandle) =>
     node.reportValue('Schedule', 'Schedules', formatSchedules());
 
   return {

@@ -1,6 +1,6 @@
 import type { TimerCanceller } from '../../board/board-clock';
+import type { NodeHandle } from '../definitions';
 import type { JsonReader } from '../json-reader';
-import type { RainMakerNode } from '../rainmaker-node';
 import { AutomationList, type Automation } from './automation-list';
 import { findNextOccurrence, hasLastDatePassed } from './schedule-calendar';
 import {
@@ -36,7 +36,7 @@ export class Scheduler {
   }));
 
   constructor(
-    private readonly node: RainMakerNode,
+    private readonly node: NodeHandle,
     private readonly onExpiry: () => void,
   ) {}
 

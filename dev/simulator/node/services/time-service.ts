@@ -1,5 +1,4 @@
-import type { DeviceDefinition, ParamDefinition } from '../definitions';
-import type { RainMakerNode } from '../rainmaker-node';
+import type { DeviceDefinition, NodeHandle, ParamDefinition } from '../definitions';
 import { parsePosixTimeZone, type UtcOffsetGetter } from './posix-time-zone';
 import { findPosixTimeZone } from './time-zone-names';
 
@@ -17,7 +16,7 @@ function defineZoneParam(name: string, type: string): ParamDefinition {
   };
 }
 
-export function getNodeTimeZone(node: RainMakerNode): UtcOffsetGetter {
+export function getNodeTimeZone(node: NodeHandle): UtcOffsetGetter {
   const posixTimeZone = String(node.getDevice('Time').getValue('TZ-POSIX'));
   return parsePosixTimeZone(posixTimeZone || DEFAULT_POSIX_TIME_ZONE);
 }

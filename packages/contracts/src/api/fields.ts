@@ -42,3 +42,22 @@ export const labelSchema = z
   .overwrite(normalizeLabel)
   .min(1, 'Enter a name')
   .max(MAX_LABEL_LENGTH, `Use at most ${MAX_LABEL_LENGTH} characters`);
+
+/** Both conversions are needed for "ß", "ẞ" and "SS" to be equal. */
+function getRoomKey(room: string): string {
+  return normalizeLabel(room).toLowerCase().toUpperCase();
+}
+
+/**
+ * Returns the name of an existing room that differs from `room` only in case, or else `room`. The
+ * node `nodeId` does not count, so that a room's only node can change its letter case.
+ */
+export function resolveRoomName(
+  room: string,
+  nodeId: string,
+  nodes: readonly { id: string; room: string | null }[],
+): string {
+  const roomKey = getRoomKey(room);
+  const match = nodes.find((node) => node.id !== nodeId && getRoomKey(node.room ?? '') === roomKey);
+  return match?.room ?? room;
+}

@@ -58,3 +58,7 @@ export function createGcmCipher(
     decrypt: (ciphertext) => createMessageCipher().decrypt(ciphertext),
   };
 }
+
+export function xorBytes(left: Uint8Array, right: Uint8Array): Uint8Array {
+  return left.map((byte, index) => byte ^ (right[index] ?? 0));
+}

@@ -4,6 +4,7 @@ import type { ProvisioningTransport, RandomBytesGenerator } from '../device-conn
 import { SessionMessageSchema } from '../messages/session_pb';
 import { exchangeMessage, requirePayload } from '../protocol/message-exchange';
 import { ProvisioningError } from '../provisioning-error';
+import { PLAINTEXT_CIPHER, type SessionCipher } from './ciphers';
 
 export const PRIVATE_KEY_LENGTH = 32;
 
@@ -41,4 +42,15 @@ export function verifyDeviceProof(deviceProof: Uint8Array, expectedProof: Uint8A
   if (!equalBytes(deviceProof, expectedProof)) {
     throw new ProvisioningError('handshake_failed', 'deviceProof does not match the session key');
   }
+}
+
+export async function runSecurity0Handshake({
+  transport,
+}: HandshakeOptions): Promise<SessionCipher> {
+  const response = await exchangeHandshakeMessage(transport, {
+    case: 'security0',
+    value: { payload: { case: 'startRequest', value: {} } },
+  });
+  requirePayload(response, 'startResponse');
+  return PLAINTEXT_CIPHER;
 }

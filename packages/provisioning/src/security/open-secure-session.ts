@@ -8,7 +8,7 @@ import {
 import { parseCapabilities } from '../protocol/capabilities';
 import { ProvisioningError, toProvisioningError } from '../provisioning-error';
 import { decodeUtf8, encodeUtf8 } from '../utf8';
-import { runSecurity0Handshake } from './security0';
+import { runSecurity0Handshake } from './handshake';
 import { runSecurity1Handshake } from './security1';
 import { runSecurity2Handshake } from './security2';
 

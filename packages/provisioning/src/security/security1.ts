@@ -3,7 +3,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { HandshakeMessageType } from '../messages/session_pb';
 import { requirePayload } from '../protocol/message-exchange';
 import { encodeUtf8 } from '../utf8';
-import { createCtrCipher, type SessionCipher } from './ciphers';
+import { createCtrCipher, xorBytes, type SessionCipher } from './ciphers';
 import {
   exchangeHandshakeMessage,
   PRIVATE_KEY_LENGTH,
@@ -11,7 +11,6 @@ import {
   verifyDeviceProof,
   type HandshakeOptions,
 } from './handshake';
-import { xorBytes } from './xor-bytes';
 
 /** The same function serves both peers, each with its own private key. */
 export function deriveSecurity1Key(

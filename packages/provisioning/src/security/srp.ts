@@ -8,7 +8,7 @@ import {
 } from '@noble/curves/utils.js';
 import { sha512 } from '@noble/hashes/sha2.js';
 import { encodeUtf8 } from '../utf8';
-import { xorBytes } from './xor-bytes';
+import { xorBytes } from './ciphers';
 
 // SRP-6a with SHA-512. Leading zeros are padded or stripped exactly where the firmware does it,
 // which general SRP libraries do not match.

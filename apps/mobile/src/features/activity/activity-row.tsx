@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { selectDevice, useAuthState, useNodeStore, type NodeStoreState } from '../../services';
 import { formatTime, spacing, Text, Touchable } from '../../ui';
-import { getDeviceHref, getNodeHref } from '../node-routing';
+import { getDeviceHref, getNodeHref } from '../device-links';
 import { formatShareTerms } from '../sharing';
 import { EntryDisc } from './entry-disc';
 import { describeEntry } from './entry-sentence';

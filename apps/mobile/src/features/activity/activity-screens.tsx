@@ -2,8 +2,8 @@ import type { Node } from '@sdc/contracts';
 import { t } from '../../i18n';
 import { isNodeActionAllowed } from '../../services';
 import { Screen } from '../../ui';
-import { getNodeHref, NodeGuard } from '../node-routing';
-import { SnapshotGate } from '../snapshot';
+import { getNodeHref } from '../device-links';
+import { NodeGuard, SnapshotGate } from '../loading-states';
 import { ActivityList } from './activity-list';
 
 export function ActivityScreen() {

@@ -1,5 +1,4 @@
-export { ConnectedParamControl } from './connected-param-control';
-export { ParamControl } from './param-control';
+export { ConnectedParamControl, ParamControl } from './param-control';
 export { formatNumber, formatParamValue, getParamUnit } from './param-format';
 export {
   findPrimaryParam,

@@ -1,5 +1,6 @@
-import type { UiType } from '@sdc/contracts';
+import type { Device, Param, UiType } from '@sdc/contracts';
 import type { ComponentType } from 'react';
+import { useDeviceAppearance } from '../../ui';
 import { PushButtonControl, ToggleControl, TriggerControl } from './boolean-controls';
 import type { ControlProps } from './control-props';
 import { ControlRow } from './control-row';
@@ -7,6 +8,7 @@ import { DropdownControl } from './dropdown-control';
 import { formatParamValue } from './param-format';
 import { SliderControl, StepperControl } from './range-controls';
 import { TextControl } from './text-control';
+import { useParamControl } from './use-param-control';
 
 function LabelControl({ param, value }: ControlProps) {
   return <ControlRow param={param} valueText={formatParamValue(param, value)} />;
@@ -31,4 +33,11 @@ export function ParamControl(props: ControlProps) {
   const Control = CONTROL_BY_UI_TYPE[uiType];
   // New firmware may change the data type, which invalidates text that is being edited.
   return Control && <Control key={dataType} {...props} />;
+}
+
+/** A `ParamControl` that shows the live value of `param` and writes changes to the node. */
+export function ConnectedParamControl({ device, param }: { device: Device; param: Param }) {
+  const binding = useParamControl(device, param);
+  const palette = useDeviceAppearance(device.type);
+  return <ParamControl param={param} palette={palette} {...binding} />;
 }

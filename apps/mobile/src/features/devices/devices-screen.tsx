@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import type { DeviceAddress } from '../../services';
 import { useWindowLayout } from '../../ui';
-import { escapeDeviceName, getDeviceHref } from '../node-routing';
+import { escapeDeviceName, getDeviceHref } from '../device-links';
 import { DevicePane } from './detail/device-pane';
 import { DeviceList } from './list/device-list';
 import { useRouteDeviceAddress } from './use-route-device-address';

@@ -2,7 +2,7 @@ import { useRoute } from 'expo-router';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import type { DeviceAddress } from '../../services';
-import { unescapeDeviceName } from '../node-routing';
+import { unescapeDeviceName } from '../device-links';
 
 const deviceAddressSchema = z.object({
   nodeId: z.string(),

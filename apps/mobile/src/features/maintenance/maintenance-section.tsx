@@ -9,7 +9,7 @@ import {
   type ParamAddress,
 } from '../../services';
 import { ConfirmationDialog, ListCard, ListRow, Section, Text, useSnackbar } from '../../ui';
-import { describeFailure, getOutcomeFailure } from '../automations';
+import { describeFailure, getOutcomeFailure } from '../action-editor';
 
 const COMMANDS = [
   { key: 'restart', paramType: PARAM_TYPES.reboot, icon: 'restart', tone: 'primary' },

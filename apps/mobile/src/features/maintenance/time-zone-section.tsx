@@ -10,7 +10,7 @@ import {
   writeTimeZone,
 } from '../../services';
 import { Button, ListCard, ListRow, Notice, Section, Spinner, useSnackbar } from '../../ui';
-import { describeFailure, getOutcomeFailure } from '../automations';
+import { describeFailure, getOutcomeFailure } from '../action-editor';
 import { TimeZoneDialog } from './time-zone-dialog';
 import { describeNodeTimeZone, formatZoneName } from './time-zone-options';
 

@@ -4,7 +4,7 @@ import { t } from '../../i18n';
 import { isNodeActionAllowed } from '../../services';
 import { ListCard, Screen, Section, spacing } from '../../ui';
 import { MaintenanceSection, TimeZoneSection } from '../maintenance';
-import { NodeGuard } from '../node-routing';
+import { NodeGuard } from '../loading-states';
 import { ChangeWifiRow } from './change-wifi-row';
 import { EndAccessRow, type EndAccessRowProps } from './end-access-row';
 import { NameRow } from './name-row';

@@ -2,7 +2,7 @@ import type { Device } from '@sdc/contracts';
 import { router } from 'expo-router';
 import { t } from '../../i18n';
 import { DeviceDisc, ListCard, ListRow, Section } from '../../ui';
-import { getDeviceHref } from '../node-routing';
+import { getDeviceHref } from '../device-links';
 
 function DeviceRow({ device }: { device: Device }) {
   const href = getDeviceHref({ nodeId: device.nodeId, deviceName: device.name });

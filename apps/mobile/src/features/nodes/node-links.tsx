@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { t } from '../../i18n';
 import { isNodeActionAllowed } from '../../services';
 import { ListCard, ListRow } from '../../ui';
-import { getNodeHref } from '../node-routing';
+import { getNodeHref } from '../device-links';
 
 export function SchedulesRow({ nodeId }: { nodeId: string }) {
   return (

@@ -1,6 +1,6 @@
 import type { Notification } from '@sdc/contracts';
 import type { DirectoryEntry, NodeStoreState } from '../../services';
-import { getDeviceHref, getNodeHref } from '../node-routing';
+import { getDeviceHref, getNodeHref } from '../device-links';
 
 type FeedState = Pick<NodeStoreState, 'notifications' | 'shareRequests'>;
 

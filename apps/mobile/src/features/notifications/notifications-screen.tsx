@@ -10,7 +10,7 @@ import {
   ScrollColumn,
   useSnackbar,
 } from '../../ui';
-import { SnapshotGate } from '../snapshot';
+import { SnapshotGate } from '../loading-states';
 import { NotificationRow } from './notification-row';
 import { useMarkReadMutation } from './read-state';
 import { ReleaseDialog } from './release-dialog';

@@ -25,7 +25,7 @@ import {
   useActionSummary,
   useNodeWrites,
   type EntryKey,
-} from '../automations';
+} from '../action-editor';
 import type { Scene } from './scene-list';
 
 function RunResults({ run }: { run: ReturnType<typeof useNodeWrites> }) {

@@ -17,8 +17,8 @@ import {
   planRemoval,
   useFirstLiveValue,
   type EntryKey,
-} from '../automations';
-import { NodePlaceholder } from '../node-routing';
+} from '../action-editor';
+import { NodePlaceholder } from '../loading-states';
 import { planSceneSave, useScenes, type Scene } from './scene-list';
 
 const SCENES_HREF = '/scenes';

@@ -13,7 +13,7 @@ import {
   type AutomationList,
   type DeviceAction,
   type EntryKey,
-} from '../automations';
+} from '../action-editor';
 
 /** The entries that have the same id on one or more nodes. */
 export interface Scene {

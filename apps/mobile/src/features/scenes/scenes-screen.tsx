@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { t } from '../../i18n';
 import { useIsServerReachable, useNodeStore } from '../../services';
 import { Button, EmptyState, Screen, ScrollColumn } from '../../ui';
-import { AddDeviceButton } from '../node-routing';
-import { SnapshotPlaceholder } from '../snapshot';
+import { AddDeviceButton } from '../device-links';
+import { SnapshotPlaceholder } from '../loading-states';
 import { SceneCards } from './scene-cards';
 import { selectCreationRestriction, useScenes } from './scene-list';
 

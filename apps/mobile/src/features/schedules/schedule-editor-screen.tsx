@@ -17,9 +17,10 @@ import {
   useFirstLiveValue,
   type AutomationEntry,
   type EntryKey,
-} from '../automations';
+} from '../action-editor';
 import { describeNodeTimeZone } from '../maintenance';
-import { getNodeHref, NodeGuard, NodePlaceholder } from '../node-routing';
+import { getNodeHref } from '../device-links';
+import { NodeGuard, NodePlaceholder } from '../loading-states';
 import { createDefaultValues, createScheduleFormSchema } from './schedule-form';
 import { describeAccessRestriction, planScheduleSave } from './schedule-rules';
 import { parseTrigger } from './schedule-timing';

@@ -12,7 +12,7 @@ import {
   listDeviceActions,
   nameFieldSchema,
   type AutomationEntry,
-} from '../automations';
+} from '../action-editor';
 import {
   EVERY_DAY_MASK,
   hasDatePassed,

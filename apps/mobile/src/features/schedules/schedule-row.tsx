@@ -18,7 +18,7 @@ import {
   useActionSummary,
   writeOperations,
   type AutomationEntry,
-} from '../automations';
+} from '../action-editor';
 import { hasDatePassed, parseTrigger, type Timing } from './schedule-timing';
 import { describeSchedule } from './timing-text';
 

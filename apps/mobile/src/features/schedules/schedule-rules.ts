@@ -6,7 +6,7 @@ import {
   findEntry,
   planSave,
   type EntryKey,
-} from '../automations';
+} from '../action-editor';
 import type { ScheduleValues } from './schedule-form';
 import { buildTrigger } from './schedule-timing';
 

@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import { t } from '../../i18n';
 import { useIsServerReachable, useNodeTimeZone } from '../../services';
 import { Button, EmptyState, ListCard, Notice, Screen, Text } from '../../ui';
-import { findAutomationList, type AutomationList } from '../automations';
+import { findAutomationList, type AutomationList } from '../action-editor';
 import { TimeZoneSection } from '../maintenance';
-import { getNodeHref, NodeGuard } from '../node-routing';
+import { getNodeHref } from '../device-links';
+import { NodeGuard } from '../loading-states';
 import { ScheduleRow } from './schedule-row';
 import { describeAccessRestriction } from './schedule-rules';
 

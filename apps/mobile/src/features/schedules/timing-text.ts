@@ -3,7 +3,7 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { isValid } from 'date-fns/isValid';
 import { t } from '../../i18n';
 import { formatDate, formatDateTime, formatDuration, formatTime } from '../../ui';
-import type { AutomationEntry } from '../automations';
+import type { AutomationEntry } from '../action-editor';
 import {
   createTimeOfDay,
   EVERY_DAY_MASK,

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { t } from '../../i18n';
 import { findServiceParam, useNode } from '../../services';
 import { Button, Notice } from '../../ui';
-import { getNodeHref } from '../node-routing';
+import { getNodeHref } from '../device-links';
 
 function countSchedules(node: Node): number {
   const schedules = findServiceParam(node, PARAM_TYPES.schedules)?.param.value;

@@ -2,12 +2,16 @@ import type { ServerInfo } from '@sdc/contracts';
 import type { ProvisioningAnalyticsEvent } from '@sdc/provisioning';
 import type { PostHog } from 'posthog-react-native';
 import { shallow } from 'zustand/vanilla/shallow';
-import { ignoreError } from '../ignore-error';
 import type { ReadonlyStore } from '../observable';
 import { isRetryTrigger, type AppPlatform } from '../platform/app-platform';
+import { ignoreError } from '../promises';
 import type { ServerState } from '../server/server-service';
 import type { SessionScope, UserSession } from '../session/session-scope';
-import type { Analytics } from './analytics';
+
+export interface Analytics {
+  /** Returns at once and never throws. Does nothing unless the server configures analytics. */
+  trackEvent: (event: ProvisioningAnalyticsEvent) => void;
+}
 
 type AnalyticsConfig = NonNullable<ServerInfo['analytics']>;
 

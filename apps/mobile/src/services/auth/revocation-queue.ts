@@ -1,9 +1,8 @@
 import { z } from 'zod';
 import { isSessionRevokedError } from '../gateway/access-token-provider';
 import { createServerClient } from '../gateway/request-sender';
-import { ignoreError } from '../ignore-error';
 import { isRetryTrigger, type AppPlatform } from '../platform/app-platform';
-import { createSingleFlight } from '../single-flight';
+import { createSingleFlight, ignoreError } from '../promises';
 import { createStoredValue } from '../storage/stored-value';
 
 export const REVOCATION_RETRY_INTERVAL_MS = 10_000;

@@ -1,10 +1,9 @@
-import { ignoreError } from '../ignore-error';
 import type { NodeStateStore } from '../nodes/node-state';
 import type { NodeStoreState } from '../nodes/node-store';
 import type { Subscribe } from '../observable';
 import type { LifecycleEvent } from '../platform/app-platform';
+import { ignoreError, waitForDelay } from '../promises';
 import type { KeyValueStorage } from '../storage/stored-value';
-import { waitForDelay } from '../wait-for-delay';
 import { createCacheWriter } from './cache-writer';
 import { restoreCache } from './restore-cache';
 

@@ -2,8 +2,8 @@ import type { Node } from '@sdc/contracts';
 import { isNodeActionAllowed } from '../nodes/node-selectors';
 import { replaceNodes, type NodeStateStore } from '../nodes/node-state';
 import type { DataStatus } from '../nodes/node-store';
+import { waitForDelay } from '../promises';
 import { createStoredValue, type KeyValueStorage } from '../storage/stored-value';
-import { waitForDelay } from '../wait-for-delay';
 import { firstPageSchema, getPageKey, pageSchema, type Page } from './cache-format';
 
 /** Lets the first screen render before the other pages compete for the thread. */

@@ -1,5 +1,5 @@
 import { ApiError } from '@sdc/contracts';
-import { createSingleFlight } from '../single-flight';
+import { createSingleFlight } from '../promises';
 
 /** Below the server's 30 minutes, so that a request rarely carries an expired token. */
 export const ACCESS_TOKEN_MAX_AGE_MS = 25 * 60 * 1000;

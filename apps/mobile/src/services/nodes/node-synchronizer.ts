@@ -1,8 +1,8 @@
 import type { ActivityEntry, ServerEvent } from '@sdc/contracts';
 import type { NodeApi } from '../gateway/server-gateway';
-import { ignoreError } from '../ignore-error';
 import type { Subscribe } from '../observable';
 import type { LifecycleEvent } from '../platform/app-platform';
+import { ignoreError } from '../promises';
 import type { UserSession } from '../session/session-scope';
 import { startAccessExpiry } from './access-expiry';
 import { createEventProcessor, type EventProcessor } from './event-processor';

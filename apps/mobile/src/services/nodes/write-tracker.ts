@@ -1,6 +1,6 @@
 import { ApiError, PARAM_WRITE_TIMEOUT_MS, type ParamValue, type ParamWrite } from '@sdc/contracts';
 import type { NodeApi } from '../gateway/server-gateway';
-import { ignoreError } from '../ignore-error';
+import { ignoreError } from '../promises';
 import type { ParamAddress, WriteFailure, WriteOutcome } from './node-store';
 
 export const NOT_CONFIRMED: WriteOutcome = {

@@ -1,5 +1,4 @@
-import { createFixedPermission } from './fixed-permission';
-import type { Permission, PermissionStatus } from './permission';
+import { createFixedPermission, type Permission, type PermissionStatus } from './permission';
 
 function queryCameraPermission() {
   return navigator.permissions.query({ name: 'camera' });

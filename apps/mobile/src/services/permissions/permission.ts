@@ -37,3 +37,13 @@ export interface TransportPermissions {
   /** Opens the system's Wi-Fi list, to join a hotspot. Null where no API does that (iOS, web). */
   openWifiSettings: (() => Promise<void>) | null;
 }
+
+/** A capability whose status neither a prompt nor a setting can change. */
+export function createFixedPermission(status: PermissionStatus): Permission {
+  return {
+    getStatus: () => Promise.resolve(status),
+    requestAccess: () => Promise.resolve(status),
+    openSettings: null,
+    subscribeToChanges: () => () => undefined,
+  };
+}

@@ -1,5 +1,9 @@
-import { createFixedPermission } from './fixed-permission';
-import type { Permission, PermissionStatus, TransportPermissions } from './permission';
+import {
+  createFixedPermission,
+  type Permission,
+  type PermissionStatus,
+  type TransportPermissions,
+} from './permission';
 
 export function createTransportPermissions(): TransportPermissions {
   return {

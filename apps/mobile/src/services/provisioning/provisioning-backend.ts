@@ -1,8 +1,7 @@
 import type { ProvisioningBackend } from '@sdc/provisioning';
 import type { HttpSession } from '../gateway/http-gateway';
-import { ignoreError } from '../ignore-error';
+import { ignoreError, waitForDelay } from '../promises';
 import type { SessionScope } from '../session/session-scope';
-import { waitForDelay } from '../wait-for-delay';
 
 export const HEALTH_POLL_INTERVAL_MS = 1000;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { ignoreError } from '../ignore-error';
 import type { ReadonlyStore } from '../observable';
+import { ignoreError } from '../promises';
 import { createStoredValue, type KeyValueStorage } from '../storage/stored-value';
 
 const STOCK_FIRMWARE_PREFIX = 'PROV_';

@@ -1,8 +1,8 @@
 import type { WifiCredentials } from '@sdc/provisioning';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { ignoreError } from '../ignore-error';
 import type { ReadonlyStore } from '../observable';
+import { ignoreError } from '../promises';
 import type { SessionScope } from '../session/session-scope';
 import { createStoredValue, type KeyValueStorage } from '../storage/stored-value';
 

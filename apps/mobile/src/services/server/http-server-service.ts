@@ -8,8 +8,8 @@ import {
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createRequestSender } from '../gateway/request-sender';
-import { ignoreError } from '../ignore-error';
 import { isRetryTrigger, type AppPlatform } from '../platform/app-platform';
+import { ignoreError } from '../promises';
 import { createStoredValue } from '../storage/stored-value';
 import { normalizeServerAddress } from './server-address';
 import { ServerSelectionError, type ServerService, type ServerState } from './server-service';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, type IconName } from '../primitives/icon';
+import { Icon } from '../primitives/icon';
+import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/text';
 import { radii, spacing, useTheme, type ColorName } from '../theme';
 import { useAnnouncement } from './use-announcement';

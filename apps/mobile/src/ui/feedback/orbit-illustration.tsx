@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppMark } from '../primitives/app-mark';
-import type { IconName } from '../primitives/icon';
 import { IconDisc } from '../primitives/icon-disc';
+import type { IconName } from '../primitives/icons';
 import { radii, useTheme } from '../theme';
 
 // Diameters and positions are fractions of the illustration's size.

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Icon, type IconName } from '../primitives/icon';
+import { Icon } from '../primitives/icon';
+import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme';

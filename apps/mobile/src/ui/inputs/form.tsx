@@ -1,3 +1,6 @@
+import { Notice } from '../feedback/notice';
+import { Button } from '../primitives/button';
+import type { FormSubmission } from './use-zod-form';
 import type { PropsWithChildren } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
@@ -21,3 +24,13 @@ export function UsernameHint({ username }: { username: string }) {
 }
 
 const styles = StyleSheet.create({ fields: { gap: spacing.lg } });
+
+/** The submit button of `form`, under the error of its last submission. */
+export function SubmitButton({ form, label }: { form: FormSubmission; label: string }) {
+  return (
+    <>
+      <Notice tone="error" message={form.submitError} />
+      <Button label={label} isLoading={form.isSubmitting} onPress={form.submitForm} />
+    </>
+  );
+}

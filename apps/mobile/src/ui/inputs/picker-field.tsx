@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
-import { Icon, type IconName } from '../primitives/icon';
+import { Icon } from '../primitives/icon';
+import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { radii, spacing } from '../theme';

@@ -1,8 +1,8 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Option } from '../overlays/option-dialog';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
-import type { Option } from './option';
 
 const TRACK_PADDING = 3;
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { t } from '../../i18n';
-import { OptionDialog } from '../overlays/option-dialog';
+import { OptionDialog, type Option } from '../overlays/option-dialog';
 import type { FieldProps } from './field';
-import type { Option } from './option';
 import { PickerField } from './picker-field';
 
 interface SelectProps<Value> extends FieldProps {

@@ -1,7 +1,8 @@
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { Icon, type IconName } from '../primitives/icon';
+import { Icon } from '../primitives/icon';
+import type { IconName } from '../primitives/icons';
 import { createThemedStyles, getHueColor, radii, sizes, spacing, useTheme } from '../theme';
 
 /** The handle's centre travels between the points half of this width from each end of the track. */

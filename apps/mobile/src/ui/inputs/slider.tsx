@@ -2,7 +2,7 @@ import type { Bounds } from '@sdc/contracts';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import type { IconName } from '../primitives/icon';
+import type { IconName } from '../primitives/icons';
 import { createThemedStyles, radii } from '../theme';
 import { bindStepActions, createHorizontalPan, SCROLL_THRESHOLD } from './horizontal-adjustment';
 import {

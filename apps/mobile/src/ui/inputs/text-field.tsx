@@ -1,8 +1,9 @@
 import { useId, useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { t } from '../../i18n';
-import { Icon, type IconName } from '../primitives/icon';
+import { Icon } from '../primitives/icon';
 import { IconButton } from '../primitives/icon-button';
+import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/text';
 import { useTheme } from '../theme';
 import { Field, FieldBox, useFieldStyles, type FieldProps } from './field';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../primitives/icon';
+import { Icon } from '../primitives/icon';
+import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/text';
 import { opacities, sizes, spacing } from '../theme';
 

@@ -1,11 +1,10 @@
-import type { Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../i18n';
 import { IconButton } from '../primitives/icon-button';
 import { Text } from '../primitives/text';
 import { spacing } from '../theme';
-import { navigateBack } from './navigate-back';
 
 /** The actions wrap under the title rather than leave it less than this width. */
 const MIN_TITLE_WIDTH = 90;
@@ -81,3 +80,9 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });
+
+/** Returns to the previous screen, or to `parentHref` after a deep link or a reload. */
+export function navigateBack(parentHref: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parentHref);
+}

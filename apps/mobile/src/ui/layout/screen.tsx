@@ -1,12 +1,20 @@
-import { createContext, use, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import {
+  createContext,
+  use,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Platform, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../i18n';
 import { createThemedStyles, spacing } from '../theme';
 import { FooterHeightContext, FormScrollView } from './form-scroll-view';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useColumnStyle, type ColumnWidth } from './use-column-style';
-import { useDocumentTitle } from './use-document-title';
 import { useHardwareBack } from './use-hardware-back';
 
 /** App-wide status that every screen shows under its header. */
@@ -98,3 +106,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   staticContent: { flex: 1 },
   footer: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.background },
 }));
+
+/** Names the browser tab and its history entry while the screen is focused. */
+function useDocumentTitle(title: string): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = `${title} · ${t('common.appName')}`;
+    }, [title]),
+  );
+}

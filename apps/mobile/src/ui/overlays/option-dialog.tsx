@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { matchesSearchQuery } from '../formatting/search-query';
-import type { Option } from '../inputs/option';
 import { RadioRow } from '../inputs/selection-rows';
 import { ListDialog } from './list-dialog';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 12;
 

@@ -1,6 +1,6 @@
 import { useTheme } from '../theme';
-import type { IconName } from './icon';
 import { IconDisc } from './icon-disc';
+import type { IconName } from './icons';
 
 /** The app icon's rounded square. */
 export function AppMark({ size, icon = 'home-automation' }: { size: number; icon?: IconName }) {

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { opacities, radii, sizes, spacing, useTheme, type ColorName } from '../theme';
-import { Icon, type IconName } from './icon';
+import { Icon } from './icon';
+import type { IconName } from './icons';
 import { Spinner } from './spinner';
 import { Text } from './text';
 import { Touchable } from './touchable';

@@ -8,7 +8,8 @@ import {
   sizes,
   type ColorName,
 } from '../theme';
-import { Icon, type IconName } from './icon';
+import { Icon } from './icon';
+import type { IconName } from './icons';
 import { Touchable } from './touchable';
 
 const MAX_BADGE_COUNT = 99;

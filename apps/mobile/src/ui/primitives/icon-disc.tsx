@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes, useTheme } from '../theme';
-import { Icon, type IconName } from './icon';
+import { radii, sizes, useDeviceAppearance, useTheme } from '../theme';
+import { Icon } from './icon';
+import type { IconName } from './icons';
 
 interface IconDiscProps {
   icon: IconName;
@@ -41,3 +42,14 @@ export function IconDisc({
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
 });
+
+interface DeviceDiscProps {
+  /** Undefined for a node that has not reported its devices. */
+  deviceType: string | undefined;
+  isTinted?: boolean;
+}
+
+export function DeviceDisc({ deviceType = '', isTinted = true }: DeviceDiscProps) {
+  const { icon, fillColor } = useDeviceAppearance(deviceType);
+  return <IconDisc icon={icon} backgroundColor={isTinted ? fillColor : undefined} />;
+}

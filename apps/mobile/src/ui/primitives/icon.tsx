@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { sizes, useTheme, type ColorName } from '../theme';
-import { ICONS } from './icons';
-
-export type IconName = keyof typeof ICONS;
+import { ICONS, type IconName } from './icons';
 
 interface IconProps {
   name: IconName;

@@ -268,3 +268,5 @@ export const ICONS = {
   'wifi-off': wifiOff,
   'wifi-remove': wifiRemove,
 };
+
+export type IconName = keyof typeof ICONS;

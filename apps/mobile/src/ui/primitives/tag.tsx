@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme, type ColorName } from '../theme';
-import { Icon, type IconName } from './icon';
+import { Icon } from './icon';
+import type { IconName } from './icons';
 import { Text } from './text';
 
 const COLORS_BY_TONE = {

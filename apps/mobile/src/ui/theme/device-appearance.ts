@@ -1,4 +1,4 @@
-import type { IconName } from '../primitives/icon';
+import type { IconName } from '../primitives/icons';
 import type { DevicePalette, PaletteName } from './colors';
 import { useTheme } from './theme';
 

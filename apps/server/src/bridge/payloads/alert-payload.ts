@@ -1,5 +1,5 @@
 import { isJsonObject, normalizeLabel, type ParamValue } from '@sdc/contracts';
-import type { NodeConfig } from '../../modules/nodes/node-config';
+import type { NodeConfig } from '../../modules/nodes';
 import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
 import { parseReport } from './params-payload';
 

@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
 import { isJsonObject } from '@sdc/contracts';
 import { z } from 'zod';
-import { computeParamKey, type DeviceConfig } from '../../modules/nodes/node-config';
-import type { ParsedConfig } from '../../modules/nodes/node-configs.service';
+import { computeParamKey, type DeviceConfig, type ParsedConfig } from '../../modules/nodes';
 import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
 import { createLenientListSchema, optionalTextSchema } from './lenient-schemas';
 import { paramDefinitionSchema } from './param-definition';

@@ -1,4 +1,4 @@
-import { findExceededJsonLimit } from '../../infrastructure/json-limits';
+import { findExceededJsonLimit } from '../../platform/json-limits';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 /** Matches every escape sequence, and captures those of NUL and of an unpaired surrogate. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { SecretReport } from '../../modules/associations/associations.service';
+import type { SecretReport } from '../../modules/nodes';
 import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
 
 const FACTORY_RESET_USER_ID = 'esp-rmaker';

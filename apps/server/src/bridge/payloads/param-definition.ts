@@ -1,6 +1,6 @@
 import { paramSchema, type Bounds, type DataType, type UiType } from '@sdc/contracts';
 import { z } from 'zod';
-import type { ParamConfig } from '../../modules/nodes/node-config';
+import type { ParamConfig } from '../../modules/nodes';
 import { createLenientListSchema, optionalTextSchema } from './lenient-schemas';
 
 const MAX_STEPPER_STEP_COUNT = 20;

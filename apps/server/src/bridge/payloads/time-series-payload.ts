@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { TimeSeries } from '../../modules/history/sample-recorder';
-import type { NodeConfig } from '../../modules/nodes/node-config';
+import type { TimeSeries } from '../../modules/history';
+import type { NodeConfig } from '../../modules/nodes';
 import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
 import { createLenientListSchema } from './lenient-schemas';
 

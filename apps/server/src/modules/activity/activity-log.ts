@@ -1,28 +1,27 @@
-import type { Database } from '../../database/database';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { activityUpdatedChannel, type ActivityUpdate } from './activity-channels';
+import type { TransactionScope } from '../../platform/database/transaction';
+import { defineChannel } from '../../platform/events/event-bus';
+import type { Platform } from '../../platform/platform';
 import {
   ActivityRepository,
+  type ActivityUpdate,
   type NewActivityEntry,
-  type SavedActivityEntry,
 } from './activity.repository';
 
-export type { NewActivityEntry };
+/** Carries new entries, and entries into which a later change was merged. */
+export const activityUpdatedChannel = defineChannel<ActivityUpdate[]>('activity-updated');
 
-/** Stores activity entries. The caller publishes them once its transaction has committed. */
+/** Stores activity entries in the transaction of their change, and announces them after it. */
 export class ActivityLog {
-  constructor(private readonly dependencies: Pick<Infrastructure, 'clock' | 'eventBus'>) {}
+  constructor(private readonly dependencies: Pick<Platform, 'clock' | 'eventBus'>) {}
 
-  async saveEntries(
-    database: Database,
-    entries: NewActivityEntry[],
-  ): Promise<SavedActivityEntry[]> {
-    if (entries.length === 0) return [];
-    const createdAt = this.dependencies.clock.getDate();
-    return new ActivityRepository(database).saveEntries(entries, createdAt);
+  async addEntries(scope: TransactionScope, entries: NewActivityEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    const repository = new ActivityRepository(scope.transaction);
+    const updates = await repository.insertEntries(entries, this.dependencies.clock.getDate());
+    scope.addCommitCallback(() => this.publishUpdates(updates));
   }
 
-  publishEntries(updates: ActivityUpdate[]): void {
+  publishUpdates(updates: ActivityUpdate[]): void {
     if (updates.length === 0) return;
     this.dependencies.eventBus.publishMessage(activityUpdatedChannel, updates);
   }

@@ -1,20 +1,16 @@
 import type { ActivityDetail, ActivityEntry } from '@sdc/contracts';
-import { sql } from 'kysely';
-import type { Database } from '../../database/database';
-import { formatArray } from '../../database/format-array';
-import type { ActivityUpdate } from './activity-channels';
+import { sql, type Expression } from 'kysely';
+import { formatArray, type Database } from '../../platform/database/database';
 
 export interface NewActivityEntry {
-  /** Replaces the detail of this stored entry instead of adding one. */
-  id?: string;
   ownershipId: number;
   actorUserId: string | null;
   detail: ActivityDetail;
 }
 
-export interface SavedActivityEntry extends ActivityUpdate {
-  /** Index of the `NewActivityEntry` that was saved. */
-  inputIndex: number;
+export interface ActivityUpdate {
+  ownershipId: number;
+  entry: ActivityEntry;
 }
 
 export interface ActivityRange {
@@ -23,88 +19,84 @@ export interface ActivityRange {
   limit: number;
 }
 
-interface ActivityRow {
+export interface ActivityRow {
   id: number;
+  ownershipId: number;
   nodeId: string;
-  createdAt: Date;
+  /** Text if the row was read as JSON. */
+  createdAt: Date | string;
   actorUserId: string | null;
   email: string | null;
   detail: ActivityDetail;
 }
 
-/** One JSON value for all rows is much faster to read than a result row for each. */
-type SavedRow = [
-  inputIndex: number,
-  id: number,
-  nodeId: string,
-  createdAtMs: number,
-  email: string | null,
-];
+/** Computes an `ActivityRow`, except `detail`, from a row of `activity_entries`. */
+export const ACTIVITY_COLUMNS_SQL = `
+  id, ownership_id as "ownershipId", created_at as "createdAt", actor_user_id as "actorUserId",
+  (select node_id from ownerships where ownerships.id = ownership_id) as "nodeId",
+  (select email from users where users.id = actor_user_id) as email`;
 
-function buildEntry({ id, nodeId, createdAt, actorUserId, email, detail }: ActivityRow) {
+/** The limit prevents a hash join, which would read all ownerships for each batch of entries. */
+export const CURRENT_OWNERSHIP_SQL = `
+  select primary_user_id from ownerships
+  where ownerships.id = ownership_id and retained_until is null limit 1`;
+
+const activityColumns = sql.raw(ACTIVITY_COLUMNS_SQL);
+
+/** The value of an open entry is the stored value of its param, so a merged change costs no row. */
+const currentDetail = sql`coalesce((
+  select jsonb_set(detail::jsonb, '{value}', value::jsonb)::json
+  from ownerships join param_values using (node_id)
+  where open_param_key is not null and ownerships.id = ownership_id and param_key = open_param_key
+), detail)`;
+
+export function buildActivityUpdate(row: ActivityRow): ActivityUpdate {
+  const { id, ownershipId, nodeId, actorUserId, email, detail } = row;
   const actor = actorUserId === null ? null : { userId: actorUserId, email };
-  return { id: String(id), nodeId, createdAt: createdAt.toISOString(), actor, detail };
+  const createdAt = new Date(row.createdAt).toISOString();
+  return { ownershipId, entry: { id: String(id), nodeId, createdAt, actor, detail } };
 }
 
 export class ActivityRepository {
   constructor(private readonly database: Database) {}
 
   /** Skips the entries of ownerships that have ended. */
-  async saveEntries(entries: NewActivityEntry[], createdAt: Date): Promise<SavedActivityEntry[]> {
-    // The limit prevents a hash join, which would read all ownerships for each batch.
-    const { rows } = await sql<{ savedRows: SavedRow[] | null }>`
-      with owned as (
-        select coalesce(entries.id, nextval('activity_entry_ids')) as id, ownership_id,
-          actor_user_id, detail, ordinality - 1 as input_index, node_id, primary_user_id
-        from unnest(
-          ${formatArray(entries.map(({ id }) => id ?? null))}::bigint[],
-          ${formatArray(entries.map(({ ownershipId }) => ownershipId))}::integer[],
-          ${formatArray(entries.map(({ actorUserId }) => actorUserId))}::text[],
-          ${formatArray(entries.map(({ detail }) => JSON.stringify(detail)))}::json[]
-        ) with ordinality as entries (id, ownership_id, actor_user_id, detail)
-        cross join lateral (
-          select node_id, primary_user_id from ownerships
-          where ownerships.id = ownership_id and retained_until is null limit 1
-        ) ownership
-      ),
-      saved as (
-        insert into activity_entries
-          (id, ownership_id, primary_user_id, actor_user_id, created_at, detail)
-        select id, ownership_id, primary_user_id, actor_user_id, ${createdAt}, detail from owned
-        on conflict (ownership_id, id) do update set detail = excluded.detail
-        returning id, created_at
-      )
-      select json_agg(json_build_array(
-        input_index, id, node_id, round(date_part('epoch', created_at) * 1000),
-        (select email from users where users.id = actor_user_id)
-      ) order by input_index) as saved_rows
-      from owned join saved using (id)
+  async insertEntries(entries: NewActivityEntry[], createdAt: Date): Promise<ActivityUpdate[]> {
+    const { rows } = await sql<ActivityRow>`
+      insert into activity_entries (ownership_id, primary_user_id, actor_user_id, created_at, detail)
+      select ownership_id, primary_user_id, actor_user_id, ${createdAt}, detail
+      from unnest(
+        ${formatArray(entries.map(({ ownershipId }) => ownershipId))}::integer[],
+        ${formatArray(entries.map(({ actorUserId }) => actorUserId))}::text[],
+        ${formatArray(entries.map(({ detail }) => JSON.stringify(detail)))}::json[]
+      ) as entries (ownership_id, actor_user_id, detail)
+      cross join lateral (${sql.raw(CURRENT_OWNERSHIP_SQL)}) ownership
+      returning ${activityColumns}, detail
     `.execute(this.database);
-    return (rows[0]?.savedRows ?? []).flatMap(([inputIndex, id, nodeId, createdAtMs, email]) => {
-      const input = entries[inputIndex];
-      if (input === undefined) return [];
-      const { ownershipId, actorUserId, detail } = input;
-      const row = { id, nodeId, createdAt: new Date(createdAtMs), actorUserId, email, detail };
-      return { ownershipId, inputIndex, entry: buildEntry(row) };
-    });
+    return rows.map(buildActivityUpdate);
   }
 
-  async listOwnershipEntries(ownershipId: number, range: ActivityRange): Promise<ActivityEntry[]> {
-    const rows = await this.selectPage(range).where('ownershipId', '=', ownershipId).execute();
-    return rows.map(buildEntry);
+  /** Copies the current values into the open entries of the nodes, which must be locked. */
+  async closeEntries(nodeIds: string[], exceptParamKeys: number[] = []): Promise<void> {
+    await sql`
+      update activity_entries set detail = ${currentDetail}, open_param_key = null
+      where open_param_key is not null and open_param_key <> all(${exceptParamKeys})
+        and ownership_id = any(array(
+          select ownership_id from node_states where node_id = any(${nodeIds})
+        ))
+    `.execute(this.database);
   }
 
-  async listPrimaryUserEntries(userId: string, range: ActivityRange): Promise<ActivityEntry[]> {
-    const query = this.selectPage(range)
-      .where('primaryUserId', '=', userId)
-      .where('ownershipId', 'not in', (builder) =>
-        builder
-          .selectFrom('ownerships')
-          .select('ownerships.id')
-          .where('ownerships.primaryUserId', '=', userId)
-          .where('retainedUntil', 'is not', null),
-      );
-    return (await query.execute()).map(buildEntry);
+  listOwnershipEntries(ownershipId: number, range: ActivityRange): Promise<ActivityEntry[]> {
+    return this.listEntries(sql`ownership_id = ${ownershipId}`, range);
+  }
+
+  listPrimaryUserEntries(userId: string, range: ActivityRange): Promise<ActivityEntry[]> {
+    const condition = sql`
+      primary_user_id = ${userId} and ownership_id not in (
+        select id from ownerships where primary_user_id = ${userId} and retained_until is not null
+      )`;
+    return this.listEntries(condition, range);
   }
 
   async listSecondaryUserEntries(
@@ -113,12 +105,11 @@ export class ActivityRepository {
     range: ActivityRange,
   ): Promise<ActivityEntry[]> {
     if (ownershipIds.length === 0) return [];
-    const query = this.selectPage(range)
-      .where('actorUserId', '=', userId)
-      // This condition selects the partial indexes.
-      .whereRef('actorUserId', '<>', 'primaryUserId')
-      .where('ownershipId', 'in', ownershipIds);
-    return (await query.execute()).map(buildEntry);
+    // The second condition selects the partial indexes.
+    const condition = sql`
+      actor_user_id = ${userId} and actor_user_id <> primary_user_id
+      and ownership_id in (${sql.join(ownershipIds)})`;
+    return this.listEntries(condition, range);
   }
 
   async deleteEntriesBefore(time: Date): Promise<void> {
@@ -126,16 +117,12 @@ export class ActivityRepository {
   }
 
   /** Subqueries replace joins, so that the only plan is one backward scan of an index range. */
-  private selectPage({ cursor, limit }: ActivityRange) {
-    const query = this.database
-      .selectFrom('activityEntries')
-      .select(['id', 'createdAt', 'actorUserId', 'detail'])
-      .select([
-        sql<string>`(select node_id from ownerships where id = ownership_id)`.as('nodeId'),
-        sql<string | null>`(select email from users where id = actor_user_id)`.as('email'),
-      ])
-      .orderBy('id', 'desc')
-      .limit(limit);
-    return cursor === undefined ? query : query.where('id', '<', sql<number>`${cursor}::bigint`);
+  private async listEntries(condition: Expression<unknown>, { cursor, limit }: ActivityRange) {
+    const { rows } = await sql<ActivityRow>`
+      select ${activityColumns}, ${currentDetail} as detail from activity_entries
+      where ${condition} ${cursor === undefined ? sql`` : sql`and id < ${cursor}::bigint`}
+      order by id desc limit ${limit}
+    `.execute(this.database);
+    return rows.map((row) => buildActivityUpdate(row).entry);
   }
 }

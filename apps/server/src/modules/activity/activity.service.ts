@@ -1,12 +1,12 @@
 import { canPerformNodeAction, type ActivityEntry, type ActivityPage } from '@sdc/contracts';
-import { DAY_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { NodeAccessService, NodeRequest } from '../nodes/node-access.service';
+import { DAY_MS } from '../../platform/clock';
+import type { Platform } from '../../platform/platform';
+import type { NodeAccessService, NodeRequest } from '../nodes';
 import { ActivityRepository, type ActivityRange } from './activity.repository';
 
 const ACTIVITY_RETENTION_MS = 365 * DAY_MS;
 
-interface ActivityDependencies extends Pick<Infrastructure, 'database' | 'clock'> {
+interface ActivityDependencies extends Pick<Platform, 'database' | 'clock'> {
   nodeAccessService: NodeAccessService;
 }
 

@@ -1,178 +1,171 @@
-import type { ActivityDetail, WriteRequest } from '@sdc/contracts';
-import { BatchQueue } from '../../concurrency/batch-queue';
-import { isDatabaseUnavailableError } from '../../database/database-errors';
-import type { Timer } from '../../infrastructure/clock';
-import { MINUTE_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { ActivityLog, NewActivityEntry } from './activity-log';
+import type { ActivityDetail } from '@sdc/contracts';
+import { MINUTE_MS } from '../../platform/clock';
+import type {
+  ParamChange,
+  PendingReport,
+  ReportCommitPart,
+  ReportedState,
+  RequestedWrite,
+} from '../state';
+import type { ActivityUpdateThrottle } from './activity-update-throttle';
+import {
+  ACTIVITY_COLUMNS_SQL,
+  CURRENT_OWNERSHIP_SQL,
+  type ActivityRow,
+} from './activity.repository';
 
 /** One actor's changes of a number are one entry while they are at most this far apart. */
 const MERGE_WINDOW_MS = 5000;
-/** Later changes of an entry are saved once they have paused for `SAVE_INTERVAL_MS`. */
-const MAX_IMMEDIATE_SAVE_COUNT = 10;
-const SAVE_INTERVAL_MS = 2000;
-/** The same bound for all entries together, when much of a fleet changes at once. */
-const MAX_IMMEDIATE_UPDATES_PER_INTERVAL = 500;
-/** An entry whose changes never pause is saved after delays that double up to this one. */
-const MAX_SAVE_DELAY_MS = 20_000;
-const MAX_BATCH_SIZE = 500;
-/** Reports do not wait for their entries, so a flooding node would fill the queue and the table. */
+/** Keeps a flooding node from filling the table. */
 const MAX_DEVICE_ENTRIES_PER_MINUTE = 300;
 
-export interface ParamChange extends WriteRequest {
-  paramKey: number;
-  /** Null for a change at the device. */
-  actorUserId: string | null;
-  scheduleName?: string;
-}
+type SavedRow = Omit<ActivityRow, 'detail'> & { entryIndex: number; isOpen: boolean };
 
-interface OpenEntry extends NewActivityEntry {
-  detail: Extract<ActivityDetail, { type: 'param.changed' }>;
-  changeCount: number;
-  createdAtMs: number;
+interface ParamEntry {
+  nodeId: string;
+  change: ParamChange;
   changedAtMs: number;
-  savedAtMs: number;
-  hasUnsavedChange: boolean;
+  /** An open entry reads its value from the param, so further merged changes need no save. */
+  isOpen: boolean;
+  savedRow?: SavedRow;
 }
 
-interface RecorderDependencies extends Pick<Infrastructure, 'database' | 'clock' | 'logger'> {
-  activityLog: ActivityLog;
+export function buildWriteChange({
+  write,
+  confirmation,
+  activityValue,
+}: RequestedWrite): ParamChange {
+  const { userId: actorUserId, deviceName, param, value } = write;
+  const { paramKey } = confirmation;
+  return { paramKey, actorUserId, deviceName, param, value: activityValue ?? value };
 }
 
-function isSaveDue({ createdAtMs, changedAtMs, savedAtMs }: OpenEntry, timeMs: number): boolean {
-  const saveDelayMs = Math.min(savedAtMs - createdAtMs, MAX_SAVE_DELAY_MS);
-  return timeMs - changedAtMs >= SAVE_INTERVAL_MS || timeMs - savedAtMs >= saveDelayMs;
+export function buildChangeDetail(change: ParamChange): ActivityDetail {
+  const { deviceName, param, value, scheduleName } = change;
+  return { type: 'param.changed', deviceName, param, value, scheduleName };
 }
 
 /**
- * Turns committed param changes into activity entries. All changes of a node arrive in the process
- * that holds its connection, so they are merged in memory.
+ * Commits the activity entries of param changes with their reports. All changes of a node arrive on
+ * one connection, so they are merged in memory.
  */
-export class ParamActivityRecorder {
-  /** By param key, then by ownership id. */
-  private readonly openEntries = new Map<number, Map<number, OpenEntry>>();
-  private readonly failedEntries = new Set<OpenEntry>();
-  private readonly queue = new BatchQueue<OpenEntry>(MAX_BATCH_SIZE, (entries) =>
-    this.saveEntries([...new Set(entries)]),
-  );
-  private readonly deviceEntryCountsByOwnershipId = new Map<number, number>();
+export class ParamActivityRecorder implements ReportCommitPart {
+  // An entry gets a new row if the node has changed its owner since the previous save.
+  readonly expressionsSql = `
+    param_entries as (
+      select ownership_id, actor_user_id, time_ms, detail, open_param_key, ordinality,
+        case when saved_ownership_id = ownership_id then id else nextval('activity_entry_ids') end
+          as id
+      from unnest(
+        $1::text[], $2::bigint[], $3::integer[], $4::text[], $5::bigint[], $6::json[], $7::bigint[]
+      ) with ordinality as entries
+        (node_id, id, saved_ownership_id, actor_user_id, time_ms, detail, open_param_key)
+      join states using (node_id)
+      where ownership_id is not null
+      order by ordinality
+    ),
+    saved_entries as (
+      insert into activity_entries
+        (id, ownership_id, primary_user_id, actor_user_id, created_at, detail, open_param_key)
+      select id, ownership_id, primary_user_id, actor_user_id, to_timestamp(time_ms / 1000.0),
+        detail, open_param_key
+      from param_entries cross join lateral (${CURRENT_OWNERSHIP_SQL}) ownership
+      on conflict (ownership_id, id) do update
+        set detail = excluded.detail, open_param_key = excluded.open_param_key
+      returning ${ACTIVITY_COLUMNS_SQL}, open_param_key is not null as "isOpen"
+    )`;
+  readonly resultSql = `(
+    select json_agg(saved_rows) from (
+      select saved_entries.*, ordinality - 1 as "entryIndex"
+      from saved_entries join param_entries using (id)
+    ) saved_rows)`;
+
+  /** The latest entry of each numeric param, by connection and param key. */
+  private readonly latestEntries = new WeakMap<ReportedState, Map<number, ParamEntry>>();
+  private readonly deviceEntryCountsByNodeId = new Map<string, number>();
   private windowStartMs = 0;
-  private immediateUpdateCount = 0;
-  private saveTimer: Timer | null = null;
-  private isStopped = false;
 
-  constructor(private readonly dependencies: RecorderDependencies) {}
+  constructor(private readonly updateThrottle: ActivityUpdateThrottle) {}
 
-  recordChange(ownershipId: number, change: ParamChange): void {
-    const { paramKey, actorUserId, scheduleName, deviceName, param, value } = change;
-    const changedAtMs = this.dependencies.clock.getTimeMs();
-    let entry = this.openEntries.get(paramKey)?.get(ownershipId);
-    if (entry?.actorUserId !== actorUserId || changedAtMs - entry.changedAtMs > MERGE_WINDOW_MS) {
-      if (actorUserId === null && !this.consumeDeviceQuota(ownershipId, changedAtMs)) return;
-      if (entry) this.queueUnsavedChange(entry);
-      entry = {
-        ownershipId,
-        actorUserId,
-        detail: { type: 'param.changed', deviceName, param, value, scheduleName },
-        changeCount: 0,
-        createdAtMs: changedAtMs,
-        changedAtMs,
-        savedAtMs: changedAtMs,
-        hasUnsavedChange: true,
-      };
-      if (typeof value === 'number') this.addOpenEntry(paramKey, entry);
+  prepareGroup(reports: PendingReport[]) {
+    const changedEntries = new Set<ParamEntry>();
+    const closedEntries: ParamEntry[] = [];
+    for (const report of reports) this.recordReport(report, changedEntries, closedEntries);
+    const unsavedEntries = [...changedEntries].filter(({ savedRow }) => !savedRow?.isOpen);
+    const entries = [...new Set([...unsavedEntries, ...closedEntries])];
+    return {
+      parameters: [
+        entries.map(({ nodeId }) => nodeId),
+        entries.map(({ savedRow }) => savedRow?.id ?? null),
+        entries.map(({ savedRow }) => savedRow?.ownershipId ?? null),
+        entries.map(({ change }) => change.actorUserId),
+        entries.map(({ changedAtMs }) => changedAtMs),
+        entries.map(({ change }) => JSON.stringify(buildChangeDetail(change))),
+        entries.map(({ isOpen, change }) => (isOpen ? change.paramKey : null)),
+      ],
+      handleCommit: (savedRows: SavedRow[] | null) => {
+        const rowsByEntryIndex = new Map(savedRows?.map((row) => [row.entryIndex, row]));
+        entries.forEach((entry, index) => (entry.savedRow = rowsByEntryIndex.get(index)));
+        for (const { savedRow, change } of changedEntries) {
+          if (savedRow) this.updateThrottle.addUpdate(savedRow, buildChangeDetail(change));
+        }
+        this.updateThrottle.publishDueUpdates();
+      },
+    };
+  }
+
+  private recordReport(
+    { state, timeUs, params, changes, confirmedWrites }: PendingReport,
+    changedEntries: Set<ParamEntry>,
+    closedEntries: ParamEntry[],
+  ): void {
+    const { nodeId } = state;
+    const changedAtMs = Math.floor(timeUs / 1000);
+    const entriesByKey = this.getLatestEntries(state);
+    const closeEntry = (entry: ParamEntry) => {
+      if (entry.isOpen) closedEntries.push(entry);
+      entry.isOpen = false;
+      entriesByKey.delete(entry.change.paramKey);
+    };
+
+    for (const change of changes.concat(confirmedWrites.map(buildWriteChange))) {
+      const { paramKey, actorUserId, value } = change;
+      const entry = entriesByKey.get(paramKey);
+      if (
+        entry?.change.actorUserId === actorUserId &&
+        changedAtMs - entry.changedAtMs <= MERGE_WINDOW_MS
+      ) {
+        entry.change = change;
+        entry.changedAtMs = changedAtMs;
+        entry.isOpen = actorUserId === null;
+        changedEntries.add(entry);
+      } else if (actorUserId !== null || this.consumeDeviceQuota(nodeId, changedAtMs)) {
+        if (entry) closeEntry(entry);
+        const newEntry = { nodeId, change, changedAtMs, isOpen: false };
+        if (typeof value === 'number') entriesByKey.set(paramKey, newEntry);
+        changedEntries.add(newEntry);
+      }
     }
-    entry.detail.value = value;
-    entry.detail.scheduleName = scheduleName;
-    entry.changedAtMs = changedAtMs;
-    entry.hasUnsavedChange = true;
-    if (++entry.changeCount === 1 || this.consumeUpdateQuota(entry)) this.queueUnsavedChange(entry);
-    this.startSaveTimer();
-  }
-
-  async stop(): Promise<void> {
-    this.isStopped = true;
-    this.saveTimer?.cancel();
-    this.retryFailedEntries();
-    for (const entries of this.openEntries.values()) {
-      for (const entry of entries.values()) this.queueUnsavedChange(entry);
+    // A boot report or an unknown value replaces the stored value without being a change.
+    for (const { paramKey, value } of params) {
+      const entry = entriesByKey.get(paramKey);
+      if (entry?.isOpen && entry.change.value !== value) closeEntry(entry);
     }
-    await this.queue.waitUntilIdle();
   }
 
-  private addOpenEntry(paramKey: number, entry: OpenEntry): void {
-    const entries = this.openEntries.get(paramKey) ?? new Map<number, OpenEntry>();
-    this.openEntries.set(paramKey, entries.set(entry.ownershipId, entry));
+  private getLatestEntries(state: ReportedState): Map<number, ParamEntry> {
+    let entries = this.latestEntries.get(state);
+    if (!entries) this.latestEntries.set(state, (entries = new Map<number, ParamEntry>()));
+    return entries;
   }
 
-  private consumeUpdateQuota({ changeCount }: OpenEntry): boolean {
-    return (
-      changeCount <= MAX_IMMEDIATE_SAVE_COUNT &&
-      ++this.immediateUpdateCount <= MAX_IMMEDIATE_UPDATES_PER_INTERVAL
-    );
-  }
-
-  private consumeDeviceQuota(ownershipId: number, timeMs: number): boolean {
+  private consumeDeviceQuota(nodeId: string, timeMs: number): boolean {
     if (Math.abs(timeMs - this.windowStartMs) >= MINUTE_MS) {
       this.windowStartMs = timeMs;
-      this.deviceEntryCountsByOwnershipId.clear();
+      this.deviceEntryCountsByNodeId.clear();
     }
-    const entryCount = (this.deviceEntryCountsByOwnershipId.get(ownershipId) ?? 0) + 1;
-    this.deviceEntryCountsByOwnershipId.set(ownershipId, entryCount);
+    const entryCount = (this.deviceEntryCountsByNodeId.get(nodeId) ?? 0) + 1;
+    this.deviceEntryCountsByNodeId.set(nodeId, entryCount);
     return entryCount <= MAX_DEVICE_ENTRIES_PER_MINUTE;
-  }
-
-  private startSaveTimer(): void {
-    if (this.saveTimer !== null || this.isStopped) return;
-    if (this.openEntries.size === 0 && this.failedEntries.size === 0) return;
-    const { clock } = this.dependencies;
-    this.saveTimer = clock.startTimeout(SAVE_INTERVAL_MS, () => {
-      this.immediateUpdateCount = 0;
-      this.retryFailedEntries();
-      this.saveDueEntries(clock.getTimeMs());
-      this.saveTimer = null;
-      this.startSaveTimer();
-    });
-  }
-
-  private saveDueEntries(timeMs: number): void {
-    for (const [paramKey, entries] of this.openEntries) {
-      for (const entry of entries.values()) {
-        if (isSaveDue(entry, timeMs)) this.queueUnsavedChange(entry);
-        if (timeMs - entry.changedAtMs > MERGE_WINDOW_MS) entries.delete(entry.ownershipId);
-      }
-      if (entries.size === 0) this.openEntries.delete(paramKey);
-    }
-  }
-
-  private retryFailedEntries(): void {
-    for (const entry of this.failedEntries) this.queueUnsavedChange(entry);
-    this.failedEntries.clear();
-  }
-
-  private queueUnsavedChange(entry: OpenEntry): void {
-    if (!entry.hasUnsavedChange) return;
-    entry.hasUnsavedChange = false;
-    entry.savedAtMs = this.dependencies.clock.getTimeMs();
-    this.queue.addItem(entry, (error) => {
-      if (!error) return;
-      entry.hasUnsavedChange = true;
-      if (isDatabaseUnavailableError(error.cause)) this.failedEntries.add(entry);
-      this.startSaveTimer();
-      const { ownershipId } = entry;
-      this.dependencies.logger.warn({ err: error, ownershipId }, 'Activity entry was not saved');
-    });
-  }
-
-  private async saveEntries(entries: OpenEntry[]): Promise<void> {
-    const { activityLog, database } = this.dependencies;
-    // The details can change during the save, and the events must hold what was saved.
-    const snapshots = entries.map((entry) => ({ ...entry, detail: { ...entry.detail } }));
-    const savedEntries = await activityLog.saveEntries(database, snapshots);
-    for (const { inputIndex, entry } of savedEntries) {
-      const openEntry = entries[inputIndex];
-      if (openEntry) openEntry.id = entry.id;
-    }
-    activityLog.publishEntries(savedEntries);
   }
 }

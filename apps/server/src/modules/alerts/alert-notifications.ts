@@ -1,7 +1,6 @@
 import { OFFLINE_ALERT_DELAY_MS, type Node } from '@sdc/contracts';
-import { MINUTE_MS } from '../../infrastructure/durations';
-import { describeNodes } from '../notifications/notification-text';
-import type { NotificationContent } from '../notifications/notifications.service';
+import { MINUTE_MS } from '../../platform/clock';
+import { describeNodes, type NotificationContent } from '../notifications';
 
 export type NamedNode = Pick<Node, 'id' | 'name'>;
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../../database/database';
+import type { Database } from '../../platform/database/database';
 import type { AlertSummary } from './alert-summary';
 
 /** A summary changes only while its node is locked. */

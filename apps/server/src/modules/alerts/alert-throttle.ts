@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../../infrastructure/clock';
+import type { Clock } from '../../platform/clock';
 
 const MAX_TRACKED_NODE_COUNT = 10_000;
 

@@ -1,13 +1,15 @@
-import { HOUR_MS, MINUTE_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { defineChannel } from '../../realtime/event-bus';
-import type { NodeAccessService } from '../nodes/node-access.service';
-import type { NodeTransaction, NodeTransactionRunner } from '../nodes/node-transaction';
-import type { NodeViewService } from '../nodes/node-views.service';
+import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
+import type { TransactionScope } from '../../platform/database/transaction';
+import { defineChannel } from '../../platform/events/event-bus';
+import type { Platform } from '../../platform/platform';
 import type {
-  NotificationContent,
-  NotificationService,
-} from '../notifications/notifications.service';
+  AssociationConflict,
+  NodeAccessService,
+  NodeTransaction,
+  NodeTransactionRunner,
+} from '../nodes';
+import type { NotificationContent, NotificationService } from '../notifications';
+import type { NodeViewService } from '../state';
 import {
   buildConflictNotification,
   buildFirmwareNotification,
@@ -34,7 +36,7 @@ type ContentBuilder = (
   nodeTransaction: NodeTransaction,
 ) => NotificationContent | Promise<NotificationContent | null>;
 
-interface NodeAlertDependencies extends Pick<Infrastructure, 'clock' | 'database' | 'eventBus'> {
+interface NodeAlertDependencies extends Pick<Platform, 'clock' | 'database' | 'eventBus'> {
   nodeAccessService: NodeAccessService;
   nodeTransactionRunner: NodeTransactionRunner;
   nodeViewService: NodeViewService;
@@ -83,8 +85,10 @@ export class NodeAlertService {
     }
   }
 
-  async sendConflictAlert(conflict: { nodeId: string; primaryUserId: string }): Promise<void> {
-    const { nodeId, primaryUserId } = conflict;
+  async sendConflictAlert({ nodeId, primaryUserId }: AssociationConflict): Promise<void> {
+    // The node can have another owner by the time that this job runs.
+    const readerIds = await this.dependencies.nodeAccessService.listReaderIds(nodeId);
+    if (!readerIds.includes(primaryUserId)) return;
     await this.conflictThrottle.throttleAlert(nodeId, 'conflict', {
       sendAlert: () => this.notifyUsers([primaryUserId], nodeId, buildConflictNotification),
     });
@@ -94,9 +98,9 @@ export class NodeAlertService {
    * The alerts of a former owner must neither reach the next owner nor delay that owner's alerts.
    * The limits are in the process that holds the node's connection, which may be another one.
    */
-  async resetAlerts(nodeTransaction: NodeTransaction, nodeIds: string[]): Promise<void> {
-    await new AlertSummaryRepository(nodeTransaction.transaction).deleteSummaries(nodeIds);
-    nodeTransaction.addCommitCallback(() =>
+  async resetAlerts(scope: TransactionScope, nodeIds: string[]): Promise<void> {
+    await new AlertSummaryRepository(scope.transaction).deleteSummaries(nodeIds);
+    scope.addCommitCallback(() =>
       this.dependencies.eventBus.publishMessage(alertResetChannel, nodeIds),
     );
   }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../../database/database';
+import type { Database } from '../../platform/database/database';
 
 interface OfflineAlertKey {
   ownershipId: number;
@@ -24,11 +24,21 @@ export class OfflineAlertRepository {
       .execute();
   }
 
-  async disableAlert({ ownershipId, userId }: OfflineAlertKey): Promise<void> {
+  async disableAlerts(keys: OfflineAlertKey[]): Promise<void> {
+    await sql`
+      delete from offline_alerts where (ownership_id, user_id) in (
+        select * from unnest(
+          ${keys.map(({ ownershipId }) => ownershipId)}::integer[],
+          ${keys.map(({ userId }) => userId)}::text[]
+        )
+      )
+    `.execute(this.database);
+  }
+
+  async disableOwnershipAlerts(ownershipIds: number[]): Promise<void> {
     await this.database
       .deleteFrom('offlineAlerts')
-      .where('ownershipId', '=', ownershipId)
-      .where('userId', '=', userId)
+      .where('ownershipId', '=', sql<number>`any(${ownershipIds})`)
       .execute();
   }
 

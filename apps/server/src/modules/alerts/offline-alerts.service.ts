@@ -1,11 +1,9 @@
 import { OFFLINE_ALERT_DELAY_MS } from '@sdc/contracts';
-import { HOUR_MS, MINUTE_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { NodeAccessService, NodeRequest } from '../nodes/node-access.service';
-import type { NodeTransactionRunner } from '../nodes/node-transaction';
-import type { NodeViewService } from '../nodes/node-views.service';
-import type { NotificationService } from '../notifications/notifications.service';
-import type { Ownership } from '../ownerships/ownerships.service';
+import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
+import type { Platform } from '../../platform/platform';
+import type { NodeAccessService, NodeRequest, NodeTransactionRunner, Ownership } from '../nodes';
+import type { NotificationService } from '../notifications';
+import type { NodeViewService } from '../state';
 import { buildOfflineNotification } from './alert-notifications';
 import { OfflineAlertRepository, type DueAlertFilter } from './offline-alerts.repository';
 
@@ -14,7 +12,7 @@ const MIN_ALERT_INTERVAL_MS = HOUR_MS;
 /** Nodes that were offline only because the server was stopped reconnect within this time. */
 const STARTUP_GRACE_PERIOD_MS = MINUTE_MS;
 
-interface OfflineAlertDependencies extends Pick<Infrastructure, 'database' | 'clock'> {
+interface OfflineAlertDependencies extends Pick<Platform, 'database' | 'clock'> {
   nodeAccessService: NodeAccessService;
   nodeTransactionRunner: NodeTransactionRunner;
   nodeViewService: NodeViewService;
@@ -40,7 +38,7 @@ export class OfflineAlertService {
       const repository = new OfflineAlertRepository(nodeTransaction.transaction);
       for (const { ownershipId } of grants) {
         if (isEnabled) await repository.enableAlert({ ownershipId, userId });
-        else await repository.disableAlert({ ownershipId, userId });
+        else await repository.disableAlerts([{ ownershipId, userId }]);
       }
       nodeTransaction.markNodesChanged([nodeId]);
     });

@@ -1,9 +1,7 @@
-import { PeriodicTask } from '../../concurrency/periodic-task';
-import type { Config } from '../../config/config';
-import type { Database } from '../../database/database';
-import { DAY_MS, MINUTE_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { floorToPeriod, HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregate-periods';
+import { DAY_MS, MINUTE_MS } from '../../platform/clock';
+import type { Config } from '../../platform/config/config';
+import type { Database } from '../../platform/database/database';
+import { floorToPeriod, HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregates';
 import { HistoryStorageRepository } from './history-storage.repository';
 
 /** A report is committed or has failed within this time, so none lands behind the watermark. */
@@ -19,16 +17,6 @@ export function aggregateSamples(database: Database, currentTimeMs: number): Pro
   return new HistoryStorageRepository(database).advanceWatermark(untilUs);
 }
 
-export function createAggregationTask({ database, clock, logger }: Infrastructure): PeriodicTask {
-  return new PeriodicTask({
-    name: 'history aggregation',
-    intervalMs: MINUTE_MS,
-    clock,
-    logger,
-    runTask: () => aggregateSamples(database, clock.getTimeMs()),
-  });
-}
-
 export async function deleteExpiredHistory(
   database: Database,
   { rawRetentionDays, hourlyRetentionDays }: Config['history'],
@@ -41,9 +29,4 @@ export async function deleteExpiredHistory(
   if (hourlyRetentionDays === null) return;
   const retentionDays = Math.max(hourlyRetentionDays, rawRetentionDays);
   await repository.deleteAggregatesBefore(getRetentionCutoffUs(currentTimeMs, retentionDays));
-}
-
-/** Belongs in the transaction that deletes the ownership, since samples have no foreign key. */
-export function deleteOwnershipSamples(transaction: Database, ownershipId: number): Promise<void> {
-  return new HistoryStorageRepository(transaction).deleteOwnershipSamples(ownershipId);
 }

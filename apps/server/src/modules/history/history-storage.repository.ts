@@ -1,7 +1,12 @@
 import { sql } from 'kysely';
-import type { Database } from '../../database/database';
-import { HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregate-periods';
-import { aggregateColumns, aggregateGroupColumns, sampleGroupColumns } from './aggregate-sql';
+import type { Database } from '../../platform/database/database';
+import {
+  aggregateColumns,
+  aggregateGroupColumns,
+  HOURLY_PERIOD_US,
+  sampleGroupColumns,
+  SHORT_PERIOD_US,
+} from './aggregates';
 import type { Sample } from './sample-deduplicator';
 
 export interface SampleChanges {

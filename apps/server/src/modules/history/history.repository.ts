@@ -1,12 +1,14 @@
 import { sql, type Expression } from 'kysely';
-import type { Database, Tables } from '../../database/database';
+import type { Database, Tables } from '../../platform/database/database';
 import {
+  aggregateColumns,
+  aggregateGroupColumns,
   ceilToPeriod,
   floorToPeriod,
   HOURLY_PERIOD_US,
+  sampleGroupColumns,
   SHORT_PERIOD_US,
-} from './aggregate-periods';
-import { aggregateColumns, aggregateGroupColumns, sampleGroupColumns } from './aggregate-sql';
+} from './aggregates';
 
 /** The samples of one param from `startUs` up to, but excluding, `endUs`. */
 export interface SeriesRange {

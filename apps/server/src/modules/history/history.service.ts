@@ -5,17 +5,11 @@ import {
   type HistoryPoint,
   type HistoryQuery,
 } from '@sdc/contracts';
-import { DAY_MS, HOUR_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { ServiceError } from '../../infrastructure/service-error';
-import type { NodeAccessService, NodeRequest } from '../nodes/node-access.service';
-import type { NodeConfigService } from '../nodes/node-configs.service';
-import {
-  ceilToPeriod,
-  floorToPeriod,
-  HOURLY_PERIOD_US,
-  SHORT_PERIOD_US,
-} from './aggregate-periods';
+import { DAY_MS, HOUR_MS } from '../../platform/clock';
+import { ServiceError } from '../../platform/errors';
+import type { Platform } from '../../platform/platform';
+import type { NodeAccessService, NodeConfigService, NodeRequest } from '../nodes';
+import { ceilToPeriod, floorToPeriod, HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregates';
 import { formatTimeUs, generateCsv } from './history-csv';
 import { getRetentionCutoffUs } from './history-maintenance';
 import { HistoryRepository, type Bucket, type SeriesRange } from './history.repository';
@@ -25,7 +19,7 @@ import { hasHistory } from './sample-recorder';
 const MAX_RAW_RANGE_US = 4 * HOUR_MS * 1000;
 const MAX_SHORT_PERIOD_RANGE_US = 10 * DAY_MS * 1000;
 
-interface HistoryDependencies extends Pick<Infrastructure, 'database' | 'clock' | 'config'> {
+interface HistoryDependencies extends Pick<Platform, 'database' | 'clock' | 'config'> {
   nodeAccessService: NodeAccessService;
   nodeConfigService: NodeConfigService;
 }

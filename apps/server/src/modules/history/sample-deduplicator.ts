@@ -1,4 +1,4 @@
-import { floorToPeriod } from './aggregate-periods';
+import { floorToPeriod } from './aggregates';
 
 /** Firmware publishes a time-series sample and the report of the same reading back to back. */
 const PAIRING_WINDOW_MS = 10_000;

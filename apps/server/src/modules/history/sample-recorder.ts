@@ -1,10 +1,11 @@
 import type { DataType } from '@sdc/contracts';
-import { BatchQueue } from '../../concurrency/batch-queue';
-import { HOUR_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { isValueOfDataType, type DeviceConfig, type ParamConfig } from '../nodes/node-config';
-import type { ReportedParam, ReportedState } from '../reports/reported-state';
+import { HOUR_MS } from '../../platform/clock';
+import type { Platform } from '../../platform/platform';
+import { BatchQueue } from '../../platform/tasks/batch-queue';
+import { isValueOfDataType, type DeviceConfig, type ParamConfig } from '../nodes';
+import type { PendingReport, ReportCommitPart, ReportedState } from '../state';
 import { HistoryStorageRepository, type SampleChanges } from './history-storage.repository';
+import { SampleDeduplicator } from './sample-deduplicator';
 
 const MAX_BATCH_SIZE = 100;
 /** A timestamp outside these limits comes from a node whose clock is not set or is wrong. */
@@ -15,12 +16,6 @@ export interface TimeSeries {
   device: DeviceConfig;
   param: ParamConfig;
   records: { timeMs: number; value: unknown }[];
-}
-
-export interface ReportSamples {
-  timeUs: number;
-  /** One element per reported param; null if it adds no sample. */
-  values: (number | null)[];
 }
 
 export function hasHistory({ isService }: DeviceConfig, dataType: DataType): boolean {
@@ -37,11 +32,20 @@ function isSampleValue(device: DeviceConfig, dataType: DataType, value: unknown)
 }
 
 /** Derives history samples from reports and from the firmware's time-series messages. */
-export class SampleRecorder {
+export class SampleRecorder implements ReportCommitPart {
+  readonly expressionsSql = `
+    samples as (
+      insert into history_samples (ownership_id, param_key, time_us, value)
+      select ownership_id, param_key, time_us, sample_value
+      from reported
+      join unnest($1::float8[]) with ordinality as sample_values (sample_value) using (ordinality)
+      join states using (node_id)
+      where ownership_id is not null and sample_value is not null
+    )`;
   private readonly queue: BatchQueue<SampleChanges>;
-  private lastReportTimeUs = 0;
+  private readonly deduplicators = new WeakMap<ReportedState, SampleDeduplicator>();
 
-  constructor(private readonly dependencies: Pick<Infrastructure, 'database' | 'clock'>) {
+  constructor(private readonly dependencies: Pick<Platform, 'database' | 'clock'>) {
     const repository = new HistoryStorageRepository(dependencies.database);
     this.queue = new BatchQueue(MAX_BATCH_SIZE, (changes) =>
       repository.saveTimeSeriesSamples({
@@ -51,23 +55,24 @@ export class SampleRecorder {
     );
   }
 
-  /** The caller commits the result together with the report. */
-  createReportSamples(
-    { sampleDeduplicator }: ReportedState,
-    params: ReportedParam[],
-    receivedAtMs: number,
-  ): ReportSamples {
-    // The microseconds keep the order of the reports that arrive within one millisecond.
-    const isSameMillisecond = Math.floor(this.lastReportTimeUs / 1000) === receivedAtMs;
-    const timeUs = isSameMillisecond ? this.lastReportTimeUs + 1 : receivedAtMs * 1000;
-    this.lastReportTimeUs = timeUs;
-
-    const values = params.map(({ device, definition, paramKey, value }) => {
-      if (!device || !definition || !isSampleValue(device, definition.dataType, value)) return null;
-      const sample = { paramKey, timeUs, value: Number(value) };
-      return sampleDeduplicator.addReportSample(sample, receivedAtMs) ? sample.value : null;
-    });
-    return { timeUs, values };
+  /** Returns one value per reported param: null if it adds no sample. */
+  prepareGroup(reports: PendingReport[]) {
+    const sampleValues: (number | null)[] = [];
+    for (const { state, params, timeUs } of reports) {
+      const deduplicator = this.getDeduplicator(state);
+      for (const { device, definition, paramKey, value } of params) {
+        const isNewSample =
+          device !== undefined &&
+          definition !== undefined &&
+          isSampleValue(device, definition.dataType, value) &&
+          deduplicator.addReportSample(
+            { paramKey, timeUs, value: Number(value) },
+            Math.floor(timeUs / 1000),
+          );
+        sampleValues.push(isNewSample ? Number(value) : null);
+      }
+    }
+    return { parameters: [sampleValues] };
   }
 
   /** Must not overlap with a report of the same node. */
@@ -78,9 +83,8 @@ export class SampleRecorder {
       for (const { timeMs, value } of records) {
         if (timeMs < MIN_SAMPLE_TIME_MS || timeMs > receivedAtMs + MAX_CLOCK_LEAD_MS) continue;
         if (!isSampleValue(device, param.definition.dataType, value)) continue;
-        const { nodeId, sampleDeduplicator } = state;
         const received = {
-          nodeId,
+          nodeId: state.nodeId,
           paramKey: param.key,
           timeUs: timeMs * 1000,
           value: Number(value),
@@ -88,7 +92,7 @@ export class SampleRecorder {
         // Several records in one message are a backlog, which no report repeats.
         const { sample, replacedSample } =
           records.length === 1
-            ? sampleDeduplicator.addTimeSeriesSample(received, receivedAtMs)
+            ? this.getDeduplicator(state).addTimeSeriesSample(received, receivedAtMs)
             : { sample: received };
         changes.samples.push(sample);
         if (replacedSample) changes.replacedSamples.push(replacedSample);
@@ -99,5 +103,11 @@ export class SampleRecorder {
 
   waitUntilIdle(): Promise<void> {
     return this.queue.waitUntilIdle();
+  }
+
+  private getDeduplicator(state: ReportedState): SampleDeduplicator {
+    let deduplicator = this.deduplicators.get(state);
+    if (!deduplicator) this.deduplicators.set(state, (deduplicator = new SampleDeduplicator()));
+    return deduplicator;
   }
 }

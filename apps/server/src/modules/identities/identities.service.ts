@@ -1,12 +1,11 @@
 import { randomBytes, X509Certificate, type KeyObject } from 'node:crypto';
 import type { TLSSocket } from 'node:tls';
 import DataLoader from 'dataloader';
-import type { Database } from '../../database/database';
-import type { Clock } from '../../infrastructure/clock';
-import { DAY_MS } from '../../infrastructure/durations';
-import { ServiceError } from '../../infrastructure/service-error';
-import { defineChannel, type EventBus } from '../../realtime/event-bus';
-import type { CertificateService, KeyAndCertificate } from '../certificates/certificates.service';
+import { DAY_MS, type Clock } from '../../platform/clock';
+import type { Database } from '../../platform/database/database';
+import { ServiceError } from '../../platform/errors';
+import { defineChannel, type EventBus } from '../../platform/events/event-bus';
+import type { CertificateService, KeyAndCertificate } from './certificates.service';
 import type {
   IdentityRepository,
   OwnerAssignment,

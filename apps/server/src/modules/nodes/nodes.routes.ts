@@ -1,18 +1,39 @@
 import { endpoints } from '@sdc/contracts';
-import { registerEndpoint, type HttpApp } from '../../http/register-endpoint';
-import type { NodeService } from './nodes.service';
+import { registerEndpoint, type HttpApp } from '../../platform/http/register-endpoint';
+import type { AssociationService } from './associations/associations.service';
+import type { OwnershipService } from './ownerships/ownerships.service';
+import type { ShareService } from './shares/shares.service';
 
-export function registerNodeRoutes(app: HttpApp, nodeService: NodeService): void {
-  registerEndpoint(app, endpoints.listNodes, async ({ userId }) => ({
-    nodes: await nodeService.listNodes(userId),
-  }));
-  registerEndpoint(app, endpoints.getNode, ({ userId, params }) =>
-    nodeService.getNode({ userId, nodeId: params.nodeId }),
+export function registerAssociationRoutes(app: HttpApp, service: AssociationService): void {
+  registerEndpoint(app, endpoints.createAssociation, ({ userId, body }) =>
+    body.method === 'challenge'
+      ? service.createChallenge(userId)
+      : service.createSecretAssociation({ userId, nodeId: body.nodeId }, body.secretKey),
   );
-  registerEndpoint(app, endpoints.updateNode, ({ userId, params, body }) =>
-    nodeService.updateNode({ userId, nodeId: params.nodeId }, body),
+  registerEndpoint(app, endpoints.submitChallengeResponse, ({ userId, params, body }) => {
+    const signature = Buffer.from(body.signature, 'hex');
+    return service.submitChallengeResponse({ userId, nodeId: body.nodeId }, params.id, signature);
+  });
+  registerEndpoint(app, endpoints.getAssociation, ({ userId, params }) =>
+    service.getAssociation(params.id, userId),
   );
+}
+
+export function registerNodeRoutes(
+  app: HttpApp,
+  ownershipService: OwnershipService,
+  shareService: ShareService,
+): void {
   registerEndpoint(app, endpoints.removeNode, ({ userId, params }) =>
-    nodeService.removeNode({ userId, nodeId: params.nodeId }),
+    ownershipService.removeNode({ userId, nodeId: params.nodeId }),
+  );
+  registerEndpoint(app, endpoints.updateShare, ({ userId, params, body }) =>
+    shareService.updateShare(
+      { userId, nodeId: params.nodeId, secondaryUserId: params.userId },
+      body,
+    ),
+  );
+  registerEndpoint(app, endpoints.removeShare, ({ userId, params }) =>
+    shareService.removeShare({ userId, nodeId: params.nodeId, secondaryUserId: params.userId }),
   );
 }

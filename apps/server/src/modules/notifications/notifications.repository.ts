@@ -1,6 +1,6 @@
 import { NOTIFICATION_FEED_SIZE, type Notification } from '@sdc/contracts';
 import { sql } from 'kysely';
-import type { Database } from '../../database/database';
+import type { Database } from '../../platform/database/database';
 
 export interface AddressedNotification {
   userId: string;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Notification } from '@sdc/contracts';
-import { DAY_MS } from '../../infrastructure/durations';
-import { getErrorMessage } from '../../infrastructure/error-message';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { userEventChannel, type UserEvent } from '../../realtime/user-event-channel';
-import type { NodeTransaction } from '../nodes/node-transaction';
+import type { Notification, ServerEventOfType } from '@sdc/contracts';
+import { DAY_MS } from '../../platform/clock';
+import type { TransactionScope } from '../../platform/database/transaction';
+import { getErrorMessage } from '../../platform/errors';
+import { defineChannel } from '../../platform/events/event-bus';
+import type { Platform } from '../../platform/platform';
 import { formatNotificationText } from './notification-text';
 import { NotificationRepository, type AddressedNotification } from './notifications.repository';
 import type { PushService } from './push.service';
@@ -15,10 +15,19 @@ export const NOTIFICATION_RETENTION_MS = 90 * DAY_MS;
 const MAX_TITLE_LENGTH = 100;
 const MAX_BODY_LENGTH = 600;
 
+export type UserEvent = ServerEventOfType<
+  'shareRequest.updated' | 'notification.created' | 'notifications.read'
+>;
+
+/** Carries the events whose recipients do not depend on access to a node. */
+export const userEventChannel = defineChannel<{ userIds: string[]; event: UserEvent }>(
+  'user-event',
+);
+
 export type NotificationContent = Omit<Notification, 'id' | 'createdAt' | 'isRead'>;
 
 interface NotificationDependencies extends Pick<
-  Infrastructure,
+  Platform,
   'database' | 'eventBus' | 'clock' | 'logger'
 > {
   pushService: PushService;
@@ -33,7 +42,7 @@ export class NotificationService {
 
   /** Adds `content` to the feed of each user, and delivers it once the transaction commits. */
   async notifyUsers(
-    nodeTransaction: NodeTransaction,
+    scope: TransactionScope,
     userIds: string[],
     content: NotificationContent,
   ): Promise<void> {
@@ -49,9 +58,9 @@ export class NotificationService {
       userId,
       notification: { id: randomUUID(), ...fields },
     }));
-    const repository = new NotificationRepository(nodeTransaction.transaction);
+    const repository = new NotificationRepository(scope.transaction);
     await repository.insertNotifications(notifications);
-    nodeTransaction.addCommitCallback(() => this.deliverNotifications(notifications));
+    scope.addCommitCallback(() => this.deliverNotifications(notifications));
   }
 
   listNotifications(userId: string): Promise<Notification[]> {

@@ -1,4 +1,4 @@
-import type { Database } from '../../database/database';
+import type { Database } from '../../platform/database/database';
 import type { PushTicket } from './notifier';
 
 export class PushTicketRepository {

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { SessionService } from '../sessions/sessions.service';
+import { MINUTE_MS } from '../../platform/clock';
+import type { Platform } from '../../platform/platform';
+import type { SessionService } from '../accounts';
 import type { AddressedNotification } from './notifications.repository';
 import type { Notifier } from './notifier';
 import { PushTicketRepository } from './push-tickets.repository';
@@ -8,7 +8,7 @@ import { PushTicketRepository } from './push-tickets.repository';
 /** Expo recommends this delay between a message and the request for its receipt. */
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 
-interface PushDependencies extends Pick<Infrastructure, 'database' | 'clock'> {
+interface PushDependencies extends Pick<Platform, 'database' | 'clock'> {
   sessionService: SessionService;
   notifier: Notifier;
 }

@@ -1,13 +1,16 @@
 import type { ShareRequest, ShareRequestDecision } from '@sdc/contracts';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import { ServiceError } from '../../infrastructure/service-error';
-import type { NodeAccessService } from '../nodes/node-access.service';
-import type { NodeTransaction, NodeTransactionRunner } from '../nodes/node-transaction';
-import type { Ownership, OwnershipService } from '../ownerships/ownerships.service';
-import { addRequestActivity } from './share-request-activity';
+import { ServiceError } from '../../platform/errors';
+import type { Platform } from '../../platform/platform';
+import type {
+  NodeAccessService,
+  NodeTransaction,
+  NodeTransactionRunner,
+  Ownership,
+  OwnershipService,
+  ShareService,
+} from '../nodes';
 import { formatShareRequest, type ShareRequestPublisher } from './share-request-publisher';
 import { ShareRequestRepository, type StoredShareRequest } from './share-requests.repository';
-import { ShareRepository } from './shares.repository';
 
 const RULE_BY_DECISION = {
   accept: { party: 'toUserId', status: 'accepted' },
@@ -21,11 +24,12 @@ interface DecisionInput {
   decision: ShareRequestDecision;
 }
 
-interface ShareDecisionDependencies extends Pick<Infrastructure, 'clock'> {
+interface ShareDecisionDependencies extends Pick<Platform, 'clock'> {
   nodeAccessService: NodeAccessService;
   nodeTransactionRunner: NodeTransactionRunner;
   ownershipService: OwnershipService;
   shareRequestPublisher: ShareRequestPublisher;
+  shareService: ShareService;
 }
 
 /** Accepts, declines and cancels requests. Of several concurrent decisions, exactly one succeeds. */
@@ -48,8 +52,8 @@ export class ShareDecisionService {
       if (request.status === 'accepted') {
         ownerships = await this.grantAccess(nodeTransaction, request, ownerships);
       }
-      addRequestActivity(nodeTransaction, request, { actorUserId: input.userId, ownerships });
-      await shareRequestPublisher.publishStatus(nodeTransaction, request);
+      const change = { actorUserId: input.userId, ownerships };
+      await shareRequestPublisher.publishStatus(nodeTransaction, request, change);
       return formatShareRequest(request);
     });
   }
@@ -82,16 +86,12 @@ export class ShareDecisionService {
     request: StoredShareRequest,
     ownerships: Ownership[],
   ): Promise<Ownership[]> {
-    const { ownershipService } = this.dependencies;
+    const { ownershipService, shareService } = this.dependencies;
     const { kind, toUserId } = request;
     if (kind === 'transfer') {
       return ownershipService.transferOwnerships(nodeTransaction, ownerships, toUserId);
     }
-    const repository = new ShareRepository(nodeTransaction.transaction);
-    const ownershipIds = ownerships.map(({ ownershipId }) => ownershipId);
-    await repository.saveShares(ownershipIds, toUserId, request);
-    const nodeIds = ownerships.map(({ nodeId }) => nodeId);
-    nodeTransaction.markNodesChanged(nodeIds, [toUserId]);
+    await shareService.addShares(nodeTransaction, ownerships, { userId: toUserId, terms: request });
     return ownerships;
   }
 }

@@ -1,13 +1,12 @@
-import { DAY_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { NodeTransaction, NodeTransactionRunner } from '../nodes/node-transaction';
+import { DAY_MS } from '../../platform/clock';
+import { runTransaction, type TransactionScope } from '../../platform/database/transaction';
+import type { Platform } from '../../platform/platform';
 import type { ShareRequestPublisher } from './share-request-publisher';
 import { ShareRequestRepository, type StoredShareRequest } from './share-requests.repository';
 
 export const SHARE_REQUEST_RETENTION_MS = 90 * DAY_MS;
 
-interface CleanupDependencies extends Pick<Infrastructure, 'database' | 'clock'> {
-  nodeTransactionRunner: NodeTransactionRunner;
+interface CleanupDependencies extends Pick<Platform, 'database' | 'clock'> {
   shareRequestPublisher: ShareRequestPublisher;
 }
 
@@ -16,13 +15,15 @@ export class ShareRequestCleanupService {
   constructor(private readonly dependencies: CleanupDependencies) {}
 
   /** Drops the nodes from the pending requests, and cancels a request that has no node left. */
-  async removeNodes(nodeTransaction: NodeTransaction, nodeIds: string[]): Promise<void> {
-    const repository = new ShareRequestRepository(nodeTransaction.transaction);
+  async removeNodes(scope: TransactionScope, nodeIds: string[]): Promise<void> {
+    const repository = new ShareRequestRepository(scope.transaction);
     const removedIds = new Set(nodeIds);
     for (const request of await repository.lockNodeRequests(nodeIds)) {
       const nodes = request.nodes.filter(({ id }) => !removedIds.has(id));
       const status = nodes.length === 0 ? 'cancelled' : 'pending';
-      await this.saveRequest(nodeTransaction, { ...request, nodes, status });
+      const changedRequest: StoredShareRequest = { ...request, nodes, status };
+      await repository.updateRequest(changedRequest);
+      this.dependencies.shareRequestPublisher.publishUpdate(scope, changedRequest);
     }
   }
 
@@ -47,21 +48,15 @@ export class ShareRequestCleanupService {
     status: 'cancelled' | 'expired',
     lockRequests: (repository: ShareRequestRepository) => Promise<StoredShareRequest[]>,
   ): Promise<void> {
-    return this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
-      const repository = new ShareRequestRepository(nodeTransaction.transaction);
-      for (const request of await lockRequests(repository)) {
-        const detail = { type: 'share.unanswered' as const, email: request.toEmail };
-        const ownershipIds = await repository.listOwnershipIds(request);
-        nodeTransaction.addActivityEntries(
-          ownershipIds.map((ownershipId) => ({ ownershipId, actorUserId: null, detail })),
-        );
-        await this.saveRequest(nodeTransaction, { ...request, status });
+    const { database, shareRequestPublisher } = this.dependencies;
+    return runTransaction(database, async (scope) => {
+      const repository = new ShareRequestRepository(scope.transaction);
+      for (const openRequest of await lockRequests(repository)) {
+        const request = { ...openRequest, status };
+        const change = { actorUserId: null, ownerships: await repository.listOwnerships(request) };
+        await repository.updateRequest(request);
+        await shareRequestPublisher.publishStatus(scope, request, change);
       }
     });
-  }
-
-  private async saveRequest(nodeTransaction: NodeTransaction, request: StoredShareRequest) {
-    await new ShareRequestRepository(nodeTransaction.transaction).updateRequest(request);
-    this.dependencies.shareRequestPublisher.publishUpdate(nodeTransaction, request);
   }
 }

@@ -1,12 +1,13 @@
 import type { ShareRequest } from '@sdc/contracts';
-import type { EventBus } from '../../realtime/event-bus';
-import { userEventChannel } from '../../realtime/user-event-channel';
-import type { NodeTransaction } from '../nodes/node-transaction';
-import { describeNodes } from '../notifications/notification-text';
-import type {
-  NotificationContent,
-  NotificationService,
-} from '../notifications/notifications.service';
+import type { TransactionScope } from '../../platform/database/transaction';
+import { DomainEvent } from '../../platform/events/domain-event';
+import type { EventBus } from '../../platform/events/event-bus';
+import {
+  describeNodes,
+  userEventChannel,
+  type NotificationContent,
+  type NotificationService,
+} from '../notifications';
 import type { StoredShareRequest } from './share-requests.repository';
 
 export function formatShareRequest({ toUserId, ...request }: StoredShareRequest): ShareRequest {
@@ -39,14 +40,23 @@ function buildNotification(request: StoredShareRequest): NotificationContent | n
   }
 }
 
-/** Tells the two parties of a request about its changes, once the transaction commits. */
+export interface StatusChange {
+  /** Null if the request expired or lost its recipient. */
+  actorUserId: string | null;
+  /** The ownerships to which the nodes of the request belong after the change. */
+  ownerships: { ownershipId: number }[];
+}
+
+/** Tells later modules about the changes of a request, and its two parties after the commit. */
 export class ShareRequestPublisher {
+  readonly statusEvent = new DomainEvent<[TransactionScope, ShareRequest, StatusChange]>();
+
   constructor(
     private readonly dependencies: { eventBus: EventBus; notificationService: NotificationService },
   ) {}
 
-  publishUpdate(nodeTransaction: NodeTransaction, request: StoredShareRequest): void {
-    nodeTransaction.addCommitCallback(() => {
+  publishUpdate(scope: TransactionScope, request: StoredShareRequest): void {
+    scope.addCommitCallback(() => {
       this.dependencies.eventBus.publishMessage(userEventChannel, {
         userIds: [request.fromUserId, request.toUserId],
         event: { type: 'shareRequest.updated', shareRequest: formatShareRequest(request) },
@@ -55,11 +65,12 @@ export class ShareRequestPublisher {
   }
 
   /** Also notifies the recipient of a new request, or the sender of an answered one. */
-  async publishStatus(nodeTransaction: NodeTransaction, request: StoredShareRequest) {
-    this.publishUpdate(nodeTransaction, request);
+  async publishStatus(scope: TransactionScope, request: StoredShareRequest, change: StatusChange) {
+    await this.statusEvent.runHandlers(scope, formatShareRequest(request), change);
+    this.publishUpdate(scope, request);
     const content = buildNotification(request);
     if (content === null) return;
     const userId = request.status === 'pending' ? request.toUserId : request.fromUserId;
-    await this.dependencies.notificationService.notifyUsers(nodeTransaction, [userId], content);
+    await this.dependencies.notificationService.notifyUsers(scope, [userId], content);
   }
 }

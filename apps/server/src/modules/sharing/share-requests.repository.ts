@@ -1,6 +1,6 @@
 import type { ShareRequest } from '@sdc/contracts';
 import { sql } from 'kysely';
-import type { Database } from '../../database/database';
+import type { Database } from '../../platform/database/database';
 
 /** A request with the id of its recipient, which the public `ShareRequest` does not reveal. */
 export interface StoredShareRequest extends Omit<ShareRequest, 'nodeIds'> {
@@ -80,14 +80,13 @@ export class ShareRequestRepository {
   }
 
   /** `request` must be locked and pending, which keeps the ownerships of its nodes from ending. */
-  async listOwnershipIds({ nodes }: StoredShareRequest): Promise<number[]> {
-    const ownerships = await this.database
+  listOwnerships({ nodes }: StoredShareRequest): Promise<{ ownershipId: number }[]> {
+    return this.database
       .selectFrom('ownerships')
-      .select('id')
+      .select('id as ownershipId')
       .where('nodeId', '=', sql<string>`any(${nodes.map(({ id }) => id)})`)
       .where('retainedUntil', 'is', null)
       .execute();
-    return ownerships.map(({ id }) => id);
   }
 
   async deleteRequestsBefore(time: Date): Promise<void> {

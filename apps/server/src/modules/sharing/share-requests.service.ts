@@ -5,22 +5,23 @@ import {
   type PendingShareRequests,
   type ShareRequest,
 } from '@sdc/contracts';
-import type { Database } from '../../database/database';
-import { isForeignKeyViolation } from '../../database/database-errors';
-import { HOUR_MS } from '../../infrastructure/durations';
-import type { Infrastructure } from '../../infrastructure/infrastructure';
-import type { RateLimiter } from '../../infrastructure/rate-limiter';
-import { ServiceError } from '../../infrastructure/service-error';
-import type { NodeAccessService } from '../nodes/node-access.service';
-import type { NodeTransactionRunner } from '../nodes/node-transaction';
-import type { NodeViewService } from '../nodes/node-views.service';
-import { describeNodes } from '../notifications/notification-text';
-import type { UserService } from '../users/users.service';
-import { addRequestActivity } from './share-request-activity';
+import { HOUR_MS } from '../../platform/clock';
+import type { Database } from '../../platform/database/database';
+import { isForeignKeyViolation } from '../../platform/database/database-errors';
+import { ServiceError } from '../../platform/errors';
+import type { Platform } from '../../platform/platform';
+import type { RateLimiter } from '../../platform/rate-limiter';
+import type { UserService } from '../accounts';
+import {
+  normalizeShareTerms,
+  type NodeAccessService,
+  type NodeTransactionRunner,
+  type ShareService,
+} from '../nodes';
+import { describeNodes } from '../notifications';
+import type { NodeViewService } from '../state';
 import { formatShareRequest, type ShareRequestPublisher } from './share-request-publisher';
 import { ShareRequestRepository, type StoredShareRequest } from './share-requests.repository';
-import { normalizeShareTerms } from './share-terms';
-import { ShareRepository } from './shares.repository';
 
 /** Refused requests count too, because `user_not_found` reveals who is registered. */
 const SHARE_REQUEST_LIMIT = { name: 'share-requests', limit: 100, windowMs: HOUR_MS };
@@ -33,13 +34,14 @@ const PARTIAL_CONFLICT_MESSAGE_BY_CODE = {
 type RequestInput = Required<NewShareRequest>;
 
 interface ShareRequestDependencies extends Pick<
-  Infrastructure,
+  Platform,
   'database' | 'clock' | 'createRateLimiter'
 > {
   nodeAccessService: NodeAccessService;
   nodeTransactionRunner: NodeTransactionRunner;
   nodeViewService: NodeViewService;
   shareRequestPublisher: ShareRequestPublisher;
+  shareService: ShareService;
   userService: UserService;
 }
 
@@ -133,8 +135,8 @@ export class ShareRequestService {
         if (!isForeignKeyViolation(error)) throw error;
         throw new ServiceError('user_not_found', 'The user of toEmail or the sender was deleted');
       });
-      addRequestActivity(nodeTransaction, request, { actorUserId: userId, ownerships });
-      await shareRequestPublisher.publishStatus(nodeTransaction, request);
+      const change = { actorUserId: userId, ownerships };
+      await shareRequestPublisher.publishStatus(nodeTransaction, request, change);
       return formatShareRequest(request);
     });
   }
@@ -152,12 +154,10 @@ export class ShareRequestService {
   }
 
   private async refuseDuplicate(transaction: Database, request: StoredShareRequest): Promise<void> {
-    const { clock, nodeAccessService } = this.dependencies;
+    const { clock, shareService } = this.dependencies;
     const { kind, fromUserId, toUserId } = request;
     if (kind === 'share') {
-      const rows = await new ShareRepository(transaction).listShares({ userId: toUserId });
-      const shares = nodeAccessService.selectPermittedRows(rows, 'read');
-      const sharedNodeIds = shares.map(({ nodeId }) => nodeId);
+      const sharedNodeIds = await shareService.listSharedNodeIds(transaction, toUserId);
       refuseConflictingNodes(request, sharedNodeIds, 'already_shared');
     }
     const openRequests = await new ShareRequestRepository(transaction).listOpenRequests(

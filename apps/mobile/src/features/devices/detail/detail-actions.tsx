@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import { IconButton, spacing } from '../../../ui';
-import { getNodeHref } from '../../node-routing';
+import { getNodeHref } from '../../device-links';
 
 /** The info button and any further icon buttons, with the last icon at the content's edge. */
 export function DetailActions({ nodeId, children }: PropsWithChildren<{ nodeId: string }>) {

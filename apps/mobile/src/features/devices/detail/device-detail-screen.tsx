@@ -1,7 +1,8 @@
 import { t } from '../../../i18n';
 import { findByName, useNodeStore } from '../../../services';
 import { Screen } from '../../../ui';
-import { getDeviceHref, NodePlaceholderScreen } from '../../node-routing';
+import { getDeviceHref } from '../../device-links';
+import { NodePlaceholderScreen } from '../../loading-states';
 import { useRouteDeviceAddress } from '../use-route-device-address';
 import { DetailActions } from './detail-actions';
 import { DeviceDetail } from './device-detail';

@@ -10,7 +10,7 @@ import {
   sizes,
   spacing,
 } from '../../../ui';
-import { NodePlaceholder } from '../../node-routing';
+import { NodePlaceholder } from '../../loading-states';
 import { DetailActions } from './detail-actions';
 import { DeviceDetail } from './device-detail';
 

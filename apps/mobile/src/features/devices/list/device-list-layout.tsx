@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { t } from '../../../i18n';
 import { useNodeStore, type DeviceSummary } from '../../../services';
 import { Screen, useWindowLayout } from '../../../ui';
-import { AddDeviceButton } from '../../node-routing';
+import { AddDeviceButton } from '../../device-links';
 import { BellButton } from '../../notifications';
 
 function describeSummary(summary: DeviceSummary): string | undefined {

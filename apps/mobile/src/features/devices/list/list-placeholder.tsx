@@ -1,7 +1,7 @@
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { t } from '../../../i18n';
 import { Button, EmptyState, ErrorState } from '../../../ui';
-import { AddDeviceButton } from '../../node-routing';
+import { AddDeviceButton } from '../../device-links';
 
 interface ListPlaceholderProps {
   status: 'failed' | 'empty' | 'noResults';

@@ -12,7 +12,7 @@ import {
   Touchable,
   useWindowLayout,
 } from '../../../ui';
-import { getNodeHref } from '../../node-routing';
+import { getNodeHref } from '../../device-links';
 import type { GroupSegment } from './grid-layout';
 
 /** The outline lies this far outside the grid, so that its tiles align with the other columns. */

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { t } from '../../../i18n';
 import { useNodeStore } from '../../../services';
 import { IconDisc } from '../../../ui';
-import { getNodeHref } from '../../node-routing';
+import { getNodeHref } from '../../device-links';
 import { Tile } from './tile';
 import { useNodeStatus } from './use-node-status';
 

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { t } from '../../../i18n';
 import { applyNodeSettings, useNode, useServices } from '../../../services';
 import { Button, ButtonRow, Card, getErrorMessage, Notice, TextField } from '../../../ui';
-import { getDeviceHref, getNodeHref } from '../../node-routing';
+import { getDeviceHref, getNodeHref } from '../../device-links';
 import { closeFlow, returnToScanner } from '../flow-navigation';
 import { RoomField } from '../room-field';
 import { StepHeading } from '../step-heading';

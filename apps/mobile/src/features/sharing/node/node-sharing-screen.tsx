@@ -14,7 +14,8 @@ import {
   spacing,
   Text,
 } from '../../../ui';
-import { getNodeHref, NodeGuard } from '../../node-routing';
+import { getNodeHref } from '../../device-links';
+import { NodeGuard } from '../../loading-states';
 import { ShareDevicesRow } from '../picker/share-devices-row';
 import { ShareFields } from '../share-fields';
 import { useShareForm } from '../use-share-form';

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { t } from '../../../i18n';
 import { Screen, SegmentedControl } from '../../../ui';
 import { NotificationsLink, useMarkRequestsRead } from '../../notifications';
-import { SnapshotGate } from '../../snapshot';
+import { SnapshotGate } from '../../loading-states';
 import { RequestList } from './request-list';
 
 const TAB_OPTIONS = (['incoming', 'outgoing'] as const).map((value) => ({

@@ -1,7 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { ProvisioningError, type DeviceCapabilities } from '@sdc/provisioning';
-
-import { waitForDelay } from '../../wait-for-delay';
+import { waitForDelay } from '../../promises';
 import type { NativeLink, PlatformDriver } from './native-link';
 import { PREFERRED_SECURITY_VERSION, type SecurityVersion } from './native-module';
 

@@ -1,3 +1,0 @@
-export { AddDeviceButton } from './add-device-button';
-export { escapeDeviceName, getDeviceHref, getNodeHref, unescapeDeviceName } from './node-hrefs';
-export { NodeGuard, NodePlaceholder, NodePlaceholderScreen } from './node-guard';

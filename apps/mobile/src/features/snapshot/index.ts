@@ -1,2 +1,0 @@
-export { SnapshotGate } from './snapshot-gate';
-export { SnapshotPlaceholder } from './snapshot-placeholder';

@@ -1,4 +1,0 @@
-/** Rejection handler for background work whose failure a later attempt corrects. */
-export function ignoreError(): undefined {
-  return undefined;
-}

@@ -1,4 +1,0 @@
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}

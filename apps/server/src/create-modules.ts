@@ -1,0 +1,34 @@
+import { createAccountsModule } from './modules/accounts';
+import { createActivityModule } from './modules/activity';
+import { createAlertsModule } from './modules/alerts';
+import { createHistoryModule } from './modules/history';
+import { createIdentitiesModule } from './modules/identities';
+import { createNodesModule, type ConfigParser } from './modules/nodes';
+import { createNotificationsModule, type Notifier } from './modules/notifications';
+import { createSharingModule } from './modules/sharing';
+import { createStateModule } from './modules/state';
+import type { Platform } from './platform/platform';
+
+interface ModuleAdapters {
+  parseConfig: ConfigParser;
+  notifier?: Notifier;
+}
+
+export type Modules = ReturnType<typeof createModules>;
+
+/**
+ * A module may import only those above it: ESLint reads the order from these lines. The result has
+ * the modules that the bridge, the WebSocket and the CLI use.
+ */
+export function createModules(platform: Platform, { parseConfig, notifier }: ModuleAdapters) {
+  const accounts = createAccountsModule(platform);
+  const identities = createIdentitiesModule(platform);
+  const nodes = createNodesModule(platform, { accounts, identities, parseConfig });
+  const state = createStateModule(platform, { nodes });
+  const notifications = createNotificationsModule(platform, { accounts, notifier });
+  const sharing = createSharingModule(platform, { accounts, nodes, state, notifications });
+  const history = createHistoryModule(platform, { nodes, state });
+  createActivityModule(platform, { nodes, state, sharing });
+  const alerts = createAlertsModule(platform, { nodes, state, notifications });
+  return { accounts, identities, nodes, state, notifications, sharing, history, alerts };
+}

@@ -1,0 +1,40 @@
+import { endpoints } from '@sdc/contracts';
+import { registerEndpoint, type HttpApp } from '../../platform/http/register-endpoint';
+import type { SessionService } from './sessions/sessions.service';
+import type { AccountService } from './account.service';
+
+export function registerAccountRoutes(
+  app: HttpApp,
+  accountService: AccountService,
+  sessionService: SessionService,
+): void {
+  registerEndpoint(app, endpoints.getAccount, ({ userId, sessionId }) =>
+    accountService.getAccount({ userId, sessionId }),
+  );
+
+  registerEndpoint(app, endpoints.changePassword, ({ userId, sessionId, body, request }) =>
+    accountService.changePassword({
+      userId,
+      sessionId,
+      password: body.currentPassword,
+      newPassword: body.newPassword,
+      ipAddress: request.ip,
+    }),
+  );
+
+  registerEndpoint(app, endpoints.deleteAccount, ({ userId, body, request }) =>
+    accountService.deleteAccount({ userId, password: body.password, ipAddress: request.ip }),
+  );
+
+  registerEndpoint(app, endpoints.listSessions, async ({ userId, sessionId }) => ({
+    sessions: await sessionService.listSessions({ userId, sessionId }),
+  }));
+
+  registerEndpoint(app, endpoints.revokeSession, ({ userId, params }) =>
+    sessionService.revokeSession({ userId, sessionId: params.id }),
+  );
+
+  registerEndpoint(app, endpoints.setPushToken, ({ sessionId, body }) =>
+    sessionService.setPushToken(sessionId, body.pushToken),
+  );
+}

@@ -1,0 +1,53 @@
+import { LRUCache } from 'lru-cache';
+import type { Clock } from '../../../platform/clock';
+import type { Principal } from '../../../platform/http/authentication';
+import type { VerifiedToken } from './access-tokens';
+
+const MAX_ENTRY_COUNT = 10_000;
+/** Bounds the delay of a revocation while the link to the revoking process is down. */
+const MAX_ENTRY_AGE_MS = 10_000;
+
+/** Spares most requests the signature check and the session query. */
+export class AuthenticationCache {
+  private readonly entries = new LRUCache<string, VerifiedToken>({ max: MAX_ENTRY_COUNT });
+  private readonly pendingVerifications = new Map<string, Promise<VerifiedToken>>();
+  private invalidationCount = 0;
+
+  constructor(private readonly clock: Clock) {}
+
+  async getPrincipal(
+    accessToken: string,
+    verifyToken: () => Promise<VerifiedToken>,
+  ): Promise<Principal> {
+    const nowMs = this.clock.getTimeMs();
+    const entry = this.entries.get(accessToken);
+    if (entry !== undefined && nowMs < entry.expiresAtMs) return entry.principal;
+
+    const { invalidationCount } = this;
+    const { principal, expiresAtMs } = await this.shareVerification(accessToken, verifyToken);
+    // The result may predate a revocation that arrived while the query ran.
+    if (invalidationCount !== this.invalidationCount) {
+      return this.getPrincipal(accessToken, verifyToken);
+    }
+    this.entries.set(accessToken, {
+      principal,
+      expiresAtMs: Math.min(expiresAtMs, nowMs + MAX_ENTRY_AGE_MS),
+    });
+    return principal;
+  }
+
+  invalidateEntries(): void {
+    this.invalidationCount++;
+    this.entries.clear();
+    this.pendingVerifications.clear();
+  }
+
+  /** Rate limits apply after authentication, so a burst would otherwise fill the connection pool. */
+  private shareVerification(accessToken: string, verifyToken: () => Promise<VerifiedToken>) {
+    const verification =
+      this.pendingVerifications.get(accessToken) ??
+      verifyToken().finally(() => this.pendingVerifications.delete(accessToken));
+    this.pendingVerifications.set(accessToken, verification);
+    return verification;
+  }
+}

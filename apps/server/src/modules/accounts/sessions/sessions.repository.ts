@@ -1,0 +1,139 @@
+import type { Insertable } from 'kysely';
+import type { Database, Tables } from '../../../platform/database/database';
+import { acquireAdvisoryLock } from '../../../platform/database/transaction';
+import type { Principal } from '../../../platform/http/authentication';
+
+export interface UserSessionFilter {
+  userId: string;
+  retainedSessionId?: string;
+}
+
+export type UserChange = (transaction: Database) => Promise<void>;
+
+export class SessionRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns undefined if the user no longer has `passwordHash`. */
+  insertSession(
+    session: Insertable<Tables['sessions']>,
+    passwordHash: string,
+  ): Promise<Principal | undefined> {
+    return this.database.transaction().execute(async (transaction) => {
+      const user = await transaction
+        .selectFrom('users')
+        .select('passwordHash')
+        .where('id', '=', session.userId)
+        .forShare()
+        .executeTakeFirst();
+      if (user?.passwordHash !== passwordHash) return undefined;
+      return transaction
+        .insertInto('sessions')
+        .values(session)
+        .returning(['id as sessionId', 'userId'])
+        .executeTakeFirst();
+    });
+  }
+
+  findSession(sessionId: string) {
+    return this.database
+      .selectFrom('sessions')
+      .select(['refreshTokenHash', 'pushToken'])
+      .where('id', '=', sessionId)
+      .executeTakeFirst();
+  }
+
+  recordSessionUse(refreshTokenHash: Buffer, now: Date, cutoffTime: Date) {
+    return this.database
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('refreshTokenHash', '=', refreshTokenHash)
+      .where('lastUsedAt', '>', cutoffTime)
+      .returning(['id as sessionId', 'userId'])
+      .executeTakeFirst();
+  }
+
+  listSessions(userId: string, cutoffTime: Date) {
+    return this.database
+      .selectFrom('sessions')
+      .select(['id', 'clientName', 'createdAt', 'lastUsedAt'])
+      .where('userId', '=', userId)
+      .where('lastUsedAt', '>', cutoffTime)
+      .orderBy('lastUsedAt', 'desc')
+      .execute();
+  }
+
+  async deleteSession({ userId, sessionId }: Principal): Promise<boolean> {
+    const { numDeletedRows } = await this.database
+      .deleteFrom('sessions')
+      .where('id', '=', sessionId)
+      .where('userId', '=', userId)
+      .executeTakeFirst();
+    return numDeletedRows > 0;
+  }
+
+  /** Returns the id of the deleted session. */
+  async deleteSessionByToken(refreshTokenHash: Buffer): Promise<string | undefined> {
+    const session = await this.database
+      .deleteFrom('sessions')
+      .where('refreshTokenHash', '=', refreshTokenHash)
+      .returning('id')
+      .executeTakeFirst();
+    return session?.id;
+  }
+
+  /** Runs `changeUser` in the same transaction. Returns the ids of the deleted sessions. */
+  deleteUserSessions(filter: UserSessionFilter, changeUser: UserChange): Promise<string[]> {
+    const { userId, retainedSessionId = null } = filter;
+    return this.database.transaction().execute(async (transaction) => {
+      // Conflicts with the lock of insertSession(), so that no session appears after the deletion.
+      await transaction
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', userId)
+        .forNoKeyUpdate()
+        .execute();
+      const sessions = await transaction
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .where('id', 'is distinct from', retainedSessionId)
+        .returning('id')
+        .execute();
+      await changeUser(transaction);
+      return sessions.map(({ id }) => id);
+    });
+  }
+
+  async deleteUnusedSessions(cutoffTime: Date): Promise<void> {
+    await this.database.deleteFrom('sessions').where('lastUsedAt', '<=', cutoffTime).execute();
+  }
+
+  /** Takes `pushToken` from any other session that has it. */
+  async setPushToken(sessionId: string, pushToken: string | null): Promise<void> {
+    await this.database.transaction().execute(async (transaction) => {
+      const sessions = transaction.updateTable('sessions');
+      if (pushToken !== null) {
+        await acquireAdvisoryLock(transaction, pushToken);
+        await sessions.set({ pushToken: null }).where('pushToken', '=', pushToken).execute();
+      }
+      await sessions.set({ pushToken }).where('id', '=', sessionId).execute();
+    });
+  }
+
+  listPushTokens(userIds: readonly string[]) {
+    return this.database
+      .selectFrom('sessions')
+      .select(['userId', 'pushToken'])
+      .where((builder) => builder('userId', '=', builder.fn.any(builder.val(userIds))))
+      .where('pushToken', 'is not', null)
+      .$narrowType<{ pushToken: string }>()
+      .execute();
+  }
+
+  async clearPushTokens(pushTokens: readonly string[]): Promise<void> {
+    await this.database
+      .updateTable('sessions')
+      .set({ pushToken: null })
+      .where((builder) => builder('pushToken', '=', builder.fn.any(builder.val(pushTokens))))
+      .execute();
+  }
+}

@@ -1,0 +1,142 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { Session } from '@sdc/contracts';
+import { DAY_MS, type Clock } from '../../../platform/clock';
+import { ServiceError } from '../../../platform/errors';
+import {
+  busInterruptionChannel,
+  defineChannel,
+  type EventBus,
+} from '../../../platform/events/event-bus';
+import type { Principal } from '../../../platform/http/authentication';
+import type { AccessTokenCodec } from './access-tokens';
+import { AuthenticationCache } from './authentication-cache';
+import type { SessionRepository, UserChange, UserSessionFilter } from './sessions.repository';
+
+export const sessionRevocationChannel = defineChannel<{ sessionIds: string[] }>(
+  'session-revocation',
+);
+
+/** Counted from the last use of the refresh token. */
+export const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+function hashRefreshToken(refreshToken: string): Buffer {
+  return hash('sha256', refreshToken, 'buffer');
+}
+
+export class SessionService {
+  private readonly cache: AuthenticationCache;
+
+  constructor(
+    private readonly sessionRepository: SessionRepository,
+    private readonly accessTokenCodec: AccessTokenCodec,
+    private readonly eventBus: EventBus,
+    private readonly clock: Clock,
+  ) {
+    this.cache = new AuthenticationCache(clock);
+    eventBus.addListener(sessionRevocationChannel, () => this.cache.invalidateEntries());
+    eventBus.addListener(busInterruptionChannel, () => this.cache.invalidateEntries());
+  }
+
+  /** Refuses if `user.passwordHash` has been replaced since the caller verified the password. */
+  async createSession(user: { id: string; passwordHash: string }, clientName: string | null) {
+    const refreshToken = randomBytes(32).toString('base64url');
+    const refreshTokenHash = hashRefreshToken(refreshToken);
+    const now = new Date(this.clock.getTimeMs());
+    const principal = await this.sessionRepository.insertSession(
+      { userId: user.id, refreshTokenHash, clientName, createdAt: now, lastUsedAt: now },
+      user.passwordHash,
+    );
+    if (principal === undefined) {
+      throw new ServiceError('invalid_credentials', 'Password changed during the sign-in');
+    }
+    return { accessToken: await this.accessTokenCodec.signToken(principal), refreshToken };
+  }
+
+  /** The refresh token is not rotated, so a lost or concurrent response ends no session. */
+  async refreshAccessToken(refreshToken: string): Promise<string> {
+    const principal = await this.sessionRepository.recordSessionUse(
+      hashRefreshToken(refreshToken),
+      new Date(this.clock.getTimeMs()),
+      this.getCutoffTime(),
+    );
+    if (principal === undefined) {
+      throw new ServiceError('unauthenticated', 'refreshToken is missing, expired or revoked');
+    }
+    return this.accessTokenCodec.signToken(principal);
+  }
+
+  authenticateAccessToken(accessToken: string): Promise<Principal> {
+    return this.cache.getPrincipal(accessToken, async () => {
+      const verifiedToken = await this.accessTokenCodec.verifyToken(accessToken);
+      await this.requireSession(verifiedToken.principal.sessionId);
+      return verifiedToken;
+    });
+  }
+
+  async requireSession(sessionId: string): Promise<void> {
+    if ((await this.sessionRepository.findSession(sessionId)) === undefined) {
+      throw new ServiceError('unauthenticated', `Session is revoked: sessionId=${sessionId}`);
+    }
+  }
+
+  async hasRefreshToken(sessionId: string, refreshToken: string): Promise<boolean> {
+    const session = await this.sessionRepository.findSession(sessionId);
+    return session?.refreshTokenHash.equals(hashRefreshToken(refreshToken)) ?? false;
+  }
+
+  async listSessions({ userId, sessionId }: Principal): Promise<Session[]> {
+    const sessions = await this.sessionRepository.listSessions(userId, this.getCutoffTime());
+    return sessions.map((session) => ({
+      ...session,
+      createdAt: session.createdAt.toISOString(),
+      lastUsedAt: session.lastUsedAt.toISOString(),
+      isCurrent: session.id === sessionId,
+    }));
+  }
+
+  async revokeSession({ userId, sessionId }: Principal): Promise<void> {
+    if (!(await this.sessionRepository.deleteSession({ userId, sessionId }))) {
+      throw new ServiceError('forbidden', `Session is not the caller's: sessionId=${sessionId}`);
+    }
+    this.eventBus.publishMessage(sessionRevocationChannel, { sessionIds: [sessionId] });
+  }
+
+  async revokeRefreshToken(refreshToken: string): Promise<void> {
+    const sessionId = await this.sessionRepository.deleteSessionByToken(
+      hashRefreshToken(refreshToken),
+    );
+    if (sessionId === undefined) return;
+    this.eventBus.publishMessage(sessionRevocationChannel, { sessionIds: [sessionId] });
+  }
+
+  /** Commits the revocation atomically with `changeUser`, the change that requires it. */
+  async revokeUserSessions(filter: UserSessionFilter, changeUser: UserChange): Promise<void> {
+    const sessionIds = await this.sessionRepository.deleteUserSessions(filter, changeUser);
+    this.eventBus.publishMessage(sessionRevocationChannel, { sessionIds });
+  }
+
+  deleteExpiredSessions(): Promise<void> {
+    return this.sessionRepository.deleteUnusedSessions(this.getCutoffTime());
+  }
+
+  async getPushToken(sessionId: string): Promise<string | null> {
+    return (await this.sessionRepository.findSession(sessionId))?.pushToken ?? null;
+  }
+
+  /** A token belongs to one session, so a phone gets no push for an account that it has left. */
+  setPushToken(sessionId: string, pushToken: string | null): Promise<void> {
+    return this.sessionRepository.setPushToken(sessionId, pushToken);
+  }
+
+  listPushTokens(userIds: readonly string[]): Promise<{ userId: string; pushToken: string }[]> {
+    return this.sessionRepository.listPushTokens(userIds);
+  }
+
+  removePushTokens(pushTokens: readonly string[]): Promise<void> {
+    return this.sessionRepository.clearPushTokens(pushTokens);
+  }
+
+  private getCutoffTime(): Date {
+    return new Date(this.clock.getTimeMs() - SESSION_LIFETIME_MS);
+  }
+}

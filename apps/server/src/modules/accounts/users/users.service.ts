@@ -1,0 +1,102 @@
+import type { User } from '@sdc/contracts';
+import { MINUTE_MS, type Clock } from '../../../platform/clock';
+import { isCheckViolation } from '../../../platform/database/database-errors';
+import { DomainEvent } from '../../../platform/events/domain-event';
+import type { RateLimiter, RateLimiterFactory } from '../../../platform/rate-limiter';
+import type { SessionService } from '../sessions/sessions.service';
+import { hashPassword, verifyPassword } from './password-hashing';
+import type { UserCredentials, UserRecord, UserRepository } from './users.repository';
+
+export type { UserCredentials, UserRecord };
+
+const PASSWORD_FAILURE_LIMIT = { name: 'password-failures', limit: 10, windowMs: 15 * MINUTE_MS };
+
+interface AttemptSource {
+  email: string;
+  ipAddress: string;
+}
+
+function getFailureKey({ email, ipAddress }: AttemptSource): string {
+  return `${email} ${ipAddress}`;
+}
+
+export function formatUser({ id, email, createdAt }: UserRecord, pushToken: string | null): User {
+  return { id, email, createdAt: createdAt.toISOString(), pushToken };
+}
+
+/** Verified accounts. E-mail addresses and passwords arrive normalized by the contract's schemas. */
+export class UserService {
+  /** Precedes the deletion of a user, and can recur. Its handlers end what the user holds. */
+  readonly deletionEvent = new DomainEvent<[userId: string]>();
+  private readonly failureLimiter: RateLimiter;
+
+  constructor(
+    private readonly userRepository: UserRepository,
+    private readonly sessionService: SessionService,
+    private readonly clock: Clock,
+    createRateLimiter: RateLimiterFactory,
+  ) {
+    this.failureLimiter = createRateLimiter(PASSWORD_FAILURE_LIMIT);
+  }
+
+  /** Returns undefined if `email` is already registered. */
+  async createUser(email: string, password: string): Promise<UserCredentials | undefined> {
+    const passwordHash = await hashPassword(password);
+    const createdAt = this.clock.getDate();
+    return this.userRepository.insertUser({ email, passwordHash, createdAt });
+  }
+
+  findUserById(userId: string): Promise<UserRecord | undefined> {
+    return this.userRepository.findUser('id', userId);
+  }
+
+  findUserByEmail(email: string): Promise<UserRecord | undefined> {
+    return this.userRepository.findUser('email', email);
+  }
+
+  listUsers(): Promise<UserRecord[]> {
+    return this.userRepository.listUsers();
+  }
+
+  /** Returns undefined for a wrong password and for an unknown address, and limits both. */
+  async verifyCredentials(
+    attempt: AttemptSource & { password: string },
+  ): Promise<UserCredentials | undefined> {
+    const failureKey = getFailureKey(attempt);
+    const requireQuota = () => this.failureLimiter.requireQuota(failureKey);
+    await requireQuota();
+    const credentials = await this.userRepository.findCredentials(attempt.email);
+    if (!(await verifyPassword(credentials?.passwordHash, attempt.password, requireQuota))) {
+      await this.failureLimiter.consumeQuota(failureKey);
+      return undefined;
+    }
+    // A parallel guess that started before the limit and ends after it reveals nothing.
+    await requireQuota();
+    return credentials;
+  }
+
+  resetFailureCount(source: AttemptSource): Promise<void> {
+    return this.failureLimiter.resetQuota(getFailureKey(source));
+  }
+
+  /** Also revokes every session of the user, except `retainedSessionId`. */
+  async setPassword(userId: string, password: string, retainedSessionId?: string): Promise<void> {
+    const passwordHash = await hashPassword(password);
+    await this.sessionService.revokeUserSessions({ userId, retainedSessionId }, (transaction) =>
+      this.userRepository.updatePasswordHash(transaction, userId, passwordHash),
+    );
+  }
+
+  async deleteUser(userId: string): Promise<void> {
+    await this.deletionEvent.runHandlers(userId);
+    try {
+      await this.sessionService.revokeUserSessions({ userId }, (transaction) =>
+        this.userRepository.deleteUser(transaction, userId),
+      );
+    } catch (error) {
+      if (!isCheckViolation(error)) throw error;
+      // A row that requires its user was added after the handlers had run.
+      await this.deleteUser(userId);
+    }
+  }
+}

@@ -1,0 +1,79 @@
+import type { ActivityDetail } from '@sdc/contracts';
+import type { Clock, Timer } from '../../platform/clock';
+import type { ActivityLog } from './activity-log';
+import { buildActivityUpdate, type ActivityRow, type ActivityUpdate } from './activity.repository';
+
+/** Later updates of an entry are published once they have paused for `CHECK_INTERVAL_MS`. */
+const MAX_IMMEDIATE_UPDATE_COUNT = 10;
+const CHECK_INTERVAL_MS = 2000;
+/** Updates that never pause are published after delays that double up to this one. */
+const MAX_DELAY_MS = 20_000;
+const IDLE_TIMEOUT_MS = 10_000;
+
+type StoredEntry = Omit<ActivityRow, 'detail'>;
+
+interface ThrottledEntry {
+  row: StoredEntry;
+  unpublishedDetail: ActivityDetail | null;
+  updateCount: number;
+  createdAtMs: number;
+  updatedAtMs: number;
+  publishedAtMs: number;
+}
+
+/** Limits the events about a committed entry whose value keeps changing. */
+export class ActivityUpdateThrottle {
+  private readonly entriesById = new Map<number, ThrottledEntry>();
+  private readonly dueUpdates: ActivityUpdate[] = [];
+  private timer: Timer | undefined;
+
+  constructor(
+    private readonly activityLog: ActivityLog,
+    private readonly clock: Clock,
+  ) {}
+
+  addUpdate(row: StoredEntry, detail: ActivityDetail): void {
+    const timeMs = this.clock.getTimeMs();
+    let entry = this.entriesById.get(row.id);
+    if (entry === undefined) {
+      const times = { createdAtMs: timeMs, updatedAtMs: timeMs, publishedAtMs: timeMs };
+      entry = { row, unpublishedDetail: null, updateCount: 0, ...times };
+      this.entriesById.set(row.id, entry);
+    }
+    entry.unpublishedDetail = detail;
+    entry.updatedAtMs = timeMs;
+    if (++entry.updateCount <= MAX_IMMEDIATE_UPDATE_COUNT) this.markEntryDue(entry, timeMs);
+  }
+
+  publishDueUpdates(): void {
+    this.activityLog.publishUpdates(this.dueUpdates.splice(0));
+    if (this.entriesById.size === 0) return;
+    this.timer ??= this.clock.startTimeout(CHECK_INTERVAL_MS, () => this.checkEntries());
+  }
+
+  stop(): void {
+    this.timer?.cancel();
+  }
+
+  private checkEntries(): void {
+    const timeMs = this.clock.getTimeMs();
+    for (const [id, entry] of this.entriesById) {
+      const { createdAtMs, updatedAtMs, publishedAtMs } = entry;
+      const idleMs = Math.abs(timeMs - updatedAtMs);
+      const delayMs = Math.min(publishedAtMs - createdAtMs, MAX_DELAY_MS);
+      if (idleMs >= CHECK_INTERVAL_MS || timeMs - publishedAtMs >= delayMs) {
+        this.markEntryDue(entry, timeMs);
+      }
+      if (idleMs >= IDLE_TIMEOUT_MS) this.entriesById.delete(id);
+    }
+    this.timer = undefined;
+    this.publishDueUpdates();
+  }
+
+  private markEntryDue(entry: ThrottledEntry, timeMs: number): void {
+    if (entry.unpublishedDetail === null) return;
+    this.dueUpdates.push(buildActivityUpdate({ ...entry.row, detail: entry.unpublishedDetail }));
+    entry.unpublishedDetail = null;
+    entry.publishedAtMs = timeMs;
+  }
+}

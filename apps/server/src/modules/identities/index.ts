@@ -1,0 +1,53 @@
+import { endpoints } from '@sdc/contracts';
+import { registerEndpoint } from '../../platform/http/register-endpoint';
+import type { Platform } from '../../platform/platform';
+import { ServerCertificate } from '../../platform/tls/server-certificate';
+import { CertificateRepository } from './certificates.repository';
+import { CertificateService } from './certificates.service';
+import { ClaimService } from './claims.service';
+import { IdentityRepository } from './identities.repository';
+import { IdentityService } from './identities.service';
+import { selectCertificateSource } from './server-certificate-sources';
+
+export { certificateRevocationChannel, type NodeCredentials } from './identities.service';
+export { findStockFirmwareProblems } from './stock-firmware';
+export type { IdentityService };
+
+export type IdentitiesModule = ReturnType<typeof createIdentitiesModule>;
+
+/** The device CA, claiming and factory credentials. */
+export function createIdentitiesModule(platform: Platform) {
+  const { clock, config, createRateLimiter, database, eventBus, lifecycle, logger } = platform;
+  const certificateRepository = new CertificateRepository(database);
+  const certificateService = new CertificateService(certificateRepository, config.appSecret);
+  const identityService = new IdentityService(
+    new IdentityRepository(database),
+    certificateService,
+    eventBus,
+    clock,
+  );
+  const certificateSource = selectCertificateSource(config, certificateService);
+  const serverCertificate = new ServerCertificate(certificateSource, clock, logger);
+  const claimService = new ClaimService(
+    identityService,
+    serverCertificate,
+    config,
+    createRateLimiter,
+  );
+
+  lifecycle.addRoutes((app) => {
+    registerEndpoint(app, endpoints.getClaimReadiness, () => claimService.getReadiness());
+    registerEndpoint(app, endpoints.initiateClaim, ({ userId, body }) =>
+      claimService.initiateClaim(userId, body.mac_addr),
+    );
+    registerEndpoint(app, endpoints.verifyClaim, ({ userId, body }) =>
+      claimService.verifyClaim(userId, body.csr),
+    );
+  });
+  lifecycle.addRetentionTask('claims', (time) => identityService.deleteUnfinishedClaims(time));
+  lifecycle.addComponent({
+    start: () => serverCertificate.startReloading(),
+    stop: () => serverCertificate.stopReloading(),
+  });
+  return { certificateService, identityService, serverCertificate };
+}

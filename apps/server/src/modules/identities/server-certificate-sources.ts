@@ -1,0 +1,54 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { DAY_MS } from '../../platform/clock';
+import { PRODUCT_NAME, type Config } from '../../platform/config/config';
+import { ConfigError } from '../../platform/config/config-error';
+import { getErrorMessage } from '../../platform/errors';
+import type { CertificateSource } from '../../platform/tls/server-certificate';
+import type { CertificateService } from './certificates.service';
+
+/** Polls, because certbot replaces symbolic links, which file watchers do not follow. */
+function createFileSource(files: NonNullable<Config['tlsFiles']>): CertificateSource {
+  return {
+    reloadIntervalMs: 5000,
+    async loadCredentials() {
+      try {
+        const cert = await readFile(files.certificatePath, 'utf8');
+        const key = await readFile(files.keyPath, 'utf8');
+        if (!new X509Certificate(cert).checkPrivateKey(createPrivateKey(key))) {
+          throw new Error('the key belongs to another certificate');
+        }
+        return { cert, key };
+      } catch (error) {
+        const problem = 'TLS_CERT_FILE and TLS_KEY_FILE must hold a PEM certificate and its key';
+        throw new ConfigError([`${problem}: reason=${getErrorMessage(error)}`], { cause: error });
+      }
+    },
+  };
+}
+
+function createDeviceCaSource(
+  { mqttPublicHost, publicHost }: Config,
+  certificateService: CertificateService,
+): CertificateSource {
+  const serverHosts = [...new Set([mqttPublicHost, publicHost, 'localhost', '127.0.0.1'])];
+  return {
+    reloadIntervalMs: 20 * DAY_MS,
+    async loadCredentials() {
+      const subject = { commonName: PRODUCT_NAME, serverHosts };
+      const { certificatePem, privateKeyPem } = await certificateService.issueCredentials(subject);
+      // Without the CA in the chain, OpenSSL builds and verifies the chain in every handshake.
+      const cert = certificatePem + (await certificateService.getCaCertificatePem());
+      return { cert, key: privateKeyPem };
+    },
+  };
+}
+
+export function selectCertificateSource(
+  config: Config,
+  certificateService: CertificateService,
+): CertificateSource {
+  return config.tlsFiles
+    ? createFileSource(config.tlsFiles)
+    : createDeviceCaSource(config, certificateService);
+}

@@ -1,0 +1,205 @@
+import { constants, hash, randomBytes, randomUUID, verify, type KeyObject } from 'node:crypto';
+import type { Association, CreatedAssociation } from '@sdc/contracts';
+import { DAY_MS, MINUTE_MS } from '../../../platform/clock';
+import { ServiceError } from '../../../platform/errors';
+import type { Platform } from '../../../platform/platform';
+import type { IdentityService } from '../../identities';
+import type { NodeRequest } from '../access/node-access.service';
+import type { NodeEvents } from '../node-events';
+import type { LockedNode } from '../node-states.repository';
+import type { NodeTransaction, NodeTransactionRunner } from '../node-transaction';
+import type { OwnershipService } from '../ownerships/ownerships.service';
+import { AssociationRepository, type AssociationRow } from './associations.repository';
+
+/** The app's request and the node's proof must arrive within this time of each other. */
+const ASSOCIATION_LIFETIME_MS = 10 * MINUTE_MS;
+const CHALLENGE_BYTE_COUNT = 32;
+
+/** What a node publishes after it has received a user id and a secret from the app. */
+export interface SecretReport {
+  /** Unverified: anybody who can provision the board chooses it. */
+  userId: string;
+  secretKey: string;
+  /** True if `userId` differs from the one that the node had stored. */
+  isNewUser: boolean;
+}
+
+interface AssociationDependencies extends Pick<Platform, 'database' | 'clock'> {
+  events: NodeEvents;
+  identityService: IdentityService;
+  nodeTransactionRunner: NodeTransactionRunner;
+  ownershipService: OwnershipService;
+}
+
+function hashSecret(secretKey: string): string {
+  return hash('sha256', secretKey, 'base64url');
+}
+
+/** Accepts ECDSA in DER and RSA-PSS, whose salt length depends on the node's Mbed TLS version. */
+function verifyChallengeSignature(challenge: string, signature: Buffer, key: KeyObject) {
+  const rsaOptions = {
+    key,
+    padding: constants.RSA_PKCS1_PSS_PADDING,
+    saltLength: constants.RSA_PSS_SALTLEN_AUTO,
+  };
+  const options = key.asymmetricKeyType === 'rsa' ? rsaOptions : { key };
+  return verify('sha256', Buffer.from(challenge), options, signature);
+}
+
+/** Starts an ownership once a signed-in user and an authenticated node have proved their contact. */
+export class AssociationService {
+  private readonly repository: AssociationRepository;
+
+  constructor(private readonly dependencies: AssociationDependencies) {
+    this.repository = new AssociationRepository(dependencies.database);
+  }
+
+  async createChallenge(userId: string): Promise<CreatedAssociation> {
+    const challenge = randomBytes(CHALLENGE_BYTE_COUNT).toString('hex');
+    const row = { ...this.buildPendingRow(userId), challenge };
+    await this.repository.insertAssociation(row);
+    return { id: row.id, nodeId: null, status: 'pending', challenge };
+  }
+
+  async submitChallengeResponse({ userId, nodeId }: NodeRequest, id: string, signature: Buffer) {
+    const { identityService, nodeTransactionRunner } = this.dependencies;
+    const { challenge, ...association } = await this.requireAssociation(id, userId);
+    if (association.status === 'expired') return association;
+    const refusal = new ServiceError(
+      'forbidden',
+      `Signature is invalid or challenge has been used: id=${id}, nodeId=${nodeId}`,
+    );
+    const publicKey = await identityService.findPublicKey(nodeId);
+    if (challenge === null || publicKey === null) throw refusal;
+    if (!verifyChallengeSignature(challenge, signature, publicKey)) throw refusal;
+
+    return nodeTransactionRunner.runTransaction(async (nodeTransaction): Promise<Association> => {
+      const node = await this.lockNode(nodeTransaction, nodeId);
+      const repository = new AssociationRepository(nodeTransaction.transaction);
+      if (!(await repository.consumeChallenge(id, nodeId))) throw refusal;
+      const status = await this.settleAssociation(nodeTransaction, node, { id, userId });
+      return { id, nodeId, status };
+    });
+  }
+
+  async createSecretAssociation(
+    { userId, nodeId }: NodeRequest,
+    secretKey: string,
+  ): Promise<CreatedAssociation> {
+    const { identityService, nodeTransactionRunner } = this.dependencies;
+    const isNodeKnown = (await identityService.findPublicKey(nodeId)) !== null;
+    const secret = { nodeId, secretHash: hashSecret(secretKey) };
+    const row = { ...this.buildPendingRow(userId), ...secret };
+    const status = await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const node = await this.lockNode(nodeTransaction, nodeId);
+      const repository = new AssociationRepository(nodeTransaction.transaction);
+      await repository.insertAssociation(row);
+      const report = await repository.findReportedSecret(secret);
+      if (report === undefined || report.expiresAt <= this.dependencies.clock.getDate())
+        return row.status;
+      // A used secret only confirms the repeated request of the user who already owns the node.
+      if (report.isUsed && node.primaryUserId !== userId) return row.status;
+      return this.settleAssociation(nodeTransaction, node, row);
+    });
+    return { id: row.id, nodeId, status, isNodeKnown };
+  }
+
+  async getAssociation(id: string, userId: string): Promise<Association> {
+    const { challenge, ...association } = await this.requireAssociation(id, userId);
+    return association;
+  }
+
+  async handleSecretReport(nodeId: string, report: SecretReport): Promise<void> {
+    const secret = { nodeId, secretHash: hashSecret(report.secretKey) };
+    await this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const node = await this.lockNode(nodeTransaction, nodeId);
+      const repository = new AssociationRepository(nodeTransaction.transaction);
+      const associations = await repository.listPendingAssociations(
+        secret,
+        this.dependencies.clock.getDate(),
+      );
+      const isDuplicate = (await repository.findReportedSecret(secret)) !== undefined;
+      if (!isDuplicate) {
+        const userId = associations[0]?.userId ?? report.userId;
+        const isReset = report.isNewUser && userId !== node.primaryUserId;
+        if (isReset) await this.releaseResetNode(nodeTransaction, node);
+        await repository.insertReportedSecret(secret, this.getExpiryTime());
+      }
+      for (const association of associations) {
+        // The release and each association can change the owner.
+        const currentNode = await this.lockNode(nodeTransaction, nodeId);
+        await this.settleAssociation(nodeTransaction, currentNode, association);
+      }
+    });
+  }
+
+  async handleFactoryReset(nodeId: string): Promise<void> {
+    await this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      await this.releaseResetNode(nodeTransaction, await this.lockNode(nodeTransaction, nodeId));
+    });
+  }
+
+  deleteExpiredAssociations(currentTime: Date): Promise<void> {
+    const cutoffTime = new Date(currentTime.getTime() - DAY_MS);
+    return this.repository.deleteAssociationsExpiredBefore(cutoffTime);
+  }
+
+  private async settleAssociation(
+    nodeTransaction: NodeTransaction,
+    { nodeId, primaryUserId }: LockedNode,
+    { id, userId }: { id: string; userId: string },
+  ): Promise<AssociationRow['status']> {
+    const { events, ownershipService } = this.dependencies;
+    const repository = new AssociationRepository(nodeTransaction.transaction);
+    if (primaryUserId !== null && primaryUserId !== userId) {
+      await repository.updateStatus(id, 'conflict');
+      await events.associationRefused.runHandlers(nodeTransaction, { nodeId, primaryUserId });
+      return 'conflict';
+    }
+    if (primaryUserId === null) {
+      await ownershipService.startOwnership(nodeTransaction, { userId, nodeId });
+    }
+    await repository.markSecretsUsed(nodeId);
+    await repository.updateStatus(id, 'confirmed');
+    return 'confirmed';
+  }
+
+  private async releaseResetNode(nodeTransaction: NodeTransaction, node: LockedNode) {
+    const { nodeId, ownershipId } = node;
+    await new AssociationRepository(nodeTransaction.transaction).markSecretsUsed(nodeId);
+    if (ownershipId === null) return;
+    const { ownershipService } = this.dependencies;
+    await ownershipService.endOwnerships(nodeTransaction, [{ nodeId, ownershipId }], 'reset');
+  }
+
+  private async lockNode(nodeTransaction: NodeTransaction, nodeId: string): Promise<LockedNode> {
+    await nodeTransaction.nodeStates.createState(nodeId, this.dependencies.clock.getDate());
+    const [node] = await nodeTransaction.lockNodes([nodeId]);
+    return node ?? { nodeId, ownershipId: null, primaryUserId: null };
+  }
+
+  private async requireAssociation(id: string, userId: string) {
+    const row = await this.repository.findAssociation(id, userId);
+    if (!row)
+      throw new ServiceError('forbidden', `No such association: id=${id}, userId=${userId}`);
+    const isExpired =
+      row.status === 'pending' && row.expiresAt <= this.dependencies.clock.getDate();
+    const status: Association['status'] = isExpired ? 'expired' : row.status;
+    return { id, nodeId: row.nodeId, status, challenge: row.challenge };
+  }
+
+  private buildPendingRow(userId: string): AssociationRow {
+    const proof = { nodeId: null, secretHash: null, challenge: null };
+    return {
+      id: randomUUID(),
+      userId,
+      status: 'pending',
+      expiresAt: this.getExpiryTime(),
+      ...proof,
+    };
+  }
+
+  private getExpiryTime(): Date {
+    return new Date(this.dependencies.clock.getTimeMs() + ASSOCIATION_LIFETIME_MS);
+  }
+}

@@ -1,0 +1,59 @@
+import type { ShareTerms } from '@sdc/contracts';
+import type { TransactionScope } from '../../platform/database/transaction';
+import { DomainEvent } from '../../platform/events/domain-event';
+import { defineChannel } from '../../platform/events/event-bus';
+import type { NodeConfig } from './configs/node-config';
+import type { Ownership } from './ownerships/ownerships.repository';
+
+interface NodesChangedMessage {
+  nodeIds: string[];
+  /** Users whose access to one of the nodes began, changed or ended. */
+  userIds: string[];
+}
+
+/** Announces every committed change of a node other than a report. */
+export const nodesChangedChannel = defineChannel<NodesChangedMessage>('nodes-changed');
+
+export interface StartedOwnership extends Ownership {
+  userId: string;
+  /** The time of the reset that had ended this ownership. Null for a new one. */
+  resetAt: Date | null;
+}
+
+/** `removal` includes a release by the operator and the deletion of the account. */
+export type OwnershipEndReason = 'removal' | 'reset' | 'transfer';
+
+export interface AssociationConflict {
+  nodeId: string;
+  primaryUserId: string;
+}
+
+/** `userId` and `email` are those of the secondary user. */
+export interface ShareReference extends Ownership {
+  userId: string;
+  email: string;
+}
+
+export interface ShareRemoval {
+  reason: 'left' | 'removed' | 'expired';
+  actorUserId: string | null;
+}
+
+export type NodeEvents = ReturnType<typeof createNodeEvents>;
+
+export function createNodeEvents() {
+  return {
+    ownershipStarted: new DomainEvent<[TransactionScope, StartedOwnership]>(),
+    /** The ownerships are still current while the handlers run. */
+    ownershipsEnding: new DomainEvent<[TransactionScope, Ownership[], OwnershipEndReason]>(),
+    /** For rows without a foreign key to the ownership. */
+    ownershipDeleted: new DomainEvent<[TransactionScope, ownershipId: number]>(),
+    /** A user with access to the board was refused because it has an owner. */
+    associationRefused: new DomainEvent<[TransactionScope, AssociationConflict]>(),
+    configReplaced: new DomainEvent<[TransactionScope, nodeId: string, NodeConfig]>(),
+    shareUpdated: new DomainEvent<
+      [TransactionScope, ShareReference, { terms: ShareTerms; actorUserId: string }]
+    >(),
+    sharesRemoved: new DomainEvent<[TransactionScope, ShareReference[], ShareRemoval]>(),
+  };
+}

@@ -1,0 +1,144 @@
+import { resolveRoomName, type NodeChanges } from '@sdc/contracts';
+import { DAY_MS } from '../../../platform/clock';
+import { acquireAdvisoryLock } from '../../../platform/database/transaction';
+import type { Platform } from '../../../platform/platform';
+import type { PeriodicTask } from '../../../platform/tasks/periodic-task';
+import type { IdentityService } from '../../identities';
+import type { NodeAccessService, NodeRequest } from '../access/node-access.service';
+import type { NodeEvents, OwnershipEndReason } from '../node-events';
+import type { NodeTransaction, NodeTransactionRunner } from '../node-transaction';
+import { OwnershipRepository, type Ownership } from './ownerships.repository';
+
+const RESTORE_PERIOD_MS = 30 * DAY_MS;
+
+interface OwnershipDependencies extends Pick<Platform, 'clock'> {
+  events: NodeEvents;
+  identityService: IdentityService;
+  nodeAccessService: NodeAccessService;
+  nodeTransactionRunner: NodeTransactionRunner;
+  ownershipCleanup: PeriodicTask;
+}
+
+/** Methods that take a `NodeTransaction` require it to have locked the nodes. */
+export class OwnershipService {
+  constructor(private readonly dependencies: OwnershipDependencies) {}
+
+  /** Gives a node without an owner to `userId`, with any names and history kept after a reset. */
+  async startOwnership(nodeTransaction: NodeTransaction, { userId, nodeId }: NodeRequest) {
+    const { clock, events } = this.dependencies;
+    const repository = new OwnershipRepository(nodeTransaction.transaction);
+    const restored = await repository.restoreOwnership(nodeId, userId, clock.getDate());
+    const ownerships = restored
+      ? [restored]
+      : await repository.insertOwnerships([nodeId], userId, clock.getDate());
+    await this.recordOwner(nodeTransaction, [nodeId], userId);
+    const resetAt = restored
+      ? new Date(restored.retainedUntil.getTime() - RESTORE_PERIOD_MS)
+      : null;
+    for (const { ownershipId } of ownerships) {
+      const ownership = { nodeId, ownershipId, userId, resetAt };
+      await events.ownershipStarted.runHandlers(nodeTransaction, ownership);
+    }
+  }
+
+  /**
+   * An ownership that a reset ends is retained for `startOwnership`. Of any other, the history and
+   * activity are deleted after the commit.
+   */
+  async endOwnerships(
+    nodeTransaction: NodeTransaction,
+    ownerships: Ownership[],
+    reason: OwnershipEndReason,
+  ): Promise<void> {
+    const { clock, events, ownershipCleanup } = this.dependencies;
+    await events.ownershipsEnding.runHandlers(nodeTransaction, ownerships, reason);
+    // The epoch precedes the clock of every server process, so none of them can restore these.
+    const retainedUntil = new Date(reason === 'reset' ? clock.getTimeMs() + RESTORE_PERIOD_MS : 0);
+    const userIds = await new OwnershipRepository(nodeTransaction.transaction).endOwnerships(
+      ownerships.map(({ ownershipId }) => ownershipId),
+      retainedUntil,
+    );
+    const nodeIds = ownerships.map(({ nodeId }) => nodeId);
+    await nodeTransaction.nodeStates.updateOwnershipIds(nodeIds);
+    nodeTransaction.markNodesChanged(nodeIds, userIds);
+    if (reason !== 'reset') nodeTransaction.addCommitCallback(() => ownershipCleanup.requestRun());
+  }
+
+  /** Replaces the ownerships with empty ones of `newUserId`, and returns those. */
+  async transferOwnerships(
+    nodeTransaction: NodeTransaction,
+    ownerships: Ownership[],
+    newUserId: string,
+  ): Promise<Ownership[]> {
+    await this.endOwnerships(nodeTransaction, ownerships, 'transfer');
+    const nodeIds = ownerships.map(({ nodeId }) => nodeId);
+    const createdAt = this.dependencies.clock.getDate();
+    const repository = new OwnershipRepository(nodeTransaction.transaction);
+    const newOwnerships = await repository.insertOwnerships(nodeIds, newUserId, createdAt);
+    await this.recordOwner(nodeTransaction, nodeIds, newUserId);
+    return newOwnerships;
+  }
+
+  async removeNode({ userId, nodeId }: NodeRequest): Promise<void> {
+    const { nodeTransactionRunner, nodeAccessService } = this.dependencies;
+    await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const accessRequest = { userId, nodeIds: [nodeId], action: 'manage' as const };
+      const grants = await nodeAccessService.lockAccessibleNodes(nodeTransaction, accessRequest);
+      await this.endOwnerships(nodeTransaction, grants, 'removal');
+    });
+  }
+
+  /** Removes a node from its owner for the operator. Returns false if it has no owner. */
+  releaseNode(nodeId: string): Promise<boolean> {
+    return this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const [node] = await nodeTransaction.lockNodes([nodeId]);
+      const ownershipId = node?.ownershipId ?? null;
+      if (ownershipId === null) return false;
+      await this.endOwnerships(nodeTransaction, [{ nodeId, ownershipId }], 'removal');
+      return true;
+    });
+  }
+
+  async removeUserOwnerships(userId: string): Promise<void> {
+    await this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const repository = new OwnershipRepository(nodeTransaction.transaction);
+      const rows = await repository.listOwnedNodes(userId);
+      const nodes = await nodeTransaction.lockNodes(rows.map(({ id }) => id));
+      const ownerships = nodes.flatMap(({ nodeId, ownershipId, primaryUserId }) =>
+        ownershipId !== null && primaryUserId === userId ? { nodeId, ownershipId } : [],
+      );
+      if (ownerships.length > 0) await this.endOwnerships(nodeTransaction, ownerships, 'removal');
+    });
+  }
+
+  async updateLabels({ userId, nodeId }: NodeRequest, changes: NodeChanges): Promise<void> {
+    const { nodeTransactionRunner, nodeAccessService } = this.dependencies;
+    await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const repository = new OwnershipRepository(nodeTransaction.transaction);
+      let { room } = changes;
+      if (typeof room === 'string') {
+        await acquireAdvisoryLock(nodeTransaction.transaction, `rooms:${userId}`);
+        room = resolveRoomName(room, nodeId, await repository.listOwnedNodes(userId));
+      }
+      const accessRequest = { userId, nodeIds: [nodeId], action: 'manage' as const };
+      await nodeAccessService.lockAccessibleNodes(nodeTransaction, accessRequest);
+
+      const labels = await repository.getLabels(nodeId);
+      const deviceNames = new Map(labels.deviceNames);
+      for (const { name, displayName } of changes.devices ?? []) deviceNames.set(name, displayName);
+      await repository.updateLabels(nodeId, {
+        name: changes.name ?? labels.name,
+        room: room === undefined ? labels.room : room,
+        deviceNames: [...deviceNames],
+      });
+      nodeTransaction.markNodesChanged([nodeId]);
+    });
+  }
+
+  private async recordOwner(nodeTransaction: NodeTransaction, nodeIds: string[], userId: string) {
+    const { identityService } = this.dependencies;
+    await identityService.recordOwner(nodeTransaction.transaction, { nodeIds, userId });
+    await nodeTransaction.nodeStates.updateOwnershipIds(nodeIds);
+    nodeTransaction.markNodesChanged(nodeIds, [userId]);
+  }
+}

@@ -1,0 +1,71 @@
+import type { Platform } from '../../platform/platform';
+import type { AccountsModule } from '../accounts';
+import type { NodesModule } from '../nodes';
+import type { NotificationsModule } from '../notifications';
+import type { StateModule } from '../state';
+import { ShareDecisionService } from './share-decisions.service';
+import { ShareRequestCleanupService } from './share-request-cleanup.service';
+import { ShareRequestPublisher } from './share-request-publisher';
+import { ShareRequestService } from './share-requests.service';
+import { registerSharingRoutes } from './sharing.routes';
+
+export type { ShareRequestService };
+
+const REQUEST_EXPIRY_INTERVAL_MS = 10_000;
+
+interface SharingModuleDependencies {
+  accounts: AccountsModule;
+  nodes: NodesModule;
+  state: StateModule;
+  notifications: NotificationsModule;
+}
+
+export type SharingModule = ReturnType<typeof createSharingModule>;
+
+/** Requests to share or transfer nodes. */
+export function createSharingModule(
+  { clock, createRateLimiter, database, eventBus, lifecycle }: Platform,
+  { accounts, nodes, state, notifications }: SharingModuleDependencies,
+) {
+  const { userService } = accounts;
+  const { nodeAccessService, nodeTransactionRunner, ownershipService, shareService } = nodes;
+  const { nodeViewService } = state;
+  const { notificationService } = notifications;
+  const shareRequestPublisher = new ShareRequestPublisher({ eventBus, notificationService });
+  const shareRequestService = new ShareRequestService({
+    clock,
+    createRateLimiter,
+    database,
+    nodeAccessService,
+    nodeTransactionRunner,
+    nodeViewService,
+    shareRequestPublisher,
+    shareService,
+    userService,
+  });
+  const shareDecisionService = new ShareDecisionService({
+    clock,
+    nodeAccessService,
+    nodeTransactionRunner,
+    ownershipService,
+    shareRequestPublisher,
+    shareService,
+  });
+  const cleanupService = new ShareRequestCleanupService({ clock, database, shareRequestPublisher });
+
+  userService.deletionEvent.addHandler((userId) => cleanupService.cancelIncomingRequests(userId));
+  nodes.events.ownershipsEnding.addHandler((scope, ownerships) => {
+    const nodeIds = ownerships.map(({ nodeId }) => nodeId);
+    return cleanupService.removeNodes(scope, nodeIds);
+  });
+  lifecycle.addRoutes((app) =>
+    registerSharingRoutes(app, { shareRequestService, shareDecisionService }),
+  );
+  lifecycle.addPeriodicTask({
+    name: 'share request expiry',
+    intervalMs: REQUEST_EXPIRY_INTERVAL_MS,
+    runTask: () => cleanupService.closeExpiredRequests(),
+  });
+  lifecycle.addRetentionTask('share requests', (time) => cleanupService.deleteOldRequests(time));
+  return { requestStatusEvent: shareRequestPublisher.statusEvent, shareRequestService };
+}

@@ -1,0 +1,134 @@
+import type { Platform } from '../../platform/platform';
+import { listParamKeys, type NodesModule } from '../nodes';
+import { createCrashRecovery } from './crash-recovery';
+import { NodeLabelService } from './node-labels.service';
+import { PresenceService } from './presence.service';
+import { ReportCommitter } from './reports/report-commit';
+import { ReportRepository } from './reports/reports.repository';
+import { ReportService } from './reports/reports.service';
+import { createStateEvents, type StateEvents } from './state-events';
+import { registerStateRoutes } from './state.routes';
+import { NodeViewService } from './views/node-views.service';
+import { WriteDispatcher } from './writes/write-dispatcher';
+import { WriteSettlement } from './writes/write-settlement';
+import { WriteService } from './writes/writes.service';
+
+export type { PendingReport, ReportCommitPart } from './reports/report-commit';
+export type { ParamChange } from './reports/reported-changes';
+export type { ReportedParam, ReportedState } from './reports/reported-state';
+export {
+  nodesConnectedChannel,
+  reportsCommittedChannel,
+  type CommittedReport,
+} from './state-events';
+export type { NodeView } from './views/node-views.service';
+export {
+  writesSettledChannel,
+  type RequestedWrite,
+  type SettledWrite,
+} from './writes/write-channels';
+export type { WriteDelivery } from './writes/write-dispatcher';
+export type { NodeViewService, PresenceService, ReportService, WriteDispatcher };
+
+export type StateModule = ReturnType<typeof createStateModule>;
+
+/** The path from the connections of this process to the database and back. */
+function createConnectionServices(
+  { clock, database, eventBus, lifecycle, logger, metrics, pool, processLock }: Platform,
+  { nodeConfigService, nodeTransactionRunner }: NodesModule,
+  events: StateEvents,
+) {
+  const presenceService = new PresenceService({
+    clock,
+    database,
+    eventBus,
+    events,
+    logger,
+    nodeTransactionRunner,
+    processLock,
+  });
+  const writeSettlement = new WriteSettlement({
+    clock,
+    database,
+    eventBus,
+    events,
+    pool,
+    processLock,
+  });
+  const writeDispatcher = new WriteDispatcher({
+    clock,
+    eventBus,
+    logger,
+    processLock,
+    writeSettlement,
+  });
+  const reportCommitter = new ReportCommitter(pool);
+  const reportService = new ReportService({
+    clock,
+    database,
+    eventBus,
+    logger,
+    metrics,
+    nodeConfigService,
+    reportCommitter,
+    writeDispatcher,
+    writeSettlement,
+  });
+  const crashRecovery = createCrashRecovery({
+    clock,
+    logger,
+    presenceService,
+    processLock,
+    writeSettlement,
+  });
+
+  lifecycle.addComponent({
+    async start() {
+      crashRecovery.start();
+      await crashRecovery.waitUntilIdle();
+    },
+    async stop() {
+      await Promise.all([crashRecovery.stop(), presenceService.waitUntilIdle()]);
+    },
+  });
+  return { presenceService, reportCommitter, reportService, writeDispatcher };
+}
+
+/** Reports, writes, presence and node views. */
+export function createStateModule(platform: Platform, { nodes }: { nodes: NodesModule }) {
+  const { clock, createRateLimiter, database, eventBus, lifecycle, logger, pool } = platform;
+  const { nodeAccessService, nodeConfigService, ownershipService } = nodes;
+  const events = createStateEvents();
+  const nodeViewService = new NodeViewService({
+    clock,
+    database,
+    nodeAccessService,
+    nodeConfigService,
+  });
+  const writeService = new WriteService({
+    clock,
+    createRateLimiter,
+    database,
+    eventBus,
+    nodeAccessService,
+    nodeConfigService,
+    ownershipService,
+    pool,
+  });
+  const nodeLabelService = new NodeLabelService({
+    logger,
+    nodeAccessService,
+    nodeConfigService,
+    ownershipService,
+    writeService,
+  });
+
+  nodes.events.configReplaced.addHandler(({ transaction }, nodeId, config) =>
+    new ReportRepository(transaction).deleteUndeclaredValues(nodeId, listParamKeys(config)),
+  );
+  lifecycle.addRoutes((app) =>
+    registerStateRoutes(app, { nodeLabelService, nodeViewService, writeService }),
+  );
+  lifecycle.addRetentionTask('writes', (time) => writeService.deleteExpiredWrites(time));
+  return { events, nodeViewService, ...createConnectionServices(platform, nodes, events) };
+}

@@ -1,0 +1,100 @@
+import type { Platform } from '../../platform/platform';
+import { BatchQueue } from '../../platform/tasks/batch-queue';
+import type { NodeTransactionRunner, PresenceUpdate } from '../nodes';
+import { PresenceRepository } from './presence.repository';
+import { nodesConnectedChannel, type StateEvents } from './state-events';
+
+const MAX_BATCH_SIZE = 500;
+
+interface PresenceDependencies extends Pick<
+  Platform,
+  'clock' | 'database' | 'eventBus' | 'logger' | 'processLock'
+> {
+  events: StateEvents;
+  nodeTransactionRunner: NodeTransactionRunner;
+}
+
+/** Stores presence. Only the process with a node's latest connection can change it. */
+export class PresenceService {
+  private readonly repository: PresenceRepository;
+  private readonly onlineNodeIds = new Set<string>();
+  /** Nodes whose stored presence may be wrong because a database write failed. */
+  private readonly unsavedNodeIds = new Set<string>();
+  private readonly connectionQueue = new BatchQueue<string>(MAX_BATCH_SIZE, (nodeIds) =>
+    this.assignNodes([...new Set(nodeIds)]),
+  );
+  private readonly presenceQueue = new BatchQueue<string>(MAX_BATCH_SIZE, (nodeIds) =>
+    this.saveOwnPresence(nodeIds),
+  );
+
+  constructor(private readonly dependencies: PresenceDependencies) {
+    this.repository = new PresenceRepository(dependencies.database);
+  }
+
+  /** Makes this process responsible for the node, without changing its presence. */
+  registerConnection(nodeId: string): Promise<void> {
+    return this.connectionQueue.processItem(nodeId);
+  }
+
+  /** Never rejects: `repairOwnPresence` repeats a failed write. */
+  setPresence(nodeId: string, { isOnline }: { isOnline: boolean }): Promise<void> {
+    if (isOnline) this.onlineNodeIds.add(nodeId);
+    else this.onlineNodeIds.delete(nodeId);
+    return this.presenceQueue.processItem(nodeId);
+  }
+
+  /** Another process may have marked the nodes offline while this one did not hold its lock. */
+  invalidateOwnPresence(): void {
+    for (const nodeId of this.onlineNodeIds) this.unsavedNodeIds.add(nodeId);
+  }
+
+  async repairOwnPresence(): Promise<void> {
+    const nodeIds = [...this.unsavedNodeIds];
+    this.unsavedNodeIds.clear();
+    await Promise.all(nodeIds.map((nodeId) => this.presenceQueue.processItem(nodeId)));
+  }
+
+  async markNodesOfDeadProcessesOffline(): Promise<void> {
+    const processIds = await this.repository.listProcessIdsOfOnlineNodes();
+    for (const processId of await this.dependencies.processLock.selectDeadProcessIds(processIds)) {
+      const nodeIds = await this.repository.listOnlineNodeIds(processId);
+      await this.savePresence({ processId, nodeIds, onlineNodeIds: [] });
+    }
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await this.connectionQueue.waitUntilIdle();
+    await this.presenceQueue.waitUntilIdle();
+  }
+
+  private async assignNodes(nodeIds: string[]): Promise<void> {
+    const { clock, eventBus, events, nodeTransactionRunner, processLock } = this.dependencies;
+    const { processId } = processLock;
+    await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      await nodeTransaction.nodeStates.assignProcess(nodeIds, processId, clock.getDate());
+      await events.nodesConnected.runHandlers(nodeTransaction, nodeIds);
+    });
+    eventBus.publishMessage(nodesConnectedChannel, { processId, nodeIds });
+  }
+
+  private async saveOwnPresence(nodeIds: string[]): Promise<void> {
+    const { processLock, logger } = this.dependencies;
+    const onlineNodeIds = nodeIds.filter((nodeId) => this.onlineNodeIds.has(nodeId));
+    try {
+      await this.savePresence({ processId: processLock.processId, nodeIds, onlineNodeIds });
+    } catch (error) {
+      logger.warn({ err: error, nodeCount: nodeIds.length }, 'Presence was not saved');
+      for (const nodeId of nodeIds) this.unsavedNodeIds.add(nodeId);
+    }
+  }
+
+  private async savePresence(update: PresenceUpdate): Promise<void> {
+    const { clock, events, nodeTransactionRunner } = this.dependencies;
+    await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      await nodeTransaction.lockNodes(update.nodeIds);
+      const transitions = await nodeTransaction.nodeStates.updatePresence(update, clock.getDate());
+      nodeTransaction.markNodesChanged(transitions.map(({ nodeId }) => nodeId));
+      await events.presenceChanged.runHandlers(nodeTransaction, transitions);
+    });
+  }
+}

@@ -1,0 +1,135 @@
+import type { ParamValue, ParamValues } from '@sdc/contracts';
+import {
+  computeParamKey,
+  isValueOfDataType,
+  listParamKeys,
+  type DeviceConfig,
+  type NodeConfig,
+  type ParamConfig,
+} from '../../nodes';
+
+/** Limit for the JSON text of all values of one node, in characters. */
+const MAX_STATE_SIZE = 256 * 1024;
+/** Added to the size of each value, so that the limit also bounds their number. */
+const VALUE_OVERHEAD_SIZE = 64;
+
+export interface ReportedParam {
+  deviceName: string;
+  paramName: string;
+  paramKey: number;
+  /** Undefined, like `definition`, while the node has no config. */
+  device: DeviceConfig | undefined;
+  definition: ParamConfig['definition'] | undefined;
+  value: ParamValue;
+  valueJson: string;
+  isChanged: boolean;
+}
+
+const serviceParamKeysByConfig = new WeakMap<NodeConfig, Map<string | null, number>>();
+
+/** Returns the keys of the service params by param type. */
+function getServiceParamKeys(config: NodeConfig): Map<string | null, number> {
+  let paramKeys = serviceParamKeysByConfig.get(config);
+  if (paramKeys === undefined) {
+    const services = [...config.devices.values()].filter(({ isService }) => isService);
+    const params = services.flatMap((service) => [...service.params.values()]);
+    paramKeys = new Map(params.map(({ key, definition }) => [definition.type, key]));
+    serviceParamKeysByConfig.set(config, paramKeys);
+  }
+  return paramKeys;
+}
+
+function getValueSize(valueJson: string | undefined): number {
+  return valueJson === undefined ? 0 : valueJson.length + VALUE_OVERHEAD_SIZE;
+}
+
+function nestValues(params: ReportedParam[]): ParamValues {
+  const entriesByDevice = new Map<string, [string, ParamValue][]>();
+  for (const { deviceName, paramName, value } of params) {
+    const entries = entriesByDevice.get(deviceName);
+    if (entries) entries.push([paramName, value]);
+    else entriesByDevice.set(deviceName, [[paramName, value]]);
+  }
+  return Object.fromEntries(
+    Array.from(entriesByDevice, ([deviceName, entries]) => [
+      deviceName,
+      Object.fromEntries(entries),
+    ]),
+  );
+}
+
+/** The stored config and values of a connected node, in memory so that a report needs no query. */
+export class ReportedState {
+  private readonly valueJsonByKey = new Map<number, string>();
+  private size = 0;
+
+  constructor(
+    readonly nodeId: string,
+    public config: NodeConfig,
+    storedValues: [paramKey: number, valueJson: string][],
+  ) {
+    for (const [paramKey, valueJson] of storedValues) this.storeValue(paramKey, valueJson);
+  }
+
+  replaceConfig(config: NodeConfig): void {
+    this.config = config;
+    const declaredKeys = new Set(listParamKeys(config));
+    for (const [paramKey, valueJson] of this.valueJsonByKey) {
+      if (declaredKeys.has(paramKey)) continue;
+      this.valueJsonByKey.delete(paramKey);
+      this.size -= getValueSize(valueJson);
+    }
+  }
+
+  /**
+   * Returns the params to store, as a list and nested. It omits those that the config does not
+   * declare or that exceed `MAX_STATE_SIZE`, and reads a value of another data type as unknown.
+   */
+  mergeValues(values: ParamValues): { params: ReportedParam[]; values: ParamValues } {
+    const params: ReportedParam[] = [];
+    let isUnaltered = true;
+    for (const [deviceName, deviceValues] of Object.entries(values)) {
+      const device = this.config.devices.get(deviceName);
+      const entries = Object.entries(deviceValues);
+      let unalteredCount = 0;
+      for (const [paramName, reportedValue] of entries) {
+        const param = device?.params.get(paramName);
+        if (param === undefined && this.config.hash !== null) continue;
+        const definition = param?.definition;
+        const paramKey = param?.key ?? computeParamKey(deviceName, paramName);
+        const isUnknown = definition && !isValueOfDataType(reportedValue, definition.dataType);
+        const value = isUnknown ? null : reportedValue;
+        const valueJson = JSON.stringify(value);
+        const isChanged = valueJson !== this.valueJsonByKey.get(paramKey);
+        if (!this.storeValue(paramKey, valueJson)) continue;
+        if (!isUnknown) unalteredCount++;
+        params.push({
+          deviceName,
+          paramName,
+          paramKey,
+          device,
+          definition,
+          value,
+          valueJson,
+          isChanged,
+        });
+      }
+      isUnaltered &&= unalteredCount > 0 && unalteredCount === entries.length;
+    }
+    return { params, values: isUnaltered ? values : nestValues(params) };
+  }
+
+  findServiceValueJson(paramType: string): string | undefined {
+    const paramKey = getServiceParamKeys(this.config).get(paramType);
+    return paramKey === undefined ? undefined : this.valueJsonByKey.get(paramKey);
+  }
+
+  private storeValue(paramKey: number, valueJson: string): boolean {
+    const previousSize = getValueSize(this.valueJsonByKey.get(paramKey));
+    const size = this.size - previousSize + getValueSize(valueJson);
+    if (size > MAX_STATE_SIZE) return false;
+    this.size = size;
+    this.valueJsonByKey.set(paramKey, valueJson);
+    return true;
+  }
+}

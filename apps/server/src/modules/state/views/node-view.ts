@@ -1,0 +1,119 @@
+import {
+  canPerformNodeAction,
+  normalizeLabel,
+  PARAM_TYPES,
+  type Device,
+  type Node,
+  type NodeAccess,
+  type Param,
+  type Service,
+  type Share,
+} from '@sdc/contracts';
+import {
+  isUnrestrictedDevice,
+  isValueOfDataType,
+  omitRestrictedEntries,
+  type AccessColumns,
+  type DeviceConfig,
+  type NodeConfig,
+} from '../../nodes';
+import type { OwnedNodeRow, UserNodeRow } from './node-views.repository';
+
+const UNCONFIGURED_NODE_NAME = 'New device';
+
+type OwnedNode = OwnedNodeRow & { config: NodeConfig };
+type UserNode = Omit<UserNodeRow, keyof AccessColumns> & { config: NodeConfig; access: NodeAccess };
+
+function findReportedName(params: Param[]): string | undefined {
+  const value = params.find(({ type }) => type === PARAM_TYPES.name)?.value;
+  const name = typeof value === 'string' ? normalizeLabel(value) : '';
+  return name === '' ? undefined : name;
+}
+
+function getDefaultNodeName({ config, deviceNames }: OwnedNode, devices: Device[]): string {
+  const [firstDevice] = devices;
+  const onlyDevice = devices.length === 1 ? firstDevice : undefined;
+  const names = [
+    onlyDevice && new Map(deviceNames).get(onlyDevice.name),
+    config.name,
+    onlyDevice?.displayName,
+    config.type,
+    firstDevice?.displayName,
+  ];
+  return names.find(Boolean) ?? UNCONFIGURED_NODE_NAME;
+}
+
+/** Combines the config of a node with its reported values and the names that its owner gave. */
+export function buildNodeContent(node: OwnedNode, { canManage }: { canManage: boolean }) {
+  const { nodeId, config } = node;
+  const storedValuesByKey = new Map(node.storedValues.map((stored) => [stored[0], stored]));
+  const displayNames = new Map(node.deviceNames);
+
+  function buildParams(device: DeviceConfig): Param[] {
+    return Array.from(device.params.values(), ({ key, definition }) => {
+      const [, storedValue = null, updatedAtMs] = storedValuesByKey.get(key) ?? [];
+      // Reflashing can change the data type of a param whose value is already stored.
+      const value = isValueOfDataType(storedValue, definition.dataType) ? storedValue : null;
+      return {
+        ...definition,
+        value: canManage ? value : omitRestrictedEntries(config, device, value),
+        updatedAt: updatedAtMs === undefined ? null : new Date(updatedAtMs).toISOString(),
+      };
+    });
+  }
+
+  const devices: Device[] = [];
+  const services: Service[] = [];
+  for (const device of config.devices.values()) {
+    const { name, type, attributes, primaryParam, isService } = device;
+    if (!canManage && !isUnrestrictedDevice(device)) continue;
+    const params = buildParams(device);
+    if (isService) {
+      services.push({ name, type, attributes, params });
+    } else {
+      const displayName = displayNames.get(name) ?? findReportedName(params) ?? name;
+      devices.push({ nodeId, name, displayName, type, primaryParam, attributes, params });
+    }
+  }
+  return { name: node.name ?? getDefaultNodeName(node, devices), devices, services };
+}
+
+function listCurrentShares(node: UserNode, currentTimeMs: number): Share[] {
+  return node.shares
+    .map(([userId, email, accessLevel, expiresAt]) => ({
+      userId,
+      email,
+      accessLevel,
+      accessExpiresAt: expiresAt === null ? null : new Date(expiresAt).toISOString(),
+    }))
+    .filter((share) =>
+      canPerformNodeAction({ ...share, role: 'secondary' }, 'read', currentTimeMs),
+    );
+}
+
+/** Builds the node as the user with `node.access` may see it. */
+export function buildNodeView(node: UserNode, currentTimeMs: number): Node {
+  const { config, access } = node;
+  const canManage = canPerformNodeAction(access, 'manage', currentTimeMs);
+  const shares = listCurrentShares(node, currentTimeMs);
+  return {
+    id: node.nodeId,
+    room: node.room,
+    type: config.type,
+    model: config.model,
+    fwVersion: config.fwVersion,
+    configVersion: config.configVersion,
+    online: node.isOnline,
+    onlineChangedAt: node.onlineChangedAt.toISOString(),
+    createdAt: node.createdAt.toISOString(),
+    stateVersion: node.stateVersion,
+    primaryUserId: node.primaryUserId,
+    primaryEmail: node.primaryEmail,
+    secondaryUserIds: shares.map(({ userId }) => userId),
+    shares: canManage ? shares : [],
+    access,
+    isOfflineAlertEnabled: node.isOfflineAlertEnabled,
+    attributes: config.attributes,
+    ...buildNodeContent(node, { canManage }),
+  };
+}

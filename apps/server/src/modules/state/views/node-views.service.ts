@@ -1,0 +1,80 @@
+import type { Node } from '@sdc/contracts';
+import type { Clock } from '../../../platform/clock';
+import type { Database } from '../../../platform/database/database';
+import { ServiceError } from '../../../platform/errors';
+import type { NodeAccessService, NodeConfigService, NodeRequest } from '../../nodes';
+import { buildNodeContent, buildNodeView } from './node-view';
+import { NodeViewRepository } from './node-views.repository';
+
+export interface NodeView {
+  ownershipId: number;
+  node: Node;
+}
+
+interface NodeLabel {
+  name: string;
+  deviceNames: string[];
+}
+
+interface NodeSummary {
+  nodeId: string;
+  name: string;
+  primaryEmail: string | null;
+  online: boolean;
+}
+
+interface NodeViewDependencies {
+  database: Database;
+  clock: Clock;
+  nodeAccessService: NodeAccessService;
+  nodeConfigService: NodeConfigService;
+}
+
+export class NodeViewService {
+  private readonly repository: NodeViewRepository;
+
+  constructor(private readonly dependencies: NodeViewDependencies) {
+    this.repository = new NodeViewRepository(dependencies.database);
+  }
+
+  /** Returns the nodes that `userId` may read, oldest first, limited to `nodeIds` if given. */
+  async loadNodeViews(userId: string, nodeIds?: string[]): Promise<NodeView[]> {
+    const { clock, nodeAccessService, nodeConfigService } = this.dependencies;
+    const rows = await this.repository.listUserNodes(userId, nodeIds);
+    const nodes = await nodeConfigService.attachConfigs(rows);
+    return nodeAccessService.selectPermittedRows(nodes, 'read').map((node) => ({
+      ownershipId: node.ownershipId,
+      node: buildNodeView(node, clock.getTimeMs()),
+    }));
+  }
+
+  async getNode({ userId, nodeId }: NodeRequest): Promise<Node> {
+    const [view] = await this.loadNodeViews(userId, [nodeId]);
+    if (view) return view.node;
+    throw new ServiceError('forbidden', `Node is not readable: userId=${userId}, nodeId=${nodeId}`);
+  }
+
+  /** Lists all nodes for the operator. */
+  async listNodeSummaries(): Promise<NodeSummary[]> {
+    const rows = await this.repository.listAllNodes();
+    const labels = await this.loadNodeLabels(rows.map(({ nodeId }) => nodeId));
+    return rows.map(({ nodeId, primaryEmail, isOnline }) => ({
+      nodeId,
+      name: labels.get(nodeId)?.name ?? '',
+      primaryEmail,
+      online: isOnline === true,
+    }));
+  }
+
+  /** Returns the display names of the owned nodes among `nodeIds`, with no access check. */
+  async loadNodeLabels(nodeIds: string[]): Promise<Map<string, NodeLabel>> {
+    const rows = await this.repository.listOwnedNodes(nodeIds);
+    const nodes = await this.dependencies.nodeConfigService.attachConfigs(rows);
+    return new Map(
+      nodes.map((node) => {
+        const { name, devices } = buildNodeContent(node, { canManage: false });
+        return [node.nodeId, { name, deviceNames: devices.map(({ displayName }) => displayName) }];
+      }),
+    );
+  }
+}

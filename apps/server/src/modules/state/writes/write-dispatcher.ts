@@ -1,0 +1,179 @@
+import { areFloatsEqual, PARAM_WRITE_TIMEOUT_MS, type ParamWrite } from '@sdc/contracts';
+import type { Timer } from '../../../platform/clock';
+import type { Platform } from '../../../platform/platform';
+import type { ReportedParam } from '../reports/reported-state';
+import { writeRequestedChannel, type RequestedWrite } from './write-channels';
+import type { WriteSettlement } from './write-settlement';
+
+export interface WriteDelivery {
+  write: ParamWrite;
+  /** After this time the transport must ensure that the write can no longer reach the node. */
+  timeoutMs: number;
+  onDelivered: () => void;
+}
+
+/** Returns false if the node is not online in this process. */
+type WriteTransport = (delivery: WriteDelivery) => boolean;
+
+export interface ReportMatch {
+  /** The caller stores their status together with the report. */
+  confirmedWrites: readonly RequestedWrite[];
+  /** The reported params that are the result of a write. */
+  writtenParamKeys: readonly number[];
+  /** By param key, the user whose write changed a param that it did not address. */
+  sideEffectUserIds: ReadonlyMap<number, string>;
+}
+
+const EMPTY_MATCH: ReportMatch = {
+  confirmedWrites: [],
+  writtenParamKeys: [],
+  sideEffectUserIds: new Map(),
+};
+
+/** A later change counts as made at the device, also if the write is still unanswered. */
+const SIDE_EFFECT_WINDOW_MS = 2000;
+
+interface TrackedWrite extends RequestedWrite {
+  isSettled: boolean;
+  unreportedKeys: Set<number>;
+  sideEffectKeys: Set<number>;
+  timer: Timer;
+}
+
+interface DispatcherDependencies extends Pick<
+  Platform,
+  'clock' | 'eventBus' | 'logger' | 'processLock'
+> {
+  writeSettlement: WriteSettlement;
+}
+
+/** Counts the leading `writes` of one param that a report answers. */
+function countAnsweredWrites(writes: TrackedWrite[], { value }: ReportedParam): number {
+  // An echo does not answer later writes, whose own echoes are still to come.
+  const echoIndex = writes.findIndex(({ write }) =>
+    typeof write.value === 'number' && typeof value === 'number'
+      ? areFloatsEqual(write.value, value)
+      : write.value === value,
+  );
+  if (echoIndex >= 0) return echoIndex + 1;
+  // Each schedule or scene operation is answered by one report of the whole list.
+  return Array.isArray(value) ? 1 : writes.length;
+}
+
+/** Delivers the writes for the nodes that are connected to this process, and tracks each once. */
+export class WriteDispatcher {
+  private readonly writesByNodeId = new Map<string, Set<TrackedWrite>>();
+  private removeListener?: () => void;
+
+  constructor(private readonly dependencies: DispatcherDependencies) {}
+
+  start(deliverWrite: WriteTransport): void {
+    const { eventBus, processLock } = this.dependencies;
+    this.removeListener = eventBus.addListener(writeRequestedChannel, (requestedWrite) => {
+      if (requestedWrite.processId === processLock.processId) {
+        this.dispatchWrite(requestedWrite, deliverWrite);
+      }
+    });
+  }
+
+  async stop(): Promise<void> {
+    this.removeListener?.();
+    const writes = [...this.writesByNodeId.values()].flatMap((nodeWrites) => [...nodeWrites]);
+    await Promise.all(writes.map((trackedWrite) => this.expireWrite(trackedWrite)));
+  }
+
+  matchReport(nodeId: string, params: ReportedParam[]): ReportMatch {
+    const nodeWrites = this.writesByNodeId.get(nodeId);
+    if (nodeWrites === undefined) return EMPTY_MATCH;
+    const sideEffectUserIds = this.matchSideEffects(nodeWrites, params);
+    const confirmedWrites: RequestedWrite[] = [];
+    const writtenParamKeys: number[] = [];
+    for (const param of params) {
+      const { paramKey } = param;
+      const writes = [...nodeWrites].filter(({ unreportedKeys }) => unreportedKeys.has(paramKey));
+      if (writes.length > 0) writtenParamKeys.push(paramKey);
+      for (const trackedWrite of writes.slice(0, countAnsweredWrites(writes, param))) {
+        trackedWrite.unreportedKeys.delete(paramKey);
+        if (!trackedWrite.isSettled && trackedWrite.confirmation.paramKey === paramKey) {
+          trackedWrite.isSettled = true;
+          confirmedWrites.push(trackedWrite);
+        }
+        if (trackedWrite.isSettled && trackedWrite.unreportedKeys.size === 0)
+          this.untrackWrite(trackedWrite);
+      }
+    }
+    return { confirmedWrites, writtenParamKeys, sideEffectUserIds };
+  }
+
+  /**
+   * The firmware handles writes in order, and reports the side effects of one before or with its
+   * echo: a light that is off turns on when it gets a brightness.
+   */
+  private matchSideEffects(nodeWrites: Set<TrackedWrite>, params: ReportedParam[]) {
+    const userIds = new Map<number, string>();
+    const earliestTimeMs = this.dependencies.clock.getTimeMs() - SIDE_EFFECT_WINDOW_MS;
+    const trackedWrite = [...nodeWrites].find(
+      ({ write }) => Date.parse(write.createdAt) >= earliestTimeMs,
+    );
+    if (trackedWrite === undefined) return userIds;
+    const { write, confirmation, unreportedKeys, sideEffectKeys } = trackedWrite;
+    for (const { deviceName, paramKey, isChanged } of params) {
+      if (!isChanged || unreportedKeys.has(paramKey) || sideEffectKeys.has(paramKey)) continue;
+      // Only a scene or a trigger is assumed to affect other devices of the node.
+      if (deviceName !== write.deviceName && !confirmation.isAppliedOnDelivery) continue;
+      sideEffectKeys.add(paramKey);
+      userIds.set(paramKey, write.userId);
+    }
+    return userIds;
+  }
+
+  private dispatchWrite(requestedWrite: RequestedWrite, deliverWrite: WriteTransport): void {
+    const { clock } = this.dependencies;
+    const { write, confirmation } = requestedWrite;
+    const timeoutMs = Date.parse(write.createdAt) + PARAM_WRITE_TIMEOUT_MS - clock.getTimeMs();
+    const trackedWrite: TrackedWrite = {
+      ...requestedWrite,
+      isSettled: false,
+      unreportedKeys: new Set(confirmation.resultParamKeys),
+      sideEffectKeys: new Set(),
+      timer: clock.startTimeout(Math.max(timeoutMs, 0), () => void this.expireWrite(trackedWrite)),
+    };
+    const nodeWrites = this.writesByNodeId.get(write.nodeId) ?? new Set();
+    this.writesByNodeId.set(write.nodeId, nodeWrites.add(trackedWrite));
+
+    const onDelivered = () => {
+      if (confirmation.isAppliedOnDelivery) void this.settleWrite(trackedWrite, 'applied');
+    };
+    const isSent = timeoutMs > 0 && deliverWrite({ write, timeoutMs, onDelivered });
+    if (!isSent) void this.expireWrite(trackedWrite);
+  }
+
+  private expireWrite(trackedWrite: TrackedWrite): Promise<void> {
+    this.untrackWrite(trackedWrite);
+    return this.settleWrite(trackedWrite, 'rejected');
+  }
+
+  /** Never rejects: `rejectAbandonedWrites` settles a write whose status was not stored. */
+  private async settleWrite(
+    trackedWrite: TrackedWrite,
+    status: 'applied' | 'rejected',
+  ): Promise<void> {
+    if (trackedWrite.isSettled) return;
+    trackedWrite.isSettled = true;
+    const { writeSettlement, logger } = this.dependencies;
+    const writeId = trackedWrite.write.id;
+    try {
+      if (status === 'applied') await writeSettlement.applyWrite(trackedWrite);
+      else await writeSettlement.rejectWrites([writeId]);
+    } catch (error) {
+      logger.warn({ err: error, writeId, status }, 'Write status was not saved');
+    }
+  }
+
+  private untrackWrite(trackedWrite: TrackedWrite): void {
+    trackedWrite.timer.cancel();
+    const nodeWrites = this.writesByNodeId.get(trackedWrite.write.nodeId);
+    nodeWrites?.delete(trackedWrite);
+    if (nodeWrites?.size === 0) this.writesByNodeId.delete(trackedWrite.write.nodeId);
+  }
+}

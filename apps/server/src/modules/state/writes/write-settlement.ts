@@ -1,0 +1,65 @@
+import { PARAM_WRITE_TIMEOUT_MS } from '@sdc/contracts';
+import { runTransaction } from '../../../platform/database/transaction';
+import type { Platform } from '../../../platform/platform';
+import type { StateEvents } from '../state-events';
+import { writesSettledChannel, type RequestedWrite } from './write-channels';
+import { WriteRepository } from './writes.repository';
+
+interface SettlementDependencies extends Pick<
+  Platform,
+  'clock' | 'database' | 'eventBus' | 'pool' | 'processLock'
+> {
+  events: StateEvents;
+}
+
+/** Stores and announces the final status of writes. The first status that is stored wins. */
+export class WriteSettlement {
+  private readonly repository: WriteRepository;
+
+  constructor(private readonly dependencies: SettlementDependencies) {
+    this.repository = new WriteRepository(dependencies.database, dependencies.pool);
+  }
+
+  async applyWrite(requestedWrite: RequestedWrite): Promise<void> {
+    const { database, events, pool } = this.dependencies;
+    await runTransaction(database, async (scope) => {
+      const repository = new WriteRepository(scope.transaction, pool);
+      const settledWrites = await repository.settleWrites([requestedWrite.write.id], 'applied');
+      if (settledWrites.length === 0) return;
+      scope.addCommitCallback(() => this.announceAppliedWrites([requestedWrite]));
+      await events.writeAppliedOnDelivery.runHandlers(scope, requestedWrite);
+    });
+  }
+
+  /** For writes whose status `applied` has been committed. */
+  announceAppliedWrites(writes: RequestedWrite[]): void {
+    this.dependencies.eventBus.publishMessage(
+      writesSettledChannel,
+      writes.map(({ ownershipId, write }) => ({
+        ownershipId,
+        write: { ...write, status: 'applied' as const },
+      })),
+    );
+  }
+
+  async rejectWrites(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    const settledWrites = await this.repository.settleWrites(ids, 'rejected');
+    if (settledWrites.length === 0) return;
+    this.dependencies.eventBus.publishMessage(writesSettledChannel, settledWrites);
+  }
+
+  /** Rejects the writes whose process has died, never received them or could not settle them. */
+  async rejectAbandonedWrites(): Promise<void> {
+    const { clock, processLock } = this.dependencies;
+    const pendingWrites = await this.repository.listPendingWrites();
+    const processIds = new Set(pendingWrites.map(({ processId }) => processId));
+    const deadProcessIds = await processLock.selectDeadProcessIds([...processIds]);
+    const abandonedWrites = pendingWrites.filter(
+      ({ processId, createdAt }) =>
+        deadProcessIds.includes(processId) ||
+        clock.getTimeMs() - createdAt.getTime() >= PARAM_WRITE_TIMEOUT_MS,
+    );
+    await this.rejectWrites(abandonedWrites.map(({ id }) => id));
+  }
+}

@@ -1,0 +1,46 @@
+import {
+  canPerformNodeAction,
+  normalizeParamValue,
+  type NodeAccess,
+  type NodeAction,
+  type WriteRequest,
+} from '@sdc/contracts';
+import { ServiceError } from '../../../platform/errors';
+import { getRequiredActions, type NodeConfig, type ParamConfig } from '../../nodes';
+
+/** The node that a write addresses, and the access of the user who writes. */
+export interface WriteContext {
+  config: NodeConfig;
+  access: NodeAccess;
+  currentTimeMs: number;
+}
+
+type ParamAddress = Omit<WriteRequest, 'value'>;
+
+export function createValueError({ deviceName, param }: ParamAddress, reason: string) {
+  const detail = `Write refused: deviceName=${deviceName}, param=${param}, reason=${reason}`;
+  return new ServiceError('invalid_param_value', detail, { userMessage: `${param}: ${reason}` });
+}
+
+export function requireAction(context: WriteContext, action: NodeAction, deviceName: string): void {
+  if (canPerformNodeAction(context.access, action, context.currentTimeMs)) return;
+  throw new ServiceError('forbidden', `Write denied: deviceName=${deviceName}, action=${action}`);
+}
+
+/** Returns the addressed param if the user may write it. The firmware checks none of this. */
+export function requireWritableParam(context: WriteContext, address: ParamAddress) {
+  const device = context.config.devices.get(address.deviceName);
+  if (device) requireAction(context, getRequiredActions(device).write, device.name);
+  const param = device?.params.get(address.param);
+  if (!device || !param) throw createValueError(address, "The device doesn't have this setting");
+  if (!param.definition.properties.includes('write')) {
+    throw createValueError(address, "This value can't be changed");
+  }
+  return { device, param };
+}
+
+export function requireValidValue({ definition }: ParamConfig, request: WriteRequest) {
+  const result = normalizeParamValue(definition, request.value);
+  if (!result.isValid) throw createValueError(request, result.message);
+  return result.value;
+}

@@ -1,0 +1,66 @@
+import { sql, type Migration } from 'kysely';
+import { ConfigError } from '../config/config-error';
+import type { Database } from './database';
+import * as accounts from './migrations/001-accounts';
+import * as identities from './migrations/002-identities';
+import * as nodes from './migrations/003-nodes';
+import * as sharing from './migrations/004-sharing';
+import * as history from './migrations/005-history';
+import * as alertSummaries from './migrations/006-alert-summaries';
+import * as nodeGrants from './migrations/007-node-grants';
+import * as jobs from './migrations/008-jobs';
+import * as openActivityEntries from './migrations/009-open-activity-entries';
+import { acquireAdvisoryLock } from './transaction';
+
+export const MIGRATIONS = new Map<string, Migration>([
+  ['001-accounts', accounts],
+  ['002-identities', identities],
+  ['003-nodes', nodes],
+  ['004-sharing', sharing],
+  ['005-history', history],
+  ['006-alert-summaries', alertSummaries],
+  ['007-node-grants', nodeGrants],
+  ['008-jobs', jobs],
+  ['009-open-activity-entries', openActivityEntries],
+]);
+
+async function createMigrationTable(transaction: Database, schema: string): Promise<void> {
+  // CREATE SCHEMA IF NOT EXISTS requires the CREATE privilege even if the schema exists.
+  const { rows } = await sql`SELECT FROM pg_namespace WHERE nspname = ${schema}`.execute(
+    transaction,
+  );
+  if (rows.length === 0) await transaction.schema.createSchema(schema).execute();
+  await sql`CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)`.execute(transaction);
+}
+
+/**
+ * Creates `schema` and applies the pending `migrations` in one transaction.
+ *
+ * Kysely's Migrator is unsuitable: it inspects the tables of every schema in the database, and
+ * fails if one of those schemas is dropped meanwhile.
+ */
+export async function migrateDatabase(
+  database: Database,
+  schema: string,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await sql`SET LOCAL statement_timeout = 0`.execute(transaction);
+    await acquireAdvisoryLock(transaction, `migrations:${schema}`);
+    await createMigrationTable(transaction, schema);
+
+    const rows = await transaction.selectFrom('migrations').select('name').execute();
+    const appliedNames = rows.map(({ name }) => name);
+    const unknownName = appliedNames.find((name) => !migrations.has(name));
+    if (unknownName !== undefined) {
+      throw new ConfigError([
+        `DATABASE_URL names a database of a newer server version: migration=${unknownName}`,
+      ]);
+    }
+    for (const [name, migration] of migrations) {
+      if (appliedNames.includes(name)) continue;
+      await migration.up(transaction);
+      await transaction.insertInto('migrations').values({ name }).execute();
+    }
+  });
+}

@@ -1,0 +1,51 @@
+import type { ActivityDetail } from '@sdc/contracts';
+import type { ColumnType, Generated } from 'kysely';
+
+interface HistorySamplesTable {
+  ownershipId: number;
+  paramKey: number;
+  /** Microseconds since the Unix epoch. */
+  timeUs: number;
+  value: number;
+}
+
+/** Summary of the samples from `timeUs` to `timeUs + periodUs` that precede the watermark. */
+interface HistoryAggregatesTable {
+  ownershipId: number;
+  paramKey: number;
+  periodUs: number;
+  timeUs: number;
+  sampleCount: number;
+  valueSum: number;
+  minValue: number;
+  maxValue: number;
+  /** An array, so that `max(last_sample)` selects the latest value of a group. */
+  lastSample: [timeUs: number, value: number];
+}
+
+/** Periods of an ownership in which the node was offline and after which it came online again. */
+interface OfflineIntervalsTable {
+  ownershipId: number;
+  startTime: Date;
+  endTime: Date;
+}
+
+interface ActivityEntriesTable {
+  id: Generated<number>;
+  ownershipId: number;
+  /** Repeated from the ownership, so that one index range holds the activity of an account. */
+  primaryUserId: string;
+  actorUserId: string | null;
+  createdAt: Date;
+  detail: ColumnType<ActivityDetail, string, string>;
+  /** While set, the stored value of this param takes precedence over `detail.value`. */
+  openParamKey: number | null;
+}
+
+export interface HistoryTables {
+  historySamples: HistorySamplesTable;
+  historyAggregates: HistoryAggregatesTable;
+  historyWatermark: { aggregatedUntilUs: number };
+  offlineIntervals: OfflineIntervalsTable;
+  activityEntries: ActivityEntriesTable;
+}

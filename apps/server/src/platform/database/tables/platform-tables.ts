@@ -1,0 +1,16 @@
+import type { ColumnType, Generated } from 'kysely';
+
+interface JobsTable {
+  id: Generated<number>;
+  type: string;
+  payload: ColumnType<unknown, string, never>;
+  dueAt: Date;
+  attemptCount: Generated<number>;
+  /** The server process that is running the job. */
+  processId: number | null;
+}
+
+export interface PlatformTables {
+  migrations: { name: string };
+  jobs: JobsTable;
+}

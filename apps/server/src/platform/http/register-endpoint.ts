@@ -1,0 +1,51 @@
+import type { Readable } from 'node:stream';
+import type { Endpoint, EndpointResult, ParsedEndpointInput } from '@sdc/contracts';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { authenticateRequest, type Principal } from './authentication';
+import { parseRequestPart } from './request-validation';
+
+export type HttpApp = FastifyInstance;
+
+type EndpointContext<Target extends Endpoint> = ParsedEndpointInput<Target> &
+  (Target extends { isPublic: true } ? unknown : Principal) & {
+    request: FastifyRequest;
+    reply: FastifyReply;
+  };
+
+/** A stream is sent as it is; its handler sets the content type. */
+type HandlerResult<Target extends Endpoint> = Awaited<EndpointResult<Target>> | Readable;
+
+/**
+ * Adds the route of `endpoint`, with authentication unless it is public. The result of `handler`
+ * is checked by the type system only, because validating a large response is expensive.
+ */
+export function registerEndpoint<Target extends Endpoint>(
+  app: HttpApp,
+  endpoint: Target,
+  handler: (
+    context: EndpointContext<Target>,
+  ) => HandlerResult<Target> | Promise<HandlerResult<Target>>,
+): void {
+  app.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    // Uptime monitors send HEAD.
+    exposeHeadRoute: endpoint.isPublic ?? false,
+    onRequest: endpoint.isPublic ? [] : [authenticateRequest],
+    handler: async (request, reply) => {
+      // Releases the unknown fields, whose parsed form can occupy megabytes while a request waits.
+      request.body = parseRequestPart('body', endpoint.body, request.body);
+      // The schemas of `endpoint` produce the parts that EndpointContext derives from them.
+      const context = {
+        ...request.principal,
+        params: parseRequestPart('params', endpoint.params, request.params),
+        query: parseRequestPart('query', endpoint.query, request.query),
+        body: request.body,
+        request,
+        reply,
+      } as unknown as EndpointContext<Target>;
+      const result: unknown = await handler(context);
+      return reply.code(endpoint.successStatus).header('cache-control', 'no-store').send(result);
+    },
+  });
+}

@@ -1,0 +1,64 @@
+import { sql, type Selectable } from 'kysely';
+import type { Database, Tables } from '../database/database';
+
+export type ClaimedJob = Pick<Selectable<Tables['jobs']>, 'id' | 'payload' | 'attemptCount'>;
+
+/** A claim names a process instead of holding a row lock, so a slow job occupies no connection. */
+export class JobRepository {
+  constructor(private readonly database: Database) {}
+
+  async insertJobs(type: string, payloads: unknown[], dueAt: Date): Promise<void> {
+    await sql`
+      insert into jobs (type, payload, due_at)
+      select ${type}, json_array_elements(${JSON.stringify(payloads)}), ${dueAt}
+    `.execute(this.database);
+  }
+
+  async claimDueJobs(claim: { type: string; processId: number; currentTime: Date; limit: number }) {
+    const { rows } = await sql<ClaimedJob>`
+      update jobs set process_id = ${claim.processId}, attempt_count = attempt_count + 1
+      where id = any(array(
+        select id from jobs
+        where type = ${claim.type} and process_id is null and due_at <= ${claim.currentTime}
+        order by due_at, id limit ${claim.limit} for update skip locked
+      ))
+      returning id, payload, attempt_count
+    `.execute(this.database);
+    return rows;
+  }
+
+  async findNextDueTime(type: string): Promise<Date | undefined> {
+    const row = await this.database
+      .selectFrom('jobs')
+      .select('dueAt')
+      .where('type', '=', type)
+      .where('processId', 'is', null)
+      .orderBy('dueAt')
+      .limit(1)
+      .executeTakeFirst();
+    return row?.dueAt;
+  }
+
+  listClaims(type: string) {
+    return this.database
+      .selectFrom('jobs')
+      .select(['id', 'processId'])
+      .where('type', '=', type)
+      .where('processId', 'is not', null)
+      .$narrowType<{ processId: number }>()
+      .execute();
+  }
+
+  /** Has no effect if another process has claimed the job since. */
+  async releaseClaim(claim: { id: number; processId: number }, dueAt?: Date): Promise<void> {
+    await this.database
+      .updateTable('jobs')
+      .set({ processId: null, dueAt })
+      .where((builder) => builder.and(claim))
+      .execute();
+  }
+
+  async deleteJob(id: number): Promise<void> {
+    await this.database.deleteFrom('jobs').where('id', '=', id).execute();
+  }
+}

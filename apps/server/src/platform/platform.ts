@@ -1,0 +1,90 @@
+import type { Redis } from 'ioredis';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { Registry } from 'prom-client';
+import type { CleanupStack } from './cleanup-stack';
+import type { Clock } from './clock';
+import type { Config } from './config/config';
+import { connectRedis } from './connect-redis';
+import type { Database } from './database/database';
+import { openDatabase } from './database/open-database';
+import { ProcessLock } from './database/process-lock';
+import { connectEventBus } from './events/connect-event-bus';
+import type { EventBus } from './events/event-bus';
+import { OperatorEventBus } from './events/operator-event-bus';
+import { JobQueue } from './jobs/job-queue';
+import { Lifecycle } from './lifecycle';
+import { createRateLimiterFactory, type RateLimiterFactory } from './rate-limiter';
+
+/** The process-wide resources from which the modules are constructed. */
+export interface Platform {
+  config: Config;
+  logger: Logger;
+  clock: Clock;
+  database: Database;
+  /** The pool of `database`, for prepared statements on hot paths. */
+  pool: Pool;
+  eventBus: EventBus;
+  createRateLimiter: RateLimiterFactory;
+  metrics: Registry;
+  lifecycle: Lifecycle;
+  processLock: ProcessLock;
+  jobQueue: JobQueue;
+}
+
+type ProcessResources = Pick<Platform, 'config' | 'logger' | 'clock'>;
+type Connections = Pick<Platform, 'database' | 'pool' | 'eventBus'> & { redis: Redis | null };
+
+function createPlatform(
+  { config, logger, clock }: ProcessResources,
+  { database, pool, eventBus, redis }: Connections,
+): Platform {
+  const lifecycle = new Lifecycle(clock, logger);
+  const processLock = new ProcessLock({ config, database, logger });
+  lifecycle.addComponent({
+    start: () => processLock.acquireLock(),
+    stop: () => processLock.releaseLock(),
+  });
+  return {
+    config,
+    logger,
+    clock,
+    database,
+    pool,
+    eventBus,
+    createRateLimiter: createRateLimiterFactory(redis, config.database.schema),
+    metrics: new Registry(),
+    lifecycle,
+    processLock,
+    jobQueue: new JobQueue({ clock, database, eventBus, lifecycle, logger, processLock }),
+  };
+}
+
+export async function connectServerPlatform(
+  resources: ProcessResources,
+  cleanupStack: CleanupStack,
+): Promise<Platform> {
+  const { config, logger } = resources;
+  const { redisUrl } = config;
+  const { url: databaseUrl, schema: namespace } = config.database;
+  const { database, pool } = await openDatabase(config.database, logger, cleanupStack);
+
+  const redis = redisUrl === null ? null : await connectRedis(redisUrl, logger);
+  cleanupStack.addCleanup(() => redis?.disconnect());
+
+  const eventBus = await connectEventBus({ databaseUrl, redisUrl, namespace, logger });
+  cleanupStack.addCleanup(() => eventBus.close());
+  return createPlatform(resources, { database, pool, eventBus, redis });
+}
+
+/** For the CLI. Its events reach the running server processes during the cleanup. */
+export async function connectOperatorPlatform(
+  resources: ProcessResources,
+  cleanupStack: CleanupStack,
+): Promise<Platform> {
+  const { config, logger } = resources;
+  const { database, pool } = await openDatabase(config.database, logger, cleanupStack);
+  const eventBus = new OperatorEventBus(database, config.database.schema);
+  cleanupStack.addCleanup(() => eventBus.flushMessages());
+  return createPlatform(resources, { database, pool, eventBus, redis: null });
+}

@@ -1,0 +1,95 @@
+import type { AddressInfo, Socket } from 'node:net';
+import type { Logger } from 'pino';
+import type { Config } from './config/config';
+import { ConfigError } from './config/config-error';
+import { getErrorMessage } from './errors';
+import { trackConnections } from './http/connection-drain';
+import type { HttpApp } from './http/register-endpoint';
+import { routeConnection } from './tls/alpn-router';
+import type { ServerCertificate } from './tls/server-certificate';
+import { openTcpListener, type TcpListener } from './tls/tcp-listener';
+import {
+  buildMqttOptions,
+  createTlsAcceptor,
+  HTTPS_OPTIONS,
+  type TlsConnectionHandler,
+} from './tls/tls-acceptor';
+
+export interface BoundPorts {
+  httpPort: number;
+  httpsPort: number | null;
+  mqttPort: number;
+}
+
+interface TlsListenerOptions {
+  caCertificatePem: string;
+  serverCertificate: ServerCertificate;
+  handleNodeConnection: TlsConnectionHandler;
+}
+
+function throwPortError(settingName: string, cause: unknown): never {
+  const problem = `${settingName} cannot be opened on HOST: reason=${getErrorMessage(cause)}`;
+  throw new ConfigError([problem], { cause });
+}
+
+/** Connects PORT, MQTT_PORT and HTTPS_PORT to the HTTP app and the MQTT broker. */
+export class PortListeners {
+  private readonly tcpListeners: TcpListener[] = [];
+  private readonly drainHttpConnections: () => Promise<void>;
+
+  constructor(
+    private readonly app: HttpApp,
+    private readonly config: Config,
+    private readonly logger: Logger,
+  ) {
+    this.drainHttpConnections = trackConnections(app.server);
+  }
+
+  async openPorts(options: TlsListenerOptions): Promise<BoundPorts> {
+    const { app, config, logger } = this;
+    const { caCertificatePem, serverCertificate, handleNodeConnection } = options;
+    const tlsContext = { serverCertificate, logger };
+
+    const mqttOptions = buildMqttOptions(caCertificatePem);
+    const acceptMqtt = await createTlsAcceptor(mqttOptions, tlsContext, handleNodeConnection);
+    const mqttPort = await this.openTcpPort('MQTT_PORT', config.mqttPort, acceptMqtt);
+
+    let httpsPort = null;
+    if (config.httpsPort !== null) {
+      const acceptHttps = await createTlsAcceptor(HTTPS_OPTIONS, tlsContext, (socket) => {
+        app.server.emit('connection', socket);
+      });
+      httpsPort = await this.openTcpPort('HTTPS_PORT', config.httpsPort, (socket) => {
+        void routeConnection(socket, { acceptMqtt, acceptHttps });
+      });
+    }
+
+    await app
+      .listen({ host: config.host, port: config.port })
+      .catch((error: unknown) => throwPortError('PORT', error));
+    return { httpPort: (app.server.address() as AddressInfo).port, httpsPort, mqttPort };
+  }
+
+  /** Waits for the running HTTP requests. Nodes stay connected, since a request may need one. */
+  async closePorts(): Promise<void> {
+    this.tcpListeners.forEach((listener) => listener.closePort());
+    await Promise.all([this.app.close(), this.drainHttpConnections()]);
+  }
+
+  destroyConnections(): void {
+    this.tcpListeners.forEach((listener) => listener.destroyConnections());
+  }
+
+  private async openTcpPort(
+    settingName: string,
+    port: number,
+    handleConnection: (socket: Socket) => void,
+  ): Promise<number> {
+    const address = { host: this.config.host, port };
+    const listener = await openTcpListener(address, this.logger, handleConnection).catch(
+      (error: unknown) => throwPortError(settingName, error),
+    );
+    this.tcpListeners.push(listener);
+    return listener.port;
+  }
+}

@@ -55,7 +55,7 @@ class DeviceBridge {
     this.certificateCheck.start();
     writeDispatcher.start(
       (delivery) =>
-        connectionRegistry.findConnection(delivery.write.nodeId)?.deliverWrite(delivery) ?? false,
+        connectionRegistry.findConnection(delivery.nodeId)?.deliverWrites(delivery) ?? false,
     );
     this.removeListeners = [
       eventBus.addListener(certificateRevocationChannel, ({ nodeId }) => {

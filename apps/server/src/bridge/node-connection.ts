@@ -5,7 +5,7 @@ import type { DuplicateFilter } from './duplicate-filter';
 import { MessageProcessor, type ProcessorDependencies } from './message-processor';
 import { MessageQueue } from './message-queue';
 import type { MqttSocket, SocketListener } from './mqtt-socket';
-import { PROBE_PAYLOAD, serializeWrite } from './payloads/params-payload';
+import { PROBE_PAYLOAD, serializeWrites } from './payloads/params-payload';
 import { PresenceMonitor, type MonitoredConnection } from './presence-monitor';
 import { NodeTopics } from './topics';
 
@@ -84,10 +84,10 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     else this.socket.close(new Error(`Unexpected MQTT packet: type=${packet.cmd}`));
   }
 
-  deliverWrite({ write, timeoutMs, onDelivered }: WriteDelivery): boolean {
+  deliverWrites({ writes, timeoutMs, onDelivered }: WriteDelivery): boolean {
     if (!this.presenceMonitor.isOnline()) return false;
     const timer = this.dependencies.clock.startTimeout(timeoutMs, () => this.close());
-    this.writesByMessageId.set(this.sendMessage(serializeWrite(write)), { timer, onDelivered });
+    this.writesByMessageId.set(this.sendMessage(serializeWrites(writes)), { timer, onDelivered });
     return true;
   }
 

@@ -10,8 +10,8 @@ interface RateLimit {
 
 /** Counts uses per key in fixed windows. A refusal is a `ServiceError` with code `rate_limited`. */
 export interface RateLimiter {
-  /** Counts one use, and refuses it if it exceeds the limit. */
-  consumeQuota(key: string): Promise<void>;
+  /** Counts `useCount` uses, by default one, and refuses them if they exceed the limit. */
+  consumeQuota(key: string, useCount?: number): Promise<void>;
   /** Refuses if the limit has been reached, without counting a use. */
   requireQuota(key: string): Promise<void>;
   resetQuota(key: string): Promise<void>;
@@ -42,9 +42,9 @@ export function createRateLimiterFactory(
       : memoryLimiter;
 
     return {
-      async consumeQuota(key) {
+      async consumeQuota(key, useCount = 1) {
         try {
-          await limiter.consume(key);
+          await limiter.consume(key, useCount);
         } catch (refusal) {
           if (!(refusal instanceof RateLimiterRes)) throw refusal;
           throw createRateLimitError(rateLimit, refusal.msBeforeNext);

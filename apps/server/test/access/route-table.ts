@@ -147,6 +147,8 @@ export const ROUTE_TABLE: RouteRow[] = [
   ),
   defineWriteRow('Time', 'TZ', 'Europe/Berlin', ['secondary', 'primary']),
   defineWriteRow('System', 'Factory-Reset', true, PRIMARY_ONLY),
+  // Each assignment has its own result, which write-groups.test.ts checks by role.
+  defineRow(endpoints.createWriteGroup, USER_ROLES, { body: { writes: [] } }),
   defineRow(
     endpoints.getWrite,
     PRIMARY_ONLY,

@@ -5,7 +5,7 @@ import { parseAlert } from '../../src/bridge/payloads/alert-payload';
 import { parseConfig } from '../../src/bridge/payloads/config-payload';
 import { decodePayload, InvalidPayloadError } from '../../src/bridge/payloads/firmware-json';
 import { parseMapping } from '../../src/bridge/payloads/mapping-payload';
-import { parseReport, serializeWrite } from '../../src/bridge/payloads/params-payload';
+import { parseReport, serializeWrites } from '../../src/bridge/payloads/params-payload';
 import { parseTimeSeries } from '../../src/bridge/payloads/time-series-payload';
 import { buildParam, LIGHT_CONFIG } from '../support/node-configs';
 
@@ -112,7 +112,7 @@ describe('parseReport', () => {
         nameArbitrary,
         fc.json({ maxDepth: 4 }),
         (deviceName, param, json) => {
-          const payload = serializeWrite({ deviceName, param, value: JSON.parse(json) });
+          const payload = serializeWrites([{ deviceName, param, value: JSON.parse(json) }]);
           const values = parseReport(decodePayload(Buffer.from(payload)));
           expect(Object.keys(values)).toEqual([deviceName]);
           expect(Object.entries(values[deviceName])).toEqual([[param, JSON.parse(json)]]);

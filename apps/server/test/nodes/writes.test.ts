@@ -99,7 +99,7 @@ describe('after an earlier write of the same user', () => {
     await fixture.shareNode(nodeId);
     await guestApi.writeValue('Brightness', 1);
     await fixture.server.pool.query('delete from shares');
-    const insertSpy = vi.spyOn(WriteRepository.prototype, 'insertWrite');
+    const insertSpy = vi.spyOn(WriteRepository.prototype, 'insertWrites');
     onTestFinished(() => insertSpy.mockRestore());
 
     for (const value of [2, 3]) {

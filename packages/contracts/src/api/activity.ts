@@ -4,12 +4,20 @@ import { idSchema, nodePathSchema, timestampSchema } from './fields';
 import { shareTermsSchema } from './nodes';
 import { paramValueSchema } from './params';
 
+const actorSourceSchema = z.object({
+  type: z.enum(['apiToken', 'scene']),
+  id: idSchema,
+  name: z.string().describe('At the time of the action.'),
+});
+export type ActorSource = z.infer<typeof actorSourceSchema>;
+
 const activityDetailSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('param.changed'),
     deviceName: z.string().describe('Config name of a device or a service.'),
     param: z.string(),
     value: paramValueSchema.describe('The value that the actor wrote, or else the reported value.'),
+    source: actorSourceSchema.optional().describe('What the actor used, other than a session.'),
     scheduleName: z
       .string()
       .optional()

@@ -1,11 +1,11 @@
-import { isJsonObject, type ParamValues, type WriteRequest } from '@sdc/contracts';
+import { isJsonObject, nestParamValues, type ParamValues, type WriteRequest } from '@sdc/contracts';
 import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
 
 /** A write of no params: the node acknowledges it, runs no callback and spends no publish budget. */
 export const PROBE_PAYLOAD = '{}';
 
-export function serializeWrite({ deviceName, param, value }: WriteRequest): string {
-  return JSON.stringify({ [deviceName]: { [param]: value } });
+export function serializeWrites(writes: WriteRequest[]): string {
+  return JSON.stringify(nestParamValues(writes));
 }
 
 /** Omits the entries that are not objects of param values. */

@@ -60,10 +60,13 @@ export function addStateHandlers({ events }: StateModule, activityLog: ActivityL
     });
     return activityLog.addEntries(scope, entries);
   });
-  events.writeAppliedOnDelivery.addHandler((scope, requestedWrite) => {
-    const { ownershipId, write } = requestedWrite;
-    const detail = buildChangeDetail(buildWriteChange(requestedWrite));
-    return activityLog.addEntries(scope, [{ ownershipId, actorUserId: write.userId, detail }]);
+  events.writesAppliedOnDelivery.addHandler((scope, writes) => {
+    const entries = writes.map((requestedWrite) => ({
+      ownershipId: requestedWrite.ownershipId,
+      actorUserId: requestedWrite.write.userId,
+      detail: buildChangeDetail(buildWriteChange(requestedWrite)),
+    }));
+    return activityLog.addEntries(scope, entries);
   });
 }
 

@@ -32,17 +32,18 @@ interface ParamEntry {
 
 export function buildWriteChange({
   write,
+  source,
   confirmation,
   activityValue,
 }: RequestedWrite): ParamChange {
   const { userId: actorUserId, deviceName, param, value } = write;
   const { paramKey } = confirmation;
-  return { paramKey, actorUserId, deviceName, param, value: activityValue ?? value };
+  return { paramKey, actorUserId, source, deviceName, param, value: activityValue ?? value };
 }
 
 export function buildChangeDetail(change: ParamChange): ActivityDetail {
-  const { deviceName, param, value, scheduleName } = change;
-  return { type: 'param.changed', deviceName, param, value, scheduleName };
+  const { deviceName, param, value, source, scheduleName } = change;
+  return { type: 'param.changed', deviceName, param, value, source, scheduleName };
 }
 
 /**
@@ -133,6 +134,7 @@ export class ParamActivityRecorder implements ReportCommitPart {
       const entry = entriesByKey.get(paramKey);
       if (
         entry?.change.actorUserId === actorUserId &&
+        entry.change.source?.id === change.source?.id &&
         changedAtMs - entry.changedAtMs <= MERGE_WINDOW_MS
       ) {
         entry.change = change;

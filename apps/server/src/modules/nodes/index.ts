@@ -12,7 +12,12 @@ import { OwnershipService } from './ownerships/ownerships.service';
 import { ShareService } from './shares/shares.service';
 
 export type { AccessColumns } from './access/node-access.repository';
-export type { NodeGrant, NodeRequest } from './access/node-access.service';
+export {
+  createAccessError,
+  type Actor,
+  type NodeGrant,
+  type NodeRequest,
+} from './access/node-access.service';
 export * from './access/readable-values';
 export type { SecretReport } from './associations/associations.service';
 export * from './configs/node-config';

@@ -28,7 +28,7 @@ export {
   type SettledWrite,
 } from './writes/write-channels';
 export type { WriteDelivery } from './writes/write-dispatcher';
-export type { NodeViewService, PresenceService, ReportService, WriteDispatcher };
+export type { NodeViewService, PresenceService, ReportService, WriteDispatcher, WriteService };
 
 export type StateModule = ReturnType<typeof createStateModule>;
 
@@ -130,5 +130,10 @@ export function createStateModule(platform: Platform, { nodes }: { nodes: NodesM
     registerStateRoutes(app, { nodeLabelService, nodeViewService, writeService }),
   );
   lifecycle.addRetentionTask('writes', (time) => writeService.deleteExpiredWrites(time));
-  return { events, nodeViewService, ...createConnectionServices(platform, nodes, events) };
+  return {
+    events,
+    nodeViewService,
+    writeService,
+    ...createConnectionServices(platform, nodes, events),
+  };
 }

@@ -43,9 +43,9 @@ export class NodeLabelService {
     const grant = await nodeAccessService.requireAccess({ ...request, action: 'manage' });
     const nameWrites = buildNameWrites(await nodeConfigService.loadConfig(grant), changes);
     await ownershipService.updateLabels(request, changes);
+    // The stored name takes precedence, so an offline node or a read-only param is no failure.
     for (const nameWrite of nameWrites) {
-      // The stored name takes precedence, so an offline node or a read-only param is no failure.
-      await writeService.sendWrite(grant, nameWrite).catch((error: unknown) => {
+      await writeService.createWrite(request, nameWrite).catch((error: unknown) => {
         logger.debug({ err: error, nodeId: grant.nodeId }, 'Name param was not written');
       });
     }

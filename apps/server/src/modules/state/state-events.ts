@@ -30,7 +30,7 @@ export function createStateEvents() {
     /** Precedes the first report of each node's new connection to this process. */
     nodesConnected: new DomainEvent<[TransactionScope, nodeIds: string[]]>(),
     presenceChanged: new DomainEvent<[TransactionScope, PresenceTransition[]]>(),
-    /** A write that needs no report has reached its node. Reports carry the other applied writes. */
-    writeAppliedOnDelivery: new DomainEvent<[TransactionScope, RequestedWrite]>(),
+    /** Writes that need no report have reached their nodes. Reports carry the other ones. */
+    writesAppliedOnDelivery: new DomainEvent<[TransactionScope, RequestedWrite[]]>(),
   };
 }

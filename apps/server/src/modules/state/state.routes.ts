@@ -25,6 +25,9 @@ export function registerStateRoutes(app: HttpApp, services: StateServices): void
   registerEndpoint(app, endpoints.createWrite, ({ userId, params: { nodeId }, body }) =>
     writeService.createWrite({ userId, nodeId }, body),
   );
+  registerEndpoint(app, endpoints.createWriteGroup, async ({ userId, body }) => ({
+    results: await writeService.createWriteGroup({ userId }, body.writes),
+  }));
   registerEndpoint(app, endpoints.getWrite, ({ userId, params: { nodeId, id } }) =>
     writeService.getWrite({ userId, nodeId }, id),
   );

@@ -1,5 +1,11 @@
-import { canPerformNodeAction, type NodeAccess, type NodeAction } from '@sdc/contracts';
+import {
+  canPerformNodeAction,
+  type ActorSource,
+  type NodeAccess,
+  type NodeAction,
+} from '@sdc/contracts';
 import type { Clock } from '../../../platform/clock';
+import type { Database } from '../../../platform/database/database';
 import { ServiceError } from '../../../platform/errors';
 import type { Platform } from '../../../platform/platform';
 import type { NodeTransaction } from '../node-transaction';
@@ -10,8 +16,14 @@ export interface NodeGrant extends Omit<GrantRow, keyof AccessColumns> {
   access: NodeAccess;
 }
 
-export interface NodeRequest {
+/** The user on whose behalf something happens. */
+export interface Actor {
   userId: string;
+  /** Undefined for a session. */
+  source?: ActorSource;
+}
+
+export interface NodeRequest extends Actor {
   nodeId: string;
 }
 
@@ -19,20 +31,33 @@ interface AccessRequest extends NodeRequest {
   action: NodeAction;
 }
 
+export function createAccessError({ userId, nodeId, action }: AccessRequest): ServiceError {
+  const detail = `Node access denied: userId=${userId}, nodeId=${nodeId}, action=${action}`;
+  return new ServiceError('forbidden', detail);
+}
+
 /** Loads users' access to nodes and applies `canPerformNodeAction` to it. */
 export class NodeAccessService {
   private readonly repository: NodeAccessRepository;
   private readonly clock: Clock;
+  private readonly database: Database;
 
   constructor({ database, pool, clock }: Pick<Platform, 'database' | 'pool' | 'clock'>) {
     this.repository = new NodeAccessRepository(database, pool);
     this.clock = clock;
+    this.database = database;
   }
 
   /** Throws `forbidden` for an unknown node as well as for insufficient access. */
   async requireAccess(request: AccessRequest): Promise<NodeGrant> {
     const row = await this.repository.findGrant(request.userId, request.nodeId);
     return this.requireGrant(request, row);
+  }
+
+  /** Omits the nodes for which `actor` may not perform `action`. */
+  async listGrants(actor: Actor, nodeIds: string[], action: NodeAction): Promise<NodeGrant[]> {
+    const rows = await this.repository.listGrants(this.database, actor.userId, nodeIds);
+    return this.selectPermittedRows(rows, action);
   }
 
   /** Locks the nodes before the check, so that the access holds until the transaction ends. */
@@ -73,12 +98,9 @@ export class NodeAccessService {
     });
   }
 
-  private requireGrant({ userId, nodeId, action }: AccessRequest, row?: GrantRow): NodeGrant {
-    const [grant] = this.selectPermittedRows(row ? [row] : [], action);
-    if (grant) return grant;
-    throw new ServiceError(
-      'forbidden',
-      `Node access denied: userId=${userId}, nodeId=${nodeId}, action=${action}`,
-    );
+  private requireGrant(request: AccessRequest, row?: GrantRow): NodeGrant {
+    const [grant] = this.selectPermittedRows(row ? [row] : [], request.action);
+    if (grant === undefined) throw createAccessError(request);
+    return grant;
   }
 }

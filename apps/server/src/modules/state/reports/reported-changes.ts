@@ -1,4 +1,4 @@
-import type { Schedule, WriteRequest } from '@sdc/contracts';
+import type { ActorSource, Schedule, WriteRequest } from '@sdc/contracts';
 import type { ReportMatch } from '../writes/write-dispatcher';
 import { canCauseChange, listDueSchedules } from './due-schedules';
 import type { ReportedParam, ReportedState } from './reported-state';
@@ -7,6 +7,7 @@ export interface ParamChange extends WriteRequest {
   paramKey: number;
   /** Null for a change at the device. */
   actorUserId: string | null;
+  source?: ActorSource;
   scheduleName?: string;
 }
 

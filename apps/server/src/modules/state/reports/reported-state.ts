@@ -1,4 +1,4 @@
-import type { ParamValue, ParamValues } from '@sdc/contracts';
+import { nestParamValues, type ParamValue, type ParamValues } from '@sdc/contracts';
 import {
   computeParamKey,
   isValueOfDataType,
@@ -41,21 +41,6 @@ function getServiceParamKeys(config: NodeConfig): Map<string | null, number> {
 
 function getValueSize(valueJson: string | undefined): number {
   return valueJson === undefined ? 0 : valueJson.length + VALUE_OVERHEAD_SIZE;
-}
-
-function nestValues(params: ReportedParam[]): ParamValues {
-  const entriesByDevice = new Map<string, [string, ParamValue][]>();
-  for (const { deviceName, paramName, value } of params) {
-    const entries = entriesByDevice.get(deviceName);
-    if (entries) entries.push([paramName, value]);
-    else entriesByDevice.set(deviceName, [[paramName, value]]);
-  }
-  return Object.fromEntries(
-    Array.from(entriesByDevice, ([deviceName, entries]) => [
-      deviceName,
-      Object.fromEntries(entries),
-    ]),
-  );
 }
 
 /** The stored config and values of a connected node, in memory so that a report needs no query. */
@@ -116,7 +101,12 @@ export class ReportedState {
       }
       isUnaltered &&= unalteredCount > 0 && unalteredCount === entries.length;
     }
-    return { params, values: isUnaltered ? values : nestValues(params) };
+    return {
+      params,
+      values: isUnaltered
+        ? values
+        : nestParamValues(params.map((entry) => ({ ...entry, param: entry.paramName }))),
+    };
   }
 
   findServiceValueJson(paramType: string): string | undefined {

@@ -1,4 +1,4 @@
-import type { ParamValue, ParamWrite } from '@sdc/contracts';
+import type { ActorSource, ParamValue, ParamWrite } from '@sdc/contracts';
 import { defineChannel } from '../../../platform/events/event-bus';
 
 export interface SettledWrite {
@@ -21,12 +21,14 @@ export interface RequestedWrite {
   processId: number;
   ownershipId: number;
   write: ParamWrite;
+  source?: ActorSource;
   confirmation: WriteConfirmation;
   /** Replaces `write.value` in the activity entry. */
   activityValue?: ParamValue;
 }
 
-export const writeRequestedChannel = defineChannel<RequestedWrite>('write-requested');
+/** One message per write group. */
+export const writesRequestedChannel = defineChannel<RequestedWrite[]>('writes-requested');
 
 /** Follows the report that settled the writes, if there is one. */
 export const writesSettledChannel = defineChannel<SettledWrite[]>('writes-settled');

@@ -1,13 +1,15 @@
-import { areFloatsEqual, PARAM_WRITE_TIMEOUT_MS, type ParamWrite } from '@sdc/contracts';
+import { areFloatsEqual, PARAM_WRITE_TIMEOUT_MS, type WriteRequest } from '@sdc/contracts';
 import type { Timer } from '../../../platform/clock';
 import type { Platform } from '../../../platform/platform';
 import type { ReportedParam } from '../reports/reported-state';
-import { writeRequestedChannel, type RequestedWrite } from './write-channels';
+import { writesRequestedChannel, type RequestedWrite } from './write-channels';
 import type { WriteSettlement } from './write-settlement';
 
+/** One message to one node. */
 export interface WriteDelivery {
-  write: ParamWrite;
-  /** After this time the transport must ensure that the write can no longer reach the node. */
+  nodeId: string;
+  writes: WriteRequest[];
+  /** After this time the transport must ensure that the writes can no longer reach the node. */
   timeoutMs: number;
   onDelivered: () => void;
 }
@@ -67,12 +69,18 @@ export class WriteDispatcher {
 
   constructor(private readonly dependencies: DispatcherDependencies) {}
 
-  start(deliverWrite: WriteTransport): void {
+  start(deliverWrites: WriteTransport): void {
     const { eventBus, processLock } = this.dependencies;
-    this.removeListener = eventBus.addListener(writeRequestedChannel, (requestedWrite) => {
-      if (requestedWrite.processId === processLock.processId) {
-        this.dispatchWrite(requestedWrite, deliverWrite);
+    this.removeListener = eventBus.addListener(writesRequestedChannel, (requestedWrites) => {
+      const writesByNodeId = new Map<string, TrackedWrite[]>();
+      for (const requestedWrite of requestedWrites) {
+        if (requestedWrite.processId !== processLock.processId) continue;
+        const { nodeId } = requestedWrite.write;
+        const nodeWrites = writesByNodeId.get(nodeId) ?? [];
+        nodeWrites.push(this.trackWrite(requestedWrite));
+        writesByNodeId.set(nodeId, nodeWrites);
       }
+      for (const [nodeId, writes] of writesByNodeId) this.sendWrites(nodeId, writes, deliverWrites);
     });
   }
 
@@ -127,25 +135,37 @@ export class WriteDispatcher {
     return userIds;
   }
 
-  private dispatchWrite(requestedWrite: RequestedWrite, deliverWrite: WriteTransport): void {
+  private getRemainingTimeMs({ write }: RequestedWrite): number {
+    const ageMs = this.dependencies.clock.getTimeMs() - Date.parse(write.createdAt);
+    return Math.max(PARAM_WRITE_TIMEOUT_MS - ageMs, 0);
+  }
+
+  private trackWrite(requestedWrite: RequestedWrite): TrackedWrite {
     const { clock } = this.dependencies;
     const { write, confirmation } = requestedWrite;
-    const timeoutMs = Date.parse(write.createdAt) + PARAM_WRITE_TIMEOUT_MS - clock.getTimeMs();
+    const timeoutMs = this.getRemainingTimeMs(requestedWrite);
     const trackedWrite: TrackedWrite = {
       ...requestedWrite,
       isSettled: false,
       unreportedKeys: new Set(confirmation.resultParamKeys),
       sideEffectKeys: new Set(),
-      timer: clock.startTimeout(Math.max(timeoutMs, 0), () => void this.expireWrite(trackedWrite)),
+      timer: clock.startTimeout(timeoutMs, () => void this.expireWrite(trackedWrite)),
     };
     const nodeWrites = this.writesByNodeId.get(write.nodeId) ?? new Set();
     this.writesByNodeId.set(write.nodeId, nodeWrites.add(trackedWrite));
+    return trackedWrite;
+  }
 
+  private sendWrites(nodeId: string, trackedWrites: TrackedWrite[], deliverWrites: WriteTransport) {
+    const timeoutMs = Math.min(...trackedWrites.map((write) => this.getRemainingTimeMs(write)));
     const onDelivered = () => {
-      if (confirmation.isAppliedOnDelivery) void this.settleWrite(trackedWrite, 'applied');
+      for (const write of trackedWrites) {
+        if (write.confirmation.isAppliedOnDelivery) void this.settleWrite(write, 'applied');
+      }
     };
-    const isSent = timeoutMs > 0 && deliverWrite({ write, timeoutMs, onDelivered });
-    if (!isSent) void this.expireWrite(trackedWrite);
+    const writes = trackedWrites.map(({ write }) => write);
+    if (timeoutMs > 0 && deliverWrites({ nodeId, writes, timeoutMs, onDelivered })) return;
+    for (const write of trackedWrites) void this.expireWrite(write);
   }
 
   private expireWrite(trackedWrite: TrackedWrite): Promise<void> {
@@ -163,8 +183,7 @@ export class WriteDispatcher {
     const { writeSettlement, logger } = this.dependencies;
     const writeId = trackedWrite.write.id;
     try {
-      if (status === 'applied') await writeSettlement.applyWrite(trackedWrite);
-      else await writeSettlement.rejectWrites([writeId]);
+      await writeSettlement.settleWrite(trackedWrite, status);
     } catch (error) {
       logger.warn({ err: error, writeId, status }, 'Write status was not saved');
     }

@@ -1,6 +1,7 @@
-import { PARAM_WRITE_TIMEOUT_MS } from '@sdc/contracts';
+import { MAX_WRITE_GROUP_SIZE, PARAM_WRITE_TIMEOUT_MS } from '@sdc/contracts';
 import { runTransaction } from '../../../platform/database/transaction';
 import type { Platform } from '../../../platform/platform';
+import { BatchQueue } from '../../../platform/tasks/batch-queue';
 import type { StateEvents } from '../state-events';
 import { writesSettledChannel, type RequestedWrite } from './write-channels';
 import { WriteRepository } from './writes.repository';
@@ -15,20 +16,22 @@ interface SettlementDependencies extends Pick<
 /** Stores and announces the final status of writes. The first status that is stored wins. */
 export class WriteSettlement {
   private readonly repository: WriteRepository;
+  /** The writes of a group settle together, and must not each take a connection. */
+  private readonly queues = {
+    applied: new BatchQueue<RequestedWrite>(MAX_WRITE_GROUP_SIZE, (writes) =>
+      this.applyWrites(writes),
+    ),
+    rejected: new BatchQueue<RequestedWrite>(MAX_WRITE_GROUP_SIZE, (writes) =>
+      this.rejectWrites(writes.map(({ write }) => write.id)),
+    ),
+  };
 
   constructor(private readonly dependencies: SettlementDependencies) {
     this.repository = new WriteRepository(dependencies.database, dependencies.pool);
   }
 
-  async applyWrite(requestedWrite: RequestedWrite): Promise<void> {
-    const { database, events, pool } = this.dependencies;
-    await runTransaction(database, async (scope) => {
-      const repository = new WriteRepository(scope.transaction, pool);
-      const settledWrites = await repository.settleWrites([requestedWrite.write.id], 'applied');
-      if (settledWrites.length === 0) return;
-      scope.addCommitCallback(() => this.announceAppliedWrites([requestedWrite]));
-      await events.writeAppliedOnDelivery.runHandlers(scope, requestedWrite);
-    });
+  settleWrite(write: RequestedWrite, status: 'applied' | 'rejected'): Promise<void> {
+    return this.queues[status].processItem(write);
   }
 
   /** For writes whose status `applied` has been committed. */
@@ -40,13 +43,6 @@ export class WriteSettlement {
         write: { ...write, status: 'applied' as const },
       })),
     );
-  }
-
-  async rejectWrites(ids: string[]): Promise<void> {
-    if (ids.length === 0) return;
-    const settledWrites = await this.repository.settleWrites(ids, 'rejected');
-    if (settledWrites.length === 0) return;
-    this.dependencies.eventBus.publishMessage(writesSettledChannel, settledWrites);
   }
 
   /** Rejects the writes whose process has died, never received them or could not settle them. */
@@ -61,5 +57,24 @@ export class WriteSettlement {
         clock.getTimeMs() - createdAt.getTime() >= PARAM_WRITE_TIMEOUT_MS,
     );
     await this.rejectWrites(abandonedWrites.map(({ id }) => id));
+  }
+
+  private async applyWrites(writes: RequestedWrite[]): Promise<void> {
+    const { database, events, pool } = this.dependencies;
+    await runTransaction(database, async (scope) => {
+      const ids = writes.map(({ write }) => write.id);
+      const rows = await new WriteRepository(scope.transaction, pool).settleWrites(ids, 'applied');
+      const appliedIds = new Set(rows.map(({ write }) => write.id));
+      const appliedWrites = writes.filter(({ write }) => appliedIds.has(write.id));
+      scope.addCommitCallback(() => this.announceAppliedWrites(appliedWrites));
+      await events.writesAppliedOnDelivery.runHandlers(scope, appliedWrites);
+    });
+  }
+
+  private async rejectWrites(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    const settledWrites = await this.repository.settleWrites(ids, 'rejected');
+    if (settledWrites.length === 0) return;
+    this.dependencies.eventBus.publishMessage(writesSettledChannel, settledWrites);
   }
 }

@@ -15,26 +15,31 @@ export class WriteRepository {
     private readonly pool: Pool,
   ) {}
 
-  /** Stores nothing and returns false if the user's grant no longer has `grantFingerprint`. */
-  async insertWrite(
-    { write, ownershipId, processId }: RequestedWrite,
-    grantFingerprint?: string,
-  ): Promise<boolean> {
-    const { id, nodeId, userId, deviceName, param, createdAt } = write;
-    const value = JSON.stringify(write.value);
-    const row = [id, nodeId, ownershipId, userId, deviceName, param, value, processId, createdAt];
+  /** With `grantFingerprint`, stores nothing and returns false if the user's grant has changed. */
+  async insertWrites(writes: RequestedWrite[], grantFingerprint?: string): Promise<boolean> {
+    const rows = writes.map(({ write, ownershipId, processId }) => ({
+      ...write,
+      value: JSON.stringify(write.value),
+      ownershipId,
+      processId,
+    }));
     const { rowCount } = await this.pool.query({
-      name: 'insert-write',
+      name: 'insert-writes',
       text: `
         insert into param_writes
           (id, node_id, ownership_id, user_id, device_name, param, value, process_id, created_at)
-        select $1, $2::text, $3, $4::text, $5, $6, $7, $8, $9
-        where $10::text is null or $10 = (
-          select fingerprint from node_grants where user_id = $4 and node_id = $2 limit 1
+        select id, "nodeId", "ownershipId", "userId", "deviceName", param, value::json, "processId",
+          "createdAt"
+        from json_to_recordset($1) as writes (
+          id text, "nodeId" text, "ownershipId" integer, "userId" text, "deviceName" text,
+          param text, value text, "processId" integer, "createdAt" timestamptz
+        )
+        where $2::text is null or $2 = (
+          select fingerprint from node_grants where user_id = "userId" and node_id = "nodeId" limit 1
         )`,
-      values: [...row, grantFingerprint],
+      values: [JSON.stringify(rows), grantFingerprint],
     });
-    return rowCount === 1;
+    return rowCount === writes.length;
   }
 
   async findWrite(id: string, ownershipId: number) {

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import {
   canPerformNodeAction,
+  getTargetKey,
   labelSchema,
   MAX_WRITES_PER_SECOND,
   PARAM_TYPES,
+  type Assignment,
   type ParamWrite,
   type WriteRequest,
+  type WriteResult,
 } from '@sdc/contracts';
 import { LRUCache } from 'lru-cache';
 import { DAY_MS } from '../../../platform/clock';
@@ -13,7 +16,9 @@ import { ServiceError } from '../../../platform/errors';
 import type { Platform } from '../../../platform/platform';
 import type { RateLimiter } from '../../../platform/rate-limiter';
 import {
+  createAccessError,
   isAutomationService,
+  type Actor,
   type NodeAccessService,
   type NodeConfigService,
   type NodeGrant,
@@ -21,11 +26,17 @@ import {
   type OwnershipService,
 } from '../../nodes';
 import { prepareAutomationWrite } from './automation-operations';
-import { writeRequestedChannel, type RequestedWrite } from './write-channels';
-import { requireValidValue, requireWritableParam } from './write-target';
+import { writesRequestedChannel, type RequestedWrite } from './write-channels';
+import {
+  createValueError,
+  requireValidValue,
+  requireWritableParam,
+  type WriteContext,
+} from './write-target';
 import { WriteRepository } from './writes.repository';
 
 const WRITE_RATE_LIMIT = { name: 'writes', limit: MAX_WRITES_PER_SECOND, windowMs: 1000 };
+const GROUP_RATE_LIMIT = { name: 'write-groups', limit: 2000, windowMs: 10_000 };
 const WRITE_RETENTION_MS = 7 * DAY_MS;
 const MAX_CACHED_GRANT_COUNT = 10_000;
 
@@ -38,37 +49,81 @@ interface WriteDependencies extends Pick<
   ownershipService: OwnershipService;
 }
 
+interface PreparedWrite extends RequestedWrite {
+  /** A name param may not be persistent, so the server also keeps the primary user's name. */
+  displayName?: string;
+}
+
+function catchRefusal<Result>(result: Promise<Result>): Promise<Result | ServiceError> {
+  return result.catch((error: unknown) => {
+    if (error instanceof ServiceError) return error;
+    throw error;
+  });
+}
+
 export class WriteService {
   private readonly repository: WriteRepository;
   private readonly rateLimiter: RateLimiter;
+  private readonly groupRateLimiter: RateLimiter;
   private readonly cachedGrants = new LRUCache<string, NodeGrant>({ max: MAX_CACHED_GRANT_COUNT });
 
   constructor(private readonly dependencies: WriteDependencies) {
     this.repository = new WriteRepository(dependencies.database, dependencies.pool);
     this.rateLimiter = dependencies.createRateLimiter(WRITE_RATE_LIMIT);
+    this.groupRateLimiter = dependencies.createRateLimiter(GROUP_RATE_LIMIT);
   }
 
-  async createWrite({ userId, nodeId }: NodeRequest, request: WriteRequest): Promise<ParamWrite> {
+  async createWrite(nodeRequest: NodeRequest, request: WriteRequest): Promise<ParamWrite> {
     const { nodeAccessService } = this.dependencies;
+    const { userId, nodeId } = nodeRequest;
     await this.rateLimiter.consumeQuota(userId);
     const grantKey = `${userId}/${nodeId}`;
-    let grant = this.cachedGrants.get(grantKey);
-    let write = grant && (await this.sendWriteIfGrantIsCurrent(grant, request));
-    if (!grant || !write) {
+    const cachedGrant = this.cachedGrants.get(grantKey);
+    if (cachedGrant) {
+      // Saves a query: the insert verifies the grant. Only the current one may refuse the write.
+      const prepared = await catchRefusal(this.prepareWrite(nodeRequest, cachedGrant, request));
+      const isAccepted = !(prepared instanceof ServiceError);
+      if (isAccepted && (await this.sendWrites([prepared], cachedGrant.fingerprint))) {
+        return prepared.write;
+      }
       this.cachedGrants.delete(grantKey);
-      grant = await nodeAccessService.requireAccess({ userId, nodeId, action: 'control' });
-      this.cachedGrants.set(grantKey, grant);
-      write = await this.sendWrite(grant, request);
     }
-    await this.storeWrittenName(grant, write);
-    return write;
+    const grant = await nodeAccessService.requireAccess({ ...nodeRequest, action: 'control' });
+    this.cachedGrants.set(grantKey, grant);
+    const prepared = await this.prepareWrite(nodeRequest, grant, request);
+    await this.sendWrites([prepared]);
+    return prepared.write;
   }
 
-  /** Stores a pending write and passes it, once, to the process with the node's connection. */
-  async sendWrite(grant: NodeGrant, request: WriteRequest): Promise<ParamWrite> {
-    const requestedWrite = await this.buildWrite(grant, request);
-    await this.repository.insertWrite(requestedWrite);
-    return this.publishWrite(requestedWrite);
+  /** Each assignment succeeds or fails by itself. */
+  async createWriteGroup(actor: Actor, assignments: Assignment[]): Promise<WriteResult[]> {
+    await this.groupRateLimiter.consumeQuota(actor.userId, Math.max(assignments.length, 1));
+    const nodeIds = [...new Set(assignments.map(({ nodeId }) => nodeId))];
+    const grants = await this.dependencies.nodeAccessService.listGrants(actor, nodeIds, 'control');
+    const grantsByNodeId = new Map(grants.map((grant) => [grant.nodeId, grant]));
+    // Fills the cache with one query, where the writes would each make their own.
+    await this.dependencies.nodeConfigService.attachConfigs(grants);
+    const lastAssignments = new Map(assignments.map((entry) => [getTargetKey(entry), entry]));
+
+    const prepareAssignment = async (assignment: Assignment) => {
+      const { nodeId } = assignment;
+      const grant = grantsByNodeId.get(nodeId);
+      if (!grant) throw createAccessError({ ...actor, nodeId, action: 'control' });
+      if (lastAssignments.get(getTargetKey(assignment)) !== assignment) {
+        throw createValueError(assignment, 'A later value in the same request replaces this one');
+      }
+      return this.prepareWrite(actor, grant, assignment);
+    };
+    const results: (PreparedWrite | ServiceError)[] = [];
+    for (const assignment of assignments) {
+      results.push(await catchRefusal(prepareAssignment(assignment)));
+    }
+    await this.sendWrites(
+      results.flatMap((result) => (result instanceof ServiceError ? [] : result)),
+    );
+    return results.map((result) =>
+      result instanceof ServiceError ? { error: result.formatResponse() } : { write: result.write },
+    );
   }
 
   /** A secondary user sees only their own writes, because others can hold restricted values. */
@@ -85,29 +140,30 @@ export class WriteService {
     return this.repository.deleteWritesBefore(new Date(currentTime.getTime() - WRITE_RETENTION_MS));
   }
 
-  /**
-   * Saves the query for the grant: the insert verifies `cachedGrant`. Returns undefined, and has no
-   * effect, if that grant is outdated or refuses the write, since only the current one may refuse.
-   */
-  private async sendWriteIfGrantIsCurrent(cachedGrant: NodeGrant, request: WriteRequest) {
-    try {
-      const requestedWrite = await this.buildWrite(cachedGrant, request);
-      const isInserted = await this.repository.insertWrite(requestedWrite, cachedGrant.fingerprint);
-      return isInserted ? this.publishWrite(requestedWrite) : undefined;
-    } catch (error) {
-      if (error instanceof ServiceError) return undefined;
-      throw error;
+  /** Stores pending writes and passes them, once, to the processes with the nodes' connections. */
+  private async sendWrites(writes: PreparedWrite[], grantFingerprint?: string): Promise<boolean> {
+    const { eventBus, ownershipService } = this.dependencies;
+    if (writes.length === 0) return true;
+    if (!(await this.repository.insertWrites(writes, grantFingerprint))) return false;
+    eventBus.publishMessage(writesRequestedChannel, writes);
+    for (const { write, displayName } of writes) {
+      if (displayName === undefined) continue;
+      const devices = [{ name: write.deviceName, displayName }];
+      await ownershipService.updateLabels(write, { devices });
     }
+    return true;
   }
 
-  private publishWrite(requestedWrite: RequestedWrite): ParamWrite {
-    this.dependencies.eventBus.publishMessage(writeRequestedChannel, requestedWrite);
-    return requestedWrite.write;
-  }
-
-  private async buildWrite(grant: NodeGrant, request: WriteRequest): Promise<RequestedWrite> {
-    const { userId, nodeId, ownershipId, isOnline, processId } = grant;
-    const { value, ...tracking } = await this.prepareWrite(grant, request);
+  private async prepareWrite(
+    { userId, source }: Actor,
+    grant: NodeGrant,
+    request: WriteRequest,
+  ): Promise<PreparedWrite> {
+    const { nodeConfigService, clock } = this.dependencies;
+    const { nodeId, ownershipId, isOnline, processId, access } = grant;
+    const config = await nodeConfigService.loadConfig(grant);
+    const context = { config, access, currentTimeMs: clock.getTimeMs() };
+    const { value, ...tracking } = await this.validateWrite(nodeId, context, request);
     if (!isOnline || processId === null) {
       throw new ServiceError('node_offline', `Node is offline: nodeId=${nodeId}`);
     }
@@ -119,37 +175,29 @@ export class WriteService {
       param: request.param,
       value,
       status: 'pending',
-      createdAt: this.dependencies.clock.getDate().toISOString(),
+      createdAt: clock.getDate().toISOString(),
     };
-    return { processId, ownershipId, write, ...tracking };
+    return { processId, ownershipId, write, source, ...tracking };
   }
 
-  /** A name param may not be persistent, so the server also keeps the primary user's name. */
-  private async storeWrittenName(grant: NodeGrant, write: ParamWrite): Promise<void> {
-    const { nodeConfigService, ownershipService, clock } = this.dependencies;
-    const device = (await nodeConfigService.loadConfig(grant)).devices.get(write.deviceName);
-    if (device?.params.get(write.param)?.definition.type !== PARAM_TYPES.name) return;
-    const displayName = labelSchema.safeParse(write.value).data;
-    if (!displayName || !canPerformNodeAction(grant.access, 'manage', clock.getTimeMs())) return;
-    await ownershipService.updateLabels(write, { devices: [{ name: device.name, displayName }] });
-  }
-
-  private async prepareWrite(grant: NodeGrant, request: WriteRequest) {
-    const { nodeConfigService, clock } = this.dependencies;
-    const config = await nodeConfigService.loadConfig(grant);
-    const context = { config, access: grant.access, currentTimeMs: clock.getTimeMs() };
+  private async validateWrite(nodeId: string, context: WriteContext, request: WriteRequest) {
     const { device, param } = requireWritableParam(context, request);
     const { key, definition } = param;
     if (isAutomationService(device) && definition.dataType === 'array') {
-      const storedValue = await this.repository.findReportedValue(grant.nodeId, key);
+      const storedValue = await this.repository.findReportedValue(nodeId, key);
       return prepareAutomationWrite({ context, request, device, param, storedValue });
     }
     // A Wi-Fi reset disconnects the node before it can echo.
     const isAppliedOnDelivery =
       definition.uiType === 'trigger' || definition.type === PARAM_TYPES.wifiReset;
+    const value = requireValidValue(param, request);
+    const isRenaming =
+      definition.type === PARAM_TYPES.name &&
+      canPerformNodeAction(context.access, 'manage', context.currentTimeMs);
     return {
-      value: requireValidValue(param, request),
+      value,
       confirmation: { paramKey: key, isAppliedOnDelivery, resultParamKeys: [key] },
+      displayName: isRenaming ? labelSchema.safeParse(value).data : undefined,
     };
   }
 }

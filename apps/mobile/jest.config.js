@@ -1,6 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGE_PREFIXES = [
+  '@exodus',
   '@expo',
   '@hookform',
   '@iconify-icons',

@@ -1,9 +1,12 @@
+import { jsonrepair } from 'jsonrepair';
 import { z } from 'zod';
 import type { ProvisioningTarget } from './device-connector';
 import { parseJson } from './parse-json';
 
 const COMPACT_PATTERN = /^NP:([^|]+)\|([^|]*)\|([bs])$/i;
 const LOGGED_URL_PATTERN = /^https?:\/\/[^?]+\?(?:[^&]*&)*?data=/i;
+/** A complete object only, since `jsonrepair` would also close one that is cut off inside its PoP. */
+const FLAT_OBJECT_PATTERN = /^\{[^{}]{1,1000}\}$/;
 
 const optionalTextSchema = z
   .string()
@@ -54,4 +57,15 @@ export function parseQrPayload(text: string): ProvisioningTarget | null {
   // Firmware logs the payload unescaped, so a query parser would corrupt `+`, `&`, `#` and `%`.
   const payloadText = trimmedText.replace(LOGGED_URL_PATTERN, '');
   return parseBarePayload(payloadText) ?? parseEncodedPayload(payloadText);
+}
+
+/** Also accepts the JSON form with the quotes and spaces that an editor or a script gives it. */
+export function parsePastedPayload(text: string): ProvisioningTarget | null {
+  const target = parseQrPayload(text);
+  if (target !== null || !FLAT_OBJECT_PATTERN.test(text.trim())) return target;
+  try {
+    return parseJsonPayload(jsonrepair(text.trim()));
+  } catch {
+    return null;
+  }
 }

@@ -13,8 +13,41 @@ const TARGETS = [
 const [FIRST_PAYLOAD, SECOND_PAYLOAD] = TARGETS.map((target) => JSON.stringify(target));
 const CLEAN_CSV = 'name,pop,transport\nPROV_a1,00123456,ble\nPROV_b2,beef0001,softap\n';
 const CERTIFICATE = '-----BEGIN CERTIFICATE-----\nAAAA\n-----END CERTIFICATE-----\n';
+const PAYLOAD_LINES = `${FIRST_PAYLOAD}\n${SECOND_PAYLOAD}`;
+
+function splitIntoCells(text, delimiter) {
+  const rows = text.split('\n').map((line) => line.split(','));
+  return Papa.unparse(rows, { delimiter });
+}
 
 describe('parseDeviceList', () => {
+  it('derives name and PoP from the random column of an older values.csv', () => {
+    const buildRow = (random) => [1, 'node', 'host', 'node.crt', 'node.key', random];
+    const text = Papa.unparse([
+      ['id', 'node_id', 'mqtt_host', 'client_cert', 'client_key', 'random'],
+      buildRow(`00A1B2C3${'5'.repeat(114)}D4E5F6`),
+      buildRow('1.23E+127'),
+    ]);
+    expect(parseDeviceList(text)).toMatchObject({
+      targets: [{ name: 'PROV_d4e5f6', pop: '00a1b2c3', transport: 'ble' }],
+      invalidRows: [{ lineNumber: 3, problem: 'invalid_random' }],
+    });
+  });
+
+  it('reports a payload that is cut off at any index, also beside a complete one', () => {
+    const payload = "{'name':'PROV_c3','transport':'ble','pop':'abcd1234'}";
+    for (let length = 1; length < payload.length; length++) {
+      expect(parseDeviceList(FIRST_PAYLOAD + payload.slice(0, length))).toMatchObject({
+        targets: [TARGETS[0]],
+        invalidRows: [{ lineNumber: 1, problem: 'invalid_qr_code' }],
+      });
+    }
+  });
+
+  it('imports a device whose name only starts like a total', () => {
+    expect(parseDeviceList('name,pop\nTOTAL_1a,x\nSummer,y').targets).toHaveLength(2);
+  });
+
   it.each([
     ['a clean CSV', CLEAN_CSV],
     ['semicolons and CRLF', CLEAN_CSV.replaceAll(',', ';').replaceAll('\n', '\r\n')],
@@ -23,6 +56,22 @@ describe('parseDeviceList', () => {
     ['spaces around cells', CLEAN_CSV.replaceAll(',', ' , ')],
     ['empty rows', CLEAN_CSV.replaceAll('\n', '\n,,\n\n')],
     ['title rows', `sep=,\nQR code\nBoards; week 12,,\n${CLEAN_CSV}`],
+    ['a Total row', `${CLEAN_CSV}Total,2,\n`],
+    ['a quoted Grand Total row', `${CLEAN_CSV}"Grand Total:",,\n`],
+    ['a total below payloads', `${PAYLOAD_LINES}\nTotal: 2 boards`],
+    ['no-break spaces around cells', CLEAN_CSV.replaceAll(',', '\u00A0,\u00A0')],
+    ['no-break spaces in payloads', PAYLOAD_LINES.replace(/[,:]/g, '$&\u00A0')],
+    ['single-quoted payloads', PAYLOAD_LINES.replaceAll('"', "'")],
+    ['single-quoted payloads in a column', `qrcode\n${PAYLOAD_LINES.replaceAll('"', "'")}`],
+    ['typographic quotes', PAYLOAD_LINES.replace(/"(\w+)"/g, '“$1”')],
+    ['payloads on one line', FIRST_PAYLOAD + SECOND_PAYLOAD],
+    ['a JSON array', JSON.stringify(TARGETS)],
+    ['payloads split at tabs', PAYLOAD_LINES.replaceAll(',', '\t')],
+    ['payloads split into quoted cells', splitIntoCells(PAYLOAD_LINES, ',')],
+    [
+      'split payloads whose keys lost their quotes',
+      splitIntoCells(PAYLOAD_LINES.replace(/,"(\w+)"/g, ',$1'), ';'),
+    ],
     ['a pasted code block', ['```csv', CLEAN_CSV, '```'].join('\n')],
     ['a repeated header', CLEAN_CSV.replace('ble\n', 'ble\nname,pop,transport\n')],
     [

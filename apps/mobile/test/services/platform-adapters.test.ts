@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
+import { parseDeviceList } from '@sdc/provisioning';
 import { getDocumentAsync } from 'expo-document-picker';
 import { AppState } from 'react-native';
 import { createFileService } from '../../src/services/files/create-file-service';
-import { decodeText } from '../../src/services/files/decode-text';
 import {
   deletePickedCopy,
   exportCsvFile,
@@ -56,9 +56,18 @@ describe('observeLifecycle', () => {
 });
 
 describe('FileService', () => {
-  it('decodes the same text from every Unicode encoding that a spreadsheet saves', () => {
-    fc.assert(
-      fc.property(fc.string({ unit: 'grapheme' }), (text) => {
+  async function pickFile(bytes) {
+    getDocumentAsync.mockResolvedValueOnce({ assets: [{ name: 'boards.csv' }] });
+    const arrayBuffer = async () => Uint8Array.from(bytes).buffer;
+    openPickedFile.mockReturnValueOnce({ size: bytes.length, arrayBuffer });
+    return (await createFileService().pickTextFile({ maxByteCount: bytes.length })).file;
+  }
+
+  beforeEach(() => deletePickedCopy.mockClear());
+
+  it('decodes the same text from every Unicode encoding that a spreadsheet saves', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.string({ unit: 'grapheme' }), async (text) => {
         const markedText = `\uFEFF${text}`;
         const encodings = [
           Buffer.from(text),
@@ -66,13 +75,17 @@ describe('FileService', () => {
           Buffer.from(markedText, 'utf16le'),
           Buffer.from(markedText, 'utf16le').swap16(),
         ];
-        for (const bytes of encodings) expect(decodeText(Uint8Array.from(bytes))).toBe(text);
+        for (const bytes of encodings) expect((await pickFile(bytes)).text).toBe(text);
       }),
     );
   });
 
-  it('falls back to Latin-1 for bytes that are not UTF-8', () => {
-    expect(decodeText(Uint8Array.from(Buffer.from('Küche;Café', 'latin1')))).toBe('Küche;Café');
+  it.each([
+    ['PROV_1;abcd1234;Küche', { targets: [{ name: 'PROV_1', pop: 'abcd1234' }], problem: null }],
+    ['PROV_1;Küche;', { targets: [], problem: 'unsupported_encoding' }],
+  ])('never misreads the Latin-1 row %s', async (row, expectedList) => {
+    const { text } = await pickFile(Buffer.from(`name;pop;note\n${row}`, 'latin1'));
+    expect(parseDeviceList(text)).toMatchObject(expectedList);
   });
 
   it.each([

@@ -1,13 +1,15 @@
 import type { ProvisioningTarget } from '../device-connector';
-import { parseQrPayload } from '../qr-payload';
+import { parsePastedPayload } from '../qr-payload';
 import { MAX_BATCH_ROW_COUNT, MAX_IMPORT_LENGTH } from './batch-limits';
 import { isBlankLine, readCsvRecords, splitCsvLine } from './csv-records';
 import {
   CSV_DELIMITERS,
   findTableHeader,
+  isTotalRow,
   listKnownColumns,
   parseColumns,
   parseTableRow,
+  resemblesPayload,
   type RowProblem,
   type TableHeader,
 } from './device-table';
@@ -27,19 +29,36 @@ interface ParsedRow {
   result: ProvisioningTarget | RowProblem;
 }
 
-/** A spreadsheet quotes the payload and may add cells beside it. */
-function parsePayloadLine(line: string): ProvisioningTarget | undefined {
-  const cells = CSV_DELIMITERS.flatMap((delimiter) => splitCsvLine(line, delimiter));
-  return [line, ...cells].map(parseQrPayload).find((target) => target !== null);
+/** Returns one result for each of the payloads that `text` holds side by side. */
+function parsePayloads(text: string): (ProvisioningTarget | null)[] {
+  const target = parsePastedPayload(text);
+  if (target !== null) return [target];
+  // An unclosed object is matched too, so that it is reported.
+  return (text.match(/\{[^{}]*\}?/g) ?? [])
+    .slice(0, MAX_BATCH_ROW_COUNT + 1)
+    .map(parsePastedPayload);
+}
+
+/** A spreadsheet quotes a payload, adds cells beside it, or splits it at its commas. */
+function parsePayloadLine(line: string): (ProvisioningTarget | null)[] {
+  const cellLists = CSV_DELIMITERS.map((delimiter) => splitCsvLine(line, delimiter));
+  const joinedCells = cellLists.map((cells) => [cells.join(',')]);
+  for (const texts of [[line], ...cellLists, ...joinedCells]) {
+    const targets = texts.flatMap(parsePayloads);
+    if (targets.some((target) => target !== null)) return targets;
+  }
+  return [null];
 }
 
 function* readPayloadRows(lines: string[]): Generator<ParsedRow> {
   let hasSeenPayload = false;
   for (const [index, line] of lines.entries()) {
     // Text above the first line that resembles a payload is a title.
-    hasSeenPayload ||= /\{|NP:|data=/i.test(line);
-    if (!hasSeenPayload || isBlankLine(line)) continue;
-    yield { lineNumber: index + 1, result: parsePayloadLine(line) ?? 'invalid_qr_code' };
+    hasSeenPayload ||= resemblesPayload(line);
+    if (!hasSeenPayload || isBlankLine(line) || isTotalRow(line)) continue;
+    for (const target of parsePayloadLine(line)) {
+      yield { lineNumber: index + 1, result: target ?? 'invalid_qr_code' };
+    }
   }
 }
 
@@ -48,9 +67,13 @@ function* readTableRows(lines: string[], header: TableHeader): Generator<ParsedR
   for (const { lineNumber, cells } of records) {
     // Concatenated files repeat their header.
     if (cells !== null && parseColumns(cells).join() === header.columns.join()) continue;
-    const unquotedPayload = parseQrPayload(lines[lineNumber - 1] ?? '');
+    const line = lines[lineNumber - 1] ?? '';
+    if (isTotalRow(line)) continue;
     const result = cells === null ? 'malformed_row' : parseTableRow(cells, header);
-    yield { lineNumber, result: unquotedPayload ?? result };
+    // A payload without CSV quotes spans several cells, so its line is parsed instead.
+    const targets =
+      typeof result === 'string' ? parsePayloadLine(line) : [parsePastedPayload(line)];
+    for (const target of targets) yield { lineNumber, result: target ?? result };
   }
 }
 

@@ -1,13 +1,16 @@
 import type { ProvisioningTarget, TransportType } from '../device-connector';
-import { parseQrPayload } from '../qr-payload';
+import { parsePastedPayload } from '../qr-payload';
 import { splitCsvLine } from './csv-records';
 
 export const CSV_DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 20;
 
-type Column = 'qrCode' | 'name' | 'pop' | 'transport' | 'username';
+type Column = 'qrCode' | 'name' | 'pop' | 'transport' | 'username' | 'random';
 
-/** `qrcode` is the column of Espressif's `values.csv` and `node_certs.csv`. */
+/** A table needs one of these to name its devices. */
+const IDENTIFYING_COLUMNS: Column[] = ['qrCode', 'name', 'random'];
+
+/** `qrcode` is the column of Espressif's `values.csv` and `node_certs.csv`; older ones have `random`. */
 const COLUMN_BY_KEYWORD = new Map<string, Column>([
   ['qrcode', 'qrCode'],
   ['qr', 'qrCode'],
@@ -19,6 +22,7 @@ const COLUMN_BY_KEYWORD = new Map<string, Column>([
   ['code', 'pop'],
   ['transport', 'transport'],
   ['username', 'username'],
+  ['random', 'random'],
 ]);
 
 const TRANSPORT_BY_KEYWORD = new Map<string, TransportType>([
@@ -37,8 +41,19 @@ const FORMATTED_NUMBER_PATTERNS = [
   /^[1-9]\d*[.,]0+$/,
 ];
 
+/** The labels that spreadsheets give a sum, in their most common languages. */
+const TOTAL_LABEL_PATTERN =
+  /^[\s,;|"]*(?:(?:grand |sub-?)?total(?:e|s)?|totaal|sum(?:me|a)?|count|gesamt(?:ergebnis)?|ergebnis|合计|合計)(?=$|[\s,;|":])/i;
+/** The firmware uses the first 4 bytes of `random` as its PoP and the last 3 in its name. */
+const RANDOM_PATTERN = /^([\da-f]{8})(?:[\da-f]{2})+([\da-f]{6})$/;
+
 export type RowProblem =
-  'invalid_qr_code' | 'missing_name' | 'converted_pop' | 'unknown_transport' | 'malformed_row';
+  | 'invalid_random'
+  | 'invalid_qr_code'
+  | 'missing_name'
+  | 'converted_pop'
+  | 'unknown_transport'
+  | 'malformed_row';
 
 export interface TableHeader {
   lineIndex: number;
@@ -76,8 +91,22 @@ export function findTableHeader(lines: string[]): TableHeader | undefined {
         return { lineIndex, delimiter, columns };
       }),
     )
-    .filter(({ columns }) => columns.includes('qrCode') || columns.includes('name'))
+    .filter(({ columns }) => IDENTIFYING_COLUMNS.some((column) => columns.includes(column)))
     .sort((left, right) => listKnownColumns(right).length - listKnownColumns(left).length)[0];
+}
+
+export function isTotalRow(line: string): boolean {
+  return TOTAL_LABEL_PATTERN.test(line) && !resemblesPayload(line);
+}
+
+export function resemblesPayload(line: string): boolean {
+  return /\{|NP:|data=/i.test(line);
+}
+
+function parseRandomCell(cell: string): ProvisioningTarget | RowProblem {
+  const [, pop, nameSuffix] = RANDOM_PATTERN.exec(cell.toLowerCase()) ?? [];
+  if (pop === undefined || nameSuffix === undefined) return 'invalid_random';
+  return { name: `PROV_${nameSuffix}`, transport: 'ble', pop };
 }
 
 export function parseTableRow(
@@ -86,8 +115,11 @@ export function parseTableRow(
 ): ProvisioningTarget | RowProblem {
   const getCell = (column: Column) => cells[columns.indexOf(column)] ?? '';
 
+  if (!columns.includes('qrCode') && !columns.includes('name')) {
+    return parseRandomCell(getCell('random'));
+  }
   if (getCell('qrCode') !== '' || !columns.includes('name')) {
-    return parseQrPayload(getCell('qrCode')) ?? 'invalid_qr_code';
+    return parsePastedPayload(getCell('qrCode')) ?? 'invalid_qr_code';
   }
   // An unquoted delimiter has shifted the cells, so the PoP could be cut short.
   if (cells.slice(columns.length).some((cell) => cell !== '')) return 'malformed_row';

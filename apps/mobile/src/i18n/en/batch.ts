@@ -66,6 +66,7 @@ export const batch = {
     invalidLines_other: 'Lines {{lineNumbers}}: {{problem}}',
     rowProblems: {
       invalid_qr_code: 'not a device provisioning code',
+      invalid_random: 'the random column must hold the hexadecimal value that was flashed',
       missing_name: 'the name is missing',
       converted_pop:
         'a spreadsheet turned the code into a number. Format the column as text and enter it again',

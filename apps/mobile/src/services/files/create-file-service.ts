@@ -1,5 +1,5 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { getDocumentAsync } from 'expo-document-picker';
-import { decodeText } from './decode-text';
 import { deletePickedCopy, exportCsvFile, openPickedFile } from './file-access';
 import type { FileService } from './file-service';
 
@@ -21,7 +21,8 @@ export function createFileService(): FileService {
       try {
         const file = openPickedFile(asset);
         if (file.size > maxByteCount) return { status: 'tooLarge' };
-        const text = decodeText(new Uint8Array(await file.arrayBuffer()));
+        // Unlike `TextDecoder`, the Encoding Standard's `decode` follows a UTF-16 byte order mark.
+        const text = legacyHookDecode(new Uint8Array(await file.arrayBuffer()));
         return { status: 'picked', file: { name: asset.name, text } };
       } finally {
         deletePickedCopy(asset);

@@ -1,4 +1,4 @@
-import { parseQrPayload, type ProvisioningTarget } from '@sdc/provisioning';
+import { parsePastedPayload, type ProvisioningTarget } from '@sdc/provisioning';
 import { z } from 'zod';
 import { t } from '../../../i18n';
 import { Button, Dialog, FormTextField, useZodForm } from '../../../ui';
@@ -6,7 +6,7 @@ import { Button, Dialog, FormTextField, useZodForm } from '../../../ui';
 const pasteFormSchema = z.object({
   code: z
     .string()
-    .transform(parseQrPayload)
+    .transform(parsePastedPayload)
     .pipe(
       z.custom<ProvisioningTarget>((target) => target !== null, t('provisioning.scan.invalidCode')),
     ),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { Button, SearchField, spacing, Text, useColumnStyle, VirtualList } from '../../ui';
 import { DeviceActionCard } from './device-action-card';
-import { getDeviceKey, type DeviceAction, type Setting } from './device-actions';
+import { getDeviceKey, type DeviceAction } from './device-actions';
 import { DevicePickerDialog, type DevicePickerProps } from './device-picker-dialog';
 import { PowerButtons } from './power-buttons';
 import { useActionSearch } from './use-action-search';
@@ -33,13 +33,8 @@ export function ActionEditor({
   const [pickerNodes, setPickerNodes] = useState<Node[] | null>(null);
   const { query, setQuery, matches, listRef } = useActionSearch(value, submitCount);
 
-  function replaceSettings(settingsByAction: Map<DeviceAction, Setting[]>) {
-    onChange(
-      value.map((action) => {
-        const settings = settingsByAction.get(action);
-        return settings ? { ...action, settings } : action;
-      }),
-    );
+  function replaceActions(replacements: Map<DeviceAction, DeviceAction>) {
+    onChange(value.map((action) => replacements.get(action) ?? action));
   }
 
   function renderCard({ item: action }: { item: DeviceAction }) {
@@ -48,7 +43,7 @@ export function ActionEditor({
         <DeviceActionCard
           kind={entryKey.kind}
           action={action}
-          onSettingsChange={(settings) => replaceSettings(new Map([[action, settings]]))}
+          onChange={(newAction) => replaceActions(new Map([[action, newAction]]))}
           onRemove={() => onChange(value.filter((item) => item !== action))}
         />
       </View>
@@ -69,7 +64,7 @@ export function ActionEditor({
       {(value.length > MAX_CARD_COUNT_WITHOUT_SEARCH || query !== '') && (
         <>
           <SearchField label={t('devices.search')} value={query} onChangeText={setQuery} />
-          <PowerButtons kind={entryKey.kind} actions={matches} onChange={replaceSettings} />
+          <PowerButtons kind={entryKey.kind} actions={matches} onChange={replaceActions} />
         </>
       )}
       {query !== '' && matches.length === 0 && (

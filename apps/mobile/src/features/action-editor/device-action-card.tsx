@@ -14,12 +14,19 @@ import {
 } from '../../ui';
 import { listWritableParams, ParamControl } from '../controls';
 import { canWriteAutomations, type AutomationKind } from './automation-list';
-import { captureSetting, changeSetting, type DeviceAction, type Setting } from './device-actions';
+import {
+  captureSetting,
+  findPowerOffSetting,
+  replaceSettings,
+  upsertSetting,
+  type DeviceAction,
+  type Setting,
+} from './device-actions';
 
 interface DeviceActionCardProps {
   kind: AutomationKind;
   action: DeviceAction;
-  onSettingsChange: (settings: Setting[]) => void;
+  onChange: (action: DeviceAction) => void;
   onRemove: () => void;
 }
 
@@ -46,12 +53,7 @@ function ForeignSettingRow({ setting, onRemove }: { setting: Setting; onRemove?:
   );
 }
 
-export function DeviceActionCard({
-  kind,
-  action,
-  onSettingsChange,
-  onRemove,
-}: DeviceActionCardProps) {
+export function DeviceActionCard({ kind, action, onChange, onRemove }: DeviceActionCardProps) {
   const { nodeId, deviceName, settings } = action;
   const device = useDevice(action);
   const isOnline = useIsNodeOnline(nodeId);
@@ -61,14 +63,19 @@ export function DeviceActionCard({
   const params = device ? listWritableParams(device) : [];
   const name = device?.displayName ?? deviceName;
   const subtitle = canEdit ? room : t('automations.failures.forbidden');
+  const isPowerOff = findPowerOffSetting(settings, params) !== undefined;
+
+  function changeSettings(newSettings: Setting[]) {
+    onChange(replaceSettings(action, newSettings, params));
+  }
 
   function removeSetting(paramName: string) {
-    onSettingsChange(settings.filter((setting) => setting.name !== paramName));
+    changeSettings(settings.filter((setting) => setting.name !== paramName));
   }
 
   function toggleSetting(param: Param) {
     if (findByName(settings, param.name)) removeSetting(param.name);
-    else onSettingsChange([...settings, captureSetting(param)]);
+    else changeSettings([...settings, captureSetting(param)]);
   }
 
   return (
@@ -98,7 +105,7 @@ export function DeviceActionCard({
                 label={param.name}
                 aria-label={t('automations.actions.set', { name: param.name })}
                 isSelected={isSelected}
-                disabled={!canEdit}
+                disabled={!canEdit || (isPowerOff && !isSelected)}
                 onPress={() => toggleSetting(param)}
               />
             );
@@ -121,11 +128,16 @@ export function DeviceActionCard({
               palette={palette}
               value={setting.value}
               disabled={!canEdit}
-              onChange={(value) => onSettingsChange(changeSetting(settings, param, value))}
+              onChange={(value) => changeSettings(upsertSetting(settings, { ...setting, value }))}
             />
           )
         );
       })}
+      {isPowerOff && params.length > 1 && (
+        <Text variant="bodyMedium" color={settings.length > 1 ? 'error' : 'onSurfaceVariant'}>
+          {t(`automations.actions.${settings.length > 1 ? 'offConflict' : 'offOnly'}`)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import {
   type ParamValue,
   type ParamValues,
 } from '@sdc/contracts';
-import type { DeviceAddress } from '../../services';
+import { findByName, type DeviceAddress } from '../../services';
 import { listWritableParams } from '../controls';
 
 export interface Setting {
@@ -19,6 +19,8 @@ export interface Setting {
 /** What a scene or schedule sets on one device, in the form that the editor uses. */
 export interface DeviceAction extends DeviceAddress {
   settings: Setting[];
+  /** Not saved. The editor restores them when the action no longer switches the device off. */
+  suspendedSettings?: Setting[];
 }
 
 export function getDeviceKey({ nodeId, deviceName }: DeviceAddress): string {
@@ -56,25 +58,40 @@ function isPartOfState({ uiType, dataType, properties }: Param): boolean {
 }
 
 /**
- * Such a setting replaces the device's other ones, because Espressif's light switches on for any
+ * Such a setting excludes the device's other ones, because Espressif's light switches on for any
  * brightness or colour, even beside `Power: false`.
  */
-function isPowerOff({ type }: Param, value: ParamValue): boolean {
-  return type === PARAM_TYPES.power && value === false;
+export function findPowerOffSetting(settings: Setting[], params: Param[]): Setting | undefined {
+  return settings.find(
+    ({ name, value }) => value === false && findByName(params, name)?.type === PARAM_TYPES.power,
+  );
 }
 
-export function changeSetting(settings: Setting[], param: Param, value: ParamValue): Setting[] {
-  const newSetting = { name: param.name, value };
-  if (isPowerOff(param, value)) return [newSetting];
-  return settings.map((setting) => (setting.name === param.name ? newSetting : setting));
+/** Every edit passes through this function, so that none combines Off with another setting. */
+export function replaceSettings(
+  { suspendedSettings = [], ...action }: DeviceAction,
+  newSettings: Setting[],
+  params: Param[],
+): DeviceAction {
+  const restoredSettings = suspendedSettings.filter(({ name }) => !findByName(newSettings, name));
+  const settings = [...newSettings, ...restoredSettings];
+  const offSetting = findPowerOffSetting(settings, params);
+  if (offSetting === undefined || settings.length === 1) return { ...action, settings };
+  const otherSettings = settings.filter((setting) => setting !== offSetting);
+  return { ...action, settings: [offSetting], suspendedSettings: otherSettings };
+}
+
+/** Replaces the setting of the same name, or appends `newSetting`. */
+export function upsertSetting(settings: Setting[], newSetting: Setting): Setting[] {
+  if (!findByName(settings, newSetting.name)) return [...settings, newSetting];
+  return settings.map((setting) => (setting.name === newSetting.name ? newSetting : setting));
 }
 
 export function captureDeviceState(device: Device): DeviceAction {
   const params = listWritableParams(device).filter(isPartOfState);
-  const offParam = params.find((param) => isPowerOff(param, param.value));
-  const settings = (offParam ? [offParam] : params)
-    .map(captureSetting)
-    .filter(({ value }) => value !== null);
+  const currentSettings = params.map(captureSetting).filter(({ value }) => value !== null);
+  const offSetting = findPowerOffSetting(currentSettings, params);
+  const settings = offSetting ? [offSetting] : currentSettings;
   return { nodeId: device.nodeId, deviceName: device.name, settings };
 }
 

@@ -9,7 +9,7 @@ import type { AutomationEntry } from './automation-list';
 export type Operation = SceneOperation | ScheduleOperation;
 export type EntryFields = Partial<Pick<AutomationEntry, 'name' | 'action' | 'triggers'>>;
 
-function areValuesEqual(first: unknown, second: unknown): boolean {
+export function areValuesEqual(first: unknown, second: unknown): boolean {
   if (typeof first === 'number' && typeof second === 'number') {
     return [first, second].every(Number.isInteger)
       ? first === second

@@ -14,10 +14,12 @@ export {
   buildNodeAction,
   captureDeviceState,
   capturePrimarySetting,
+  findPowerOffSetting,
   hasSettings,
   listDeviceActions,
   type DeviceAction,
 } from './device-actions';
+export { areValuesEqual } from './entry-comparison';
 export { EditorScreen } from './editor-screen';
 export { actionsFieldSchema, nameFieldSchema } from './form-fields';
 export { NodeResultList } from './node-result-list';

@@ -1,10 +1,10 @@
 import { PARAM_TYPES } from '@sdc/contracts';
 import { t } from '../../i18n';
-import { findByName, selectDevice, useServices, type NodeStoreState } from '../../services';
+import { selectDevice, useServices, type NodeStoreState } from '../../services';
 import { Button, ButtonRow } from '../../ui';
 import { listWritableParams } from '../controls';
 import { canWriteAutomations, type AutomationKind } from './automation-list';
-import { changeSetting, type DeviceAction, type Setting } from './device-actions';
+import { replaceSettings, upsertSetting, type DeviceAction } from './device-actions';
 
 function listPowerTargets(state: NodeStoreState, actions: DeviceAction[], kind: AutomationKind) {
   return actions.flatMap((action) => {
@@ -20,7 +20,7 @@ function listPowerTargets(state: NodeStoreState, actions: DeviceAction[], kind: 
 interface PowerButtonsProps {
   kind: AutomationKind;
   actions: DeviceAction[];
-  onChange: (settingsByAction: Map<DeviceAction, Setting[]>) => void;
+  onChange: (replacements: Map<DeviceAction, DeviceAction>) => void;
 }
 
 /** Sets the power in all of `actions` at once. Hidden unless several of their devices have one. */
@@ -30,9 +30,8 @@ export function PowerButtons({ kind, actions, onChange }: PowerButtonsProps) {
 
   function setPower(value: boolean) {
     const changes = targets.map(({ action, param }) => {
-      const { name } = param;
-      const addition = findByName(action.settings, name) ? [] : [{ name, value }];
-      return [action, changeSetting([...addition, ...action.settings], param, value)] as const;
+      const settings = upsertSetting(action.settings, { name: param.name, value });
+      return [action, replaceSettings(action, settings, [param])] as const;
     });
     onChange(new Map(changes));
   }

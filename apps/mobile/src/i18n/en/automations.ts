@@ -30,6 +30,8 @@ export const automations = {
     remove: 'Remove {{name}}',
     settings: 'Settings to change',
     set: 'Set {{name}}',
+    offOnly: 'Off goes with no other setting, which could turn the device back on.',
+    offConflict: 'The other settings can turn the device back on. Remove them to keep it off.',
     notEditable: "Can't be changed in this app",
     noDevices: 'Choose at least one device',
     noSettings: 'Choose at least one setting for each device',

@@ -6,6 +6,7 @@ import type { CleanupStack } from './cleanup-stack';
 import type { Clock } from './clock';
 import type { Config } from './config/config';
 import { connectRedis } from './connect-redis';
+import { createConnectionPool } from './database/connection-pool';
 import type { Database } from './database/database';
 import { openDatabase } from './database/open-database';
 import { ProcessLock } from './database/process-lock';
@@ -15,6 +16,7 @@ import { OperatorEventBus } from './events/operator-event-bus';
 import { JobQueue } from './jobs/job-queue';
 import { Lifecycle } from './lifecycle';
 import { createRateLimiterFactory, type RateLimiterFactory } from './rate-limiter';
+import { BulkScheduler } from './tasks/bulk-scheduler';
 
 /** The process-wide resources from which the modules are constructed. */
 export interface Platform {
@@ -24,6 +26,9 @@ export interface Platform {
   database: Database;
   /** The pool of `database`, for prepared statements on hot paths. */
   pool: Pool;
+  /** Only for the commits of reports, which therefore never wait for a connection. */
+  reportPool: Pool;
+  bulkScheduler: BulkScheduler;
   eventBus: EventBus;
   createRateLimiter: RateLimiterFactory;
   metrics: Registry;
@@ -33,11 +38,13 @@ export interface Platform {
 }
 
 type ProcessResources = Pick<Platform, 'config' | 'logger' | 'clock'>;
-type Connections = Pick<Platform, 'database' | 'pool' | 'eventBus'> & { redis: Redis | null };
+type Connections = Pick<Platform, 'database' | 'pool' | 'reportPool' | 'eventBus'> & {
+  redis: Redis | null;
+};
 
 function createPlatform(
   { config, logger, clock }: ProcessResources,
-  { database, pool, eventBus, redis }: Connections,
+  { database, pool, reportPool, eventBus, redis }: Connections,
 ): Platform {
   const lifecycle = new Lifecycle(clock, logger);
   const processLock = new ProcessLock({ config, database, logger });
@@ -51,6 +58,8 @@ function createPlatform(
     clock,
     database,
     pool,
+    reportPool,
+    bulkScheduler: new BulkScheduler(),
     eventBus,
     createRateLimiter: createRateLimiterFactory(redis, config.database.schema),
     metrics: new Registry(),
@@ -68,13 +77,15 @@ export async function connectServerPlatform(
   const { redisUrl } = config;
   const { url: databaseUrl, schema: namespace } = config.database;
   const { database, pool } = await openDatabase(config.database, logger, cleanupStack);
+  const reportPool = createConnectionPool(config.database, logger);
+  cleanupStack.addCleanup(() => reportPool.end());
 
   const redis = redisUrl === null ? null : await connectRedis(redisUrl, logger);
   cleanupStack.addCleanup(() => redis?.disconnect());
 
   const eventBus = await connectEventBus({ databaseUrl, redisUrl, namespace, logger });
   cleanupStack.addCleanup(() => eventBus.close());
-  return createPlatform(resources, { database, pool, eventBus, redis });
+  return createPlatform(resources, { database, pool, reportPool, eventBus, redis });
 }
 
 /** For the CLI. Its events reach the running server processes during the cleanup. */
@@ -86,5 +97,5 @@ export async function connectOperatorPlatform(
   const { database, pool } = await openDatabase(config.database, logger, cleanupStack);
   const eventBus = new OperatorEventBus(database, config.database.schema);
   cleanupStack.addCleanup(() => eventBus.flushMessages());
-  return createPlatform(resources, { database, pool, eventBus, redis: null });
+  return createPlatform(resources, { database, pool, reportPool: pool, eventBus, redis: null });
 }

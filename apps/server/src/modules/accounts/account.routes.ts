@@ -1,4 +1,5 @@
 import { endpoints } from '@sdc/contracts';
+import { getClientAddress } from '../../platform/http/client-address';
 import { registerEndpoint, type HttpApp } from '../../platform/http/register-endpoint';
 import type { SessionService } from './sessions/sessions.service';
 import type { AccountService } from './account.service';
@@ -18,12 +19,16 @@ export function registerAccountRoutes(
       sessionId,
       password: body.currentPassword,
       newPassword: body.newPassword,
-      ipAddress: request.ip,
+      ipAddress: getClientAddress(request),
     }),
   );
 
   registerEndpoint(app, endpoints.deleteAccount, ({ userId, body, request }) =>
-    accountService.deleteAccount({ userId, password: body.password, ipAddress: request.ip }),
+    accountService.deleteAccount({
+      userId,
+      password: body.password,
+      ipAddress: getClientAddress(request),
+    }),
   );
 
   registerEndpoint(app, endpoints.listSessions, async ({ userId, sessionId }) => ({

@@ -34,10 +34,11 @@ export type StateModule = ReturnType<typeof createStateModule>;
 
 /** The path from the connections of this process to the database and back. */
 function createConnectionServices(
-  { clock, database, eventBus, lifecycle, logger, metrics, pool, processLock }: Platform,
+  platform: Platform,
   { nodeConfigService, nodeTransactionRunner }: NodesModule,
   events: StateEvents,
 ) {
+  const { clock, database, eventBus, lifecycle, logger, metrics, pool, processLock } = platform;
   const presenceService = new PresenceService({
     clock,
     database,
@@ -62,7 +63,7 @@ function createConnectionServices(
     processLock,
     writeSettlement,
   });
-  const reportCommitter = new ReportCommitter(pool);
+  const reportCommitter = new ReportCommitter(platform.reportPool);
   const reportService = new ReportService({
     clock,
     database,

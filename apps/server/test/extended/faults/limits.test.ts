@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { connect } from 'node:net';
 import { EVENT_CLOSE_CODES } from '@sdc/contracts';
-import { Client } from 'undici';
+import { Pool } from 'undici';
 import { expect, it } from 'vitest';
 import { openEventSocket } from '../../support/event-client';
 import { useServerBundle } from '../../support/server-bundle';
@@ -22,12 +22,13 @@ const MAX_BUFFERED_BYTES = 32 * 1024 * 1024;
 const NESTED_ARRAYS = '['.repeat(60_000) + ']'.repeat(60_000);
 const bundle = useServerBundle();
 
-/**
- * Sends identical requests on one connection without waiting for responses, so they arrive together
- * however slow the machine is. Returns the number of responses per status.
- */
+/** Sends identical requests at once, and returns the number of responses per status. */
 async function sendBurst({ server, owner }, path: string, body: object | string, count: number) {
-  const client = new Client(server.httpUrl, { pipelining: count });
+  const client = new Pool(server.httpUrl, { connections: count });
+  // On open connections, the requests arrive together however slow the machine is.
+  await runInParallel(count, async () => {
+    await (await client.request({ method: 'GET', path: '/api/server-info' })).body.dump();
+  });
   const options = {
     method: 'POST',
     path,

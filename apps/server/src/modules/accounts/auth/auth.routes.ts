@@ -1,7 +1,8 @@
 import cookie, { type CookieSerializeOptions } from '@fastify/cookie';
 import { endpoints, type SignInResponse } from '@sdc/contracts';
 import type { FastifyReply } from 'fastify';
-import { MINUTE_MS } from '../../../platform/clock';
+import { HOUR_MS, MINUTE_MS } from '../../../platform/clock';
+import { getClientAddress } from '../../../platform/http/client-address';
 import { registerEndpoint, type HttpApp } from '../../../platform/http/register-endpoint';
 import type { RateLimiterFactory } from '../../../platform/rate-limiter';
 import { SESSION_LIFETIME_MS, type SessionService } from '../sessions/sessions.service';
@@ -9,6 +10,7 @@ import type { AuthService, NewSession } from './auth.service';
 
 const COOKIE_NAME = 'sdc_refresh_token';
 const REQUEST_LIMIT = { name: 'auth-requests', limit: 300, windowMs: MINUTE_MS };
+const CODE_MAIL_LIMIT = { name: 'code-mails', limit: 100, windowMs: HOUR_MS };
 
 interface AuthRouteOptions {
   authService: AuthService;
@@ -45,10 +47,14 @@ export async function registerAuthRoutes(app: HttpApp, options: AuthRouteOptions
   }
 
   const requestLimiter = createRateLimiter(REQUEST_LIMIT);
-  app.addHook('onRequest', (request) => requestLimiter.consumeQuota(request.ip));
+  const codeMailLimiter = createRateLimiter(CODE_MAIL_LIMIT);
+  app.addHook('onRequest', (request) => requestLimiter.consumeQuota(getClientAddress(request)));
   await app.register(cookie);
 
-  registerEndpoint(app, endpoints.signUp, ({ body }) => authService.signUp(body));
+  registerEndpoint(app, endpoints.signUp, async ({ body, request }) => {
+    await codeMailLimiter.consumeQuota(getClientAddress(request));
+    await authService.signUp(body);
+  });
 
   registerEndpoint(app, endpoints.verifySignUp, async ({ body, reply }) => {
     const session = await authService.verifySignUp(body);
@@ -56,7 +62,7 @@ export async function registerAuthRoutes(app: HttpApp, options: AuthRouteOptions
   });
 
   registerEndpoint(app, endpoints.signIn, async ({ body, request, reply }) => {
-    const session = await authService.signIn({ ...body, ipAddress: request.ip });
+    const session = await authService.signIn({ ...body, ipAddress: getClientAddress(request) });
     return body.useCookie ? moveTokenToCookie(reply, session) : session;
   });
 
@@ -69,12 +75,13 @@ export async function registerAuthRoutes(app: HttpApp, options: AuthRouteOptions
     return { accessToken };
   });
 
-  registerEndpoint(app, endpoints.requestPasswordReset, ({ body }) =>
-    authService.requestPasswordReset(body.email),
-  );
+  registerEndpoint(app, endpoints.requestPasswordReset, async ({ body, request }) => {
+    await codeMailLimiter.consumeQuota(getClientAddress(request));
+    await authService.requestPasswordReset(body.email);
+  });
 
   registerEndpoint(app, endpoints.confirmPasswordReset, ({ body, request }) =>
-    authService.confirmPasswordReset({ ...body, ipAddress: request.ip }),
+    authService.confirmPasswordReset({ ...body, ipAddress: getClientAddress(request) }),
   );
 
   registerEndpoint(app, endpoints.signOut, async ({ userId, sessionId, request, reply }) => {

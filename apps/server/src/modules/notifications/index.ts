@@ -25,7 +25,7 @@ export function createNotificationsModule(
   const pushService = new PushService({
     clock,
     database,
-    notifier: notifier ?? new ExpoPushNotifier({ accessToken: config.expoAccessToken, logger }),
+    notifier: notifier ?? new ExpoPushNotifier({ accessToken: config.expo.accessToken, logger }),
     sessionService: accounts.sessionService,
   });
   const notificationService = new NotificationService({

@@ -25,6 +25,7 @@ export interface Config {
   trustProxy: boolean | string[];
   mqttPort: number;
   mqttPublicHost: string;
+  isMqttPublicHostExplicit: boolean;
   mqttPublicPort: number;
   tlsFiles: { certificatePath: string; keyPath: string } | null;
   mail: { smtpUrl: string; from: string } | null;
@@ -33,7 +34,7 @@ export interface Config {
   redisUrl: string | null;
   history: { rawRetentionDays: number; hourlyRetentionDays: number | null };
   analytics: { posthogKey: string; posthogHost: string } | null;
-  expoAccessToken: string | null;
+  expo: { baseUrl: string; accessToken: string | null };
   metricsToken: string | null;
   logLevel: string;
   webAppDirectory: string | null;
@@ -46,6 +47,11 @@ function resolvePublicUrl({ PUBLIC_URL, PORT, HTTPS_PORT }: Settings): string {
   return new URL(`https://${url.hostname}:${HTTPS_PORT}`).origin;
 }
 
+/** Gives `sslmode` the meaning that it has for psql; pg treats these modes as `verify-full`. */
+function resolveDatabaseUrl({ DATABASE_URL }: Settings): string {
+  return DATABASE_URL.replace(/[?&]sslmode=(prefer|require|verify-ca)\b/, '$&&uselibpqcompat=true');
+}
+
 /** Throws a `ConfigError` that names every invalid setting. */
 export function loadConfig(environment: Environment): Config {
   const settings = parseSettings(environment);
@@ -56,7 +62,7 @@ export function loadConfig(environment: Environment): Config {
   // Unlike URL.hostname, this omits the brackets of an IPv6 address.
   const publicHost = String(urlToHttpOptions(new URL(publicUrl)).hostname);
   return {
-    database: { url: settings.DATABASE_URL, schema: settings.DATABASE_SCHEMA },
+    database: { url: resolveDatabaseUrl(settings), schema: settings.DATABASE_SCHEMA },
     appSecret: settings.APP_SECRET,
     publicUrl,
     publicHost,
@@ -66,6 +72,7 @@ export function loadConfig(environment: Environment): Config {
     trustProxy: settings.TRUST_PROXY,
     mqttPort: settings.MQTT_PORT,
     mqttPublicHost: settings.MQTT_PUBLIC_HOST ?? publicHost,
+    isMqttPublicHostExplicit: settings.MQTT_PUBLIC_HOST !== undefined,
     mqttPublicPort: settings.MQTT_PUBLIC_PORT ?? settings.HTTPS_PORT ?? settings.MQTT_PORT,
     tlsFiles: certificatePath && keyPath ? { certificatePath, keyPath } : null,
     mail: smtpUrl && from ? { smtpUrl, from } : null,
@@ -76,7 +83,7 @@ export function loadConfig(environment: Environment): Config {
       hourlyRetentionDays: settings.HISTORY_HOURLY_RETENTION_DAYS ?? null,
     },
     analytics: posthogKey ? { posthogKey, posthogHost } : null,
-    expoAccessToken: settings.EXPO_ACCESS_TOKEN ?? null,
+    expo: { baseUrl: settings.EXPO_BASE_URL, accessToken: settings.EXPO_ACCESS_TOKEN ?? null },
     metricsToken: settings.METRICS_TOKEN ?? null,
     logLevel: settings.LOG_LEVEL,
     webAppDirectory: settings.WEB_APP_DIRECTORY ?? null,

@@ -96,6 +96,7 @@ export const settingsSchema = z.object({
   POSTHOG_KEY: z.string().optional(),
   POSTHOG_HOST: defineUrlSchema('http', 'https').default('https://us.i.posthog.com'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
+  EXPO_BASE_URL: originSchema.default('https://exp.host'),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   LOG_LEVEL: z
     .string()

@@ -3,6 +3,12 @@ import type { Duplex } from 'node:stream';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseConfig } from '../config/config';
+import { isReadOnlyError } from './database-errors';
+import {
+  applySessionSettings,
+  KEEPALIVE_SETTINGS,
+  REQUIRED_DEFAULT_SETTINGS,
+} from './session-settings';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 4000;
@@ -11,10 +17,6 @@ const STATEMENT_TIMEOUT_MS = 60_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 const INACTIVITY_TIMEOUT_MS = 1500;
 const PROBE_TIMEOUT_MS = 3000;
-
-/** Makes PostgreSQL end a session within 20 s if the host of its client is unreachable. */
-export const KEEPALIVE_SESSION_OPTIONS =
-  '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=2';
 
 async function isDatabaseReachable(connectionString: string): Promise<boolean> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: PROBE_TIMEOUT_MS });
@@ -60,36 +62,50 @@ function monitorReachability(pool: pg.Pool, url: string): void {
   pool.on('release', (_error, client) => setInactivityTimeout(client, 0));
 }
 
-function buildSessionSettings({ url, schema }: DatabaseConfig) {
-  const parsedUrl = new URL(url);
-  const urlOptions = parsedUrl.searchParams.get('options') ?? '';
-  // pg would let this parameter replace all of the options below, including the schema.
-  parsedUrl.searchParams.delete('options');
-  return {
-    connectionString: parsedUrl.href,
+/** A session can stay read-only after the database has become writable, as after a failover. */
+function discardReadOnlySessions(pool: pg.Pool): void {
+  const readOnlyClients = new WeakSet<pg.PoolClient>();
+  pool.on('connect', (client) => {
+    client.connection.on('errorMessage', (error) => {
+      if (isReadOnlyError(error)) readOnlyClients.add(client);
+    });
+  });
+  pool.on('release', (_error, client) => {
+    if (readOnlyClients.has(client)) void client.end();
+  });
+}
+
+function prepareSession(client: pg.ClientBase, schema: string): Promise<void> {
+  // A connection in use reports its failure to the running query and also emits it, which would
+  // end the process if the event had no listener.
+  client.on('error', () => undefined);
+  return applySessionSettings(client, {
+    ...REQUIRED_DEFAULT_SETTINGS,
+    ...KEEPALIVE_SETTINGS,
+    search_path: schema,
     // JIT compilation takes longer than any of the queries that it would accelerate.
-    options: `${urlOptions} -c search_path=${schema} -c jit=off ${KEEPALIVE_SESSION_OPTIONS}`,
-  };
+    jit: 'off',
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
 }
 
 export function createConnectionPool({ url, schema }: DatabaseConfig, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
-    ...buildSessionSettings({ url, schema }),
+    connectionString: url,
+    // The pool awaits the result, which its type declares as void.
+    onConnect: (client): unknown => prepareSession(client, schema),
     application_name: 'smart-device-control',
     types,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   });
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection failed'));
-  // A connection in use reports its failure to the running query and also emits it, which would
-  // end the process if the event had no listener.
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  discardReadOnlySessions(pool);
   monitorReachability(pool, url);
   return pool;
 }

@@ -8,8 +8,13 @@ const NETWORK_ERROR_CODE_PATTERN =
 const CONNECTION_MESSAGE_PATTERN =
   /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
+export function isReadOnlyError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '25006';
+}
+
 /** True if the same request can succeed once the database is available again. */
 export function isDatabaseUnavailableError(error: unknown): boolean {
+  if (isReadOnlyError(error)) return true;
   if (error instanceof pg.DatabaseError) return TRANSIENT_SQL_STATE_PATTERN.test(error.code ?? '');
   if (!(error instanceof Error)) return false;
   return 'code' in error

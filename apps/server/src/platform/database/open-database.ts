@@ -6,6 +6,7 @@ import { createConnectionError } from '../config/config-error';
 import { createConnectionPool } from './connection-pool';
 import { createDatabase, type Database } from './database';
 import { migrateDatabase } from './migrate-database';
+import { requireDedicatedSessions } from './session-settings';
 
 /** Connects to the database and migrates it. */
 export async function openDatabase(
@@ -16,7 +17,7 @@ export async function openDatabase(
   const pool = createConnectionPool(config, logger);
   cleanupStack.addCleanup(() => pool.end());
   try {
-    await pool.query('SELECT');
+    await requireDedicatedSessions(pool);
   } catch (error) {
     throw createConnectionError('DATABASE_URL', config.url, error);
   }

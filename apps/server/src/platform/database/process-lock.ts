@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config/config';
-import { KEEPALIVE_SESSION_OPTIONS } from './connection-pool';
 import type { Database } from './database';
+import { applySessionSettings, KEEPALIVE_SETTINGS } from './session-settings';
 
 /** First key of the two-key advisory locks that stand for server processes. */
 const LOCK_CLASS_ID = 0x53444350;
@@ -27,12 +27,12 @@ export class ProcessLock {
     await this.releaseLock();
     this.client = new pg.Client({
       connectionString: config.database.url,
-      options: KEEPALIVE_SESSION_OPTIONS,
       connectionTimeoutMillis: TIMEOUT_MS,
       query_timeout: TIMEOUT_MS,
     });
     this.client.on('error', (error) => logger.warn({ err: error }, 'Process lock was lost'));
     await this.client.connect();
+    await applySessionSettings(this.client, KEEPALIVE_SETTINGS);
     // The lock is shared, because PostgreSQL may not have noticed the end of the previous session.
     await this.client.query('select pg_advisory_lock_shared($1, $2)', [
       LOCK_CLASS_ID,

@@ -56,6 +56,7 @@ export { SnackbarProvider, useSnackbar } from './overlays/snackbar';
 export { AppMark } from './primitives/app-mark';
 export { Avatar } from './primitives/avatar';
 export { Button } from './primitives/button';
+export { DoubleTapGuard } from './primitives/double-tap-guard';
 export { Icon } from './primitives/icon';
 export type { IconName } from './primitives/icons';
 export { IconButton } from './primitives/icon-button';

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { ThemeProvider } from '../../ui';
+import { DoubleTapGuard, ThemeProvider } from '../../ui';
 
 export function AppProviders({ children }: PropsWithChildren) {
   return (
@@ -9,6 +9,7 @@ export function AppProviders({ children }: PropsWithChildren) {
       <KeyboardProvider>
         <ThemeProvider>{children}</ThemeProvider>
       </KeyboardProvider>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

@@ -34,6 +34,7 @@ export function Stepper({
       <IconButton
         icon="minus"
         variant="tonal"
+        isRepeatable
         label={t('common.decrease', { label })}
         disabled={disabled || (value !== null && value <= bounds.min)}
         onPress={() => moveBySteps(-1)}
@@ -44,6 +45,7 @@ export function Stepper({
       <IconButton
         icon="plus"
         variant="tonal"
+        isRepeatable
         label={t('common.increase', { label })}
         disabled={disabled || (value !== null && value >= bounds.max)}
         onPress={() => moveBySteps(1)}

@@ -1,9 +1,18 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
+import { DoubleTapGuard, preventDoubleTap } from '../primitives/double-tap-guard';
 import { IconButton } from '../primitives/icon-button';
 import { Text } from '../primitives/text';
 import { createThemedStyles, radii, sizes, spacing, useWindowLayout } from '../theme';
@@ -37,7 +46,8 @@ export function Dialog({
   useFocusRestoration();
 
   // People tap outside a field to close the keyboard, which must not discard what they typed.
-  function handleBackdropPress() {
+  function handleBackdropPress(event: GestureResponderEvent) {
+    preventDoubleTap(event);
     if (Keyboard.isVisible()) Keyboard.dismiss();
     else onClose();
   }
@@ -104,6 +114,7 @@ export function Dialog({
             </SafeAreaView>
           </KeyboardAvoidingView>
         </SafeAreaProvider>
+        <DoubleTapGuard />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -23,6 +23,8 @@ interface IconButtonProps {
   color?: ColorName;
   badgeCount?: number;
   disabled?: boolean;
+  /** Accepts taps in quick succession. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -33,12 +35,14 @@ export function IconButton({
   color = 'onSurface',
   badgeCount = 0,
   disabled,
+  isRepeatable,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={badgeCount > 0 ? t('common.labelWithBadge', { label, badgeCount }) : label}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, variant === 'tonal' && styles.tonal, disabled && styles.disabled]}
     >

@@ -8,10 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { createThemedStyles, opacities, useTheme, type ColorName } from '../theme';
+import { preventDoubleTap } from './double-tap-guard';
 import { bindKeyboardActions } from './keyboard-actions';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
+  /** For a control that stays in position and is meant to be tapped in quick succession. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Colour of the hover and press overlay; normally the colour of the content. */
   stateLayerColor?: ColorName;
@@ -24,6 +27,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
 export function Touchable({
   role = 'button',
   onPress,
+  isRepeatable = role === 'switch' || role === 'checkbox',
   disabled,
   style,
   stateLayerColor = 'onSurface',
@@ -40,7 +44,10 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!isRepeatable) preventDoubleTap(event);
+        onPress();
+      }}
       style={[styles.focusRing, style]}
       {...(needsSpaceKey && bindKeyboardActions({ ' ': onPress }))}
       {...pressableProps}

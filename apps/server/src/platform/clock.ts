@@ -10,6 +10,8 @@ export interface Timer {
 export interface Clock {
   getTimeMs(): number;
   getDate(): Date;
+  /** Has an arbitrary origin, and does not change when the system clock is set. */
+  getMonotonicTimeMs(): number;
   startTimeout(delayMs: number, callback: () => void): Timer;
   startInterval(intervalMs: number, callback: () => void): Timer;
 }
@@ -17,6 +19,7 @@ export interface Clock {
 export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
   getDate: () => new Date(),
+  getMonotonicTimeMs: () => performance.now(),
   startTimeout(delayMs, callback) {
     const handle = setTimeout(callback, delayMs);
     return { cancel: () => clearTimeout(handle) };

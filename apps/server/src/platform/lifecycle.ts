@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { CleanupStack } from './cleanup-stack';
 import { HOUR_MS, type Clock } from './clock';
+import type { ClockGuard } from './clock-guard';
 import type { HttpApp } from './http/register-endpoint';
 import { PeriodicTask, type PeriodicTaskDefinition } from './tasks/periodic-task';
 
@@ -23,6 +24,7 @@ export class Lifecycle {
 
   constructor(
     private readonly clock: Clock,
+    private readonly clockGuard: ClockGuard,
     private readonly logger: Logger,
   ) {}
 
@@ -60,8 +62,9 @@ export class Lifecycle {
   }
 
   private async runRetentionTasks(): Promise<void> {
+    this.clockGuard.logDeviation();
     for (const [name, deleteExpiredRows] of this.retentionTasksByName) {
-      await deleteExpiredRows(this.clock.getDate()).catch((error: unknown) => {
+      await deleteExpiredRows(this.clockGuard.getEarliestDate()).catch((error: unknown) => {
         this.logger.warn({ err: error, task: name }, 'Retention task failed');
       });
     }

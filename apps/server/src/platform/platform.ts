@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { Registry } from 'prom-client';
 import type { CleanupStack } from './cleanup-stack';
 import type { Clock } from './clock';
+import { ClockGuard } from './clock-guard';
 import type { Config } from './config/config';
 import { connectRedis } from './connect-redis';
 import { createConnectionPool } from './database/connection-pool';
@@ -23,6 +24,7 @@ export interface Platform {
   config: Config;
   logger: Logger;
   clock: Clock;
+  clockGuard: ClockGuard;
   database: Database;
   /** The pool of `database`, for prepared statements on hot paths. */
   pool: Pool;
@@ -46,7 +48,9 @@ function createPlatform(
   { config, logger, clock }: ProcessResources,
   { database, pool, reportPool, eventBus, redis }: Connections,
 ): Platform {
-  const lifecycle = new Lifecycle(clock, logger);
+  const clockGuard = new ClockGuard({ clock, database, logger });
+  const lifecycle = new Lifecycle(clock, clockGuard, logger);
+  lifecycle.addComponent(clockGuard);
   const processLock = new ProcessLock({ config, database, logger });
   lifecycle.addComponent({
     start: () => processLock.acquireLock(),
@@ -56,6 +60,7 @@ function createPlatform(
     config,
     logger,
     clock,
+    clockGuard,
     database,
     pool,
     reportPool,

@@ -8,6 +8,7 @@ export function createManualClock() {
   return {
     getTimeMs: () => fakeClock.now,
     getDate: () => new Date(fakeClock.now),
+    getMonotonicTimeMs: () => fakeClock.performance.now(),
     startTimeout(delayMs: number, callback: () => void) {
       const handle = fakeClock.setTimeout(callback, delayMs);
       return { cancel: () => fakeClock.clearTimeout(handle) };
@@ -19,6 +20,10 @@ export function createManualClock() {
     /** Runs every due timer in order. Does not wait for the I/O that a timer starts. */
     async advanceTime(durationMs: number) {
       await fakeClock.tickAsync(durationMs);
+    },
+    /** Sets the system clock by `offsetMs`, without any time passing. */
+    shiftSystemTime(offsetMs: number) {
+      fakeClock.setSystemTime(fakeClock.now + offsetMs);
     },
     /** For hours and days: runs each due timer once, at the new time. */
     jumpTime(durationMs: number) {

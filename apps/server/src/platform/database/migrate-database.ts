@@ -10,6 +10,8 @@ import * as alertSummaries from './migrations/006-alert-summaries';
 import * as nodeGrants from './migrations/007-node-grants';
 import * as jobs from './migrations/008-jobs';
 import * as openActivityEntries from './migrations/009-open-activity-entries';
+import * as clockCheckpoint from './migrations/010-clock-checkpoint';
+import * as historyGaps from './migrations/011-history-gaps';
 import { acquireAdvisoryLock } from './transaction';
 
 export const MIGRATIONS = new Map<string, Migration>([
@@ -22,6 +24,8 @@ export const MIGRATIONS = new Map<string, Migration>([
   ['007-node-grants', nodeGrants],
   ['008-jobs', jobs],
   ['009-open-activity-entries', openActivityEntries],
+  ['010-clock-checkpoint', clockCheckpoint],
+  ['011-history-gaps', historyGaps],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -13,4 +13,6 @@ interface JobsTable {
 export interface PlatformTables {
   migrations: { name: string };
   jobs: JobsTable;
+  /** One row. `expectedAt` is null until the first start. */
+  clockCheckpoint: { expectedAt: Date | null; deviationDurationMs: number };
 }

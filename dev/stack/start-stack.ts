@@ -69,6 +69,7 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
       SMTP_URL: mailInbox.smtpUrl,
       MAIL_FROM: 'Smart Device Control <server@example.com>',
       WEB_APP_DIRECTORY: options.webAppDirectory,
+      TRUST_PROXY: 'loopback',
       LOG_LEVEL: 'error',
       ...options.environment,
     });

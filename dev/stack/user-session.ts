@@ -20,7 +20,12 @@ export interface UserSession extends UserCredentials {
 
 /** Signs users up and in through the public API, as the app does. */
 export function createUserSessionFactory(serverUrl: string, mailInbox: MailInbox) {
-  const publicApi = createApiClient(({ path, init }) => fetch(serverUrl + path, init));
+  let requestCount = 0;
+  const publicApi = createApiClient(({ path, init }) => {
+    // A test run signs up more users than the server allows for one IP address.
+    const headers = { ...init.headers, 'x-forwarded-for': `192.0.2.${requestCount++ % 256}` };
+    return fetch(serverUrl + path, { ...init, headers });
+  });
 
   function createSession(credentials: UserCredentials, signIn: SignInResponse): UserSession {
     let { accessToken } = signIn;

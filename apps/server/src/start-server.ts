@@ -39,7 +39,7 @@ async function startServices(
   const caCertificatePem = await identities.certificateService.getCaCertificatePem();
 
   const { app, routes } = await createHttpApp(platform, (accessToken) =>
-    accounts.sessionService.authenticateAccessToken(accessToken),
+    accounts.authenticator.authenticateAccessToken(accessToken),
   );
   await lifecycle.registerRoutes(app);
   await registerEventRoutes(app, platform, modules);

@@ -1,6 +1,7 @@
 export * from './api-client';
 export * from './api/account';
 export * from './api/activity';
+export * from './api/api-tokens';
 export * from './api/associations';
 export * from './api/auth';
 export * from './api/claims';
@@ -21,3 +22,4 @@ export * from './rules/credentials';
 export * from './rules/node-access';
 export * from './rules/param-value';
 export * from './rules/standard-types';
+export * from './rules/token-scopes';

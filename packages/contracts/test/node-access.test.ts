@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
+  API_TOKEN_SCOPES,
   canPerformNodeAction,
   getServiceActions,
   SERVICE_TYPES,
@@ -8,7 +9,15 @@ import {
   type NodeAction,
 } from '../src';
 
-const ACTIONS: NodeAction[] = ['read', 'control', 'schedule', 'manage', 'leave'];
+const ACTIONS: NodeAction[] = [
+  'read',
+  'audit',
+  'control',
+  'storeScene',
+  'schedule',
+  'manage',
+  'leave',
+];
 const END_TIME = '2030-06-01T12:00:00.000Z';
 const END_TIME_MS = Date.parse(END_TIME);
 
@@ -26,15 +35,26 @@ describe('canPerformNodeAction', () => {
     [
       'the primary user',
       buildAccess({ role: 'primary' }),
-      ['read', 'control', 'schedule', 'manage'],
+      ['read', 'audit', 'control', 'storeScene', 'schedule', 'manage'],
     ],
-    ['a secondary user', buildAccess(), ['read', 'control', 'schedule', 'leave']],
+    [
+      'a secondary user',
+      buildAccess(),
+      ['read', 'audit', 'control', 'storeScene', 'schedule', 'leave'],
+    ],
     [
       'a time-limited user',
       buildAccess({ accessExpiresAt: END_TIME }),
-      ['read', 'control', 'leave'],
+      ['read', 'audit', 'control', 'storeScene', 'leave'],
     ],
-    ['a view-only user', buildAccess({ accessLevel: 'view' }), ['read', 'leave']],
+    ['a view-only user', buildAccess({ accessLevel: 'view' }), ['read', 'audit', 'leave']],
+    ['a read token', buildAccess({ role: 'primary', tokenScopes: ['read'] }), ['read']],
+    [
+      'a control token',
+      buildAccess({ role: 'primary', tokenScopes: ['control'] }),
+      ['read', 'control'],
+    ],
+    ['a firmware token', buildAccess({ role: 'primary', tokenScopes: ['firmware'] }), []],
   ])('allows exactly the actions of %s', (_description, access, expectedActions) => {
     expect(listAllowedActions(access)).toEqual(expectedActions);
   });
@@ -47,6 +67,21 @@ describe('canPerformNodeAction', () => {
       expect(listAllowedActions(access, END_TIME_MS)).toEqual([]);
     },
   );
+
+  it('never allows a token more than its user', () => {
+    const accessArbitrary = fc.record({
+      role: fc.constantFrom('primary', 'secondary'),
+      accessLevel: fc.constantFrom('control', 'view'),
+      accessExpiresAt: fc.constantFrom(null, END_TIME, '2020-01-01T00:00:00Z'),
+    });
+    fc.assert(
+      fc.property(accessArbitrary, fc.subarray([...API_TOKEN_SCOPES]), (access, tokenScopes) => {
+        expect(listAllowedActions(access)).toEqual(
+          expect.arrayContaining(listAllowedActions({ ...access, tokenScopes })),
+        );
+      }),
+    );
+  });
 
   it('never allows more with stricter terms or at a later time', () => {
     const timeMsArbitrary = fc.integer({ min: END_TIME_MS - 5, max: END_TIME_MS + 5 });
@@ -70,7 +105,7 @@ describe('canPerformNodeAction', () => {
 
 describe('getServiceActions', () => {
   it.each([
-    [SERVICE_TYPES.scenes, 'control'],
+    [SERVICE_TYPES.scenes, 'storeScene'],
     [SERVICE_TYPES.schedule, 'schedule'],
     [SERVICE_TYPES.time, 'schedule'],
   ])('lets every user read %s and requires %s to write it', (serviceType, write) => {

@@ -50,8 +50,8 @@ const createUser: UserOperation = async (context, email, { passwordStdin }) => {
 const resetPassword: UserOperation = async (context, email, { passwordStdin }) => {
   const userId = await requireUserId(context, email);
   const password = passwordStdin ? await readPassword(context) : generatePassword();
-  await context.modules.accounts.userService.setPassword(userId, password);
-  context.printLine(`Reset the password of ${email} and revoked the sessions`);
+  await context.modules.accounts.userService.resetPassword(userId, password);
+  context.printLine(`Reset the password of ${email} and revoked the sessions and API tokens`);
   if (!passwordStdin) context.printLine(`Password: ${password}`);
 };
 
@@ -88,9 +88,11 @@ export function addUserCommands(program: Command, runOperation: OperationRunner)
     .command('list')
     .description('list all users')
     .action(() => runOperation(listUsers));
-  addCommand('reset-password', 'set a new password and revoke all sessions', resetPassword).option(
-    ...passwordOption,
-  );
+  addCommand(
+    'reset-password',
+    'set a new password and revoke all sessions and API tokens',
+    resetPassword,
+  ).option(...passwordOption);
   addCommand(
     'delete',
     "delete a user with the user's shares and history, and release the nodes",

@@ -2,21 +2,26 @@ import type { Writable } from 'node:stream';
 import type { WebSocket } from '@fastify/websocket';
 import { clientMessageSchema, EVENT_CLOSE_CODES, type ClientMessage } from '@sdc/contracts';
 import type { Logger } from 'pino';
-import { sessionRevocationChannel, type SessionService } from '../modules/accounts';
+import {
+  credentialRevocationChannel,
+  getCredentialId,
+  type Authenticator,
+} from '../modules/accounts';
 import { MINUTE_MS, type Timer } from '../platform/clock';
 import { ServiceError } from '../platform/errors';
 import { busInterruptionChannel, type EventBus } from '../platform/events/event-bus';
+import type { Caller } from '../platform/http/authentication';
 import { EventSocket } from './event-socket';
 import { EventSubscription, type SubscriptionDependencies } from './event-subscription';
 
 export const AUTHENTICATION_TIMEOUT_MS = 5000;
-/** Covers a process that fails between the commit of a revocation and its announcement. */
-const SESSION_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
+/** Keeps `lastUsedAt` current, and covers a revocation whose process failed to announce it. */
+const CREDENTIAL_CHECK_INTERVAL_MS = MINUTE_MS;
 
 export interface ConnectionDependencies extends SubscriptionDependencies {
   eventBus: EventBus;
   logger: Logger;
-  sessionService: SessionService;
+  authenticator: Authenticator;
 }
 
 function parseClientMessage(data: Buffer): ClientMessage | undefined {
@@ -27,16 +32,16 @@ function parseClientMessage(data: Buffer): ClientMessage | undefined {
   }
 }
 
-/** Authenticates one WebSocket, and keeps its subscription for as long as the session is valid. */
+/** Authenticates one WebSocket, and keeps its subscription for as long as its credential is valid. */
 export class EventConnection {
   private readonly socket: EventSocket;
   private readonly authenticationTimer: Timer;
   private readonly removeBusListeners: (() => void)[];
   /** Revocations that arrived while the access token was being verified. */
-  private readonly revokedSessionIds = new Set<string>();
+  private readonly revokedCredentialIds = new Set<string>();
   private state: 'awaitingToken' | 'active' | 'closed' = 'awaitingToken';
-  private sessionId: string | undefined;
-  private sessionCheckTimer: Timer | undefined;
+  private credentialId: string | undefined;
+  private credentialTimer: Timer | undefined;
   private subscription: EventSubscription | undefined;
 
   constructor(
@@ -51,8 +56,8 @@ export class EventConnection {
     });
     this.removeBusListeners = [
       eventBus.addListener(busInterruptionChannel, () => this.closeConnection('resynchronize')),
-      eventBus.addListener(sessionRevocationChannel, ({ sessionIds }) => {
-        for (const sessionId of sessionIds) this.handleRevocation(sessionId);
+      eventBus.addListener(credentialRevocationChannel, ({ credentialIds }) => {
+        for (const credentialId of credentialIds) this.handleRevocation(credentialId);
       }),
     ];
     webSocket.on('message', (data: Buffer) => this.handleMessage(parseClientMessage(data)));
@@ -74,25 +79,39 @@ export class EventConnection {
   }
 
   private async startSubscription(accessToken: string): Promise<void> {
-    const { sessionService, clock } = this.dependencies;
-    const { userId, sessionId } = await sessionService.authenticateAccessToken(accessToken);
-    if (this.revokedSessionIds.has(sessionId)) this.closeConnection('unauthenticated');
+    const caller = await this.dependencies.authenticator.authenticateAccessToken(accessToken);
+    this.credentialId = getCredentialId(caller);
+    if (this.revokedCredentialIds.has(this.credentialId)) this.closeConnection('unauthenticated');
     if (this.state === 'closed') return;
 
-    this.sessionId = sessionId;
-    this.sessionCheckTimer = clock.startInterval(SESSION_CHECK_INTERVAL_MS, () => {
-      sessionService.requireSession(sessionId).catch((error: unknown) => this.handleFailure(error));
-    });
     this.subscription = new EventSubscription(
-      { userId, socket: this.socket, handleFailure: (error) => this.handleFailure(error) },
+      { actor: caller, socket: this.socket, handleFailure: (error) => this.handleFailure(error) },
       this.dependencies,
     );
     this.subscription.start();
+    this.watchCredential(caller);
   }
 
-  private handleRevocation(sessionId: string): void {
-    if (this.sessionId === undefined) this.revokedSessionIds.add(sessionId);
-    else if (this.sessionId === sessionId) this.closeConnection('unauthenticated');
+  /** Checks the credential periodically, and closes the socket when its API token expires. */
+  private watchCredential(caller: Caller): void {
+    const { authenticator, clock } = this.dependencies;
+    const remainingMs = (caller.apiToken?.expiresAtMs ?? Infinity) - clock.getTimeMs();
+    if (remainingMs <= 0) {
+      this.closeConnection('unauthenticated');
+      return;
+    }
+    const delayMs = Math.min(remainingMs, CREDENTIAL_CHECK_INTERVAL_MS);
+    this.credentialTimer = clock.startTimeout(delayMs, () => {
+      authenticator
+        .recordCredentialUse(caller)
+        .catch((error: unknown) => this.handleFailure(error));
+      this.watchCredential(caller);
+    });
+  }
+
+  private handleRevocation(credentialId: string): void {
+    if (this.credentialId === undefined) this.revokedCredentialIds.add(credentialId);
+    else if (this.credentialId === credentialId) this.closeConnection('unauthenticated');
   }
 
   private handleFailure(error: unknown): void {
@@ -112,7 +131,7 @@ export class EventConnection {
   private releaseResources(): void {
     this.state = 'closed';
     this.authenticationTimer.cancel();
-    this.sessionCheckTimer?.cancel();
+    this.credentialTimer?.cancel();
     this.subscription?.stop();
     for (const removeListener of this.removeBusListeners) removeListener();
   }

@@ -3,6 +3,7 @@ import type { NodeAccessService } from '../modules/nodes';
 import type { NotificationService, UserEvent } from '../modules/notifications';
 import type { ShareRequestService } from '../modules/sharing';
 import type { NodeView, NodeViewService } from '../modules/state';
+import type { Actor } from '../platform/actor';
 import type { Clock } from '../platform/clock';
 import type { EventRouter, RoutedMessage, Subscriber } from './event-router';
 import type { EventSocket } from './event-socket';
@@ -21,14 +22,14 @@ export interface SubscriptionDependencies {
 }
 
 interface SubscriptionClient {
-  userId: string;
+  actor: Actor;
   socket: EventSocket;
   /** Called when the client has missed a change and needs a new snapshot. */
   handleFailure(error: unknown): void;
 }
 
 /**
- * Sends one client a snapshot and then every change that its user may see.
+ * Sends one client a snapshot and then every change that its actor may see.
  *
  * Reports pass through without a query. Any other change of a node reloads the user's view of it,
  * and later messages wait in a queue, so that none is checked against outdated access.
@@ -46,18 +47,18 @@ export class EventSubscription implements Subscriber {
     private readonly dependencies: SubscriptionDependencies,
   ) {
     const { clock, eventRouter } = dependencies;
-    this.nodeFilter = new NodeEventFilter(client.userId, client.socket, clock);
+    this.nodeFilter = new NodeEventFilter(client.actor.userId, client.socket, clock);
     this.nodeWatcher = new NodeWatcher(this, eventRouter, clock);
   }
 
   start(): void {
-    this.dependencies.eventRouter.userIndex.addSubscriber(this.client.userId, this);
+    this.dependencies.eventRouter.userIndex.addSubscriber(this.client.actor.userId, this);
     void this.runLoad(() => this.sendSnapshot());
   }
 
   stop(): void {
     this.stopController.abort();
-    this.dependencies.eventRouter.userIndex.removeSubscriber(this.client.userId, this);
+    this.dependencies.eventRouter.userIndex.removeSubscriber(this.client.actor.userId, this);
     this.nodeWatcher.unwatchAllNodes();
     this.queuedMessages = [];
   }
@@ -87,7 +88,7 @@ export class EventSubscription implements Subscriber {
         this.nodeFilter.sendActivity(message);
         break;
       case 'userEvent':
-        if (!this.isInSnapshot(message.event)) this.client.socket.sendEvent(message.event);
+        this.sendUserEvent(message.event);
     }
   }
 
@@ -110,11 +111,12 @@ export class EventSubscription implements Subscriber {
 
   private async sendSnapshot(): Promise<void> {
     const { nodeAccessService, shareRequestService, notificationService } = this.dependencies;
-    const { userId, socket } = this.client;
+    const { actor, socket } = this.client;
+    const { userId, apiToken } = actor;
     const [nodeIds, shareRequests, notifications] = await Promise.all([
-      nodeAccessService.listReadableNodeIds(userId),
-      shareRequestService.listPendingRequests(userId),
-      notificationService.listNotifications(userId),
+      nodeAccessService.listReadableNodeIds(actor),
+      apiToken ? { incoming: [], outgoing: [] } : shareRequestService.listPendingRequests(userId),
+      apiToken ? [] : notificationService.listNotifications(userId),
     ]);
     const views = await this.loadViews(nodeIds);
 
@@ -153,10 +155,7 @@ export class EventSubscription implements Subscriber {
     const { signal } = this.stopController;
     signal.throwIfAborted();
     for (const nodeId of nodeIds) this.nodeWatcher.watchNode(nodeId);
-    const views = await this.dependencies.nodeViewService.loadNodeViews(
-      this.client.userId,
-      nodeIds,
-    );
+    const views = await this.dependencies.nodeViewService.loadNodeViews(this.client.actor, nodeIds);
     signal.throwIfAborted();
     return views;
   }
@@ -175,10 +174,12 @@ export class EventSubscription implements Subscriber {
     this.nodeWatcher.watchExpiry(view.node);
   }
 
-  private isInSnapshot(event: UserEvent): boolean {
-    return (
+  /** These events concern the account, which is closed to API tokens. */
+  private sendUserEvent(event: UserEvent): void {
+    const { actor, socket } = this.client;
+    const isInSnapshot =
       event.type === 'notification.created' &&
-      this.snapshotNotificationIds.has(event.notification.id)
-    );
+      this.snapshotNotificationIds.has(event.notification.id);
+    if (!actor.apiToken && !isInSnapshot) socket.sendEvent(event);
   }
 }

@@ -23,7 +23,7 @@ export async function registerEventRoutes(
     eventBus,
     logger,
     eventRouter: new EventRouter(eventBus),
-    sessionService: accounts.sessionService,
+    authenticator: accounts.authenticator,
     nodeAccessService: nodes.nodeAccessService,
     nodeViewService: state.nodeViewService,
     notificationService: notifications.notificationService,

@@ -13,6 +13,7 @@ import type { EventSocket } from './event-socket';
 interface VisibleNode {
   ownershipId: number;
   access: NodeAccess;
+  deviceNames: string[];
   /** The latest version that the client has received. */
   stateVersion: number;
 }
@@ -37,8 +38,9 @@ export class NodeEventFilter {
     private readonly clock: Clock,
   ) {}
 
-  recordView({ ownershipId, node: { id, access, stateVersion } }: NodeView): void {
-    this.nodesById.set(id, { ownershipId, access, stateVersion });
+  recordView({ ownershipId, node: { id, access, devices, stateVersion } }: NodeView): void {
+    const deviceNames = devices.map(({ name }) => name);
+    this.nodesById.set(id, { ownershipId, access, deviceNames, stateVersion });
   }
 
   removeNode(nodeId: string): void {
@@ -62,12 +64,14 @@ export class NodeEventFilter {
   }
 
   sendWrite({ ownershipId, write }: SettledWrite): void {
-    if (this.findPermittedNode(write.nodeId, ownershipId, 'read') === undefined) return;
+    const isDeviceWrite = this.nodesById.get(write.nodeId)?.deviceNames.includes(write.deviceName);
+    const action = isDeviceWrite ? 'read' : 'audit';
+    if (this.findPermittedNode(write.nodeId, ownershipId, action) === undefined) return;
     this.socket.sendEvent({ type: 'write.updated', write });
   }
 
   sendActivity({ ownershipId, entry }: ActivityUpdate): void {
-    const action = entry.actor?.userId === this.userId ? 'read' : 'manage';
+    const action = entry.actor?.userId === this.userId ? 'audit' : 'manage';
     if (this.findPermittedNode(entry.nodeId, ownershipId, action) === undefined) return;
     this.socket.sendEvent({ type: 'activity.updated', entry });
   }

@@ -2,8 +2,15 @@ import { buildApiRequest, serverEventSchema, type Endpoint } from '@sdc/contract
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { openEventSocket } from '../support/event-client';
 import { startTestServer, type TestServer } from '../support/test-server';
-import { ALL_ROLES, createScenario, USER_ROLES, type Role, type Scenario } from './access-scenario';
-import { EVENT_TABLE } from './event-table';
+import {
+  ALL_ROLES,
+  createScenario,
+  createScenarioTokens,
+  USER_ROLES,
+  type Role,
+  type Scenario,
+} from './access-scenario';
+import { EVENT_TABLE, TOKEN_EVENT_TABLE } from './event-table';
 import { ROUTE_TABLE, type RouteRow } from './route-table';
 
 let server: TestServer;
@@ -12,12 +19,18 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-async function sendRowRequest({ route, input = {} }: RouteRow, scenario: Scenario, role: Role) {
-  const caller = scenario.users[role === 'anonymous' ? 'primary' : role];
+async function sendRowRequest(
+  { route, input = {} }: RouteRow,
+  scenario: Scenario,
+  role: Role,
+  apiToken?,
+) {
+  const caller = apiToken?.user ?? scenario.users[role === 'anonymous' ? 'primary' : role];
   const parts = typeof input === 'function' ? await input(scenario, caller) : input;
   const params = { nodeId: scenario.nodeId, ...parts.params };
   const { path, init } = buildApiRequest(route as Endpoint, { ...parts, params });
-  if (role !== 'anonymous') init.headers.authorization = `Bearer ${await caller.signAccessToken()}`;
+  const token = apiToken?.token ?? (await caller.signAccessToken());
+  if (role !== 'anonymous') init.headers.authorization = `Bearer ${token}`;
   const response = await server.sendRequest(path, init);
   return { status: response.status, text: await response.text() };
 }
@@ -28,6 +41,14 @@ function expectNoLeak(text: string, { nodeId }: Scenario, role: Role) {
     expect(text, role).not.toContain(nodeId);
 }
 
+function expectNoTokenLeak(text: string, scenario: Scenario, { name, role, user }) {
+  expectNoLeak(text, scenario, role);
+  expect(text, name).not.toContain('local-secret');
+  for (const { email } of Object.values(scenario.users)) {
+    if (email !== user.email) expect(text, name).not.toContain(email);
+  }
+}
+
 describe('routes', () => {
   it('each have a row', () => {
     expect(new Set(ROUTE_TABLE.map(({ route }) => `${route.method} ${route.path}`))).toEqual(
@@ -36,14 +57,24 @@ describe('routes', () => {
   });
 
   for (const row of ROUTE_TABLE) {
-    const { route, variant, roles, refusalStatus = 403 } = row;
+    const { route, variant, roles, tokenScope, tokenRoles = [], refusalStatus = 403 } = row;
     const subject = [route.method, route.path, variant].filter(Boolean).join(' ');
 
-    it(`${subject} is open to [${roles.join(', ')}]`, async () => {
+    it(`${subject} is open to [${roles.join(', ')}], tokenScope=${tokenScope}`, async () => {
       const scenario = await createScenario(server);
       // An echo would store a scene or schedule, which the next role could then not add.
       scenario.node.isEchoEnabled = false;
 
+      for (const apiToken of await createScenarioTokens(server, scenario)) {
+        const { name, role, scope } = apiToken;
+        const { status, text } = await sendRowRequest(row, scenario, role, apiToken);
+
+        const hasScope = tokenScope === 'read' || tokenScope === scope;
+        const isAllowed = roles.includes('anonymous') || (hasScope && tokenRoles.includes(role));
+        const expectedStatus = isAllowed ? route.successStatus : refusalStatus;
+        expect(status, `${name}, response=${text.slice(0, 300)}`).toBe(expectedStatus);
+        if (status < 400) expectNoTokenLeak(text, scenario, apiToken);
+      }
       for (const role of ALL_ROLES) {
         const { status, text } = await sendRowRequest(row, scenario, role);
 
@@ -64,13 +95,23 @@ describe('events', () => {
     );
   });
 
-  for (const [type, cause, recipientRoles, causeEvent] of EVENT_TABLE) {
+  for (const row of EVENT_TABLE) {
+    const [type, cause, recipientRoles, causeEvent] = row;
+    const isTokenRecipient = ({ role }) =>
+      TOKEN_EVENT_TABLE.includes(row) && recipientRoles.includes(role);
+
     it(`${type} for ${cause} reaches [${recipientRoles.join(', ')}]`, async () => {
       const scenario = await createScenario(server);
       const anonymousClient = await openEventSocket(server);
       onTestFinished(anonymousClient.close);
       const clients = await Promise.all(
         USER_ROLES.map(async (role) => ({ role, ...(await scenario.users[role].connectEvents()) })),
+      );
+      const tokenClients = await Promise.all(
+        (await createScenarioTokens(server, scenario)).map(async (apiToken) => ({
+          ...apiToken,
+          ...(await apiToken.connectEvents()),
+        })),
       );
 
       await causeEvent?.(scenario);
@@ -83,6 +124,13 @@ describe('events', () => {
       expect(recipients.map(({ role }) => role)).toEqual(recipientRoles);
       expect(anonymousClient.events).toEqual([]);
       for (const { role, events } of clients) expectNoLeak(JSON.stringify(events), scenario, role);
+
+      for (const client of tokenClients) {
+        if (isTokenRecipient(client) && causeEvent) await client.waitForEvent(type);
+        await client.exchangePing();
+        expect(client.listEvents(type).length > 0, client.name).toBe(isTokenRecipient(client));
+        expectNoTokenLeak(JSON.stringify(client.events), scenario, client);
+      }
     });
   }
 });

@@ -1,12 +1,14 @@
 import { HOUR_MS } from '../../src/platform/clock';
 import {
   formatFutureTime,
+  insertNodes,
   insertUsers,
   requestShare,
   type FixtureUser,
 } from '../support/sharing-fixtures';
 import { createTestNode } from '../support/test-node';
 import type { TestServer } from '../support/test-server';
+import { createTokenClient } from '../support/token-fixtures';
 
 export const CONTROLLING_ROLES = ['timeLimited', 'secondary', 'primary'] as const;
 export const READING_ROLES = ['viewOnly', ...CONTROLLING_ROLES] as const;
@@ -40,4 +42,30 @@ export async function createScenario(server: TestServer) {
   const shareRequest = await requestShare(users.primary, users.invited, [nodeId]);
   await node.waitForPresence(users.primary, { online: true });
   return { users, node, nodeId, shareRequestId: shareRequest.id };
+}
+
+export type TokenScope = 'read' | 'control';
+
+/** Creates API tokens. `role` is that of the token's user, or `unrelated` for another node's token. */
+export async function createScenarioTokens(server: TestServer, { users, nodeId }: Scenario) {
+  const [otherNodeId] = await insertNodes(server, users.primary, 1);
+  const definitions: [(typeof USER_ROLES)[number], TokenScope, nodeId?: string][] = [
+    ['primary', 'read'],
+    ['primary', 'control', nodeId],
+    ['primary', 'control', otherNodeId],
+    ['secondary', 'control'],
+    ['viewOnly', 'control'],
+    ['expired', 'control'],
+    ['invited', 'control'],
+  ];
+  return Promise.all(
+    definitions.map(async ([userRole, scope, listedNodeId]) => {
+      const isForOtherNode = listedNodeId === otherNodeId;
+      const name = `${userRole} ${scope} token${isForOtherNode ? ' for another node' : ''}`;
+      const fields = { name, scopes: [scope], nodeIds: listedNodeId ? [listedNodeId] : null };
+      const user = users[userRole];
+      const role: Role = isForOtherNode ? 'unrelated' : userRole;
+      return { ...(await createTokenClient(server, user, fields)), user, role, scope };
+    }),
+  );
 }

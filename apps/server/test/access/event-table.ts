@@ -1,6 +1,6 @@
 import type { ServerEvent } from '@sdc/contracts';
 import { READING_ROLES, USER_ROLES, type Role, type Scenario } from './access-scenario';
-import { POWER_WRITE } from './route-table';
+import { POWER_WRITE, REBOOT_WRITE } from './route-table';
 
 type EventRow = [
   type: ServerEvent['type'],
@@ -26,7 +26,8 @@ async function readInvitation({ users: { invited } }: Scenario) {
   await invited.api.markNotificationsRead({ body: { ids: notifications.map(({ id }) => id) } });
 }
 
-export const EVENT_TABLE: EventRow[] = [
+/** These events also reach the API tokens of their recipients. */
+export const TOKEN_EVENT_TABLE: EventRow[] = [
   ['snapshot', 'authentication', USER_ROLES],
   ['pong', 'a ping', USER_ROLES],
   [
@@ -34,12 +35,6 @@ export const EVENT_TABLE: EventRow[] = [
     'a device',
     READING_ROLES,
     ({ node }) => node.reportValues({ Light: { Power: true } }),
-  ],
-  [
-    'params.reported',
-    'a restricted service',
-    ['primary'],
-    ({ node }) => node.reportValues({ 'Local Control': { POP: 'local-secret-2' } }),
   ],
   ['node.updated', 'a disconnection', READING_ROLES, ({ node }) => node.disconnect()],
   ['node.removed', 'a factory reset', READING_ROLES, ({ node }) => node.reportFactoryReset()],
@@ -51,6 +46,23 @@ export const EVENT_TABLE: EventRow[] = [
       users.primary.api.removeShare({ params: { nodeId, userId: users.viewOnly.id } }),
   ],
   ['write.updated', "a secondary user's write", ['secondary'], writeAsSecondaryUser],
+];
+
+export const EVENT_TABLE: EventRow[] = [
+  ...TOKEN_EVENT_TABLE,
+  [
+    'params.reported',
+    'a restricted service',
+    ['primary'],
+    ({ node }) => node.reportValues({ 'Local Control': { POP: 'local-secret-2' } }),
+  ],
+  [
+    'write.updated',
+    'a write to a service',
+    ['primary'],
+    ({ users, nodeId }) =>
+      users.primary.api.createWrite({ params: { nodeId }, body: REBOOT_WRITE }),
+  ],
   ['activity.updated', "a secondary user's write", ['secondary', 'primary'], writeAsSecondaryUser],
   ['activity.updated', 'a declined request', ['primary'], declineShareRequest],
   ['shareRequest.updated', 'a cancelled request', ['invited', 'primary'], cancelShareRequest],

@@ -9,6 +9,7 @@ import {
   USER_ROLES,
   type Role,
   type Scenario,
+  type TokenScope,
 } from './access-scenario';
 
 interface RequestInput {
@@ -24,6 +25,9 @@ export interface RouteRow {
   /** These roles get `successStatus`. The others get 401 if anonymous and otherwise `refusalStatus`. */
   roles: readonly Role[];
   refusalStatus?: number;
+  /** The scope with which the API tokens of `tokenRoles` succeed. Without it, all are refused. */
+  tokenScope?: TokenScope;
+  tokenRoles?: readonly Role[];
   input?:
     | RequestInput
     | ((scenario: Scenario, caller: FixtureUser) => RequestInput | Promise<RequestInput>);
@@ -31,6 +35,7 @@ export interface RouteRow {
 
 const PRIMARY_ONLY = ['primary'] as const;
 export const POWER_WRITE = { deviceName: 'Light', param: 'Power', value: true };
+export const REBOOT_WRITE = { deviceName: 'System', param: 'Reboot', value: true };
 const HISTORY_QUERY = {
   deviceName: 'Light',
   param: 'Brightness',
@@ -45,6 +50,10 @@ function defineRow(
   variant?: string,
 ): RouteRow {
   return { route, roles, input, variant };
+}
+
+function allowTokens(tokenScope: TokenScope, row: RouteRow, tokenRoles = row.roles): RouteRow {
+  return { ...row, tokenScope, tokenRoles };
 }
 
 function defineGetRoute(path: string, successStatus = 200) {
@@ -69,8 +78,13 @@ function addressShareRequest({ shareRequestId }: Scenario) {
   return { params: { id: shareRequestId } };
 }
 
-async function addressWrite(author: FixtureUser, nodeId: string) {
-  const { id } = await author.api.createWrite({ params: { nodeId }, body: POWER_WRITE });
+async function addressWrite(author: FixtureUser, nodeId: string, body = POWER_WRITE) {
+  const { id } = await author.api.createWrite({ params: { nodeId }, body });
+  return { params: { id } };
+}
+
+async function addressApiToken({ users }: Scenario) {
+  const { id } = await users.primary.api.createApiToken({ body: { name: 'A', scopes: ['read'] } });
   return { params: { id } };
 }
 
@@ -105,6 +119,16 @@ export const ROUTE_TABLE: RouteRow[] = [
     params: { id: users.primary.sessionId },
   })),
   defineRow(endpoints.setPushToken, USER_ROLES, { body: { pushToken: null } }),
+  defineRow(endpoints.listApiTokens, USER_ROLES),
+  defineRow(endpoints.createApiToken, USER_ROLES, { body: { name: 'A', scopes: ['read'] } }),
+  defineRow(
+    endpoints.createApiToken,
+    READING_ROLES,
+    ({ nodeId }) => ({ body: { name: 'A', scopes: ['read'], nodeIds: [nodeId] } }),
+    'for the node',
+  ),
+  defineRow(endpoints.getApiToken, PRIMARY_ONLY, addressApiToken),
+  defineRow(endpoints.revokeApiToken, PRIMARY_ONLY, addressApiToken),
 
   defineRow(endpoints.getClaimReadiness, USER_ROLES),
   defineRow(endpoints.initiateClaim, USER_ROLES, { body: { mac_addr: 'A0B1C2D3E4F5' } }),
@@ -122,21 +146,24 @@ export const ROUTE_TABLE: RouteRow[] = [
     return { params: { id }, body: { nodeId, signature } };
   }),
 
-  defineRow(endpoints.listNodes, USER_ROLES),
-  defineRow(endpoints.getNode, READING_ROLES),
+  allowTokens('read', defineRow(endpoints.listNodes, USER_ROLES)),
+  allowTokens('read', defineRow(endpoints.getNode, READING_ROLES)),
   defineRow(endpoints.updateNode, PRIMARY_ONLY, { body: { name: 'Porch' } }),
   defineRow(endpoints.removeNode, PRIMARY_ONLY),
-  defineRow(endpoints.getHistory, READING_ROLES, { query: HISTORY_QUERY }),
-  defineRow(
-    endpoints.getHistory,
-    READING_ROLES,
-    { query: { ...HISTORY_QUERY, format: 'csv' } },
-    'as CSV',
+  allowTokens('read', defineRow(endpoints.getHistory, READING_ROLES, { query: HISTORY_QUERY })),
+  allowTokens(
+    'read',
+    defineRow(
+      endpoints.getHistory,
+      READING_ROLES,
+      { query: { ...HISTORY_QUERY, format: 'csv' } },
+      'as CSV',
+    ),
   ),
   defineRow(endpoints.listActivity, USER_ROLES),
   defineRow(endpoints.listNodeActivity, READING_ROLES),
 
-  defineWriteRow('Light', 'Power', true, CONTROLLING_ROLES),
+  allowTokens('control', defineWriteRow('Light', 'Power', true, CONTROLLING_ROLES)),
   defineWriteRow('Scenes', 'Scenes', buildEntries({ Light: { Power: true } }), CONTROLLING_ROLES),
   defineWriteRow('Scenes', 'Scenes', buildEntries({ System: { Reboot: true } }), PRIMARY_ONLY),
   defineWriteRow(
@@ -148,18 +175,34 @@ export const ROUTE_TABLE: RouteRow[] = [
   defineWriteRow('Time', 'TZ', 'Europe/Berlin', ['secondary', 'primary']),
   defineWriteRow('System', 'Factory-Reset', true, PRIMARY_ONLY),
   // Each assignment has its own result, which write-groups.test.ts checks by role.
-  defineRow(endpoints.createWriteGroup, USER_ROLES, { body: { writes: [] } }),
-  defineRow(
-    endpoints.getWrite,
-    PRIMARY_ONLY,
-    ({ users, nodeId }) => addressWrite(users.primary, nodeId),
-    'of the primary user',
+  allowTokens(
+    'control',
+    defineRow(endpoints.createWriteGroup, USER_ROLES, { body: { writes: [] } }),
+  ),
+  allowTokens(
+    'read',
+    defineRow(
+      endpoints.getWrite,
+      PRIMARY_ONLY,
+      ({ users, nodeId }) => addressWrite(users.primary, nodeId),
+      'of the primary user',
+    ),
+  ),
+  allowTokens(
+    'read',
+    defineRow(
+      endpoints.getWrite,
+      ['secondary', 'primary'],
+      ({ users, nodeId }) => addressWrite(users.secondary, nodeId),
+      'of a secondary user',
+    ),
+    ['secondary'],
   ),
   defineRow(
     endpoints.getWrite,
-    ['secondary', 'primary'],
-    ({ users, nodeId }) => addressWrite(users.secondary, nodeId),
-    'of a secondary user',
+    PRIMARY_ONLY,
+    ({ users, nodeId }) => addressWrite(users.primary, nodeId, REBOOT_WRITE),
+    'to a service',
   ),
 
   defineRow(endpoints.createShareRequest, PRIMARY_ONLY, ({ users, nodeId }) => ({

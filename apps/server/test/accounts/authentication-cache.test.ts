@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { AuthenticationCache } from '../../src/modules/accounts/sessions/authentication-cache';
+import { AuthenticationCache } from '../../src/modules/accounts/authentication-cache';
 import { createManualClock } from '../support/manual-clock';
 
 const principal = { userId: 'u', sessionId: 's' };

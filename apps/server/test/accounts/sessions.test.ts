@@ -1,8 +1,10 @@
 import { decodeJwt, UnsecuredJWT } from 'jose';
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import { AuthenticationCache } from '../../src/modules/accounts/sessions/authentication-cache';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { AuthenticationCache } from '../../src/modules/accounts/authentication-cache';
 import { DAY_MS, MINUTE_MS } from '../../src/platform/clock';
+import { connectEventClient } from '../support/event-client';
 import { createManualClock } from '../support/manual-clock';
+import { waitUntil } from '../support/test-node';
 import { startTestServer, type TestServer } from '../support/test-server';
 
 const UNAUTHENTICATED = { status: 401, code: 'unauthenticated' };
@@ -72,6 +74,24 @@ describe('sessions', () => {
     await expect(otherUser.api.revokeSession({ params })).rejects.toMatchObject({ status: 403 });
     await user.api.revokeSession({ params });
     expect(await user.api.listSessions()).toEqual({ sessions: [sessions[1]] });
+  });
+
+  it('counts a request and an open socket as use of a session', async () => {
+    const user = await server.createUser();
+    const tablet = await server.signIn(user);
+    async function expectTabletUsedNow() {
+      const { sessions } = await user.api.listSessions();
+      const lastUsedAt = server.clock.getDate().toISOString();
+      expect(sessions.find(({ isCurrent }) => !isCurrent)).toMatchObject({ lastUsedAt });
+    }
+
+    server.clock.jumpTime(10 * MINUTE_MS);
+    await tablet.api.listNodes();
+    await expectTabletUsedNow();
+
+    onTestFinished((await connectEventClient(server, tablet)).close);
+    server.clock.jumpTime(10 * MINUTE_MS);
+    await waitUntil(expectTabletUsedNow);
   });
 
   it('keeps one push token per session, and moves a token to its newest session', async () => {

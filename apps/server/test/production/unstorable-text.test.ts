@@ -30,6 +30,7 @@ function buildValidFields() {
     ...{ method: 'secret', secretKey: 'a', signature: '00', accessLevel: 'view' },
     ...{ name: 'a', room: 'a', devices: [{ name: 'Panel', displayName: 'a' }], isEnabled: true },
     ...{ deviceName: 'Panel', param: 'Text', value: 'a' },
+    ...{ scopes: ['read'], expiresAt: '2100-01-01T00:00:00Z' },
     writes: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     ...{ startTime: '2027-01-01T00:00:00Z', endTime: '2027-01-02T00:00:00Z' },
   };

@@ -24,7 +24,7 @@ function buildView(stateVersion: number): NodeView {
   const access = { role: 'primary', accessLevel: 'control', accessExpiresAt: null };
   return {
     ownershipId: 1,
-    node: { id: nodeId, stateVersion, access, shares: [] } as unknown as Node,
+    node: { id: nodeId, stateVersion, access, shares: [], devices: [] } as unknown as Node,
   };
 }
 
@@ -47,14 +47,19 @@ async function startSubscription() {
     sendSerializedEvent: (text: string) => sendEvent(JSON.parse(text)),
   } as unknown as EventSocket;
   const handleFailure = vi.fn(() => subscription.stop());
-  const subscription: EventSubscription = new EventSubscription({ userId, socket, handleFailure }, {
-    clock: createManualClock(),
-    eventRouter,
-    nodeAccessService: { listReadableNodeIds: async () => [nodeId] },
-    nodeViewService: { loadNodeViews: () => new Promise((resolve) => pendingLoads.push(resolve)) },
-    shareRequestService: { listPendingRequests: async () => ({ incoming: [], outgoing: [] }) },
-    notificationService: { listNotifications: async () => [{ id: 'listed notification' }] },
-  } as unknown as SubscriptionDependencies);
+  const subscription: EventSubscription = new EventSubscription(
+    { actor: { userId }, socket, handleFailure },
+    {
+      clock: createManualClock(),
+      eventRouter,
+      nodeAccessService: { listReadableNodeIds: async () => [nodeId] },
+      nodeViewService: {
+        loadNodeViews: () => new Promise((resolve) => pendingLoads.push(resolve)),
+      },
+      shareRequestService: { listPendingRequests: async () => ({ incoming: [], outgoing: [] }) },
+      notificationService: { listNotifications: async () => [{ id: 'listed notification' }] },
+    } as unknown as SubscriptionDependencies,
+  );
   subscription.start();
   await waitForImmediate();
 

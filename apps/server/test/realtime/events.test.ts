@@ -1,7 +1,7 @@
 import { EVENT_CLOSE_CODES } from '@sdc/contracts';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { NodeViewService } from '../../src/modules/state/views/node-views.service';
-import { SessionService } from '../../src/modules/accounts/sessions/sessions.service';
+import { Authenticator } from '../../src/modules/accounts/authenticator';
 import { busInterruptionChannel } from '../../src/platform/events/event-bus';
 import { AUTHENTICATION_TIMEOUT_MS } from '../../src/realtime/event-connection';
 import { OperatorEventBus } from '../../src/platform/events/operator-event-bus';
@@ -82,11 +82,11 @@ describe('revocation', () => {
     await otherClient.exchangePing();
   });
 
-  it('closes a socket within 5 minutes if its revocation was never announced', async () => {
+  it('closes a socket within a minute if its revocation was never announced', async () => {
     const [client, otherClient] = [await owner.connectEvents(), await guest.connectEvents()];
     await server.database.deleteFrom('sessions').where('id', '=', owner.sessionId).execute();
 
-    server.clock.jumpTime(5 * 60_000);
+    server.clock.jumpTime(60_000);
 
     expect(await client.closeCode).toBe(EVENT_CLOSE_CODES.unauthenticated);
     await otherClient.exchangePing();
@@ -108,7 +108,7 @@ describe('revocation', () => {
 
   it('closes a socket whose session is revoked while its token is being verified', async () => {
     const client = await openEventSocket(server);
-    vi.spyOn(SessionService.prototype, 'authenticateAccessToken').mockImplementationOnce(
+    vi.spyOn(Authenticator.prototype, 'authenticateAccessToken').mockImplementationOnce(
       async () => {
         await owner.api.signOut();
         return { userId: owner.id, sessionId: owner.sessionId };
@@ -259,7 +259,7 @@ describe('resynchronization', () => {
 
   it('does not report a database failure as an invalid session', async () => {
     const client = await openEventSocket(server);
-    vi.spyOn(SessionService.prototype, 'authenticateAccessToken').mockRejectedValue(
+    vi.spyOn(Authenticator.prototype, 'authenticateAccessToken').mockRejectedValue(
       new Error('No database'),
     );
 

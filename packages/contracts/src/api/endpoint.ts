@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { ApiTokenScope } from '../rules/token-scopes';
 
 /** One HTTP route. Server validation, the OpenAPI document and the API client derive from it. */
 export interface Endpoint {
@@ -7,6 +8,8 @@ export interface Endpoint {
   summary: string;
   /** A route without this flag requires an access token. */
   isPublic?: true;
+  /** Opens the route to API tokens with this scope. Any other route needs a session. */
+  tokenScope?: ApiTokenScope;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

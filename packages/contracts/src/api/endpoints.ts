@@ -1,5 +1,6 @@
 import { accountEndpoints } from './account';
 import { activityEndpoints } from './activity';
+import { apiTokenEndpoints } from './api-tokens';
 import { associationEndpoints } from './associations';
 import { authEndpoints } from './auth';
 import { claimEndpoints } from './claims';
@@ -14,6 +15,7 @@ export const endpoints = {
   ...serverInfoEndpoints,
   ...authEndpoints,
   ...accountEndpoints,
+  ...apiTokenEndpoints,
   ...claimEndpoints,
   ...associationEndpoints,
   ...nodeEndpoints,

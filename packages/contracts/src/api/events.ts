@@ -11,7 +11,7 @@ export const EVENTS_PATH = '/api/events';
 
 export const EVENT_CLOSE_CODES = {
   invalidMessage: 4400,
-  /** The access token is invalid or its session was revoked. */
+  /** The token is invalid, or its session or API token has ended. */
   unauthenticated: 4401,
   authenticationTimeout: 4408,
   /** The client may have missed events; it reconnects for a new snapshot. */

@@ -36,6 +36,7 @@ export const historyEndpoints = {
     method: 'GET',
     path: '/api/nodes/:nodeId/history',
     summary: 'Get the history of a numeric or boolean device param',
+    tokenScope: 'read',
     params: nodePathSchema,
     query: historyQuerySchema,
     successStatus: 200,

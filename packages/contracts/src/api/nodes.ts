@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { apiTokenScopesSchema } from './api-tokens';
 import type { EndpointTable } from './endpoint';
 import { idSchema, labelSchema, nodePathSchema, timestampSchema } from './fields';
 import { paramSchema } from './params';
@@ -30,7 +31,12 @@ export const shareTermsSchema = z.object({
 });
 export type ShareTerms = z.infer<typeof shareTermsSchema>;
 
-const nodeAccessSchema = shareTermsSchema.extend({ role: z.enum(['primary', 'secondary']) });
+const nodeAccessSchema = shareTermsSchema.extend({
+  role: z.enum(['primary', 'secondary']),
+  tokenScopes: apiTokenScopesSchema
+    .optional()
+    .describe('Further limits the access of an API token.'),
+});
 export type NodeAccess = z.infer<typeof nodeAccessSchema>;
 
 export const shareSchema = shareTermsSchema.extend({ userId: idSchema, email: z.string() });
@@ -49,7 +55,7 @@ export const nodeSchema = z.object({
   createdAt: timestampSchema,
   stateVersion: z.int().describe('Increases with every change; clients ignore lower versions.'),
   primaryUserId: idSchema,
-  primaryEmail: z.string(),
+  primaryEmail: z.string().describe('Empty for the API token of a secondary user.'),
   secondaryUserIds: z.array(idSchema),
   shares: z.array(shareSchema).describe('Empty unless the caller is the primary user.'),
   access: nodeAccessSchema.describe("The caller's access."),
@@ -78,6 +84,7 @@ export const nodeEndpoints = {
     method: 'GET',
     path: '/api/nodes',
     summary: 'List owned and shared nodes',
+    tokenScope: 'read',
     successStatus: 200,
     response: z.object({ nodes: z.array(nodeSchema) }),
   },
@@ -85,6 +92,7 @@ export const nodeEndpoints = {
     method: 'GET',
     path: '/api/nodes/:nodeId',
     summary: 'Get a node',
+    tokenScope: 'read',
     params: nodePathSchema,
     successStatus: 200,
     response: nodeSchema,

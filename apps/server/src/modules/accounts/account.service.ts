@@ -24,7 +24,7 @@ export class AccountService {
 
   async changePassword(request: PasswordConfirmation & Principal & { newPassword: string }) {
     await this.requirePassword(request);
-    await this.userService.setPassword(request.userId, request.newPassword, request.sessionId);
+    await this.userService.changePassword(request, request.newPassword);
   }
 
   async deleteAccount(request: PasswordConfirmation): Promise<void> {

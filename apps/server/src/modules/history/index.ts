@@ -42,8 +42,8 @@ export function createHistoryModule(
   );
 
   lifecycle.addRoutes((app) => {
-    registerEndpoint(app, endpoints.getHistory, async ({ userId, params, query, reply }) => {
-      const request = { userId, nodeId: params.nodeId };
+    registerEndpoint(app, endpoints.getHistory, async ({ actor, params, query, reply }) => {
+      const request = { ...actor, nodeId: params.nodeId };
       if (query.format === 'json') return historyService.getHistory(request, query);
 
       const csvStream = await historyService.exportCsv(request, query);

@@ -12,12 +12,7 @@ import { OwnershipService } from './ownerships/ownerships.service';
 import { ShareService } from './shares/shares.service';
 
 export type { AccessColumns } from './access/node-access.repository';
-export {
-  createAccessError,
-  type Actor,
-  type NodeGrant,
-  type NodeRequest,
-} from './access/node-access.service';
+export { createAccessError, type NodeGrant, type NodeRequest } from './access/node-access.service';
 export * from './access/readable-values';
 export type { SecretReport } from './associations/associations.service';
 export * from './configs/node-config';
@@ -34,7 +29,7 @@ export {
 } from './node-states.repository';
 export type { NodeTransaction } from './node-transaction';
 export type { Ownership } from './ownerships/ownerships.repository';
-export { normalizeShareTerms } from './shares/share-terms';
+export { normalizeShareTerms } from './shares/shares.service';
 export type {
   AssociationService,
   NodeAccessService,
@@ -98,6 +93,9 @@ export function createNodesModule(
   accounts.userService.deletionEvent.addHandler(async (userId) => {
     await shareService.removeUserShares(userId);
     await ownershipService.removeUserOwnerships(userId);
+  });
+  accounts.apiTokenService.nodeSelectionEvent.addHandler(async (userId, nodeIds) => {
+    await nodeAccessService.requireGrants({ userId }, nodeIds, 'read');
   });
   lifecycle.addRoutes((app) => {
     registerAssociationRoutes(app, associationService);

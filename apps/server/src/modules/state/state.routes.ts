@@ -12,23 +12,23 @@ interface StateServices {
 
 export function registerStateRoutes(app: HttpApp, services: StateServices): void {
   const { nodeLabelService, nodeViewService, writeService } = services;
-  registerEndpoint(app, endpoints.listNodes, async ({ userId }) => ({
-    nodes: (await nodeViewService.loadNodeViews(userId)).map(({ node }) => node),
+  registerEndpoint(app, endpoints.listNodes, async ({ actor }) => ({
+    nodes: (await nodeViewService.loadNodeViews(actor)).map(({ node }) => node),
   }));
-  registerEndpoint(app, endpoints.getNode, ({ userId, params: { nodeId } }) =>
-    nodeViewService.getNode({ userId, nodeId }),
+  registerEndpoint(app, endpoints.getNode, ({ actor, params: { nodeId } }) =>
+    nodeViewService.getNode({ ...actor, nodeId }),
   );
-  registerEndpoint(app, endpoints.updateNode, async ({ userId, params: { nodeId }, body }) => {
-    await nodeLabelService.updateLabels({ userId, nodeId }, body);
-    return nodeViewService.getNode({ userId, nodeId });
+  registerEndpoint(app, endpoints.updateNode, async ({ actor, params: { nodeId }, body }) => {
+    await nodeLabelService.updateLabels({ ...actor, nodeId }, body);
+    return nodeViewService.getNode({ ...actor, nodeId });
   });
-  registerEndpoint(app, endpoints.createWrite, ({ userId, params: { nodeId }, body }) =>
-    writeService.createWrite({ userId, nodeId }, body),
+  registerEndpoint(app, endpoints.createWrite, ({ actor, params: { nodeId }, body }) =>
+    writeService.createWrite({ ...actor, nodeId }, body),
   );
-  registerEndpoint(app, endpoints.createWriteGroup, async ({ userId, body }) => ({
-    results: await writeService.createWriteGroup({ userId }, body.writes),
+  registerEndpoint(app, endpoints.createWriteGroup, async ({ actor, body }) => ({
+    results: await writeService.createWriteGroup(actor, body.writes),
   }));
-  registerEndpoint(app, endpoints.getWrite, ({ userId, params: { nodeId, id } }) =>
-    writeService.getWrite({ userId, nodeId }, id),
+  registerEndpoint(app, endpoints.getWrite, ({ actor, params: { nodeId, id } }) =>
+    writeService.getWrite({ ...actor, nodeId }, id),
   );
 }

@@ -12,6 +12,7 @@ import * as jobs from './migrations/008-jobs';
 import * as openActivityEntries from './migrations/009-open-activity-entries';
 import * as clockCheckpoint from './migrations/010-clock-checkpoint';
 import * as historyGaps from './migrations/011-history-gaps';
+import * as apiTokens from './migrations/012-api-tokens';
 import { acquireAdvisoryLock } from './transaction';
 
 export const MIGRATIONS = new Map<string, Migration>([
@@ -26,6 +27,7 @@ export const MIGRATIONS = new Map<string, Migration>([
   ['009-open-activity-entries', openActivityEntries],
   ['010-clock-checkpoint', clockCheckpoint],
   ['011-history-gaps', historyGaps],
+  ['012-api-tokens', apiTokens],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -11,13 +11,22 @@ import { z } from 'zod';
 import { PRODUCT_NAME, SERVER_VERSION } from '../config/config';
 import { sendError, throwRouteNotFound } from './error-handler';
 
+function describeAuthentication({ isPublic, tokenScope }: Endpoint): FastifySchema {
+  if (isPublic) return { security: [] };
+  if (tokenScope === undefined) return { security: [{ accessToken: [] }] };
+  return {
+    description: `Open to API tokens with the scope \`${tokenScope}\`.`,
+    security: [{ accessToken: [] }, { apiToken: [tokenScope] }],
+  };
+}
+
 function describeEndpoint(operationId: string, endpoint: Endpoint): FastifySchema {
-  const { path, summary, isPublic, params, query, body, successStatus, response } = endpoint;
+  const { path, summary, params, query, body, successStatus, response } = endpoint;
   return {
     operationId,
     summary,
     tags: path.replace(/^\/(api\/)?/, '').split('/', 1),
-    security: isPublic ? [] : [{ accessToken: [] }],
+    ...describeAuthentication(endpoint),
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
@@ -39,7 +48,16 @@ export async function createApiReferenceApp(paths: {
     openapi: {
       openapi: '3.1.0',
       info: { title: PRODUCT_NAME, version: SERVER_VERSION },
-      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: {
+          accessToken: { type: 'http', scheme: 'bearer', description: 'From `/auth/signin`.' },
+          apiToken: {
+            type: 'http',
+            scheme: 'bearer',
+            description: 'From Settings in the app. The scope `control` includes `read`.',
+          },
+        },
+      },
     },
     transform: jsonSchemaTransform,
   });

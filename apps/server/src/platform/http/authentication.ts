@@ -1,20 +1,28 @@
+import { hasTokenScope, type Endpoint } from '@sdc/contracts';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Actor } from '../actor';
 import { ServiceError } from '../errors';
 
-/** The authenticated caller. */
+/** A signed-in user. */
 export interface Principal {
   userId: string;
   sessionId: string;
+  apiToken?: never;
 }
 
-export type AccessTokenAuthenticator = (accessToken: string) => Promise<Principal>;
+export type TokenCaller = Required<Actor>;
+
+/** The actor of a request or a WebSocket. */
+export type Caller = Principal | TokenCaller;
+
+export type AccessTokenAuthenticator = (accessToken: string) => Promise<Caller>;
 
 declare module 'fastify' {
   interface FastifyInstance {
     authenticateAccessToken: AccessTokenAuthenticator;
   }
   interface FastifyRequest {
-    principal: Principal | null;
+    principal: Caller | null;
   }
 }
 
@@ -34,6 +42,16 @@ export function readBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-export async function authenticateRequest(request: FastifyRequest): Promise<void> {
+/** Refuses an API token unless `endpoint` is open to one of its scopes. */
+export async function authenticateRequest(request: FastifyRequest, endpoint: Endpoint) {
   request.principal = await request.server.authenticateAccessToken(readBearerToken(request));
+  const scopes = request.principal.apiToken?.scopes;
+  const { method, path, tokenScope } = endpoint;
+  if (scopes === undefined || hasTokenScope(scopes, tokenScope)) return;
+  throw new ServiceError(
+    'forbidden',
+    tokenScope === undefined
+      ? `Route is closed to API tokens: method=${method}, path=${path}`
+      : `API token lacks a scope: requiredScope=${tokenScope}, scopes=${scopes.join()}`,
+  );
 }

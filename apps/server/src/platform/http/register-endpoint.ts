@@ -1,13 +1,19 @@
 import type { Readable } from 'node:stream';
 import type { Endpoint, EndpointResult, ParsedEndpointInput } from '@sdc/contracts';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Actor } from '../actor';
 import { authenticateRequest, type Principal } from './authentication';
 import { parseRequestPart } from './request-validation';
 
 export type HttpApp = FastifyInstance;
 
+/** A route that is open to API tokens gets no bare `userId`, which would drop a token's limits. */
+type CallerContext<Target extends Endpoint> = Target extends { isPublic: true }
+  ? unknown
+  : { actor: Actor } & (Target extends { tokenScope: string } ? unknown : Principal);
+
 type EndpointContext<Target extends Endpoint> = ParsedEndpointInput<Target> &
-  (Target extends { isPublic: true } ? unknown : Principal) & {
+  CallerContext<Target> & {
     request: FastifyRequest;
     reply: FastifyReply;
   };
@@ -31,13 +37,14 @@ export function registerEndpoint<Target extends Endpoint>(
     url: endpoint.path,
     // Uptime monitors send HEAD.
     exposeHeadRoute: endpoint.isPublic ?? false,
-    onRequest: endpoint.isPublic ? [] : [authenticateRequest],
+    onRequest: endpoint.isPublic ? [] : [(request) => authenticateRequest(request, endpoint)],
     handler: async (request, reply) => {
       // Releases the unknown fields, whose parsed form can occupy megabytes while a request waits.
       request.body = parseRequestPart('body', endpoint.body, request.body);
       // The schemas of `endpoint` produce the parts that EndpointContext derives from them.
       const context = {
         ...request.principal,
+        actor: request.principal,
         params: parseRequestPart('params', endpoint.params, request.params),
         query: parseRequestPart('query', endpoint.query, request.query),
         body: request.body,

@@ -67,7 +67,7 @@ export class AuthService {
     await this.codeService.consumeCode({ purpose: 'passwordReset', email }, code);
     const user = await this.userService.findUserByEmail(email);
     if (user === undefined) throw createInvalidCodeError();
-    await this.userService.setPassword(user.id, password);
+    await this.userService.resetPassword(user.id, password);
     await this.userService.resetFailureCount(request);
   }
 

@@ -7,11 +7,6 @@ import type { Principal } from '../../../platform/http/authentication';
 const ACCESS_TOKEN_LIFETIME_MS = 30 * MINUTE_MS;
 const ALGORITHM = 'HS256';
 
-export interface VerifiedToken {
-  principal: Principal;
-  expiresAtMs: number;
-}
-
 export class AccessTokenCodec {
   private readonly key: Uint8Array;
 
@@ -30,7 +25,7 @@ export class AccessTokenCodec {
       .sign(this.key);
   }
 
-  async verifyToken(accessToken: string): Promise<VerifiedToken> {
+  async verifyToken(accessToken: string): Promise<{ principal: Principal; expiresAtMs: number }> {
     try {
       const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(
         accessToken,

@@ -1,6 +1,10 @@
 import type { Insertable } from 'kysely';
 import type { Database, Tables } from '../../../platform/database/database';
-import { acquireAdvisoryLock } from '../../../platform/database/transaction';
+import {
+  acquireAdvisoryLock,
+  runTransaction,
+  type TransactionScope,
+} from '../../../platform/database/transaction';
 import type { Principal } from '../../../platform/http/authentication';
 
 export interface UserSessionFilter {
@@ -8,7 +12,7 @@ export interface UserSessionFilter {
   retainedSessionId?: string;
 }
 
-export type UserChange = (transaction: Database) => Promise<void>;
+export type UserChange = (scope: TransactionScope) => Promise<void>;
 
 export class SessionRepository {
   constructor(private readonly database: Database) {}
@@ -37,12 +41,16 @@ export class SessionRepository {
   findSession(sessionId: string) {
     return this.database
       .selectFrom('sessions')
-      .select(['refreshTokenHash', 'pushToken'])
+      .select(['refreshTokenHash', 'pushToken', 'lastUsedAt'])
       .where('id', '=', sessionId)
       .executeTakeFirst();
   }
 
-  recordSessionUse(refreshTokenHash: Buffer, now: Date, cutoffTime: Date) {
+  async updateLastUse(id: string, lastUsedAt: Date): Promise<void> {
+    await this.database.updateTable('sessions').set({ lastUsedAt }).where('id', '=', id).execute();
+  }
+
+  renewSession(refreshTokenHash: Buffer, now: Date, cutoffTime: Date) {
     return this.database
       .updateTable('sessions')
       .set({ lastUsedAt: now })
@@ -84,7 +92,8 @@ export class SessionRepository {
   /** Runs `changeUser` in the same transaction. Returns the ids of the deleted sessions. */
   deleteUserSessions(filter: UserSessionFilter, changeUser: UserChange): Promise<string[]> {
     const { userId, retainedSessionId = null } = filter;
-    return this.database.transaction().execute(async (transaction) => {
+    return runTransaction(this.database, async (scope) => {
+      const { transaction } = scope;
       // Conflicts with the lock of insertSession(), so that no session appears after the deletion.
       await transaction
         .selectFrom('users')
@@ -98,7 +107,7 @@ export class SessionRepository {
         .where('id', 'is distinct from', retainedSessionId)
         .returning('id')
         .execute();
-      await changeUser(transaction);
+      await changeUser(scope);
       return sessions.map(({ id }) => id);
     });
   }

@@ -2,21 +2,14 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Session } from '@sdc/contracts';
 import { DAY_MS, type Clock } from '../../../platform/clock';
 import { ServiceError } from '../../../platform/errors';
-import {
-  busInterruptionChannel,
-  defineChannel,
-  type EventBus,
-} from '../../../platform/events/event-bus';
+import type { EventBus } from '../../../platform/events/event-bus';
 import type { Principal } from '../../../platform/http/authentication';
+import type { VerifiedToken } from '../authentication-cache';
+import { credentialRevocationChannel, isLastUseOutdated } from '../credentials';
 import type { AccessTokenCodec } from './access-tokens';
-import { AuthenticationCache } from './authentication-cache';
 import type { SessionRepository, UserChange, UserSessionFilter } from './sessions.repository';
 
-export const sessionRevocationChannel = defineChannel<{ sessionIds: string[] }>(
-  'session-revocation',
-);
-
-/** Counted from the last use of the refresh token. */
+/** Counted from the last use of the session. */
 export const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 function hashRefreshToken(refreshToken: string): Buffer {
@@ -24,18 +17,12 @@ function hashRefreshToken(refreshToken: string): Buffer {
 }
 
 export class SessionService {
-  private readonly cache: AuthenticationCache;
-
   constructor(
     private readonly sessionRepository: SessionRepository,
     private readonly accessTokenCodec: AccessTokenCodec,
     private readonly eventBus: EventBus,
     private readonly clock: Clock,
-  ) {
-    this.cache = new AuthenticationCache(clock);
-    eventBus.addListener(sessionRevocationChannel, () => this.cache.invalidateEntries());
-    eventBus.addListener(busInterruptionChannel, () => this.cache.invalidateEntries());
-  }
+  ) {}
 
   /** Refuses if `user.passwordHash` has been replaced since the caller verified the password. */
   async createSession(user: { id: string; passwordHash: string }, clientName: string | null) {
@@ -54,7 +41,7 @@ export class SessionService {
 
   /** The refresh token is not rotated, so a lost or concurrent response ends no session. */
   async refreshAccessToken(refreshToken: string): Promise<string> {
-    const principal = await this.sessionRepository.recordSessionUse(
+    const principal = await this.sessionRepository.renewSession(
       hashRefreshToken(refreshToken),
       new Date(this.clock.getTimeMs()),
       this.getCutoffTime(),
@@ -65,17 +52,20 @@ export class SessionService {
     return this.accessTokenCodec.signToken(principal);
   }
 
-  authenticateAccessToken(accessToken: string): Promise<Principal> {
-    return this.cache.getPrincipal(accessToken, async () => {
-      const verifiedToken = await this.accessTokenCodec.verifyToken(accessToken);
-      await this.requireSession(verifiedToken.principal.sessionId);
-      return verifiedToken;
-    });
+  async verifyAccessToken(accessToken: string): Promise<VerifiedToken> {
+    const verifiedToken = await this.accessTokenCodec.verifyToken(accessToken);
+    await this.recordSessionUse(verifiedToken.principal.sessionId);
+    return verifiedToken;
   }
 
-  async requireSession(sessionId: string): Promise<void> {
-    if ((await this.sessionRepository.findSession(sessionId)) === undefined) {
+  /** Throws `unauthenticated` if the session is revoked. */
+  async recordSessionUse(sessionId: string): Promise<void> {
+    const session = await this.sessionRepository.findSession(sessionId);
+    if (session === undefined) {
       throw new ServiceError('unauthenticated', `Session is revoked: sessionId=${sessionId}`);
+    }
+    if (isLastUseOutdated(session.lastUsedAt, this.clock.getTimeMs())) {
+      await this.sessionRepository.updateLastUse(sessionId, this.clock.getDate());
     }
   }
 
@@ -98,7 +88,7 @@ export class SessionService {
     if (!(await this.sessionRepository.deleteSession({ userId, sessionId }))) {
       throw new ServiceError('forbidden', `Session is not the caller's: sessionId=${sessionId}`);
     }
-    this.eventBus.publishMessage(sessionRevocationChannel, { sessionIds: [sessionId] });
+    this.eventBus.publishMessage(credentialRevocationChannel, { credentialIds: [sessionId] });
   }
 
   async revokeRefreshToken(refreshToken: string): Promise<void> {
@@ -106,13 +96,13 @@ export class SessionService {
       hashRefreshToken(refreshToken),
     );
     if (sessionId === undefined) return;
-    this.eventBus.publishMessage(sessionRevocationChannel, { sessionIds: [sessionId] });
+    this.eventBus.publishMessage(credentialRevocationChannel, { credentialIds: [sessionId] });
   }
 
   /** Commits the revocation atomically with `changeUser`, the change that requires it. */
   async revokeUserSessions(filter: UserSessionFilter, changeUser: UserChange): Promise<void> {
     const sessionIds = await this.sessionRepository.deleteUserSessions(filter, changeUser);
-    this.eventBus.publishMessage(sessionRevocationChannel, { sessionIds });
+    this.eventBus.publishMessage(credentialRevocationChannel, { credentialIds: sessionIds });
   }
 
   deleteExpiredSessions(): Promise<void> {

@@ -2,7 +2,10 @@ import type { User } from '@sdc/contracts';
 import { MINUTE_MS, type Clock } from '../../../platform/clock';
 import { isCheckViolation } from '../../../platform/database/database-errors';
 import { DomainEvent } from '../../../platform/events/domain-event';
+import type { Principal } from '../../../platform/http/authentication';
 import type { RateLimiter, RateLimiterFactory } from '../../../platform/rate-limiter';
+import type { ApiTokenService } from '../api-tokens/api-tokens.service';
+import type { UserChange } from '../sessions/sessions.repository';
 import type { SessionService } from '../sessions/sessions.service';
 import { hashPassword, verifyPassword } from './password-hashing';
 import type { UserCredentials, UserRecord, UserRepository } from './users.repository';
@@ -33,6 +36,7 @@ export class UserService {
   constructor(
     private readonly userRepository: UserRepository,
     private readonly sessionService: SessionService,
+    private readonly apiTokenService: ApiTokenService,
     private readonly clock: Clock,
     createRateLimiter: RateLimiterFactory,
   ) {
@@ -79,10 +83,20 @@ export class UserService {
     return this.failureLimiter.resetQuota(getFailureKey(source));
   }
 
-  /** Also revokes every session of the user, except `retainedSessionId`. */
-  async setPassword(userId: string, password: string, retainedSessionId?: string): Promise<void> {
+  /** Also revokes the user's other sessions. API tokens stay valid. */
+  async changePassword({ userId, sessionId }: Principal, password: string): Promise<void> {
     const passwordHash = await hashPassword(password);
-    await this.sessionService.revokeUserSessions({ userId, retainedSessionId }, (transaction) =>
+    await this.sessionService.revokeUserSessions(
+      { userId, retainedSessionId: sessionId },
+      ({ transaction }) =>
+        this.userRepository.updatePasswordHash(transaction, userId, passwordHash),
+    );
+  }
+
+  /** Also revokes every session and API token of the user. */
+  async resetPassword(userId: string, password: string): Promise<void> {
+    const passwordHash = await hashPassword(password);
+    await this.revokeCredentials(userId, ({ transaction }) =>
       this.userRepository.updatePasswordHash(transaction, userId, passwordHash),
     );
   }
@@ -90,7 +104,7 @@ export class UserService {
   async deleteUser(userId: string): Promise<void> {
     await this.deletionEvent.runHandlers(userId);
     try {
-      await this.sessionService.revokeUserSessions({ userId }, (transaction) =>
+      await this.revokeCredentials(userId, ({ transaction }) =>
         this.userRepository.deleteUser(transaction, userId),
       );
     } catch (error) {
@@ -98,5 +112,12 @@ export class UserService {
       // A row that requires its user was added after the handlers had run.
       await this.deleteUser(userId);
     }
+  }
+
+  private revokeCredentials(userId: string, changeUser: UserChange): Promise<void> {
+    return this.sessionService.revokeUserSessions({ userId }, async (scope) => {
+      await this.apiTokenService.revokeTokens(scope, { userId });
+      await changeUser(scope);
+    });
   }
 }

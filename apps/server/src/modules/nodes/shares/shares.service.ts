@@ -1,12 +1,12 @@
 import type { NodeAction, Share, ShareTerms } from '@sdc/contracts';
 import type { Database } from '../../../platform/database/database';
+import { parseEndTime } from '../../../platform/end-time';
 import { ServiceError } from '../../../platform/errors';
 import type { Platform } from '../../../platform/platform';
 import type { NodeAccessService, NodeRequest } from '../access/node-access.service';
 import type { NodeEvents, ShareReference, ShareRemoval } from '../node-events';
 import type { NodeTransaction, NodeTransactionRunner } from '../node-transaction';
 import type { Ownership } from '../ownerships/ownerships.repository';
-import { normalizeShareTerms } from './share-terms';
 import { ShareRepository, type ShareFilter } from './shares.repository';
 
 interface ShareAddress extends NodeRequest {
@@ -17,6 +17,12 @@ interface ShareDependencies extends Pick<Platform, 'database' | 'clock'> {
   events: NodeEvents;
   nodeAccessService: NodeAccessService;
   nodeTransactionRunner: NodeTransactionRunner;
+}
+
+/** Converts the end time to UTC. Throws `invalid_request` unless it is in the future. */
+export function normalizeShareTerms(terms: ShareTerms, currentTimeMs: number): ShareTerms {
+  const endTime = parseEndTime('accessExpiresAt', terms.accessExpiresAt, currentTimeMs);
+  return { accessLevel: terms.accessLevel, accessExpiresAt: endTime?.toISOString() ?? null };
 }
 
 /** Starts, changes and ends the access of secondary users. */

@@ -95,6 +95,8 @@ function listCurrentShares(node: UserNode, currentTimeMs: number): Share[] {
 export function buildNodeView(node: UserNode, currentTimeMs: number): Node {
   const { config, access } = node;
   const canManage = canPerformNodeAction(access, 'manage', currentTimeMs);
+  const canSeePrimaryEmail =
+    access.role === 'primary' || canPerformNodeAction(access, 'audit', currentTimeMs);
   const shares = listCurrentShares(node, currentTimeMs);
   return {
     id: node.nodeId,
@@ -108,7 +110,7 @@ export function buildNodeView(node: UserNode, currentTimeMs: number): Node {
     createdAt: node.createdAt.toISOString(),
     stateVersion: node.stateVersion,
     primaryUserId: node.primaryUserId,
-    primaryEmail: node.primaryEmail,
+    primaryEmail: canSeePrimaryEmail ? node.primaryEmail : '',
     secondaryUserIds: shares.map(({ userId }) => userId),
     shares: canManage ? shares : [],
     access,

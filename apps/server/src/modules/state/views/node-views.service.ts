@@ -1,4 +1,5 @@
 import type { Node } from '@sdc/contracts';
+import type { Actor } from '../../../platform/actor';
 import type { Clock } from '../../../platform/clock';
 import type { Database } from '../../../platform/database/database';
 import { ServiceError } from '../../../platform/errors';
@@ -37,19 +38,20 @@ export class NodeViewService {
     this.repository = new NodeViewRepository(dependencies.database);
   }
 
-  /** Returns the nodes that `userId` may read, oldest first, limited to `nodeIds` if given. */
-  async loadNodeViews(userId: string, nodeIds?: string[]): Promise<NodeView[]> {
+  /** Returns the nodes that `actor` may read, oldest first, limited to `nodeIds` if given. */
+  async loadNodeViews(actor: Actor, nodeIds?: string[]): Promise<NodeView[]> {
     const { clock, nodeAccessService, nodeConfigService } = this.dependencies;
-    const rows = await this.repository.listUserNodes(userId, nodeIds);
+    const rows = await this.repository.listUserNodes(actor.userId, nodeIds);
     const nodes = await nodeConfigService.attachConfigs(rows);
-    return nodeAccessService.selectPermittedRows(nodes, 'read').map((node) => ({
+    return nodeAccessService.selectActorRows(actor, nodes, 'read').map((node) => ({
       ownershipId: node.ownershipId,
       node: buildNodeView(node, clock.getTimeMs()),
     }));
   }
 
-  async getNode({ userId, nodeId }: NodeRequest): Promise<Node> {
-    const [view] = await this.loadNodeViews(userId, [nodeId]);
+  async getNode(request: NodeRequest): Promise<Node> {
+    const { userId, nodeId } = request;
+    const [view] = await this.loadNodeViews(request, [nodeId]);
     if (view) return view.node;
     throw new ServiceError('forbidden', `Node is not readable: userId=${userId}, nodeId=${nodeId}`);
   }

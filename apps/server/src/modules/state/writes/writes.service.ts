@@ -11,6 +11,7 @@ import {
   type WriteResult,
 } from '@sdc/contracts';
 import { LRUCache } from 'lru-cache';
+import type { Actor } from '../../../platform/actor';
 import { DAY_MS } from '../../../platform/clock';
 import { ServiceError } from '../../../platform/errors';
 import type { Platform } from '../../../platform/platform';
@@ -18,7 +19,6 @@ import type { RateLimiter } from '../../../platform/rate-limiter';
 import {
   createAccessError,
   isAutomationService,
-  type Actor,
   type NodeAccessService,
   type NodeConfigService,
   type NodeGrant,
@@ -75,9 +75,10 @@ export class WriteService {
 
   async createWrite(nodeRequest: NodeRequest, request: WriteRequest): Promise<ParamWrite> {
     const { nodeAccessService } = this.dependencies;
-    const { userId, nodeId } = nodeRequest;
+    const { userId, apiToken, nodeId } = nodeRequest;
     await this.rateLimiter.consumeQuota(userId);
-    const grantKey = `${userId}/${nodeId}`;
+    // A grant includes the limits of its actor's API token.
+    const grantKey = `${apiToken?.id ?? userId}/${nodeId}`;
     const cachedGrant = this.cachedGrants.get(grantKey);
     if (cachedGrant) {
       // Saves a query: the insert verifies the grant. Only the current one may refuse the write.
@@ -126,13 +127,18 @@ export class WriteService {
     );
   }
 
-  /** A secondary user sees only their own writes, because others can hold restricted values. */
-  async getWrite({ userId, nodeId }: NodeRequest, writeId: string): Promise<ParamWrite> {
-    const { nodeAccessService, clock } = this.dependencies;
-    const grant = await nodeAccessService.requireAccess({ userId, nodeId, action: 'read' });
+  /** The writes of other users, and those to services, can hold restricted values. */
+  async getWrite(request: NodeRequest, writeId: string): Promise<ParamWrite> {
+    const { nodeAccessService, nodeConfigService, clock } = this.dependencies;
+    const { userId } = request;
+    const grant = await nodeAccessService.requireAccess({ ...request, action: 'read' });
     const write = await this.repository.findWrite(writeId, grant.ownershipId);
-    const canManage = canPerformNodeAction(grant.access, 'manage', clock.getTimeMs());
-    if (write && (canManage || write.userId === userId)) return write;
+    if (write) {
+      const device = (await nodeConfigService.loadConfig(grant)).devices.get(write.deviceName);
+      const ownWriteAction = device?.isService === false ? 'read' : 'audit';
+      const action = write.userId === userId ? ownWriteAction : 'manage';
+      if (canPerformNodeAction(grant.access, action, clock.getTimeMs())) return write;
+    }
     throw new ServiceError('forbidden', `Write is not readable: userId=${userId}, id=${writeId}`);
   }
 

@@ -1,3 +1,4 @@
+import type { ApiTokenScope } from '@sdc/contracts';
 import type { Generated } from 'kysely';
 
 export type CodePurpose = 'signUp' | 'passwordReset';
@@ -17,6 +18,18 @@ export interface AccountTables {
     pushToken: string | null;
     createdAt: Date;
     lastUsedAt: Date;
+  };
+  apiTokens: {
+    id: Generated<string>;
+    userId: string;
+    tokenHash: Buffer;
+    name: string;
+    scopes: ApiTokenScope[];
+    /** Null for all nodes of the user. */
+    nodeIds: string[] | null;
+    expiresAt: Date | null;
+    createdAt: Date;
+    lastUsedAt: Date | null;
   };
   verificationCodes: {
     id: Generated<number>;

@@ -1,13 +1,17 @@
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../../../platform/clock';
-import type { Principal } from '../../../platform/http/authentication';
-import type { VerifiedToken } from './access-tokens';
+import type { Clock } from '../../platform/clock';
+import type { Caller } from '../../platform/http/authentication';
 
 const MAX_ENTRY_COUNT = 10_000;
 /** Bounds the delay of a revocation while the link to the revoking process is down. */
 const MAX_ENTRY_AGE_MS = 10_000;
 
-/** Spares most requests the signature check and the session query. */
+export interface VerifiedToken {
+  principal: Caller;
+  expiresAtMs: number;
+}
+
+/** Spares most requests the signature check and the query for their session or API token. */
 export class AuthenticationCache {
   private readonly entries = new LRUCache<string, VerifiedToken>({ max: MAX_ENTRY_COUNT });
   private readonly pendingVerifications = new Map<string, Promise<VerifiedToken>>();
@@ -18,7 +22,7 @@ export class AuthenticationCache {
   async getPrincipal(
     accessToken: string,
     verifyToken: () => Promise<VerifiedToken>,
-  ): Promise<Principal> {
+  ): Promise<Caller> {
     const nowMs = this.clock.getTimeMs();
     const entry = this.entries.get(accessToken);
     if (entry !== undefined && nowMs < entry.expiresAtMs) return entry.principal;

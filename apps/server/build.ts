@@ -27,6 +27,9 @@ async function bundleServer(outputDirectory: string): Promise<void> {
       // These packages load a native addon or static files from their own directory.
       'argon2',
       '@fastify/swagger-ui',
+      'expo-server-sdk',
+      // Expo's SDK receives a connection pool, which must be of the copy that it imports.
+      'undici',
       // It calls import() for a CommonJS package, whose chunk would have no named exports.
       '@fastify/cookie',
     ],

@@ -1,12 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
-import { createGunzip } from 'node:zlib';
 import type { Notification } from '@sdc/contracts';
 import { pino } from 'pino';
-import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { ExpoPushNotifier } from '../../src/modules/notifications/expo-push-notifier';
+import { startPushServer } from '../support/push-server';
 
 const NOTIFICATION: Notification = {
   id: 'notification-1',
@@ -22,91 +18,59 @@ const VALID_TOKEN = 'ExponentPushToken[valid]';
 const UNREGISTERED_TOKEN = 'ExponentPushToken[DeviceNotRegistered]';
 const THROTTLED_TOKEN = 'ExponentPushToken[MessageRateExceeded]';
 
-const requests: { authorization?: string; body: unknown }[] = [];
-const logLines: string[] = [];
-const logger = pino({}, { write: (line) => void logLines.push(line) });
-const notifier = new ExpoPushNotifier({ accessToken: 'expo-access-token', logger });
-
-/** Builds a ticket or a receipt. The push token names its error and serves as the ticket id. */
-function buildOutcome(pushToken: string) {
-  const [error] = /DeviceNotRegistered|MessageRateExceeded/.exec(pushToken) ?? [];
-  if (error === undefined) return { status: 'ok', id: pushToken };
-  return { status: 'error', message: `Cannot deliver to ${pushToken}`, details: { error } };
-}
-
-const pushServer = createServer(async (request, response) => {
-  const { authorization, 'content-encoding': contentEncoding } = request.headers;
-  const body = await json(contentEncoding === 'gzip' ? request.pipe(createGunzip()) : request);
-  requests.push({ authorization, body });
-  if (authorization === undefined) {
-    const errors = [{ code: 'UNAUTHORIZED', message: 'An access token is required' }];
-    response.writeHead(401).end(JSON.stringify({ errors }));
-    return;
-  }
-  const data = request.url?.endsWith('/push/send')
-    ? (body as { to: string }[]).map(({ to }) => buildOutcome(to))
-    : Object.fromEntries((body as { ids: string[] }).ids.map((id) => [id, buildOutcome(id)]));
-  response.end(JSON.stringify({ data }));
-});
-
-beforeAll(async () => {
-  await once(pushServer.listen(0, '127.0.0.1'), 'listening');
-  // The SDK reads this variable when the notifier first imports it.
-  vi.stubEnv('EXPO_BASE_URL', `http://127.0.0.1:${(pushServer.address() as AddressInfo).port}`);
-});
-beforeEach(() => {
-  requests.length = 0;
-  logLines.length = 0;
-});
-afterAll(() => void pushServer.close());
-
-function buildMessages(pushTokens: string[]) {
-  return pushTokens.map((pushToken) => ({ pushToken, notification: NOTIFICATION }));
+async function createNotifier() {
+  const pushServer = await startPushServer();
+  const logLines: string[] = [];
+  const logger = pino({}, { write: (line) => void logLines.push(line) });
+  const notifier = new ExpoPushNotifier({ baseUrl: pushServer.url, accessToken: 'secret', logger });
+  onTestFinished(() => notifier.close());
+  const sendMessage = (pushToken) =>
+    notifier.sendMessage({ pushToken, notification: NOTIFICATION });
+  return { pushServer, logLines, notifier, sendMessage };
 }
 
 it('sends the text, the data that the app needs to open it, and the access token', async () => {
-  await notifier.sendMessages(buildMessages([VALID_TOKEN]));
+  const { pushServer, sendMessage } = await createNotifier();
+
+  expect(await sendMessage(VALID_TOKEN)).toEqual({
+    status: 'accepted',
+    ticketId: expect.any(String),
+  });
 
   const data = { id: 'notification-1', type: 'node.alert', nodeId: 'node-1', shareRequestId: null };
-  expect(requests).toMatchObject([
-    {
-      authorization: 'Bearer expo-access-token',
-      body: [{ to: VALID_TOKEN, title: 'Cellar', body: 'Pipe 2" leak', data }],
-    },
+  expect(pushServer.authorization).toBe('Bearer secret');
+  expect(pushServer.messages).toMatchObject([
+    { to: VALID_TOKEN, title: 'Cellar', body: 'Pipe 2" leak', channelId: 'default', data },
   ]);
 });
 
-it('matches tickets to tokens across several requests', async () => {
-  const validTokens = Array.from({ length: 150 }, (_value, index) => `ExponentPushToken[${index}]`);
-
-  const result = await notifier.sendMessages(buildMessages([...validTokens, UNREGISTERED_TOKEN]));
-
-  expect(requests).toHaveLength(2);
-  expect(result).toEqual({
-    tickets: validTokens.map((pushToken) => ({ id: pushToken, pushToken })),
-    unregisteredTokens: [UNREGISTERED_TOKEN],
-  });
-});
-
-it('keeps a token after another kind of refusal, and logs the refusal without it', async () => {
-  const result = await notifier.sendMessages(buildMessages([THROTTLED_TOKEN]));
-
-  expect(result).toEqual({ tickets: [], unregisteredTokens: [] });
-  expect(logLines.join()).toContain('MessageRateExceeded');
-  expect(logLines.join()).not.toContain('ExponentPushToken');
-});
-
-it('finds the unregistered tokens in the receipts', async () => {
+it('finds the unregistered tokens in tickets and receipts', async () => {
+  const { notifier, sendMessage } = await createNotifier();
   const pushTokens = [VALID_TOKEN, UNREGISTERED_TOKEN, THROTTLED_TOKEN];
   const tickets = pushTokens.map((pushToken) => ({ id: pushToken, pushToken }));
 
-  await expect(notifier.findUnregisteredTokens(tickets)).resolves.toEqual([UNREGISTERED_TOKEN]);
+  expect(await sendMessage(UNREGISTERED_TOKEN)).toEqual({ status: 'unregistered' });
+  expect(await notifier.findUnregisteredTokens(tickets)).toEqual([UNREGISTERED_TOKEN]);
 });
 
-it('rejects when the service refuses the request', async () => {
-  const anonymousNotifier = new ExpoPushNotifier({ accessToken: null, logger });
+it('logs a permanent refusal without the token', async () => {
+  const { pushServer, logLines, sendMessage } = await createNotifier();
+  pushServer.failuresByToken.set(VALID_TOKEN, 401);
 
-  await expect(anonymousNotifier.sendMessages(buildMessages([VALID_TOKEN]))).rejects.toThrow(
-    'An access token is required',
-  );
+  expect(await sendMessage(VALID_TOKEN)).toEqual({ status: 'refused' });
+  expect(await sendMessage('ExponentPushToken[InvalidCredentials]')).toEqual({ status: 'refused' });
+
+  expect(logLines.join()).toMatch(/"statusCode":401.+InvalidCredentials/s);
+  expect(logLines.join()).not.toContain('ExponentPushToken');
+});
+
+it.each([
+  [VALID_TOKEN, 503, /statusCode=503$/],
+  [VALID_TOKEN, 'reset', 'fetch failed'],
+  [THROTTLED_TOKEN, undefined, 'MessageRateExceeded'],
+])('rejects a message that can succeed later: %s, %s', async (pushToken, failure, message) => {
+  const { pushServer, sendMessage } = await createNotifier();
+  pushServer.failuresByToken.set(pushToken, failure);
+
+  await expect(sendMessage(pushToken)).rejects.toThrow(message);
 });

@@ -1,6 +1,7 @@
+import { once } from 'node:events';
 import { NOTIFICATION_FEED_SIZE } from '@sdc/contracts';
 import fc from 'fast-check';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { formatNotificationText } from '../../src/modules/notifications/notification-text';
 import { NOTIFICATION_RETENTION_MS } from '../../src/modules/notifications/notifications.service';
 import { HOUR_MS } from '../../src/platform/clock';
@@ -140,12 +141,19 @@ describe('push', () => {
 
   it.each([
     ['fails', () => Promise.reject(new Error('Push service is unavailable'))],
-    ['never responds', () => new Promise<never>(() => undefined)],
+    ['never responds', (signal) => once(signal, 'abort').then(() => ({ status: 'refused' }))],
   ])(
     'keeps the request and the feed item when the push service %s',
-    async (_description, sendMessages) => {
+    async (_description, sendMessage) => {
       await registerPushToken(guest);
-      const sendSpy = vi.spyOn(notifier, 'sendMessages').mockImplementation(sendMessages);
+      const controller = new AbortController();
+      onTestFinished(async () => {
+        controller.abort();
+        await server.database.deleteFrom('jobs').where('type', '=', 'push').execute();
+      });
+      const sendSpy = vi
+        .spyOn(notifier, 'sendMessage')
+        .mockImplementation(() => sendMessage(controller.signal));
 
       await requestShare(owner, guest, nodeIds);
 
@@ -166,6 +174,8 @@ describe('push', () => {
 
     await requestShare(owner, guest, nodeIds);
     await waitForTokenRemoval(tablet);
+    const jobQuery = server.database.selectFrom('jobs').select('id').where('type', '=', 'push');
+    await expect.poll(() => jobQuery.execute()).toEqual([]);
     server.clock.jumpTime(HOUR_MS);
     await waitForTokenRemoval(oldPhone);
 

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Notifier, PushMessage, PushTicket } from '../../src/modules/notifications/notifier';
+import type {
+  Notifier,
+  PushMessage,
+  PushResult,
+  PushTicket,
+} from '../../src/modules/notifications/notifier';
 
 /** Records push messages, and reports the tokens that a test has marked as unregistered. */
 export class FakeNotifier implements Notifier {
@@ -7,15 +12,11 @@ export class FakeNotifier implements Notifier {
   readonly tokensUnregisteredInTicket = new Set<string>();
   readonly tokensUnregisteredInReceipt = new Set<string>();
 
-  async sendMessages(messages: PushMessage[]) {
-    this.messages.push(...messages);
-    const pushTokens = messages.map(({ pushToken }) => pushToken);
-    return {
-      tickets: pushTokens
-        .filter((pushToken) => !this.tokensUnregisteredInTicket.has(pushToken))
-        .map((pushToken) => ({ id: randomUUID(), pushToken })),
-      unregisteredTokens: pushTokens.filter((token) => this.tokensUnregisteredInTicket.has(token)),
-    };
+  async sendMessage(message: PushMessage): Promise<PushResult> {
+    this.messages.push(message);
+    return this.tokensUnregisteredInTicket.has(message.pushToken)
+      ? { status: 'unregistered' }
+      : { status: 'accepted', ticketId: randomUUID() };
   }
 
   async findUnregisteredTokens(tickets: PushTicket[]) {

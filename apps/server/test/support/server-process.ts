@@ -4,6 +4,7 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { onTestFailed, onTestFinished } from 'vitest';
 import { createConnectionPool } from '../../src/platform/database/connection-pool';
 import { createLogger } from '../../src/platform/logger';
+import { startPushServer } from './push-server';
 import type { ServerBundle } from './server-bundle';
 import { createTestClients } from './test-clients';
 import { dropSchema, TEST_DATABASE_URL } from './test-database';
@@ -33,17 +34,19 @@ async function printProblems(subprocess) {
 }
 
 /**
- * Runs the production bundle with its own SMTP server until the current test ends. It gets a new
- * schema, unless `overrides` are the settings of another process.
+ * Runs the production bundle with its own SMTP and push servers until the current test ends. It
+ * gets a new schema, unless `overrides` are the settings of another process.
  */
 export async function startServerProcess({ runBundle }: ServerBundle, overrides = {}) {
   const mailbox = await startTestMailbox();
+  const pushServer = await startPushServer();
   const settings = createTestSettings({
     LOG_LEVEL: 'info',
     METRICS_TOKEN,
     WEB_APP_DIRECTORY: 'web',
     SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: 'server@example.com',
+    EXPO_BASE_URL: pushServer.url,
     ...overrides,
   });
   const schema = settings.DATABASE_SCHEMA;
@@ -58,6 +61,7 @@ export async function startServerProcess({ runBundle }: ServerBundle, overrides 
     ...createTestClients((path, init) => fetch(server.httpUrl + path, init), mailbox),
     settings,
     mailbox,
+    pushServer,
     pool,
     httpUrl: '',
     mqttPort: 0,

@@ -19,20 +19,23 @@ export type NotificationsModule = ReturnType<typeof createNotificationsModule>;
 
 /** The notification feed and its delivery to phones. */
 export function createNotificationsModule(
-  { clock, config, database, eventBus, lifecycle, logger }: Platform,
-  { accounts, notifier }: { accounts: AccountsModule; notifier?: Notifier },
+  { clock, config, database, eventBus, jobQueue, lifecycle, logger }: Platform,
+  {
+    accounts,
+    notifier = new ExpoPushNotifier({ ...config.expo, logger }),
+  }: { accounts: AccountsModule; notifier?: Notifier },
 ) {
   const pushService = new PushService({
     clock,
     database,
-    notifier: notifier ?? new ExpoPushNotifier({ accessToken: config.expo.accessToken, logger }),
+    jobQueue,
+    notifier,
     sessionService: accounts.sessionService,
   });
   const notificationService = new NotificationService({
     clock,
     database,
     eventBus,
-    logger,
     pushService,
   });
 
@@ -44,6 +47,8 @@ export function createNotificationsModule(
       notificationService.markNotificationsRead(userId, body.ids),
     );
   });
+  // Stops before the push jobs, so that no request delays the shutdown.
+  lifecycle.addComponent({ stop: () => notifier.close?.() });
   lifecycle.addRetentionTask('notifications', (time) =>
     notificationService.deleteExpiredNotifications(time),
   );

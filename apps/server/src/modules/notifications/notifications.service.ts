@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { Notification, ServerEventOfType } from '@sdc/contracts';
 import { DAY_MS } from '../../platform/clock';
 import type { TransactionScope } from '../../platform/database/transaction';
-import { getErrorMessage } from '../../platform/errors';
 import { defineChannel } from '../../platform/events/event-bus';
 import type { Platform } from '../../platform/platform';
 import { formatNotificationText } from './notification-text';
@@ -26,10 +25,7 @@ export const userEventChannel = defineChannel<{ userIds: string[]; event: UserEv
 
 export type NotificationContent = Omit<Notification, 'id' | 'createdAt' | 'isRead'>;
 
-interface NotificationDependencies extends Pick<
-  Platform,
-  'database' | 'eventBus' | 'clock' | 'logger'
-> {
+interface NotificationDependencies extends Pick<Platform, 'database' | 'eventBus' | 'clock'> {
   pushService: PushService;
 }
 
@@ -60,7 +56,12 @@ export class NotificationService {
     }));
     const repository = new NotificationRepository(scope.transaction);
     await repository.insertNotifications(notifications);
-    scope.addCommitCallback(() => this.deliverNotifications(notifications));
+    await this.dependencies.pushService.enqueueNotifications(scope, notifications);
+    scope.addCommitCallback(() => {
+      for (const { userId, notification } of notifications) {
+        this.publishEvent(userId, { type: 'notification.created', notification });
+      }
+    });
   }
 
   listNotifications(userId: string): Promise<Notification[]> {
@@ -76,17 +77,6 @@ export class NotificationService {
   deleteExpiredNotifications(currentTime: Date): Promise<void> {
     const cutoffTime = new Date(currentTime.getTime() - NOTIFICATION_RETENTION_MS);
     return this.repository.deleteNotificationsBefore(cutoffTime);
-  }
-
-  private deliverNotifications(notifications: AddressedNotification[]): void {
-    const { pushService, logger } = this.dependencies;
-    for (const { userId, notification } of notifications) {
-      this.publishEvent(userId, { type: 'notification.created', notification });
-    }
-    // Not awaited: a slow or failing push service must not delay or fail the action.
-    pushService.sendNotifications(notifications).catch((error: unknown) => {
-      logger.warn({ reason: getErrorMessage(error) }, 'Push delivery failed');
-    });
   }
 
   private publishEvent(userId: string, event: UserEvent): void {

@@ -11,15 +11,16 @@ export interface PushTicket {
   pushToken: string;
 }
 
-export interface PushResult {
-  tickets: PushTicket[];
-  /** Tokens that no longer belong to an installed app. */
-  unregisteredTokens: string[];
-}
+/** An unregistered token no longer belongs to an installed app. */
+export type PushResult =
+  { status: 'accepted'; ticketId: string } | { status: 'unregistered' | 'refused' };
 
 /** Delivers notifications to phones. */
 export interface Notifier {
-  sendMessages(messages: PushMessage[]): Promise<PushResult>;
+  /** Rejects if a later attempt can succeed. */
+  sendMessage(message: PushMessage): Promise<PushResult>;
   /** Reads the receipts of `tickets` and returns the tokens that they report as unregistered. */
   findUnregisteredTokens(tickets: PushTicket[]): Promise<string[]>;
+  /** Fails the running requests. */
+  close?(): Promise<void>;
 }

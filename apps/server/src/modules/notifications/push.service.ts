@@ -1,39 +1,60 @@
-import { MINUTE_MS } from '../../platform/clock';
+import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
+import type { TransactionScope } from '../../platform/database/transaction';
+import type { JobEnqueuer } from '../../platform/jobs/job-queue';
 import type { Platform } from '../../platform/platform';
 import type { SessionService } from '../accounts';
 import type { AddressedNotification } from './notifications.repository';
-import type { Notifier } from './notifier';
-import { PushTicketRepository } from './push-tickets.repository';
+import type { Notifier, PushMessage } from './notifier';
+import { PushRepository } from './push.repository';
 
 /** Expo recommends this delay between a message and the request for its receipt. */
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 
-interface PushDependencies extends Pick<Platform, 'database' | 'clock'> {
+const RETRY_DELAYS_MS = [
+  2000,
+  10_000,
+  MINUTE_MS,
+  5 * MINUTE_MS,
+  15 * MINUTE_MS,
+  40 * MINUTE_MS,
+  HOUR_MS,
+  2 * HOUR_MS,
+];
+/** The limit of Expo's SDK. */
+const CONCURRENT_REQUEST_COUNT = 6;
+
+type PushJob = AddressedNotification & PushMessage;
+
+interface PushDependencies extends Pick<Platform, 'database' | 'clock' | 'jobQueue'> {
   sessionService: SessionService;
   notifier: Notifier;
 }
 
 /** Sends notifications to the phones of their recipients and removes unregistered push tokens. */
 export class PushService {
-  private readonly repository: PushTicketRepository;
+  private readonly repository: PushRepository;
+  private readonly enqueueJobs: JobEnqueuer<PushJob>;
 
   constructor(private readonly dependencies: PushDependencies) {
-    this.repository = new PushTicketRepository(dependencies.database);
+    this.repository = new PushRepository(dependencies.database);
+    this.enqueueJobs = dependencies.jobQueue.defineJob<PushJob>({
+      type: 'push',
+      concurrency: CONCURRENT_REQUEST_COUNT,
+      retryDelaysMs: RETRY_DELAYS_MS,
+      runJob: (job) => this.sendMessage(job),
+    });
   }
 
-  async sendNotifications(notifications: AddressedNotification[]): Promise<void> {
-    const { sessionService, notifier, clock } = this.dependencies;
-    const sessions = await sessionService.listPushTokens(notifications.map(({ userId }) => userId));
-    const messages = notifications.flatMap(({ userId, notification }) =>
+  /** Stores one job per phone, so that a failure affects no other phone. */
+  async enqueueNotifications(scope: TransactionScope, notifications: AddressedNotification[]) {
+    const userIds = notifications.map(({ userId }) => userId);
+    const sessions = await new PushRepository(scope.transaction).listPushTokens(userIds);
+    const jobs = notifications.flatMap(({ userId, notification }) =>
       sessions
         .filter((session) => session.userId === userId)
-        .map(({ pushToken }) => ({ pushToken, notification })),
+        .map((session) => ({ ...session, notification })),
     );
-    if (messages.length === 0) return;
-
-    const { tickets, unregisteredTokens } = await notifier.sendMessages(messages);
-    await this.repository.insertTickets(tickets, clock.getDate());
-    if (unregisteredTokens.length > 0) await sessionService.removePushTokens(unregisteredTokens);
+    await this.enqueueJobs(scope, jobs);
   }
 
   /** Reads the receipts that are due. The tickets are kept for the next call if that fails. */
@@ -45,5 +66,18 @@ export class PushService {
 
     await sessionService.removePushTokens(await notifier.findUnregisteredTokens(tickets));
     await this.repository.deleteTickets(createdBefore);
+  }
+
+  private async sendMessage({ userId, pushToken, notification }: PushJob): Promise<void> {
+    const { sessionService, notifier, clock } = this.dependencies;
+    // The user may have signed out of the phone since the job was stored.
+    const sessions = await this.repository.listPushTokens([userId]);
+    if (!sessions.some((session) => session.pushToken === pushToken)) return;
+
+    const result = await notifier.sendMessage({ pushToken, notification });
+    if (result.status === 'unregistered') await sessionService.removePushTokens([pushToken]);
+    if (result.status === 'accepted') {
+      await this.repository.insertTicket({ id: result.ticketId, pushToken }, clock.getDate());
+    }
   }
 }

@@ -1,14 +1,23 @@
 import type { Database } from '../../platform/database/database';
 import type { PushTicket } from './notifier';
 
-export class PushTicketRepository {
+export class PushRepository {
   constructor(private readonly database: Database) {}
 
-  async insertTickets(tickets: PushTicket[], createdAt: Date): Promise<void> {
-    if (tickets.length === 0) return;
+  listPushTokens(userIds: string[]) {
+    return this.database
+      .selectFrom('sessions')
+      .select(['userId', 'pushToken'])
+      .where((builder) => builder('userId', '=', builder.fn.any(builder.val(userIds))))
+      .where('pushToken', 'is not', null)
+      .$narrowType<{ pushToken: string }>()
+      .execute();
+  }
+
+  async insertTicket(ticket: PushTicket, createdAt: Date): Promise<void> {
     await this.database
       .insertInto('pushTickets')
-      .values(tickets.map((ticket) => ({ ...ticket, createdAt })))
+      .values({ ...ticket, createdAt })
       .execute();
   }
 

@@ -1,0 +1,60 @@
+import { expect, it } from 'vitest';
+import { useServerBundle } from '../../support/server-bundle';
+import { startServerProcess } from '../../support/server-process';
+import { createTenant, RECOVERY_POLL_OPTIONS } from '../faults/fault-fixtures';
+
+const bundle = useServerBundle();
+const PUSH_TOKENS = ['OtherProject', 'phone', 'tablet'].map((name) => `ExponentPushToken[${name}]`);
+
+/** Raises an alert for a user with three phones, whose requests fail with `failures`. */
+async function raiseAlert(failures: (number | string)[]) {
+  const server = await startServerProcess(bundle);
+  const { pushServer } = server;
+  const { owner, node } = await createTenant(server);
+  const sessions = [owner, await server.signIn(owner), await server.signIn(owner)];
+  for (const [index, pushToken] of PUSH_TOKENS.entries()) {
+    await sessions[index].api.setPushToken({ body: { pushToken } });
+    pushServer.failuresByToken.set(pushToken, failures[index]);
+  }
+  await node.publishMessage('alert', { 'esp.alert.str': 'Leak' });
+  const countRows = async (source) => (await server.pool.query(`select from ${source}`)).rowCount;
+  const waitForJobCount = (jobCount: number) =>
+    expect.poll(() => countRows(`jobs where type = 'push'`), RECOVERY_POLL_OPTIONS).toBe(jobCount);
+  await expect.poll(() => new Set(pushServer.failedTokens).size).toBe(failures.length);
+  await waitForJobCount(failures.length);
+  const listRecipients = () => pushServer.messages.map(({ to }) => to).toSorted();
+  return { server, pushServer, sessions, listRecipients, waitForJobCount };
+}
+
+it('delivers an alert to the phones of two Expo projects', async () => {
+  const { pushServer, listRecipients } = await raiseAlert([]);
+
+  expect(listRecipients()).toEqual(PUSH_TOKENS);
+  expect(pushServer.messages[0]).toMatchObject({ body: 'Leak', channelId: 'default' });
+});
+
+it('repeats only the failed messages, also after a crash', async () => {
+  const { server, pushServer, listRecipients, waitForJobCount } = await raiseAlert([503, 'reset']);
+  expect(listRecipients()).toEqual(PUSH_TOKENS.slice(2));
+
+  const { stdout } = await server.stopProcess('SIGKILL');
+  pushServer.failuresByToken.clear();
+  await server.startProcess();
+
+  await waitForJobCount(0);
+  expect(listRecipients()).toEqual(PUSH_TOKENS);
+  expect(stdout).not.toContain('ExponentPushToken');
+});
+
+it('stops during a request, and repeats no message for a phone that has signed out', async () => {
+  const scenario = await raiseAlert(['silence', 'silence']);
+  const { server, pushServer, sessions, listRecipients, waitForJobCount } = scenario;
+
+  await sessions[0].api.signOut();
+  expect(await server.stopProcess('SIGTERM')).toMatchObject({ exitCode: 0 });
+  pushServer.failuresByToken.clear();
+  await server.startProcess();
+
+  await waitForJobCount(0);
+  expect(listRecipients()).toEqual(PUSH_TOKENS.slice(1));
+});

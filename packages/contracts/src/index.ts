@@ -21,5 +21,8 @@ export * from './rules/automations';
 export * from './rules/credentials';
 export * from './rules/node-access';
 export * from './rules/param-value';
+export * from './rules/posix-time-zone';
+export * from './rules/schedule-runs';
+export * from './rules/schedule-timing';
 export * from './rules/standard-types';
 export * from './rules/token-scopes';

@@ -21,8 +21,15 @@ export const firmwareSchema = z.object({
   provisioningStopDelayMs: z.int(),
   /** Basic ingest prefixes published topics with `$aws/rules/<rule>/`. */
   usesBasicIngest: z.boolean(),
-  /** Before RainMaker 2.0.0, a bool accepts 1 and 0, and a float can print as `nan` or `inf`. */
+  /**
+   * Before RainMaker 2.0.0, a bool accepts 1 and 0, a float can print as `nan` or `inf`, and strings
+   * are neither escaped nor unescaped.
+   */
   hasLenientJson: z.boolean(),
+  /** Replaces the model's project name, as Arduino's precompiled app descriptor does. */
+  projectName: z.string().nullable(),
+  /** The sketch applies a write to one of its devices without reporting the new value. */
+  omitsWriteReports: z.boolean(),
 });
 export type Firmware = z.infer<typeof firmwareSchema>;
 
@@ -43,6 +50,8 @@ const ESP_IDF: Firmware = {
   provisioningStopDelayMs: 30_000,
   usesBasicIngest: true,
   hasLenientJson: false,
+  projectName: null,
+  omitsWriteReports: false,
 };
 
 const ARDUINO: Firmware = {
@@ -57,6 +66,7 @@ const ARDUINO: Firmware = {
   provisioningTimeoutMs: null,
   provisioningStopDelayMs: 10_000,
   hasLenientJson: true,
+  projectName: 'arduino-lib-builder',
 };
 
 export const profileNameSchema = z.enum(['esp-idf', 'arduino', 'esp-idf-4']);
@@ -70,5 +80,6 @@ export const FIRMWARE_PROFILES: Record<ProfileName, Firmware> = {
     reportsSecurityVersion: false,
     hasProvCtrl: false,
     usesBasicIngest: false,
+    projectName: null,
   },
 };

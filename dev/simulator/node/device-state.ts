@@ -40,6 +40,10 @@ export class DeviceState {
     this.updatedParamNames.add(paramName);
   }
 
+  omitFromReport(paramName: string): void {
+    this.updatedParamNames.delete(paramName);
+  }
+
   /** Returns the JSON text of the params in `scope`, if there are any, and clears their marks. */
   takeReport(scope: 'all' | 'updated'): string | undefined {
     const params = this.definition.params.filter(

@@ -22,7 +22,9 @@ export function decodeParamValue(
     case 'float':
       return values.getFloat(name);
     case 'string':
-      return values.getString(name);
+      return firmware.hasLenientJson
+        ? values.getMember(name, 'string')?.text.slice(1, -1)
+        : values.getString(name);
     case 'object':
     case 'array':
       return values.getMember(name, dataType)?.text;
@@ -35,5 +37,6 @@ export function encodeParamValue(
   firmware: Firmware,
 ): string {
   if (dataType === 'float') return formatFloat(Number(value), firmware.hasLenientJson);
-  return dataType === 'string' ? JSON.stringify(value) : String(value);
+  if (dataType !== 'string') return String(value);
+  return firmware.hasLenientJson ? `"${String(value)}"` : JSON.stringify(value);
 }

@@ -46,7 +46,7 @@ export class RainMakerNode {
         const value = decodeParamValue(param, values, this.options.flash.firmware);
         if (value === undefined) continue;
         if (param.type === 'esp.param.name') device.updateValue(param.name, value);
-        else device.definition.handleWrite?.({ paramName: param.name, value }, device, this);
+        else this.runWriteCallback(device, param.name, value);
       }
       this.reportParams('params/local', 'updated');
     }
@@ -61,8 +61,9 @@ export class RainMakerNode {
   }
 
   reportConfig(nodeId: string): void {
-    const { model, services, publishMessage } = this.options;
-    publishMessage('config', formatNodeConfig(nodeId, model, services));
+    const { flash, model, services, publishMessage } = this.options;
+    const projectName = flash.firmware.projectName ?? model.projectName;
+    publishMessage('config', formatNodeConfig(nodeId, { ...model, projectName }, services));
   }
 
   reportInitialState(): void {
@@ -84,6 +85,14 @@ export class RainMakerNode {
     const truncatedText = Buffer.from(text).subarray(0, MAX_ALERT_BYTES);
     const parts = [Buffer.from('{"esp.alert.str":"'), truncatedText, Buffer.from('"}')];
     this.options.publishMessage('alert', Buffer.concat(parts));
+  }
+
+  private runWriteCallback(device: DeviceState, paramName: string, value: FirmwareValue): void {
+    const { flash, model } = this.options;
+    device.definition.handleWrite?.({ paramName, value }, device, this);
+    if (flash.firmware.omitsWriteReports && model.devices.includes(device.definition)) {
+      device.omitFromReport(paramName);
+    }
   }
 
   private reportParams(topicSuffix: TopicSuffix, scope: 'all' | 'updated'): void {

@@ -56,6 +56,22 @@ describe('writes and reports', () => {
     });
   });
 
+  it('neither unescapes nor escapes strings on old firmware', async () => {
+    const { board, sendWrite, takePayloads } = await createOnlineBoard({ profile: 'arduino' });
+    await sendWrite({ Light: { Name: String.raw`a"b\c` } });
+    expect(board.getParamValue('Light', 'Name')).toBe(String.raw`a\"b\\c`);
+
+    board.node.reportValue('Light', 'Name', 'say "hi"');
+    expect(takePayloads()).toEqual(['{"Light":{"Name":"say "hi""}}']);
+  });
+
+  it('applies a write without a report if the sketch omits it', async () => {
+    const firmware = { omitsWriteReports: true };
+    const { board, sendWrite } = await createOnlineBoard({ model: 'switch', firmware });
+    expect(await sendWrite({ Switch: { Power: false } })).toEqual([]);
+    expect(board.getParamValue('Switch', 'Power')).toBe(false);
+  });
+
   it('truncates an alert to 100 bytes and does not escape it', async () => {
     const { board, takePayloads } = await createOnlineBoard();
     board.node.raiseAlert(`2" ${'x'.repeat(200)}`);

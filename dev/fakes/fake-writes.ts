@@ -28,6 +28,7 @@ export class FakeWrites {
       userId: OWNER.id,
       createdAt: getTimestamp(),
       status: 'pending',
+      isDelivered: false,
     };
     this.receivedWrites.push({ ...write });
     if (!this.isSuspended) this.settleWrite(write.id, 'applied');
@@ -55,6 +56,7 @@ export class FakeWrites {
   settleWrite(writeId: string, status: 'applied' | 'rejected'): void {
     const write = this.getWrite(writeId);
     write.status = status;
+    write.isDelivered ||= status === 'applied';
     if (status === 'applied') this.applyWrite(write);
     this.account.publishEvent({ type: 'write.updated', write });
   }

@@ -14,6 +14,7 @@ export function buildParam(name: string, fields: Partial<Param> = {}): Param {
     maxItemCount: null,
     value: false,
     updatedAt: getTimestamp(),
+    isUnconfirmed: false,
     ...fields,
   };
 }

@@ -140,6 +140,7 @@ export function createDeviceBridge(
     identityService: identities.identityService,
     associationService: nodes.associationService,
     presenceService: state.presenceService,
+    reportGapDetector: state.reportGapDetector,
     reportService: state.reportService,
     writeDispatcher: state.writeDispatcher,
     sampleRecorder: history.sampleRecorder,

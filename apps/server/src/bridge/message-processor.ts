@@ -9,7 +9,7 @@ import { parseAlert } from './payloads/alert-payload';
 import { parseConfig } from './payloads/config-payload';
 import { decodePayload, InvalidPayloadError } from './payloads/firmware-json';
 import { parseMapping } from './payloads/mapping-payload';
-import { parseReport } from './payloads/params-payload';
+import { parseNodeReport } from './payloads/params-payload';
 import { parseTimeSeries } from './payloads/time-series-payload';
 import type { MessageKind } from './topics';
 
@@ -37,7 +37,7 @@ export class MessageProcessor {
     try {
       if (kind === 'report' || kind === 'bootReport') {
         // Reports are most of the traffic, so their path creates no promise.
-        const values = parseReport(decodePayload(payload));
+        const values = parseNodeReport(decodePayload(payload), this.state.config);
         const report = { values, isBootReport: kind === 'bootReport' };
         this.dependencies.reportService.submitReport(this.state, report, callback);
       } else if (kind === 'ignored') {

@@ -1,5 +1,10 @@
 import type { IPublishPacket, ISubscribePacket, IUnsubscribePacket, Packet } from 'mqtt-packet';
-import type { PresenceService, WriteDelivery } from '../modules/state';
+import type {
+  PresenceService,
+  ReportedState,
+  ReportGapDetector,
+  WriteDelivery,
+} from '../modules/state';
 import type { Timer } from '../platform/clock';
 import type { DuplicateFilter } from './duplicate-filter';
 import { MessageProcessor, type ProcessorDependencies } from './message-processor';
@@ -13,9 +18,12 @@ const MAX_MESSAGE_ID = 65_535;
 /** Granted whatever the node asks for: at QoS 0 it would acknowledge neither writes nor probes. */
 const DELIVERY_QOS = 1;
 const SUBSCRIPTION_FAILURE_CODE = 0x80;
+/** Firmware that has rebooted sends its boot report right after it subscribes. */
+const REFRESH_DELAY_MS = 2000;
 
 export interface ConnectionDependencies extends ProcessorDependencies {
   presenceService: PresenceService;
+  reportGapDetector: ReportGapDetector;
 }
 
 interface UnacknowledgedWrite {
@@ -29,6 +37,8 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   private readonly presenceMonitor: PresenceMonitor;
   private readonly writesByMessageId = new Map<Packet['messageId'], UnacknowledgedWrite>();
   private messageQueue?: MessageQueue;
+  private state?: ReportedState;
+  private refreshTimer?: Timer;
   private lastMessageId = 0;
   private isReplaced = false;
 
@@ -46,10 +56,8 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     const { nodeId, socket } = this;
     try {
       await presenceService.registerConnection(nodeId);
-      const processor = new MessageProcessor(
-        await reportService.loadState(nodeId),
-        this.dependencies,
-      );
+      this.state = await reportService.loadState(nodeId);
+      const processor = new MessageProcessor(this.state, this.dependencies);
       this.messageQueue = new MessageQueue({ clock, socket, processor, duplicateFilter });
       this.presenceMonitor.start();
     } finally {
@@ -75,6 +83,7 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   }
 
   handlePacket(packet: Packet): void {
+    if (packet.cmd !== 'publish') this.recordTraffic();
     if (packet.cmd === 'publish') this.receiveMessage(packet);
     else if (packet.cmd === 'puback') this.handleAcknowledgement(packet);
     else if (packet.cmd === 'subscribe') void this.acceptSubscriptions(packet);
@@ -111,9 +120,21 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   private receiveMessage(packet: IPublishPacket): void {
     const { topic, qos } = packet;
     const kind = this.topics.getMessageKind(topic);
+    // The commit of a report stores its time.
+    if (kind !== 'report') this.recordTraffic();
     // Firmware never uses QoS 2.
     if (kind !== null && qos !== 2) this.messageQueue?.addMessage(kind, packet);
     else this.socket.close(new Error(`Publish refused: topic=${topic}, qos=${qos}`));
+  }
+
+  private recordTraffic(): void {
+    if (!this.hasPendingMessages()) this.dependencies.reportGapDetector.recordTraffic(this.nodeId);
+  }
+
+  /** The refresh is no user's write, so it has no status and no activity entry. */
+  private refreshUnconfirmedValues(): void {
+    const writes = this.state?.listRefreshWrites() ?? [];
+    if (writes.length > 0) this.sendMessage(serializeWrites(writes));
   }
 
   private handleAcknowledgement({ messageId }: Packet): void {
@@ -126,6 +147,9 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   /** Stores the presence first, so a node that has its SUBACK is online in the API. */
   private async acceptSubscriptions({ messageId, subscriptions }: ISubscribePacket): Promise<void> {
     if (subscriptions.some(({ topic }) => topic === this.topics.writeTopic)) {
+      this.refreshTimer ??= this.dependencies.clock.startTimeout(REFRESH_DELAY_MS, () =>
+        this.refreshUnconfirmedValues(),
+      );
       await this.socket.suspendDuringTask(this.presenceMonitor.handleSubscription());
     }
     const granted = subscriptions.map(({ topic }) =>
@@ -160,6 +184,7 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     // A write must not reach the node after it has been rejected.
     if (this.writesByMessageId.size > 0) this.socket.resetConnection();
     this.presenceMonitor.stop();
+    this.refreshTimer?.cancel();
     void this.savePresence({ isOnline: false });
     // Messages received before the close are still processed, unless a new connection stops that.
     if (this.messageQueue?.hasMessages()) this.messageQueue.setEmptyCallback(onClosed);

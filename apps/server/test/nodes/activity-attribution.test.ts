@@ -44,9 +44,40 @@ describe('a change of another param than the written one', () => {
     await waitForCauses(ownerApi, [expectedCause]);
   });
 
-  it('belongs to the device once the write has been unanswered for 2 s', async () => {
+  it.each([
+    ['a write', ['Brightness', 60]],
+    ['a trigger', ['Blink', true]],
+    ['a scene', ['Scenes', [{ id: 'a', operation: 'activate' }], 'Scenes']],
+  ])('belongs to the device 1 s after it acknowledged %s', async (_title, write) => {
     const { node, ownerApi } = await fixture.addNode();
+    const scene = { id: 'a', name: 'Evening', action: { Light: { Brightness: 10 } } };
+    await node.reportValues({ Scenes: { Scenes: [scene] } });
+    node.client.onMessage = undefined;
+
+    await ownerApi.writeValue(...write);
+    node.client.acknowledgeMessage(await node.client.takeMessage());
+    await node.client.exchangePing();
+    await fixture.server.clock.advanceTime(1000);
+    await node.reportValues({ Light: { Power: true } });
+
+    await waitForCauses(ownerApi, [null]);
+  });
+
+  it('belongs to the device during a scene that addresses another device', async () => {
+    const { node, ownerApi } = await fixture.addNode();
+    const scene = { id: 'a', name: 'Travel', action: { Time: { TZ: 'Europe/Oslo' } } };
+    await node.reportValues({ Scenes: { Scenes: [scene] } });
     node.isEchoEnabled = false;
+
+    await ownerApi.writeValue('Scenes', [{ id: 'a', operation: 'activate' }], 'Scenes');
+    await node.reportValues({ Light: { Power: true } });
+
+    await waitForCauses(ownerApi, [null]);
+  });
+
+  it('belongs to the device once the write has been unacknowledged for 2 s', async () => {
+    const { node, ownerApi } = await fixture.addNode();
+    node.client.onMessage = undefined;
 
     await ownerApi.writeValue('Brightness', 60);
     await fixture.server.clock.advanceTime(2001);

@@ -51,6 +51,11 @@ export const paramSchema = z.object({
   maxItemCount: z.int().nullable().describe('Entry limit of an array param.'),
   value: paramValueSchema.describe('Null until the node reports a value.'),
   updatedAt: timestampSchema.nullable(),
+  // The default opens an app cache that was saved without this field.
+  isUnconfirmed: z
+    .boolean()
+    .default(false)
+    .describe('The value may have changed without a report.'),
 });
 export type Param = z.infer<typeof paramSchema>;
 export type DataType = Param['dataType'];

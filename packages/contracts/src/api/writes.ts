@@ -49,6 +49,7 @@ export const paramWriteSchema = assignmentSchema.extend({
   userId: idSchema,
   createdAt: timestampSchema,
   status: z.enum(['pending', 'applied', 'rejected']),
+  isDelivered: z.boolean().describe('The node acknowledged the message.'),
 });
 export type ParamWrite = z.infer<typeof paramWriteSchema>;
 

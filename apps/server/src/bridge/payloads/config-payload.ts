@@ -8,6 +8,8 @@ import { paramDefinitionSchema } from './param-definition';
 
 /** The examples of ESP-IDF and Arduino name every node "ESP RainMaker Device" or the like. */
 const STOCK_NODE_NAME_PATTERN = /^ESP RainMaker\b/i;
+/** Every Arduino core has this project name, and a RainMaker version before 2.0.0. */
+const ARDUINO_PROJECT_NAME = 'arduino-lib-builder';
 
 const textSchema = z.string().default('').catch('');
 
@@ -31,6 +33,7 @@ const infoSchema = z.object({
   type: textSchema,
   model: textSchema,
   fw_version: textSchema,
+  project_name: textSchema,
 });
 
 const configSchema = z.object({
@@ -76,6 +79,7 @@ export function parseConfig(document: string): ParsedConfig {
       model: info.model,
       fwVersion: info.fw_version,
       configVersion: config_version,
+      hasRawStrings: (info.project_name || info.model) === ARDUINO_PROJECT_NAME,
       attributes,
       devices: new Map(deviceConfigs.map((device) => [device.name, device])),
     },

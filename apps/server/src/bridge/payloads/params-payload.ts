@@ -1,5 +1,7 @@
 import { isJsonObject, nestParamValues, type ParamValues, type WriteRequest } from '@sdc/contracts';
+import type { NodeConfig } from '../../modules/nodes';
 import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
+import { escapeRawStrings } from './raw-strings';
 
 /** A write of no params: the node acknowledges it, runs no callback and spends no publish budget. */
 export const PROBE_PAYLOAD = '{}';
@@ -17,4 +19,19 @@ export function parseReport(text: string): ParamValues {
     : Object.fromEntries(Object.entries(json).filter(([, value]) => isJsonObject(value)));
   // Everything below the two checked levels came from JSON.parse.
   return values as ParamValues;
+}
+
+/** As `parseReport`, but also reads the strings that firmware before 2.0.0 does not escape. */
+export function parseNodeReport(text: string, config: NodeConfig): ParamValues {
+  // The raw string `C:\new` is valid JSON, with another meaning.
+  if (config.hasRawStrings && text.includes('\\')) {
+    return parseReport(escapeRawStrings(text, config) ?? text);
+  }
+  try {
+    return parseReport(text);
+  } catch (error) {
+    const escapedText = escapeRawStrings(text, config);
+    if (escapedText === null) throw error;
+    return parseReport(escapedText);
+  }
 }

@@ -4,6 +4,7 @@ import { createCrashRecovery } from './crash-recovery';
 import { NodeLabelService } from './node-labels.service';
 import { PresenceService } from './presence.service';
 import { ReportCommitter } from './reports/report-commit';
+import { createReportGapDetector, type ReportGapDetector } from './reports/report-gaps';
 import { ReportRepository } from './reports/reports.repository';
 import { ReportService } from './reports/reports.service';
 import { createStateEvents, type StateEvents } from './state-events';
@@ -28,7 +29,14 @@ export {
   type SettledWrite,
 } from './writes/write-channels';
 export type { WriteDelivery } from './writes/write-dispatcher';
-export type { NodeViewService, PresenceService, ReportService, WriteDispatcher, WriteService };
+export type {
+  NodeViewService,
+  PresenceService,
+  ReportGapDetector,
+  ReportService,
+  WriteDispatcher,
+  WriteService,
+};
 
 export type StateModule = ReturnType<typeof createStateModule>;
 
@@ -39,6 +47,7 @@ function createConnectionServices(
   events: StateEvents,
 ) {
   const { clock, database, eventBus, lifecycle, logger, metrics, pool, processLock } = platform;
+  const reportGapDetector = createReportGapDetector({ clock, database, lifecycle, logger });
   const presenceService = new PresenceService({
     clock,
     database,
@@ -47,12 +56,14 @@ function createConnectionServices(
     logger,
     nodeTransactionRunner,
     processLock,
+    reportGapDetector,
   });
   const writeSettlement = new WriteSettlement({
     clock,
     database,
     eventBus,
     events,
+    nodeTransactionRunner,
     pool,
     processLock,
   });
@@ -92,7 +103,7 @@ function createConnectionServices(
       await Promise.all([crashRecovery.stop(), presenceService.waitUntilIdle()]);
     },
   });
-  return { presenceService, reportCommitter, reportService, writeDispatcher };
+  return { presenceService, reportCommitter, reportGapDetector, reportService, writeDispatcher };
 }
 
 /** Reports, writes, presence and node views. */

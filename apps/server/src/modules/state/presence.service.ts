@@ -2,6 +2,7 @@ import type { Platform } from '../../platform/platform';
 import { BatchQueue } from '../../platform/tasks/batch-queue';
 import type { NodeTransactionRunner, PresenceUpdate } from '../nodes';
 import { PresenceRepository } from './presence.repository';
+import type { ReportGapDetector } from './reports/report-gaps';
 import { nodesConnectedChannel, type StateEvents } from './state-events';
 
 const MAX_BATCH_SIZE = 500;
@@ -12,6 +13,7 @@ interface PresenceDependencies extends Pick<
 > {
   events: StateEvents;
   nodeTransactionRunner: NodeTransactionRunner;
+  reportGapDetector: ReportGapDetector;
 }
 
 /** Stores presence. Only the process with a node's latest connection can change it. */
@@ -72,6 +74,7 @@ export class PresenceService {
     const { processId } = processLock;
     await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
       await nodeTransaction.nodeStates.assignProcess(nodeIds, processId, clock.getDate());
+      await this.dependencies.reportGapDetector.markValuesAfterGap(nodeTransaction, nodeIds);
       await events.nodesConnected.runHandlers(nodeTransaction, nodeIds);
     });
     eventBus.publishMessage(nodesConnectedChannel, { processId, nodeIds });

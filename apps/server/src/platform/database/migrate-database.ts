@@ -13,6 +13,7 @@ import * as openActivityEntries from './migrations/009-open-activity-entries';
 import * as clockCheckpoint from './migrations/010-clock-checkpoint';
 import * as historyGaps from './migrations/011-history-gaps';
 import * as apiTokens from './migrations/012-api-tokens';
+import * as unconfirmedValues from './migrations/013-unconfirmed-values';
 import { acquireAdvisoryLock } from './transaction';
 
 export const MIGRATIONS = new Map<string, Migration>([
@@ -28,6 +29,7 @@ export const MIGRATIONS = new Map<string, Migration>([
   ['010-clock-checkpoint', clockCheckpoint],
   ['011-history-gaps', historyGaps],
   ['012-api-tokens', apiTokens],
+  ['013-unconfirmed-values', unconfirmedValues],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

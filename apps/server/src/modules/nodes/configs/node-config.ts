@@ -6,7 +6,7 @@ const PARAM_KEY_BYTE_COUNT = 6;
 export interface ParamConfig {
   /** Result of `computeParamKey`. */
   key: number;
-  definition: Omit<Param, 'value' | 'updatedAt'>;
+  definition: Omit<Param, 'value' | 'updatedAt' | 'isUnconfirmed'>;
 }
 
 /** A device or a service. Firmware addresses both by name, in one namespace. */
@@ -29,6 +29,8 @@ export interface NodeConfig {
   model: string;
   fwVersion: string;
   configVersion: string;
+  /** The firmware is known to neither escape nor unescape JSON strings. */
+  hasRawStrings: boolean;
   attributes: Attribute[];
   devices: ReadonlyMap<string, DeviceConfig>;
 }
@@ -40,6 +42,7 @@ export const EMPTY_NODE_CONFIG: NodeConfig = {
   model: '',
   fwVersion: '',
   configVersion: '',
+  hasRawStrings: false,
   attributes: [],
   devices: new Map(),
 };

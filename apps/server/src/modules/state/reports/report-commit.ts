@@ -55,10 +55,10 @@ const STATE_EXPRESSIONS_SQL = `
     from reported
     order by 1, 2, ordinality desc
     on conflict (node_id, param_key) do update
-      set value = excluded.value, updated_at_ms = excluded.updated_at_ms
+      set value = excluded.value, updated_at_ms = excluded.updated_at_ms, is_unconfirmed = false
   ),
   applied_writes as (
-    update param_writes set status = 'applied'
+    update param_writes set status = 'applied', is_delivered = true
     where id in (select unnest($7::text[]) limit cardinality($7))
       and status not in ('applied', 'rejected')
     returning id

@@ -1,4 +1,10 @@
-import { nestParamValues, type ParamValue, type ParamValues } from '@sdc/contracts';
+import {
+  nestParamValues,
+  PARAM_TYPES,
+  type ParamValue,
+  type ParamValues,
+  type WriteRequest,
+} from '@sdc/contracts';
 import {
   computeParamKey,
   isValueOfDataType,
@@ -47,13 +53,19 @@ function getValueSize(valueJson: string | undefined): number {
 export class ReportedState {
   private readonly valueJsonByKey = new Map<number, string>();
   private size = 0;
+  /** The schedule list's key, if the list was unconfirmed at connection and has had no report. */
+  private unconfirmedListKey: number | undefined;
 
   constructor(
     readonly nodeId: string,
     public config: NodeConfig,
-    storedValues: [paramKey: number, valueJson: string][],
+    storedValues: [paramKey: number, valueJson: string, isUnconfirmed: boolean][],
   ) {
-    for (const [paramKey, valueJson] of storedValues) this.storeValue(paramKey, valueJson);
+    const listKey = getServiceParamKeys(config).get(PARAM_TYPES.schedules);
+    for (const [paramKey, valueJson, isUnconfirmed] of storedValues) {
+      this.storeValue(paramKey, valueJson);
+      if (isUnconfirmed && paramKey === listKey) this.unconfirmedListKey = paramKey;
+    }
   }
 
   replaceConfig(config: NodeConfig): void {
@@ -114,11 +126,22 @@ export class ReportedState {
     return paramKey === undefined ? undefined : this.valueJsonByKey.get(paramKey);
   }
 
+  /** The firmware answers an empty list of operations with its schedules. No other value has this. */
+  listRefreshWrites(): WriteRequest[] {
+    if (this.unconfirmedListKey === undefined) return [];
+    return [...this.config.devices.values()].flatMap(({ name: deviceName, params }) =>
+      [...params.values()]
+        .filter(({ key }) => key === this.unconfirmedListKey)
+        .map(({ definition }) => ({ deviceName, param: definition.name, value: [] })),
+    );
+  }
+
   private storeValue(paramKey: number, valueJson: string): boolean {
     const previousSize = getValueSize(this.valueJsonByKey.get(paramKey));
     const size = this.size - previousSize + getValueSize(valueJson);
     if (size > MAX_STATE_SIZE) return false;
     this.size = size;
+    if (paramKey === this.unconfirmedListKey) this.unconfirmedListKey = undefined;
     this.valueJsonByKey.set(paramKey, valueJson);
     return true;
   }

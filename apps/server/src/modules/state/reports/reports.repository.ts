@@ -5,8 +5,8 @@ export class ReportRepository {
   constructor(private readonly database: Database) {}
 
   listStoredStates(nodeIds: readonly string[]) {
-    const storedValues = sql<[paramKey: number, valueJson: string][]>`(
-      select coalesce(json_agg(json_build_array(param_key, value::text)), '[]')
+    const storedValues = sql<[paramKey: number, valueJson: string, isUnconfirmed: boolean][]>`(
+      select coalesce(json_agg(json_build_array(param_key, value::text, is_unconfirmed)), '[]')
       from param_values where param_values.node_id = node_states.node_id)`;
     return this.database
       .selectFrom('nodeStates')
@@ -14,6 +14,17 @@ export class ReportRepository {
       .select(['nodeStates.nodeId', 'configHash', storedValues.as('storedValues')])
       .where('nodeStates.nodeId', '=', sql<string>`any(${nodeIds})`)
       .execute();
+  }
+
+  /** Returns the ids of the nodes that changed. */
+  async markValuesUnconfirmed(params: { nodeId: string; paramKey: number }[]): Promise<string[]> {
+    const { rows } = await sql<{ nodeId: string }>`
+      update param_values set is_unconfirmed = true
+      from json_to_recordset(${JSON.stringify(params)}) as params ("nodeId" text, "paramKey" bigint)
+      where node_id = "nodeId" and param_key = "paramKey" and not is_unconfirmed
+      returning node_id
+    `.execute(this.database);
+    return rows.map(({ nodeId }) => nodeId);
   }
 
   async deleteUndeclaredValues(nodeId: string, declaredParamKeys: number[]): Promise<void> {

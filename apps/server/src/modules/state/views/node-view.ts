@@ -51,13 +51,15 @@ export function buildNodeContent(node: OwnedNode, { canManage }: { canManage: bo
 
   function buildParams(device: DeviceConfig): Param[] {
     return Array.from(device.params.values(), ({ key, definition }) => {
-      const [, storedValue = null, updatedAtMs] = storedValuesByKey.get(key) ?? [];
+      const [, storedValue = null, updatedAtMs, isUnconfirmed = false] =
+        storedValuesByKey.get(key) ?? [];
       // Reflashing can change the data type of a param whose value is already stored.
       const value = isValueOfDataType(storedValue, definition.dataType) ? storedValue : null;
       return {
         ...definition,
         value: canManage ? value : omitRestrictedEntries(config, device, value),
         updatedAt: updatedAtMs === undefined ? null : new Date(updatedAtMs).toISOString(),
+        isUnconfirmed,
       };
     });
   }

@@ -2,11 +2,16 @@ import type { AccessLevel, ParamValue } from '@sdc/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 
-type StoredValue = [paramKey: number, value: ParamValue, updatedAtMs: number];
+type StoredValue = [
+  paramKey: number,
+  value: ParamValue,
+  updatedAtMs: number,
+  isUnconfirmed: boolean,
+];
 type StoredShare = [userId: string, email: string, level: AccessLevel, expiresAt: string | null];
 
 const storedValues = sql<StoredValue[]>`(
-  select coalesce(json_agg(json_build_array(param_key, value, updated_at_ms)), '[]')
+  select coalesce(json_agg(json_build_array(param_key, value, updated_at_ms, is_unconfirmed)), '[]')
   from param_values where param_values.node_id = ownerships.node_id)`;
 
 const storedShares = sql<StoredShare[]>`(

@@ -21,6 +21,7 @@ import type { WriteConfirmation } from './write-channels';
 import {
   createValueError,
   requireAction,
+  requireIntactString,
   requireValidValue,
   requireWritableParam,
   type WriteContext,
@@ -57,7 +58,7 @@ function normalizeAction(context: WriteContext, action: ParamValues): ParamValue
       if (isAutomationService(device)) {
         throw createValueError(request, "A scene or schedule can't run or change another one");
       }
-      return [paramName, requireValidValue(param, request)] as const;
+      return [paramName, requireValidValue(context, param, request)] as const;
     });
     return [deviceName, Object.fromEntries(paramEntries)] as const;
   });
@@ -110,7 +111,7 @@ function listActionParamKeys({ config }: WriteContext, entry: unknown): number[]
 /** Validates a write to the scene or schedule service, whose value is a list of operations. */
 export function prepareAutomationWrite(write: AutomationWrite) {
   const { context, request, param, storedValue } = write;
-  const inputs = requireValidValue(param, request);
+  const inputs = requireValidValue(context, param, request);
   if (!Array.isArray(inputs) || inputs.length === 0) {
     throw createValueError(request, 'Enter at least one operation');
   }
@@ -129,6 +130,7 @@ export function prepareAutomationWrite(write: AutomationWrite) {
 
   const operations = inputs.map((input) => {
     const operation = parseOperation(write, input);
+    for (const field of Object.values(operation)) requireIntactString(context, request, field);
     if ('action' in operation && operation.action) {
       operation.action = normalizeAction(context, operation.action);
     }

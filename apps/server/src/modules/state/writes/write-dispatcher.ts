@@ -32,13 +32,17 @@ const EMPTY_MATCH: ReportMatch = {
   sideEffectUserIds: new Map(),
 };
 
-/** A later change counts as made at the device, also if the write is still unanswered. */
+/** A later change counts as made at the device, also if the write is still unacknowledged. */
 const SIDE_EFFECT_WINDOW_MS = 2000;
+/** A report can leave the node's or the bridge's queue just after the PUBACK that it preceded. */
+const SIDE_EFFECT_TOLERANCE_MS = 200;
 
 interface TrackedWrite extends RequestedWrite {
   isSettled: boolean;
   unreportedKeys: Set<number>;
   sideEffectKeys: Set<number>;
+  sideEffectDeadlineMs: number;
+  deliverySave?: Promise<void>;
   timer: Timer;
 }
 
@@ -60,6 +64,10 @@ function countAnsweredWrites(writes: TrackedWrite[], { value }: ReportedParam): 
   if (echoIndex >= 0) return echoIndex + 1;
   // Each schedule or scene operation is answered by one report of the whole list.
   return Array.isArray(value) ? 1 : writes.length;
+}
+
+function isAwaitingDevice({ unreportedKeys }: TrackedWrite, { device }: ReportedParam): boolean {
+  return [...(device?.params.values() ?? [])].some(({ key }) => unreportedKeys.has(key));
 }
 
 /** Delivers the writes for the nodes that are connected to this process, and tracks each once. */
@@ -114,23 +122,22 @@ export class WriteDispatcher {
   }
 
   /**
-   * The firmware handles writes in order, and reports the side effects of one before or with its
-   * echo: a light that is off turns on when it gets a brightness.
+   * The firmware handles writes in order, and reports the side effects of one before its PUBACK and
+   * no later than its echo: a light that is off turns on when it gets a brightness.
    */
   private matchSideEffects(nodeWrites: Set<TrackedWrite>, params: ReportedParam[]) {
     const userIds = new Map<number, string>();
-    const earliestTimeMs = this.dependencies.clock.getTimeMs() - SIDE_EFFECT_WINDOW_MS;
-    const trackedWrite = [...nodeWrites].find(
-      ({ write }) => Date.parse(write.createdAt) >= earliestTimeMs,
-    );
-    if (trackedWrite === undefined) return userIds;
-    const { write, confirmation, unreportedKeys, sideEffectKeys } = trackedWrite;
-    for (const { deviceName, paramKey, isChanged } of params) {
-      if (!isChanged || unreportedKeys.has(paramKey) || sideEffectKeys.has(paramKey)) continue;
-      // Only a scene or a trigger is assumed to affect other devices of the node.
-      if (deviceName !== write.deviceName && !confirmation.isAppliedOnDelivery) continue;
-      sideEffectKeys.add(paramKey);
-      userIds.set(paramKey, write.userId);
+    const timeMs = this.dependencies.clock.getTimeMs();
+    for (const param of params) {
+      const { paramKey, isChanged } = param;
+      if (!isChanged) continue;
+      const cause = [...nodeWrites].find(
+        (write) => timeMs <= write.sideEffectDeadlineMs && isAwaitingDevice(write, param),
+      );
+      if (!cause || cause.unreportedKeys.has(paramKey) || cause.sideEffectKeys.has(paramKey))
+        continue;
+      cause.sideEffectKeys.add(paramKey);
+      userIds.set(paramKey, cause.write.userId);
     }
     return userIds;
   }
@@ -149,6 +156,7 @@ export class WriteDispatcher {
       isSettled: false,
       unreportedKeys: new Set(confirmation.resultParamKeys),
       sideEffectKeys: new Set(),
+      sideEffectDeadlineMs: Date.parse(write.createdAt) + SIDE_EFFECT_WINDOW_MS,
       timer: clock.startTimeout(timeoutMs, () => void this.expireWrite(trackedWrite)),
     };
     const nodeWrites = this.writesByNodeId.get(write.nodeId) ?? new Set();
@@ -158,14 +166,24 @@ export class WriteDispatcher {
 
   private sendWrites(nodeId: string, trackedWrites: TrackedWrite[], deliverWrites: WriteTransport) {
     const timeoutMs = Math.min(...trackedWrites.map((write) => this.getRemainingTimeMs(write)));
-    const onDelivered = () => {
-      for (const write of trackedWrites) {
-        if (write.confirmation.isAppliedOnDelivery) void this.settleWrite(write, 'applied');
-      }
-    };
+    const onDelivered = () => trackedWrites.forEach((write) => this.handleDelivery(write));
     const writes = trackedWrites.map(({ write }) => write);
     if (timeoutMs > 0 && deliverWrites({ nodeId, writes, timeoutMs, onDelivered })) return;
     for (const write of trackedWrites) void this.expireWrite(write);
+  }
+
+  private handleDelivery(trackedWrite: TrackedWrite): void {
+    const { clock, logger, writeSettlement } = this.dependencies;
+    trackedWrite.sideEffectDeadlineMs = clock.getTimeMs() + SIDE_EFFECT_TOLERANCE_MS;
+    if (trackedWrite.confirmation.isAppliedOnDelivery) {
+      void this.settleWrite(trackedWrite, 'applied');
+    } else if (!trackedWrite.isSettled) {
+      trackedWrite.deliverySave = writeSettlement
+        .recordDelivery(trackedWrite)
+        .catch((error: unknown) => {
+          logger.warn({ err: error, writeId: trackedWrite.write.id }, 'Delivery was not saved');
+        });
+    }
   }
 
   private expireWrite(trackedWrite: TrackedWrite): Promise<void> {
@@ -183,6 +201,7 @@ export class WriteDispatcher {
     const { writeSettlement, logger } = this.dependencies;
     const writeId = trackedWrite.write.id;
     try {
+      await trackedWrite.deliverySave;
       await writeSettlement.settleWrite(trackedWrite, status);
     } catch (error) {
       logger.warn({ err: error, writeId, status }, 'Write status was not saved');

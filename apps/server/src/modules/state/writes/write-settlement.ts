@@ -1,16 +1,21 @@
-import { MAX_WRITE_GROUP_SIZE, PARAM_WRITE_TIMEOUT_MS } from '@sdc/contracts';
+import { MAX_WRITE_GROUP_SIZE, PARAM_WRITE_TIMEOUT_MS, type ParamWrite } from '@sdc/contracts';
 import { runTransaction } from '../../../platform/database/transaction';
 import type { Platform } from '../../../platform/platform';
 import { BatchQueue } from '../../../platform/tasks/batch-queue';
+import { computeParamKey, type NodeTransactionRunner } from '../../nodes';
+import { ReportRepository } from '../reports/reports.repository';
 import type { StateEvents } from '../state-events';
 import { writesSettledChannel, type RequestedWrite } from './write-channels';
 import { WriteRepository } from './writes.repository';
+
+type WriteReference = Pick<ParamWrite, 'id' | 'nodeId'>;
 
 interface SettlementDependencies extends Pick<
   Platform,
   'clock' | 'database' | 'eventBus' | 'pool' | 'processLock'
 > {
   events: StateEvents;
+  nodeTransactionRunner: NodeTransactionRunner;
 }
 
 /** Stores and announces the final status of writes. The first status that is stored wins. */
@@ -22,9 +27,12 @@ export class WriteSettlement {
       this.applyWrites(writes),
     ),
     rejected: new BatchQueue<RequestedWrite>(MAX_WRITE_GROUP_SIZE, (writes) =>
-      this.rejectWrites(writes.map(({ write }) => write.id)),
+      this.rejectWrites(writes.map(({ write }) => write)),
     ),
   };
+  private readonly deliveryQueue = new BatchQueue<WriteReference>(MAX_WRITE_GROUP_SIZE, (writes) =>
+    this.saveDeliveries(writes),
+  );
 
   constructor(private readonly dependencies: SettlementDependencies) {
     this.repository = new WriteRepository(dependencies.database, dependencies.pool);
@@ -34,13 +42,18 @@ export class WriteSettlement {
     return this.queues[status].processItem(write);
   }
 
+  /** For a write that the node has acknowledged, but not yet reported. */
+  recordDelivery({ write }: RequestedWrite): Promise<void> {
+    return this.deliveryQueue.processItem(write);
+  }
+
   /** For writes whose status `applied` has been committed. */
   announceAppliedWrites(writes: RequestedWrite[]): void {
     this.dependencies.eventBus.publishMessage(
       writesSettledChannel,
       writes.map(({ ownershipId, write }) => ({
         ownershipId,
-        write: { ...write, status: 'applied' as const },
+        write: { ...write, status: 'applied' as const, isDelivered: true },
       })),
     );
   }
@@ -56,7 +69,7 @@ export class WriteSettlement {
         deadProcessIds.includes(processId) ||
         clock.getTimeMs() - createdAt.getTime() >= PARAM_WRITE_TIMEOUT_MS,
     );
-    await this.rejectWrites(abandonedWrites.map(({ id }) => id));
+    await this.rejectWrites(abandonedWrites);
   }
 
   private async applyWrites(writes: RequestedWrite[]): Promise<void> {
@@ -71,10 +84,31 @@ export class WriteSettlement {
     });
   }
 
-  private async rejectWrites(ids: string[]): Promise<void> {
-    if (ids.length === 0) return;
-    const settledWrites = await this.repository.settleWrites(ids, 'rejected');
-    if (settledWrites.length === 0) return;
-    this.dependencies.eventBus.publishMessage(writesSettledChannel, settledWrites);
+  private async saveDeliveries(writes: WriteReference[]): Promise<void> {
+    const { nodeTransactionRunner, pool } = this.dependencies;
+    await nodeTransactionRunner.runTransaction(async (scope) => {
+      // The commit of a report updates the same rows, in another order.
+      await scope.lockNodes(writes.map(({ nodeId }) => nodeId));
+      const ids = writes.map(({ id }) => id);
+      await new WriteRepository(scope.transaction, pool).markWritesDelivered(ids);
+    });
+  }
+
+  /** Many sketches apply a write without reporting it, so a delivered one may have had its effect. */
+  private async rejectWrites(writes: WriteReference[]): Promise<void> {
+    const { eventBus, nodeTransactionRunner, pool } = this.dependencies;
+    if (writes.length === 0) return;
+    await nodeTransactionRunner.runTransaction(async (scope) => {
+      const { transaction } = scope;
+      await scope.lockNodes(writes.map(({ nodeId }) => nodeId));
+      const ids = writes.map(({ id }) => id);
+      const rows = await new WriteRepository(transaction, pool).settleWrites(ids, 'rejected');
+      if (rows.length === 0) return;
+      const params = rows.flatMap(({ write: { isDelivered, nodeId, deviceName, param } }) =>
+        isDelivered ? { nodeId, paramKey: computeParamKey(deviceName, param) } : [],
+      );
+      scope.markNodesChanged(await new ReportRepository(transaction).markValuesUnconfirmed(params));
+      scope.addCommitCallback(() => eventBus.publishMessage(writesSettledChannel, rows));
+    });
   }
 }

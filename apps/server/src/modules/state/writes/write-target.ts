@@ -17,6 +17,14 @@ export interface WriteContext {
 
 type ParamAddress = Omit<WriteRequest, 'value'>;
 
+const CHARACTER_NAMES = new Map([
+  ['"', 'a quotation mark (")'],
+  ['\\', 'a backslash (\\)'],
+  ['\n', 'a line break'],
+  ['\r', 'a line break'],
+  ['\t', 'a tab'],
+]);
+
 export function createValueError({ deviceName, param }: ParamAddress, reason: string) {
   const detail = `Write refused: deviceName=${deviceName}, param=${param}, reason=${reason}`;
   return new ServiceError('invalid_param_value', detail, { userMessage: `${param}: ${reason}` });
@@ -39,8 +47,27 @@ export function requireWritableParam(context: WriteContext, address: ParamAddres
   return { device, param };
 }
 
-export function requireValidValue({ definition }: ParamConfig, request: WriteRequest) {
+/** Firmware that does not unescape strings would receive the escape sequence as text. */
+export function requireIntactString(
+  { config }: WriteContext,
+  address: ParamAddress,
+  value: unknown,
+): void {
+  if (!config.hasRawStrings || typeof value !== 'string') return;
+  const character = Array.from(value).find((item) => item < ' ' || CHARACTER_NAMES.has(item));
+  if (character === undefined) return;
+  const codePoint = character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0');
+  const name = CHARACTER_NAMES.get(character) ?? `the control character U+${codePoint}`;
+  throw createValueError(address, `This device can't receive ${name}`);
+}
+
+export function requireValidValue(
+  context: WriteContext,
+  { definition }: ParamConfig,
+  request: WriteRequest,
+) {
   const result = normalizeParamValue(definition, request.value);
   if (!result.isValid) throw createValueError(request, result.message);
+  requireIntactString(context, request, result.value);
   return result.value;
 }

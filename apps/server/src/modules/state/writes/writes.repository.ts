@@ -65,8 +65,16 @@ export class WriteRepository {
   listPendingWrites() {
     return this.database
       .selectFrom('paramWrites')
-      .select(['id', 'processId', 'createdAt'])
+      .select(['id', 'nodeId', 'processId', 'createdAt'])
       .where('status', '=', 'pending')
+      .execute();
+  }
+
+  async markWritesDelivered(ids: string[]): Promise<void> {
+    await this.database
+      .updateTable('paramWrites')
+      .set({ isDelivered: true })
+      .where('id', '=', sql<string>`any(${ids})`)
       .execute();
   }
 
@@ -74,7 +82,7 @@ export class WriteRepository {
   async settleWrites(ids: string[], status: 'applied' | 'rejected'): Promise<SettledWrite[]> {
     const rows = await this.database
       .updateTable('paramWrites')
-      .set({ status })
+      .set(status === 'applied' ? { status, isDelivered: true } : { status })
       .where('id', '=', sql<string>`any(${ids})`)
       .where('status', 'not in', ['applied', 'rejected'])
       .returningAll()

@@ -181,6 +181,7 @@ export class WriteService {
       param: request.param,
       value,
       status: 'pending',
+      isDelivered: false,
       createdAt: clock.getDate().toISOString(),
     };
     return { processId, ownershipId, write, source, ...tracking };
@@ -196,7 +197,7 @@ export class WriteService {
     // A Wi-Fi reset disconnects the node before it can echo.
     const isAppliedOnDelivery =
       definition.uiType === 'trigger' || definition.type === PARAM_TYPES.wifiReset;
-    const value = requireValidValue(param, request);
+    const value = requireValidValue(context, param, request);
     const isRenaming =
       definition.type === PARAM_TYPES.name &&
       canPerformNodeAction(context.access, 'manage', context.currentTimeMs);

@@ -19,6 +19,13 @@ interface ParamValuesTable {
   paramKey: number;
   value: ColumnType<ParamValue, string, string>;
   updatedAtMs: number;
+  isUnconfirmed: Generated<boolean>;
+}
+
+/** The time of a node's latest packet other than a report. */
+interface NodeTrafficTable {
+  nodeId: string;
+  receivedAtMs: number;
 }
 
 interface NodeConfigsTable {
@@ -98,6 +105,7 @@ interface ParamWritesTable {
   param: string;
   value: ColumnType<ParamValue, string, never>;
   status: Generated<ParamWrite['status']>;
+  isDelivered: Generated<boolean>;
   /** The server process that delivers and settles the write. */
   processId: number;
   createdAt: Date;
@@ -106,6 +114,7 @@ interface ParamWritesTable {
 export interface NodeTables {
   nodeStates: NodeStatesTable;
   paramValues: ParamValuesTable;
+  nodeTraffic: NodeTrafficTable;
   nodeConfigs: NodeConfigsTable;
   ownerships: OwnershipsTable;
   shares: SharesTable;

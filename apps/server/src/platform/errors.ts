@@ -18,11 +18,12 @@ const USER_MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   share_request_closed: 'This request is no longer available',
   payload_too_large: 'That is too much data to send at once',
   unsupported_media_type: 'The server accepts only JSON',
-  rate_limited: 'Too many attempts. Try again later.',
+  rate_limited: 'Too many attempts. Try again in a moment.',
   headers_too_large: "The request is too large. Clear this site's cookies and try again.",
   internal_error: 'Something went wrong on the server. Try again.',
   mail_not_configured: "This server can't send e-mail. Ask the person who runs it for help.",
-  mail_not_sent: 'The e-mail was not sent. Check the address and try again.',
+  mail_not_sent:
+    "The server can't send e-mail right now. Try again in a few minutes, or tell the person who runs it.",
   service_unavailable: 'The server is temporarily unavailable. Try again in a moment.',
 };
 

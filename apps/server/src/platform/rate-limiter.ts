@@ -1,5 +1,6 @@
 import type { Redis } from 'ioredis';
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
+import { HOUR_MS, MINUTE_MS } from './clock';
 import { ServiceError } from './errors';
 
 interface RateLimit {
@@ -19,10 +20,18 @@ export interface RateLimiter {
 
 export type RateLimiterFactory = (rateLimit: RateLimit) => RateLimiter;
 
+/** Rounds up, so that an attempt after the stated time succeeds. */
+function formatWaitTime(durationMs: number): string {
+  if (durationMs > 2 * HOUR_MS) return `${Math.ceil(durationMs / HOUR_MS)} hours`;
+  if (durationMs > MINUTE_MS) return `${Math.ceil(durationMs / MINUTE_MS)} minutes`;
+  return durationMs > 1000 ? `${Math.ceil(durationMs / 1000)} seconds` : '1 second';
+}
+
 export function createRateLimitError(rateLimit: RateLimit, retryAfterMs: number): ServiceError {
   const { name, limit, windowMs } = rateLimit;
   const detail = `Rate limit exceeded: name=${name}, limit=${limit}, windowMs=${windowMs}`;
-  return new ServiceError('rate_limited', detail, { retryAfterMs });
+  const userMessage = `Too many attempts. Try again in ${formatWaitTime(retryAfterMs)}.`;
+  return new ServiceError('rate_limited', detail, { userMessage, retryAfterMs });
 }
 
 /** With `redis`, processes share their counts, and each counts alone while Redis is unreachable. */

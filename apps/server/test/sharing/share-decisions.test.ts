@@ -48,7 +48,12 @@ describe('decisions', () => {
       { type: 'share.requested', email: guest.email },
       { type: `share.${status}`, email: guest.email },
     ]);
-    await expect(decideRequest(id, 'accept')).rejects.toMatchObject({
+    await expect(decideRequest(id, decision)).rejects.toMatchObject({
+      code: 'share_request_closed',
+      userMessage: `This request was already ${status}`,
+    });
+    const otherDecision = decision === 'accept' ? 'cancel' : 'accept';
+    await expect(decideRequest(id, otherDecision)).rejects.toMatchObject({
       status: 409,
       userMessage: 'This request is no longer available',
     });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 export const VERIFICATION_CODE_LENGTH = 6;
+export const CODE_LIFETIME_MS = 15 * 60_000;
 export const CODE_RESEND_COOLDOWN_MS = 60_000;
 const MAX_EMAIL_LENGTH = 254;
 /** NFKC composes at most 4 code points, of 2 UTF-16 code units each, into one. */

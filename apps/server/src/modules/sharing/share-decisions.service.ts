@@ -77,7 +77,11 @@ export class ShareDecisionService {
       const openRequest = await repository.lockOpenRequest(requestId, currentTime);
       if (openRequest !== undefined) return openRequest;
     }
-    throw new ServiceError('share_request_closed', `Share request is closed: id=${requestId}`);
+    const { status } = RULE_BY_DECISION[decision];
+    const isRepetition = (await repository.findRequest(requestId))?.status === status;
+    throw new ServiceError('share_request_closed', `Share request is closed: id=${requestId}`, {
+      userMessage: isRepetition ? `This request was already ${status}` : undefined,
+    });
   }
 
   /** Returns the ownerships to which the nodes belong afterwards. */

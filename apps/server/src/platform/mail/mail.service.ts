@@ -1,5 +1,6 @@
 import type { Transporter } from 'nodemailer';
 import type { Logger } from 'pino';
+import { z } from 'zod';
 import type { Config } from '../config/config';
 import { ServiceError } from '../errors';
 import { renderMail, type MailContent } from './mail-layout';
@@ -13,6 +14,23 @@ const SMTP_TIMEOUTS = {
   greetingTimeout: 7000,
   socketTimeout: 9000,
 };
+
+/** The replies that blame the mailbox. Status 5.7.x blames the sender, as in a denied relay. */
+const recipientRefusalSchema = z.object({
+  command: z.literal('RCPT TO'),
+  response: z.string().regex(/^(501|550|551|553)(?![ -]5\.7\.)/),
+});
+
+function createDeliveryError(cause: unknown): ServiceError {
+  if (recipientRefusalSchema.safeParse(cause).success) {
+    return new ServiceError('mail_not_sent', 'The server at SMTP_URL refused the recipient', {
+      cause,
+      userMessage: 'The e-mail was not sent. Check the address and try again.',
+    });
+  }
+  const detail = 'The server at SMTP_URL is unreachable or refused the mail';
+  return new ServiceError('mail_not_sent', detail, { cause });
+}
 
 export class MailService {
   private readonly pendingDeliveries = new Set<Promise<void>>();
@@ -54,8 +72,7 @@ export class MailService {
     try {
       await operation(createTransport({ url: smtpUrl, ...SMTP_TIMEOUTS }, { from }));
     } catch (error) {
-      const detail = 'The server at SMTP_URL is unreachable or refused the mail';
-      throw new ServiceError('mail_not_sent', detail, { cause: error });
+      throw createDeliveryError(error);
     }
   }
 }

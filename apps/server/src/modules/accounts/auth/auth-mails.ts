@@ -1,6 +1,6 @@
+import { CODE_LIFETIME_MS } from '@sdc/contracts';
 import { MINUTE_MS } from '../../../platform/clock';
 import type { MailContent } from '../../../platform/mail/mail.service';
-import { CODE_LIFETIME_MS } from './verification-codes.service';
 
 const CODE_VALIDITY = `The code works once and expires in ${CODE_LIFETIME_MS / MINUTE_MS} minutes.`;
 

@@ -1,12 +1,11 @@
 import { createHmac, randomInt } from 'node:crypto';
-import { VERIFICATION_CODE_LENGTH } from '@sdc/contracts';
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Clock } from '../../../platform/clock';
+import { CODE_LIFETIME_MS, VERIFICATION_CODE_LENGTH } from '@sdc/contracts';
+import { DAY_MS, HOUR_MS, type Clock } from '../../../platform/clock';
 import { deriveKey } from '../../../platform/config/config';
 import { ServiceError } from '../../../platform/errors';
 import { createRateLimitError } from '../../../platform/rate-limiter';
 import type { CodeScope, VerificationCodeRepository } from './verification-codes.repository';
 
-export const CODE_LIFETIME_MS = 15 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 /** Counted in the database, so that a restart does not grant further guesses. */
 const ISSUANCE_LIMITS = [

@@ -4,10 +4,10 @@ import { connect as connectTls } from 'node:tls';
 
 export interface FloodRequest {
   url: string;
-  method?: string;
   accessToken?: string;
   /** Sent as X-Forwarded-For, for a server with `TRUST_PROXY`. */
   clientAddress?: string;
+  /** Makes the request a POST. */
   body?: object;
   /** Reads only the headers, and leaves the connection open. */
   isUnread?: boolean;
@@ -26,14 +26,14 @@ export async function countOutcomes(
 
 /** Uses a connection of its own, which `signal` closes. Resolves to the status or to `closed`. */
 export function sendFloodRequest(floodRequest: FloodRequest, signal: AbortSignal) {
-  const { url, method, accessToken, clientAddress, body, isUnread } = floodRequest;
+  const { url, accessToken, clientAddress, body, isUnread } = floodRequest;
   const headers = {
     ...(accessToken && { authorization: `Bearer ${accessToken}` }),
     ...(clientAddress && { 'x-forwarded-for': clientAddress }),
     ...(body && { 'content-type': 'application/json' }),
   };
   return new Promise<number | 'closed'>((resolve) => {
-    request(url, { method, headers, signal, agent: false }, (response) => {
+    request(url, { method: body ? 'POST' : 'GET', headers, signal, agent: false }, (response) => {
       const { statusCode = 'closed' } = response;
       if (isUnread) resolve(statusCode);
       else response.resume().on('close', () => resolve(response.complete ? statusCode : 'closed'));

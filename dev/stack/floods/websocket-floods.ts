@@ -7,16 +7,19 @@ const PING_MESSAGE = JSON.stringify({ type: 'ping' } satisfies ClientMessage);
 interface FloodSocket {
   httpUrl: string;
   accessToken: string;
+  /** Sent as X-Forwarded-For, for a server with `TRUST_PROXY`. */
+  clientAddress?: string;
 }
 
 /** Calls `handleOpen` once the token is sent. `signal` closes the connection. */
 function openSocket(
-  { httpUrl, accessToken }: FloodSocket,
+  { httpUrl, accessToken, clientAddress }: FloodSocket,
   signal: AbortSignal,
   handleOpen?: (webSocket: WebSocket) => void,
 ): WebSocket {
+  const headers = clientAddress ? { 'x-forwarded-for': clientAddress } : {};
   // Compression would let the socket buffers of the kernel take a whole snapshot.
-  const webSocket = new WebSocket(httpUrl + EVENTS_PATH, { perMessageDeflate: false });
+  const webSocket = new WebSocket(httpUrl + EVENTS_PATH, { headers, perMessageDeflate: false });
   signal.addEventListener('abort', () => webSocket.terminate());
   return webSocket
     .on('error', () => undefined)

@@ -8,6 +8,7 @@ import {
   type Authenticator,
 } from '../modules/accounts';
 import { MINUTE_MS, type Timer } from '../platform/clock';
+import type { ConcurrencyLimiter } from '../platform/concurrency-limiter';
 import { ServiceError } from '../platform/errors';
 import { busInterruptionChannel, type EventBus } from '../platform/events/event-bus';
 import type { Caller } from '../platform/http/authentication';
@@ -22,6 +23,8 @@ export interface ConnectionDependencies extends SubscriptionDependencies {
   eventBus: EventBus;
   logger: Logger;
   authenticator: Authenticator;
+  credentialSocketLimiter: ConcurrencyLimiter;
+  userSocketLimiter: ConcurrencyLimiter;
 }
 
 function parseClientMessage(data: Buffer): ClientMessage | undefined {
@@ -79,10 +82,18 @@ export class EventConnection {
   }
 
   private async startSubscription(accessToken: string): Promise<void> {
-    const caller = await this.dependencies.authenticator.authenticateAccessToken(accessToken);
+    const { authenticator, credentialSocketLimiter, userSocketLimiter } = this.dependencies;
+    const caller = await authenticator.authenticateAccessToken(accessToken);
     this.credentialId = getCredentialId(caller);
     if (this.revokedCredentialIds.has(this.credentialId)) this.closeConnection('unauthenticated');
     if (this.state === 'closed') return;
+    const isAdmitted =
+      credentialSocketLimiter.admitResource(this.credentialId, this.webSocket) &&
+      userSocketLimiter.admitResource(caller.userId, this.webSocket);
+    if (!isAdmitted) {
+      this.closeConnection('tooManySockets');
+      return;
+    }
 
     this.subscription = new EventSubscription(
       { actor: caller, socket: this.socket, handleFailure: (error) => this.handleFailure(error) },

@@ -1,25 +1,34 @@
 import { setImmediate as waitForImmediate } from 'node:timers/promises';
-import type { NodeAccessService } from '../modules/nodes';
+import type { ServerEventOfType } from '@sdc/contracts';
+import type { NodeAccessService, NodeConfigService } from '../modules/nodes';
 import type { NotificationService, UserEvent } from '../modules/notifications';
 import type { ShareRequestService } from '../modules/sharing';
 import type { NodeView, NodeViewService } from '../modules/state';
 import type { Actor } from '../platform/actor';
 import type { Clock } from '../platform/clock';
+import { generateJsonChunks } from '../platform/json-chunks';
+import type { BulkScheduler } from '../platform/tasks/bulk-scheduler';
 import type { EventRouter, RoutedMessage, Subscriber } from './event-router';
 import type { EventSocket } from './event-socket';
 import { NodeEventFilter } from './node-event-filter';
 import { NodeWatcher } from './node-watcher';
 
 export const MAX_QUEUED_MESSAGE_COUNT = 100_000;
+/** A client that does not read its snapshot keeps the later reports in the queue. */
+export const MAX_QUEUED_REPORT_LENGTH = 16 * 1024 * 1024;
 
 export interface SubscriptionDependencies {
+  bulkScheduler: BulkScheduler;
   clock: Clock;
   eventRouter: EventRouter;
   nodeAccessService: NodeAccessService;
+  nodeConfigService: NodeConfigService;
   nodeViewService: NodeViewService;
   shareRequestService: ShareRequestService;
   notificationService: NotificationService;
 }
+
+type SnapshotFields = Omit<ServerEventOfType<'snapshot'>, 'nodes'>;
 
 interface SubscriptionClient {
   actor: Actor;
@@ -39,6 +48,7 @@ export class EventSubscription implements Subscriber {
   private readonly nodeWatcher: NodeWatcher;
   private readonly stopController = new AbortController();
   private queuedMessages: RoutedMessage[] = [];
+  private queuedReportLength = 0;
   private snapshotNotificationIds = new Set<string>();
   private isLoading = false;
 
@@ -93,8 +103,12 @@ export class EventSubscription implements Subscriber {
   }
 
   private queueMessage(message: RoutedMessage): void {
-    if (this.queuedMessages.push(message) <= MAX_QUEUED_MESSAGE_COUNT) return;
-    const detail = `Message queue is full: maxMessageCount=${MAX_QUEUED_MESSAGE_COUNT}`;
+    const messageCount = this.queuedMessages.push(message);
+    if (message.type === 'report') this.queuedReportLength += message.serializedEvent.length;
+    const { queuedReportLength: reportLength } = this;
+    if (messageCount <= MAX_QUEUED_MESSAGE_COUNT && reportLength <= MAX_QUEUED_REPORT_LENGTH)
+      return;
+    const detail = `Message queue is full: messageCount=${messageCount}, reportLength=${reportLength}`;
     this.client.handleFailure(new Error(detail));
   }
 
@@ -103,6 +117,7 @@ export class EventSubscription implements Subscriber {
     try {
       await loadState();
       this.isLoading = false;
+      this.queuedReportLength = 0;
       for (const message of this.queuedMessages.splice(0)) this.receiveMessage(message);
     } catch (error) {
       if (!this.stopController.signal.aborted) this.client.handleFailure(error);
@@ -110,7 +125,8 @@ export class EventSubscription implements Subscriber {
   }
 
   private async sendSnapshot(): Promise<void> {
-    const { nodeAccessService, shareRequestService, notificationService } = this.dependencies;
+    const { nodeAccessService, nodeConfigService, shareRequestService, notificationService } =
+      this.dependencies;
     const { actor, socket } = this.client;
     const { userId, apiToken } = actor;
     const [nodeIds, shareRequests, notifications] = await Promise.all([
@@ -118,20 +134,35 @@ export class EventSubscription implements Subscriber {
       apiToken ? { incoming: [], outgoing: [] } : shareRequestService.listPendingRequests(userId),
       apiToken ? [] : notificationService.listNotifications(userId),
     ]);
-    const views = await this.loadViews(nodeIds);
-
-    for (const view of views) this.recordView(view);
     this.snapshotNotificationIds = new Set(notifications.map(({ id }) => id));
-    const nodes = views.map(({ node }) => node);
-    socket.sendSnapshot({ type: 'snapshot', nodes, shareRequests, notifications });
+
+    const batches = await nodeConfigService.splitIntoBatches(nodeIds);
+    const fields: SnapshotFields = { type: 'snapshot', shareRequests, notifications };
+    const chunks = generateJsonChunks({ fields, arrayKey: 'nodes' }, batches, async (batch) => {
+      const views = await this.loadViews(batch);
+      for (const view of views) this.recordView(view);
+      return views.map(({ node }) => node);
+    });
+    let remainingCount = batches.length;
+    for await (const text of this.dependencies.bulkScheduler.scheduleChunks(userId, chunks)) {
+      const isLast = --remainingCount === 0;
+      const transmission = socket.sendSnapshotFragment(text, { isLast });
+      if (isLast) return;
+      await transmission;
+    }
   }
 
   private async reloadChangedNodes(): Promise<void> {
+    const { bulkScheduler, nodeConfigService } = this.dependencies;
     // The changes that arrive in the same iteration of the event loop share one query.
     await waitForImmediate();
-    const nodeIds = this.takeChangedNodeIds();
-    const views = await this.loadViews(nodeIds);
+    for (const batch of await nodeConfigService.splitIntoBatches(this.takeChangedNodeIds())) {
+      await bulkScheduler.runStep(this.client.actor.userId, () => this.reloadNodes(batch));
+    }
+  }
 
+  private async reloadNodes(nodeIds: string[]): Promise<void> {
+    const views = await this.loadViews(nodeIds);
     const versionsByNodeId = new Map(views.map(({ node }) => [node.id, node.stateVersion]));
     this.sendPrecedingReports(versionsByNodeId);
     for (const view of views) {

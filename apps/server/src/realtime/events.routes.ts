@@ -2,6 +2,7 @@ import fastifyWebsocket from '@fastify/websocket';
 import { EVENTS_PATH } from '@sdc/contracts';
 import { Gauge } from 'prom-client';
 import type { Modules } from '../create-modules';
+import { ConcurrencyLimiter } from '../platform/concurrency-limiter';
 import { ServiceError } from '../platform/errors';
 import type { HttpApp } from '../platform/http/register-endpoint';
 import type { Platform } from '../platform/platform';
@@ -9,22 +10,29 @@ import { EventConnection, type ConnectionDependencies } from './event-connection
 import { EventRouter } from './event-router';
 import { COMPRESSION_OPTIONS } from './event-socket';
 
+/** The tabs of a browser share one session. */
+const MAX_SOCKETS_PER_CREDENTIAL = 32;
+const MAX_SOCKETS_PER_USER = 100;
 const MAX_CLIENT_MESSAGE_BYTES = 8 * 1024;
 const GOING_AWAY_CLOSE_CODE = 1001;
 
 /** The route is public, because a browser cannot add a header; the first message authenticates. */
 export async function registerEventRoutes(
   app: HttpApp,
-  { clock, eventBus, logger, metrics }: Platform,
+  { bulkScheduler, clock, eventBus, logger, metrics }: Platform,
   { accounts, nodes, state, notifications, sharing }: Modules,
 ): Promise<void> {
   const dependencies: ConnectionDependencies = {
+    bulkScheduler,
     clock,
     eventBus,
     logger,
     eventRouter: new EventRouter(eventBus),
+    credentialSocketLimiter: new ConcurrencyLimiter(MAX_SOCKETS_PER_CREDENTIAL),
+    userSocketLimiter: new ConcurrencyLimiter(MAX_SOCKETS_PER_USER),
     authenticator: accounts.authenticator,
     nodeAccessService: nodes.nodeAccessService,
+    nodeConfigService: nodes.nodeConfigService,
     nodeViewService: state.nodeViewService,
     notificationService: notifications.notificationService,
     shareRequestService: sharing.shareRequestService,

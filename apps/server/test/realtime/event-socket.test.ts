@@ -4,6 +4,7 @@ import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket, WebSocketServer, type ClientOptions } from 'ws';
 import {
+  CLIENT_FRAME_LIMIT,
   COMPRESSION_OPTIONS,
   EventSocket,
   HEARTBEAT_INTERVAL_MS,
@@ -15,13 +16,7 @@ afterEach(() => void vi.useRealTimers());
 const waitForNextTick = () => new Promise((resolve) => process.nextTick(resolve));
 
 function buildSnapshot(paddingLength: number) {
-  return {
-    type: 'snapshot' as const,
-    nodes: [],
-    shareRequests: { incoming: [], outgoing: [] },
-    notifications: [],
-    padding: 'x'.repeat(paddingLength),
-  };
+  return JSON.stringify({ type: 'snapshot', padding: 'x'.repeat(paddingLength) });
 }
 
 async function connectSocketPair(clientOptions?: ClientOptions) {
@@ -92,7 +87,7 @@ it.each([true, false])(
     client.on('message', (data) => receivedTypes.push(JSON.parse(String(data)).type));
     client.pause();
 
-    socket.sendSnapshot(buildSnapshot(6 * MAX_UNSENT_BYTES));
+    void socket.sendSnapshotFragment(buildSnapshot(6 * MAX_UNSENT_BYTES), { isLast: true });
     socket.sendEvent({ type: 'pong' });
     await waitForNextTick();
     expect(webSocket.bufferedAmount).toBeGreaterThan(MAX_UNSENT_BYTES);
@@ -109,7 +104,7 @@ it.each([
   const { webSocket, networkSocket, socket } = await connectSocketPair();
   // Has the effect of full socket buffers in the kernel.
   networkSocket.cork();
-  socket.sendSnapshot(buildSnapshot(MAX_UNSENT_BYTES));
+  void socket.sendSnapshotFragment(buildSnapshot(MAX_UNSENT_BYTES), { isLast: true });
   if (isCompressed) {
     await expect.poll(() => networkSocket.writableLength, { timeout: 15_000 }).toBeGreaterThan(0);
   }
@@ -123,6 +118,44 @@ it.each([
 
   expect(webSocket.readyState).toBe(WebSocket.CLOSING);
 });
+
+it('sends an event only after the last fragment of a snapshot', async () => {
+  const { client, socket } = await connectSocketPair();
+  const receivedTypes: string[] = [];
+  client.on('message', (data) => receivedTypes.push(JSON.parse(String(data)).type));
+  const text = buildSnapshot(COMPRESSION_OPTIONS.threshold);
+
+  await socket.sendSnapshotFragment(text.slice(0, -2), { isLast: false });
+  socket.sendEvent({ type: 'pong' });
+  await socket.sendSnapshotFragment(text.slice(-2), { isLast: true });
+
+  await expect.poll(() => receivedTypes).toEqual(['snapshot', 'pong']);
+});
+
+it.each([
+  ['send', 'message'],
+  ['ping', 'ping'],
+])(
+  'terminates a client that calls %s more than 200 times in a second',
+  async (method, eventName) => {
+    vi.useFakeTimers({ toFake: ['performance'] });
+    const { client, webSocket } = await connectSocketPair();
+    async function sendFrames(count: number) {
+      for (let index = 0; index < count; index++) {
+        client[method]('');
+        await new Promise((resolve) => webSocket.once(eventName, resolve));
+      }
+    }
+
+    await sendFrames(CLIENT_FRAME_LIMIT.limit);
+    vi.advanceTimersByTime(CLIENT_FRAME_LIMIT.windowMs);
+    await sendFrames(CLIENT_FRAME_LIMIT.limit);
+    expect(webSocket.readyState).toBe(WebSocket.OPEN);
+    await sendFrames(1);
+
+    expect(webSocket.readyState).not.toBe(WebSocket.OPEN);
+  },
+);
 
 it('keeps a client that answers the heartbeat', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });

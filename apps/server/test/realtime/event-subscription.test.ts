@@ -8,6 +8,7 @@ import type { NodeView } from '../../src/modules/state/views/node-views.service'
 import { writesSettledChannel } from '../../src/modules/state/writes/write-channels';
 import { InProcessEventBus } from '../../src/platform/events/in-process-event-bus';
 import { createLogger } from '../../src/platform/logger';
+import { BulkScheduler } from '../../src/platform/tasks/bulk-scheduler';
 import { EventRouter } from '../../src/realtime/event-router';
 import type { EventSocket } from '../../src/realtime/event-socket';
 import {
@@ -43,16 +44,18 @@ async function startSubscription() {
   const sendEvent = (event: ServerEvent) => sentEvents.push(describeEvent(event));
   const socket = {
     sendEvent,
-    sendSnapshot: sendEvent,
+    sendSnapshotFragment: (text: string) => sendEvent(JSON.parse(text)),
     sendSerializedEvent: (text: string) => sendEvent(JSON.parse(text)),
   } as unknown as EventSocket;
   const handleFailure = vi.fn(() => subscription.stop());
   const subscription: EventSubscription = new EventSubscription(
     { actor: { userId }, socket, handleFailure },
     {
+      bulkScheduler: new BulkScheduler(),
       clock: createManualClock(),
       eventRouter,
       nodeAccessService: { listReadableNodeIds: async () => [nodeId] },
+      nodeConfigService: { splitIntoBatches: async (nodeIds) => [nodeIds] },
       nodeViewService: {
         loadNodeViews: () => new Promise((resolve) => pendingLoads.push(resolve)),
       },

@@ -9,7 +9,7 @@ import { TEST_PASSWORD, type TestServer } from './test-server';
 export type FixtureUser = Awaited<ReturnType<typeof insertSession>>;
 type RequestOptions = Omit<NewShareRequest, 'nodeIds' | 'toEmail'>;
 
-const passwordHash = hashPassword(TEST_PASSWORD);
+const passwordHash = hashPassword(TEST_PASSWORD, 'fixtures');
 
 /** The session never expires and each request gets a new access token, so the clock may jump. */
 export async function insertSession(

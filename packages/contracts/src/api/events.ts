@@ -16,6 +16,8 @@ export const EVENT_CLOSE_CODES = {
   authenticationTimeout: 4408,
   /** The client may have missed events; it reconnects for a new snapshot. */
   resynchronize: 4409,
+  /** The session, API token or user has reached its limit of open WebSockets. */
+  tooManySockets: 4429,
 } as const;
 
 export const clientMessageSchema = z.discriminatedUnion('type', [

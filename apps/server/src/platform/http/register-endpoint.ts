@@ -3,6 +3,7 @@ import type { Endpoint, EndpointResult, ParsedEndpointInput } from '@sdc/contrac
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Actor } from '../actor';
 import { authenticateRequest, type Principal } from './authentication';
+import type { ResponseChunks } from './request-scheduler';
 import { parseRequestPart } from './request-validation';
 
 export type HttpApp = FastifyInstance;
@@ -18,8 +19,9 @@ type EndpointContext<Target extends Endpoint> = ParsedEndpointInput<Target> &
     reply: FastifyReply;
   };
 
-/** A stream is sent as it is; its handler sets the content type. */
-type HandlerResult<Target extends Endpoint> = Awaited<EndpointResult<Target>> | Readable;
+/** A stream or chunks are sent as they are; their handler sets the content type. */
+type HandlerResult<Target extends Endpoint> =
+  Awaited<EndpointResult<Target>> | Readable | ResponseChunks;
 
 /**
  * Adds the route of `endpoint`, with authentication unless it is public. The result of `handler`
@@ -51,7 +53,7 @@ export function registerEndpoint<Target extends Endpoint>(
         request,
         reply,
       } as unknown as EndpointContext<Target>;
-      const result: unknown = await handler(context);
+      const result = await app.requestScheduler.runHandler(reply, () => handler(context));
       return reply.code(endpoint.successStatus).header('cache-control', 'no-store').send(result);
     },
   });

@@ -45,7 +45,7 @@ export class UserService {
 
   /** Returns undefined if `email` is already registered. */
   async createUser(email: string, password: string): Promise<UserCredentials | undefined> {
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashPassword(password, email);
     const createdAt = this.clock.getDate();
     return this.userRepository.insertUser({ email, passwordHash, createdAt });
   }
@@ -70,7 +70,8 @@ export class UserService {
     const requireQuota = () => this.failureLimiter.requireQuota(failureKey);
     await requireQuota();
     const credentials = await this.userRepository.findCredentials(attempt.email);
-    if (!(await verifyPassword(credentials?.passwordHash, attempt.password, requireQuota))) {
+    const client = { clientKey: attempt.ipAddress, requireQuota };
+    if (!(await verifyPassword(credentials?.passwordHash, attempt.password, client))) {
       await this.failureLimiter.consumeQuota(failureKey);
       return undefined;
     }
@@ -85,7 +86,7 @@ export class UserService {
 
   /** Also revokes the user's other sessions. API tokens stay valid. */
   async changePassword({ userId, sessionId }: Principal, password: string): Promise<void> {
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashPassword(password, userId);
     await this.sessionService.revokeUserSessions(
       { userId, retainedSessionId: sessionId },
       ({ transaction }) =>
@@ -95,7 +96,7 @@ export class UserService {
 
   /** Also revokes every session and API token of the user. */
   async resetPassword(userId: string, password: string): Promise<void> {
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashPassword(password, userId);
     await this.revokeCredentials(userId, ({ transaction }) =>
       this.userRepository.updatePasswordHash(transaction, userId, passwordHash),
     );

@@ -84,9 +84,12 @@ export class NodeAccessService {
     return this.selectPermittedRows(rows, 'read').map(({ userId }) => userId);
   }
 
+  /** Lists the oldest ownership first. */
   async listReadableNodeIds(actor: Actor): Promise<string[]> {
     const rows = await this.repository.listUserAccesses(actor.userId, ['primary', 'secondary']);
-    return this.selectActorRows(actor, rows, 'read').map(({ nodeId }) => nodeId);
+    return this.selectActorRows(actor, rows, 'read')
+      .sort((first, second) => first.ownershipId - second.ownershipId)
+      .map(({ nodeId }) => nodeId);
   }
 
   /** Returns the ownerships that `userId` may read as a secondary user. */

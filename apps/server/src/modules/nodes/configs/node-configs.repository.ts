@@ -12,6 +12,14 @@ export class NodeConfigRepository {
       .execute();
   }
 
+  listDocumentSizes(nodeIds: string[]) {
+    return this.database
+      .selectFrom('nodeConfigs')
+      .select(['nodeId', sql<number>`octet_length(document)`.as('byteCount')])
+      .where('nodeId', '=', sql<string>`any(${nodeIds})`)
+      .execute();
+  }
+
   async saveDocument(row: { nodeId: string; configHash: string; document: string }): Promise<void> {
     await this.database
       .insertInto('nodeConfigs')

@@ -6,6 +6,8 @@ import { EMPTY_NODE_CONFIG, type NodeConfig } from './node-config';
 import { NodeConfigRepository } from './node-configs.repository';
 
 const MAX_CACHED_DOCUMENT_LENGTH = 16 * 1024 * 1024;
+/** The configs of about 50 ordinary nodes, or of one of the largest. */
+const BATCH_BYTE_COUNT = 100_000;
 
 /** A config together with the text that the node sent. */
 export interface ParsedConfig {
@@ -61,6 +63,26 @@ export class NodeConfigService {
     if (cachedConfig) return cachedConfig;
     const [row] = await this.attachConfigs([{ nodeId, configHash }]);
     return row?.config ?? EMPTY_NODE_CONFIG;
+  }
+
+  /** Splits `nodeIds`, in order, into batches that take a few milliseconds to load and serialize. */
+  async splitIntoBatches(nodeIds: string[]): Promise<string[][]> {
+    if (nodeIds.length <= 1) return [nodeIds];
+    const rows = await new NodeConfigRepository(this.dependencies.database).listDocumentSizes(
+      nodeIds,
+    );
+    const byteCounts = new Map(rows.map(({ nodeId, byteCount }) => [nodeId, byteCount]));
+    const batches: string[][] = [];
+    let batchByteCount = Infinity;
+    for (const nodeId of nodeIds) {
+      if (batchByteCount >= BATCH_BYTE_COUNT) {
+        batches.push([]);
+        batchByteCount = 0;
+      }
+      batches.at(-1)?.push(nodeId);
+      batchByteCount += byteCounts.get(nodeId) ?? 0;
+    }
+    return batches;
   }
 
   /** Replaces the config of a node, and returns the instance that all equal nodes share. */

@@ -3,6 +3,7 @@ import type { Actor } from '../../../platform/actor';
 import type { Clock } from '../../../platform/clock';
 import type { Database } from '../../../platform/database/database';
 import { ServiceError } from '../../../platform/errors';
+import { generateJsonChunks } from '../../../platform/json-chunks';
 import type { NodeAccessService, NodeConfigService, NodeRequest } from '../../nodes';
 import { buildNodeContent, buildNodeView } from './node-view';
 import { NodeViewRepository } from './node-views.repository';
@@ -47,6 +48,19 @@ export class NodeViewService {
       ownershipId: node.ownershipId,
       node: buildNodeView(node, clock.getTimeMs()),
     }));
+  }
+
+  /** Returns `{ nodes }`, or the chunks of its JSON text if the nodes exceed one batch. */
+  async listNodes(actor: Actor) {
+    const { nodeAccessService, nodeConfigService } = this.dependencies;
+    const batches = await nodeConfigService.splitIntoBatches(
+      await nodeAccessService.listReadableNodeIds(actor),
+    );
+    const loadNodes = async (nodeIds: string[]) =>
+      (await this.loadNodeViews(actor, nodeIds)).map(({ node }) => node);
+    return batches.length > 1
+      ? generateJsonChunks({ arrayKey: 'nodes' }, batches, loadNodes)
+      : { nodes: await loadNodes(batches.flat()) };
   }
 
   async getNode(request: NodeRequest): Promise<Node> {

@@ -21,8 +21,9 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 async function readBoundPorts(subprocess) {
   const lines = createInterface(subprocess.stdout);
   for await (const [line] of on(lines, 'line', { close: ['close'] })) {
-    const { msg, httpPort, mqttPort } = JSON.parse(line);
-    if (msg === 'Server started') return { httpUrl: `http://127.0.0.1:${httpPort}`, mqttPort };
+    const { msg, pid: processId, httpPort, httpsPort, mqttPort } = JSON.parse(line);
+    if (msg === 'Server started')
+      return { httpUrl: `http://127.0.0.1:${httpPort}`, httpsPort, mqttPort, processId };
   }
   throw new Error(`Server did not start: stderr=${(await subprocess).stderr}`);
 }
@@ -64,7 +65,9 @@ export async function startServerProcess({ runBundle }: ServerBundle, overrides 
     pushServer,
     pool,
     httpUrl: '',
+    httpsPort: 0,
     mqttPort: 0,
+    processId: 0,
     caCertificatePem: '',
 
     /** Starts a new process on the same data and on new ports. */

@@ -81,14 +81,14 @@ test('a wrong code stays editable for Retry', async ({ page, user, addBoard }) =
   await expectProvisionedBoard(page, user, board);
 });
 
-test('Retry succeeds once the network reaches the server', async ({ page, user, addBoard }) => {
+test('set-up continues once the network reaches the server', async ({ page, user, addBoard }) => {
   const board = await addBoard({ profile: 'arduino', hasInternet: false });
   await startProvisioning(page, board);
   await expectAccessiblePage(page);
   await expectHeading(page, "The device didn't reach your server", STEP_TIMEOUT);
 
   board.setInternetAccess(true);
-  await pressButton(page, 'Retry');
+  await expectHeading(page, 'Success', STEP_TIMEOUT);
   await expectProvisionedBoard(page, user, board);
 });
 

@@ -23,6 +23,8 @@ export type ProvisioningErrorCode =
   | 'wifi_network_not_found'
   | 'wifi_timeout'
   | 'wifi_reset_required'
+  | 'wifi_result_unknown'
+  | 'wifi_selection_skipped'
   // Association
   | 'challenge_requires_server'
   | 'association_conflict'

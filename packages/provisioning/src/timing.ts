@@ -18,6 +18,8 @@ export const TIMEOUTS_MS = {
 } as const;
 
 export const POLL_INTERVAL_MS = 1_000;
+/** After an attempt has ended, for a node that may still come online. */
+export const BACKGROUND_POLL_INTERVAL_MS = 5_000;
 
 export function getRequestTimeoutMs(endpoint: DeviceEndpoint): number {
   return endpoint === 'prov-scan' || endpoint === 'rmaker_claim'
@@ -27,7 +29,7 @@ export function getRequestTimeoutMs(endpoint: DeviceEndpoint): number {
 
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('Operation was aborted');
+  if (signal.aborted) throw new Error(`Operation was aborted: reason=${String(signal.reason)}`);
 }
 
 export async function raceWithTimeout<Result>(
@@ -46,13 +48,14 @@ export async function raceWithTimeout<Result>(
   }
 }
 
-/** Calls `checkCondition` at once and then at the poll interval. Rejects once `signal` aborts. */
+/** Calls `checkCondition` at once and then every `intervalMs`. Rejects once `signal` aborts. */
 export async function pollUntil(
   checkCondition: () => Promise<boolean>,
   signal: AbortSignal,
+  intervalMs = POLL_INTERVAL_MS,
 ): Promise<void> {
   while (!(await checkCondition())) {
-    await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await new Promise<void>((resolve) => setTimeout(resolve, intervalMs));
     throwIfAborted(signal);
   }
 }

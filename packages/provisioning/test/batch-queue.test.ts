@@ -1,31 +1,14 @@
 import { expect, it, vi } from 'vitest';
-import { BatchQueue, formatBatchResults, MAX_BATCH_ROW_COUNT } from '../src';
+import { formatBatchResults, MAX_BATCH_ROW_COUNT } from '../src';
+import { createBatch } from './support/batch-fixture';
 import { FakeDevice, POP, WIFI_PASSWORD } from './support/fake-device';
-import { CLOSE_MS, FakeEnvironment } from './support/fake-environment';
+import { CLOSE_MS } from './support/fake-environment';
 import {
   advanceClock,
   buildCredentials,
   FLOW_MS,
-  installFakeClock,
   STOCK_FIRMWARE,
 } from './support/provisioning-flow';
-
-function createBatch(deviceOverrides, settings = {}) {
-  installFakeClock();
-  const devices = deviceOverrides.map(
-    (overrides, index) => new FakeDevice({ name: `PROV_${index + 1}`, ...overrides }),
-  );
-  const environment = new FakeEnvironment(devices);
-  const queue = new BatchQueue(environment.dependencies, {
-    credentials: buildCredentials(),
-    namePattern: '',
-    room: '',
-    ...settings,
-  });
-  for (const device of devices) queue.addTarget(device.target);
-  const getResults = () => queue.getSnapshot().rows.map((row) => row.errorCode ?? row.status);
-  return { queue, devices, environment, getResults };
-}
 
 it('provisions 30 mixed devices on one radio and retries the three faulty ones', async () => {
   const { queue, devices, environment, getResults } = createBatch(
@@ -179,7 +162,7 @@ it('retries a row whose code was refused when it is added with another code', as
   queue.addTarget(mistypedTarget);
   await advanceClock(FLOW_MS);
   expect(queue.addTarget(mistypedTarget)).toBe('duplicate');
-  expect(queue.addTarget(devices[0].target)).toBe('added');
+  expect(queue.addTarget(devices[0].target)).toBe('corrected');
   await advanceClock(FLOW_MS);
   expect(queue.addTarget(mistypedTarget)).toBe('duplicate');
   expect(getResults()).toEqual(['online']);

@@ -63,7 +63,7 @@ describe('openSecureSession', () => {
   it('sends no proof for an SRP public key of zero', async () => {
     const startResponse = { devicePublicKey: Uint8Array.of(0) };
     const transport = createHandshakePeer({ prov: { sec_ver: 2 }, pop: POP, startResponse });
-    await expect(openSession(transport)).rejects.toThrow('devicePublicKey mod N = 0');
+    await expect(openSession(transport)).rejects.toThrow('multiple of N: devicePublicKey=0x0');
     expect(transport.sendRequest).toHaveBeenCalledTimes(2);
   });
 

@@ -2,6 +2,7 @@ import { buildLightNode } from '@sdc/dev/fakes/node-builders';
 import { MAX_BATCH_ROW_COUNT, ProvisioningError, TIMEOUTS_MS } from '@sdc/provisioning';
 import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { NetworkChooser, useNetworkForm } from '../../src/features/provisioning';
 import { advanceTimers } from '../support/advance-timers';
@@ -95,6 +96,16 @@ describe('single device', () => {
     );
   });
 
+  it("saves the name when the system's Back leaves Success", async () => {
+    const { account } = await renderAddDevice();
+    await scanCode();
+    await joinHomeNetwork();
+    await fillFields({ 'Name (optional)': 'Porch' });
+    act(() => router.back());
+    await advanceTimers(0);
+    expect(account.getNode('node-PROV_1a2b3c').devices).toMatchObject([{ displayName: 'Porch' }]);
+  });
+
   it('keeps a node that stays offline, and opens Node detail while it has no devices', async () => {
     const { view, services, account } = await renderAddDevice();
     const node = buildLightNode({ id: 'node-PROV_1a2b3c', online: false, devices: [] });
@@ -152,6 +163,19 @@ describe('Add several', () => {
     await pressButton('Import a list');
     return result;
   }
+
+  it('continues the numbers of an earlier batch', async () => {
+    const { account, services } = await renderAddDevice(undefined, '/add-device/several');
+    services.deviceConnector.requiresUserGesture = () => true;
+    act(() => account.addNode(buildLightNode({ name: 'Lamp 3' })));
+    await fillFields({ 'Name pattern (optional)': 'Lamp' });
+    await advanceTimers(FLOW_MS);
+    expect(screen.getByText('Names: Lamp 4, Lamp 5, …')).toBeOnTheScreen();
+    await pressButton('Continue');
+    await scanCode();
+    await measureLists();
+    expect(screen.getByText('Lamp 4')).toBeOnTheScreen();
+  });
 
   it('states the row limit, and names bad lines while it queues the others', async () => {
     await renderImportDialog();

@@ -13,6 +13,7 @@ export interface BatchSettings {
   credentials: WifiCredentials | null;
   /** Empty keeps the firmware's names. */
   namePattern: string;
+  firstSequenceNumber: number;
   /** Empty assigns no room. */
   room: string;
 }
@@ -24,10 +25,10 @@ interface BatchSnapshot {
   isRadioInUse: boolean;
 }
 
-export type AddTargetResult = 'added' | 'duplicate' | 'limit_reached';
+export type AddTargetResult = 'added' | 'corrected' | 'duplicate' | 'limit_reached';
 
 function getDismissalCode(prompt: ProvisioningPrompt): ProvisioningErrorCode {
-  if (prompt.type === 'credentials') return prompt.errorCode ?? 'wifi_network_not_found';
+  if (prompt.type === 'credentials') return prompt.errorCode ?? 'wifi_selection_skipped';
   return prompt.type === 'pop' ? 'pop_required' : 'claim_declined';
 }
 
@@ -41,7 +42,7 @@ export class BatchQueue {
   private credentials: WifiCredentials | null;
   /** Whether a device has rejected the password and none has joined the network since. */
   private wasPasswordRejected = false;
-  private sequenceNumber = 0;
+  private sequenceNumber: number;
   private claimAnswer: 'confirmed' | 'declined' | null = null;
   private pauseCount = 0;
   private isUpdateScheduled = false;
@@ -51,6 +52,7 @@ export class BatchQueue {
     private readonly settings: BatchSettings,
   ) {
     this.credentials = settings.credentials;
+    this.sequenceNumber = settings.firstSequenceNumber;
   }
 
   readonly getSnapshot = (): BatchSnapshot => this.snapshot;
@@ -61,15 +63,15 @@ export class BatchQueue {
   };
 
   /**
-   * Nothing tells a repeated read from a second device of that name, except `isAnotherDevice`. A row
-   * that failed because of its proof of possession is queued again if `target` has another one.
+   * Nothing tells a repeated read from a second device of that name, except `isAnotherDevice`. Another
+   * proof of possession replaces one that the device has not accepted.
    */
   addTarget(target: ProvisioningTarget, { isAnotherDevice = false } = {}): AddTargetResult {
     const existingRow = this.rowsByName.get(target.name);
     if (existingRow !== undefined && !isAnotherDevice) {
-      if (!existingRow.isPopCorrection(target.pop)) return 'duplicate';
-      this.retryRow(target.name, target.pop);
-      return 'added';
+      if (!existingRow.correctPop(target.pop)) return 'duplicate';
+      this.scheduleUpdate();
+      return 'corrected';
     }
     if (this.rowsByName.size >= MAX_BATCH_ROW_COUNT) return 'limit_reached';
     let name = target.name;
@@ -86,7 +88,10 @@ export class BatchQueue {
 
   /** Has no effect on a running row. */
   removeRow(deviceName: string): void {
-    if (this.rowsByName.get(deviceName)?.getStatus() === 'running') return;
+    const row = this.rowsByName.get(deviceName);
+    if (row?.getStatus() === 'running') return;
+    if (row === this.activeRow) this.activeRow = null;
+    row?.actor.stop();
     this.rowsByName.delete(deviceName);
     this.scheduleUpdate();
   }
@@ -162,7 +167,7 @@ export class BatchQueue {
   }
 
   private createNodeSettings(deviceName: string): NodeSettings {
-    const sequenceNumber = ++this.sequenceNumber;
+    const sequenceNumber = this.sequenceNumber++;
     const pattern = normalizeLabel(this.settings.namePattern);
     const room = normalizeLabel(this.settings.room);
     return {

@@ -6,7 +6,7 @@ import type {
   ProvisioningStep,
 } from '../machine/dependencies';
 import { provisioningMachine, type ProvisioningActor } from '../machine/provisioning-machine';
-import { selectState } from '../machine/selectors';
+import { selectState, selectUnfinishedStep } from '../machine/selectors';
 import type { WifiCredentials } from '../protocol/wifi-credentials';
 import { isPopError, type ProvisioningErrorCode } from '../provisioning-error';
 
@@ -37,6 +37,8 @@ export class BatchRow {
   readonly actor: ProvisioningActor;
   private startedAtMs: number | null = null;
   private durationMs: number | null = null;
+  /** The running attempt still uses the proof of possession from before a correction. */
+  private hasOutdatedPop = false;
 
   constructor(
     private readonly deviceName: string,
@@ -47,9 +49,7 @@ export class BatchRow {
   ) {
     this.actor = createActor(provisioningMachine, { input: dependencies }).start();
     this.actor.subscribe(() => {
-      if (this.startedAtMs !== null && this.getStatus() !== 'running') {
-        this.durationMs ??= Date.now() - this.startedAtMs;
-      }
+      this.handleTransition();
       onChange();
     });
   }
@@ -63,14 +63,15 @@ export class BatchRow {
   }
 
   getSnapshot(): BatchRowSnapshot {
-    const { step, error, association, node } = this.actor.getSnapshot().context;
+    const snapshot = this.actor.getSnapshot();
+    const { error, association, node } = snapshot.context;
     const status = this.getStatus();
     return {
       deviceName: this.deviceName,
       transport: this.target.transport,
       nodeName: this.nodeSettings.name ?? null,
       status,
-      step,
+      step: selectUnfinishedStep(snapshot),
       errorCode: status === 'failed' ? (error?.code ?? null) : null,
       nodeId: association?.nodeId ?? null,
       fwVersion: node?.fwVersion ?? null,
@@ -83,15 +84,20 @@ export class BatchRow {
     return this.actor.getSnapshot().context.isWifiConnected;
   }
 
-  /** Whether the row failed because of its proof of possession and `pop` is a different one. */
-  isPopCorrection(pop: string | null): boolean {
-    return pop !== null && pop !== this.target.pop && isPopError(this.getSnapshot().errorCode);
+  /** Returns false if `pop` is not new, or if the device has accepted the row's own. */
+  correctPop(pop: string | null): boolean {
+    if (pop === null || pop === this.target.pop || this.isPopAccepted()) return false;
+    this.target = { ...this.target, pop };
+    this.hasOutdatedPop = this.getStatus() === 'running';
+    this.enqueueRetry();
+    return true;
   }
 
   /** Continues from the failed step where the machine allows it, otherwise from the beginning. */
   startAttempt(credentials: WifiCredentials | null): void {
     const { actor, target, nodeSettings } = this;
     this.startedAtMs = Date.now();
+    this.hasOutdatedPop = false;
     if (actor.getSnapshot().can({ type: 'retry' })) {
       actor.send({ type: 'retry', pop: target.pop, credentials });
     } else {
@@ -105,5 +111,19 @@ export class BatchRow {
     this.target = { ...this.target, pop };
     this.startedAtMs = null;
     this.durationMs = null;
+  }
+
+  private isPopAccepted(): boolean {
+    const { capabilities, error } = this.actor.getSnapshot().context;
+    return capabilities !== null && !isPopError(error?.code ?? null);
+  }
+
+  private handleTransition(): void {
+    // A row that waits for its retry needs none if its node comes online.
+    if (this.actor.getSnapshot().matches('done')) this.startedAtMs ??= Date.now();
+    if (this.hasOutdatedPop && !this.isPopAccepted()) this.enqueueRetry();
+    if (this.startedAtMs !== null && this.getStatus() !== 'running') {
+      this.durationMs ??= Date.now() - this.startedAtMs;
+    }
   }
 }

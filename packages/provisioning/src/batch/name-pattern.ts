@@ -17,3 +17,19 @@ export function formatNodeName(
   // The second pass removes a space or half a surrogate pair that the cut leaves at the end.
   return normalizeLabel(normalizeLabel(name).slice(0, MAX_LABEL_LENGTH - suffix.length) + suffix);
 }
+
+/** Returns the number after the highest one that `pattern` has produced in `existingNames`. */
+export function findNextSequenceNumber(pattern: string, existingNames: string[]): number {
+  const label = normalizeLabel(pattern);
+  const template = label.search(PLACEHOLDER_PATTERN) === -1 ? `${label} {n}` : label;
+  // `split` puts the placeholders' keys at the odd indexes.
+  const sources = template.split(PLACEHOLDER_PATTERN).map((part, index) => {
+    if (index % 2 === 0) return part.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+    return part.toLowerCase() === 'name' ? '.+?' : '(\\d{1,9})';
+  });
+  const namePattern = new RegExp(`^${sources.join('')}$`, 'i');
+  return existingNames.reduce(
+    (nextNumber, name) => Math.max(nextNumber, Number(namePattern.exec(name)?.[1] ?? 0) + 1),
+    1,
+  );
+}

@@ -7,7 +7,12 @@ import {
   waitForAssociation,
 } from '../steps/association-steps';
 import { claimDevice, fetchClaimReadiness, isClaimRequired } from '../steps/claim-steps';
-import { fetchNode, fetchWifiResult, removeUnusedNode } from '../steps/node-steps';
+import {
+  fetchNode,
+  fetchWifiResult,
+  removeUnusedNode,
+  waitForOnlineNode,
+} from '../steps/node-steps';
 import { acquireSession, type StepScope } from '../steps/step-scope';
 import { fetchNetworks, sendCredentials, waitForWifiConnection } from '../steps/wifi-steps';
 import type { ProvisioningContext, ProvisioningEvent } from './context';
@@ -69,6 +74,7 @@ export const actors = {
   fetchWifiResult: defineAssociationStep(fetchWifiResult),
   waitForServer: defineStep(({ backend, signal }) => backend.waitUntilReachable(signal)),
   waitForAssociation: defineAssociationStep(waitForAssociation),
+  waitForOnlineNode: defineAssociationStep(waitForOnlineNode),
   fetchNode: defineAssociationStep(fetchNode),
   configureNode: defineStep(({ configureNode }, { node, nodeSettings }) =>
     configureNode(requireValue(node, 'node'), nodeSettings),

@@ -43,6 +43,9 @@ export const machineSetup = setup({
     isServerBlocked: ({ context }) =>
       context.dependencies.connector.blocksServerAccess(getTransport(context)),
     isWifiConnected: ({ context }) => context.isWifiConnected,
+    isNodeOnline: ({ context }) => context.node?.online === true,
+    // The association is prepared just before the credentials, and discarded if they fail.
+    mayHaveCredentials: ({ context }) => context.association !== null,
     // A device on Wi-Fi accepts no session, so a refused association cannot be repeated.
     canRetry: ({ context: { error, isWifiConnected } }) =>
       isWifiConnected
@@ -76,6 +79,13 @@ export const machineSetup = setup({
     }),
     storeTimeoutError: assign(({ context }, code: ProvisioningErrorCode) => ({
       error: new ProvisioningError(code, `Step timed out: step=${context.step}`),
+    })),
+    storeUnknownWifiResult: assign(({ context, event }) => ({
+      error: new ProvisioningError(
+        'wifi_result_unknown',
+        `No session after the credentials were sent: transport=${getTransport(context)}`,
+        { cause: getActorError(event) },
+      ),
     })),
     storeDismissal: assign(({ context, event }) => {
       assertEvent(event, 'dismissPrompt');

@@ -1,4 +1,4 @@
-import { assign, type Actor, type SnapshotFrom } from 'xstate';
+import { and, assign, type Actor, type SnapshotFrom } from 'xstate';
 import { requireValue } from '../require-value';
 import { DeviceLink } from '../steps/device-link';
 import { selectContext } from './actors';
@@ -51,6 +51,26 @@ const idleState = machineSetup.createStateConfig({
   },
 });
 
+const doneState = machineSetup.createStateConfig({
+  id: 'done',
+  entry: ['trackCompletion', 'removeAssociation'],
+  initial: 'checkingNode',
+  states: {
+    checkingNode: {
+      always: [{ guard: 'isNodeOnline', target: 'settled' }, { target: 'waitingForOnline' }],
+    },
+    waitingForOnline: {
+      invoke: {
+        src: 'waitForOnlineNode',
+        input: selectContext,
+        onDone: { target: 'settled', actions: assign(({ event }) => event.output) },
+        onError: 'settled',
+      },
+    },
+    settled: {},
+  },
+});
+
 const failedState = machineSetup.createStateConfig({
   id: 'failed',
   entry: 'trackFailure',
@@ -58,16 +78,36 @@ const failedState = machineSetup.createStateConfig({
   states: {
     disconnecting: {
       tags: 'usesRadio',
-      invoke: { src: 'disconnectDevice', input: selectContext, onDone: 'disconnected' },
+      invoke: { src: 'disconnectDevice', input: selectContext, onDone: 'checkingAssociation' },
+    },
+    checkingAssociation: {
+      always: [
+        {
+          guard: ({ context }) => context.error?.code === 'server_rejected',
+          target: 'disconnected',
+        },
+        { guard: and(['mayHaveCredentials', 'canRetry']), target: 'waitingForOnline' },
+        { target: 'disconnected' },
+      ],
+    },
+    waitingForOnline: {
+      // The poll may submit the signature, which uses up the challenge.
+      entry: assign({ challenge: null }),
+      invoke: {
+        src: 'waitForOnlineNode',
+        input: selectContext,
+        onDone: {
+          target: '#confirming',
+          actions: assign(({ event }) => ({ ...event.output, error: null })),
+        },
+        onError: 'disconnected',
+      },
     },
     disconnected: {},
     retrying: {
       always: [
         { guard: 'isWifiConnected', target: '#associating' },
-        {
-          guard: ({ context }) => context.association !== null,
-          target: '#applying.queryingServer',
-        },
+        { guard: 'mayHaveCredentials', target: '#applying.queryingServer' },
         // From `secured`, the steps whose results are in the context are skipped.
         { target: '#connecting' },
       ],
@@ -106,7 +146,7 @@ export const provisioningMachine = machineSetup.createMachine({
     applying: applyingState,
     associating: associatingState,
     confirming: confirmingState,
-    done: { id: 'done', entry: ['trackCompletion', 'removeAssociation'] },
+    done: doneState,
     failed: failedState,
   },
   on: {

@@ -38,6 +38,12 @@ export function selectState(snapshot: ProvisioningSnapshot): ProvisioningState {
   return statesWithoutStep.find((state) => snapshot.matches(state)) ?? snapshot.context.step;
 }
 
+/** The step to show. After a lost link, the later steps only serve to learn the Wi-Fi result. */
+export function selectUnfinishedStep({ context }: ProvisioningSnapshot): ProvisioningStep {
+  const isServerStep = context.step === 'associating' || context.step === 'confirming';
+  return isServerStep && !context.isWifiConnected ? 'applying' : context.step;
+}
+
 /** Null while no device is selected. */
 export function selectProvisionSession(snapshot: ProvisioningSnapshot): ProvisionSession | null {
   const { target, credentials, error, association } = snapshot.context;

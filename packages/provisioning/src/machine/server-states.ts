@@ -103,7 +103,7 @@ export const confirmingState = machineSetup.createStateConfig({
         delayingPoll: { after: { pollInterval: 'fetchingNode' } },
       },
       always: {
-        guard: ({ context }) => context.node?.online === true,
+        guard: 'isNodeOnline',
         target: 'configuringNode',
         actions: assign({ isWifiConnected: true }),
       },

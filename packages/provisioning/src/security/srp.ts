@@ -87,10 +87,19 @@ export function computeClientSharedSecret(
 ): bigint {
   const devicePublicKey = bytesToNumberBE(exchange.devicePublicKey);
   if (devicePublicKey % SRP_PRIME === 0n) {
-    throw new RangeError('Invalid SRP public key: devicePublicKey mod N = 0');
+    throw new RangeError(
+      `SRP public key is a multiple of N: devicePublicKey=0x${devicePublicKey.toString(16)}`,
+    );
   }
-  const base = mod(devicePublicKey - computeMultiplier() * computeVerifier(exchange), SRP_PRIME);
-  return pow(base, privateKey + computeScrambler(exchange) * hashCredentials(exchange), SRP_PRIME);
+  const unblindedPublicKey = mod(
+    devicePublicKey - computeMultiplier() * computeVerifier(exchange),
+    SRP_PRIME,
+  );
+  return pow(
+    unblindedPublicKey,
+    privateKey + computeScrambler(exchange) * hashCredentials(exchange),
+    SRP_PRIME,
+  );
 }
 
 /** K = H(S); client proof M = H(H(N) xor H(PAD(g)), H(I), s, A, B, K); device proof H(A, M, K). */

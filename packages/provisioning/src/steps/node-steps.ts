@@ -1,7 +1,8 @@
 import type { Node } from '@sdc/contracts';
 import type { PendingAssociation } from '../machine/pending-association';
-import { throwIfAborted } from '../timing';
+import { BACKGROUND_POLL_INTERVAL_MS, pollUntil, throwIfAborted } from '../timing';
 import { isAssociationConfirmed, registerAssociation } from './association-steps';
+import { isServerUnreachable } from './server-access';
 import type { StepScope } from './step-scope';
 
 export function fetchNode({ backend }: StepScope, { nodeId }: PendingAssociation): Promise<Node> {
@@ -18,6 +19,23 @@ export async function fetchWifiResult(
     (await isAssociationConfirmed(scope, association)) &&
     (await fetchNode(scope, association)).online;
   return { association, isWifiConnected };
+}
+
+/** Outlasts server outages. Rejects if the association is refused or the node is removed. */
+export async function waitForOnlineNode(scope: StepScope, pendingAssociation: PendingAssociation) {
+  let association = pendingAssociation;
+  async function isNodeOnline() {
+    try {
+      const result = await fetchWifiResult(scope, association);
+      association = result.association;
+      return result.isWifiConnected;
+    } catch (error) {
+      if (isServerUnreachable(error)) return false;
+      throw error;
+    }
+  }
+  await pollUntil(isNodeOnline, scope.signal, BACKGROUND_POLL_INTERVAL_MS);
+  return { association, node: await fetchNode(scope, association) };
 }
 
 /**

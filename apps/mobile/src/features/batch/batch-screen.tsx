@@ -1,6 +1,6 @@
-import type { BatchSettings } from '@sdc/provisioning';
+import { findNextSequenceNumber, type BatchSettings } from '@sdc/provisioning';
 import { useState } from 'react';
-import { useServices } from '../../services';
+import { useNodeStore, useServices } from '../../services';
 import { BatchSettingsScreen, type SettingsDraft } from './batch-settings-screen';
 import { NetworkEntryScreen } from './network-screens';
 import { RunningBatch } from './running-batch';
@@ -14,7 +14,14 @@ export function BatchScreen() {
   });
   const [isEnteringNetwork, setIsEnteringNetwork] = useState(false);
   const [settings, setSettings] = useState<BatchSettings | null>(null);
-  const { networkSource, ...labels } = draft;
+  const directory = useNodeStore((state) => state.directory);
+  const { networkSource, namePattern, room } = draft;
+  const existingNames = directory.flatMap(({ name, devices }) => [
+    name,
+    ...devices.map(({ displayName }) => displayName),
+  ]);
+  const firstSequenceNumber = findNextSequenceNumber(namePattern, existingNames);
+  const labels = { namePattern, firstSequenceNumber, room };
 
   function submitDraft() {
     if (networkSource === 'typed') setIsEnteringNetwork(true);
@@ -30,6 +37,7 @@ export function BatchScreen() {
   ) : (
     <BatchSettingsScreen
       draft={draft}
+      firstSequenceNumber={firstSequenceNumber}
       lastSsid={lastNetwork?.ssid}
       onChange={(changes) => setDraft({ ...draft, ...changes })}
       onSubmit={submitDraft}

@@ -12,12 +12,13 @@ export interface SettingsDraft {
 
 interface BatchSettingsScreenProps {
   draft: SettingsDraft;
+  firstSequenceNumber: number;
   lastSsid: string | undefined;
   onChange: (changes: Partial<SettingsDraft>) => void;
   onSubmit: () => void;
 }
 
-function describeNamePattern(text: string): string {
+function describeNamePattern(text: string, firstSequenceNumber: number): string {
   const pattern = normalizeLabel(text);
   if (pattern === '') return t('batch.settings.namePatternHint');
   const formatSampleName = (sequenceNumber: number) =>
@@ -26,13 +27,14 @@ function describeNamePattern(text: string): string {
       deviceName: t('batch.settings.sampleDeviceName', { sequenceNumber }),
     });
   return t('batch.settings.namePreview', {
-    firstName: formatSampleName(1),
-    secondName: formatSampleName(2),
+    firstName: formatSampleName(firstSequenceNumber),
+    secondName: formatSampleName(firstSequenceNumber + 1),
   });
 }
 
 export function BatchSettingsScreen({
   draft,
+  firstSequenceNumber,
   lastSsid,
   onChange,
   onSubmit,
@@ -78,7 +80,7 @@ export function BatchSettingsScreen({
           <TextField
             label={t('batch.settings.namePattern')}
             placeholder={t('batch.settings.namePatternPlaceholder')}
-            hint={describeNamePattern(draft.namePattern)}
+            hint={describeNamePattern(draft.namePattern, firstSequenceNumber)}
             maxLength={MAX_LABEL_LENGTH}
             value={draft.namePattern}
             onChangeText={(namePattern) => onChange({ namePattern })}

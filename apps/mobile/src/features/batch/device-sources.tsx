@@ -43,9 +43,10 @@ export function DeviceSources({ addTarget, onSearch, onImport }: DeviceSourcesPr
     if (result === 'limit_reached') {
       return { tone: 'error', message: t('batch.limitReached', ROW_LIMIT) };
     }
-    if (result === 'added') void selectionAsync();
-    const message = t('batch.queuedDevice', { deviceName: target.name });
-    if (result === 'added' || isStillInView(target)) {
+    if (result !== 'duplicate') void selectionAsync();
+    const messageKey = result === 'corrected' ? 'batch.correctedDevice' : 'batch.queuedDevice';
+    const message = t(messageKey, { deviceName: target.name });
+    if (result !== 'duplicate' || isStillInView(target)) {
       recordAddition(target);
       return { tone: 'success', message };
     }

@@ -11,10 +11,12 @@ export const ROW_LIMIT = { maxRowCount: MAX_BATCH_ROW_COUNT };
 export function describeAdditions(results: AddTargetResult[]): string {
   const countResults = (expectedResult: AddTargetResult) =>
     results.filter((result) => result === expectedResult).length;
+  const correctedCount = countResults('corrected');
   const duplicateCount = countResults('duplicate');
   const overflowCount = countResults('limit_reached');
 
   const sentences: string[] = [t('batch.queuedCount', { count: countResults('added') })];
+  if (correctedCount > 0) sentences.push(t('batch.correctedCount', { count: correctedCount }));
   if (duplicateCount > 0) sentences.push(t('batch.duplicateCount', { count: duplicateCount }));
   if (overflowCount > 0) {
     sentences.push(

@@ -82,6 +82,11 @@ const errors = {
     title: 'The device needs a Wi-Fi reset',
     message: `It keeps the network details that failed. To enter new ones, ${WIFI_RESET}, then start over.`,
   },
+  wifi_result_unknown: {
+    title: 'The device may need a Wi-Fi reset',
+    message: `It stopped answering while it was joining Wi-Fi. Check that it is on. If setup doesn't continue, ${WIFI_RESET}, then retry.`,
+  },
+  wifi_selection_skipped: { title: 'Skipped', message: 'Retry to choose a network for it.' },
   challenge_requires_server: {
     title: 'This device needs your server',
     message: "It can't be set up offline. Join a network that reaches your server, then retry.",
@@ -252,6 +257,7 @@ export const provisioning = {
     online: 'Your device is online and ready.',
     offline: 'Device added; waiting for it to come online',
     name: 'Name (optional)',
+    saveFailed: "Couldn't save the name and room",
     open: 'Open device',
     addAnother: 'Add another',
     results: 'Devices so far',

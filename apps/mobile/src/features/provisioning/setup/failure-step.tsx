@@ -1,6 +1,7 @@
 import {
   isPopError,
   selectProvisionSession,
+  selectUnfinishedStep,
   type ProvisioningError,
   type ProvisioningSnapshot,
   type TransportType,
@@ -27,7 +28,7 @@ interface FailureStepProps {
 
 export function FailureStep({ snapshot, error, transport }: FailureStepProps) {
   const { actor } = useAddDeviceFlow();
-  const { step } = snapshot.context;
+  const step = selectUnfinishedStep(snapshot);
   const [editedPop, setEditedPop] = useState<string | null>(null);
   const canRetry = snapshot.can({ type: 'retry' });
 

@@ -1,5 +1,6 @@
 import {
   selectIsWaitingForServer,
+  selectUnfinishedStep,
   type ProvisioningSnapshot,
   type ProvisioningTarget,
 } from '@sdc/provisioning';
@@ -20,7 +21,7 @@ interface ProgressStepProps {
 
 export function ProgressStep({ snapshot, target }: ProgressStepProps) {
   const isServerReachable = useIsServerReachable();
-  const { step } = snapshot.context;
+  const step = selectUnfinishedStep(snapshot);
   const phase = getPhase(step);
 
   return (

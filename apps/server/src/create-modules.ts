@@ -27,7 +27,7 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   const state = createStateModule(platform, { nodes });
   const notifications = createNotificationsModule(platform, { accounts, notifier });
   const sharing = createSharingModule(platform, { accounts, nodes, state, notifications });
-  const history = createHistoryModule(platform, { nodes, state });
+  const history = createHistoryModule(platform, { nodes, state, notifications });
   createActivityModule(platform, { nodes, state, sharing });
   const alerts = createAlertsModule(platform, { nodes, state, notifications });
   return { accounts, identities, nodes, state, notifications, sharing, history, alerts };

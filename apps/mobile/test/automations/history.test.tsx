@@ -23,7 +23,13 @@ function buildInterval([startMinute, endMinute]) {
   return { startTime: formatMinute(startMinute), endTime: formatMinute(endMinute) };
 }
 
-function createSeries({ samples, gaps = [], previousValue = null, isStepped = true }) {
+function createSeries({
+  samples,
+  gaps = [],
+  unknownGaps = [],
+  previousValue = null,
+  isStepped = true,
+}) {
   const points = samples.map(([minute, value, aggregateFields]) => ({
     timestamp: formatMinute(minute),
     value,
@@ -31,7 +37,12 @@ function createSeries({ samples, gaps = [], previousValue = null, isStepped = tr
     max: value,
     ...aggregateFields,
   }));
-  const history = { points, previousValue, offlineIntervals: gaps.map(buildInterval) };
+  const history = {
+    points,
+    previousValue,
+    offlineIntervals: gaps.map(buildInterval),
+    unknownIntervals: unknownGaps.map(buildInterval),
+  };
   return buildSeries(history, buildInterval([0, END_MINUTE]), isStepped);
 }
 
@@ -108,6 +119,51 @@ describe('chart segments', () => {
     expect(readings).toEqual(['No reading', 'No reading', '30%']);
   });
 
+  it('count no measurement from before the period, and give each reading its own time', () => {
+    const samples = [
+      [100, 20],
+      [500, 26],
+    ];
+    const series = createSeries({ previousValue: 41, samples, isStepped: false });
+    expect(summarizeSeries(series, BRIGHTNESS)).toEqual(['Low 20%', 'High 26%']);
+    const readings = [series.startMs, series.endMs].map((timeMs) => getReading(series, timeMs));
+    expect(readings).toMatchObject([
+      { type: 'missing' },
+      { timeMs: 500 * millisecondsInMinute, point: { value: 26 } },
+    ]);
+  });
+
+  it('end where the value becomes unknown, also across an offline interval', () => {
+    const series = createSeries({
+      samples: [
+        [100, 21],
+        [600, 22],
+      ],
+      gaps: [[300, 400]],
+      unknownGaps: [
+        [200, 600],
+        [700, END_MINUTE],
+      ],
+      isStepped: false,
+    });
+    const readings = [150, 250, 350, 500, 650, END_MINUTE].map((minute) =>
+      describeMinute(series, minute),
+    );
+    expect(readings).toEqual(['21%', 'No reading', 'Offline', 'No reading', '22%', 'No reading']);
+  });
+
+  it('total the same time on for a day as for a year', () => {
+    const history = {
+      points: [{ timestamp: formatMinute(-20 * 60), value: 1, min: 1, max: 1 }],
+      previousValue: null,
+      offlineIntervals: [buildInterval([-18 * 60, -2 * 60])],
+    };
+    for (const dayCount of [1, 365]) {
+      const series = buildSeries(history, buildInterval([-dayCount * 24 * 60, 0]), true);
+      expect(summarizeSeries(series, POWER)).toEqual(['On for 4 h', 'Offline for 16 h']);
+    }
+  });
+
   it('keep the spike of a combined point and then hold its last value', () => {
     const series = createSeries({ samples: [[100, 47.3, { min: 5, max: 100, last: 20 }]] });
     expect(getValueExtent(series)).toEqual([5, 100]);
@@ -135,6 +191,9 @@ describe('chart segments', () => {
     const gaps = Array.from({ length: 500 }, (_, index) => [index * 2, index * 2 + 1.5]);
     expect(summarizeSeries(createSeries({ samples: [[0, 20]], gaps }), BRIGHTNESS)).toContain(
       'Offline for at least 12 h 30 min',
+    );
+    expect(summarizeSeries(createSeries({ samples: [[0, 1]], gaps }), POWER)).toContain(
+      'On for up to 4 h 10 min',
     );
   });
 
@@ -168,10 +227,10 @@ describe('HistoryCard', () => {
     return <HistoryCard device={useDevice({ nodeId: node.id, deviceName: 'Light' })} />;
   }
 
-  async function renderCard(getHistory) {
+  async function renderCard(getHistory, getHistoryCsv) {
     const result = await renderWithServices(<LiveHistoryCard />, {
       nodes: [node],
-      overrideServices: () => ({ historyService: { getHistory } }),
+      overrideServices: () => ({ historyService: { getHistory, getHistoryCsv } }),
     });
     const card = screen.getByLabelText('History');
     const [chartArea] = card.findAll(({ props }) => props.onLayout);
@@ -202,6 +261,15 @@ describe('HistoryCard', () => {
     await advanceTimers(3 * REPORT_REFRESH_DELAY_MS);
     expect(getHistory).toHaveBeenCalledTimes(1);
     expect(screen.getByText('High 70%')).toBeOnTheScreen();
+  });
+
+  it('exports the aggregates of the period too', async () => {
+    const history = { points: [], previousValue: 1, offlineIntervals: [] };
+    const getHistoryCsv = jest.fn().mockResolvedValue('');
+    await renderCard(jest.fn().mockResolvedValue(history), getHistoryCsv);
+    await pressButton('Export CSV');
+    await advanceTimers(10);
+    expect(getHistoryCsv.mock.calls).toMatchObject([[node.id, { includeAggregates: 'true' }]]);
   });
 
   it('offers a retry after a failure, and explains an empty period', async () => {

@@ -10,6 +10,10 @@ const historyQuerySchema = z.object({
   startTime: timestampSchema,
   endTime: timestampSchema,
   format: z.enum(['json', 'csv']).default('json').describe('`csv` streams the raw samples.'),
+  includeAggregates: z
+    .enum(['true', 'false'])
+    .optional()
+    .describe('For `csv`: adds a marked row for each hour whose raw samples are not all stored.'),
 });
 export type HistoryQuery = Omit<z.infer<typeof historyQuerySchema>, 'format'>;
 
@@ -22,12 +26,18 @@ const historyPointSchema = z.object({
 });
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
 
+const intervalSchema = z.object({ startTime: timestampSchema, endTime: timestampSchema });
+
 const historySchema = z.object({
   points: z.array(historyPointSchema).describe('In ascending time order.'),
   previousValue: z.number().nullable().describe('Last value before `startTime`.'),
   offlineIntervals: z
-    .array(z.object({ startTime: timestampSchema, endTime: timestampSchema }))
+    .array(intervalSchema)
     .describe('The 500 longest. One that has not ended lasts until `endTime`.'),
+  unknownIntervals: z
+    .array(intervalSchema)
+    .optional()
+    .describe('Likewise, from a report of an unknown value to the next sample. Absent if none.'),
 });
 export type History = z.infer<typeof historySchema>;
 

@@ -15,6 +15,7 @@ export const notificationSchema = z.object({
     'node.associationConflict',
     'node.alert',
     'node.offline',
+    'node.historyLimited',
   ]),
   title: z.string(),
   body: z.string(),

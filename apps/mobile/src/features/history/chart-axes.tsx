@@ -2,7 +2,7 @@ import { Fragment, useId } from 'react';
 import { Defs, Line, Path, Pattern, Rect, Text } from 'react-native-svg';
 import { typography, useTheme } from '../../ui';
 import { CHART_HEIGHT, PLOT_BOTTOM, PLOT_TOP, type ChartLayout } from './chart-layout';
-import type { Interval } from './series';
+import type { Interval } from './intervals';
 
 const { fontFamily, fontSize } = typography.labelMedium;
 

@@ -14,7 +14,10 @@ export function ExportButton({ device, query }: { device: Device; query: History
   const showSnackbar = useSnackbar();
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
-      const text = await historyService.getHistoryCsv(device.nodeId, query);
+      const text = await historyService.getHistoryCsv(device.nodeId, {
+        ...query,
+        includeAggregates: 'true',
+      });
       const date = lightFormat(query.endTime, 'yyyy-MM-dd');
       const name = `${device.displayName} ${query.param} ${date}.csv`;
       if (hasDataRows(text)) await fileService.saveCsvFile({ name, text });

@@ -1,5 +1,6 @@
 import type { Device, Param } from '@sdc/contracts';
 import { useQuery } from '@tanstack/react-query';
+import { millisecondsInDay } from 'date-fns/constants';
 import { sub } from 'date-fns/sub';
 import { useIsFocused } from 'expo-router';
 import { useIsNodeOnline, useServices } from '../../services';
@@ -37,6 +38,16 @@ function isStepped({ dataType, properties }: Param): boolean {
   return dataType === 'bool' || properties.includes('write');
 }
 
+/**
+ * The viewer's clock may be behind the server's, which dates the samples. A larger lead comes from
+ * a time when the server's clock was wrong.
+ */
+function getEndTime({ updatedAt }: Param): Date {
+  const updateTime = new Date(updatedAt ?? 0);
+  const leadMs = updateTime.getTime() - Date.now();
+  return leadMs > 0 && leadMs <= millisecondsInDay ? updateTime : new Date();
+}
+
 export function useHistoryQuery(device: Device, param: Param, range: HistoryRange) {
   const { historyService } = useServices();
   const isOnline = useIsNodeOnline(device.nodeId);
@@ -46,8 +57,7 @@ export function useHistoryQuery(device: Device, param: Param, range: HistoryRang
     queryKey: ['history', device.nodeId, device.name, param.name, range],
     subscribed: useIsFocused(),
     queryFn: async () => {
-      // The viewer's clock may be behind the server's, which dates the samples.
-      const endTime = new Date(Math.max(Date.now(), new Date(param.updatedAt ?? 0).getTime()));
+      const endTime = getEndTime(param);
       const query = {
         deviceName: device.name,
         param: param.name,

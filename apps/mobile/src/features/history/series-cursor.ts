@@ -12,6 +12,11 @@ function findNearestPoint(points: SeriesPoint[], timeMs: number): SeriesPoint | 
   return points[distances.indexOf(Math.min(...distances))];
 }
 
+/** A setting still has its value at a held point, whereas nothing was measured there. */
+function selectReadablePoints({ isStepped }: Series, points: SeriesPoint[]): SeriesPoint[] {
+  return isStepped ? points : points.filter(({ isHeld }) => !isHeld);
+}
+
 export function getReading(series: Series, timeMs: number): Reading {
   const segment = series.segments.findLast(
     (points) =>
@@ -21,7 +26,10 @@ export function getReading(series: Series, timeMs: number): Reading {
   const heldPoint = segment?.findLast((point) => point.timeMs <= timeMs);
   if (series.isStepped && heldPoint) return { type: 'point', timeMs, point: heldPoint };
 
-  const point = findNearestPoint(segment ?? series.segments.flat(), timeMs);
+  const point = findNearestPoint(
+    selectReadablePoints(series, segment ?? series.segments.flat()),
+    timeMs,
+  );
   const snapDistanceMs = segment ? Infinity : (series.endMs - series.startMs) * SNAP_RATIO;
   if (point && Math.abs(point.timeMs - timeMs) <= snapDistanceMs) {
     return { type: 'point', timeMs: point.timeMs, point };
@@ -31,10 +39,10 @@ export function getReading(series: Series, timeMs: number): Reading {
 }
 
 /** Returns the time of the point or gap that is `stepCount` before or after `timeMs`. */
-export function moveCursor({ segments, gaps }: Series, timeMs: number, stepCount: number): number {
+export function moveCursor(series: Series, timeMs: number, stepCount: number): number {
   const stopTimes = new Set([
-    ...segments.flat().map((point) => point.timeMs),
-    ...gaps.map(({ startMs, endMs }) => (startMs + endMs) / 2),
+    ...selectReadablePoints(series, series.segments.flat()).map((point) => point.timeMs),
+    ...series.gaps.map(({ startMs, endMs }) => (startMs + endMs) / 2),
   ]);
   const direction = Math.sign(stepCount);
   const passedTimes = [...stopTimes]

@@ -3,25 +3,35 @@ import { secondsInMinute } from 'date-fns/constants';
 import { t } from '../../i18n';
 import { formatDuration } from '../../ui';
 import { formatParamValue } from '../controls';
-import { getValueExtent, listStateSpans, type Interval, type Series } from './series';
+import { sumSeconds, sumSecondsOutside, type Interval } from './intervals';
+import { getValueExtent, listStateSpans, type Series } from './series';
 import type { Reading } from './series-cursor';
 
 const MAX_DECIMAL_COUNT = 5;
 
-function sumSeconds(intervals: Interval[]): number {
-  return intervals.reduce((sum, { startMs, endMs }) => sum + (endMs - startMs) / 1000, 0);
+/** The server returns only the longest intervals of a node that sleeps between its readings. */
+function isCompleteList(intervals: Interval[]): boolean {
+  return intervals.length < MAX_HISTORY_POINT_COUNT;
 }
 
 function describeOnTime(series: Series, param: Param): string {
   const spans = listStateSpans(series);
-  const onSeconds = sumSeconds(spans.filter(({ state }) => state === 'on'));
-  const mixedSeconds = sumSeconds(spans.filter(({ state }) => state === 'mixed'));
+  // A span runs through the gaps that are too short to draw.
+  const excludedIntervals = [...series.offlineIntervals, ...series.unknownIntervals];
+  const sumStateSeconds = (summedState: string) =>
+    sumSecondsOutside(
+      spans.filter(({ state }) => state === summedState),
+      excludedIntervals,
+    );
+  const onSeconds = sumStateSeconds('on');
+  const mixedSeconds = sumStateSeconds('mixed');
   const wasOn = spans.some(({ state }) => state !== 'off');
   const state = formatParamValue(param, wasOn);
-  const duration = formatDuration(wasOn ? onSeconds + mixedSeconds : sumSeconds(spans));
-  if (mixedSeconds === 0) return t('history.summary.state', { state, duration });
+  const duration = formatDuration(wasOn ? onSeconds + mixedSeconds : sumStateSeconds('off'));
+  const hasAllGaps = [series.offlineIntervals, series.unknownIntervals].every(isCompleteList);
+  if (mixedSeconds === 0 && hasAllGaps) return t('history.summary.state', { state, duration });
   // A point that combines both states does not tell for how long each lasted.
-  if (onSeconds === 0) return t('history.summary.stateAtMost', { state, duration });
+  if (onSeconds === 0 || !hasAllGaps) return t('history.summary.stateAtMost', { state, duration });
   const minDuration = formatDuration(onSeconds);
   return t('history.summary.stateRange', { state, minDuration, duration });
 }
@@ -40,8 +50,7 @@ export function summarizeSeries(series: Series, param: Param): string[] {
   // Every node is offline for some seconds during its setup and at each restart.
   if (offlineSeconds < secondsInMinute) return valueTexts;
   const duration = formatDuration(offlineSeconds);
-  // The server returns only the longest intervals of a node that sleeps between its readings.
-  const isComplete = series.offlineIntervals.length < MAX_HISTORY_POINT_COUNT;
+  const isComplete = isCompleteList(series.offlineIntervals);
   const textKey = isComplete ? 'history.summary.state' : 'history.summary.stateAtLeast';
   return [...valueTexts, t(textKey, { state: t('common.offline'), duration })];
 }

@@ -1,15 +1,13 @@
 import { MAX_HISTORY_POINT_COUNT, type History } from '@sdc/contracts';
-
-export interface Interval {
-  startMs: number;
-  endMs: number;
-}
+import { mergeIntervals, type Interval } from './intervals';
 
 export interface SeriesPoint {
   timeMs: number;
   value: number;
   min: number;
   max: number;
+  /** Repeats an earlier value; the node reported nothing at `timeMs`. */
+  isHeld?: boolean;
 }
 
 export interface Series extends Interval {
@@ -18,6 +16,8 @@ export interface Series extends Interval {
   /** Runs of joined points in ascending time order. None is empty, and none crosses a gap. */
   segments: SeriesPoint[][];
   offlineIntervals: Interval[];
+  /** The node reported no valid value, as a failed sensor does. */
+  unknownIntervals: Interval[];
   /** The offline intervals that the chart draws. */
   gaps: Interval[];
 }
@@ -33,7 +33,7 @@ function parseInterval({ startTime, endTime }: TimestampInterval): Interval {
 }
 
 function createHeldPoint(timeMs: number, value: number): SeriesPoint {
-  return { timeMs, value, min: value, max: value };
+  return { timeMs, value, min: value, max: value, isHeld: true };
 }
 
 /** A point that combines several changes has its spread only briefly, then holds the last value. */
@@ -57,17 +57,18 @@ export function buildSeries(
   const range = parseInterval(query);
   const resolutionMs = (range.endMs - range.startMs) / MAX_HISTORY_POINT_COUNT;
   const offlineIntervals = history.offlineIntervals.map(parseInterval);
+  const unknownIntervals = history.unknownIntervals?.map(parseInterval) ?? [];
   // A past gap that is shorter than one point would be invisible, and would only fragment the line.
-  const gaps = offlineIntervals.filter(
-    ({ startMs, endMs }) => endMs - startMs >= resolutionMs || endMs >= range.endMs,
-  );
+  const isVisible = ({ startMs, endMs }: Interval) =>
+    endMs - startMs >= resolutionMs || endMs >= range.endMs;
+  const gaps = offlineIntervals.filter(isVisible);
   const remainingSamples = history.points.map(({ timestamp, last, ...values }) => ({
     ...values,
     timeMs: Date.parse(timestamp),
     lastValue: last ?? values.value,
   }));
   const segments: SeriesPoint[][] = [];
-  let heldValue = history.previousValue;
+  let heldValue = unknownIntervals[0]?.startMs === range.startMs ? null : history.previousValue;
 
   function takeSamples(isIncluded: (timeMs: number) => boolean): Sample[] {
     const endIndex = remainingSamples.findIndex(({ timeMs }) => !isIncluded(timeMs));
@@ -77,7 +78,7 @@ export function buildSeries(
   }
 
   function addOnlineSegment(startMs: number, endMs: number) {
-    const initialValue = isStepped || startMs === range.startMs ? heldValue : null;
+    const initialValue = isStepped ? heldValue : null;
     const samples = takeSamples((timeMs) => timeMs <= endMs);
     const points = isStepped ? listStepPoints(samples, endMs, resolutionMs) : [...samples];
     if (initialValue !== null && startMs < (samples[0]?.timeMs ?? endMs)) {
@@ -88,14 +89,14 @@ export function buildSeries(
   }
 
   let onlineSinceMs = range.startMs;
-  for (const gap of gaps) {
+  for (const gap of mergeIntervals([...gaps, ...unknownIntervals.filter(isVisible)])) {
     addOnlineSegment(onlineSinceMs, gap.startMs);
     // A node may date a sample itself, with a time at which it was offline.
     segments.push(...takeSamples((timeMs) => timeMs < gap.endMs).map((sample) => [sample]));
     onlineSinceMs = gap.endMs;
   }
   addOnlineSegment(onlineSinceMs, range.endMs);
-  return { ...range, isStepped, segments, offlineIntervals, gaps };
+  return { ...range, isStepped, segments, offlineIntervals, unknownIntervals, gaps };
 }
 
 export function getValueExtent({ segments }: Series): [min: number, max: number] {

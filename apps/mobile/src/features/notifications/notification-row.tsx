@@ -24,6 +24,7 @@ const APPEARANCE_BY_TYPE: Record<Notification['type'], { icon: IconName; palette
   'shareRequest.received': { icon: 'account-plus', palette: 'blue' },
   'shareRequest.accepted': { icon: 'account-check', palette: 'teal' },
   'shareRequest.declined': { icon: 'account-remove', palette: 'violet' },
+  'node.historyLimited': { icon: 'chart-line', palette: 'coral' },
   'node.associationConflict': { icon: 'shield-alert', palette: 'coral' },
   'node.alert': { icon: 'alert', palette: 'amber' },
   'node.offline': { icon: 'cloud-off-outline', palette: 'coral' },

@@ -30,6 +30,7 @@ export function getNotificationHref(
       return getNodeHref(nodeId);
     case 'node.alert':
     case 'node.offline':
+    case 'node.historyLimited':
       return device && otherDevices.length === 0
         ? getDeviceHref({ nodeId, deviceName: device.name })
         : getNodeHref(nodeId);

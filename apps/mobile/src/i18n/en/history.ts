@@ -23,5 +23,5 @@ export const history = {
   empty: 'No readings in this period. They appear as the device reports them.',
   loadFailed: "Can't load the history. {{reason}}",
   export: 'Export CSV',
-  nothingToExport: 'There are no single readings to export in this period',
+  nothingToExport: 'There are no readings to export in this period',
 } as const;

@@ -13,6 +13,14 @@ export function ceilToPeriod(timeUs: number, periodUs: number): number {
   return Math.ceil(timeUs / periodUs) * periodUs;
 }
 
+/** Rounding errors of the sum must not move the mean outside the samples. */
+export function computeMean(
+  aggregate: Record<'sampleCount' | 'valueSum' | 'minValue' | 'maxValue', number>,
+): number {
+  const { sampleCount, valueSum, minValue, maxValue } = aggregate;
+  return Math.min(maxValue, Math.max(minValue, valueSum / sampleCount));
+}
+
 export const aggregateColumns = sql`sample_count, value_sum, min_value, max_value, last_sample`;
 
 /** Computes `aggregateColumns` from a group of samples. */

@@ -1,10 +1,12 @@
 import type { HistoryQuery } from '@sdc/contracts';
 import Papa from 'papaparse';
-import type { HistoryRepository, SeriesRange } from './history.repository';
+import { computeMean } from './aggregates';
+import type { Bucket, HistoryRepository, SeriesRange } from './history.repository';
 
 const PAGE_SIZE = 5000;
 /** Without the byte order mark, Excel reads the names in a legacy encoding. */
-const HEADER_ROW = '\uFEFFtimestamp,device,param,value\r\n';
+const HEADER_CELLS = '\uFEFFtimestamp,device,param,value';
+const AGGREGATE_HEADER_CELLS = ',type,min,max,sample_count';
 /** The default pattern of Papa Parse misses a formula that contains a line break. */
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
 
@@ -12,22 +14,45 @@ export function formatTimeUs(timeUs: number): string {
   return new Date(Math.floor(timeUs / 1000)).toISOString();
 }
 
+function formatAggregateRow(hour: Bucket, nameCells: string): string {
+  const { timeUs, minValue, maxValue, sampleCount } = hour;
+  const valueCells = [computeMean(hour), 'hourly_mean', minValue, maxValue, sampleCount];
+  return `${formatTimeUs(timeUs)},${nameCells},${valueCells.join()}\r\n`;
+}
+
 /** Reads one page per query, so that a slow download holds no database connection. */
 export async function* generateCsv(
   repository: HistoryRepository,
   range: SeriesRange,
-  { deviceName, param }: HistoryQuery,
+  { deviceName, param, includeAggregates }: HistoryQuery,
 ): AsyncGenerator<string> {
   const nameCells = Papa.unparse([[deviceName, param]], { escapeFormulae: FORMULA_PATTERN });
-  yield HEADER_ROW;
+  const hasAggregates = includeAggregates === 'true';
+  const sampleRowEnd = hasAggregates ? ',sample,,,1\r\n' : '\r\n';
+  const hours = hasAggregates ? await repository.listIncompleteHours(range) : [];
+  let hourIndex = 0;
+
+  function takeAggregateRows(untilUs: number): string {
+    let rows = '';
+    for (let hour = hours[hourIndex]; hour && hour.timeUs <= untilUs; hour = hours[++hourIndex]) {
+      rows += formatAggregateRow(hour, nameCells);
+    }
+    return rows;
+  }
+
+  yield `${HEADER_CELLS}${hasAggregates ? AGGREGATE_HEADER_CELLS : ''}\r\n`;
   let { startUs } = range;
   for (;;) {
     const samples = await repository.listSamples({ ...range, startUs }, PAGE_SIZE);
     const lastSample = samples.at(-1);
-    if (lastSample === undefined) return;
+    if (lastSample === undefined) break;
     yield samples
-      .map(({ timeUs, value }) => `${formatTimeUs(timeUs)},${nameCells},${value}\r\n`)
+      .map(
+        ({ timeUs, value }) =>
+          `${takeAggregateRows(timeUs)}${formatTimeUs(timeUs)},${nameCells},${value}${sampleRowEnd}`,
+      )
       .join('');
     startUs = lastSample.timeUs + 1;
   }
+  yield takeAggregateRows(Infinity);
 }

@@ -14,32 +14,46 @@ export interface SampleChanges {
   replacedSamples: Sample[];
 }
 
-/** Lists the distinct series with one index lookup each, instead of reading every sample. */
-const withSeries = sql`
-  with recursive series as (
-    (select ownership_id, param_key from history_samples order by 1, 2 limit 1)
-    union all
-    select next.* from series, lateral (
-      select ownership_id, param_key from history_samples
-      where (ownership_id, param_key) > (series.ownership_id, series.param_key)
-      order by 1, 2 limit 1
-    ) next
-  )`;
+/** Summary of omitted samples of one series within one short period. */
+export interface OmittedSamples extends Pick<Sample, 'nodeId' | 'paramKey' | 'timeUs'> {
+  sampleCount: number;
+  valueSum: number;
+  minValue: number;
+  maxValue: number;
+  /** The value at `timeUs`, the time of the latest sample. */
+  lastValue: number;
+}
+
+/** Lists the distinct series with one index lookup each, instead of reading every row. */
+function listSeries(table: 'history_samples' | 'history_aggregates') {
+  return sql`
+    with recursive series as (
+      (select ownership_id, param_key from ${sql.table(table)} order by 1, 2 limit 1)
+      union all
+      select next.* from series, lateral (
+        select ownership_id, param_key from ${sql.table(table)}
+        where (ownership_id, param_key) > (series.ownership_id, series.param_key)
+        order by 1, 2 limit 1
+      ) next
+    )`;
+}
 
 /** Adds the rows of `additions`, none of which spans two short periods, to both periods. */
 const addToAggregates = sql`
   insert into history_aggregates as stored
-    (ownership_id, param_key, period_us, time_us, ${aggregateColumns})
+    (ownership_id, param_key, period_us, time_us, ${aggregateColumns}, has_omitted_samples)
   select ownership_id, param_key, period_us, time_us / period_us * period_us,
-    ${aggregateGroupColumns}
+    ${aggregateGroupColumns}, bool_or(is_omitted)
   from additions, unnest(${[SHORT_PERIOD_US, HOURLY_PERIOD_US]}::bigint[]) as period_us
   group by 1, 2, 3, 4
+  order by 1, 2, 3, 4
   on conflict (ownership_id, param_key, period_us, time_us) do update set
     sample_count = stored.sample_count + excluded.sample_count,
     value_sum = stored.value_sum + excluded.value_sum,
     min_value = least(stored.min_value, excluded.min_value),
     max_value = greatest(stored.max_value, excluded.max_value),
-    last_sample = greatest(stored.last_sample, excluded.last_sample)`;
+    last_sample = greatest(stored.last_sample, excluded.last_sample),
+    has_omitted_samples = stored.has_omitted_samples or excluded.has_omitted_samples`;
 
 /** The lock keeps each ownership from being deleted before the transaction ends. */
 function selectOwnedSamples(samples: Sample[]) {
@@ -88,11 +102,57 @@ export class HistoryStorageRepository {
           returning *
         ),
         additions as (
-          select ownership_id, param_key, min(time_us) as time_us, ${sampleGroupColumns}
+          select ownership_id, param_key, min(time_us) as time_us, ${sampleGroupColumns},
+            false as is_omitted
           from inserted where time_us < ${aggregatedUntilUs}
           group by 1, 2, time_us / ${SHORT_PERIOD_US}
         )
         ${addToAggregates}
+      `.execute(transaction);
+    });
+  }
+
+  async saveOmittedSamples(summaries: OmittedSamples[]): Promise<void> {
+    await this.runWithoutTimeout(async (transaction) => {
+      await this.selectWatermark(transaction).forShare().execute();
+      await sql`
+        with additions as (
+          select ownerships.id as ownership_id, "paramKey" as param_key, "timeUs" as time_us,
+            "sampleCount" as sample_count, "valueSum" as value_sum, "minValue" as min_value,
+            "maxValue" as max_value, array["timeUs", "lastValue"] as last_sample, true as is_omitted
+          from json_to_recordset(${JSON.stringify(summaries)}) as summaries (
+            "nodeId" text, "paramKey" bigint, "timeUs" bigint, "sampleCount" bigint,
+            "valueSum" float8, "minValue" float8, "maxValue" float8, "lastValue" float8
+          )
+          join ownerships on node_id = "nodeId" and retained_until is null
+          for key share of ownerships
+        )
+        ${addToAggregates}
+      `.execute(transaction);
+    });
+  }
+
+  async getWatermarkUs(): Promise<number> {
+    return (await this.selectWatermark(this.database).executeTakeFirstOrThrow()).aggregatedUntilUs;
+  }
+
+  /**
+   * Moves the watermark back to `timeUs`, a whole hour. An aggregate that the raw samples cannot
+   * reproduce is kept, at the cost of double weight in its mean for those that remain.
+   */
+  async rewindWatermark(timeUs: number): Promise<void> {
+    await this.runWithoutTimeout(async (transaction) => {
+      await transaction
+        .updateTable('historyWatermark')
+        .set({ aggregatedUntilUs: sql`least(aggregated_until_us, ${timeUs})` })
+        .execute();
+      await sql`
+        delete from history_aggregates stored
+        where time_us >= ${timeUs} and not has_omitted_samples and sample_count <= (
+          select count(*) from history_samples
+          where ownership_id = stored.ownership_id and param_key = stored.param_key
+            and time_us >= stored.time_us and time_us < stored.time_us + period_us
+        )
       `.execute(transaction);
     });
   }
@@ -105,9 +165,9 @@ export class HistoryStorageRepository {
         .executeTakeFirstOrThrow();
       if (untilUs <= aggregatedUntilUs) return;
       await sql`
-        ${withSeries},
+        ${listSeries('history_samples')},
         additions as (
-          select * from series, lateral (
+          select *, false as is_omitted from series, lateral (
             select min(time_us) as time_us, ${sampleGroupColumns}
             from history_samples
             where ownership_id = series.ownership_id and param_key = series.param_key
@@ -131,7 +191,7 @@ export class HistoryStorageRepository {
       and time_us < ${cutoffUs}`;
     await this.runWithoutTimeout(async (transaction) => {
       await sql`
-        ${withSeries},
+        ${listSeries('history_aggregates')},
         deleted_samples as (delete from history_samples stored using series where ${isExpired})
         delete from history_aggregates stored using series
         where period_us = ${SHORT_PERIOD_US} and ${isExpired}

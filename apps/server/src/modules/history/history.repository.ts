@@ -18,7 +18,10 @@ export interface SeriesRange {
   endUs: number;
 }
 
-export type Bucket = Omit<Tables['historyAggregates'], 'ownershipId' | 'paramKey' | 'periodUs'>;
+export type Bucket = Omit<
+  Tables['historyAggregates'],
+  'ownershipId' | 'paramKey' | 'periodUs' | 'hasOmittedSamples'
+>;
 
 function matchSeries({ ownershipId, paramKey }: SeriesRange) {
   return sql<boolean>`ownership_id = ${ownershipId} and param_key = ${paramKey}`;
@@ -75,17 +78,25 @@ export class HistoryRepository {
   }
 
   async hasHourlyAggregates(range: SeriesRange): Promise<boolean> {
-    const row = await this.database
-      .selectFrom('historyAggregates')
-      .select('timeUs')
-      .where(matchSeries(range))
-      .where('periodUs', '=', HOURLY_PERIOD_US)
-      .where('timeUs', '>', range.startUs - HOURLY_PERIOD_US)
-      .where('timeUs', '<', range.endUs)
-      .orderBy('timeUs')
-      .limit(1)
-      .executeTakeFirst();
-    return row !== undefined;
+    return (await this.selectOverlappingHours(range).limit(1).execute()).length > 0;
+  }
+
+  async hasOmittedSamples(range: SeriesRange): Promise<boolean> {
+    const query = this.selectOverlappingHours(range).where('hasOmittedSamples', '=', true);
+    return (await query.limit(1).execute()).length > 0;
+  }
+
+  /** Lists the hours that lack raw samples. Short aggregates expire together with those. */
+  listIncompleteHours(range: SeriesRange): Promise<Bucket[]> {
+    const isIncomplete = sql<boolean>`(has_omitted_samples or sample_count > (
+      select coalesce(sum(sample_count), 0) from history_aggregates
+      where ${matchSeries(range)} and period_us = ${SHORT_PERIOD_US}
+        and time_us >= hours.time_us and time_us < hours.time_us + ${HOURLY_PERIOD_US}
+    ))`;
+    return this.selectOverlappingHours(range)
+      .where(sql<boolean>`last_sample[1] >= ${range.startUs}`)
+      .where(isIncomplete)
+      .execute();
   }
 
   /**
@@ -141,5 +152,16 @@ export class HistoryRepository {
       order by start_time
     `.execute(this.database);
     return rows;
+  }
+
+  private selectOverlappingHours(range: SeriesRange) {
+    return this.database
+      .selectFrom('historyAggregates as hours')
+      .select(['timeUs', 'sampleCount', 'valueSum', 'minValue', 'maxValue', 'lastSample'])
+      .where(matchSeries(range))
+      .where('periodUs', '=', HOURLY_PERIOD_US)
+      .where('timeUs', '>', range.startUs - HOURLY_PERIOD_US)
+      .where('timeUs', '<', range.endUs)
+      .orderBy('timeUs');
   }
 }

@@ -9,11 +9,18 @@ import { DAY_MS, HOUR_MS } from '../../platform/clock';
 import { ServiceError } from '../../platform/errors';
 import type { Platform } from '../../platform/platform';
 import type { NodeAccessService, NodeConfigService, NodeRequest } from '../nodes';
-import { ceilToPeriod, floorToPeriod, HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregates';
+import {
+  ceilToPeriod,
+  computeMean,
+  floorToPeriod,
+  HOURLY_PERIOD_US,
+  SHORT_PERIOD_US,
+} from './aggregates';
 import { formatTimeUs, generateCsv } from './history-csv';
 import { getRetentionCutoffUs } from './history-maintenance';
 import { HistoryRepository, type Bucket, type SeriesRange } from './history.repository';
 import { hasHistory } from './sample-recorder';
+import { UnknownIntervalRepository } from './unknown-intervals.repository';
 
 /** A longer range is read from aggregates, whose number does not depend on the sample rate. */
 const MAX_RAW_RANGE_US = 4 * HOUR_MS * 1000;
@@ -40,16 +47,20 @@ function widenExpiredEdges(range: SeriesRange, cutoffUs: number): SeriesRange {
   };
 }
 
+function widenToShortPeriods(range: SeriesRange): SeriesRange {
+  const startUs = floorToPeriod(range.startUs, SHORT_PERIOD_US);
+  return { ...range, startUs, endUs: ceilToPeriod(range.endUs, SHORT_PERIOD_US) };
+}
+
 /** Returns null for a widened edge whose samples are known to lie outside the range. */
 function createPoint(bucket: Bucket, { startUs, endUs }: SeriesRange): HistoryPoint | null {
-  const { sampleCount, valueSum, minValue, maxValue } = bucket;
+  const { sampleCount, minValue, maxValue } = bucket;
   const [lastTimeUs, lastValue] = bucket.lastSample;
   const timeUs = sampleCount === 1 ? lastTimeUs : Math.max(bucket.timeUs, startUs);
   if (lastTimeUs < startUs || timeUs >= endUs) return null;
   return {
     timestamp: formatTimeUs(timeUs),
-    // Rounding errors of the sum must not move the mean outside the samples.
-    value: Math.min(maxValue, Math.max(minValue, valueSum / sampleCount)),
+    value: computeMean(bucket),
     min: minValue,
     max: maxValue,
     last: lastValue,
@@ -65,13 +76,17 @@ export class HistoryService {
 
   async getHistory(request: NodeRequest, query: HistoryQuery): Promise<History> {
     const range = await this.resolveRange(request, query);
-    const [points, previousValue, offlineIntervals] = await Promise.all([
+    const [points, previousValue, offlineIntervals, unknownIntervals] = await Promise.all([
       this.listPoints(range),
       this.repository.findPreviousValue(range),
       this.repository.listOfflineIntervals(
         range.ownershipId,
         new Date(query.startTime),
         new Date(query.endTime),
+        MAX_HISTORY_POINT_COUNT,
+      ),
+      new UnknownIntervalRepository(this.dependencies.database).listIntervals(
+        range,
         MAX_HISTORY_POINT_COUNT,
       ),
     ]);
@@ -82,6 +97,12 @@ export class HistoryService {
         startTime: startTime.toISOString(),
         endTime: endTime.toISOString(),
       })),
+      ...(unknownIntervals.length > 0 && {
+        unknownIntervals: unknownIntervals.map(({ startUs, endUs }) => ({
+          startTime: formatTimeUs(startUs),
+          endTime: formatTimeUs(endUs),
+        })),
+      }),
     };
   }
 
@@ -121,7 +142,8 @@ export class HistoryService {
     const hasExpiredSamples =
       startUs < cutoffUs &&
       (await this.repository.hasHourlyAggregates({ ...range, endUs: Math.min(endUs, cutoffUs) }));
-    if (!hasExpiredSamples) {
+    const hasOmittedSamples = await this.repository.hasOmittedSamples(range);
+    if (!hasExpiredSamples && !hasOmittedSamples) {
       const samples = await this.repository.listSamples(range, MAX_HISTORY_POINT_COUNT + 1);
       if (samples.length <= MAX_HISTORY_POINT_COUNT) {
         return samples.map(({ timeUs, value }) => ({
@@ -133,12 +155,14 @@ export class HistoryService {
       }
     }
 
-    const periodUs = selectPeriodUs(range, hasExpiredSamples);
+    const periodUs =
+      selectPeriodUs(range, hasExpiredSamples) ?? (hasOmittedSamples ? SHORT_PERIOD_US : null);
+    const storedRange = hasOmittedSamples ? widenToShortPeriods(range) : range;
     const unitUs = periodUs ?? 1000;
     // Buckets are aligned to the epoch, so the range can overlap one more than it contains.
     const unitCount = (endUs - startUs) / (MAX_HISTORY_POINT_COUNT - 1) / unitUs;
     const buckets = await this.repository.listBuckets(
-      hasExpiredSamples ? widenExpiredEdges(range, cutoffUs) : range,
+      hasExpiredSamples ? widenExpiredEdges(storedRange, cutoffUs) : storedRange,
       Math.ceil(unitCount) * unitUs,
       periodUs,
     );

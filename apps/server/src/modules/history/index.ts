@@ -3,25 +3,42 @@ import { MINUTE_MS } from '../../platform/clock';
 import { registerEndpoint } from '../../platform/http/register-endpoint';
 import type { Platform } from '../../platform/platform';
 import type { NodesModule } from '../nodes';
+import type { NotificationsModule } from '../notifications';
 import type { StateModule } from '../state';
+import { DroppedSampleCounter } from './dropped-sample-counter';
 import { aggregateSamples, deleteExpiredHistory } from './history-maintenance';
 import { HistoryStorageRepository } from './history-storage.repository';
 import { HistoryService } from './history.service';
 import { OfflineIntervalRepository } from './offline-intervals.repository';
+import { notifyOwnerOfQuota } from './quota-notification';
+import { SampleQuota } from './sample-quota';
 import { SampleRecorder } from './sample-recorder';
 
 export type { TimeSeries } from './sample-recorder';
 export type { SampleRecorder };
 
+const SUMMARY_SAVE_INTERVAL_MS = 2000;
+
+interface HistoryModuleDependencies {
+  nodes: NodesModule;
+  state: StateModule;
+  notifications: NotificationsModule;
+}
+
 export type HistoryModule = ReturnType<typeof createHistoryModule>;
 
 /** Samples, their aggregates, and the periods without samples. */
 export function createHistoryModule(
-  { clock, config, database, lifecycle }: Platform,
-  { nodes, state }: { nodes: NodesModule; state: StateModule },
+  { clock, clockGuard, config, database, lifecycle, logger, metrics }: Platform,
+  { nodes, state, notifications: { notificationService } }: HistoryModuleDependencies,
 ) {
   const { nodeAccessService, nodeConfigService } = nodes;
-  const sampleRecorder = new SampleRecorder({ clock, database });
+  const { nodeViewService } = state;
+  const sampleQuota = new SampleQuota(database, (nodeId) =>
+    notifyOwnerOfQuota({ database, nodeViewService, notificationService }, nodeId),
+  );
+  const droppedSampleCounter = new DroppedSampleCounter({ clock, logger, metrics });
+  const sampleRecorder = new SampleRecorder({ clock, database, droppedSampleCounter, sampleQuota });
   const historyService = new HistoryService({
     clock,
     config,
@@ -53,10 +70,21 @@ export function createHistoryModule(
     });
   });
   lifecycle.addComponent({ stop: () => sampleRecorder.waitUntilIdle() });
+  lifecycle.addComponent({
+    stop: () =>
+      sampleQuota.saveSummaries().catch((error: unknown) => {
+        logger.warn({ err: error }, 'Summaries of omitted samples were not saved');
+      }),
+  });
+  lifecycle.addPeriodicTask({
+    name: 'omitted samples',
+    intervalMs: SUMMARY_SAVE_INTERVAL_MS,
+    runTask: () => sampleQuota.saveSummaries(),
+  });
   lifecycle.addPeriodicTask({
     name: 'history aggregation',
     intervalMs: MINUTE_MS,
-    runTask: () => aggregateSamples(database, clock.getTimeMs()),
+    runTask: () => aggregateSamples(database, clockGuard.getEarliestDate().getTime()),
   });
   lifecycle.addRetentionTask('history', (time) =>
     deleteExpiredHistory(database, config.history, time.getTime()),

@@ -21,6 +21,11 @@ export class OfflineIntervalRepository {
     `.execute(this.database);
   }
 
+  async deleteIntervalsBefore(cutoffUs: number): Promise<void> {
+    const cutoffTime = new Date(cutoffUs / 1000);
+    await this.database.deleteFrom('offlineIntervals').where('endTime', '<', cutoffTime).execute();
+  }
+
   /** A restored ownership recorded no samples since its reset. */
   async insertResetInterval(ownership: StartedOwnership, currentTime: Date): Promise<void> {
     const { nodeId, ownershipId, resetAt } = ownership;

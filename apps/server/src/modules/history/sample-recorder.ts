@@ -4,18 +4,25 @@ import type { Platform } from '../../platform/platform';
 import { BatchQueue } from '../../platform/tasks/batch-queue';
 import { isValueOfDataType, type DeviceConfig, type ParamConfig } from '../nodes';
 import type { PendingReport, ReportCommitPart, ReportedState } from '../state';
+import type { DroppedSampleCounter } from './dropped-sample-counter';
 import { HistoryStorageRepository, type SampleChanges } from './history-storage.repository';
 import { SampleDeduplicator } from './sample-deduplicator';
+import type { SampleQuota } from './sample-quota';
 
 const MAX_BATCH_SIZE = 100;
 /** A timestamp outside these limits comes from a node whose clock is not set or is wrong. */
-const MIN_SAMPLE_TIME_MS = Date.UTC(2020, 0);
+export const MIN_SAMPLE_TIME_MS = Date.UTC(2020, 0);
 const MAX_CLOCK_LEAD_MS = HOUR_MS;
 
 export interface TimeSeries {
   device: DeviceConfig;
   param: ParamConfig;
   records: { timeMs: number; value: unknown }[];
+}
+
+interface RecorderDependencies extends Pick<Platform, 'database' | 'clock'> {
+  droppedSampleCounter: DroppedSampleCounter;
+  sampleQuota: SampleQuota;
 }
 
 export function hasHistory({ isService }: DeviceConfig, dataType: DataType): boolean {
@@ -41,11 +48,17 @@ export class SampleRecorder implements ReportCommitPart {
       join unnest($1::float8[]) with ordinality as sample_values (sample_value) using (ordinality)
       join states using (node_id)
       where ownership_id is not null and sample_value is not null
+    ),
+    unknown_intervals as (
+      insert into history_unknown_intervals (ownership_id, param_key, start_us)
+      select ownership_id, param_key, time_us from reported join states using (node_id)
+      where cardinality($2::bigint[]) > 0 and ordinality in (select unnest($2))
+        and ownership_id is not null
     )`;
   private readonly queue: BatchQueue<SampleChanges>;
   private readonly deduplicators = new WeakMap<ReportedState, SampleDeduplicator>();
 
-  constructor(private readonly dependencies: Pick<Platform, 'database' | 'clock'>) {
+  constructor(private readonly dependencies: RecorderDependencies) {
     const repository = new HistoryStorageRepository(dependencies.database);
     this.queue = new BatchQueue(MAX_BATCH_SIZE, (changes) =>
       repository.saveTimeSeriesSamples({
@@ -55,33 +68,43 @@ export class SampleRecorder implements ReportCommitPart {
     );
   }
 
-  /** Returns one value per reported param: null if it adds no sample. */
+  /** `sampleValues` has one element per reported param: null if it adds no raw sample. */
   prepareGroup(reports: PendingReport[]) {
+    const { sampleQuota } = this.dependencies;
     const sampleValues: (number | null)[] = [];
+    const unknownValueOrdinals: number[] = [];
     for (const { state, params, timeUs } of reports) {
+      const timeMs = Math.floor(timeUs / 1000);
       const deduplicator = this.getDeduplicator(state);
-      for (const { device, definition, paramKey, value } of params) {
-        const isNewSample =
-          device !== undefined &&
-          definition !== undefined &&
-          isSampleValue(device, definition.dataType, value) &&
-          deduplicator.addReportSample(
-            { paramKey, timeUs, value: Number(value) },
-            Math.floor(timeUs / 1000),
-          );
-        sampleValues.push(isNewSample ? Number(value) : null);
+      const allowance = sampleQuota.getAllowance(state.nodeId, timeMs);
+      for (const { device, definition, paramKey, value, isChanged } of params) {
+        const ordinal = sampleValues.push(null);
+        if (!device || !definition || !hasHistory(device, definition.dataType)) continue;
+        if (!isSampleValue(device, definition.dataType, value)) {
+          if (isChanged && allowance.remainingCount-- > 0) unknownValueOrdinals.push(ordinal);
+          continue;
+        }
+        const reading = { paramKey, timeUs, value: Number(value) };
+        if (!deduplicator.addReportSample(reading, timeMs)) continue;
+        if (allowance.remainingCount-- > 0) sampleValues[ordinal - 1] = reading.value;
+        else sampleQuota.addOmittedSample({ nodeId: state.nodeId, ...reading });
       }
     }
-    return { parameters: [sampleValues] };
+    return { parameters: [sampleValues, unknownValueOrdinals] };
   }
 
   /** Must not overlap with a report of the same node. */
   async recordTimeSeries(state: ReportedState, seriesList: TimeSeries[]): Promise<void> {
-    const receivedAtMs = this.dependencies.clock.getTimeMs();
+    const { clock, droppedSampleCounter, sampleQuota } = this.dependencies;
+    const receivedAtMs = clock.getTimeMs();
+    const allowance = sampleQuota.getAllowance(state.nodeId, receivedAtMs);
     const changes: SampleChanges = { samples: [], replacedSamples: [] };
     for (const { device, param, records } of seriesList) {
       for (const { timeMs, value } of records) {
-        if (timeMs < MIN_SAMPLE_TIME_MS || timeMs > receivedAtMs + MAX_CLOCK_LEAD_MS) continue;
+        if (timeMs < MIN_SAMPLE_TIME_MS || timeMs > receivedAtMs + MAX_CLOCK_LEAD_MS) {
+          droppedSampleCounter.countSample(state.nodeId, timeMs);
+          continue;
+        }
         if (!isSampleValue(device, param.definition.dataType, value)) continue;
         const received = {
           nodeId: state.nodeId,
@@ -94,8 +117,14 @@ export class SampleRecorder implements ReportCommitPart {
           records.length === 1
             ? this.getDeduplicator(state).addTimeSeriesSample(received, receivedAtMs)
             : { sample: received };
+        if (replacedSample) {
+          if (allowance.remainingCount <= 0) continue;
+          changes.replacedSamples.push(replacedSample);
+        } else if (allowance.remainingCount-- <= 0) {
+          sampleQuota.addOmittedSample(sample);
+          continue;
+        }
         changes.samples.push(sample);
-        if (replacedSample) changes.replacedSamples.push(replacedSample);
       }
     }
     if (changes.samples.length > 0) await this.queue.processItem(changes);

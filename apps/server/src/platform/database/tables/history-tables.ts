@@ -21,6 +21,17 @@ interface HistoryAggregatesTable {
   maxValue: number;
   /** An array, so that `max(last_sample)` selects the latest value of a group. */
   lastSample: [timeUs: number, value: number];
+  /** It also counts samples that exceeded the node's quota and were never stored. */
+  hasOmittedSamples: Generated<boolean>;
+}
+
+/** Periods from the report of an unknown value, such as `nan`, to the param's next sample. */
+interface UnknownIntervalsTable {
+  ownershipId: number;
+  paramKey: number;
+  startUs: number;
+  /** Stored by the retention task, before that sample can expire. */
+  endUs: number | null;
 }
 
 /** Periods of an ownership in which the node was offline and after which it came online again. */
@@ -46,6 +57,7 @@ export interface HistoryTables {
   historySamples: HistorySamplesTable;
   historyAggregates: HistoryAggregatesTable;
   historyWatermark: { aggregatedUntilUs: number };
+  historyUnknownIntervals: UnknownIntervalsTable;
   offlineIntervals: OfflineIntervalsTable;
   activityEntries: ActivityEntriesTable;
 }

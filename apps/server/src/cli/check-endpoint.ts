@@ -22,10 +22,8 @@ const MESSAGE_BY_PROBLEM: Record<StockFirmwareProblem, string> = {
 export async function checkEndpoint({ modules, config, printLine }: CommandContext) {
   const { identityService } = modules.identities;
   const endpoint = { host: config.mqttPublicHost, port: config.mqttPublicPort };
-  const credentials = await identityService.generateCredentials();
-  await identityService.registerCredentials([credentials]);
-  const { chain, failure } = await probeEndpoint(endpoint, credentials).finally(() =>
-    identityService.deleteIdentity(credentials.nodeId),
+  const { chain, failure } = await identityService.runWithTemporaryIdentity((credentials) =>
+    probeEndpoint(endpoint, credentials),
   );
 
   const messages = findStockFirmwareProblems(endpoint, chain).map(

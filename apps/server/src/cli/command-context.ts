@@ -14,6 +14,7 @@ export interface CommandContext {
   modules: Modules;
   config: Config;
   stdin: Readable;
+  stderr: Writable;
   printLine: (line: string) => void;
 }
 

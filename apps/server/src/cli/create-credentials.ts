@@ -1,6 +1,6 @@
 import { accessSync, constants, mkdirSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import type { NodeCredentials } from '../modules/identities';
+import { isLoopbackHost, type NodeCredentials } from '../modules/identities';
 import { getErrorMessage } from '../platform/errors';
 import { CommandError, type CommandContext } from './command-context';
 import { formatFactoryPartitionCsv } from './factory-partition';
@@ -28,6 +28,11 @@ export async function createCredentials(
   { count, outputDirectory }: CredentialOptions,
 ): Promise<void> {
   const { identityService } = modules.identities;
+  if (isLoopbackHost(config.mqttPublicHost) && !config.isMqttPublicHostExplicit) {
+    throw new CommandError(
+      `Boards cannot reach a loopback address: host=${config.mqttPublicHost}. Set PUBLIC_URL or MQTT_PUBLIC_HOST to the server's address in their network.`,
+    );
+  }
   try {
     mkdirSync(outputDirectory, { recursive: true });
     accessSync(outputDirectory, constants.W_OK);

@@ -1,9 +1,14 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { CommandError, type CommandContext, type OperationRunner } from './command-context';
-import { createCredentials, type CredentialOptions } from './create-credentials';
+import { CONFIRMATION_OPTION, requireConfirmation, type ConfirmationOptions } from './confirmation';
+import type { CredentialOptions } from './create-credentials';
 import { formatTable } from './format-table';
 
 const MAX_CREDENTIAL_COUNT = 10_000;
+
+interface RevocationOptions extends ConfirmationOptions {
+  allowUnknown?: true;
+}
 
 function parseCount(value: string): number {
   const count = Number(value);
@@ -28,15 +33,27 @@ async function listNodes({ modules, printLine }: CommandContext): Promise<void> 
   printLine(formatTable(['NODE ID', 'MAC ADDRESS', 'STATUS', 'OWNER', 'NAME'], rows));
 }
 
-async function releaseNode({ modules, printLine }: CommandContext, nodeId: string) {
+async function releaseNode(context: CommandContext, nodeId: string, options: ConfirmationOptions) {
+  const { modules, printLine } = context;
+  await requireConfirmation(
+    context,
+    options,
+    `Release ${nodeId} and delete its shares and history?`,
+  );
   if (!(await modules.nodes.ownershipService.releaseNode(nodeId))) {
     throw new CommandError(`Node is unknown or has no owner: nodeId=${nodeId}`);
   }
   printLine(`Released ${nodeId}`);
 }
 
-async function revokeNode({ modules, printLine }: CommandContext, nodeId: string) {
-  if (!(await modules.identities.identityService.revokeIdentity(nodeId))) {
+async function revokeNode(context: CommandContext, nodeId: string, options: RevocationOptions) {
+  const { modules, printLine } = context;
+  await requireConfirmation(
+    context,
+    options,
+    `Revoke ${nodeId}? It will need a cable to connect again.`,
+  );
+  if (!(await modules.identities.identityService.revokeIdentity(nodeId, options))) {
     throw new CommandError(`Node is unknown: nodeId=${nodeId}`);
   }
   printLine(`Revoked ${nodeId}`);
@@ -54,18 +71,28 @@ export function addNodeCommands(program: Command, runOperation: OperationRunner)
     .command('release')
     .description("remove a node from its owner's account, so that another user can add it")
     .argument('<node-id>', 'as shown by "node list"', normalizeNodeId)
-    .action((nodeId: string) => runOperation((context) => releaseNode(context, nodeId)));
+    .option(...CONFIRMATION_OPTION)
+    .action((nodeId: string, options: ConfirmationOptions) =>
+      runOperation((context) => releaseNode(context, nodeId, options)),
+    );
   group
     .command('revoke')
     .description('disconnect a node and refuse its certificate permanently')
     .argument('<node-id>', 'as shown by "node list"', normalizeNodeId)
-    .action((nodeId: string) => runOperation((context) => revokeNode(context, nodeId)));
+    .option('--allow-unknown', 'also if the database lacks the node, as after a restore')
+    .option(...CONFIRMATION_OPTION)
+    .action((nodeId: string, options: RevocationOptions) =>
+      runOperation((context) => revokeNode(context, nodeId, options)),
+    );
   group
     .command('create-credentials')
     .description("issue identities as input for Espressif's NVS partition generator")
     .option('--count <number>', 'number of identities', parseCount, 1)
     .requiredOption('--output-directory <path>', 'receives one directory per node')
     .action((options: CredentialOptions) =>
-      runOperation((context) => createCredentials(context, options)),
+      // Imported here, so that help does not wait for the server's modules.
+      runOperation(async (context) =>
+        (await import('./create-credentials')).createCredentials(context, options),
+      ),
     );
 }

@@ -21,7 +21,13 @@ export async function runOperation(
       cleanupStack,
     );
     const modules = createModules(platform, { parseConfig });
-    await operation({ modules, config, stdin, printLine: (line) => stdout.write(`${line}\n`) });
+    await operation({
+      modules,
+      config,
+      stdin,
+      stderr,
+      printLine: (line) => stdout.write(`${line}\n`),
+    });
   } finally {
     await cleanupStack.runCleanups();
   }

@@ -3,16 +3,17 @@ import { text } from 'node:stream/consumers';
 import { emailSchema, normalizePassword, validatePassword } from '@sdc/contracts';
 import { InvalidArgumentError, type Command } from 'commander';
 import { CommandError, type CommandContext, type OperationRunner } from './command-context';
+import { CONFIRMATION_OPTION, requireConfirmation, type ConfirmationOptions } from './confirmation';
 import { formatTable } from './format-table';
 
-interface PasswordOptions {
+interface UserOptions extends ConfirmationOptions {
   passwordStdin?: true;
 }
 
 type UserOperation = (
   context: CommandContext,
   email: string,
-  options: PasswordOptions,
+  options: UserOptions,
 ) => Promise<void>;
 
 function parseEmail(value: string): string {
@@ -55,8 +56,10 @@ const resetPassword: UserOperation = async (context, email, { passwordStdin }) =
   if (!passwordStdin) context.printLine(`Password: ${password}`);
 };
 
-const deleteUser: UserOperation = async (context, email) => {
-  await context.modules.accounts.userService.deleteUser(await requireUserId(context, email));
+const deleteUser: UserOperation = async (context, email, options) => {
+  const userId = await requireUserId(context, email);
+  await requireConfirmation(context, options, `Delete ${email} with all shares and history?`);
+  await context.modules.accounts.userService.deleteUser(userId);
   context.printLine(`Deleted ${email}`);
 };
 
@@ -79,7 +82,7 @@ export function addUserCommands(program: Command, runOperation: OperationRunner)
       .command(name)
       .description(description)
       .argument('<email>', 'e-mail address', parseEmail)
-      .action((email: string, options: PasswordOptions) =>
+      .action((email: string, options: UserOptions) =>
         runOperation((context) => operation(context, email, options)),
       );
 
@@ -97,5 +100,5 @@ export function addUserCommands(program: Command, runOperation: OperationRunner)
     'delete',
     "delete a user with the user's shares and history, and release the nodes",
     deleteUser,
-  );
+  ).option(...CONFIRMATION_OPTION);
 }

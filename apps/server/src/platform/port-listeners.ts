@@ -6,6 +6,7 @@ import { getErrorMessage } from './errors';
 import { trackConnections } from './http/connection-drain';
 import type { HttpApp } from './http/register-endpoint';
 import { routeConnection } from './tls/alpn-router';
+import { requireClientCertificate } from './tls/client-certificate';
 import type { ServerCertificate } from './tls/server-certificate';
 import { openTcpListener, type TcpListener } from './tls/tcp-listener';
 import {
@@ -51,7 +52,11 @@ export class PortListeners {
     const tlsContext = { serverCertificate, logger };
 
     const mqttOptions = buildMqttOptions(caCertificatePem);
-    const acceptMqtt = await createTlsAcceptor(mqttOptions, tlsContext, handleNodeConnection);
+    const acceptMqtt = await createTlsAcceptor(
+      mqttOptions,
+      tlsContext,
+      requireClientCertificate(caCertificatePem, logger, handleNodeConnection),
+    );
     const mqttPort = await this.openTcpPort('MQTT_PORT', config.mqttPort, acceptMqtt);
 
     let httpsPort = null;

@@ -141,7 +141,7 @@ it('picks up renewed certificate files, and keeps connections and a valid pair m
 
 it('trusts a chain only if it is unexpired and leads to a given root', async () => {
   const [own, foreign] = await Promise.all([
-    issueForeignCertificate('own'),
+    issueForeignCertificate('own', ['localhost']),
     issueForeignCertificate('foreign'),
   ]);
   const roots = [new X509Certificate(own.ca)];
@@ -155,7 +155,7 @@ it('trusts a chain only if it is unexpired and leads to a given root', async () 
 });
 
 it('refuses a chain whose trusted root is cross-signed by an unknown one, as firmware does', async () => {
-  const { cert, ca } = await issueForeignCertificate('own');
+  const { cert, ca } = await issueForeignCertificate('own', ['localhost']);
   const chain = parseCertificateChain(cert + (await crossSignCertificate(ca)));
   expect(isChainTrusted(chain, [new X509Certificate(ca)])).toBe(false);
   expect(isChainTrusted(parseCertificateChain(cert + ca), [new X509Certificate(ca)])).toBe(true);

@@ -21,6 +21,16 @@ export class CertificateRepository {
     return this.selectAuthority().executeTakeFirstOrThrow();
   }
 
+  /** Returns the stored certificate, which is another process's if that one replaced it first. */
+  async replaceCertificate(previousPem: string, certificatePem: string): Promise<string> {
+    await this.database
+      .updateTable('certificateAuthority')
+      .set({ certificatePem })
+      .where('certificatePem', '=', previousPem)
+      .execute();
+    return (await this.selectAuthority().executeTakeFirstOrThrow()).certificatePem;
+  }
+
   private selectAuthority() {
     return this.database.selectFrom('certificateAuthority').select(AUTHORITY_COLUMNS);
   }

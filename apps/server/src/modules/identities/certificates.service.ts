@@ -1,9 +1,11 @@
-import { generateKeyPair } from 'node:crypto';
+import { generateKeyPair, X509Certificate } from 'node:crypto';
 import { promisify } from 'node:util';
 import { compactDecrypt, CompactEncrypt } from 'jose';
+import type { Logger } from 'pino';
 import { deriveKey } from '../../platform/config/config';
 import { ConfigError } from '../../platform/config/config-error';
 import { getErrorMessage, ServiceError } from '../../platform/errors';
+import { isWithinValidity } from '../../platform/tls/certificate-chain';
 import type { CertificateRepository } from './certificates.repository';
 import type { CertificateSigner, CertificateSubject, KeyAndCertificate } from './x509';
 
@@ -34,6 +36,7 @@ export class CertificateService {
   constructor(
     private readonly certificateRepository: CertificateRepository,
     appSecret: string,
+    private readonly logger: Logger,
   ) {
     this.encryptionKey = deriveKey(appSecret, 'certificate-authority');
   }
@@ -76,7 +79,24 @@ export class CertificateService {
   }
 
   private async getAuthority(): Promise<KeyAndCertificate> {
-    return (this.authority ??= await this.loadAuthority());
+    return (this.authority ??= await this.repairValidity(await this.loadAuthority()));
+  }
+
+  /** Version 0.1.0 took the CA's validity period from the clock, which may have been wrong. */
+  private async repairValidity(authority: KeyAndCertificate): Promise<KeyAndCertificate> {
+    const certificate = new X509Certificate(authority.certificatePem);
+    if (isWithinValidity(certificate)) return authority;
+    const { reissueAuthority } = await importX509();
+    const certificatePem = await this.certificateRepository.replaceCertificate(
+      authority.certificatePem,
+      await reissueAuthority(authority),
+    );
+    const { validFrom, validTo } = certificate;
+    this.logger.warn(
+      { validFrom, validTo },
+      'Device CA was not valid at the system time; reissued it with the same key',
+    );
+    return { ...authority, certificatePem };
   }
 
   private async loadAuthority(): Promise<KeyAndCertificate> {

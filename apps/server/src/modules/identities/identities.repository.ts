@@ -1,7 +1,9 @@
+import { X509Certificate } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { acquireAdvisoryLock } from '../../platform/database/transaction';
 
-export interface StoredCertificate {
+interface StoredCertificate {
   certificatePem: string;
   certificateFingerprint: string;
 }
@@ -16,8 +18,24 @@ interface NewIdentity {
   claimedAt: Date;
 }
 
+export function describeCertificate(certificatePem: string): StoredCertificate {
+  const certificateFingerprint = new X509Certificate(certificatePem).fingerprint256;
+  return { certificatePem, certificateFingerprint };
+}
+
 export class IdentityRepository {
   constructor(private readonly database: Database) {}
+
+  /** Serializes the transactions that read and then change the certificate of `nodeId`. */
+  runExclusively<Result>(
+    nodeId: string,
+    changeIdentity: (repository: IdentityRepository) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.transaction().execute(async (transaction) => {
+      await acquireAdvisoryLock(transaction, `identity:${nodeId}`);
+      return changeIdentity(new IdentityRepository(transaction));
+    });
+  }
 
   /** Returns the claimant's existing node id for the MAC address, or else the id of `claim`. */
   async upsertClaim(claim: NewIdentity & { claimantUserId: string; macAddress: string }) {
@@ -47,6 +65,29 @@ export class IdentityRepository {
       .where('claimantUserId', '=', userId)
       .executeTakeFirst();
     return numUpdatedRows > 0;
+  }
+
+  /** Returns false if the identity is revoked. */
+  async upsertCertificate(identity: NewIdentity, certificate: StoredCertificate): Promise<boolean> {
+    const { numInsertedOrUpdatedRows } = await this.database
+      .insertInto('nodeIdentities')
+      .values({ ...identity, ...certificate })
+      .onConflict((conflict) =>
+        conflict
+          .column('id')
+          .doUpdateSet(certificate)
+          .where('nodeIdentities.revokedAt', 'is', null),
+      )
+      .executeTakeFirst();
+    return numInsertedOrUpdatedRows === 1n;
+  }
+
+  async insertIdentityIfMissing(identity: NewIdentity): Promise<void> {
+    await this.database
+      .insertInto('nodeIdentities')
+      .values(identity)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   }
 
   async clearOtherClaimants(transaction: Database, { nodeIds, userId }: OwnerAssignment) {

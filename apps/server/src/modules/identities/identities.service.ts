@@ -1,21 +1,16 @@
 import { randomBytes, X509Certificate, type KeyObject } from 'node:crypto';
 import type { TLSSocket } from 'node:tls';
-import DataLoader from 'dataloader';
 import { DAY_MS, type Clock } from '../../platform/clock';
 import type { Database } from '../../platform/database/database';
 import { ServiceError } from '../../platform/errors';
-import { defineChannel, type EventBus } from '../../platform/events/event-bus';
+import type { EventBus } from '../../platform/events/event-bus';
 import type { CertificateService, KeyAndCertificate } from './certificates.service';
-import type {
-  IdentityRepository,
-  OwnerAssignment,
-  StoredCertificate,
+import {
+  describeCertificate,
+  type IdentityRepository,
+  type OwnerAssignment,
 } from './identities.repository';
-
-/** The open connections of this node use a certificate that is no longer valid. */
-export const certificateRevocationChannel = defineChannel<{ nodeId: string }>(
-  'certificate-revocation',
-);
+import { certificateRevocationChannel, type NodeAuthenticator } from './node-authenticator';
 
 const UNFINISHED_CLAIM_RETENTION_MS = DAY_MS;
 
@@ -27,22 +22,12 @@ function generateNodeId(): string {
   return randomBytes(11).toString('hex');
 }
 
-function describeCertificate(certificatePem: string): StoredCertificate {
-  const certificateFingerprint = new X509Certificate(certificatePem).fingerprint256;
-  return { certificatePem, certificateFingerprint };
-}
-
 /** Binds each node id to one valid certificate. Ownership is a separate record. */
 export class IdentityService {
-  /** Nodes that reconnect in the same turn of the event loop share one query. */
-  private readonly nodeIdLoader = new DataLoader<string, string | null>(
-    (fingerprints) => this.identityRepository.findNodeIds(fingerprints),
-    { cache: false, batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch) },
-  );
-
   constructor(
     private readonly identityRepository: IdentityRepository,
     private readonly certificateService: CertificateService,
+    private readonly nodeAuthenticator: NodeAuthenticator,
     private readonly eventBus: EventBus,
     private readonly clock: Clock,
   ) {}
@@ -61,17 +46,26 @@ export class IdentityService {
   async issueCertificate(userId: string, csrPem: string): Promise<string> {
     const subject = await this.certificateService.parseCertificateRequest(csrPem);
     const nodeId = subject.commonName;
-    const certificate = describeCertificate(await this.certificateService.signCertificate(subject));
-    if (!(await this.identityRepository.replaceCertificate(nodeId, userId, certificate))) {
-      throw new ServiceError('forbidden', `Caller may not claim this node: commonName=${nodeId}`);
-    }
+    const certificatePem = await this.identityRepository.runExclusively(
+      nodeId,
+      async (repository) => {
+        const previousPem = await repository.findCertificatePem(nodeId);
+        const previousCertificate = previousPem ? new X509Certificate(previousPem) : undefined;
+        const pem = await this.certificateService.signCertificate({
+          ...subject,
+          previousCertificate,
+        });
+        if (await repository.replaceCertificate(nodeId, userId, describeCertificate(pem)))
+          return pem;
+        throw new ServiceError('forbidden', `Caller may not claim this node: commonName=${nodeId}`);
+      },
+    );
     this.eventBus.publishMessage(certificateRevocationChannel, { nodeId });
-    return certificate.certificatePem;
+    return certificatePem;
   }
 
   /** For a board that is flashed instead of claimed. It can connect after `registerCredentials`. */
-  async generateCredentials(): Promise<NodeCredentials> {
-    const nodeId = generateNodeId();
+  async generateCredentials(nodeId = generateNodeId()): Promise<NodeCredentials> {
     return { nodeId, ...(await this.certificateService.issueCredentials({ commonName: nodeId })) };
   }
 
@@ -87,10 +81,10 @@ export class IdentityService {
     );
   }
 
-  /** Returns the node id of the client certificate, or null if it is unknown or revoked. */
+  /** Returns the node id of the client certificate, or null if it is no longer valid. */
   async authenticateSocket(socket: TLSSocket): Promise<string | null> {
     const certificate = socket.getPeerX509Certificate();
-    return certificate ? this.nodeIdLoader.load(certificate.fingerprint256) : null;
+    return certificate ? this.nodeAuthenticator.authenticateCertificate(certificate) : null;
   }
 
   async findPublicKey(nodeId: string): Promise<KeyObject | null> {
@@ -107,15 +101,25 @@ export class IdentityService {
   }
 
   /** Permanently bars the node id from connecting. Returns false if it is unknown. */
-  async revokeIdentity(nodeId: string): Promise<boolean> {
+  async revokeIdentity(nodeId: string, { allowUnknown = false } = {}): Promise<boolean> {
     const now = this.clock.getDate();
+    if (allowUnknown) {
+      await this.identityRepository.insertIdentityIfMissing({ id: nodeId, claimedAt: now });
+    }
     const isKnown = await this.identityRepository.revokeIdentity(nodeId, now);
     if (isKnown) this.eventBus.publishMessage(certificateRevocationChannel, { nodeId });
     return isKnown;
   }
 
-  deleteIdentity(nodeId: string): Promise<void> {
-    return this.identityRepository.deleteIdentity(nodeId);
+  /** The id differs in form from a node id, so a connection cannot restore the deleted identity. */
+  async runWithTemporaryIdentity<Result>(
+    runProbe: (credentials: NodeCredentials) => Promise<Result>,
+  ): Promise<Result> {
+    const credentials = await this.generateCredentials(`probe-${generateNodeId()}`);
+    await this.registerCredentials([credentials]);
+    return runProbe(credentials).finally(() =>
+      this.identityRepository.deleteIdentity(credentials.nodeId),
+    );
   }
 
   listIdentities(): Promise<{ id: string; macAddress: string | null; revokedAt: Date | null }[]> {

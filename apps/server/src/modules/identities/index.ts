@@ -7,10 +7,12 @@ import { CertificateService } from './certificates.service';
 import { ClaimService } from './claims.service';
 import { IdentityRepository } from './identities.repository';
 import { IdentityService } from './identities.service';
+import { NodeAuthenticator } from './node-authenticator';
 import { selectCertificateSource } from './server-certificate-sources';
 
-export { certificateRevocationChannel, type NodeCredentials } from './identities.service';
-export { findStockFirmwareProblems } from './stock-firmware';
+export type { NodeCredentials } from './identities.service';
+export { certificateRevocationChannel } from './node-authenticator';
+export { findStockFirmwareProblems, isLoopbackHost } from './stock-firmware';
 export type { IdentityService };
 
 export type IdentitiesModule = ReturnType<typeof createIdentitiesModule>;
@@ -19,10 +21,16 @@ export type IdentitiesModule = ReturnType<typeof createIdentitiesModule>;
 export function createIdentitiesModule(platform: Platform) {
   const { clock, config, createRateLimiter, database, eventBus, lifecycle, logger } = platform;
   const certificateRepository = new CertificateRepository(database);
-  const certificateService = new CertificateService(certificateRepository, config.appSecret);
+  const certificateService = new CertificateService(
+    certificateRepository,
+    config.appSecret,
+    logger,
+  );
+  const identityRepository = new IdentityRepository(database);
   const identityService = new IdentityService(
-    new IdentityRepository(database),
+    identityRepository,
     certificateService,
+    new NodeAuthenticator(identityRepository, platform),
     eventBus,
     clock,
   );

@@ -4,13 +4,16 @@ import { DAY_MS } from '../../platform/clock';
 import { PRODUCT_NAME, type Config } from '../../platform/config/config';
 import { ConfigError } from '../../platform/config/config-error';
 import { getErrorMessage } from '../../platform/errors';
-import type { CertificateSource } from '../../platform/tls/server-certificate';
+import type { CertificateSource, TlsCredentials } from '../../platform/tls/server-certificate';
 import type { CertificateService } from './certificates.service';
+
+const RELOAD_INTERVAL_MS = 5000;
+const RENEWAL_AGE_MS = 20 * DAY_MS;
 
 /** Polls, because certbot replaces symbolic links, which file watchers do not follow. */
 function createFileSource(files: NonNullable<Config['tlsFiles']>): CertificateSource {
   return {
-    reloadIntervalMs: 5000,
+    reloadIntervalMs: RELOAD_INTERVAL_MS,
     async loadCredentials() {
       try {
         const cert = await readFile(files.certificatePath, 'utf8');
@@ -27,19 +30,28 @@ function createFileSource(files: NonNullable<Config['tlsFiles']>): CertificateSo
   };
 }
 
+/** Uses the system time instead of a timer, which would not notice a correction of the clock. */
+function isRenewalDue({ cert }: TlsCredentials): boolean {
+  const ageMs = Date.now() - Date.parse(new X509Certificate(cert).validFrom);
+  return ageMs < 0 || ageMs > RENEWAL_AGE_MS;
+}
+
 function createDeviceCaSource(
   { mqttPublicHost, publicHost }: Config,
   certificateService: CertificateService,
 ): CertificateSource {
   const serverHosts = [...new Set([mqttPublicHost, publicHost, 'localhost', '127.0.0.1'])];
+  let credentials: TlsCredentials | undefined;
   return {
-    reloadIntervalMs: 20 * DAY_MS,
+    reloadIntervalMs: RELOAD_INTERVAL_MS,
     async loadCredentials() {
+      if (credentials && !isRenewalDue(credentials)) return credentials;
       const subject = { commonName: PRODUCT_NAME, serverHosts };
       const { certificatePem, privateKeyPem } = await certificateService.issueCredentials(subject);
       // Without the CA in the chain, OpenSSL builds and verifies the chain in every handshake.
       const cert = certificatePem + (await certificateService.getCaCertificatePem());
-      return { cert, key: privateKeyPem };
+      credentials = { cert, key: privateKeyPem };
+      return credentials;
     },
   };
 }

@@ -22,6 +22,10 @@ export function listFirmwareRoots(): X509Certificate[] {
     .filter(({ subject }) => COMMON_ROOT_SUBJECT_PATTERN.test(subject)));
 }
 
+export function isLoopbackHost(host: string): boolean {
+  return LOOPBACK_HOST_PATTERN.test(host);
+}
+
 function matchesHost(certificate: X509Certificate, host: string): boolean {
   return (isIP(host) ? certificate.checkIP(host) : certificate.checkHost(host)) !== undefined;
 }
@@ -36,6 +40,6 @@ export function findStockFirmwareProblems(
   if (port !== STOCK_FIRMWARE_PORT) problems.push('port_not_443');
   if (leaf && !isChainTrusted(chain, listFirmwareRoots())) problems.push('certificate_not_trusted');
   if (leaf && !matchesHost(leaf, host)) problems.push('certificate_host_mismatch');
-  if (LOOPBACK_HOST_PATTERN.test(host)) problems.push('host_is_loopback');
+  if (isLoopbackHost(host)) problems.push('host_is_loopback');
   return problems;
 }

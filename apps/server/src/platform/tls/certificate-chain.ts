@@ -6,11 +6,11 @@ export function parseCertificateChain(pem: string): X509Certificate[] {
   return Array.from(pem.matchAll(CERTIFICATE_PATTERN), ([block]) => new X509Certificate(block));
 }
 
-function isSignedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
+export function isSignedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
   return issuer.ca && certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
 }
 
-function isWithinValidity({ validFrom, validTo }: X509Certificate): boolean {
+export function isWithinValidity({ validFrom, validTo }: X509Certificate): boolean {
   return Date.parse(validFrom) <= Date.now() && Date.now() <= Date.parse(validTo);
 }
 

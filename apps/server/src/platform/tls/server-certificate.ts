@@ -1,9 +1,11 @@
+import { X509Certificate } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import type { Clock, Timer } from '../clock';
+import { isWithinValidity } from './certificate-chain';
 
 /** PEM text, named as in the options of `node:tls`. `cert` is the whole chain, leaf first. */
-interface TlsCredentials {
+export interface TlsCredentials {
   cert: string;
   key: string;
 }
@@ -17,6 +19,7 @@ export interface CertificateSource {
 export class ServerCertificate extends EventEmitter<{ renewal: [TlsCredentials] }> {
   private credentials: TlsCredentials | undefined;
   private reloadTimer: Timer | undefined;
+  private wasValid = true;
 
   constructor(
     private readonly source: CertificateSource,
@@ -46,7 +49,21 @@ export class ServerCertificate extends EventEmitter<{ renewal: [TlsCredentials] 
     this.reloadTimer?.cancel();
   }
 
+  private checkValidity({ cert }: TlsCredentials): void {
+    const certificate = new X509Certificate(cert);
+    const isValid = isWithinValidity(certificate);
+    if (this.wasValid && !isValid) {
+      const { validFrom, validTo } = certificate;
+      this.logger.error(
+        { validFrom, validTo },
+        'Server certificate is not valid at the system time',
+      );
+    }
+    this.wasValid = isValid;
+  }
+
   private async reloadCredentials(): Promise<void> {
+    if (this.credentials) this.checkValidity(this.credentials);
     const credentials = await this.source.loadCredentials();
     if (credentials.cert === this.credentials?.cert) return;
     this.emit('renewal', credentials);

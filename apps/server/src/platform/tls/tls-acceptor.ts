@@ -16,7 +16,8 @@ export function buildMqttOptions(caCertificatePem: string): TlsOptions {
     ALPNProtocols: MQTT_ALPN_PROTOCOLS,
     ca: caCertificatePem,
     requestCert: true,
-    rejectUnauthorized: true,
+    // requireClientCertificate refuses the connection instead.
+    rejectUnauthorized: false,
     // Firmware never resumes a session, and issuing a ticket decodes the client certificate again.
     secureOptions: constants.SSL_OP_NO_TICKET | constants.SSL_OP_NO_RENEGOTIATION,
   };

@@ -1,44 +1,33 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { createDatabaseIfMissing } from '@sdc/dev/stack/database-schema';
 import { execa } from 'execa';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { createNodeApi } from '../../nodes/node-fixture';
 import { useServerBundle } from '../../support/server-bundle';
 import { startServerProcess } from '../../support/server-process';
 import { shareNodes } from '../../support/sharing-fixtures';
 import { createTemporaryDirectory } from '../../support/temporary-directory';
-import { generateSchemaName, TEST_DATABASE_URL } from '../../support/test-database';
-import { createTestNode } from '../../support/test-node';
+import { claimIdentity, connectIdentity } from '../../support/test-certificates';
+import { claimTestNode, createTestNode } from '../../support/test-node';
+import { createEmptyDatabase, readDocumentedCode } from '../operation/operation-fixtures';
 import { createTenant, expectWriteRoundTrip } from './fault-fixtures';
 
-const MANUAL_PATH = join(import.meta.dirname, '../../../../../docs/operations.md');
 const bundle = useServerBundle();
 
-/** Requires the CREATEDB privilege. The database is dropped when the current test ends. */
-async function createEmptyDatabase() {
-  const url = new URL(TEST_DATABASE_URL);
-  const name = generateSchemaName();
-  url.pathname = name;
-  await createDatabaseIfMissing(url.href);
-  onTestFinished(async () => {
-    await execa`dropdb --force --maintenance-db=${TEST_DATABASE_URL} ${name}`;
-  });
-  return url.href;
+async function startServerWithOwnDatabase() {
+  const { url } = await createEmptyDatabase();
+  return startServerProcess(bundle, { DATABASE_URL: url, DATABASE_SCHEMA: 'public' });
 }
 
-async function runDocumentedCommands(env: { DATABASE_URL: string; NEW_DATABASE_URL: string }) {
-  const manual = await readFile(MANUAL_PATH, 'utf8');
-  const [, script] = /## Backup and restore.+?```sh(.+?)```/s.exec(manual)!;
+/** Runs the documented commands, and starts a server on the restored database. */
+async function startRestoredServer({ settings }) {
+  const { url } = await createEmptyDatabase();
+  const env = { DATABASE_URL: settings.DATABASE_URL, NEW_DATABASE_URL: url };
+  const script = await readDocumentedCode('pg_restore');
   await execa({ cwd: await createTemporaryDirectory(), env })`sh -e -c ${script}`;
+  return startServerProcess(bundle, { ...settings, DATABASE_URL: url });
 }
 
 it('serves the same users and nodes from a backup that was taken while it ran', async () => {
-  const [DATABASE_URL, NEW_DATABASE_URL] = [
-    await createEmptyDatabase(),
-    await createEmptyDatabase(),
-  ];
-  const server = await startServerProcess(bundle, { DATABASE_URL, DATABASE_SCHEMA: 'public' });
+  const server = await startServerWithOwnDatabase();
   const { owner, ownerApi, node } = await createTenant(server);
   const guest = await server.createUser();
   await shareNodes(owner, guest, [node.nodeId]);
@@ -46,10 +35,8 @@ it('serves the same users and nodes from a backup that was taken while it ran', 
   await node.reportValues({ Light: { Temperature: 21.5 } });
   const { name, room, devices, shares } = await ownerApi.getNode();
 
-  await runDocumentedCommands({ DATABASE_URL, NEW_DATABASE_URL });
   // The first server keeps running, as when an operator tries a backup beside the original.
-  const settings = { ...server.settings, DATABASE_URL: NEW_DATABASE_URL };
-  const restoredServer = await startServerProcess(bundle, settings);
+  const restoredServer = await startRestoredServer(server);
 
   const restoredOwner = await restoredServer.signIn(owner);
   const restoredApi = createNodeApi(restoredOwner, node.nodeId);
@@ -64,4 +51,37 @@ it('serves the same users and nodes from a backup that was taken while it ran', 
   await expectWriteRoundTrip(restoredServer, { owner: guestSession, node });
   const newNode = await createTestNode(restoredServer, restoredOwner);
   await expectWriteRoundTrip(restoredServer, { owner: restoredOwner, node: newNode });
+});
+
+it('admits the certificates issued after the backup, unless replaced or revoked', async () => {
+  const server = await startServerWithOwnDatabase();
+  const owner = await server.createUser();
+  const storedIdentity = await claimIdentity(owner);
+  const restoredServer = await startRestoredServer(server);
+  const [secondIdentity, thirdIdentity] = [await claimIdentity(owner), await claimIdentity(owner)];
+  const [node, stolenNode] = [
+    await claimTestNode(server, owner),
+    await claimTestNode(server, owner),
+  ];
+  const expectRefusal = (identity) =>
+    expect(connectIdentity(restoredServer, identity)).rejects.toThrow('Connection refused');
+  const revokeNode = (...args) =>
+    bundle.runBundle(['dist/cli.js', 'node', 'revoke', ...args], restoredServer.settings);
+
+  await node.connect(restoredServer);
+  await node.publishBootMessages();
+  await node.associateUser(restoredServer.bindUser(owner));
+  await expectWriteRoundTrip(restoredServer, { owner, node });
+
+  const replacedClient = await connectIdentity(restoredServer, storedIdentity);
+  await connectIdentity(restoredServer, thirdIdentity);
+  await expect.poll(() => replacedClient.connected).toBe(false);
+  await expectRefusal(storedIdentity);
+  await expectRefusal(secondIdentity);
+
+  await revokeNode(storedIdentity.nodeId);
+  await expectRefusal(thirdIdentity);
+  await expectRefusal(await claimIdentity(owner));
+  await revokeNode(stolenNode.nodeId, '--allow-unknown');
+  await expectRefusal(stolenNode.identity);
 });

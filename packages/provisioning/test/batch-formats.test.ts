@@ -66,6 +66,7 @@ describe('parseDeviceList', () => {
     ['typographic quotes', PAYLOAD_LINES.replace(/"(\w+)"/g, '“$1”')],
     ['payloads on one line', FIRST_PAYLOAD + SECOND_PAYLOAD],
     ['a JSON array', JSON.stringify(TARGETS)],
+    ['an indented JSON array', JSON.stringify(TARGETS, null, 2)],
     ['payloads split at tabs', PAYLOAD_LINES.replaceAll(',', '\t')],
     ['payloads split into quoted cells', splitIntoCells(PAYLOAD_LINES, ',')],
     [

@@ -38,7 +38,7 @@ export function* readCsvRecords(
   }
 }
 
-/** Spreadsheets save an empty row as its delimiters, and pasted text may have a code fence. */
+/** A spreadsheet's empty row, the bracket of a JSON array, or a pasted code fence. */
 export function isBlankLine(line: string): boolean {
-  return /^[\s,;|"]*$|^```/.test(line);
+  return /^[\s,;|"[\]]*$|^```/.test(line);
 }

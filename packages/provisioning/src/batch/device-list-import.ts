@@ -1,5 +1,5 @@
 import type { ProvisioningTarget } from '../device-connector';
-import { parsePastedPayload } from '../qr-payload';
+import { parsePastedPayload, parseQrPayload } from '../qr-payload';
 import { MAX_BATCH_ROW_COUNT, MAX_IMPORT_LENGTH } from './batch-limits';
 import { isBlankLine, readCsvRecords, splitCsvLine } from './csv-records';
 import {
@@ -29,14 +29,14 @@ interface ParsedRow {
   result: ProvisioningTarget | RowProblem;
 }
 
-/** Returns one result for each of the payloads that `text` holds side by side. */
+/** Returns one result for each of the payloads that `text` holds side by side, or none if the first is invalid. */
 function parsePayloads(text: string): (ProvisioningTarget | null)[] {
-  const target = parsePastedPayload(text);
+  const target = parseQrPayload(text);
   if (target !== null) return [target];
   // An unclosed object is matched too, so that it is reported.
-  return (text.match(/\{[^{}]*\}?/g) ?? [])
-    .slice(0, MAX_BATCH_ROW_COUNT + 1)
-    .map(parsePastedPayload);
+  const payloads = text.match(/\{[^{}]*\}?/g) ?? [];
+  if (parsePastedPayload(payloads[0] ?? '') === null) return [];
+  return payloads.slice(0, MAX_BATCH_ROW_COUNT + 1).map(parsePastedPayload);
 }
 
 /** A spreadsheet quotes a payload, adds cells beside it, or splits it at its commas. */
@@ -44,15 +44,27 @@ function parsePayloadLine(line: string): (ProvisioningTarget | null)[] {
   const cellLists = CSV_DELIMITERS.map((delimiter) => splitCsvLine(line, delimiter));
   const joinedCells = cellLists.map((cells) => [cells.join(',')]);
   for (const texts of [[line], ...cellLists, ...joinedCells]) {
-    const targets = texts.flatMap(parsePayloads);
-    if (targets.some((target) => target !== null)) return targets;
+    const candidates = texts.filter(resemblesPayload).slice(0, MAX_BATCH_ROW_COUNT + 1);
+    if (parsePayloads(candidates[0] ?? '').length === 0) continue;
+    return candidates
+      .map(parsePayloads)
+      .flatMap((targets) => (targets.length > 0 ? targets : [null]));
   }
   return [null];
 }
 
+/** Puts each indented payload on its first line. The other lines keep their numbers. */
+function joinMultilinePayloads(lines: string[]): string[] {
+  const text = lines.join('\n').replace(/\{[ \t]*\n[^{}]*\}/g, (payload) => {
+    const payloadLines = payload.split('\n');
+    return payloadLines.join(' ') + '\n'.repeat(payloadLines.length - 1);
+  });
+  return text.split('\n');
+}
+
 function* readPayloadRows(lines: string[]): Generator<ParsedRow> {
   let hasSeenPayload = false;
-  for (const [index, line] of lines.entries()) {
+  for (const [index, line] of joinMultilinePayloads(lines).entries()) {
     // Text above the first line that resembles a payload is a title.
     hasSeenPayload ||= resemblesPayload(line);
     if (!hasSeenPayload || isBlankLine(line) || isTotalRow(line)) continue;

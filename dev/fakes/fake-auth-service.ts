@@ -30,6 +30,10 @@ function buildSessions(): Session[] {
   ];
 }
 
+function refuseApiTokens(): never {
+  throw createApiError('service_unavailable', 'API tokens need a server, and the demo has none');
+}
+
 /** `OWNER` is registered with `SAMPLE_PASSWORD`, and every code is `SAMPLE_CODE`. */
 export function createFakeAuthService(
   runRequest: RequestRunner,
@@ -96,5 +100,8 @@ export function createFakeAuthService(
       runRequest(() => {
         sessions = sessions.filter((session) => session.id !== sessionId);
       }),
+    listApiTokens: () => runRequest(() => []),
+    createApiToken: () => runRequest(refuseApiTokens),
+    revokeApiToken: () => runRequest(refuseApiTokens),
   };
 }

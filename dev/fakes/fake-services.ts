@@ -1,3 +1,4 @@
+import { createPendingCodeStore } from '@sdc/mobile/src/services/auth/pending-code-store';
 import { createNodeServices } from '@sdc/mobile/src/services/create-node-services';
 import { createNodeStateStore } from '@sdc/mobile/src/services/nodes/node-state';
 import { createEmitter } from '@sdc/mobile/src/services/observable';
@@ -58,6 +59,7 @@ export function createFakeServices({
     ...createFakeProvisioning(account),
     serverService: createFakeServerService(server),
     authService,
+    pendingCodeStore: createPendingCodeStore(createMemoryStorage(), sessionScope),
     pushService: createFakePushService(),
     fileService: {
       pickTextFile: () => Promise.resolve({ status: 'cancelled' }),

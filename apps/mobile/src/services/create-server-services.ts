@@ -1,5 +1,6 @@
 import { createPostHogAnalytics } from './analytics/posthog-analytics';
 import { createHttpAuthService } from './auth/http-auth-service';
+import { createPendingCodeStore } from './auth/pending-code-store';
 import { createSessionManager } from './auth/session-manager';
 import { startNodeCache } from './cache/node-cache';
 import { createNodeServices } from './create-node-services';
@@ -16,6 +17,7 @@ export function createServerServices(platform: AppPlatform) {
   const { restoreServer, ...serverService } = createHttpServerService(platform);
   const sessionManager = createSessionManager(platform);
   const { sessionScope } = sessionManager;
+  const pendingCodeStore = createPendingCodeStore(platform.storage, sessionScope);
   const nodeStateStore = createNodeStateStore();
   sessionScope.addEffect(({ storage }) =>
     startNodeCache(nodeStateStore, storage, subscribeToLifecycle),
@@ -24,7 +26,13 @@ export function createServerServices(platform: AppPlatform) {
   const services = {
     ...createNodeServices(nodeStateStore, sessionScope, subscribeToLifecycle),
     serverService,
-    authService: createHttpAuthService(platform, serverService.state, sessionManager),
+    authService: createHttpAuthService(
+      platform,
+      serverService.state,
+      sessionManager,
+      pendingCodeStore,
+    ),
+    pendingCodeStore,
     analytics: createPostHogAnalytics(platform, serverService.state, sessionScope),
     provisioningBackend: createProvisioningBackend(sessionScope),
     associationStore: createAssociationStore(sessionScope),

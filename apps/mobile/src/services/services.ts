@@ -9,6 +9,7 @@ import type {
 import { createContext, use } from 'react';
 import type { Analytics } from './analytics/posthog-analytics';
 import type { AuthService } from './auth/auth-service';
+import type { PendingCodeStore } from './auth/pending-code-store';
 import type { FileService } from './files/file-service';
 import type { NodeStore } from './nodes/node-store';
 import type { Subscribe } from './observable';
@@ -45,6 +46,7 @@ export interface ActivityService {
 export interface Services {
   serverService: ServerService;
   authService: AuthService;
+  pendingCodeStore: PendingCodeStore;
   nodeStore: NodeStore;
   sharingService: SharingService;
   notificationService: NotificationService;

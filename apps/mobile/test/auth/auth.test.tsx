@@ -1,10 +1,18 @@
-import { OWNER, SAMPLE_CODE, SAMPLE_PASSWORD } from '@sdc/dev/fakes/sample-users';
+import {
+  OWNER,
+  SAMPLE_CODE,
+  SAMPLE_PASSWORD,
+  SAMPLE_SERVER_URL,
+} from '@sdc/dev/fakes/sample-users';
 import { SAMPLE_SERVER_INFO } from '@sdc/dev/fakes/fake-server-service';
-import { CODE_RESEND_COOLDOWN_MS } from '@sdc/contracts';
+import { createMemoryStorage } from '@sdc/dev/fakes/memory-storage';
+import { CODE_LIFETIME_MS, CODE_RESEND_COOLDOWN_MS } from '@sdc/contracts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { BackHandler } from 'react-native';
+import { createPendingCodeStore } from '../../src/services/auth/pending-code-store';
 import { createNodeStateStore } from '../../src/services/nodes/node-state';
+import { createSessionScope } from '../../src/services/session/session-scope';
 import { advanceTimers } from '../support/advance-timers';
 import { renderApp } from '../support/render-with-services';
 import { fillFields, pressButton } from '../support/user-actions';
@@ -160,4 +168,52 @@ it('returns to Sign in with the e-mail address after a password reset', async ()
 
   await signIn('new password 1');
   expect(view.getPathname()).toBe('/');
+});
+
+describe('after a reload', () => {
+  let storage;
+  beforeEach(() => void (storage = createMemoryStorage()));
+
+  function loadPage(initialUrl) {
+    const overrideServices = () => ({
+      pendingCodeStore: createPendingCodeStore(storage, createSessionScope()),
+    });
+    return renderSignedOutApp({ initialUrl, overrideServices });
+  }
+
+  it('continues a sign-up at its code, without having stored the password', async () => {
+    await loadPage('/sign-up');
+    await submitSignUp();
+    expect(JSON.stringify([...storage.items])).not.toContain('new password 1');
+    screen.unmount();
+
+    const { view } = await loadPage('/sign-up');
+    expect(screen.getByText(/code we sent to guest@example.com/)).toBeOnTheScreen();
+    await fillFields({ 'Verification code': SAMPLE_CODE, Password: 'new password 1' });
+    await pressButton('Confirm');
+    expect(view.getPathname()).toBe('/');
+  });
+
+  it('continues a password reset at its code, and then forgets it', async () => {
+    await loadPage('/forgot-password');
+    await fillFields({ 'E-mail': OWNER.email });
+    await pressButton('Send code');
+    screen.unmount();
+
+    const { view } = await loadPage('/forgot-password');
+    await fillFields({ 'Verification code': SAMPLE_CODE, 'New password': 'new password 1' });
+    await pressButton('Reset password');
+    expect(view.getPathname()).toBe('/sign-in');
+    expect(storage.items.size).toBe(0);
+  });
+
+  it('forgets a code that has expired', async () => {
+    const sentAtMs = jest.getRealSystemTime() - CODE_LIFETIME_MS;
+    const request = { flow: 'signUp', serverUrl: SAMPLE_SERVER_URL, email: OWNER.email, sentAtMs };
+    await storage.setItem('pending-code', JSON.stringify(request));
+
+    await loadPage('/sign-up');
+    expect(screen.getByText('Create your account')).toBeOnTheScreen();
+    expect(storage.items.size).toBe(0);
+  });
 });

@@ -1,5 +1,4 @@
 import { resetRequestSchema } from '@sdc/contracts';
-import { useState } from 'react';
 import { t } from '../../i18n';
 import { useServerState, useServices } from '../../services';
 import { FormFields, SubmitButton, useZodForm } from '../../ui';
@@ -9,25 +8,26 @@ import { AuthStep } from './auth-step';
 import { useEmailDraft } from './email-draft';
 import { MailUnavailableScreen } from './mail-unavailable-screen';
 import { NewPasswordStep } from './new-password-step';
+import { usePendingCode } from './use-pending-code';
 
 export function ForgotPasswordScreen() {
   const { authService } = useServices();
   const serverInfo = useServerState().info;
   const [emailDraft, setEmailDraft] = useEmailDraft();
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const { pendingCode, recordSentCode, discardCode } = usePendingCode('reset');
   const form = useZodForm({
     schema: resetRequestSchema,
-    defaultValues: { email: emailDraft },
+    defaultValues: { email: pendingCode?.email ?? emailDraft },
     onSubmit: async ({ email }) => {
       await authService.requestPasswordReset({ email });
       setEmailDraft(email);
-      setIsCodeSent(true);
+      recordSentCode(email);
     },
     describeError: getAuthErrorMessage,
   });
 
   if (serverInfo?.canSendEmail === false) return <MailUnavailableScreen flow="reset" />;
-  if (isCodeSent) return <NewPasswordStep email={emailDraft} onBack={() => setIsCodeSent(false)} />;
+  if (pendingCode) return <NewPasswordStep email={pendingCode.email} onExit={discardCode} />;
 
   return (
     <AuthStep

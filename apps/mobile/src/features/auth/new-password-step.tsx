@@ -14,7 +14,7 @@ import { getAuthErrorMessage } from './auth-error-message';
 import { AuthStep } from './auth-step';
 import { ResendCodeButton } from './resend-code-button';
 
-export function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void }) {
+export function NewPasswordStep({ email, onExit }: { email: string; onExit: () => void }) {
   const { authService } = useServices();
   const showSnackbar = useSnackbar();
   const form = useZodForm({
@@ -24,6 +24,7 @@ export function NewPasswordStep({ email, onBack }: { email: string; onBack: () =
       await authService.confirmPasswordReset(confirmation);
       showSnackbar(t('auth.reset.done'));
       navigateBack('/sign-in');
+      onExit();
     },
     fieldByErrorCode: { invalid_code: 'code' },
     describeError: getAuthErrorMessage,
@@ -34,12 +35,16 @@ export function NewPasswordStep({ email, onBack }: { email: string; onBack: () =
       title={t('auth.reset.title')}
       heading={t('auth.code.heading')}
       introduction={t('auth.reset.codeSent', { email })}
-      onBack={onBack}
+      onBack={onExit}
     >
       <UsernameHint username={email} />
       <FormFields form={form} fields={[CODE_FIELD, NEW_PASSWORD_FIELD]} />
       <SubmitButton form={form} label={t('auth.reset.submit')} />
-      <ResendCodeButton sendCode={() => authService.requestPasswordReset({ email })} />
+      <ResendCodeButton
+        flow="reset"
+        email={email}
+        sendCode={() => authService.requestPasswordReset({ email })}
+      />
     </AuthStep>
   );
 }

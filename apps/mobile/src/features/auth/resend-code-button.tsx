@@ -5,15 +5,25 @@ import { t } from '../../i18n';
 import { Button, spacing, Text, useSnackbar } from '../../ui';
 import { getAuthErrorMessage } from './auth-error-message';
 import { useCooldown } from './use-cooldown';
+import { usePendingCode } from './use-pending-code';
 
-export function ResendCodeButton({ sendCode }: { sendCode: () => Promise<void> }) {
+interface ResendCodeButtonProps {
+  flow: 'signUp' | 'reset';
+  email: string;
+  sendCode: () => Promise<void>;
+}
+
+export function ResendCodeButton({ flow, email, sendCode }: ResendCodeButtonProps) {
   const showSnackbar = useSnackbar();
-  const { remainingSeconds, restartCooldown } = useCooldown(CODE_RESEND_COOLDOWN_MS);
+  const { pendingCode, recordSentCode } = usePendingCode(flow);
+  const sentAtMs = pendingCode?.sentAtMs ?? 0;
+  const { remainingSeconds, restartCooldown } = useCooldown(CODE_RESEND_COOLDOWN_MS, sentAtMs);
   const [isSending, startTransition] = useTransition();
 
   async function resendCode() {
     try {
       await sendCode();
+      recordSentCode(email);
       restartCooldown();
       showSnackbar(t('auth.code.resent'));
     } catch (error) {

@@ -37,6 +37,9 @@ export function SignInForm({ onServerRequired }: { onServerRequired: () => void 
       {authState.status === 'signedOut' && authState.isSessionExpired && (
         <Notice message={t('auth.signIn.sessionExpired')} />
       )}
+      {authState.status === 'signedOut' && authState.isAccountDeleted && (
+        <Notice tone="success" message={t('auth.signIn.accountDeleted')} />
+      )}
       <FormFields form={{ ...form, submitForm }} fields={[EMAIL_FIELD, PASSWORD_FIELD]} />
       <Button
         variant="text"

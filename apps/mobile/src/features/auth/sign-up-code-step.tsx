@@ -33,7 +33,11 @@ export function SignUpCodeStep({ credentials, onBack }: SignUpCodeStepProps) {
     >
       <FormFields form={form} fields={[CODE_FIELD]} />
       <SubmitButton form={form} label={t('auth.signUp.confirm')} />
-      <ResendCodeButton sendCode={() => authService.signUp(credentials)} />
+      <ResendCodeButton
+        flow="signUp"
+        email={credentials.email}
+        sendCode={() => authService.signUp(credentials)}
+      />
     </AuthStep>
   );
 }

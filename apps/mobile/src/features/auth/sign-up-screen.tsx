@@ -14,7 +14,9 @@ import { getAuthErrorMessage } from './auth-error-message';
 import { AuthStep } from './auth-step';
 import { useEmailDraft } from './email-draft';
 import { MailUnavailableScreen } from './mail-unavailable-screen';
+import { RestoredSignUpStep } from './restored-sign-up-step';
 import { SignUpCodeStep } from './sign-up-code-step';
+import { usePendingCode } from './use-pending-code';
 
 const signUpFormSchema = signUpRequestSchema
   .extend({ confirmation: z.string() })
@@ -24,20 +26,27 @@ export function SignUpScreen() {
   const { authService } = useServices();
   const serverInfo = useServerState().info;
   const [emailDraft] = useEmailDraft();
+  const { pendingCode, recordSentCode, discardCode } = usePendingCode('signUp');
   const [credentials, setCredentials] = useState<Credentials | null>(null);
   const form = useZodForm({
     schema: signUpFormSchema,
-    defaultValues: { email: emailDraft, password: '', confirmation: '' },
+    defaultValues: { email: pendingCode?.email ?? emailDraft, password: '', confirmation: '' },
     onSubmit: async ({ email, password }) => {
       await authService.signUp({ email, password });
       setCredentials({ email, password });
+      recordSentCode(email);
     },
     describeError: getAuthErrorMessage,
   });
 
+  function returnToForm() {
+    setCredentials(null);
+    discardCode();
+  }
+
   if (serverInfo?.canSendEmail === false) return <MailUnavailableScreen flow="signUp" />;
-  if (credentials)
-    return <SignUpCodeStep credentials={credentials} onBack={() => setCredentials(null)} />;
+  if (credentials) return <SignUpCodeStep credentials={credentials} onBack={returnToForm} />;
+  if (pendingCode) return <RestoredSignUpStep email={pendingCode.email} onBack={returnToForm} />;
 
   return (
     <AuthStep

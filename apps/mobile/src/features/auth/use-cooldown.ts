@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 
 const TICK_INTERVAL_MS = 1000;
 
-/** Counts down from mount. It reads the clock, since timers pause while the mail app is open. */
-export function useCooldown(durationMs: number) {
-  const [startedAtMs, setStartedAtMs] = useState(Date.now);
-  const [elapsedMs, setElapsedMs] = useState(0);
+/** Reads the clock, since timers pause while the mail app is open. */
+export function useCooldown(durationMs: number, initialStartTimeMs: number) {
+  const [startedAtMs, setStartedAtMs] = useState(initialStartTimeMs);
+  const [elapsedMs, setElapsedMs] = useState(() => Date.now() - initialStartTimeMs);
   const remainingSeconds = Math.max(0, Math.round((durationMs - elapsedMs) / 1000));
   const isActive = remainingSeconds > 0;
 

@@ -3,6 +3,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../services';
 
 const SESSIONS_QUERY_KEY = ['sessions'];
+/** A session that stays in use would otherwise look idle on a screen that stays open. */
+const REFETCH_INTERVAL_MS = 30_000;
 
 function sortSessions(sessions: Session[]): Session[] {
   return [...sessions].sort(
@@ -19,6 +21,7 @@ export function useSessionsQuery() {
     queryKey: SESSIONS_QUERY_KEY,
     queryFn: () => authService.listSessions(),
     select: sortSessions,
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
 }
 

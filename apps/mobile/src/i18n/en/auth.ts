@@ -14,6 +14,7 @@ export const auth = {
     forgotPassword: 'Forgot password?',
     newUser: 'New here?',
     sessionExpired: 'You were signed out. Sign in again to continue.',
+    accountDeleted: 'Your account was deleted.',
   },
   signUp: {
     title: 'Sign up',
@@ -22,6 +23,9 @@ export const auth = {
     codeSent:
       'Enter the code we sent to {{email}}. If you already have an account, sign in instead.',
     confirm: 'Confirm',
+    repeatPassword: 'The one that you chose for this account',
+    wrongCodeOrPassword: "The code is wrong or has expired, or this isn't the password you chose.",
+    restart: 'Start again with a new code',
     mailUnavailable: 'Ask the person who runs it to create an account for you.',
   },
   reset: {

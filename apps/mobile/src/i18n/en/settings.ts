@@ -21,7 +21,8 @@ export const settings = {
   },
   password: {
     title: 'Change password',
-    introduction: "You'll stay signed in here. Your other phones and browsers will be signed out.",
+    introduction:
+      "You'll stay signed in here. Your other phones and browsers will be signed out. API tokens keep working.",
     current: 'Current password',
     confirmation: 'Confirm new password',
     done: 'Password changed',

@@ -1,13 +1,18 @@
-import type { Session, User } from '@sdc/contracts';
+import type { ApiToken, ApiTokenRequest, CreatedApiToken, Session, User } from '@sdc/contracts';
 import type { ReadonlyStore } from '../observable';
 
 export type SignedInUser = Omit<User, 'pushToken'>;
 
+export interface SignOutCause {
+  /** True if the server ended the session, not the user. */
+  isSessionExpired: boolean;
+  isAccountDeleted?: boolean;
+}
+
 export type AuthState =
   /** The stored session is being read; this needs no network. */
   | { status: 'restoring'; user: null }
-  /** `isSessionExpired` is true if the server ended the session, not the user. */
-  | { status: 'signedOut'; user: null; isSessionExpired: boolean }
+  | ({ status: 'signedOut'; user: null } & SignOutCause)
   | { status: 'signedIn'; user: SignedInUser; serverUrl: string };
 
 export interface Credentials {
@@ -21,7 +26,8 @@ interface CodeConfirmation extends Credentials {
 
 /**
  * Commands reject with `ApiError`. Its `code` is `server_unreachable` if there was no valid
- * response; otherwise its `userMessage` is the server's reason.
+ * response; otherwise its `userMessage` is the server's reason. A command that was carried out
+ * without a response succeeds when it is repeated.
  */
 export interface AuthService {
   state: ReadonlyStore<AuthState>;
@@ -38,6 +44,10 @@ export interface AuthService {
   /** Deletes the account and signs out. */
   deleteAccount: (confirmation: { password: string }) => Promise<void>;
   listSessions: () => Promise<Session[]>;
-  /** Revokes another session; `signOut` ends the current one. */
+  /** Revokes another session, unless it has ended; `signOut` ends the current one. */
   revokeSession: (sessionId: string) => Promise<void>;
+  listApiTokens: () => Promise<ApiToken[]>;
+  createApiToken: (request: ApiTokenRequest) => Promise<CreatedApiToken>;
+  /** Also succeeds for a token that has already been revoked. */
+  revokeApiToken: (tokenId: string) => Promise<void>;
 }

@@ -1,19 +1,28 @@
 import type { ApiClient, SignInResponse } from '@sdc/contracts';
+import { createCommandRunner, hasErrorCode } from '../gateway/lost-responses';
 import { createServerClient } from '../gateway/request-sender';
 import type { ReadonlyStore } from '../observable';
 import type { AppPlatform } from '../platform/app-platform';
 import type { ServerState } from '../server/server-service';
-import type { AuthService } from './auth-service';
+import type { AuthService, Credentials } from './auth-service';
+import type { PendingCodeStore } from './pending-code-store';
 import { createRevocationQueue } from './revocation-queue';
 import type { SessionManager } from './session-manager';
+
+/** The id comes from the user's own list, so `forbidden` means that it has already been revoked. */
+function ignoreEndedCredential(error: unknown): void {
+  if (!hasErrorCode(error, 'forbidden')) throw error;
+}
 
 export function createHttpAuthService(
   platform: AppPlatform,
   serverState: ReadonlyStore<ServerState>,
   sessionManager: SessionManager,
+  pendingCodeStore: PendingCodeStore,
 ): AuthService {
   const { fetch, getClientName } = platform;
   const useCookie = platform.secureStorage === null;
+  const runCommand = createCommandRunner();
   const revocationQueue = createRevocationQueue(platform);
   void revocationQueue.processRevocations();
 
@@ -25,6 +34,7 @@ export function createHttpAuthService(
 
   const getPublicApi = () => createServerClient({ fetch, serverUrl: requireServerUrl() });
   const getSessionApi = () => sessionManager.sessionScope.requireSession().gateway.api;
+  const isCodeRestored = () => pendingCodeStore.state.getState().pendingCode?.isRestored;
 
   async function createSession(requestSession: (api: ApiClient) => Promise<SignInResponse>) {
     const serverUrl = requireServerUrl();
@@ -33,19 +43,31 @@ export function createHttpAuthService(
     await sessionManager.startSession(serverUrl, response);
   }
 
+  function signIn({ email, password }: Credentials) {
+    const body = { email, password, useCookie, clientName: getClientName() };
+    return createSession((api) => api.signIn({ body }));
+  }
+
+  /** Signs in without keeping the session. */
+  async function verifyCredentials({ email, password }: Credentials) {
+    const { accessToken } = await getPublicApi().signIn({ body: { email, password } });
+    await createServerClient({ fetch, serverUrl: requireServerUrl(), accessToken }).signOut();
+  }
+
   return {
     state: sessionManager.state,
     signUp: async ({ email, password }) => getPublicApi().signUp({ body: { email, password } }),
-    verifySignUp: ({ email, password, code }) =>
-      createSession((api) =>
-        api.verifySignUp({
-          body: { email, password, code, useCookie, clientName: getClientName() },
-        }),
-      ),
-    signIn: ({ email, password }) =>
-      createSession((api) =>
-        api.signIn({ body: { email, password, useCookie, clientName: getClientName() } }),
-      ),
+    verifySignUp({ email, password, code }) {
+      const body = { email, password, code, useCookie, clientName: getClientName() };
+      return runCommand({
+        key: `verifySignUp ${email}`,
+        sendCommand: () => createSession((api) => api.verifySignUp({ body })),
+        repetitionCode: 'invalid_code',
+        confirmEffect: () => signIn({ email, password }),
+        mayPrecedeLaunch: isCodeRestored(),
+      });
+    },
+    signIn,
     async signOut() {
       const record = sessionManager.getRecord();
       if (record === null) return;
@@ -55,13 +77,32 @@ export function createHttpAuthService(
       ]);
     },
     requestPasswordReset: async (body) => getPublicApi().requestPasswordReset({ body }),
-    confirmPasswordReset: async (body) => getPublicApi().confirmPasswordReset({ body }),
-    changePassword: async (body) => getSessionApi().changePassword({ body }),
-    async deleteAccount(body) {
-      await getSessionApi().deleteAccount({ body });
-      await sessionManager.endSession({ isSessionExpired: false });
+    confirmPasswordReset: (body) =>
+      runCommand({
+        key: `confirmPasswordReset ${body.email}`,
+        sendCommand: async () => getPublicApi().confirmPasswordReset({ body }),
+        repetitionCode: 'invalid_code',
+        confirmEffect: () => verifyCredentials(body),
+        mayPrecedeLaunch: isCodeRestored(),
+      }),
+    changePassword({ currentPassword, newPassword }) {
+      const replacePassword = async (password: string) =>
+        getSessionApi().changePassword({ body: { currentPassword: password, newPassword } });
+      return runCommand({
+        key: 'changePassword',
+        sendCommand: () => replacePassword(currentPassword),
+        repetitionCode: 'incorrect_password',
+        confirmEffect: () => replacePassword(newPassword),
+      });
     },
+    deleteAccount: (body) =>
+      sessionManager.deleteAccount(() => getSessionApi().deleteAccount({ body })),
     listSessions: async () => (await getSessionApi().listSessions()).sessions,
-    revokeSession: async (id) => getSessionApi().revokeSession({ params: { id } }),
+    revokeSession: async (id) =>
+      getSessionApi().revokeSession({ params: { id } }).catch(ignoreEndedCredential),
+    listApiTokens: async () => (await getSessionApi().listApiTokens()).tokens,
+    createApiToken: async (body) => getSessionApi().createApiToken({ body }),
+    revokeApiToken: async (id) =>
+      getSessionApi().revokeApiToken({ params: { id } }).catch(ignoreEndedCredential),
   };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createAccessTokenProvider } from '../gateway/access-token-provider';
 import { createHttpGateway, type HttpSession } from '../gateway/http-gateway';
+import { isResponseLost } from '../gateway/lost-responses';
 import { createServerClient } from '../gateway/request-sender';
 import type { ReadonlyStore } from '../observable';
 import type { AppPlatform } from '../platform/app-platform';
@@ -17,15 +18,23 @@ import {
   removeAllAccountData,
 } from '../storage/account-storage';
 import { createStoredValue } from '../storage/stored-value';
-import type { AuthState } from './auth-service';
+import type { AuthState, SignOutCause } from './auth-service';
 import { sessionCredentialSchema } from './revocation-queue';
 
 const SESSION_KEY = 'session';
+const DELETION_CAUSE = { isSessionExpired: false, isAccountDeleted: true };
 
 const sessionRecordSchema = sessionCredentialSchema.extend({
   user: userSchema.omit({ pushToken: true }),
 });
 type SessionRecord = z.infer<typeof sessionRecordSchema>;
+
+interface ActiveSession {
+  record: SessionRecord;
+  lifetime: AbortController;
+  /** A request to delete the account got no response, and the session has not been renewed since. */
+  isDeletionUnanswered: boolean;
+}
 
 /** Owns the local side of the session: its stored record, its resources and `AuthState`. */
 export interface SessionManager {
@@ -36,7 +45,9 @@ export interface SessionManager {
   restoreSession: (serverUrl: string | null) => Promise<void>;
   startSession: (serverUrl: string, response: SignInResponse) => Promise<void>;
   /** Removes the session and all account data from this client. */
-  endSession: (cause: { isSessionExpired: boolean }) => Promise<void>;
+  endSession: (cause: SignOutCause) => Promise<void>;
+  /** Ends the session once the server has deleted the account, even if its response is lost. */
+  deleteAccount: (requestDeletion: () => Promise<void>) => Promise<void>;
 }
 
 export function createSessionManager(platform: AppPlatform): SessionManager {
@@ -48,13 +59,14 @@ export function createSessionManager(platform: AppPlatform): SessionManager {
     SESSION_KEY,
     sessionRecordSchema,
   );
-  let activeSession: { record: SessionRecord; lifetime: AbortController } | null = null;
+  let activeSession: ActiveSession | null = null;
 
   function activateSession(record: SessionRecord, initialAccessToken: string | null) {
     const { serverUrl, user, refreshToken } = record;
     const lifetime = new AbortController();
     activeSession?.lifetime.abort();
-    activeSession = { record, lifetime };
+    const session: ActiveSession = { record, lifetime, isDeletionUnanswered: false };
+    activeSession = session;
 
     const tokenProvider = createAccessTokenProvider({
       initialAccessToken,
@@ -62,10 +74,13 @@ export function createSessionManager(platform: AppPlatform): SessionManager {
         // After this session ends, a browser's cookie may belong to another user.
         if (lifetime.signal.aborted) throw createSignedOutError();
         const api = createServerClient({ fetch, serverUrl });
-        return api.refreshAccessToken({ body: { refreshToken } });
+        const response = await api.refreshAccessToken({ body: { refreshToken } });
+        session.isDeletionUnanswered = false;
+        return response;
       },
       onSessionRevoked() {
-        if (!lifetime.signal.aborted) void endSession({ isSessionExpired: true });
+        if (lifetime.signal.aborted) return;
+        void endSession(session.isDeletionUnanswered ? DELETION_CAUSE : { isSessionExpired: true });
       },
     });
     const accountKey = getAccountKey(serverUrl, user.id);
@@ -78,16 +93,30 @@ export function createSessionManager(platform: AppPlatform): SessionManager {
     state.setState({ status: 'signedIn', user, serverUrl }, true);
   }
 
-  function deactivateSession(cause: { isSessionExpired: boolean }) {
+  function deactivateSession(cause: SignOutCause) {
     activeSession?.lifetime.abort();
     activeSession = null;
     sessionScope.setSession(null);
     state.setState({ status: 'signedOut', user: null, ...cause }, true);
   }
 
-  async function endSession(cause: { isSessionExpired: boolean }) {
+  async function endSession(cause: SignOutCause) {
     deactivateSession(cause);
     await Promise.all([storedRecord.saveValue(null), removeAllAccountData(storage)]);
+  }
+
+  async function deleteAccount(requestDeletion: () => Promise<void>) {
+    const session = activeSession;
+    try {
+      await requestDeletion();
+    } catch (error) {
+      if (session === null || !isResponseLost(error)) throw error;
+      session.isDeletionUnanswered = true;
+      // The WebSocket reports the end of the session, possibly before the request fails.
+      const authState = state.getState();
+      if (authState.status !== 'signedOut' || !authState.isSessionExpired) throw error;
+    }
+    await endSession(DELETION_CAUSE);
   }
 
   // Tabs share one cookie, so each follows a sign-in or sign-out in another.
@@ -110,6 +139,7 @@ export function createSessionManager(platform: AppPlatform): SessionManager {
     sessionScope,
     getRecord: () => activeSession?.record ?? null,
     endSession,
+    deleteAccount,
     async restoreSession(serverUrl) {
       const record = await storedRecord.loadValue();
       // The iOS keychain outlives an uninstall, unlike the stored server address.

@@ -11,6 +11,7 @@ import {
 import type { AppPlatform } from '../platform/app-platform';
 import type { UserSession } from '../session/session-scope';
 import type { AccessTokenProvider } from './access-token-provider';
+import { acceptRepeatedDeletions } from './lost-responses';
 import { createRequestSender, REQUEST_TIMEOUT_MS } from './request-sender';
 import type { ServerGateway } from './server-gateway';
 import { openWebSocketEventStream } from './websocket-event-stream';
@@ -44,7 +45,7 @@ export function createHttpGateway(
   const createSocket = () => createWebSocket(serverUrl.replace(/^http/, 'ws') + EVENTS_PATH);
 
   return {
-    api: createApiClient(createAuthenticatedSender(REQUEST_TIMEOUT_MS)),
+    api: createApiClient(acceptRepeatedDeletions(createAuthenticatedSender(REQUEST_TIMEOUT_MS))),
     getHistoryCsv: (nodeId, query) =>
       executeApiRequest(
         createAuthenticatedSender(EXPORT_TIMEOUT_MS),

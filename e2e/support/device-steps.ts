@@ -5,7 +5,7 @@ export function getTile(page, name) {
 }
 
 export async function openDevice(page, name) {
-  await getTile(page, name).getByRole('button').click();
+  await getTile(page, name).getByRole('button').first().click();
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 

@@ -32,6 +32,10 @@ export function useIsNodeOnline(nodeId: string): boolean {
   return useNodeStore((state) => state.nodesById.get(nodeId)?.online ?? false);
 }
 
+export function useIsDataStale(): boolean {
+  return useNodeStore((state) => state.isStale);
+}
+
 export function useIsServerReachable(): boolean {
   return useNodeStore((state) => state.isServerReachable);
 }

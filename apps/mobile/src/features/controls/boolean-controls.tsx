@@ -1,34 +1,23 @@
-import { t } from '../../i18n';
-import { Button, ButtonRow, sizes, Switch } from '../../ui';
+import { Button, sizes, Switch } from '../../ui';
 import type { ControlProps } from './control-props';
 import { ControlRow, ControlStack } from './control-row';
+import { formatControlValue } from './last-known';
+import { OnOffButtons } from './on-off-buttons';
 import { formatParamValue } from './param-format';
 import { PowerButton } from './power-button';
 
-/** A switch would show a missing value as off, and could then only write true. */
-function OnOffButtons({ param, onChange, disabled }: ControlProps) {
+function OnOffControl(props: ControlProps) {
+  const { param, isBusy } = props;
   return (
-    <ControlStack param={param} valueText={formatParamValue(param, null)}>
-      <ButtonRow>
-        {[false, true].map((value) => (
-          <Button
-            key={String(value)}
-            variant="tonal"
-            size="small"
-            label={formatParamValue(param, value)}
-            aria-label={t(value ? 'controls.turnOn' : 'controls.turnOff', { label: param.name })}
-            disabled={disabled}
-            onPress={() => onChange(value)}
-          />
-        ))}
-      </ButtonRow>
+    <ControlStack param={param} isBusy={isBusy} valueText={formatControlValue(props)}>
+      <OnOffButtons {...props} label={param.name} />
     </ControlStack>
   );
 }
 
 export function ToggleControl(props: ControlProps) {
   const { param, value, onChange, disabled, isBusy, palette } = props;
-  if (typeof value !== 'boolean') return <OnOffButtons {...props} />;
+  if (typeof value !== 'boolean' || props.isUnconfirmed) return <OnOffControl {...props} />;
   return (
     <ControlRow param={param}>
       <Switch
@@ -45,7 +34,7 @@ export function ToggleControl(props: ControlProps) {
 
 export function PushButtonControl(props: ControlProps) {
   const { param, value } = props;
-  if (typeof value !== 'boolean') return <OnOffButtons {...props} />;
+  if (typeof value !== 'boolean' || props.isUnconfirmed) return <OnOffControl {...props} />;
   return (
     <ControlRow param={param} valueText={formatParamValue(param, value)}>
       <PowerButton {...props} size={sizes.field} />

@@ -6,7 +6,10 @@ export interface ControlProps {
   param: Param;
   /** Null if unknown. */
   value: ParamValue;
-  onChange: (value: ParamValue) => void;
+  isUnconfirmed?: boolean;
+  isLastKnown?: boolean;
+  /** `onFailure` is called if the node does not confirm `value`. */
+  onChange: (value: ParamValue, onFailure?: () => void) => void;
   disabled?: boolean;
   isBusy?: boolean;
   palette?: DevicePalette;

@@ -2,6 +2,7 @@ import type { Param } from '@sdc/contracts';
 import { Select } from '../../ui';
 import type { ControlProps } from './control-props';
 import { ControlStack } from './control-row';
+import { formatControlValue } from './last-known';
 import { formatParamValue } from './param-format';
 
 function listAllowedValues({ validStrs, bounds }: Param): (string | number)[] {
@@ -11,7 +12,9 @@ function listAllowedValues({ validStrs, bounds }: Param): (string | number)[] {
   return Array.from({ length: valueCount }, (_, index) => Math.min(max, min + index * step));
 }
 
-export function DropdownControl({ param, value, onChange, disabled, isBusy }: ControlProps) {
+export function DropdownControl(props: ControlProps) {
+  const { param, value, isLastKnown, onChange, disabled, isBusy } = props;
+  const isSelected = !isLastKnown && (typeof value === 'string' || typeof value === 'number');
   const options = listAllowedValues(param).map((optionValue) => ({
     value: optionValue,
     label: formatParamValue(param, optionValue),
@@ -22,9 +25,9 @@ export function DropdownControl({ param, value, onChange, disabled, isBusy }: Co
         label={param.name}
         isLabelHidden
         options={options}
-        value={typeof value === 'string' || typeof value === 'number' ? value : null}
-        // Shows a reported value that is not among the options.
-        placeholder={formatParamValue(param, value) || undefined}
+        value={isSelected ? value : null}
+        // Shows a reported value that is last known or not among the options.
+        placeholder={formatControlValue(props) || undefined}
         onValueChange={onChange}
         disabled={disabled}
       />

@@ -1,3 +1,5 @@
+export { formatControlValue, LastKnownAge } from './last-known';
+export { OnOffButtons } from './on-off-buttons';
 export { ConnectedParamControl, ParamControl } from './param-control';
 export { formatNumber, formatParamValue, getParamUnit } from './param-format';
 export {

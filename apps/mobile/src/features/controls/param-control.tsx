@@ -5,13 +5,13 @@ import { PushButtonControl, ToggleControl, TriggerControl } from './boolean-cont
 import type { ControlProps } from './control-props';
 import { ControlRow } from './control-row';
 import { DropdownControl } from './dropdown-control';
-import { formatParamValue } from './param-format';
+import { formatControlValue } from './last-known';
 import { SliderControl, StepperControl } from './range-controls';
 import { TextControl } from './text-control';
 import { useParamControl } from './use-param-control';
 
-function LabelControl({ param, value }: ControlProps) {
-  return <ControlRow param={param} valueText={formatParamValue(param, value)} />;
+function LabelControl(props: ControlProps) {
+  return <ControlRow param={props.param} valueText={formatControlValue(props)} />;
 }
 
 const CONTROL_BY_UI_TYPE: Record<UiType, ComponentType<ControlProps> | null> = {

@@ -24,6 +24,10 @@ export function hasState(param: Param): boolean {
   return param.uiType !== 'trigger' && !isWriteOnly(param);
 }
 
+export function hasUnconfirmedValue(param: Param): boolean {
+  return param.isUnconfirmed && param.value !== null && hasState(param);
+}
+
 export function listWritableParams({ params }: Device): Param[] {
   return params.filter((param) => isVisible(param) && isWritable(param));
 }

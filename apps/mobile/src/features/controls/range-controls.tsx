@@ -4,6 +4,7 @@ import { Slider, Stepper, type IconName } from '../../ui';
 import type { ControlProps } from './control-props';
 import { ControlRow, ControlStack } from './control-row';
 import { DropdownControl } from './dropdown-control';
+import { formatControlValue } from './last-known';
 import { formatParamValue } from './param-format';
 import { isWriteOnly } from './param-selection';
 import { TextControl } from './text-control';
@@ -22,7 +23,7 @@ export function SliderControl(props: ControlProps) {
   const [dragValue, setDragValue] = useState<number | null>(null);
   if (param.bounds === null) return <TextControl {...props} />;
   const handleValue = typeof value === 'number' ? value : param.bounds.min;
-  const valueText = formatParamValue(param, dragValue ?? value);
+  const valueText = formatControlValue({ ...props, value: dragValue ?? value });
 
   function changeValue(newValue: number) {
     setDragValue((previousValue) => (previousValue === null ? null : newValue));
@@ -50,8 +51,8 @@ export function SliderControl(props: ControlProps) {
 export function StepperControl(props: ControlProps) {
   const { param, value, onChange, disabled, isBusy } = props;
   if (param.bounds === null) return <TextControl {...props} />;
-  // A step is relative to the current value, which a write-only param never has.
-  if (isWriteOnly(param)) return <DropdownControl {...props} />;
+  // A step is relative to the current value, which must therefore be known.
+  if (isWriteOnly(param) || props.isUnconfirmed) return <DropdownControl {...props} />;
   return (
     <ControlRow param={param} isBusy={isBusy}>
       <Stepper

@@ -1,5 +1,5 @@
 import type { DataType } from '@sdc/contracts';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
 import { t } from '../../i18n';
 import { Button, spacing, TextField } from '../../ui';
@@ -32,7 +32,7 @@ interface Draft {
   error?: string;
 }
 
-/** Edits a string, a number or JSON. From the first keystroke until submit, `value` is ignored. */
+/** Edits a string, a number or JSON. Typed text replaces `value` until the node confirms it. */
 export function TextControl({
   param,
   value,
@@ -40,8 +40,10 @@ export function TextControl({
   disabled,
   isBusy,
   isFormField,
+  isLastKnown,
 }: ControlProps) {
   const [draft, setDraft] = useState<Draft | null>(null);
+  const submittedDraft = useRef<Draft>(null);
   const label = param.name;
 
   function changeText(text: string) {
@@ -52,14 +54,23 @@ export function TextControl({
   }
 
   function submitDraft() {
-    if (draft === null || disabled) return;
-    const result = parseParamInput(param, draft.text);
-    setDraft(result.isValid ? null : { text: draft.text, error: result.message });
-    if (result.isValid) onChange(result.value);
+    if (disabled || (draft === null && !isLastKnown)) return;
+    const submission = { text: draft?.text ?? formatParamInput(value) };
+    const result = parseParamInput(param, submission.text);
+    setDraft(result.isValid ? null : { ...submission, error: result.message });
+    if (!result.isValid) return;
+    submittedDraft.current = submission;
+    onChange(result.value, () => {
+      if (submittedDraft.current === submission) setDraft((newerDraft) => newerDraft ?? submission);
+    });
   }
 
   return (
-    <ControlStack param={param} isBusy={isBusy}>
+    <ControlStack
+      param={param}
+      isBusy={isBusy}
+      valueText={isLastKnown ? t('controls.notConfirmed') : undefined}
+    >
       <TextField
         type="verbatim"
         label={label}

@@ -10,14 +10,19 @@ import {
   type PendingWrite,
 } from '../../services';
 import { useSnackbar } from '../../ui';
-import { hasState, isWriteOnly } from './param-selection';
+import type { ControlProps } from './control-props';
+import { hasState, hasUnconfirmedValue, isWriteOnly } from './param-selection';
 
 const SPINNER_DELAY_MS = 400;
 
 export interface ParamBinding {
   /** The pending value, otherwise the reported one. Null if unknown. */
   value: ParamValue;
-  onChange: (value: ParamValue) => void;
+  /** The reported value may be outdated, so a control must not derive its next write from it. */
+  isUnconfirmed: boolean;
+  /** `value` is that reported value, and not a pending one. */
+  isLastKnown: boolean;
+  onChange: ControlProps['onChange'];
   disabled: boolean;
   /** The latest write has been pending for `SPINNER_DELAY_MS`. */
   isBusy: boolean;
@@ -25,7 +30,7 @@ export interface ParamBinding {
 
 function canWriteParams(state: NodeStoreState, nodeId: string): boolean {
   const node = state.nodesById.get(nodeId);
-  return state.isServerReachable && node?.online === true && isNodeActionAllowed(node, 'control');
+  return !state.isStale && node?.online === true && isNodeActionAllowed(node, 'control');
 }
 
 function useIsWriteDelayed(pendingWrite: PendingWrite | undefined): boolean {
@@ -49,10 +54,12 @@ export function useParamControl(device: Device, param: Param | undefined): Param
   );
   const canWrite = useNodeStore((state) => canWriteParams(state, device.nodeId));
   const reportedValue = param === undefined || isWriteOnly(param) ? null : param.value;
+  const isUnconfirmed = param !== undefined && hasUnconfirmedValue(param);
 
-  async function writeValue(value: ParamValue) {
+  async function writeValue(value: ParamValue, onFailure?: () => void) {
     if (param === undefined) return;
     const { status } = await nodeStore.writeParam({ ...deviceAddress, param: param.name }, value);
+    if (status === 'failed') onFailure?.();
     if (status === 'applied' && !hasState(param)) {
       showSnackbar(t('controls.sent', { label: param.name, name: device.displayName }));
     }
@@ -60,7 +67,9 @@ export function useParamControl(device: Device, param: Param | undefined): Param
 
   return {
     value: pendingWrite?.value ?? reportedValue,
-    onChange: (value) => void writeValue(value),
+    isUnconfirmed,
+    isLastKnown: isUnconfirmed && pendingWrite === undefined,
+    onChange: (value, onFailure) => void writeValue(value, onFailure),
     disabled: !canWrite,
     isBusy: useIsWriteDelayed(pendingWrite),
   };

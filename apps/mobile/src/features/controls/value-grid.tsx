@@ -1,7 +1,9 @@
 import type { Attribute, Param } from '@sdc/contracts';
 import { View } from 'react-native';
 import { Card, createThemedStyles, spacing, Text, useWindowLayout } from '../../ui';
+import { LastKnownAge } from './last-known';
 import { formatParamValue } from './param-format';
+import { hasUnconfirmedValue } from './param-selection';
 
 /** A longer value gets a row of its own. */
 const MAX_SHORT_VALUE_LENGTH = 9;
@@ -16,8 +18,12 @@ export function ValueGrid({ params, attributes }: ValueGridProps) {
   const styles = useStyles();
   const { isNarrow, isLargeText } = useWindowLayout();
   const cells = [
-    ...params.map((param) => ({ name: param.name, value: formatParamValue(param, param.value) })),
-    ...attributes,
+    ...params.map((param) => ({
+      name: param.name,
+      value: formatParamValue(param, param.value),
+      lastKnownAt: hasUnconfirmedValue(param) ? param.updatedAt : null,
+    })),
+    ...attributes.map((attribute) => ({ ...attribute, lastKnownAt: null })),
   ];
   if (cells.length === 0) return null;
   const columnCount = Math.min(cells.length, isNarrow || isLargeText ? 2 : 3);
@@ -25,7 +31,7 @@ export function ValueGrid({ params, attributes }: ValueGridProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.grid}>
-        {cells.map(({ name, value }, index) => {
+        {cells.map(({ name, value, lastKnownAt }, index) => {
           const isShort = value.length <= MAX_SHORT_VALUE_LENGTH;
           const widthPercent = isShort ? Math.floor(100 / columnCount) : 100;
           return (
@@ -37,6 +43,11 @@ export function ValueGrid({ params, attributes }: ValueGridProps) {
               <Text variant="titleMedium" selectable>
                 {value}
               </Text>
+              {lastKnownAt !== null && (
+                <Text variant="labelMedium" color="onSurfaceVariant">
+                  <LastKnownAge updatedAt={lastKnownAt} />
+                </Text>
+              )}
             </View>
           );
         })}

@@ -1,11 +1,11 @@
 import type { Node } from '@sdc/contracts';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { useIsServerReachable } from '../../services';
+import { useIsDataStale } from '../../services';
 import { Card, formatDateTime, IconDisc, sizes, spacing, StatusBadge, Tag, Text } from '../../ui';
 
 export function NodeSummary({ node }: { node: Node }) {
-  const isServerReachable = useIsServerReachable();
+  const isStale = useIsDataStale();
   const { role } = node.access;
   return (
     <Card style={styles.card}>
@@ -13,7 +13,7 @@ export function NodeSummary({ node }: { node: Node }) {
       <View accessible style={styles.texts}>
         <Text variant="titleLarge">{node.name}</Text>
         <View style={styles.status}>
-          <StatusBadge isOnline={node.online} isStale={!isServerReachable} />
+          <StatusBadge isOnline={node.online} isStale={isStale} />
           <Text variant="labelMedium" color="onSurfaceVariant">
             {t('nodes.since', { time: formatDateTime(node.onlineChangedAt) })}
           </Text>

@@ -13,13 +13,14 @@ function describeDataAge(syncedAt: string | null): string {
 export function ConnectionBanner() {
   const isServerReachable = useIsServerReachable();
   const syncedAt = useNodeStore((state) => state.syncedAt);
-  if (isServerReachable) return null;
+  const hasStaleData = useNodeStore((state) => state.isStale && state.dataStatus !== 'loading');
+  if (isServerReachable && !hasStaleData) return null;
 
   return (
     <Notice
       tone="inverse"
-      icon="wifi-off"
-      title={t('shell.noConnection.title')}
+      icon={isServerReachable ? 'refresh' : 'wifi-off'}
+      title={t(isServerReachable ? 'shell.noConnection.connecting' : 'shell.noConnection.title')}
       message={describeDataAge(syncedAt)}
       style={styles.banner}
     />

@@ -6,9 +6,14 @@ import {
   selectParam,
   useServices,
   type NodeStoreState,
+  type WriteFailure,
   type WriteFailureEvent,
 } from '../../services';
 import { useSnackbar } from '../../ui';
+
+function isDeliveredWrite(failure: WriteFailure): boolean {
+  return failure.reason === 'not_confirmed' && failure.isDelivered === true;
+}
 
 function describeWriteFailure(
   state: NodeStoreState,
@@ -24,7 +29,9 @@ function describeWriteFailure(
 
   const powerChange = value === true ? 'turnOn' : 'turnOff';
   const change = selectParam(state, address)?.type === PARAM_TYPES.power ? powerChange : 'change';
-  return t(`shell.writeFailure.${change}`, { name, reason });
+  return isDeliveredWrite(failure)
+    ? t(`shell.writeUnconfirmed.${change}`, { name })
+    : t(`shell.writeFailure.${change}`, { name, reason });
 }
 
 /** Reports failed writes on any screen, since a write outlives the screen that started it. */
@@ -44,7 +51,7 @@ export function useWriteFailureSnackbar(): void {
         };
         showSnackbar(
           describeWriteFailure(nodeStore.state.getState(), event),
-          canRetry ? retryAction : undefined,
+          canRetry && !isDeliveredWrite(failure) ? retryAction : undefined,
         );
       }),
     [nodeStore, showSnackbar],

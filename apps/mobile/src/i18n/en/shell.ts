@@ -7,6 +7,7 @@ export const shell = {
   },
   noConnection: {
     title: 'No connection',
+    connecting: 'Connecting…',
     cachedAt: 'Showing your devices as of {{time}}',
     reconnecting: 'Trying to reach your server',
   },
@@ -21,6 +22,11 @@ export const shell = {
       server_unreachable: "The server can't be reached.",
       forbidden: "You don't have permission to control this device.",
     },
+  },
+  writeUnconfirmed: {
+    turnOn: '{{name}}: On was sent, not confirmed.',
+    turnOff: '{{name}}: Off was sent, not confirmed.',
+    change: '{{name}}: your change was sent, not confirmed.',
   },
   notFound: {
     title: 'Page not found',

@@ -21,6 +21,8 @@ export type NodeApi = Pick<
 >;
 
 export interface EventStreamListener {
+  /** An attempt to connect has begun, so no event arrives before the next snapshot. */
+  onConnecting: () => void;
   /** Every connection starts with a snapshot. */
   onEvent: (event: ServerEvent) => void;
   /** A connection attempt failed or the server stopped responding. The stream keeps retrying. */

@@ -52,6 +52,7 @@ export function openWebSocketEventStream(
   function startConnection() {
     const attempt = new AbortController();
     cancelPhase = () => attempt.abort();
+    listener.onConnecting();
     tokenProvider
       .getAccessToken()
       .then((accessToken) => {

@@ -13,7 +13,9 @@ function mergeValues<Item extends Service>(items: Item[], { values, reportedAt }
     if (reportedValues === undefined) return item;
     const params = item.params.map((param) => {
       const value = getOwnValue(reportedValues, param.name);
-      return value === undefined ? param : { ...param, value, updatedAt: reportedAt };
+      return value === undefined
+        ? param
+        : { ...param, value, updatedAt: reportedAt, isUnconfirmed: false };
     });
     return { ...item, params };
   });

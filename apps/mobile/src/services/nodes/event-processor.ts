@@ -51,6 +51,7 @@ export function createEventProcessor(store: NodeStateStore, userId: string): Eve
       ...replaceNodes(state, nodes),
       dataStatus: 'live',
       isServerReachable: true,
+      isStale: false,
       shareRequests: reuseIfEqual(state.shareRequests, shareRequests),
       notifications: reuseIfEqual(state.notifications, notifications),
     }));

@@ -1,7 +1,7 @@
 interface KeyedDebouncer {
   /** Resolves with true after the delay, or with false once a later call for `key` replaces it. */
   waitForDelay: (key: string) => Promise<boolean>;
-  /** Ends every delay now, with true. */
+  /** Ends every delay now, with true, in the order of the calls. */
   flushDelays: () => void;
   /** Ends every delay now, with false. */
   cancelDelays: () => void;

@@ -35,8 +35,8 @@ export function buildDirectory(previous: Directory, nodes: Iterable<Node>): Dire
 
 function isPoweredOn({ params, primaryParam }: Device): boolean {
   return params.some(
-    ({ name, value, properties }) =>
-      value === true && name === primaryParam && properties.includes('write'),
+    ({ name, value, properties, isUnconfirmed }) =>
+      value === true && !isUnconfirmed && name === primaryParam && properties.includes('write'),
   );
 }
 

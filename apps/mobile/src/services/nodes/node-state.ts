@@ -12,6 +12,7 @@ export function createNodeStateStore(): NodeStateStore {
   return createStore<NodeStoreState>(() => ({
     dataStatus: 'loading',
     isServerReachable: true,
+    isStale: false,
     syncedAt: null,
     nodesById: new Map(),
     directory: [],

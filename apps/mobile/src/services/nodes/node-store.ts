@@ -29,7 +29,7 @@ export interface DirectoryEntry {
 
 export interface DeviceSummary {
   deviceCount: number;
-  /** Devices of online nodes whose primary param is a writable bool with the value true. */
+  /** Devices of online nodes whose primary param is a writable bool with the confirmed value true. */
   poweredOnCount: number;
   offlineCount: number;
 }
@@ -52,6 +52,8 @@ export interface NodeStoreState {
   dataStatus: DataStatus;
   /** True at start; false from a failed connection attempt until the next snapshot. */
   isServerReachable: boolean;
+  /** The data must not look current: the server is unreachable, or its snapshot is overdue. */
+  isStale: boolean;
   /** When data that is not live was last known to be current; null without data. */
   syncedAt: string | null;
   /** Reported state. An unchanged node, device or param keeps its object identity. */
@@ -69,7 +71,9 @@ export interface NodeStoreState {
 }
 
 export type WriteFailure =
-  | { reason: 'server_unreachable' | 'node_offline' | 'forbidden' | 'not_confirmed' }
+  | { reason: 'server_unreachable' | 'node_offline' | 'forbidden' }
+  /** With `isDelivered` the node may have applied the write, so no text may claim a failure. */
+  | { reason: 'not_confirmed'; isDelivered?: boolean }
   /** An invalid value or another refusal; `userMessage` names the cause. */
   | { reason: 'refused'; userMessage: string };
 

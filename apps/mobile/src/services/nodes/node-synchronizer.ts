@@ -11,6 +11,9 @@ import type { NodeStore, WriteFailureEvent } from './node-store';
 import { createOptimisticWriter } from './optimistic-writer';
 import { createWriteTracker } from './write-tracker';
 
+/** A reachable server usually sends its snapshot sooner, so the screen does not flicker. */
+const STALE_DELAY_MS = 700;
+
 interface NodeSynchronizerOptions {
   store: NodeStateStore;
   subscribeToLifecycle: Subscribe<LifecycleEvent>;
@@ -39,12 +42,15 @@ export function startNodeSynchronizer(
   const writer = createOptimisticWriter(store, tracker, onWriteFailure);
   const stopAccessExpiry = startAccessExpiry(store);
   const refreshResolvers: (() => void)[] = [];
+  let staleTimer: ReturnType<typeof setTimeout> | undefined;
+  let lastEventTimeMs = 0;
 
   function finishRefreshes() {
     for (const resolve of refreshResolvers.splice(0)) resolve();
   }
 
   function handleEvent(event: ServerEvent) {
+    lastEventTimeMs = Date.now();
     // An activity entry can accompany every report, so it must not flush the report batch.
     if (event.type === 'activity.updated') {
       onActivity(event.entry);
@@ -53,21 +59,32 @@ export function startNodeSynchronizer(
     processor.processEvent(event);
     if (event.type === 'write.updated') tracker.handleWriteUpdate(event.write);
     if (event.type === 'snapshot') {
+      clearTimeout(staleTimer);
       tracker.pollOutcomes();
       onActivity(null);
       finishRefreshes();
     }
   }
 
-  function handleUnreachable() {
+  function markDataStale() {
+    const syncedAt = new Date(lastEventTimeMs).toISOString();
     store.setState(({ dataStatus }) => ({
-      isServerReachable: false,
-      ...(dataStatus === 'live' && { dataStatus: 'cached', syncedAt: new Date().toISOString() }),
+      isStale: true,
+      ...(dataStatus === 'live' && { dataStatus: 'cached', syncedAt }),
     }));
+  }
+
+  function handleUnreachable() {
+    store.setState({ isServerReachable: false });
+    markDataStale();
     finishRefreshes();
   }
 
   const stream = gateway.openEventStream({
+    onConnecting() {
+      clearTimeout(staleTimer);
+      staleTimer = setTimeout(markDataStale, STALE_DELAY_MS);
+    },
     onEvent: handleEvent,
     onUnreachable: handleUnreachable,
   });
@@ -99,6 +116,7 @@ export function startNodeSynchronizer(
       unsubscribeFromLifecycle();
       stopAccessExpiry();
       stream.close();
+      clearTimeout(staleTimer);
       processor.stop();
       writer.cancelWrites();
       finishRefreshes();

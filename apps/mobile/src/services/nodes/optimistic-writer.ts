@@ -38,11 +38,15 @@ export function createOptimisticWriter(
     store.setState({ pendingWrites });
   }
 
-  async function sendDebouncedWrite(
+  async function sendWrite(
     address: ParamAddress,
     value: ParamValue,
+    uiType: UiType,
   ): Promise<WriteOutcome> {
-    if (!(await debouncer.waitForDelay(getParamKey(address)))) return { status: 'cancelled' };
+    const delay = debouncer.waitForDelay(getParamKey(address));
+    // A slider's write goes first: a light that gets its brightness after "off" turns on again.
+    if (!DEBOUNCED_UI_TYPES.has(uiType)) debouncer.flushDelays();
+    if (!(await delay)) return { status: 'cancelled' };
     const validation = validateWrite(store.getState(), address, value);
     return validation.isValid
       ? tracker.sendWrite(address, validation.value)
@@ -60,10 +64,7 @@ export function createOptimisticWriter(
       const paramKey = getParamKey(address);
       const pendingWrite = { value: validation.value };
       setPendingWrite(paramKey, pendingWrite);
-      const sendWrite = DEBOUNCED_UI_TYPES.has(validation.uiType)
-        ? sendDebouncedWrite
-        : tracker.sendWrite;
-      const outcome = await sendWrite(address, pendingWrite.value);
+      const outcome = await sendWrite(address, pendingWrite.value, validation.uiType);
 
       // Once a newer write exists, this one's outcome no longer describes the control.
       if (store.getState().pendingWrites.get(paramKey) === pendingWrite) {

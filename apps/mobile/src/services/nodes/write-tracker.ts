@@ -1,6 +1,6 @@
 import { ApiError, PARAM_WRITE_TIMEOUT_MS, type ParamValue, type ParamWrite } from '@sdc/contracts';
 import type { NodeApi } from '../gateway/server-gateway';
-import { ignoreError } from '../promises';
+import { ignoreError, waitForDelay } from '../promises';
 import type { ParamAddress, WriteFailure, WriteOutcome } from './node-store';
 
 export const NOT_CONFIRMED: WriteOutcome = {
@@ -8,7 +8,26 @@ export const NOT_CONFIRMED: WriteOutcome = {
   failure: { reason: 'not_confirmed' },
 };
 
+const SENT_NOT_CONFIRMED: WriteOutcome = {
+  status: 'failed',
+  failure: { reason: 'not_confirmed', isDelivered: true },
+};
+const SERVER_UNREACHABLE: WriteOutcome = {
+  status: 'failed',
+  failure: { reason: 'server_unreachable' },
+};
+
+/** Shortly before the timeout, a poll tells a silent server from a silent node. */
+const POLL_DELAY_MS = PARAM_WRITE_TIMEOUT_MS - 2000;
+/** The server's timeout ends a little later than the app's, and marks the value as last known. */
+const DELIVERED_WRITE_TIMEOUT_MS = PARAM_WRITE_TIMEOUT_MS + 1000;
+/** The longest time that a write waits for the response to the node's previous one. */
+const MAX_ORDERING_DELAY_MS = 2000;
+
 interface SentWrite {
+  nodeId: string;
+  /** The outcome if the server says nothing more. */
+  timeoutOutcome: WriteOutcome;
   /** Resolves with the server's record, or with undefined if the request failed. */
   response: Promise<ParamWrite | undefined>;
   settle: (outcome: WriteOutcome) => void;
@@ -33,9 +52,14 @@ function toWriteFailure(error: unknown): WriteFailure {
     : { reason: 'refused', userMessage };
 }
 
-function applyStatus(write: SentWrite, { status }: ParamWrite): void {
+function applyStatus(write: SentWrite, { status, isDelivered }: ParamWrite): void {
   if (status === 'applied') write.settle({ status });
-  else if (status === 'rejected') write.settle(NOT_CONFIRMED);
+  else if (status === 'rejected') write.settle(isDelivered ? SENT_NOT_CONFIRMED : NOT_CONFIRMED);
+}
+
+/** Requests on separate connections can overtake each other. */
+function waitForResponse({ response }: SentWrite): Promise<unknown> {
+  return Promise.race([response, waitForDelay(MAX_ORDERING_DELAY_MS)]);
 }
 
 export function createWriteTracker(api: Pick<NodeApi, 'createWrite' | 'getWrite'>): WriteTracker {
@@ -49,18 +73,33 @@ export function createWriteTracker(api: Pick<NodeApi, 'createWrite' | 'getWrite'
   async function pollOutcome(write: SentWrite) {
     const record = await write.response;
     if (record?.status !== 'pending') return;
-    applyStatus(write, await api.getWrite({ params: { nodeId: record.nodeId, id: record.id } }));
+    const update = await api.getWrite({ params: { nodeId: write.nodeId, id: record.id } });
+    write.timeoutOutcome = update.isDelivered ? SENT_NOT_CONFIRMED : NOT_CONFIRMED;
+    applyStatus(write, update);
   }
 
   return {
     sendWrite: ({ nodeId, deviceName, param }, value) =>
       new Promise((resolve) => {
-        const timer = setTimeout(() => write.settle(NOT_CONFIRMED), PARAM_WRITE_TIMEOUT_MS);
-        const request = api.createWrite({ params: { nodeId }, body: { deviceName, param, value } });
+        const timers = [
+          setTimeout(() => void pollOutcome(write).catch(ignoreError), POLL_DELAY_MS),
+          setTimeout(() => {
+            if (write.timeoutOutcome !== SENT_NOT_CONFIRMED) write.settle(write.timeoutOutcome);
+          }, PARAM_WRITE_TIMEOUT_MS),
+          setTimeout(() => write.settle(write.timeoutOutcome), DELIVERED_WRITE_TIMEOUT_MS),
+        ];
+        const sendRequest = () =>
+          api.createWrite({ params: { nodeId }, body: { deviceName, param, value } });
+        const previousWrite = [...sentWrites].filter((sent) => sent.nodeId === nodeId).pop();
+        const request = previousWrite
+          ? waitForResponse(previousWrite).then(sendRequest)
+          : sendRequest();
         const write: SentWrite = {
+          nodeId,
+          timeoutOutcome: SERVER_UNREACHABLE,
           response: request.catch(ignoreError),
           settle(outcome) {
-            clearTimeout(timer);
+            for (const timer of timers) clearTimeout(timer);
             sentWrites.delete(write);
             resolve(outcome);
           },

@@ -1,7 +1,7 @@
-import { PARAM_TYPES, type Device, type Param, type ParamValue } from '@sdc/contracts';
+import { PARAM_TYPES, type Device, type Param } from '@sdc/contracts';
 import { View } from 'react-native';
 import { t } from '../../../i18n';
-import { useIsNodeOnline, useIsServerReachable } from '../../../services';
+import { useIsDataStale, useIsNodeOnline } from '../../../services';
 import {
   Card,
   createThemedStyles,
@@ -15,11 +15,14 @@ import {
   useWindowLayout,
 } from '../../../ui';
 import {
+  formatControlValue,
   formatNumber,
-  formatParamValue,
   isSwitchParam,
+  LastKnownAge,
+  OnOffButtons,
   PowerButton,
   useParamControl,
+  type ParamBinding,
 } from '../../controls';
 import { Reading } from '../reading';
 import { LastUpdate } from './last-update';
@@ -27,13 +30,13 @@ import { LastUpdate } from './last-update';
 const RING_OFFSETS = [20, 42, 64];
 const NARROW_BUTTON_SIZE = 88;
 
-function HeroValue({ param, value }: { param: Param; value: ParamValue }) {
+function HeroValue({ param, value, isLastKnown }: ParamBinding & { param: Param }) {
   if (typeof value === 'number') {
     return <Reading size="hero" param={param} numberText={formatNumber(value)} />;
   }
   return (
-    <Text variant={value === null ? 'titleLarge' : 'displaySmall'}>
-      {formatParamValue(param, value)}
+    <Text variant={value === null || isLastKnown ? 'titleLarge' : 'displaySmall'}>
+      {formatControlValue({ param, value, isLastKnown })}
     </Text>
   );
 }
@@ -44,10 +47,10 @@ export function DeviceHero({ device, param }: { device: Device; param: Param | u
   const appearance = useDeviceAppearance(device.type);
   const { isNarrow, isLargeText } = useWindowLayout();
   const isOnline = useIsNodeOnline(device.nodeId);
-  const isServerReachable = useIsServerReachable();
+  const isStale = useIsDataStale();
   const binding = useParamControl(device, param);
   const hasSwitch = param !== undefined && isSwitchParam(param);
-  const isPoweredOn = isOnline && hasSwitch && binding.value === true;
+  const isPoweredOn = isOnline && hasSwitch && binding.value === true && !binding.isLastKnown;
 
   return (
     <Card
@@ -63,7 +66,7 @@ export function DeviceHero({ device, param }: { device: Device; param: Param | u
           <StatusBadge
             variant={isOnline && !isPoweredOn ? 'plain' : 'pill'}
             isOnline={isOnline}
-            isStale={!isServerReachable}
+            isStale={isStale}
           />
         </View>
         {param && (isOnline || !hasSwitch) && (
@@ -73,11 +76,22 @@ export function DeviceHero({ device, param }: { device: Device; param: Param | u
                 {param.name}
               </Text>
             )}
-            <HeroValue param={param} value={binding.value} />
+            <HeroValue param={param} {...binding} />
           </View>
         )}
         {!isOnline && <Text variant="titleMedium">{t('devices.detail.offlineAdvice')}</Text>}
-        <LastUpdate device={device} />
+        {binding.isLastKnown && !hasSwitch && param?.updatedAt ? (
+          <Text variant="bodyMedium" color="onSurfaceVariant">
+            <LastKnownAge updatedAt={param.updatedAt} />
+          </Text>
+        ) : (
+          <LastUpdate params={param && binding.isLastKnown ? [param] : device.params} />
+        )}
+        {hasSwitch && binding.isUnconfirmed && (
+          <View style={styles.buttons}>
+            <OnOffButtons {...binding} label={param.name} />
+          </View>
+        )}
       </View>
       <View style={styles.disc}>
         {isPoweredOn &&
@@ -87,7 +101,7 @@ export function DeviceHero({ device, param }: { device: Device; param: Param | u
               style={[styles.ring, { inset: -offset, backgroundColor: appearance.fillColor }]}
             />
           ))}
-        {hasSwitch ? (
+        {hasSwitch && !binding.isUnconfirmed ? (
           <PowerButton
             param={param}
             palette={appearance}
@@ -98,10 +112,11 @@ export function DeviceHero({ device, param }: { device: Device; param: Param | u
           <IconDisc
             icon={appearance.icon}
             size={isNarrow ? sizes.field : sizes.powerButton}
-            {...(isOnline && {
-              backgroundColor: appearance.containerColor,
-              iconColor: appearance.accentColor,
-            })}
+            {...(isOnline &&
+              !hasSwitch && {
+                backgroundColor: appearance.containerColor,
+                iconColor: appearance.accentColor,
+              })}
           />
         )}
       </View>
@@ -115,6 +130,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   offlineHero: { backgroundColor: colors.surfaceVariant },
   texts: { flexGrow: 1, flexShrink: 1, zIndex: 1 },
   status: { minHeight: 26, justifyContent: 'center', marginBottom: 'auto' },
+  buttons: { marginTop: spacing.sm },
   disc: { alignSelf: 'center', marginRight: '4%' },
   ring: { position: 'absolute', borderRadius: radii.full, opacity: 0.16, pointerEvents: 'none' },
 }));

@@ -1,4 +1,4 @@
-import type { Device } from '@sdc/contracts';
+import type { Param } from '@sdc/contracts';
 import { t } from '../../../i18n';
 import { Text, useTimeAgo } from '../../../ui';
 
@@ -6,9 +6,9 @@ function UpdateAgeText({ timeMs }: { timeMs: number }) {
   return t('devices.detail.updated', { time: useTimeAgo(timeMs) });
 }
 
-/** The age of the device's most recently reported value. */
-export function LastUpdate({ device }: { device: Device }) {
-  const updateTimesMs = device.params.flatMap(({ updatedAt }) =>
+/** The age of the most recently reported of `params`. */
+export function LastUpdate({ params }: { params: Param[] }) {
+  const updateTimesMs = params.flatMap(({ updatedAt }) =>
     updatedAt === null ? [] : Date.parse(updatedAt),
   );
   return (

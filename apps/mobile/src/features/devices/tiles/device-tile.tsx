@@ -1,12 +1,20 @@
 import type { Device } from '@sdc/contracts';
 import { memo } from 'react';
 import { useDevice, type DeviceAddress } from '../../../services';
-import { IconDisc, Switch, useDeviceAppearance, useTheme } from '../../../ui';
-import { findPrimaryParam, isSwitchParam, useParamControl } from '../../controls';
+import { IconDisc, Switch, useDeviceAppearance, useTheme, useWindowLayout } from '../../../ui';
+import {
+  findPrimaryParam,
+  isSwitchParam,
+  LastKnownAge,
+  OnOffButtons,
+  useParamControl,
+} from '../../controls';
 import { Reading } from '../reading';
 import { Tile } from './tile';
 import { describePrimaryParam, formatReading } from './tile-text';
 import { useNodeStatus } from './use-node-status';
+
+const SMALL_DISC_SIZE = 32;
 
 interface DeviceTileProps extends DeviceAddress {
   isSelected: boolean;
@@ -21,38 +29,57 @@ function LoadedDeviceTile({
 }: DeviceTileProps & { device: Device }) {
   const { icon, fillColor, accentColor, containerColor } = useDeviceAppearance(device.type);
   const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
   const nodeStatus = useNodeStatus(device.nodeId);
   const param = findPrimaryParam(device);
   const binding = useParamControl(device, param);
   const isOnline = nodeStatus.offlineSince === undefined;
   const hasSwitch = param !== undefined && isSwitchParam(param);
-  const isPoweredOn = isOnline && hasSwitch && binding.value === true;
+  const isPoweredOn = isOnline && hasSwitch && binding.value === true && !binding.isLastKnown;
+  const hasButtons = hasSwitch && binding.isUnconfirmed;
+  const isLastKnownReading = binding.isLastKnown && typeof binding.value === 'number';
 
   return (
     <Tile
       name={device.displayName}
-      description={param && describePrimaryParam(device, param, binding)}
+      description={
+        isLastKnownReading && param?.updatedAt ? (
+          <LastKnownAge updatedAt={param.updatedAt} />
+        ) : (
+          param && describePrimaryParam(device, param, binding)
+        )
+      }
       nodeStatus={nodeStatus}
       tintColor={isPoweredOn ? containerColor : undefined}
       selectionColor={isSelected ? accentColor : undefined}
       onPress={() => onOpen(address)}
       control={
-        hasSwitch && (
-          <Switch
-            label={device.displayName}
-            value={binding.value === true}
-            onValueChange={binding.onChange}
-            disabled={binding.disabled}
-            isBusy={binding.isBusy}
-            accentColor={isOnline ? accentColor : colors.outline}
-          />
+        hasButtons ? (
+          <OnOffButtons {...binding} label={device.displayName} isCompact />
+        ) : (
+          hasSwitch && (
+            <Switch
+              label={device.displayName}
+              value={binding.value === true}
+              onValueChange={binding.onChange}
+              disabled={binding.disabled}
+              isBusy={binding.isBusy}
+              accentColor={isOnline ? accentColor : colors.outline}
+            />
+          )
         )
       }
     >
       {isOnline && !hasSwitch ? (
         <IconDisc icon={icon} backgroundColor={containerColor} iconColor={accentColor} />
       ) : (
-        <IconDisc icon={icon} backgroundColor={isPoweredOn ? fillColor : undefined} />
+        !(hasButtons && isNarrow) && (
+          <IconDisc
+            icon={icon}
+            size={hasButtons ? SMALL_DISC_SIZE : undefined}
+            backgroundColor={isPoweredOn ? fillColor : undefined}
+          />
+        )
       )}
       {param && typeof binding.value === 'number' && (
         <Reading size="tile" param={param} numberText={formatReading(binding.value)} />

@@ -1,6 +1,7 @@
 import { PARAM_TYPES, type Device, type Param } from '@sdc/contracts';
 import { t } from '../../../i18n';
 import {
+  formatControlValue,
   formatParamValue,
   isSwitchParam,
   listWritableParams,
@@ -21,7 +22,7 @@ function describePoweredOnState(device: Device): string {
       (type === PARAM_TYPES.brightness || type === PARAM_TYPES.speed) &&
       properties.includes('read'),
   );
-  if (typeof levelParam?.value !== 'number') return t('controls.on');
+  if (typeof levelParam?.value !== 'number' || levelParam.isUnconfirmed) return t('controls.on');
   const level = formatParamValue(levelParam, levelParam.value);
   return levelParam.type === PARAM_TYPES.speed
     ? t('devices.tile.onWithSpeed', { level })
@@ -32,15 +33,14 @@ function describePoweredOnState(device: Device): string {
 export function describePrimaryParam(
   device: Device,
   param: Param,
-  { value, isBusy }: ParamBinding,
+  { value, isBusy, isLastKnown }: ParamBinding,
 ): string {
   if (typeof value === 'number') return param.name;
+  const valueText = formatControlValue({ param, value, isLastKnown });
+  if (isLastKnown) return valueText;
   if (!isSwitchParam(param)) {
-    return t('devices.tile.paramValue', {
-      name: param.name,
-      value: formatParamValue(param, value),
-    });
+    return t('devices.tile.paramValue', { name: param.name, value: valueText });
   }
   if (isBusy) return value === true ? t('devices.tile.turningOn') : t('devices.tile.turningOff');
-  return value === true ? describePoweredOnState(device) : formatParamValue(param, value);
+  return value === true ? describePoweredOnState(device) : valueText;
 }

@@ -17,7 +17,7 @@ import type { NodeStatus } from './use-node-status';
 
 interface TileProps {
   name: string;
-  description?: string;
+  description?: ReactNode;
   nodeStatus: NodeStatus;
   tintColor?: string;
   selectionColor?: string;
@@ -73,7 +73,11 @@ export function Tile({
         >
           {name}
         </Text>
-        <Text variant="bodyMedium" color="onSurfaceVariant" numberOfLines={isOnline ? 1 : 2}>
+        <Text
+          variant="bodyMedium"
+          color="onSurfaceVariant"
+          numberOfLines={isOnline && typeof description === 'string' ? 1 : 2}
+        >
           {isOnline ? description : <LastSeenText timestamp={offlineSince} />}
         </Text>
         <View style={styles.bottomLine}>
@@ -105,6 +109,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   offlineTile: { borderColor: colors.outlineVariant, backgroundColor: colors.background },
   topLine: {
+    minHeight: sizes.iconDisc,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

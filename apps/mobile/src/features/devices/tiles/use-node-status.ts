@@ -16,7 +16,7 @@ export function useNodeStatus(nodeId: string): NodeStatus {
       return {
         offlineSince: node?.online ? undefined : node?.onlineChangedAt,
         isShared: node?.access.role === 'secondary',
-        isStale: !state.isServerReachable,
+        isStale: state.isStale,
       };
     }),
   );

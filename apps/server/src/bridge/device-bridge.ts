@@ -3,7 +3,7 @@ import type { TLSSocket } from 'node:tls';
 import { Gauge } from 'prom-client';
 import type { Modules } from '../create-modules';
 import { certificateRevocationChannel, type IdentityService } from '../modules/identities';
-import { nodesConnectedChannel, type WriteDispatcher } from '../modules/state';
+import { nodeReleasedChannel, nodesConnectedChannel, type WriteDispatcher } from '../modules/state';
 import { HOUR_MS } from '../platform/clock';
 import { busInterruptionChannel } from '../platform/events/event-bus';
 import type { Platform } from '../platform/platform';
@@ -65,6 +65,9 @@ class DeviceBridge {
       eventBus.addListener(busInterruptionChannel, () => {
         this.invalidationCount++;
         this.certificateCheck.requestRun();
+      }),
+      eventBus.addListener(nodeReleasedChannel, (release) => {
+        connectionRegistry.findConnection(release.nodeId)?.handleRelease(release);
       }),
       eventBus.addListener(nodesConnectedChannel, ({ processId, nodeIds }) => {
         if (processId !== processLock.processId) nodeIds.forEach(closeConnection);

@@ -1,9 +1,11 @@
 import type { IPublishPacket, ISubscribePacket, IUnsubscribePacket, Packet } from 'mqtt-packet';
-import type {
-  PresenceService,
-  ReportedState,
-  ReportGapDetector,
-  WriteDelivery,
+import {
+  listErasingWrites,
+  type NodeRelease,
+  type PresenceService,
+  type ReportedState,
+  type ReportGapDetector,
+  type WriteDelivery,
 } from '../modules/state';
 import type { Timer } from '../platform/clock';
 import type { DuplicateFilter } from './duplicate-filter';
@@ -98,6 +100,13 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     const timer = this.dependencies.clock.startTimeout(timeoutMs, () => this.close());
     this.writesByMessageId.set(this.sendMessage(serializeWrites(writes)), { timer, onDelivered });
     return true;
+  }
+
+  handleRelease({ isReset }: NodeRelease): void {
+    if (this.state === undefined) return;
+    const writes = isReset || !this.presenceMonitor.isOnline() ? [] : listErasingWrites(this.state);
+    if (writes.length > 0) this.sendMessage(serializeWrites(writes));
+    this.state.clearValues();
   }
 
   sendProbe(): void {

@@ -2,7 +2,7 @@ import type { Node } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { isNodeActionAllowed, useServices } from '../../services';
-import { ConfirmationDialog, ListRow, Notice } from '../../ui';
+import { ConfirmationDialog, ListRow, Notice, Text } from '../../ui';
 
 export interface EndAccessRowProps {
   node: Node;
@@ -49,7 +49,14 @@ export function EndAccessRow({ node, onCloseMessageChange }: EndAccessRowProps) 
           onConfirm={endAccess}
           onClose={() => setIsConfirming(false)}
         >
-          {action === 'remove' && <Notice message={t('nodes.remove.reset')} />}
+          {action === 'remove' && (
+            <>
+              <Text color="onSurfaceVariant">
+                {t(node.online ? 'nodes.remove.onlineEffect' : 'nodes.remove.offlineEffect')}
+              </Text>
+              <Notice message={t('nodes.remove.reset')} />
+            </>
+          )}
         </ConfirmationDialog>
       )}
     </>

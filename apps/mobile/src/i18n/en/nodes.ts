@@ -62,9 +62,12 @@ export const nodes = {
     label: 'Remove node',
     title: 'Remove {{name}}?',
     message:
-      'Its names, history and activity are deleted, and everyone you shared it with loses access. Schedules saved on it keep running.',
+      'Its names, history and activity are deleted, and everyone you shared it with loses access.',
+    onlineEffect: 'Its schedules, scenes and names are also erased from the device.',
+    offlineEffect:
+      "It's offline, so its schedules keep running, and its scenes and names stay on the device.",
     reset:
-      'Removing does not reset the device. Before you add it again or pass it on, reset it to factory settings: on most devices, hold the button for more than 10 seconds.',
+      'It keeps your Wi-Fi password and any code for local control. Before you add it again or pass it on, reset it to factory settings: on most devices, hold the button for more than 10 seconds.',
     confirm: 'Remove',
     done: '{{name}} was removed',
   },

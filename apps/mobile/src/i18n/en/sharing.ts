@@ -57,8 +57,11 @@ export const sharing = {
     email: 'New owner',
     confirmation: 'When {{email}} accepts {{name}}:',
     accessLoss: 'You and everyone you shared it with lose access.',
-    dataLoss: 'Its room, history and activity are deleted.',
-    keptData: 'Its Wi-Fi network, device names, schedules and scenes stay on it.',
+    dataLoss: 'Its node name, room, history and activity are deleted.',
+    keptData:
+      'Its Wi-Fi network, device names, schedules and scenes stay on it, and the schedules keep running.',
+    localControl:
+      'Any code for local control stays the same until they reset it to factory settings.',
     acknowledgement: "I understand that I can't take it back",
     confirm: 'Transfer',
     sent: 'Transfer request sent to {{email}}',
@@ -96,6 +99,8 @@ export const sharing = {
       outgoing: { share: 'Invited by you', transfer: 'Asked to become the owner' },
     },
     transfer: 'Transfer of ownership',
+    localControl:
+      'Until a factory reset, the former owner may still be able to control it on its Wi-Fi network',
     otherNodes_one: 'With {{count}} other node',
     otherNodes_other: 'With {{count}} other nodes',
     noEnd: 'No end date',

@@ -22,13 +22,14 @@ export type AccountsModule = ReturnType<typeof createAccountsModule>;
 
 /** Users, sign-in, sessions and API tokens. */
 export function createAccountsModule(platform: Platform) {
-  const { clock, config, createRateLimiter, database, eventBus, lifecycle, logger } = platform;
+  const { clock, clockGuard, config, createRateLimiter, database, eventBus, lifecycle, logger } =
+    platform;
   const { appSecret, publicUrl, signupAllowlist } = config;
   const sessionService = new SessionService(
     new SessionRepository(database),
     new AccessTokenCodec(appSecret, clock),
     eventBus,
-    clock,
+    clockGuard,
   );
   const apiTokenService = new ApiTokenService({ clock, config, database, eventBus });
   const authenticator = new Authenticator({ apiTokenService, clock, eventBus, sessionService });

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { computeMean } from './aggregates';
 import type { Bucket, HistoryRepository, SeriesRange } from './history.repository';
 
-const PAGE_SIZE = 5000;
+const PAGE_SIZE = 1000;
 /** Without the byte order mark, Excel reads the names in a legacy encoding. */
 const HEADER_CELLS = '\uFEFFtimestamp,device,param,value';
 const AGGREGATE_HEADER_CELLS = ',type,min,max,sample_count';
@@ -25,7 +25,7 @@ export async function* generateCsv(
   repository: HistoryRepository,
   range: SeriesRange,
   { deviceName, param, includeAggregates }: HistoryQuery,
-): AsyncGenerator<string> {
+): AsyncGenerator<string, void> {
   const nameCells = Papa.unparse([[deviceName, param]], { escapeFormulae: FORMULA_PATTERN });
   const hasAggregates = includeAggregates === 'true';
   const sampleRowEnd = hasAggregates ? ',sample,,,1\r\n' : '\r\n';

@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import {
   MAX_HISTORY_POINT_COUNT,
   type History,
@@ -106,9 +105,12 @@ export class HistoryService {
     };
   }
 
-  async exportCsv(request: NodeRequest, query: HistoryQuery): Promise<Readable> {
+  async exportCsv(
+    request: NodeRequest,
+    query: HistoryQuery,
+  ): Promise<AsyncGenerator<string, void>> {
     const range = await this.resolveRange(request, query);
-    return Readable.from(generateCsv(this.repository, range, query), { objectMode: false });
+    return generateCsv(this.repository, range, query);
   }
 
   private async resolveRange(request: NodeRequest, query: HistoryQuery): Promise<SeriesRange> {

@@ -52,7 +52,7 @@ export type NodesModule = ReturnType<typeof createNodesModule>;
 
 /** Ownership, association, config, shares and access. */
 export function createNodesModule(
-  { clock, database, eventBus, lifecycle, pool }: Platform,
+  { clock, clockGuard, database, eventBus, lifecycle, pool }: Platform,
   { accounts, identities: { identityService }, parseConfig }: NodesModuleDependencies,
 ) {
   const events = createNodeEvents();
@@ -66,12 +66,13 @@ export function createNodesModule(
   });
   const ownershipService = new OwnershipService({
     clock,
+    clockGuard,
     events,
     identityService,
     nodeAccessService,
     nodeTransactionRunner,
     ownershipCleanup: lifecycle.addPeriodicTask(
-      defineOwnershipCleanup({ clock, database, events }),
+      defineOwnershipCleanup({ clockGuard, database, events }),
     ),
   });
   const associationService = new AssociationService({
@@ -104,7 +105,7 @@ export function createNodesModule(
   lifecycle.addPeriodicTask({
     name: 'share expiry',
     intervalMs: SHARE_EXPIRY_INTERVAL_MS,
-    runTask: () => shareService.removeExpiredShares(),
+    runTask: () => shareService.removeExpiredShares(clockGuard.getEarliestDate()),
   });
   lifecycle.addRetentionTask('associations', (time) =>
     associationService.deleteExpiredAssociations(time),

@@ -24,7 +24,7 @@ export type SharingModule = ReturnType<typeof createSharingModule>;
 
 /** Requests to share or transfer nodes. */
 export function createSharingModule(
-  { clock, createRateLimiter, database, eventBus, lifecycle }: Platform,
+  { clock, clockGuard, createRateLimiter, database, eventBus, lifecycle }: Platform,
   { accounts, nodes, state, notifications }: SharingModuleDependencies,
 ) {
   const { userService } = accounts;
@@ -51,7 +51,7 @@ export function createSharingModule(
     shareRequestPublisher,
     shareService,
   });
-  const cleanupService = new ShareRequestCleanupService({ clock, database, shareRequestPublisher });
+  const cleanupService = new ShareRequestCleanupService({ database, shareRequestPublisher });
 
   userService.deletionEvent.addHandler((userId) => cleanupService.cancelIncomingRequests(userId));
   nodes.events.ownershipsEnding.addHandler((scope, ownerships) => {
@@ -64,7 +64,7 @@ export function createSharingModule(
   lifecycle.addPeriodicTask({
     name: 'share request expiry',
     intervalMs: REQUEST_EXPIRY_INTERVAL_MS,
-    runTask: () => cleanupService.closeExpiredRequests(),
+    runTask: () => cleanupService.closeExpiredRequests(clockGuard.getEarliestDate()),
   });
   lifecycle.addRetentionTask('share requests', (time) => cleanupService.deleteOldRequests(time));
   return { requestStatusEvent: shareRequestPublisher.statusEvent, shareRequestService };

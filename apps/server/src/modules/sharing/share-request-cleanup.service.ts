@@ -6,7 +6,7 @@ import { ShareRequestRepository, type StoredShareRequest } from './share-request
 
 export const SHARE_REQUEST_RETENTION_MS = 90 * DAY_MS;
 
-interface CleanupDependencies extends Pick<Platform, 'database' | 'clock'> {
+interface CleanupDependencies extends Pick<Platform, 'database'> {
   shareRequestPublisher: ShareRequestPublisher;
 }
 
@@ -32,8 +32,7 @@ export class ShareRequestCleanupService {
   }
 
   /** Updates open screens and the activity. Reads and decisions check `expiresAt` themselves. */
-  closeExpiredRequests(): Promise<void> {
-    const currentTime = this.dependencies.clock.getDate();
+  closeExpiredRequests(currentTime: Date): Promise<void> {
     return this.closeRequests('expired', (repository) =>
       repository.lockExpiredRequests(currentTime),
     );

@@ -1,6 +1,7 @@
 import type { Platform } from '../../platform/platform';
 import { listParamKeys, type NodesModule } from '../nodes';
 import { createCrashRecovery } from './crash-recovery';
+import { addValueDeletionHandlers } from './former-owner-data';
 import { NodeLabelService } from './node-labels.service';
 import { PresenceService } from './presence.service';
 import { ReportCommitter } from './reports/report-commit';
@@ -14,6 +15,7 @@ import { WriteDispatcher } from './writes/write-dispatcher';
 import { WriteSettlement } from './writes/write-settlement';
 import { WriteService } from './writes/writes.service';
 
+export { listErasingWrites, nodeReleasedChannel, type NodeRelease } from './former-owner-data';
 export type { PendingReport, ReportCommitPart } from './reports/report-commit';
 export type { ParamChange } from './reports/reported-changes';
 export type { ReportedParam, ReportedState } from './reports/reported-state';
@@ -100,7 +102,7 @@ function createConnectionServices(
       await crashRecovery.waitUntilIdle();
     },
     async stop() {
-      await Promise.all([crashRecovery.stop(), presenceService.waitUntilIdle()]);
+      await Promise.all([crashRecovery.stop(), presenceService.stop()]);
     },
   });
   return { presenceService, reportCommitter, reportGapDetector, reportService, writeDispatcher };
@@ -135,6 +137,7 @@ export function createStateModule(platform: Platform, { nodes }: { nodes: NodesM
     writeService,
   });
 
+  addValueDeletionHandlers(nodes, eventBus);
   nodes.events.configReplaced.addHandler(({ transaction }, nodeId, config) =>
     new ReportRepository(transaction).deleteUndeclaredValues(nodeId, listParamKeys(config)),
   );

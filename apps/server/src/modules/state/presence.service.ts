@@ -1,11 +1,15 @@
+import type { Timer } from '../../platform/clock';
 import type { Platform } from '../../platform/platform';
 import { BatchQueue } from '../../platform/tasks/batch-queue';
 import type { NodeTransactionRunner, PresenceUpdate } from '../nodes';
+import { FlapDetector } from './flap-detector';
 import { PresenceRepository } from './presence.repository';
 import type { ReportGapDetector } from './reports/report-gaps';
 import { nodesConnectedChannel, type StateEvents } from './state-events';
 
 const MAX_BATCH_SIZE = 500;
+/** A node in a reboot or subscribe loop returns within this time, and so causes no transition. */
+const FLAPPING_OFFLINE_DELAY_MS = 30_000;
 
 interface PresenceDependencies extends Pick<
   Platform,
@@ -19,6 +23,8 @@ interface PresenceDependencies extends Pick<
 /** Stores presence. Only the process with a node's latest connection can change it. */
 export class PresenceService {
   private readonly repository: PresenceRepository;
+  private readonly flapDetector: FlapDetector;
+  private readonly offlineTimersByNodeId = new Map<string, Timer>();
   private readonly onlineNodeIds = new Set<string>();
   /** Nodes whose stored presence may be wrong because a database write failed. */
   private readonly unsavedNodeIds = new Set<string>();
@@ -31,6 +37,7 @@ export class PresenceService {
 
   constructor(private readonly dependencies: PresenceDependencies) {
     this.repository = new PresenceRepository(dependencies.database);
+    this.flapDetector = new FlapDetector(dependencies.clock);
   }
 
   /** Makes this process responsible for the node, without changing its presence. */
@@ -39,10 +46,17 @@ export class PresenceService {
   }
 
   /** Never rejects: `repairOwnPresence` repeats a failed write. */
-  setPresence(nodeId: string, { isOnline }: { isOnline: boolean }): Promise<void> {
-    if (isOnline) this.onlineNodeIds.add(nodeId);
-    else this.onlineNodeIds.delete(nodeId);
-    return this.presenceQueue.processItem(nodeId);
+  async setPresence(nodeId: string, presence: { isOnline: boolean }): Promise<void> {
+    const isGoingOffline = !presence.isOnline && this.onlineNodeIds.has(nodeId);
+    if (isGoingOffline && this.offlineTimersByNodeId.has(nodeId)) return;
+    if (!isGoingOffline || !this.flapDetector.recordDisconnection(nodeId)) {
+      return this.applyPresence(nodeId, presence);
+    }
+    const timer = this.dependencies.clock.startTimeout(
+      FLAPPING_OFFLINE_DELAY_MS,
+      () => void this.applyPresence(nodeId, presence),
+    );
+    this.offlineTimersByNodeId.set(nodeId, timer);
   }
 
   /** Another process may have marked the nodes offline while this one did not hold its lock. */
@@ -64,9 +78,19 @@ export class PresenceService {
     }
   }
 
-  async waitUntilIdle(): Promise<void> {
+  async stop(): Promise<void> {
+    for (const nodeId of this.offlineTimersByNodeId.keys())
+      void this.applyPresence(nodeId, { isOnline: false });
     await this.connectionQueue.waitUntilIdle();
     await this.presenceQueue.waitUntilIdle();
+  }
+
+  private applyPresence(nodeId: string, { isOnline }: { isOnline: boolean }): Promise<void> {
+    this.offlineTimersByNodeId.get(nodeId)?.cancel();
+    this.offlineTimersByNodeId.delete(nodeId);
+    if (isOnline) this.onlineNodeIds.add(nodeId);
+    else this.onlineNodeIds.delete(nodeId);
+    return this.presenceQueue.processItem(nodeId);
   }
 
   private async assignNodes(nodeIds: string[]): Promise<void> {

@@ -25,6 +25,7 @@ const CONSEQUENCES = [
   { key: 'accessLoss', icon: 'account-remove-outline' },
   { key: 'dataLoss', icon: 'delete-outline' },
   { key: 'keptData', icon: 'wifi' },
+  { key: 'localControl', icon: 'shield-alert' },
 ] as const;
 
 function TransferConsequences({ name, email }: { name: string; email: string }) {

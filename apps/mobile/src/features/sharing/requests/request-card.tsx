@@ -62,7 +62,10 @@ function RequestTerms({ request }: { request: ShareRequest }) {
   return (
     <View style={styles.terms}>
       {kind === 'transfer' ? (
-        <TermLine icon="account-arrow-right-outline" text={t('sharing.requests.transfer')} />
+        <>
+          <TermLine icon="account-arrow-right-outline" text={t('sharing.requests.transfer')} />
+          <TermLine icon="shield-alert" text={t('sharing.requests.localControl')} />
+        </>
       ) : (
         <>
           <TermLine

@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Session } from '@sdc/contracts';
-import { DAY_MS, type Clock } from '../../../platform/clock';
+import { DAY_MS } from '../../../platform/clock';
+import type { ClockGuard } from '../../../platform/clock-guard';
 import { ServiceError } from '../../../platform/errors';
 import type { EventBus } from '../../../platform/events/event-bus';
 import type { Principal } from '../../../platform/http/authentication';
@@ -21,14 +22,14 @@ export class SessionService {
     private readonly sessionRepository: SessionRepository,
     private readonly accessTokenCodec: AccessTokenCodec,
     private readonly eventBus: EventBus,
-    private readonly clock: Clock,
+    private readonly clockGuard: ClockGuard,
   ) {}
 
   /** Refuses if `user.passwordHash` has been replaced since the caller verified the password. */
   async createSession(user: { id: string; passwordHash: string }, clientName: string | null) {
     const refreshToken = randomBytes(32).toString('base64url');
     const refreshTokenHash = hashRefreshToken(refreshToken);
-    const now = new Date(this.clock.getTimeMs());
+    const now = this.clockGuard.getLatestDate();
     const principal = await this.sessionRepository.insertSession(
       { userId: user.id, refreshTokenHash, clientName, createdAt: now, lastUsedAt: now },
       user.passwordHash,
@@ -43,7 +44,7 @@ export class SessionService {
   async refreshAccessToken(refreshToken: string): Promise<string> {
     const principal = await this.sessionRepository.renewSession(
       hashRefreshToken(refreshToken),
-      new Date(this.clock.getTimeMs()),
+      this.clockGuard.getLatestDate(),
       this.getCutoffTime(),
     );
     if (principal === undefined) {
@@ -64,8 +65,9 @@ export class SessionService {
     if (session === undefined) {
       throw new ServiceError('unauthenticated', `Session is revoked: sessionId=${sessionId}`);
     }
-    if (isLastUseOutdated(session.lastUsedAt, this.clock.getTimeMs())) {
-      await this.sessionRepository.updateLastUse(sessionId, this.clock.getDate());
+    const currentTime = this.clockGuard.getLatestDate();
+    if (isLastUseOutdated(session.lastUsedAt, currentTime.getTime())) {
+      await this.sessionRepository.updateLastUse(sessionId, currentTime);
     }
   }
 
@@ -127,6 +129,6 @@ export class SessionService {
   }
 
   private getCutoffTime(): Date {
-    return new Date(this.clock.getTimeMs() - SESSION_LIFETIME_MS);
+    return new Date(this.clockGuard.getEarliestDate().getTime() - SESSION_LIFETIME_MS);
   }
 }

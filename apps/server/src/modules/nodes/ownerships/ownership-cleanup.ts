@@ -5,7 +5,7 @@ import type { PeriodicTaskDefinition } from '../../../platform/tasks/periodic-ta
 import type { NodeEvents } from '../node-events';
 import { OwnershipRepository } from './ownerships.repository';
 
-interface CleanupDependencies extends Pick<Platform, 'clock' | 'database'> {
+interface CleanupDependencies extends Pick<Platform, 'clockGuard' | 'database'> {
   events: NodeEvents;
 }
 
@@ -14,10 +14,11 @@ interface CleanupDependencies extends Pick<Platform, 'clock' | 'database'> {
  * millions of rows, so it is separate from the transaction that locks the node.
  */
 export function defineOwnershipCleanup(dependencies: CleanupDependencies): PeriodicTaskDefinition {
-  const { clock, database, events } = dependencies;
+  const { clockGuard, database, events } = dependencies;
 
   async function runTask(stopSignal: AbortSignal): Promise<void> {
-    for (const id of await new OwnershipRepository(database).listUnrestorableIds(clock.getDate())) {
+    const currentTime = clockGuard.getEarliestDate();
+    for (const id of await new OwnershipRepository(database).listUnrestorableIds(currentTime)) {
       if (stopSignal.aborted) return;
       await runTransaction(database, async (scope) => {
         const isDeleted = await new OwnershipRepository(scope.transaction).deleteEndedOwnership(id);

@@ -52,6 +52,15 @@ export class OwnershipRepository {
     return rows.map(({ userId }) => userId);
   }
 
+  /** Copies from ended ownerships to the current ones of the same nodes. */
+  async copyDeviceNames(endedIds: number[]): Promise<void> {
+    await sql`
+      update ownerships set device_names = ended.device_names from ownerships ended
+      where ended.id = any(${endedIds}) and ownerships.node_id = ended.node_id
+        and ownerships.retained_until is null
+    `.execute(this.database);
+  }
+
   listOwnedNodes(userId: string) {
     return this.database
       .selectFrom('ownerships')

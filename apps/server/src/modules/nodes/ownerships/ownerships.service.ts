@@ -11,7 +11,7 @@ import { OwnershipRepository, type Ownership } from './ownerships.repository';
 
 const RESTORE_PERIOD_MS = 30 * DAY_MS;
 
-interface OwnershipDependencies extends Pick<Platform, 'clock'> {
+interface OwnershipDependencies extends Pick<Platform, 'clock' | 'clockGuard'> {
   events: NodeEvents;
   identityService: IdentityService;
   nodeAccessService: NodeAccessService;
@@ -25,9 +25,13 @@ export class OwnershipService {
 
   /** Gives a node without an owner to `userId`, with any names and history kept after a reset. */
   async startOwnership(nodeTransaction: NodeTransaction, { userId, nodeId }: NodeRequest) {
-    const { clock, events } = this.dependencies;
+    const { clock, clockGuard, events } = this.dependencies;
     const repository = new OwnershipRepository(nodeTransaction.transaction);
-    const restored = await repository.restoreOwnership(nodeId, userId, clock.getDate());
+    const restored = await repository.restoreOwnership(
+      nodeId,
+      userId,
+      clockGuard.getEarliestDate(),
+    );
     const ownerships = restored
       ? [restored]
       : await repository.insertOwnerships([nodeId], userId, clock.getDate());
@@ -50,10 +54,12 @@ export class OwnershipService {
     ownerships: Ownership[],
     reason: OwnershipEndReason,
   ): Promise<void> {
-    const { clock, events, ownershipCleanup } = this.dependencies;
+    const { clockGuard, events, ownershipCleanup } = this.dependencies;
     await events.ownershipsEnding.runHandlers(nodeTransaction, ownerships, reason);
     // The epoch precedes the clock of every server process, so none of them can restore these.
-    const retainedUntil = new Date(reason === 'reset' ? clock.getTimeMs() + RESTORE_PERIOD_MS : 0);
+    const retainedUntil = new Date(
+      reason === 'reset' ? clockGuard.getLatestDate().getTime() + RESTORE_PERIOD_MS : 0,
+    );
     const userIds = await new OwnershipRepository(nodeTransaction.transaction).endOwnerships(
       ownerships.map(({ ownershipId }) => ownershipId),
       retainedUntil,
@@ -61,10 +67,11 @@ export class OwnershipService {
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);
     await nodeTransaction.nodeStates.updateOwnershipIds(nodeIds);
     nodeTransaction.markNodesChanged(nodeIds, userIds);
+    await events.ownershipsEnded.runHandlers(nodeTransaction, ownerships, reason);
     if (reason !== 'reset') nodeTransaction.addCommitCallback(() => ownershipCleanup.requestRun());
   }
 
-  /** Replaces the ownerships with empty ones of `newUserId`, and returns those. */
+  /** Replaces the ownerships with ones of `newUserId` that keep only the device names, and returns those. */
   async transferOwnerships(
     nodeTransaction: NodeTransaction,
     ownerships: Ownership[],
@@ -75,6 +82,7 @@ export class OwnershipService {
     const createdAt = this.dependencies.clock.getDate();
     const repository = new OwnershipRepository(nodeTransaction.transaction);
     const newOwnerships = await repository.insertOwnerships(nodeIds, newUserId, createdAt);
+    await repository.copyDeviceNames(ownerships.map(({ ownershipId }) => ownershipId));
     await this.recordOwner(nodeTransaction, nodeIds, newUserId);
     return newOwnerships;
   }

@@ -82,8 +82,7 @@ export class ShareService {
   }
 
   /** Announces the expiry. Access has already ended at `accessExpiresAt`. */
-  removeExpiredShares(): Promise<void> {
-    const expiredAt = this.dependencies.clock.getDate();
+  removeExpiredShares(expiredAt: Date): Promise<void> {
     return this.removeMatchingShares({ expiredAt }, { reason: 'expired', actorUserId: null });
   }
 

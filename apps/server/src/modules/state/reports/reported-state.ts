@@ -121,6 +121,16 @@ export class ReportedState {
     };
   }
 
+  clearValues(): void {
+    this.valueJsonByKey.clear();
+    this.size = 0;
+    this.unconfirmedListKey = undefined;
+  }
+
+  getValue(paramKey: number): unknown {
+    return JSON.parse(this.valueJsonByKey.get(paramKey) ?? 'null');
+  }
+
   findServiceValueJson(paramType: string): string | undefined {
     const paramKey = getServiceParamKeys(this.config).get(paramType);
     return paramKey === undefined ? undefined : this.valueJsonByKey.get(paramKey);

@@ -27,6 +27,22 @@ export class ReportRepository {
     return rows.map(({ nodeId }) => nodeId);
   }
 
+  async deleteValues(nodeIds: string[]): Promise<void> {
+    await this.database
+      .deleteFrom('paramValues')
+      .where('nodeId', '=', sql<string>`any(${nodeIds})`)
+      .execute();
+  }
+
+  /** Keeps numbers and booleans, since a sensor may be asleep before its association completes. */
+  async deleteTextOfOfflineNode(nodeId: string): Promise<void> {
+    await sql`
+      delete from param_values
+      where node_id = (select node_id from node_states where node_id = ${nodeId} and not is_online)
+        and json_typeof(value) in ('string', 'array', 'object')
+    `.execute(this.database);
+  }
+
   async deleteUndeclaredValues(nodeId: string, declaredParamKeys: number[]): Promise<void> {
     await this.database
       .deleteFrom('paramValues')

@@ -9,6 +9,8 @@ const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 /** The clock of one board. It follows `getSystemTime`, and `advanceTime` moves it ahead. */
 export class BoardClock {
+  /** False simulates a network that blocks NTP, in which no schedule starts. */
+  isSynchronized = true;
   private readonly timers = new Set<Timer>();
   private offsetMs = 0;
   private systemTimer?: NodeJS.Timeout;

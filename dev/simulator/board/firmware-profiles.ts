@@ -26,6 +26,8 @@ export const firmwareSchema = z.object({
    * are neither escaped nor unescaped.
    */
   hasLenientJson: z.boolean(),
+  /** The RainMaker of Arduino 2.x neither applies nor reports the `validity` of a schedule. */
+  hasScheduleValidity: z.boolean(),
   /** Replaces the model's project name, as Arduino's precompiled app descriptor does. */
   projectName: z.string().nullable(),
   /** The sketch applies a write to one of its devices without reporting the new value. */
@@ -50,6 +52,7 @@ const ESP_IDF: Firmware = {
   provisioningStopDelayMs: 30_000,
   usesBasicIngest: true,
   hasLenientJson: false,
+  hasScheduleValidity: true,
   projectName: null,
   omitsWriteReports: false,
 };
@@ -80,6 +83,7 @@ export const FIRMWARE_PROFILES: Record<ProfileName, Firmware> = {
     reportsSecurityVersion: false,
     hasProvCtrl: false,
     usesBasicIngest: false,
+    hasScheduleValidity: false,
     projectName: null,
   },
 };

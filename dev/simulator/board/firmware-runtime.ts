@@ -24,7 +24,7 @@ export class FirmwareRuntime {
     const model = BOARD_MODELS[flash.model];
     this.node = new RainMakerNode({
       model,
-      services: createServices(model, systemActions),
+      services: createServices(model, flash.firmware, systemActions),
       flash,
       clock,
       publishMessage: (suffix, payload) => this.cloudSession?.publishMessage(suffix, payload),

@@ -1,16 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import type { Firmware } from '../../board/firmware-profiles';
 import type { BoardModel, DeviceDefinition } from '../definitions';
 import { createSceneService } from './scene-service';
 import { createScheduleService } from './schedule-service';
 import { createSystemService, type SystemActions } from './system-service';
 import { createTimeService } from './time-service';
-
-const SERVICE_FACTORIES = {
-  time: createTimeService,
-  schedule: createScheduleService,
-  scenes: createSceneService,
-  system: createSystemService,
-};
 
 /** Control over the LAN is not simulated; the service is declared because it reports a secret. */
 function createLocalControlService(): DeviceDefinition {
@@ -40,8 +34,15 @@ function createLocalControlService(): DeviceDefinition {
 
 export function createServices(
   model: BoardModel,
+  firmware: Firmware,
   systemActions: SystemActions,
 ): DeviceDefinition[] {
-  const services = model.services.map((name) => SERVICE_FACTORIES[name](systemActions));
+  const factories = {
+    time: createTimeService,
+    schedule: () => createScheduleService(firmware),
+    scenes: createSceneService,
+    system: () => createSystemService(systemActions),
+  };
+  const services = model.services.map((name) => factories[name]());
   return [...services, createLocalControlService()];
 }

@@ -1,3 +1,4 @@
+import type { Firmware } from '../../board/firmware-profiles';
 import type { DeviceDefinition, NodeHandle } from '../definitions';
 import { formatArray, formatObject } from '../json-writer';
 import { defineListParam, formatOptionalMembers } from './automation-list';
@@ -18,7 +19,7 @@ function formatSchedule(schedule: Schedule): string {
   ]);
 }
 
-export function createScheduleService(): DeviceDefinition {
+export function createScheduleService({ hasScheduleValidity }: Firmware): DeviceDefinition {
   let scheduler: Scheduler;
 
   const formatSchedules = () =>
@@ -32,7 +33,7 @@ export function createScheduleService(): DeviceDefinition {
     attributes: { daylight_support: 'yes' },
     params: [defineListParam('Schedules', 'esp.param.schedules')],
     handleBoot(service, node) {
-      scheduler = new Scheduler(node, () => reportSchedules(node));
+      scheduler = new Scheduler(node, hasScheduleValidity, () => reportSchedules(node));
       scheduler.restoreSchedules(String(service.getValue('Schedules')));
       service.updateValue('Schedules', formatSchedules());
     },

@@ -1,7 +1,7 @@
 import type { JsonReader } from '../json-reader';
 import { formatFloat, formatObject } from '../json-writer';
 
-interface DateTrigger {
+export interface DateTrigger {
   type: 'date';
   minuteOfDay: number;
   dayOfMonth: number;

@@ -12,6 +12,7 @@ import {
 import { getNodeTimeZone } from './time-service';
 
 const MAX_INFO_BYTES = 128;
+const CLOCK_CHECK_INTERVAL_MS = 10_000;
 
 export interface Schedule extends Automation {
   isEnabled: boolean;
@@ -37,6 +38,7 @@ export class Scheduler {
 
   constructor(
     private readonly node: NodeHandle,
+    private readonly hasValiditySupport: boolean,
     private readonly onExpiry: () => void,
   ) {}
 
@@ -53,10 +55,11 @@ export class Scheduler {
         this.updateTiming(entry, fields);
         this.setEnabled(entry, this.schedules.entries.has(entry.id));
       } else if (operation === 'edit') {
-        // An edit restarts the delay of a relative trigger.
         this.updateTiming(entry, fields);
-        entry.nextRunSeconds = 0;
-        this.setEnabled(entry, entry.isEnabled);
+        if (!entry.isEnabled) continue;
+        // This restarts the delay of a relative trigger.
+        this.setEnabled(entry, false);
+        this.setEnabled(entry, true);
       } else if (['enable', 'disable', 'remove'].includes(operation)) {
         this.setEnabled(entry, operation === 'enable');
       }
@@ -64,7 +67,7 @@ export class Scheduler {
   }
 
   private updateTiming(schedule: Schedule, fields: JsonReader): void {
-    const validity = fields.getMember('validity', 'object');
+    const validity = this.hasValiditySupport ? fields.getMember('validity', 'object') : undefined;
     schedule.validity.start = validity?.getInt('start') ?? schedule.validity.start;
     schedule.validity.end = validity?.getInt('end') ?? schedule.validity.end;
 
@@ -76,34 +79,59 @@ export class Scheduler {
 
   private setEnabled(schedule: Schedule, isEnabled: boolean): void {
     schedule.cancelTimer?.();
-    schedule.isEnabled = isEnabled && !this.isExpired(schedule);
-    schedule.nextRunSeconds = schedule.isEnabled ? this.findNextRun(schedule) : 0;
-    const { nextRunSeconds, validity } = schedule;
-    if (nextRunSeconds === 0 || (validity.end > 0 && nextRunSeconds > validity.end)) return;
-
     const { clock } = this.node;
-    schedule.cancelTimer = clock.setTimer(nextRunSeconds * 1000 - clock.getTime(), () => {
-      if (!isSingleRunSolarTrigger(schedule.trigger)) this.setEnabled(schedule, true);
-      this.node.applyWrite(schedule.action);
-      if (!schedule.isEnabled) this.onExpiry();
-    });
-  }
-
-  private isExpired({ trigger, nextRunSeconds }: Schedule): boolean {
-    const { clock } = this.node;
-    return isOneTimeTrigger(trigger)
-      ? nextRunSeconds > 0 && nextRunSeconds <= clock.getEpochSeconds()
-      : hasLastDatePassed(trigger, clock.getTime(), getNodeTimeZone(this.node));
-  }
-
-  private findNextRun({ trigger, nextRunSeconds, validity }: Schedule): number {
-    const { clock } = this.node;
-    if (trigger.type === 'invalid') return 0;
-    if (trigger.type === 'relative') {
-      return nextRunSeconds || clock.getEpochSeconds() + trigger.delaySeconds;
+    schedule.isEnabled = isEnabled && !(clock.isSynchronized && this.isExpired(schedule));
+    if (!schedule.isEnabled) {
+      schedule.nextRunSeconds = 0;
+    } else if (clock.isSynchronized) {
+      this.startTimer(schedule, clock.getEpochSeconds());
+    } else {
+      schedule.cancelTimer = clock.setTimer(CLOCK_CHECK_INTERVAL_MS, () =>
+        this.setEnabled(schedule, true),
+      );
     }
-    const startTime = Math.max(clock.getTime(), validity.start * 1000);
-    const nextTime = findNextOccurrence(trigger, startTime, getNodeTimeZone(this.node)) ?? 0;
-    return Math.ceil(nextTime / 1000);
+  }
+
+  private startTimer(schedule: Schedule, currentSeconds: number): void {
+    const { clock } = this.node;
+    schedule.nextRunSeconds = this.findNextRun(schedule, currentSeconds);
+    if (schedule.nextRunSeconds === 0 || schedule.nextRunSeconds === currentSeconds) return;
+    // esp_schedule holds the delay in 32 bits, which overflow after 49.7 days.
+    const delayMs = ((schedule.nextRunSeconds - currentSeconds) * 1000) >>> 0;
+    const dueSeconds = currentSeconds + Math.ceil(delayMs / 1000);
+    schedule.cancelTimer = clock.setTimer(dueSeconds * 1000 - clock.getTime(), () =>
+      this.handleTimer(schedule, dueSeconds),
+    );
+  }
+
+  /** `validity` only filters the timer's expirations, and leaves the schedule enabled. */
+  private handleTimer(schedule: Schedule, currentSeconds: number): void {
+    const { start, end } = schedule.validity;
+    if (end > 0 && currentSeconds > end) return;
+    const isExpired = this.isExpired(schedule, currentSeconds);
+    if (!isExpired && !isSingleRunSolarTrigger(schedule.trigger)) {
+      this.startTimer(schedule, currentSeconds);
+    }
+    if (currentSeconds < start) return;
+    this.node.applyWrite(schedule.action);
+    if (!isExpired) return;
+    this.setEnabled(schedule, false);
+    this.onExpiry();
+  }
+
+  private isExpired(
+    { trigger, nextRunSeconds }: Schedule,
+    currentSeconds = this.node.clock.getEpochSeconds(),
+  ): boolean {
+    return isOneTimeTrigger(trigger)
+      ? nextRunSeconds > 0 && nextRunSeconds <= currentSeconds
+      : hasLastDatePassed(trigger, currentSeconds * 1000, getNodeTimeZone(this.node));
+  }
+
+  private findNextRun({ trigger, nextRunSeconds }: Schedule, currentSeconds: number): number {
+    if (trigger.type === 'invalid') return 0;
+    if (trigger.type === 'relative') return nextRunSeconds || currentSeconds + trigger.delaySeconds;
+    const nextTime = findNextOccurrence(trigger, currentSeconds * 1000, getNodeTimeZone(this.node));
+    return Math.ceil((nextTime ?? 0) / 1000);
   }
 }

@@ -6,6 +6,8 @@ import { EVERY_MONTH_MASK, parseTrigger, type DateTiming, type Timing } from './
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
+/** The firmware's timer has 32 bits, which is 49.7 days. */
+const MAX_TIMER_MS = 2 ** 32 - 1;
 /** Both defects of a date trigger fire at least 28 days from its date. */
 const MAX_DATE_VALIDITY_MARGIN_MS = 27 * DAY_MS;
 
@@ -109,16 +111,18 @@ export function canRunOnWrongDay({ triggers, validity }: ScheduleTimingFields): 
       return [validity?.start ?? 0, validity?.end ?? 0].some(
         (limit) => Math.abs(limit * 1000 - getLocalTimeMs(timing)) > MAX_DATE_VALIDITY_MARGIN_MS,
       );
+    case 'delay':
+      return timing.delaySeconds * 1000 > MAX_TIMER_MS;
     case 'yearly':
       return true;
     case 'monthly':
     case 'sunrise':
     case 'sunset': {
       const { dayOfMonth, monthMask } = timing;
-      const hasLastRun = timing.type === 'monthly' && timing.year !== null;
+      const hasYear = Boolean(triggers[0]?.yy);
+      const skipsMonths = monthMask !== 0 && monthMask !== EVERY_MONTH_MASK;
       // A day that a month lacks overflows into the next month.
-      const isRegular = monthMask === EVERY_MONTH_MASK && dayOfMonth <= 28 && !hasLastRun;
-      return dayOfMonth !== 0 && monthMask !== 0 && !isRegular;
+      return dayOfMonth !== 0 && (hasYear || skipsMonths || dayOfMonth > 28);
     }
     default:
       return false;

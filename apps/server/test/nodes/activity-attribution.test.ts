@@ -88,7 +88,7 @@ describe('a change of another param than the written one', () => {
 });
 
 describe('a change without a write', () => {
-  const TIME_ZONE = 'Asia/Kolkata';
+  const TIME_ZONE = 'IST-5:30';
   const UTC_OFFSET_MS = 330 * MINUTE_MS;
 
   it('names only an enabled schedule that is due and can cause it', async () => {
@@ -105,7 +105,7 @@ describe('a change without a write', () => {
         { triggers: [{ m, dd: localTime.getUTCDate(), mm: 1 << localTime.getUTCMonth() }] },
       ],
       ['Morning', { triggers: [{ rsec: 60, ts }] }],
-      ['Morning', { action: { Light: { Brightness: 10 } } }],
+      [null, { action: { Light: { Brightness: 10 } } }],
       [null, { enabled: false }],
       [null, { action: { Light: { Power: true } } }],
       [null, { action: { System: { Reboot: true } } }],
@@ -113,16 +113,17 @@ describe('a change without a write', () => {
       [null, { triggers: [{ m, d: 127 - d }] }],
       [null, { triggers: [{ rsec: 60, ts: ts + 6 }] }],
       [null, { triggers: 'invalid' }],
-      [null, {}, 'Europe/Oslo'],
+      [null, {}, 'UTC0'],
       [null, {}, ''],
+      [null, { validity: { end: Math.floor(ts) - 60 } }],
     ];
     const { node, ownerApi } = await fixture.addNode();
 
-    for (const [index, [, fields, TZ = TIME_ZONE]] of cases.entries()) {
+    for (const [index, [, fields, timeZone = TIME_ZONE]] of cases.entries()) {
       const action = { Light: { Power: index % 2 === 0 } };
       const schedule = { id: 'a', name: 'Morning', enabled: true, triggers: [{ m, d }], action };
       await node.reportValues({
-        Time: { TZ },
+        Time: { TZ: 'Asia/Kolkata', 'TZ-POSIX': timeZone },
         Schedule: { Schedules: [{ ...schedule, ...fields }] },
       });
       await node.reportValues(action);
@@ -133,4 +134,26 @@ describe('a change without a write', () => {
       cases.map(([expectedCause]) => expectedCause),
     );
   });
+});
+
+it('logs no change for the writes that only refresh schedules', async () => {
+  const { node, ownerApi } = await fixture.addNode();
+  const schedule = { id: 'a', name: 'Tea', enabled: true, triggers: [{ m: 0, d: 1 }], action: {} };
+  const report = { Schedule: { Schedules: [schedule] } };
+  await node.reportValues(report);
+  node.isEchoEnabled = false;
+
+  for (const operations of [[], ['edit'], ['disable']]) {
+    const value = operations.map((operation) => ({ id: 'a', operation }));
+    await ownerApi.writeValue('Schedules', value, 'Schedule');
+    await node.reportValues(report);
+  }
+
+  await waitUntil(async () => {
+    const entries = await ownerApi.listActivity();
+    expect(entries.filter(({ detail }) => detail.param === 'Schedules')).toMatchObject([
+      { detail: { value: [{ operation: 'disable' }] } },
+    ]);
+  });
+  expect(node.receivedWrites).toHaveLength(3);
 });

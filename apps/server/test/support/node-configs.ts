@@ -28,7 +28,10 @@ export const LIGHT_CONFIG = {
     },
   ],
   services: [
-    buildService('Time', 'time', [buildParam('TZ', 'string', { type: 'esp.param.tz' })]),
+    buildService('Time', 'time', [
+      buildParam('TZ', 'string', { type: 'esp.param.tz' }),
+      buildParam('TZ-POSIX', 'string', { type: 'esp.param.tz_posix' }),
+    ]),
     buildService('Schedule', 'schedule', [
       buildParam('Schedules', 'array', { type: 'esp.param.schedules', bounds: { max: 3 } }),
     ]),

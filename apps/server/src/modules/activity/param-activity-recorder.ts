@@ -30,6 +30,10 @@ interface ParamEntry {
   savedRow?: SavedRow;
 }
 
+function hasChanges({ activityValue }: RequestedWrite): boolean {
+  return !Array.isArray(activityValue) || activityValue.length > 0;
+}
+
 export function buildWriteChange({
   write,
   source,
@@ -129,7 +133,8 @@ export class ParamActivityRecorder implements ReportCommitPart {
       entriesByKey.delete(entry.change.paramKey);
     };
 
-    for (const change of changes.concat(confirmedWrites.map(buildWriteChange))) {
+    const writeChanges = confirmedWrites.filter(hasChanges).map(buildWriteChange);
+    for (const change of changes.concat(writeChanges)) {
       const { paramKey, actorUserId, value } = change;
       const entry = entriesByKey.get(paramKey);
       if (

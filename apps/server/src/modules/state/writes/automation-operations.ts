@@ -112,7 +112,9 @@ function listActionParamKeys({ config }: WriteContext, entry: unknown): number[]
 export function prepareAutomationWrite(write: AutomationWrite) {
   const { context, request, param, storedValue } = write;
   const inputs = requireValidValue(context, param, request);
-  if (!Array.isArray(inputs) || inputs.length === 0) {
+  // The schedule service answers an empty list with its entries; the scene service ignores it.
+  const minOperationCount = write.device.type === SERVICE_TYPES.schedule ? 0 : 1;
+  if (!Array.isArray(inputs) || inputs.length < minOperationCount) {
     throw createValueError(request, 'Enter at least one operation');
   }
   const storedEntries: unknown[] = Array.isArray(storedValue) ? storedValue : [];
@@ -135,7 +137,9 @@ export function prepareAutomationWrite(write: AutomationWrite) {
       operation.action = normalizeAction(context, operation.action);
     }
     const name = entries.get(operation.id)?.name;
-    activityValue.push(typeof name === 'string' ? { name, ...operation } : operation);
+    // An edit without fields only makes the firmware recompute its timer, as for a new time zone.
+    const isChange = operation.operation !== 'edit' || Object.keys(operation).length > 2;
+    if (isChange) activityValue.push(typeof name === 'string' ? { name, ...operation } : operation);
     applyOperation(write, entries, operation);
     // The last operation decides whether the firmware reports the list.
     confirmation.isAppliedOnDelivery = ['activate', 'deactivate'].includes(operation.operation);

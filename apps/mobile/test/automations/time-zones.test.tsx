@@ -36,8 +36,11 @@ function getIntlOffsetMs(timeZone, timeMs) {
   return Number(`${sign}1`) * (hours * 60 + Number(minutes)) * 60_000;
 }
 
-async function writeZone(timeZone, { services = [], reportedPosixZone = '' } = {}) {
-  const node = buildLightNode({ services: [buildTimeService(''), ...services] });
+async function writeZone(
+  timeZone,
+  { services = [], reportedName = '', reportedPosixZone = '' } = {},
+) {
+  const node = buildLightNode({ services: [buildTimeService(reportedName), ...services] });
   node.services[0].params[1].value = reportedPosixZone;
   const fakes = createFakeServices({ nodes: [node] });
   const outcome = writeTimeZone(fakes.services.nodeStore, node.id, timeZone);
@@ -85,6 +88,11 @@ describe('writeTimeZone', () => {
     },
   );
 
+  it('replaces the former name with one that has the time of UTC', async () => {
+    const writes = await writeZone('UTC', { reportedName: 'Europe/Berlin' });
+    expect(writes).toEqual({ TZ: 'Atlantic/Reykjavik', 'TZ-POSIX': 'UTC0' });
+  });
+
   it("replaces the firmware's outdated rules for a zone", async () => {
     const writes = await writeZone('America/Mexico_City', {
       reportedPosixZone: 'CST6CDT,M4.1.0,M10.5.0',
@@ -109,6 +117,8 @@ it.each([
   ['America/New_York', 'EST5EDT,M3.2.0,M11.1.0', 'America/New York'],
   ['Europe/Kiev', '', 'Europe/Kyiv'],
   ['Europe/Berlin', 'STD9:15', 'UTC−09:15'],
+  ['Atlantic/Reykjavik', 'UTC0', 'UTC'],
+  ['Atlantic/Reykjavik', 'GMT0', 'Atlantic/Reykjavik'],
   ['no zone', '<+0445>-4:45', 'UTC+04:45'],
 ])(
   'shows the reported name "%s" with the POSIX string "%s" as %s',

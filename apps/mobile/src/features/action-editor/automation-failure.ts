@@ -13,6 +13,7 @@ export type AutomationFailure =
   | WriteFailure
   /** The node answered with a list that does not show the change. */
   | { reason: 'not_stored' }
+  | { reason: 'dates_unsupported' }
   | { reason: 'unsupported'; kind: AutomationKind }
   | { reason: 'limit_reached'; kind: AutomationKind; limit: number };
 

@@ -1,5 +1,6 @@
 import { hex } from '@scure/base';
 import {
+  canRunOnWrongDay,
   MAX_AUTOMATION_ID_BYTES,
   normalizeParamValue,
   type Node,
@@ -12,9 +13,14 @@ import {
   getOutcomeFailure,
   type AutomationFailure,
 } from './automation-failure';
-import { findAutomationList, findEntry, type EntryKey } from './automation-list';
 import {
-  isOperationReported,
+  findAutomationList,
+  findEntry,
+  type AutomationEntry,
+  type EntryKey,
+} from './automation-list';
+import {
+  areOperationsReported,
   selectChangedFields,
   type EntryFields,
   type Operation,
@@ -74,6 +80,24 @@ export function planRemoval(node: Node, key: EntryKey): Operation[] {
   return findEntry(node, key) ? [{ id: key.id, operation: 'remove' }] : [];
 }
 
+/** Arduino 2.x stores a date without its `validity`, and nothing in its config announces that. */
+function isValidityIgnored(entry: AutomationEntry, operations: Operation[]): boolean {
+  const hasValidity = operations.some((operation) => 'validity' in operation);
+  return hasValidity && entry.validity === undefined && canRunOnWrongDay(entry);
+}
+
+/** Restores `previousEntry`, but leaves no date enabled. */
+function planRollback(
+  entry: AutomationEntry,
+  previousEntry: AutomationEntry | undefined,
+): Operation[] {
+  const { id } = entry;
+  if (previousEntry === undefined) return [{ id, operation: 'remove' }];
+  const edit = { id, operation: 'edit', ...selectChangedFields(entry, previousEntry) } as const;
+  const staysEnabled = previousEntry.enabled && !canRunOnWrongDay(previousEntry);
+  return staysEnabled ? [edit] : [{ id, operation: 'disable' }, edit];
+}
+
 /** Resolves with null only if the list that the node reports shows every planned operation. */
 export async function writeOperations(
   nodeStore: NodeStore,
@@ -93,6 +117,9 @@ export async function writeOperations(
   if (outcome.status !== 'applied') return getOutcomeFailure(outcome);
   // The firmware reports the list, and thereby settles the write, also when it refuses the change.
   const entry = findEntry(findNode() ?? node, key);
-  const isStored = operations.every((operation) => isOperationReported(entry, operation));
-  return isStored ? null : { reason: 'not_stored' };
+  if (areOperationsReported(entry, operations)) return null;
+  if (!entry || !isValidityIgnored(entry, operations)) return { reason: 'not_stored' };
+  const rollback = planRollback(entry, findEntry(node, key));
+  const rollbackOutcome = await nodeStore.writeParam(list.address, rollback, { isSilent: true });
+  return getOutcomeFailure(rollbackOutcome) ?? { reason: 'dates_unsupported' };
 }

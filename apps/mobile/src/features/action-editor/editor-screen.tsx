@@ -1,4 +1,4 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { t } from '../../i18n';
 import {
@@ -25,6 +25,8 @@ interface EditorScreenProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   /** An error that belongs to no single field. */
   formError: string | undefined;
+  /** Prevents saving while the entry conflicts with a change that was made elsewhere. */
+  conflictNotice?: ReactElement;
   createSavePlanner: (values: Output) => OperationPlanner;
   planDeletion: OperationPlanner;
 }
@@ -37,6 +39,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   parentHref,
   form,
   formError,
+  conflictNotice,
   createSavePlanner,
   planDeletion,
   children,
@@ -47,6 +50,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   const [phase, setPhase] = useState<'editing' | 'deleting' | 'finished'>('editing');
   const writes = useNodeWrites(entryKey, () => finishEditing(t(`automations.saved.${kind}`)));
   const saveEntry = form.handleSubmit((values) => writes.startWrites(createSavePlanner(values)));
+  const hasConflict = conflictNotice !== undefined && phase === 'editing' && !writes.isPending;
 
   function finishEditing(message?: string) {
     if (message !== undefined) showSnackbar(message);
@@ -78,6 +82,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
       }
       footer={
         <>
+          {hasConflict && conflictNotice}
           <Notice tone="error" message={formError ?? null} />
           {writes.hasProgress && (
             <Text color="onSurfaceVariant" align="center">
@@ -86,6 +91,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
           )}
           <Button
             label={t('common.save')}
+            disabled={hasConflict}
             isLoading={writes.isPending}
             onPress={() => void saveEntry()}
           />
@@ -93,7 +99,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
       }
     >
       {children}
-      {phase === 'editing' && writes.hasFailed && (
+      {phase === 'editing' && writes.hasFailed && !hasConflict && (
         <SaveResultDialog writes={writes} onFinish={finishEditing} />
       )}
       {phase === 'deleting' && (

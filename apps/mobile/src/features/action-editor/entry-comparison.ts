@@ -7,7 +7,9 @@ import {
 import type { AutomationEntry } from './automation-list';
 
 export type Operation = SceneOperation | ScheduleOperation;
-export type EntryFields = Partial<Pick<AutomationEntry, 'name' | 'action' | 'triggers'>>;
+export type EntryFields = Partial<
+  Pick<AutomationEntry, 'name' | 'action' | 'triggers' | 'validity'>
+>;
 
 export function areValuesEqual(first: unknown, second: unknown): boolean {
   if (typeof first === 'number' && typeof second === 'number') {
@@ -31,23 +33,26 @@ function hasTrigger(entry: AutomationEntry, trigger: ScheduleTrigger | undefined
   return areValuesEqual({ ...reportedTrigger, ...trigger }, reportedTrigger);
 }
 
+/** The node omits a limit that is 0. */
+function hasValidity(entry: AutomationEntry | undefined, { start = 0, end = 0 }): boolean {
+  return (entry?.validity?.start ?? 0) === start && (entry?.validity?.end ?? 0) === end;
+}
+
 /** The node keeps every field that an edit omits exactly as it is, whichever app wrote it. */
 export function selectChangedFields(
   entry: AutomationEntry | undefined,
-  { name, action, triggers }: EntryFields,
+  { name, action, triggers, validity }: EntryFields,
 ): EntryFields {
   return {
     ...(name !== undefined && name !== entry?.name && { name }),
     ...(action && !areValuesEqual(action, entry?.action) && { action }),
     ...(triggers && !(entry && hasTrigger(entry, triggers[0])) && { triggers }),
+    ...(validity && !hasValidity(entry, validity) && { validity }),
   };
 }
 
 /** Whether the reported `entry`, which is undefined if it is not listed, shows `operation`. */
-export function isOperationReported(
-  entry: AutomationEntry | undefined,
-  operation: Operation,
-): boolean {
+function isOperationReported(entry: AutomationEntry | undefined, operation: Operation): boolean {
   if (entry === undefined) return operation.operation === 'remove';
   switch (operation.operation) {
     case 'add':
@@ -59,4 +64,11 @@ export function isOperationReported(
     default:
       return operation.operation !== 'remove';
   }
+}
+
+export function areOperationsReported(entry: AutomationEntry | undefined, operations: Operation[]) {
+  const endsEnabled = operations.at(-1)?.operation === 'enable';
+  return operations
+    .filter(({ operation }) => !(endsEnabled && operation === 'disable'))
+    .every((operation) => isOperationReported(entry, operation));
 }

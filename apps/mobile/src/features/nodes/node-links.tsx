@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import { isNodeActionAllowed } from '../../services';
 import { ListCard, ListRow } from '../../ui';
 import { getNodeHref } from '../device-links';
+import { canHaveSchedules } from '../schedules';
 
 export function SchedulesRow({ nodeId }: { nodeId: string }) {
   return (
@@ -27,7 +28,7 @@ export function NodeLinks({ node }: { node: Node }) {
           onPress={() => router.navigate(getNodeHref(node.id, 'sharing'))}
         />
       )}
-      <SchedulesRow nodeId={node.id} />
+      {canHaveSchedules(node) && <SchedulesRow nodeId={node.id} />}
       <ListRow
         icon="history"
         title={t('nodes.links.activity')}

@@ -1,2 +1,3 @@
 export { ScheduleEditorScreen } from './schedule-editor-screen';
+export { canHaveSchedules } from './schedule-rules';
 export { SchedulesScreen } from './schedules-screen';

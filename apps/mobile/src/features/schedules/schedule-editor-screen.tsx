@@ -1,11 +1,20 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { Node } from '@sdc/contracts';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { t } from '../../i18n';
 import { useNodeTimeZone, useServices } from '../../services';
-import { EmptyState, FormTextField, navigateBack, Screen, Section } from '../../ui';
+import {
+  EmptyState,
+  FormTextField,
+  ListCard,
+  ListRow,
+  navigateBack,
+  Notice,
+  Screen,
+  Section,
+  Switch,
+} from '../../ui';
 import {
   ActionEditor,
   capturePrimarySetting,
@@ -21,20 +30,28 @@ import {
 import { describeNodeTimeZone } from '../maintenance';
 import { getNodeHref } from '../device-links';
 import { NodeGuard, NodePlaceholder } from '../loading-states';
-import { createDefaultValues, createScheduleFormSchema } from './schedule-form';
-import { describeAccessRestriction, planScheduleSave } from './schedule-rules';
-import { parseTrigger } from './schedule-timing';
+import { ConflictNotice } from './conflict-notice';
+import { planScheduleSave } from './schedule-operations';
+import { describeAccessRestriction } from './schedule-rules';
 import { TimingEditor } from './timing-editor';
+import { useScheduleForm } from './use-schedule-form';
 
-function ScheduleForm({ node, entry }: { node: Node; entry: AutomationEntry | undefined }) {
+interface ScheduleFormProps {
+  node: Node;
+  initialEntry: AutomationEntry | undefined;
+}
+
+function ScheduleForm({ node, initialEntry }: ScheduleFormProps) {
   const services = useServices();
   const timeZone = useNodeTimeZone(node);
-  const [id] = useState(() => entry?.id ?? generateEntryId(services));
+  const [id] = useState(() => initialEntry?.id ?? generateEntryId(services));
   const entryKey: EntryKey = { kind: 'schedule', id };
-  const form = useForm({
-    resolver: zodResolver(createScheduleFormSchema(timeZone)),
-    defaultValues: createDefaultValues(node, entry),
-  });
+  const { form, entry, initialContent, ...conflict } = useScheduleForm(
+    node,
+    initialEntry,
+    timeZone,
+  );
+  const shouldEnable = useController({ control: form.control, name: 'shouldEnable' });
   const timing = useController({ control: form.control, name: 'timing' });
   const actions = useController({ control: form.control, name: 'actions' });
   const devices = node.devices.filter(hasSettings);
@@ -42,17 +59,26 @@ function ScheduleForm({ node, entry }: { node: Node; entry: AutomationEntry | un
     devices.length === 1 &&
     actions.field.value.some(({ deviceName }) => deviceName === devices[0]?.name);
 
+  function renderConflict() {
+    if (!entry)
+      return initialEntry && <Notice tone="error" message={t('schedules.conflict.deleted')} />;
+    return conflict.conflictingFields.length > 0 ? (
+      <ConflictNotice nodeId={node.id} entry={entry} {...conflict} />
+    ) : undefined;
+  }
+
   // Another app may use the same id on other nodes, whose schedules this screen must not change.
   return (
     <EditorScreen
       entryKey={entryKey}
-      storedName={entry?.name}
+      storedName={(entry ?? initialEntry)?.name}
       subtitle={node.name}
       parentHref={getNodeHref(node.id, 'schedules')}
       form={form}
       formError={actions.fieldState.error?.message}
+      conflictNotice={renderConflict()}
       createSavePlanner={(values) => (target) =>
-        target.id === node.id ? planScheduleSave(target, entryKey, values) : []
+        target.id === node.id ? planScheduleSave(target, entryKey, values, initialContent) : []
       }
       planDeletion={(target) => (target.id === node.id ? planRemoval(target, entryKey) : [])}
     >
@@ -72,11 +98,26 @@ function ScheduleForm({ node, entry }: { node: Node; entry: AutomationEntry | un
           placeholder={t('schedules.namePlaceholder')}
           autoComplete="off"
         />
+        {entry?.enabled === false && (
+          <ListCard>
+            <ListRow
+              title={t('schedules.form.enable')}
+              subtitle={t('schedules.form.disabled')}
+              trailing={
+                <Switch
+                  label={t('schedules.form.enable')}
+                  value={shouldEnable.field.value}
+                  onValueChange={shouldEnable.field.onChange}
+                />
+              }
+            />
+          </ListCard>
+        )}
         <Section title={t('schedules.form.when')}>
           <TimingEditor
             fields={timing.field.value}
             onChange={(changes) => timing.field.onChange({ ...timing.field.value, ...changes })}
-            storedTiming={parseTrigger(entry?.triggers[0])}
+            entry={entry ?? initialEntry}
             timeZoneText={describeNodeTimeZone(timeZone)}
             error={timing.fieldState.error?.message}
           />
@@ -91,7 +132,9 @@ function ScheduleLoader({ node }: { node: Node }) {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const entry = useFirstLiveValue(id ? findEntry(node, { kind: 'schedule', id }) : undefined);
   const restriction = describeAccessRestriction(node);
-  if (restriction === null && (entry || !id)) return <ScheduleForm node={node} entry={entry} />;
+  if (restriction === null && (entry || !id)) {
+    return <ScheduleForm node={node} initialEntry={entry} />;
+  }
 
   const parentHref = getNodeHref(node.id, 'schedules');
   return (

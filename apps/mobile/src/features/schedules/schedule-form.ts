@@ -1,26 +1,27 @@
-import type { Node } from '@sdc/contracts';
+import {
+  EVERY_DAY_MASK,
+  hasDatePassed,
+  parseTrigger,
+  type EditableTiming,
+  type Node,
+  type Timing,
+} from '@sdc/contracts';
 import { addDays } from 'date-fns/addDays';
 import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constants';
-import { isExists } from 'date-fns/isExists';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import type { NodeTimeZone } from '../../services';
 import {
   actionsFieldSchema,
+  areValuesEqual,
   capturePrimarySetting,
   hasSettings,
   listDeviceActions,
   nameFieldSchema,
   type AutomationEntry,
 } from '../action-editor';
-import {
-  EVERY_DAY_MASK,
-  hasDatePassed,
-  parseTrigger,
-  type DateTiming,
-  type EditableTiming,
-  type Timing,
-} from './schedule-timing';
+import { describeEnableRestriction, findSkippedTime } from './schedule-rules';
+import { formatUtcDate } from './timing-text';
 
 const MAX_DELAY_HOURS = 168;
 /** Older firmware has a 32-bit clock, which ends in January of this year. */
@@ -33,7 +34,6 @@ export interface TimingFields {
   weekdayMask: number;
   /** Only its calendar date in the viewer's zone counts. */
   date: Date;
-  isYearly: boolean;
   delayHours: string;
   delayMinutes: string;
 }
@@ -50,16 +50,14 @@ export function buildTiming(fields: TimingFields): EditableTiming | null {
       return null;
     case 'weekly':
       return { type: mode, minuteOfDay, weekdayMask };
-    case 'date': {
-      const year = fields.isYearly ? null : date.getFullYear();
+    case 'date':
       return {
         type: mode,
         minuteOfDay,
         dayOfMonth: date.getDate(),
         monthIndex: date.getMonth(),
-        year,
+        year: date.getFullYear(),
       };
-    }
     case 'delay': {
       const minutes =
         parseCount(fields.delayHours) * minutesInHour + parseCount(fields.delayMinutes);
@@ -68,20 +66,12 @@ export function buildTiming(fields: TimingFields): EditableTiming | null {
   }
 }
 
-/** Returns a yearly date in the first year that has it, which matters for February 29. */
-function createFormDate({ year, monthIndex, dayOfMonth }: DateTiming): Date {
-  let dateYear = year ?? new Date().getFullYear();
-  while (!isExists(dateYear, monthIndex, dayOfMonth)) dateYear += 1;
-  return new Date(dateYear, monthIndex, dayOfMonth, 12);
-}
-
 export function createTimingFields(timing?: Timing): TimingFields {
   const defaults: TimingFields = {
     mode: timing ? 'unchanged' : 'weekly',
     minuteOfDay: 7 * minutesInHour,
     weekdayMask: EVERY_DAY_MASK,
     date: addDays(new Date().setHours(12, 0, 0, 0), 1),
-    isYearly: false,
     delayHours: '0',
     delayMinutes: '30',
   };
@@ -90,14 +80,9 @@ export function createTimingFields(timing?: Timing): TimingFields {
     return { ...defaults, mode: type, ...fields };
   }
   if (timing?.type === 'date') {
-    const { type, minuteOfDay, year } = timing;
-    return {
-      ...defaults,
-      mode: type,
-      minuteOfDay,
-      date: createFormDate(timing),
-      isYearly: year === null,
-    };
+    const { type, minuteOfDay, year, monthIndex, dayOfMonth } = timing;
+    const date = new Date(year, monthIndex, dayOfMonth, 12);
+    return { ...defaults, mode: type, minuteOfDay, date };
   }
   if (timing?.type !== 'delay' || timing.delaySeconds % secondsInMinute !== 0) return defaults;
   return {
@@ -109,10 +94,14 @@ export function createTimingFields(timing?: Timing): TimingFields {
 }
 
 function findTimingError(timing: EditableTiming, timeZone: NodeTimeZone): string | undefined {
-  if (hasDatePassed(timing, timeZone, Date.now())) return t('schedules.form.errors.past');
-  if (timing.type === 'date' && (timing.year ?? 0) >= CLOCK_OVERFLOW_YEAR) {
+  if (hasDatePassed(timing, Date.now(), timeZone.getUtcOffset)) {
+    return t('schedules.form.errors.past');
+  }
+  if (timing.type === 'date' && timing.year >= CLOCK_OVERFLOW_YEAR) {
     return t('schedules.form.errors.distant', { year: CLOCK_OVERFLOW_YEAR });
   }
+  const skippedTime = findSkippedTime(timing, timeZone);
+  if (skippedTime) return t('schedules.form.errors.skipped', { date: formatUtcDate(skippedTime) });
   if (timing.type !== 'delay') return undefined;
   if (Number.isNaN(timing.delaySeconds)) return t('schedules.form.errors.notInteger');
   if (timing.delaySeconds === 0) return t('schedules.form.errors.noDelay');
@@ -120,18 +109,28 @@ function findTimingError(timing: EditableTiming, timeZone: NodeTimeZone): string
   return isTooLong ? t('schedules.form.errors.longDelay', { count: MAX_DELAY_HOURS }) : undefined;
 }
 
-export function createScheduleFormSchema(timeZone: NodeTimeZone) {
-  return z.object({
-    name: nameFieldSchema,
-    actions: actionsFieldSchema,
-    timing: z
-      .custom<TimingFields>()
-      .transform(buildTiming)
-      .superRefine((timing, context) => {
-        const message = timing && findTimingError(timing, timeZone);
-        if (message) context.addIssue(message);
-      }),
-  });
+/** A timing that the stored `entry` already has is checked only if saving enables it. */
+export function createScheduleFormSchema(timeZone: NodeTimeZone, entry?: AutomationEntry) {
+  const isNewTiming = (timing: EditableTiming | null): timing is EditableTiming =>
+    timing !== null && !areValuesEqual(timing, parseTrigger(entry?.triggers[0]));
+  return z
+    .object({
+      name: nameFieldSchema,
+      actions: actionsFieldSchema,
+      timing: z
+        .custom<TimingFields>()
+        .transform(buildTiming)
+        .superRefine((timing, context) => {
+          const message = isNewTiming(timing) && findTimingError(timing, timeZone);
+          if (message) context.addIssue(message);
+        }),
+      shouldEnable: z.boolean(),
+    })
+    .superRefine(({ timing, shouldEnable }, context) => {
+      if (entry?.enabled !== false || !shouldEnable || isNewTiming(timing)) return;
+      const message = describeEnableRestriction(entry, timeZone);
+      if (message !== null) context.addIssue({ code: 'custom', path: ['timing'], message });
+    });
 }
 
 export type ScheduleValues = z.output<ReturnType<typeof createScheduleFormSchema>>;
@@ -139,9 +138,10 @@ export type ScheduleValues = z.output<ReturnType<typeof createScheduleFormSchema
 export function createDefaultValues(node: Node, entry: AutomationEntry | undefined) {
   if (entry) {
     const timing = createTimingFields(parseTrigger(entry.triggers[0]));
-    return { name: entry.name, actions: listDeviceActions(node.id, entry.action), timing };
+    const actions = listDeviceActions(node.id, entry.action);
+    return { name: entry.name, actions, timing, shouldEnable: false };
   }
   const devices = node.devices.filter(hasSettings);
   const actions = devices.length === 1 ? devices.map(capturePrimarySetting) : [];
-  return { name: '', actions, timing: createTimingFields() };
+  return { name: '', actions, timing: createTimingFields(), shouldEnable: false };
 }

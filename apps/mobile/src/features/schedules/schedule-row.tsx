@@ -1,3 +1,4 @@
+import { parseTrigger, type Timing } from '@sdc/contracts';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
@@ -19,12 +20,14 @@ import {
   writeOperations,
   type AutomationEntry,
 } from '../action-editor';
-import { hasDatePassed, parseTrigger, type Timing } from './schedule-timing';
+import { planEnabling } from './schedule-operations';
+import { describeEnableRestriction, isScheduleActive } from './schedule-rules';
 import { describeSchedule } from './timing-text';
 
 const ICON_BY_TIMING_TYPE: Record<Timing['type'], IconName> = {
   weekly: 'clock-outline',
   date: 'calendar',
+  yearly: 'calendar',
   monthly: 'calendar-month',
   delay: 'timer-outline',
   sunrise: 'weather-sunset-up',
@@ -46,17 +49,19 @@ export function ScheduleRow({ nodeId, entry, timeZone, onEdit, isReachable }: Sc
   const { palettes } = useTheme();
   const showSnackbar = useSnackbar();
   const actionSummary = useActionSummary(listDeviceActions(nodeId, entry.action));
-  const { id, enabled } = entry;
+  const { id } = entry;
+  const isActive = isScheduleActive(entry, timeZone);
   const name = entry.name || t('automations.unnamed');
   const timing = parseTrigger(entry.triggers[0]);
 
   // The switch shows only the reported state, with a spinner until the node answers.
   const toggle = useMutation({
     mutationFn: async (operation: 'enable' | 'disable') => {
-      const isExpired = operation === 'enable' && hasDatePassed(timing, timeZone, Date.now());
-      if (isExpired) return t('schedules.datePassed');
+      const restriction = operation === 'enable' && describeEnableRestriction(entry, timeZone);
+      if (restriction) return restriction;
+      const operations = operation === 'enable' ? planEnabling(entry) : [{ id, operation }];
       const target = { nodeId, kind: 'schedule', id } as const;
-      const failure = await writeOperations(nodeStore, target, () => [{ id, operation }]);
+      const failure = await writeOperations(nodeStore, target, () => operations);
       return failure && describeFailure(failure);
     },
     onSuccess: (reason, operation) => {
@@ -69,25 +74,25 @@ export function ScheduleRow({ nodeId, entry, timeZone, onEdit, isReachable }: Sc
       leading={
         <IconDisc
           icon={ICON_BY_TIMING_TYPE[timing.type]}
-          backgroundColor={enabled ? palettes.blue.fillColor : undefined}
+          backgroundColor={isActive ? palettes.blue.fillColor : undefined}
         />
       }
       title={name}
       subtitle={`${describeSchedule(entry)}\n${actionSummary}`}
       onPress={onEdit}
       trailing={
-        !onEdit && <Tag tone="neutral" label={t(enabled ? 'controls.on' : 'controls.off')} />
+        !onEdit && <Tag tone="neutral" label={t(isActive ? 'controls.on' : 'controls.off')} />
       }
       action={
         onEdit && (
           <View style={styles.switch}>
             <Switch
               label={name}
-              value={enabled}
+              value={isActive}
               disabled={!isReachable}
               isBusy={toggle.isPending}
               onValueChange={() => {
-                if (!toggle.isPending) toggle.mutate(enabled ? 'disable' : 'enable');
+                if (!toggle.isPending) toggle.mutate(isActive ? 'disable' : 'enable');
               }}
             />
           </View>

@@ -1,34 +1,70 @@
-import type { Node } from '@sdc/contracts';
-import { t } from '../../i18n';
 import {
-  buildNodeAction,
+  canRunOnWrongDay,
+  convertToLocalTime,
+  convertToUtc,
+  hasDatePassed,
+  listLocalTimes,
+  parseTrigger,
+  type Node,
+  type Timing,
+} from '@sdc/contracts';
+import { millisecondsInDay } from 'date-fns/constants';
+import { t } from '../../i18n';
+import type { NodeTimeZone } from '../../services';
+import {
   canWriteAutomations,
-  findEntry,
-  planSave,
-  type EntryKey,
+  findAutomationList,
+  hasSettings,
+  type AutomationEntry,
 } from '../action-editor';
-import type { ScheduleValues } from './schedule-form';
-import { buildTrigger } from './schedule-timing';
 
-/** Saving always starts a timer anew, and a new time enables a schedule that was disabled. */
-export function planScheduleSave(
-  node: Node,
-  key: EntryKey,
-  { name, actions, timing }: ScheduleValues,
-) {
-  const { id } = key;
-  const triggers = timing ? [buildTrigger(timing)] : undefined;
-  const operations = planSave(node, key, {
-    name,
-    action: buildNodeAction(node.id, actions),
-    triggers,
-  });
-  const isTimer = timing?.type === 'delay';
-  if (isTimer && operations.length === 0) operations.push({ id, operation: 'edit', triggers });
-  const hasNewTime = isTimer || operations.some((operation) => 'triggers' in operation);
-  if (hasNewTime && findEntry(node, key)?.enabled === false)
-    operations.push({ id, operation: 'enable' });
-  return operations;
+/** Reaches the next February 29, and every date that the form accepts. */
+const DATE_SEARCH_DAY_COUNT = 12 * 366;
+const WEEKLY_SEARCH_DAY_COUNT = 53 * 7;
+
+/** Lists the node's upcoming local times that `timing` names, as dates with those UTC fields. */
+export function listUpcomingTimes(timing: Timing, { getUtcOffset }: NodeTimeZone): Date[] {
+  const startMs = convertToLocalTime(Date.now(), getUtcOffset);
+  const dayCount = timing.type === 'weekly' ? WEEKLY_SEARCH_DAY_COUNT : DATE_SEARCH_DAY_COUNT;
+  const range = { startMs, endMs: startMs + dayCount * millisecondsInDay };
+  return listLocalTimes(timing, range).map((timeMs) => new Date(timeMs));
+}
+
+/** The firmware runs a time that the clock skips an hour early, and does not restart its timer. */
+export function findSkippedTime(timing: Timing, timeZone: NodeTimeZone): Date | undefined {
+  return listUpcomingTimes(timing, timeZone).find(
+    (time) => convertToUtc(time.getTime(), timeZone.getUtcOffset) === undefined,
+  );
+}
+
+/** The firmware leaves a date enabled after its run, although `validity` prevents another. */
+export function isScheduleActive(entry: AutomationEntry, timeZone: NodeTimeZone): boolean {
+  const timing = parseTrigger(entry.triggers[0]);
+  const isFinished =
+    hasDatePassed(timing, Date.now(), timeZone.getUtcOffset) && !canRunOnWrongDay(entry);
+  return entry.enabled && !isFinished;
+}
+
+/** Returns why `entry` must not be enabled with its stored timing, or null if it may be. */
+export function describeEnableRestriction(entry: AutomationEntry, timeZone: NodeTimeZone) {
+  const timing = parseTrigger(entry.triggers[0]);
+  if (hasDatePassed(timing, Date.now(), timeZone.getUtcOffset)) return t('schedules.datePassed');
+  return timing.type !== 'date' && canRunOnWrongDay(entry) ? t('schedules.wrongDays') : null;
+}
+
+/** The firmware computes the next run of a one-time trigger only with a set clock. */
+export function isClockUnset(entries: AutomationEntry[]): boolean {
+  return entries.some(
+    ({ enabled, triggers: [trigger] }) =>
+      // A solar trigger also has no next run during a polar night.
+      enabled && trigger?.ts === 0 && !('offsetMinutes' in parseTrigger(trigger)),
+  );
+}
+
+/** False for a sensor, unless another app has stored a schedule on it. */
+export function canHaveSchedules(node: Node): boolean {
+  const list = findAutomationList(node, 'schedule');
+  return list !== undefined && (list.entries.length > 0 || node.devices.some(hasSettings));
 }
 
 /** Returns why the user may not change the schedules of `node`, or null if they may. */

@@ -7,8 +7,10 @@ import { findAutomationList, type AutomationList } from '../action-editor';
 import { TimeZoneSection } from '../maintenance';
 import { getNodeHref } from '../device-links';
 import { NodeGuard } from '../loading-states';
+import { findScheduleFault } from './schedule-faults';
+import { FaultNotice, UnsetClockNotice } from './schedule-notices';
 import { ScheduleRow } from './schedule-row';
-import { describeAccessRestriction } from './schedule-rules';
+import { canHaveSchedules, describeAccessRestriction, isClockUnset } from './schedule-rules';
 
 /** Returns why no schedule can be added now, or null if one can. */
 function describeRestriction(node: Node, { reachedLimit }: AutomationList): string | null {
@@ -27,14 +29,14 @@ function NodeSchedules({ node }: { node: Node }) {
     subtitle: node.name,
     parentHref: getNodeHref(node.id),
   };
-  if (list === undefined) {
+  if (list === undefined || !canHaveSchedules(node)) {
     return (
       <Screen {...screenProps}>
         <EmptyState
           illustration="icon"
           icon="clock-remove-outline"
           title={t('schedules.unsupported.title')}
-          message={t('schedules.unsupported.message')}
+          message={t(`schedules.unsupported.${list ? 'noSettings' : 'message'}`)}
         />
       </Screen>
     );
@@ -42,6 +44,7 @@ function NodeSchedules({ node }: { node: Node }) {
 
   const restriction = describeRestriction(node, list);
   const canEdit = describeAccessRestriction(node) === null;
+  const canWrite = canEdit && isReachable;
   const openEditor = (id?: string) =>
     router.push({ pathname: `${getNodeHref(node.id, 'schedules')}/edit`, params: { id } });
 
@@ -60,6 +63,21 @@ function NodeSchedules({ node }: { node: Node }) {
       }
     >
       <Notice message={restriction} />
+      {isClockUnset(list.entries) && <UnsetClockNotice list={list} canWrite={canWrite} />}
+      {list.entries.map((entry) => {
+        const fault = findScheduleFault(entry, node, timeZone);
+        return (
+          fault && (
+            <FaultNotice
+              key={entry.id}
+              nodeId={node.id}
+              entry={entry}
+              fault={fault}
+              canWrite={canWrite}
+            />
+          )
+        );
+      })}
       {list.entries.length === 0 ? (
         <EmptyState
           illustration="icon"

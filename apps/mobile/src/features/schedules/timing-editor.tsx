@@ -1,19 +1,11 @@
+import { parseTrigger } from '@sdc/contracts';
 import { minutesInHour } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import {
-  Button,
-  Card,
-  DateTimeField,
-  SegmentedControl,
-  spacing,
-  Switch,
-  Text,
-  TextField,
-} from '../../ui';
+import { Button, Card, DateTimeField, SegmentedControl, spacing, Text, TextField } from '../../ui';
+import type { AutomationEntry } from '../action-editor';
 import { buildTiming, type TimingFields } from './schedule-form';
-import { createTimeOfDay, type Timing } from './schedule-timing';
-import { describeTiming } from './timing-text';
+import { createTimeOfDay, describeTiming } from './timing-text';
 import { WeekdayPicker } from './weekday-picker';
 
 const MODES = ['weekly', 'date', 'delay'] as const;
@@ -34,24 +26,12 @@ function WeekdayFields({ fields, onChange }: FieldGroupProps) {
 
 function DateFields({ fields, onChange }: FieldGroupProps) {
   return (
-    <>
-      <DateTimeField
-        mode="date"
-        label={t('schedules.form.date')}
-        value={fields.date}
-        onValueChange={(date) => onChange({ date })}
-      />
-      <View style={styles.row}>
-        <Text weight="medium" style={styles.cell}>
-          {t('schedules.form.yearly')}
-        </Text>
-        <Switch
-          label={t('schedules.form.yearly')}
-          value={fields.isYearly}
-          onValueChange={(isYearly) => onChange({ isYearly })}
-        />
-      </View>
-    </>
+    <DateTimeField
+      mode="date"
+      label={t('schedules.form.date')}
+      value={fields.date}
+      onValueChange={(date) => onChange({ date })}
+    />
   );
 }
 
@@ -75,29 +55,29 @@ function DelayFields({ fields, onChange }: FieldGroupProps) {
 
 const FIELD_GROUP_BY_MODE = { weekly: WeekdayFields, date: DateFields, delay: DelayFields };
 
+function describeCountdown(entry: AutomationEntry | undefined): string {
+  if (entry?.enabled === false) return t('schedules.form.delayHints.disabled');
+  const isRunning = entry?.triggers[0]?.rsec !== undefined;
+  return t(`schedules.form.delayHints.${isRunning ? 'running' : 'new'}`);
+}
+
 interface TimingEditorProps extends FieldGroupProps {
-  /** What the node holds, which the mode `unchanged` keeps. */
-  storedTiming: Timing;
+  /** What the node holds, whose timing the mode `unchanged` keeps. */
+  entry: AutomationEntry | undefined;
   timeZoneText: string;
   error: string | undefined;
 }
 
-export function TimingEditor({
-  fields,
-  onChange,
-  storedTiming,
-  timeZoneText,
-  error,
-}: TimingEditorProps) {
+export function TimingEditor({ fields, onChange, entry, timeZoneText, error }: TimingEditorProps) {
   const { mode } = fields;
-  const description = describeTiming(buildTiming(fields) ?? storedTiming);
+  const description = describeTiming(buildTiming(fields) ?? parseTrigger(entry?.triggers[0]));
   if (mode === 'unchanged') {
     return (
       <Card>
         <View>
           <Text variant="titleMedium">{description}</Text>
-          <Text variant="bodyMedium" color="onSurfaceVariant">
-            {t('schedules.form.unchanged')}
+          <Text variant="bodyMedium" color={error ? 'error' : 'onSurfaceVariant'}>
+            {error ?? t('schedules.form.unchanged')}
           </Text>
         </View>
         <Button
@@ -113,7 +93,7 @@ export function TimingEditor({
   const FieldGroup = FIELD_GROUP_BY_MODE[mode];
   const hint =
     mode === 'delay'
-      ? t('schedules.form.delayHint')
+      ? describeCountdown(entry)
       : t('schedules.form.timeHint', { description, timeZone: timeZoneText });
   return (
     <Card>

@@ -1,19 +1,18 @@
+import {
+  buildDateValidity,
+  EVERY_DAY_MASK,
+  EVERY_MONTH_MASK,
+  LEAP_YEAR,
+  parseTrigger,
+  type Timing,
+} from '@sdc/contracts';
 import { secondsInMinute } from 'date-fns/constants';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { isValid } from 'date-fns/isValid';
 import { t } from '../../i18n';
 import { formatDate, formatDateTime, formatDuration, formatTime } from '../../ui';
-import type { AutomationEntry } from '../action-editor';
-import {
-  createTimeOfDay,
-  EVERY_DAY_MASK,
-  LEAP_YEAR,
-  parseTrigger,
-  type DateTiming,
-  type Timing,
-} from './schedule-timing';
+import { areValuesEqual, type AutomationEntry } from '../action-editor';
 
-const EVERY_MONTH_MASK = 0xfff;
 const TEXT_KEY_BY_WEEKDAY_MASK = new Map<number, 'once' | 'everyDay' | 'weekdays' | 'weekends'>([
   [0, 'once'],
   [EVERY_DAY_MASK, 'everyDay'],
@@ -49,16 +48,30 @@ function describeMonthDays(day: number, monthMask: number, year: number | null):
   return year === null ? days : t('schedules.timing.inYear', { days, year });
 }
 
-function describeDate({ year, monthIndex, dayOfMonth }: DateTiming): string {
-  const date = new Date(year ?? LEAP_YEAR, monthIndex, dayOfMonth, 12);
-  if (year !== null) return formatDate(date);
+/** Returns a date that shows `minuteOfDay`, on a day without a daylight saving change. */
+export function createTimeOfDay(minuteOfDay: number): Date {
+  return new Date(new Date().getFullYear(), 0, 1, 0, minuteOfDay);
+}
+
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  return formatTime(createTimeOfDay(minuteOfDay));
+}
+
+export function formatUtcDate(date: Date): string {
+  return formatDate(new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 12));
+}
+
+function describeDate(timing: Extract<Timing, { monthIndex: number }>): string {
+  const year = timing.type === 'date' ? timing.year : LEAP_YEAR;
+  const date = new Date(year, timing.monthIndex, timing.dayOfMonth, 12);
+  if (timing.type === 'date') return formatDate(date);
   return t('schedules.timing.yearly', {
     date: date.toLocaleDateString(undefined, { month: 'long', day: 'numeric' }),
   });
 }
 
 function describeDaysAtTime(days: string, minuteOfDay: number): string {
-  return t('schedules.timing.atTime', { days, time: formatTime(createTimeOfDay(minuteOfDay)) });
+  return t('schedules.timing.atTime', { days, time: formatMinuteOfDay(minuteOfDay) });
 }
 
 export function describeTiming(timing: Timing): string {
@@ -66,6 +79,7 @@ export function describeTiming(timing: Timing): string {
     case 'weekly':
       return describeDaysAtTime(describeWeekdays(timing.weekdayMask), timing.minuteOfDay);
     case 'date':
+    case 'yearly':
       return describeDaysAtTime(describeDate(timing), timing.minuteOfDay);
     case 'monthly': {
       const days = describeMonthDays(timing.dayOfMonth, timing.monthMask, timing.year);
@@ -107,10 +121,13 @@ export function describeSchedule({
   validity,
 }: AutomationEntry): string {
   const timing = parseTrigger(trigger);
+  const isDateValidity =
+    timing.type === 'date' && areValuesEqual(validity, buildDateValidity(timing));
+  const limits = isDateValidity ? undefined : validity;
   const instants = [
     ['nextRun', enabled && timing.type === 'delay' ? trigger?.ts : undefined],
-    ['validFrom', validity?.start],
-    ['validUntil', validity?.end],
+    ['validFrom', limits?.start],
+    ['validUntil', limits?.end],
   ] as const;
   const details: string[] = instants.flatMap(([textKey, epochSeconds = 0]) => {
     const time = fromUnixTime(epochSeconds);

@@ -55,6 +55,8 @@ export const automations = {
     server_unreachable: "The server can't be reached.",
     not_confirmed: "The device didn't confirm.",
     not_stored: "The device didn't accept the change.",
+    dates_unsupported:
+      'Its firmware would run a date on the wrong days. Choose weekdays or a timer.',
     forbidden: "Your access to this device doesn't allow this.",
     unsupported: {
       scene: "Its firmware doesn't support scenes.",

@@ -2,7 +2,7 @@ export const schedules = {
   title: 'Schedules',
   namePlaceholder: 'Such as Morning',
   introduction:
-    'Schedules are stored on the device, so they also run while the server or the internet is down.',
+    'Schedules are stored on the device, so they also run while the server or the internet is down. After a restart, the device needs the internet once to set its clock.',
   unavailable: 'This schedule is no longer available',
   unreadable_one: "{{count}} more schedule from another app can't be read. It is left as it is.",
   unreadable_other:
@@ -10,10 +10,39 @@ export const schedules = {
   enableFailed: "Couldn't turn on {{name}}. {{reason}}",
   disableFailed: "Couldn't turn off {{name}}. {{reason}}",
   datePassed: 'Its date has passed. Edit it to choose a new one.',
+  wrongDays: 'The device would run it on the wrong days. Edit it to choose another time.',
+  faults: {
+    wrongDay: 'The device can also run this schedule on the wrong days.',
+    skippedTime: 'The clocks go forward past its time on {{date}}. It can then run early and stop.',
+    powerOff: 'Its other settings can turn the device back on.',
+  },
+  repairs: {
+    runOnce: 'Run only on {{date}}',
+    disable: 'Turn schedule off',
+    move: 'Move to {{time}}',
+    keepOff: 'Keep only Off',
+    done: '{{name}} is fixed',
+    disabled: '{{name}} was turned off, because this device would run it on the wrong days.',
+    failed: "Couldn't fix {{name}}. {{reason}}",
+  },
+  clock: {
+    title: "The device's clock wasn't set",
+    message:
+      'No schedule runs until the device gets the time from the internet. Check that your network lets it reach a time server.',
+    check: 'Check again',
+    checked: 'Checked just now',
+  },
+  conflict: {
+    title: 'Meanwhile, this was changed elsewhere to:',
+    keep: 'Keep mine',
+    discard: 'Use this',
+    deleted: "This schedule was deleted elsewhere, so it can't be saved.",
+  },
   empty: 'No schedules yet',
   unsupported: {
     title: 'Schedules are not available',
     message: "The firmware of this device doesn't support schedules.",
+    noSettings: 'This device has nothing that a schedule could change.',
   },
   restrictions: {
     title: "You can't change schedules",
@@ -33,14 +62,20 @@ export const schedules = {
     timeHint: '{{description}}, {{timeZone}} time',
     days: 'Days',
     date: 'Date',
-    yearly: 'Every year',
     delayHours: 'Hours',
     delayMinutes: 'Minutes',
-    delayHint: 'Runs once. The countdown starts when you save.',
-    unchanged: 'Set in another app, and kept as it is',
+    delayHints: {
+      new: 'Runs once. The countdown starts when you save.',
+      running: 'Runs once. The countdown starts again only if you change its length.',
+      disabled: 'Runs once. The countdown starts when you turn the schedule on.',
+    },
+    enable: 'Turn on when saved',
+    disabled: 'This schedule is off',
+    unchanged: "Can't be edited here, and is kept as it is",
     replace: 'Replace',
     errors: {
       past: 'Choose a date and time in the future',
+      skipped: "This time doesn't exist on {{date}}, when the clocks go forward. Choose another.",
       distant: 'Choose a date before {{year}}',
       notInteger: 'Enter hours and minutes as whole numbers',
       noDelay: 'Enter at least 1 minute',

@@ -1,9 +1,8 @@
-import { PARAM_TYPES, type Node } from '@sdc/contracts';
+import { PARAM_TYPES, parsePosixTimeZone, type Node, type UtcOffsetGetter } from '@sdc/contracts';
 import { useMemo } from 'react';
 import { findServiceParam } from '../nodes/node-selectors';
-import { arePosixTimeZonesEqual, buildPosixTimeZone, parseStandardOffset } from './posix-time-zone';
+import { arePosixTimeZonesEqual, buildPosixTimeZone } from './posix-time-zone';
 import { getCurrentZoneName, getViewerTimeZone } from './time-zone-names';
-import { createUtcOffsetGetter, type UtcOffsetGetter } from './utc-offset';
 
 const FIRMWARE_DEFAULT_TIME_ZONE = 'Asia/Shanghai';
 
@@ -12,7 +11,6 @@ export interface NodeTimeZone {
   name: string | null;
   /** The node has reported no zone, so its clock uses the firmware's default. */
   isDefault: boolean;
-  /** Without `name`, this is always the offset of standard time. */
   getUtcOffset: UtcOffsetGetter;
 }
 
@@ -28,17 +26,18 @@ function matchesPosixTimeZone(timeZone: string, posixTimeZone: string): boolean 
 
 /** The clock follows `posixTimeZone`; writing that string leaves a stale `reportedName` behind. */
 export function resolveNodeTimeZone(reportedName: string, posixTimeZone: string): NodeTimeZone {
-  const candidates =
-    posixTimeZone === '' ? [reportedName] : [reportedName, getViewerTimeZone(), 'UTC'];
-  const matchingName = candidates.find((name) => matchesPosixTimeZone(name, posixTimeZone));
-  if (matchingName === undefined && posixTimeZone !== '') {
-    return { name: null, isDefault: false, getUtcOffset: () => parseStandardOffset(posixTimeZone) };
+  if (posixTimeZone === '') {
+    const isDefault = !matchesPosixTimeZone(reportedName, posixTimeZone);
+    const timeZone = isDefault ? FIRMWARE_DEFAULT_TIME_ZONE : reportedName;
+    const getUtcOffset = parsePosixTimeZone(buildPosixTimeZone(timeZone, Date.now()));
+    return { name: getCurrentZoneName(timeZone), isDefault, getUtcOffset };
   }
-  const timeZone = matchingName ?? FIRMWARE_DEFAULT_TIME_ZONE;
+  const candidates = posixTimeZone === 'UTC0' ? [] : [reportedName, getViewerTimeZone()];
+  const name = [...candidates, 'UTC'].find((item) => matchesPosixTimeZone(item, posixTimeZone));
   return {
-    name: getCurrentZoneName(timeZone),
-    isDefault: matchingName === undefined,
-    getUtcOffset: createUtcOffsetGetter(timeZone),
+    name: name === undefined ? null : getCurrentZoneName(name),
+    isDefault: false,
+    getUtcOffset: parsePosixTimeZone(posixTimeZone),
   };
 }
 

@@ -94,12 +94,3 @@ export function buildPosixTimeZone(timeZone: string, currentTimeMs: number): str
 export function arePosixTimeZonesEqual(first: string, second: string): boolean {
   return first.replace(ABBREVIATION_PATTERN, ' ') === second.replace(ABBREVIATION_PATTERN, ' ');
 }
-
-/** Returns the offset of standard time, in minutes east of UTC. */
-export function parseStandardOffset(posixTimeZone: string): number {
-  const [, offsetText = ''] = posixTimeZone.split(ABBREVIATION_PATTERN);
-  const [, sign, hours = 0, minutes = 0] = /^([+-]?)(\d+)(?::(\d+))?/.exec(offsetText) ?? [];
-  const totalMinutes = Number(hours) * minutesInHour + Number(minutes);
-  // POSIX offsets are positive west of Greenwich.
-  return sign === '-' ? totalMinutes : 0 - totalMinutes;
-}

@@ -5,6 +5,9 @@ import { NOT_CONFIRMED } from '../nodes/write-tracker';
 import { arePosixTimeZonesEqual, buildPosixTimeZone } from './posix-time-zone';
 import { getFirmwareZoneName } from './time-zone-names';
 
+/** The firmware can neither clear `TZ` nor set it to UTC, but knows this name for the same time. */
+const UTC_EQUIVALENT_NAME = 'Atlantic/Reykjavik';
+
 /** The firmware keeps the timers that it set in the former zone until each schedule is edited. */
 function listRescheduleOperations(schedules: ParamValue | undefined) {
   return (Array.isArray(schedules) ? schedules : []).flatMap((entry) => {
@@ -33,7 +36,9 @@ export async function writeTimeZone(
     return address ? nodeStore.writeParam(address, value, { isSilent: true }) : NOT_CONFIRMED;
   }
 
-  const firmwareName = getFirmwareZoneName(timeZone);
+  const hasFormerName = Boolean(findParam(PARAM_TYPES.timeZone)?.param.value);
+  const firmwareName =
+    timeZone === 'UTC' && hasFormerName ? UTC_EQUIVALENT_NAME : getFirmwareZoneName(timeZone);
   let outcome =
     firmwareName === null ? NOT_CONFIRMED : await writeValue(PARAM_TYPES.timeZone, firmwareName);
 
@@ -41,6 +46,7 @@ export async function writeTimeZone(
   const posixParam = findParam(PARAM_TYPES.posixTimeZone)?.param;
   const hasCurrentRules =
     outcome.status === 'applied' &&
+    timeZone !== 'UTC' &&
     typeof posixParam?.value === 'string' &&
     arePosixTimeZonesEqual(posixParam.value, posixTimeZone);
   if (posixParam && !hasCurrentRules) {

@@ -6,6 +6,7 @@ import { Card, ListCard, Notice, spacing } from '../../../ui';
 import { ConnectedParamControl, ValueGrid } from '../../controls';
 import { HistoryCard } from '../../history';
 import { NameRow, RoomRow, SchedulesRow } from '../../nodes';
+import { canHaveSchedules } from '../../schedules';
 import { DeviceHero } from './device-hero';
 import { groupParamsBySection } from './param-sections';
 
@@ -13,6 +14,7 @@ import { groupParamsBySection } from './param-sections';
 export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
   const { heroParam, controlParams, valueParams } = groupParamsBySection(device);
   const canManage = isNodeActionAllowed(node, 'manage');
+  const hasSchedulesRow = canHaveSchedules(node);
 
   return (
     <>
@@ -29,11 +31,13 @@ export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
       )}
       <ValueGrid params={valueParams} attributes={device.attributes} />
       <HistoryCard device={device} />
-      <ListCard dividerInset="icon">
-        <SchedulesRow nodeId={node.id} />
-        {canManage && <NameRow node={node} device={device} />}
-        {canManage && node.devices.length === 1 && <RoomRow node={node} />}
-      </ListCard>
+      {(hasSchedulesRow || canManage) && (
+        <ListCard dividerInset="icon">
+          {hasSchedulesRow && <SchedulesRow nodeId={node.id} />}
+          {canManage && <NameRow node={node} device={device} />}
+          {canManage && node.devices.length === 1 && <RoomRow node={node} />}
+        </ListCard>
+      )}
     </>
   );
 }

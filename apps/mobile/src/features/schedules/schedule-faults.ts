@@ -1,0 +1,97 @@
+import {
+  canRunOnWrongDay,
+  parseTrigger,
+  type DateTiming,
+  type EditableTiming,
+  type Node,
+  type ScheduleOperation,
+} from '@sdc/contracts';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { t } from '../../i18n';
+import { findByName, type NodeTimeZone } from '../../services';
+import {
+  buildNodeAction,
+  findPowerOffSetting,
+  listDeviceActions,
+  type AutomationEntry,
+} from '../action-editor';
+import { buildTimingChanges } from './schedule-operations';
+import { findSkippedTime, listUpcomingTimes } from './schedule-rules';
+import { formatMinuteOfDay, formatUtcDate } from './timing-text';
+
+/** Why a stored schedule will not do what its row says, and the operation that corrects it. */
+export interface ScheduleFault {
+  message: string;
+  repairLabel: string;
+  repairOperation: ScheduleOperation;
+}
+
+function buildTimingEdit(entry: AutomationEntry, timing: EditableTiming): ScheduleOperation {
+  return { id: entry.id, operation: 'edit', ...buildTimingChanges(timing, entry) };
+}
+
+function findWrongDayFault(entry: AutomationEntry, timeZone: NodeTimeZone): ScheduleFault | null {
+  if (!canRunOnWrongDay(entry)) return null;
+  const message = t('schedules.faults.wrongDay');
+  const [nextTime] = listUpcomingTimes(parseTrigger(entry.triggers[0]), timeZone);
+  if (nextTime === undefined) {
+    const repairOperation = { id: entry.id, operation: 'disable' } as const;
+    return { message, repairLabel: t('schedules.repairs.disable'), repairOperation };
+  }
+  const timing: DateTiming = {
+    type: 'date',
+    year: nextTime.getUTCFullYear(),
+    monthIndex: nextTime.getUTCMonth(),
+    dayOfMonth: nextTime.getUTCDate(),
+    minuteOfDay: nextTime.getUTCHours() * minutesInHour + nextTime.getUTCMinutes(),
+  };
+  return {
+    message,
+    repairLabel: t('schedules.repairs.runOnce', { date: formatUtcDate(nextTime) }),
+    repairOperation: buildTimingEdit(entry, timing),
+  };
+}
+
+function findSkippedTimeFault(
+  entry: AutomationEntry,
+  timeZone: NodeTimeZone,
+): ScheduleFault | null {
+  const timing = parseTrigger(entry.triggers[0]);
+  if (timing.type !== 'weekly' && timing.type !== 'date') return null;
+  const skippedTime = findSkippedTime(timing, timeZone);
+  if (skippedTime === undefined) return null;
+  const hourStart = skippedTime.getUTCHours() * minutesInHour;
+  // Greenland skips the day's last hour, and midnight would belong to another day.
+  const minuteOfDay =
+    hourStart + minutesInHour < minutesInDay ? hourStart + minutesInHour : hourStart - 1;
+  return {
+    message: t('schedules.faults.skippedTime', { date: formatUtcDate(skippedTime) }),
+    repairLabel: t('schedules.repairs.move', { time: formatMinuteOfDay(minuteOfDay) }),
+    repairOperation: buildTimingEdit(entry, { ...timing, minuteOfDay }),
+  };
+}
+
+function findPowerOffFault({ id, action }: AutomationEntry, node: Node): ScheduleFault | null {
+  const repairedActions = listDeviceActions(node.id, action).flatMap((deviceAction) => {
+    const { deviceName, settings } = deviceAction;
+    const params = findByName(node.devices, deviceName)?.params ?? [];
+    const offSetting = findPowerOffSetting(settings, params);
+    return offSetting && settings.length > 1 ? { ...deviceAction, settings: [offSetting] } : [];
+  });
+  if (repairedActions.length === 0) return null;
+  const repairedAction = { ...action, ...buildNodeAction(node.id, repairedActions) };
+  return {
+    message: t('schedules.faults.powerOff'),
+    repairLabel: t('schedules.repairs.keepOff'),
+    repairOperation: { id, operation: 'edit', action: repairedAction },
+  };
+}
+
+export function findScheduleFault(entry: AutomationEntry, node: Node, timeZone: NodeTimeZone) {
+  if (!entry.enabled) return null;
+  return (
+    findWrongDayFault(entry, timeZone) ??
+    findSkippedTimeFault(entry, timeZone) ??
+    findPowerOffFault(entry, node)
+  );
+}

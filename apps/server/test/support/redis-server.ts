@@ -13,5 +13,5 @@ export async function startRedisServer(port: number) {
   }
   onTestFinished(stopServer);
   await expect.poll(() => output, { timeout: 30_000 }).toContain('Ready to accept connections');
-  return stopServer;
+  return Object.assign(stopServer, { sendSignal: (signal) => subprocess.kill(signal) });
 }

@@ -77,6 +77,7 @@ export async function startServerProcess({ runBundle }: ServerBundle, overrides 
       onTestFailed(() => printProblems(startedProcess));
       Object.assign(server, await readBoundPorts(startedProcess));
     },
+    getProcessId: () => subprocess.pid,
     /** Resolves to the exit code and the output of the process. */
     async stopProcess(signal: NodeJS.Signals) {
       subprocess.kill(signal);

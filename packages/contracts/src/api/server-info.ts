@@ -15,7 +15,7 @@ export const serverInfoEndpoints = {
   getHealth: {
     method: 'GET',
     path: '/api/health',
-    summary: 'Check that the server can reach its database',
+    summary: 'Check that the server can store and deliver reports',
     isPublic: true,
     successStatus: 200,
     response: z.object({ status: z.literal('ok') }),

@@ -12,6 +12,10 @@ export function isReadOnlyError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === '25006';
 }
 
+export function isDiskFullError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '53100';
+}
+
 /** True if the same request can succeed once the database is available again. */
 export function isDatabaseUnavailableError(error: unknown): boolean {
   if (isReadOnlyError(error)) return true;

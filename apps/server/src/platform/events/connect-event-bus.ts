@@ -23,7 +23,13 @@ export async function connectEventBus(options: EventBusOptions): Promise<Connect
     if (redisUrl !== null) {
       // Imported on demand, so that a single process does not hold ioredis in memory.
       const { connectRedisLink } = await import('./redis-link');
-      redisLink = await connectRedisLink({ redisUrl, namespace, localBus, logger });
+      redisLink = await connectRedisLink({
+        redisUrl,
+        namespace,
+        localBus,
+        logger,
+        announceInterruption: () => operatorLink.announceInterruption(),
+      });
     }
   } catch (error) {
     await operatorLink.close();
@@ -37,6 +43,7 @@ export async function connectEventBus(options: EventBusOptions): Promise<Connect
       localBus.publishMessage(channel, message);
     },
     addListener: (channel, listener) => localBus.addListener(channel, listener),
+    isInterrupted: () => redisLink?.isReady() === false,
     async close() {
       await Promise.all([operatorLink.close(), redisLink?.close()]);
     },

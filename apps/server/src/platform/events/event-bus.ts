@@ -15,6 +15,8 @@ export interface EventBus {
   publishMessage<Message>(channel: Channel<Message>, message: Message): void;
   /** Returns a function that removes the listener. */
   addListener<Message>(channel: Channel<Message>, listener: (message: Message) => void): () => void;
+  /** True while messages do not reach the other server processes, or do not arrive from them. */
+  isInterrupted?(): boolean;
 }
 
 /**

@@ -1,6 +1,11 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import pg from 'pg';
-import { deliverEnvelope, LINK_KEEPALIVE_DELAY_MS, type LinkOptions } from './bus-envelope';
+import {
+  deliverEnvelope,
+  LINK_KEEPALIVE_DELAY_MS,
+  serializeEnvelope,
+  type LinkOptions,
+} from './bus-envelope';
 import { busInterruptionChannel } from './event-bus';
 
 const RECONNECT_DELAY_MS = 1000;
@@ -58,6 +63,11 @@ export async function connectOperatorLink(options: OperatorLinkOptions) {
 
   client.once('end', startReconnection);
   return {
+    /** Reaches every server process without Redis. */
+    async announceInterruption(): Promise<void> {
+      const envelope = serializeEnvelope(busInterruptionChannel, null);
+      await client.query('select pg_notify($1, $2)', [options.namespace, envelope]);
+    },
     async close(): Promise<void> {
       closeController.abort();
       await reconnection;

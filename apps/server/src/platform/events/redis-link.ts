@@ -9,15 +9,20 @@ import {
 } from './bus-envelope';
 import { busInterruptionChannel } from './event-bus';
 
-const PUBLISH_REPLY_TIMEOUT_MS = 10_000;
+const REPLY_TIMEOUT_MS = 5000;
+/** The host of a frozen Redis process still answers TCP keepalives. */
+const PING_INTERVAL_MS = 1000;
 
 export interface RedisLink {
   sendEnvelope(envelope: string): void;
+  isReady(): boolean;
   close(): Promise<void>;
 }
 
 interface RedisLinkOptions extends LinkOptions {
   redisUrl: string;
+  /** Informs the processes whose own link still works that they miss messages of this one. */
+  announceInterruption(): Promise<void>;
 }
 
 /** Exchanges bus messages with the other server processes through Redis publish/subscribe. */
@@ -31,11 +36,13 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
     autoResubscribe: false,
     maxRetriesPerRequest: 0,
     keepAlive: LINK_KEEPALIVE_DELAY_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
   });
-  const publisher = subscriber.duplicate({ socketTimeout: PUBLISH_REPLY_TIMEOUT_MS });
+  const publisher = subscriber.duplicate();
   const clients = [subscriber, publisher];
   const redisChannelName = `${namespace}:events`;
   const senderId = randomUUID();
+  const pingTimer = setInterval(sendPings, PING_INTERVAL_MS);
 
   function sendEnvelope(envelope: string): void {
     if (publisher.status !== 'ready') return;
@@ -50,8 +57,20 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
     localBus.publishMessage(busInterruptionChannel, null);
   }
 
+  function announceInterruption(): void {
+    options.announceInterruption().catch(logFailure);
+  }
+
+  function isReady(): boolean {
+    return clients.every((client) => client.status === 'ready');
+  }
+
+  function sendPings(): void {
+    for (const client of clients) if (client.status === 'ready') client.ping().catch(logFailure);
+  }
+
   async function restoreLink(): Promise<void> {
-    if (clients.some((client) => client.status !== 'ready')) return;
+    if (!isReady()) return;
     await subscriber.subscribe(redisChannelName);
     reportInterruption();
     // The other processes did not receive what this process published during the outage.
@@ -63,7 +82,9 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
   }
 
   async function closeConnections(): Promise<void> {
+    clearInterval(pingTimer);
     subscriber.off('close', reportInterruption);
+    publisher.off('close', announceInterruption);
     await Promise.allSettled(clients.map((client) => client.quit()));
     for (const client of clients) client.disconnect();
   }
@@ -79,6 +100,7 @@ export async function connectRedisLink(options: RedisLinkOptions): Promise<Redis
   }
   // Each failed reconnection attempt also emits `close`, which limits the age of derived state.
   subscriber.on('close', reportInterruption);
+  publisher.on('close', announceInterruption);
   for (const client of clients) client.on('ready', () => void restoreLink().catch(logFailure));
-  return { sendEnvelope, close: closeConnections };
+  return { sendEnvelope, isReady, close: closeConnections };
 }

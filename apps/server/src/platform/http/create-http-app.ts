@@ -26,7 +26,7 @@ export interface RouteAddress {
 
 /** Creates the app with the behaviour that all routes share, and the routes that belong to no module. */
 export async function createHttpApp(
-  { bulkScheduler, config, logger, metrics, pool }: Platform,
+  { bulkScheduler, clock, config, eventBus, logger, metrics, pool }: Platform,
   authenticateAccessToken: AccessTokenAuthenticator,
 ): Promise<{ app: HttpApp; routes: RouteAddress[] }> {
   const loggerInstance: HttpApp['log'] = logger;
@@ -62,7 +62,7 @@ export async function createHttpApp(
   registerAuthentication(app, authenticateAccessToken);
   if (config.httpsPort !== null) registerHttpsRedirect(app, config.publicUrl);
 
-  registerServerInfoRoutes(app, { config, pool });
+  registerServerInfoRoutes(app, { clock, config, eventBus, pool });
   registerApiReference(app);
   if (config.metricsToken !== null) registerMetrics(app, metrics, config.metricsToken);
   if (config.webAppDirectory !== null) await registerWebApp(app, config.webAppDirectory);

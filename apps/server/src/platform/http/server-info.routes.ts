@@ -1,19 +1,16 @@
 import { endpoints, PRODUCT_ID, type ServerInfo } from '@sdc/contracts';
 import { SERVER_VERSION } from '../config/config';
-import { ServiceError } from '../errors';
+import { HealthCheck, type HealthDependencies } from '../health-check';
 import type { Platform } from '../platform';
 import { registerEndpoint, type HttpApp } from './register-endpoint';
 
 export function registerServerInfoRoutes(
   app: HttpApp,
-  { config, pool }: Pick<Platform, 'config' | 'pool'>,
+  { config, ...healthDependencies }: Pick<Platform, 'config'> & HealthDependencies,
 ): void {
+  const healthCheck = new HealthCheck(healthDependencies);
   registerEndpoint(app, endpoints.getHealth, async () => {
-    try {
-      await pool.query('SELECT');
-    } catch (error) {
-      throw new ServiceError('service_unavailable', 'Database is unavailable', { cause: error });
-    }
+    await healthCheck.requireHealth();
     return { status: 'ok' as const };
   });
 

@@ -105,6 +105,22 @@ describe('firmware alerts', () => {
     ]);
   });
 
+  it('count each repetition of a text, but no retransmission', async () => {
+    const node = await createTestNode(server, owner);
+    const raiseAlert = (packetFields) =>
+      node.publishMessage('alert', { 'esp.alert.str': 'Tank empty' }, packetFields);
+
+    for (const messageId of [901, 902, 903]) {
+      await raiseAlert({ messageId });
+      await raiseAlert({ messageId, dup: true });
+    }
+    await node.connect();
+    await raiseAlert({ messageId: 903, dup: true });
+    await runPeriodicTask(summarySpy, 10_000);
+
+    expect(await listAlertTexts(owner)).toEqual(['Tank empty', 'Tank empty (2 times)']);
+  });
+
   it('past 5 in 15 minutes are combined, at most once in 5 minutes', async () => {
     const node = await createTestNode(server, owner);
 
@@ -117,7 +133,7 @@ describe('firmware alerts', () => {
     await runPeriodicTask(summarySpy, 4 * MINUTE_MS);
     expect(await listAlertTexts(owner)).toHaveLength(6);
     await runPeriodicTask(summarySpy, MINUTE_MS);
-    expect((await listAlertTexts(owner)).slice(6)).toEqual(['Smoke · Door open']);
+    expect((await listAlertTexts(owner)).slice(6)).toEqual(['Smoke (2 times) · Door open']);
 
     await runPeriodicTask(summarySpy, 10 * MINUTE_MS);
     await publishAlerts(node, buildReadings(30));

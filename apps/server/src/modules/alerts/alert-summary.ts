@@ -2,33 +2,60 @@
 const MAX_SUMMARY_LENGTH = 560;
 const SEPARATOR = ' · ';
 
-/** Distinct alerts of one node that are sent as one notification. */
+/** Alerts of one node that are sent as one notification. */
 export interface AlertSummary {
   texts: string[];
+  /** The number of alerts with the text of the same index. Default: 1. */
+  counts?: number[];
   omittedCount: number;
 }
 
+interface SummaryEntry {
+  text: string;
+  count: number;
+}
+
+function listEntries({ texts, counts }: AlertSummary): SummaryEntry[] {
+  return texts.map((text, index) => ({ text, count: counts?.[index] ?? 1 }));
+}
+
+function formatEntries(entries: SummaryEntry[]): string {
+  return entries
+    .map(({ text, count }) => (count === 1 ? text : `${text} (${count} times)`))
+    .join(SEPARATOR);
+}
+
 /** Texts that differ only in their numbers, such as readings, count as one kind of alert. */
-function sortByRarity(texts: string[]): string[] {
-  const textsByKind = new Map<string, string[]>();
-  for (const text of texts) {
-    const kind = text.replace(/-?\d[\d.,]*/g, '0');
-    textsByKind.set(kind, [...(textsByKind.get(kind) ?? []), text]);
+function sortByAscendingKindFrequency(entries: SummaryEntry[]): SummaryEntry[] {
+  const entriesByKind = new Map<string, SummaryEntry[]>();
+  for (const entry of entries) {
+    const kind = entry.text.replace(/-?\d[\d.,]*/g, '0');
+    entriesByKind.set(kind, [...(entriesByKind.get(kind) ?? []), entry]);
   }
-  return [...textsByKind.values()].sort((first, second) => first.length - second.length).flat();
+  return [...entriesByKind.values()].sort((first, second) => first.length - second.length).flat();
 }
 
 /** Past the length limit, omits the oldest texts of the most frequent kind. */
 export function extendSummary(summary: AlertSummary | undefined, text: string): AlertSummary {
-  let texts = sortByRarity([...new Set([text, ...(summary?.texts ?? [])])]);
+  const previousEntries = summary ? listEntries(summary) : [];
+  const previousCount = previousEntries.find((entry) => entry.text === text)?.count ?? 0;
+  let entries = sortByAscendingKindFrequency([
+    { text, count: previousCount + 1 },
+    ...previousEntries.filter((entry) => entry.text !== text),
+  ]);
   let omittedCount = summary?.omittedCount ?? 0;
-  while (texts.join(SEPARATOR).length > MAX_SUMMARY_LENGTH) {
-    texts = sortByRarity(texts.slice(0, -1));
-    omittedCount++;
+  while (formatEntries(entries).length > MAX_SUMMARY_LENGTH) {
+    omittedCount += entries.pop()?.count ?? 0;
+    entries = sortByAscendingKindFrequency(entries);
   }
-  return { texts, omittedCount };
+  return {
+    texts: entries.map((entry) => entry.text),
+    counts: entries.map((entry) => entry.count),
+    omittedCount,
+  };
 }
 
-export function formatSummary({ texts, omittedCount }: AlertSummary): string {
-  return (omittedCount === 0 ? texts : [...texts, `and ${omittedCount} more`]).join(SEPARATOR);
+export function formatSummary(summary: AlertSummary): string {
+  const text = formatEntries(listEntries(summary));
+  return summary.omittedCount === 0 ? text : `${text}${SEPARATOR}and ${summary.omittedCount} more`;
 }

@@ -28,19 +28,13 @@ export class AlertThrottle {
   private readonly alertsByNodeId = new LRUCache<string, SentAlert[]>({
     max: MAX_TRACKED_NODE_COUNT,
   });
-  private readonly lastTextsByNodeId = new LRUCache<string, string>({
-    max: MAX_TRACKED_NODE_COUNT,
-  });
 
   constructor(
     private readonly limits: AlertLimits,
     private readonly clock: Clock,
   ) {}
 
-  /**
-   * Calls one of the handlers, unless the alert is a duplicate. It is one only directly after the
-   * same text: the last of "on", "off", "on" is new information.
-   */
+  /** Calls one of the handlers. The bridge has already removed retransmissions. */
   async throttleAlert(
     nodeId: string,
     text: string,
@@ -54,17 +48,13 @@ export class AlertThrottle {
     const isRepetition = recentAlerts.some(
       (alert) => alert.text === text && timeMs - alert.timeMs < repeatIntervalMs,
     );
-    if (isRepetition && this.lastTextsByNodeId.get(nodeId) === text) return;
     if (isRepetition || recentAlerts.length >= maxAlertCount) {
       await deferAlert?.();
-      // Not before, or the retransmission after a failure would be dropped as a duplicate.
-      this.lastTextsByNodeId.set(nodeId, text);
       return;
     }
 
     const newAlert = { text, timeMs };
     this.alertsByNodeId.set(nodeId, [...recentAlerts, newAlert]);
-    this.lastTextsByNodeId.set(nodeId, text);
     let isSent = false;
     try {
       isSent = await sendAlert();

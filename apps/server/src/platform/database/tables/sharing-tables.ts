@@ -35,7 +35,11 @@ interface PushTicketsTable {
 interface AlertSummariesTable {
   nodeId: string;
   /** Null while no alert is deferred. */
-  summary: ColumnType<{ texts: string[]; omittedCount: number } | null, string, string | null>;
+  summary: ColumnType<
+    { texts: string[]; counts?: number[]; omittedCount: number } | null,
+    string,
+    string | null
+  >;
   lastSentAt: Date | null;
 }
 

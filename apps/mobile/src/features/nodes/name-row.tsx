@@ -17,7 +17,11 @@ function NameDialog({ currentName, onSave, onClose }: NameDialogProps) {
   const form = useZodForm({
     schema: nameFormSchema,
     defaultValues: { name: currentName },
-    onSubmit: ({ name }) => onSave(name).then(onClose),
+    currentValues: { name: currentName },
+    onSubmit: async ({ name }) => {
+      if (name !== currentName) await onSave(name);
+      onClose();
+    },
   });
   return (
     <FormDialog title={t('nodes.rename')} form={form} onClose={onClose}>

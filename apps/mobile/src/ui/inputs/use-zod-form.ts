@@ -8,6 +8,8 @@ import { getErrorMessage } from '../formatting/error-message';
 interface ZodFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
+  /** The stored values, if they can change while the form is open. Unedited fields follow them. */
+  currentValues?: NoInfer<Input>;
   /** Receives the parsed values. A rejection becomes `submitError` and keeps what was typed. */
   onSubmit: (values: Output) => unknown;
   /** Server refusals to show under a field instead of in `submitError`. */
@@ -25,11 +27,17 @@ export interface FormSubmission {
 export function useZodForm<Input extends FieldValues, Output extends FieldValues>({
   schema,
   defaultValues,
+  currentValues,
   onSubmit,
   fieldByErrorCode,
   describeError = getErrorMessage,
 }: ZodFormOptions<Input, Output>) {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    values: currentValues,
+    resetOptions: currentValues && { keepDirtyValues: true, keepErrors: true },
+  });
   const [submitError, setSubmitError] = useState<string | null>(null);
   const { isSubmitting } = form.formState;
 

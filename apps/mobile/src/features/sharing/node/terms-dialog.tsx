@@ -6,7 +6,15 @@ import { useServices } from '../../../services';
 import { FormDialog, Text, useSnackbar, useZodForm } from '../../../ui';
 import { TermsFields } from '../terms-fields';
 
-const termsFormSchema = z.object({ terms: shareTermsSchema });
+// The form holds only the edited terms, so that saving cannot undo a change made elsewhere.
+const termsFormSchema = z.object({ changes: shareTermsSchema.partial() });
+
+function getChangedTerms(currentTerms: ShareTerms, { accessLevel, accessExpiresAt }: ShareTerms) {
+  return {
+    ...(accessLevel !== currentTerms.accessLevel && { accessLevel }),
+    ...(accessExpiresAt !== currentTerms.accessExpiresAt && { accessExpiresAt }),
+  };
+}
 
 interface TermsDialogProps {
   nodeId: string;
@@ -21,23 +29,27 @@ export function TermsDialog({ nodeId, share, onSaved, onClose }: TermsDialogProp
   const showSnackbar = useSnackbar();
   const form = useZodForm({
     schema: termsFormSchema,
-    defaultValues: { terms: currentTerms },
-    onSubmit: async ({ terms }) => {
-      await sharingService.updateShare({ nodeId, userId }, terms);
+    defaultValues: { changes: {} },
+    onSubmit: async ({ changes }) => {
+      await sharingService.updateShare({ nodeId, userId }, changes);
       showSnackbar(t('sharing.people.changed', { email }));
-      onSaved(terms);
+      onSaved({ ...currentTerms, ...changes });
     },
-    fieldByErrorCode: { invalid_request: 'terms' },
+    fieldByErrorCode: { invalid_request: 'changes' },
   });
   const {
     field: { value, onChange },
     fieldState,
-  } = useController({ control: form.control, name: 'terms' });
+  } = useController({ control: form.control, name: 'changes' });
 
   return (
     <FormDialog title={t('sharing.people.change')} form={form} onClose={onClose}>
       <Text color="onSurfaceVariant">{email}</Text>
-      <TermsFields terms={value} error={fieldState.error?.message} onChange={onChange} />
+      <TermsFields
+        terms={{ ...currentTerms, ...value }}
+        error={fieldState.error?.message}
+        onChange={(terms) => onChange(getChangedTerms(currentTerms, terms))}
+      />
     </FormDialog>
   );
 }

@@ -1,5 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Selects React Native's fetch. On Android, expo/fetch resolves `text()` with a truncated body
+// when the connection breaks.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 /** Shared with the dev entry, so that the browser tests run on the same kind of bundle. */
 module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);

@@ -17,10 +17,7 @@ const ES_MODULE_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 
-/** @type {import('jest').Config} */
-module.exports = {
-  preset: 'jest-expo',
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+const sharedConfig = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/mock-native-modules.ts'],
   // The d3 packages ship only .mjs files, which the preset does not transform.
@@ -28,6 +25,25 @@ module.exports = {
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join('|')})`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: [
+    // jest-expo's default preset is iOS.
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/phone/*.test.{ts,tsx}'],
+    },
   ],
   // With a cold cache, the first test of a file waits for React Native to be transformed.
   testTimeout: 180_000,

@@ -38,6 +38,10 @@ describe('iOS', () => {
     });
   });
 
+  it('uses the scene life cycle, without which a build with Xcode 27 crashes at launch', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
+  });
+
   it('allows plain HTTP only on the local network', () => {
     expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,

@@ -62,6 +62,11 @@ export interface DeviceConnector {
    * aborts first; once it has resolved, `signal` has no effect.
    */
   openSession(target: ProvisioningTarget, signal: AbortSignal): Promise<SecureSession>;
+  /**
+   * `openSession` limits its scan, connection and handshake separately. It then gets no overall
+   * timeout, which would expire before a wrong PoP is recognized.
+   */
+  readonly hasStageTimeouts?: boolean;
   /** Called once the device has joined Wi-Fi: from then on, `name` can only mean another device. */
   clearCachedDevice?(name: string): void;
   /** Whether `openSession(target)` needs a tap: a browser's chooser or a hotspot prompt. */

@@ -11,13 +11,15 @@ import { ignoreError } from './promises';
 import { buildProvisioningDependencies } from './provisioning/provisioning-dependencies';
 import { createSearchPrefixStore } from './provisioning/search-prefix-store';
 import { createPushService } from './push/create-push-service';
+import { createUnavailablePushService } from './push/unavailable-push-service';
 import { getRandomBytes } from './random-bytes';
 import type { Services } from './services';
 
 export function createServices(): Services {
+  const hostEnvironment = getHostEnvironment();
   const subscribeToLifecycle = observeLifecycle();
   const { services: serverServices, sessionScope } = createServerServices({
-    ...getHostEnvironment(),
+    ...hostEnvironment,
     storage: AsyncStorage,
     subscribeToLifecycle,
     fetch: (url, init) => fetch(url, init),
@@ -27,7 +29,9 @@ export function createServices(): Services {
 
   const services: Services = {
     ...serverServices,
-    pushService: createPushService(sessionScope, subscribeToLifecycle),
+    pushService: hostEnvironment.notifications
+      ? createPushService(hostEnvironment.notifications, sessionScope, subscribeToLifecycle)
+      : createUnavailablePushService(),
     fileService: createFileService(),
     searchPrefixStore: createSearchPrefixStore(AsyncStorage),
     getRandomBytes,

@@ -4,6 +4,7 @@ export type * from './auth/auth-service';
 export type * from './files/file-service';
 export * from './nodes/node-selectors';
 export type * from './nodes/node-store';
+export { retryAfterLocalNetworkPrompt } from './permissions/local-network-prompt';
 export type * from './permissions/permission';
 export { applyNodeSettings } from './provisioning/configure-node';
 export * from './provisioning/provisioning-dependencies';

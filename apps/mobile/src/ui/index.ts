@@ -6,7 +6,12 @@ export { ListSkeleton, Skeleton, SkeletonGroup } from './feedback/skeleton';
 export { EmptyState, ErrorState } from './feedback/state-views';
 export { useAnnouncement } from './feedback/use-announcement';
 
-export { formatDate, formatDateTime, formatTime } from './formatting/date-time';
+export {
+  formatDate,
+  formatDateTime,
+  formatTime,
+  TIME_FORMAT_OPTIONS,
+} from './formatting/date-time';
 export { formatDuration } from './formatting/duration';
 export { getErrorMessage } from './formatting/error-message';
 export { useTimeAgo, useTimeUntil } from './formatting/relative-time';

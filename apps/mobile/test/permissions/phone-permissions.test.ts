@@ -3,7 +3,7 @@ import { Camera } from 'expo-camera';
 import { hasServicesEnabledAsync } from 'expo-location';
 import { AppState, Linking, Platform } from 'react-native';
 import BleManager from 'react-native-ble-manager';
-import { checkMultiple, requestMultiple } from 'react-native-permissions';
+import { checkLocationAccuracy, checkMultiple, requestMultiple } from 'react-native-permissions';
 
 import { createCameraPermission } from '../../src/services/permissions/camera-permission';
 import { createTransportPermissions } from '../../src/services/permissions/transport-permissions';
@@ -96,6 +96,11 @@ it('on iOS, reports Bluetooth as off although the request answers "unavailable"'
   const { ble, softap } = createPermissions('ios');
   expect(await ble.requestAccess()).toBe('bluetoothOff');
   expect(await softap.getStatus()).toBe('available');
+});
+
+it('on iOS, requires the precise location for a hotspot', async () => {
+  checkLocationAccuracy.mockResolvedValueOnce('reduced');
+  expect(await createPermissions('ios').softap.requestAccess()).toBe('preciseLocationOff');
 });
 
 it('on iOS, tells the location switch from a blocked permission', async () => {

@@ -27,7 +27,7 @@ async function createFixture({ isOnline = true } = {}) {
   client.routes[TOKEN_ROUTE] = replyEmpty;
   const app = await client.launchSignedInApp();
   client.isOnline = isOnline;
-  const pushService = createPushService(app.sessionScope, app.lifecycle.subscribe);
+  const pushService = createPushService(Notifications, app.sessionScope, app.lifecycle.subscribe);
   await advanceTime();
   return {
     client,

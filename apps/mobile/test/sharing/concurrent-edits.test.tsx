@@ -1,9 +1,10 @@
 import { buildLightNode, UNLIMITED_CONTROL } from '@sdc/dev/fakes/node-builders';
 import { GUEST } from '@sdc/dev/fakes/sample-users';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { advanceTimers } from '../support/advance-timers';
 import { renderApp } from '../support/render-with-services';
-import { fillFields, pressButton, pressControl } from '../support/user-actions';
+import { pressButton } from '../support/user-actions';
 
 const SHARE = { userId: GUEST.id, email: GUEST.email, ...UNLIMITED_CONTROL };
 const NODE = buildLightNode({ id: 'a', name: 'Lamp', room: 'Hall', shares: [SHARE] });
@@ -25,10 +26,11 @@ it('keeps a downgrade that is made while the access dialog is open', async () =>
     '/nodes/a/sharing',
     new RegExp(`^${GUEST.email}`),
   );
-  await pressControl('switch', /^(?!View only)/);
+  const dialog = within(screen.UNSAFE_getByType(Modal));
+  fireEvent.press(dialog.getByRole('switch', { name: 'Limited time' }));
 
   await updateStoredNode({ shares: [{ ...SHARE, accessLevel: 'view' }] });
-  expect(screen.getByRole('switch', { name: 'View only' })).toBeChecked();
+  expect(dialog.getByRole('switch', { name: 'View only' })).toBeChecked();
   await pressButton('Save');
 
   expect(getStoredNode().shares).toMatchObject([
@@ -56,7 +58,7 @@ describe.each([
       '/nodes/a',
       new RegExp(`^${label}`),
     );
-    await fillFields({ [label]: 'Attic' });
+    fireEvent.changeText(screen.getByDisplayValue(NODE[fieldName]), 'Attic');
     await updateStoredNode({ [fieldName]: 'Porch' });
     await pressButton('Save');
     expect(getStoredNode()[fieldName]).toBe('Attic');

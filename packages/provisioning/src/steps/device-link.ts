@@ -53,6 +53,7 @@ export class DeviceLink {
       return session;
     });
     try {
+      if (this.connector.hasStageTimeouts === true) return await opening;
       return await raceWithTimeout(opening, timeoutMs, () => {
         abortAttempt();
         return new ProvisioningError(

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { t } from '../../i18n';
-import { useServerState, useServices } from '../../services';
+import {
+  retryAfterLocalNetworkPrompt,
+  ServerSelectionError,
+  useServerState,
+  useServices,
+} from '../../services';
 import {
   Button,
   ButtonRow,
@@ -27,7 +32,10 @@ export function ServerDialog({ onClose }: { onClose: () => void }) {
     schema: serverFormSchema,
     defaultValues: { address: serverUrl ?? '' },
     onSubmit: async ({ address }) => {
-      await serverService.selectServer(address);
+      await retryAfterLocalNetworkPrompt(
+        () => serverService.selectServer(address),
+        (error) => error instanceof ServerSelectionError && error.code === 'server_unreachable',
+      );
       onClose();
     },
     describeError: getAuthErrorMessage,

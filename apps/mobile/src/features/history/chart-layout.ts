@@ -1,5 +1,6 @@
 import type { Param } from '@sdc/contracts';
 import { scaleLinear, scaleTime } from 'd3-scale';
+import { TIME_FORMAT_OPTIONS } from '../../ui';
 import { formatParamValue } from '../controls';
 import type { HistoryRange } from './history-query';
 import { getValueExtent, type Series } from './series';
@@ -14,7 +15,7 @@ const CHARACTER_WIDTH = 7.5;
 const VALUE_TICK_COUNT = 3;
 
 const TIME_AXIS_BY_RANGE: Record<HistoryRange, [number, Intl.DateTimeFormatOptions]> = {
-  day: [4, { timeStyle: 'short' }],
+  day: [4, TIME_FORMAT_OPTIONS],
   week: [7, { weekday: 'short' }],
   month: [4, { month: 'short', day: 'numeric' }],
   year: [12, { month: 'short' }],

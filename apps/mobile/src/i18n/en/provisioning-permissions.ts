@@ -46,4 +46,9 @@ export const permissions = {
     title: 'Location is off',
     message: 'Turn on location, which your phone requires to find nearby devices.',
   },
+  preciseLocationOff: {
+    title: 'Precise Location is off',
+    message:
+      "Turn on Precise Location for this app, which your phone requires to recognise a device's hotspot.",
+  },
 } as const;

@@ -18,7 +18,7 @@ export interface CallOptions {
  * timeout, and none starts or delivers a result after `close`.
  */
 export class RadioOperation {
-  private isClosed = false;
+  isClosed = false;
   private hasStartedCall = false;
   private readonly closeListeners = new Set<() => void>();
 
@@ -90,6 +90,10 @@ export class RadioOperation {
  */
 export class ExclusiveRadio {
   private currentOperation: RadioOperation | undefined;
+
+  get isIdle(): boolean {
+    return this.currentOperation?.isClosed ?? true;
+  }
 
   startOperation(releaseRadio: () => void): RadioOperation {
     this.currentOperation?.close();

@@ -3,7 +3,7 @@
  *
  * - `undetermined`, `denied`: `requestAccess` shows the system prompt (for `denied`, again).
  * - `blocked`: the prompt no longer appears; only the settings can grant access.
- * - `bluetoothOff`, `wifiOff`, `locationOff`: that system switch is off.
+ * - `bluetoothOff`, `wifiOff`, `locationOff`, `preciseLocationOff`: that system switch is off.
  * - `unsupported`: this browser or hardware lacks the capability.
  * - `insecureOrigin`: the browser offers the capability only on HTTPS or localhost.
  */
@@ -15,6 +15,7 @@ export type PermissionStatus =
   | 'bluetoothOff'
   | 'wifiOff'
   | 'locationOff'
+  | 'preciseLocationOff'
   | 'unsupported'
   | 'insecureOrigin';
 

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { hasServicesEnabledAsync } from 'expo-location';
 import BleManager, { type BleState } from 'react-native-ble-manager';
+import { checkLocationAccuracy } from 'react-native-permissions';
 
 import type { PermissionStatus } from './permission';
 import type { Requirement } from './phone-permission';
@@ -48,6 +49,14 @@ export function requireBluetoothOn(): Requirement {
 export function requireLocationOn(): Requirement {
   return {
     getStatus: async () => ((await hasServicesEnabledAsync()) ? 'available' : 'locationOff'),
+  };
+}
+
+/** iOS only: with the approximate location, it hides the SSID of a joined hotspot. */
+export function requirePreciseLocation(): Requirement {
+  return {
+    getStatus: async () =>
+      (await checkLocationAccuracy()) === 'full' ? 'available' : 'preciseLocationOff',
   };
 }
 

@@ -4,7 +4,12 @@ import { PERMISSIONS } from 'react-native-permissions';
 import type { TransportPermissions } from './permission';
 import { createPhonePermission, openSettings } from './phone-permission';
 import { requireRuntimePermissions } from './runtime-permissions';
-import { requireBluetoothOn, requireLocationOn, requireWifiOn } from './system-switches';
+import {
+  requireBluetoothOn,
+  requireLocationOn,
+  requirePreciseLocation,
+  requireWifiOn,
+} from './system-switches';
 
 const ANDROID_12_API_LEVEL = 31;
 const ANDROID_13_API_LEVEL = 33;
@@ -51,6 +56,7 @@ function createIosPermissions(): TransportPermissions {
     softap: createPhonePermission([
       requireLocationOn(),
       requireRuntimePermissions(IOS.LOCATION_WHEN_IN_USE),
+      requirePreciseLocation(),
     ]),
     openWifiSettings: null,
   };

@@ -1,3 +1,4 @@
+import type * as Notifications from 'expo-notifications';
 import type { PostHog } from 'posthog-react-native';
 import type { Subscribe } from '../observable';
 import type { ListableStorage } from '../storage/account-storage';
@@ -10,6 +11,8 @@ export function isRetryTrigger(event: LifecycleEvent): boolean {
   return event === 'foreground' || event === 'networkChanged';
 }
 
+export type SystemNotifications = typeof Notifications;
+
 /** The differences between a phone and a browser. */
 export interface HostEnvironment {
   /** The server that delivered the page; null on a phone. */
@@ -18,6 +21,8 @@ export interface HostEnvironment {
   getClientName: () => string | undefined;
   /** Null in a browser, which keeps the refresh token in an HttpOnly cookie. */
   secureStorage: KeyValueStorage | null;
+  /** Null in a browser, to which Expo's push service does not deliver. */
+  notifications: SystemNotifications | null;
   /** Delivers the storage key that another tab changed, or null if it cleared the storage. */
   subscribeToStorageChanges: Subscribe<string | null>;
 }

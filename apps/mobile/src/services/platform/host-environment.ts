@@ -1,5 +1,6 @@
 import { labelSchema } from '@sdc/contracts';
 import { modelName } from 'expo-device';
+import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import type { HostEnvironment } from './app-platform';
 
@@ -17,6 +18,7 @@ export function getHostEnvironment(): HostEnvironment {
       setItem: (key, value) => SecureStore.setItemAsync(key, value, SECURE_STORE_OPTIONS),
       removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
     },
+    notifications: Notifications,
     subscribeToStorageChanges: () => () => undefined,
   };
 }

@@ -8,6 +8,7 @@ export function getHostEnvironment(): HostEnvironment {
     // expo-device parses the user agent at its first use, which would delay the first screen.
     getClientName: () => (osName ? t('common.browserOnSystem', { osName }) : t('common.browser')),
     secureStorage: null,
+    notifications: null,
     subscribeToStorageChanges(listener) {
       const handleChange = (event: StorageEvent) => listener(event.key);
       window.addEventListener('storage', handleChange);

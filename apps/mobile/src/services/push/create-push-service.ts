@@ -1,10 +1,13 @@
-import * as Notifications from 'expo-notifications';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { t } from '../../i18n';
 import type { HttpSession } from '../gateway/http-gateway';
 import type { Subscribe } from '../observable';
-import { isRetryTrigger, type LifecycleEvent } from '../platform/app-platform';
+import {
+  isRetryTrigger,
+  type LifecycleEvent,
+  type SystemNotifications,
+} from '../platform/app-platform';
 import { ignoreError } from '../promises';
 import type { SessionScope } from '../session/session-scope';
 import { createStoredValue } from '../storage/stored-value';
@@ -12,10 +15,10 @@ import { subscribeToTaps } from './notification-taps';
 import type { PushService, PushStatus } from './push-service';
 
 /** Android shows its permission prompt only after the app has created a channel. */
-async function createAndroidChannel() {
-  await Notifications.setNotificationChannelAsync('default', {
+async function createAndroidChannel(notifications: SystemNotifications) {
+  await notifications.setNotificationChannelAsync('default', {
     name: t('notifications.androidChannel'),
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: notifications.AndroidImportance.HIGH,
   });
 }
 
@@ -24,6 +27,7 @@ function getStoredRegistration({ storage }: HttpSession) {
 }
 
 export function createPushService(
+  notifications: SystemNotifications,
   sessionScope: SessionScope<HttpSession>,
   subscribeToLifecycle: Subscribe<LifecycleEvent>,
 ): PushService {
@@ -34,7 +38,7 @@ export function createPushService(
   }
 
   async function registerToken(session: HttpSession) {
-    const { data: pushToken } = await Notifications.getExpoPushTokenAsync();
+    const { data: pushToken } = await notifications.getExpoPushTokenAsync();
     if (sessionScope.getSession() !== session) return;
     await session.gateway.api.setPushToken({ body: { pushToken } });
     await getStoredRegistration(session).saveValue('registered');
@@ -45,8 +49,8 @@ export function createPushService(
   async function synchronizeRegistration() {
     const session = sessionScope.getSession();
     if (session === null) return;
-    await createAndroidChannel();
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    await createAndroidChannel(notifications);
+    const { granted, canAskAgain } = await notifications.getPermissionsAsync();
     const registration = await getStoredRegistration(session).loadValue();
     if (!granted) {
       setStatus(session, canAskAgain ? 'disabled' : 'blocked');
@@ -56,7 +60,7 @@ export function createPushService(
     if (registration !== 'optedOut') await registerToken(session);
   }
 
-  Notifications.setNotificationHandler({
+  notifications.setNotificationHandler({
     handleNotification: () =>
       Promise.resolve({
         shouldShowBanner: true,
@@ -71,8 +75,8 @@ export function createPushService(
     return () => {
       state.setState({ status: 'disabled' });
       // The server keeps the token until it learns of the sign-out, which may be much later.
-      Notifications.unregisterForNotificationsAsync().catch(ignoreError);
-      Notifications.dismissAllNotificationsAsync().catch(ignoreError);
+      notifications.unregisterForNotificationsAsync().catch(ignoreError);
+      notifications.dismissAllNotificationsAsync().catch(ignoreError);
     };
   });
 
@@ -82,11 +86,11 @@ export function createPushService(
 
   return {
     state,
-    subscribeToTaps,
+    subscribeToTaps: (listener) => subscribeToTaps(notifications, listener),
     async enablePush() {
       const session = sessionScope.requireSession();
       await getStoredRegistration(session).saveValue(null);
-      const { granted, canAskAgain } = await Notifications.requestPermissionsAsync();
+      const { granted, canAskAgain } = await notifications.requestPermissionsAsync();
       if (granted) await registerToken(session);
       else setStatus(session, canAskAgain ? 'disabled' : 'blocked');
     },

@@ -1,6 +1,7 @@
 import { notificationSchema } from '@sdc/contracts';
-import * as Notifications from 'expo-notifications';
+import type { NotificationResponse } from 'expo-notifications';
 import type { Unsubscribe } from '../observable';
+import type { SystemNotifications } from '../platform/app-platform';
 import type { PushTarget } from './push-service';
 
 const pushTargetSchema = notificationSchema.pick({ type: true }).extend({
@@ -9,15 +10,18 @@ const pushTargetSchema = notificationSchema.pick({ type: true }).extend({
   shareRequestId: notificationSchema.shape.shareRequestId.default(null),
 });
 
-export function subscribeToTaps(listener: (target: PushTarget) => void): Unsubscribe {
-  function handleResponse(response: Notifications.NotificationResponse | null) {
+export function subscribeToTaps(
+  notifications: SystemNotifications,
+  listener: (target: PushTarget) => void,
+): Unsubscribe {
+  function handleResponse(response: NotificationResponse | null) {
     if (response === null) return;
-    Notifications.clearLastNotificationResponse();
+    notifications.clearLastNotificationResponse();
     const target = pushTargetSchema.safeParse(response.notification.request.content.data);
     if (target.success) listener(target.data);
   }
 
-  handleResponse(Notifications.getLastNotificationResponse());
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  handleResponse(notifications.getLastNotificationResponse());
+  const subscription = notifications.addNotificationResponseReceivedListener(handleResponse);
   return () => subscription.remove();
 }

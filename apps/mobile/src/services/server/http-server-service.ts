@@ -28,7 +28,8 @@ async function fetchServerInfo(fetch: AppPlatform['fetch'], serverUrl: string) {
       createRequestSender({ fetch, serverUrl }),
       buildApiRequest(endpoints.getServerInfo),
       async (response) => ({
-        responseUrl: response.redirected ? response.url : serverUrl,
+        // A phone does not set `response.redirected`.
+        responseUrl: response.url || serverUrl,
         info: serverInfoSchema.parse(await response.json()),
       }),
     );

@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { getPortableZoneName } from './time-zone-names';
 
 /** Returns local time minus UTC at `timeMs`, in minutes. */
 export type UtcOffsetGetter = (timeMs: number) => number;
@@ -6,7 +7,7 @@ export type UtcOffsetGetter = (timeMs: number) => number;
 export function createUtcOffsetGetter(timeZone: string): UtcOffsetGetter {
   // Hermes does not implement `timeZoneName: 'longOffset'` on every platform.
   const format = new Intl.DateTimeFormat('en-US', {
-    timeZone,
+    timeZone: getPortableZoneName(timeZone),
     hourCycle: 'h23',
     year: 'numeric',
     month: 'numeric',

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { t } from '../../i18n';
 import { Notice } from '../feedback/notice';
@@ -6,7 +6,7 @@ import { Button } from '../primitives/button';
 import { IconButton } from '../primitives/icon-button';
 import { DarkThemeProvider, radii, spacing } from '../theme';
 import { darkColors } from '../theme/colors';
-import { CameraView } from './camera-view';
+import { CameraPreview } from './camera-preview';
 import { Viewfinder } from './viewfinder';
 
 interface QrScannerProps {
@@ -19,15 +19,6 @@ interface QrScannerProps {
 export function QrScanner({ onScan, style }: QrScannerProps) {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
-
-  // On the web, expo-camera keeps calling the handler of the first render.
-  const onScanRef = useRef<QrScannerProps['onScan']>(null);
-  useEffect(() => {
-    onScanRef.current = onScan;
-    return () => {
-      onScanRef.current = null;
-    };
-  }, [onScan]);
 
   if (hasFailed) {
     return (
@@ -50,13 +41,7 @@ export function QrScanner({ onScan, style }: QrScannerProps) {
     <DarkThemeProvider>
       <View style={[styles.scanner, style]}>
         <View accessible role="img" aria-label={t('common.camera.preview')} style={styles.preview}>
-          <CameraView
-            style={StyleSheet.absoluteFill}
-            enableTorch={isTorchOn}
-            barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-            onBarcodeScanned={({ data }) => onScanRef.current?.(data)}
-            onMountError={() => setHasFailed(true)}
-          />
+          <CameraPreview isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasFailed(true)} />
           <View style={styles.scrim} />
           <Viewfinder />
         </View>

@@ -1,12 +1,21 @@
+import { getCalendars } from 'expo-localization';
+
 /** A `Date`, epoch milliseconds or an ISO 8601 timestamp. */
 export type DateInput = Date | number | string;
 
-// The system's locale decides the order of the fields and the 12- or 24-hour clock.
-const timeFormat = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
+// Hermes ignores Android's 24-hour switch. The value is null in a browser, whose locale decides.
+const [{ uses24hourClock }] = getCalendars();
+
+export const TIME_FORMAT_OPTIONS: Intl.DateTimeFormatOptions = {
+  timeStyle: 'short',
+  ...(uses24hourClock !== null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
+};
+
+const timeFormat = new Intl.DateTimeFormat(undefined, TIME_FORMAT_OPTIONS);
 const dateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
 const dateTimeFormat = new Intl.DateTimeFormat(undefined, {
   dateStyle: 'medium',
-  timeStyle: 'short',
+  ...TIME_FORMAT_OPTIONS,
 });
 
 export function formatTime(date: DateInput): string {

@@ -41,6 +41,7 @@ export function describePermission(
     case 'bluetoothOff':
     case 'wifiOff':
     case 'locationOff':
+    case 'preciseLocationOff':
       return {
         title: t(`provisioning.permissions.${status}.title`),
         message: `${t(`provisioning.permissions.${status}.message`)} ${alternative}`,

@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
-import { ProvisioningError, type DeviceCapabilities } from '@sdc/provisioning';
+import { ProvisioningError, TIMEOUTS_MS, type DeviceCapabilities } from '@sdc/provisioning';
+import { retryAfterLocalNetworkPrompt } from '../../permissions/local-network-prompt';
 import { waitForDelay } from '../../promises';
 import type { NativeLink, PlatformDriver } from './native-link';
 import { PREFERRED_SECURITY_VERSION, type SecurityVersion } from './native-module';
 
 const VERSION_POLL_INTERVAL_MS = 250;
+const HOTSPOT_JOIN_ERROR_MESSAGE = 'Failed to connect device SoftAp network';
 
 /**
  * `connect` covers link and handshake, and stays pending if the device answers a wrong PoP by
@@ -21,20 +23,30 @@ async function waitForVersionInfo(link: NativeLink, connection: Promise<unknown>
   await connection;
 }
 
+/** Resolves when the link is up. `connection` settles with the handshake. */
+function connectDevice(link: NativeLink) {
+  const isHotspot = link.target.transport === 'softap';
+  return link.runCall(
+    'connect',
+    () =>
+      retryAfterLocalNetworkPrompt(
+        async () => {
+          const connection = link.startConnection();
+          await waitForVersionInfo(link, connection);
+          return { connection };
+        },
+        (error) => isHotspot && !String(error).includes(HOTSPOT_JOIN_ERROR_MESSAGE),
+      ),
+    { ...link.connectCallOptions, ...(isHotspot && { timeoutMs: TIMEOUTS_MS.promptedConnect }) },
+  );
+}
+
 async function establishSession(
   link: NativeLink,
   securityVersion: SecurityVersion = PREFERRED_SECURITY_VERSION,
 ): Promise<DeviceCapabilities> {
   await link.createDevice(securityVersion);
-  const { connection } = await link.runCall(
-    'connect',
-    async (nativeModule, name) => {
-      const connection = nativeModule.connect(name);
-      await waitForVersionInfo(link, connection);
-      return { connection };
-    },
-    link.connectCallOptions,
-  );
+  const { connection } = await connectDevice(link);
 
   const capabilities = await link.readCapabilities();
   if (capabilities.securityVersion === 0 && securityVersion !== 0) {

@@ -42,6 +42,8 @@ export class NativeLink {
     private readonly nativeModule: NativeProvisioningModule,
     private readonly operation: RadioOperation,
     readonly target: ProvisioningTarget,
+    /** Also called for a native call that outlasts `operation`. */
+    private readonly onCallSettled: () => void,
   ) {}
 
   runCall<Result>(
@@ -52,7 +54,8 @@ export class NativeLink {
     const { name } = this.target;
     return this.operation.runCall(
       `${callName}(${name})`,
-      () => startCall(this.nativeModule, name).catch(rethrowNativeError),
+      () =>
+        startCall(this.nativeModule, name).catch(rethrowNativeError).finally(this.onCallSettled),
       options,
     );
   }
@@ -90,6 +93,15 @@ export class NativeLink {
         `Found another device: name=${String(device.name)}, expectedName=${name}`,
       );
     }
+  }
+
+  /** Calls `connect` without a timeout, for a driver that times its stages separately. */
+  async startConnection(): Promise<void> {
+    const { name } = this.target;
+    if (this.operation.isClosed) {
+      throw new ProvisioningError('connection_lost', `Link is closed: deviceName=${name}`);
+    }
+    await this.nativeModule.connect(name).finally(this.onCallSettled);
   }
 
   getVersionInfo() {

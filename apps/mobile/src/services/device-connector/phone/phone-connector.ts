@@ -52,13 +52,24 @@ export function createPhoneConnector(
         nativeModule.disconnect(name);
       });
 
+      // A call that is pending at `disconnect` can still join the hotspot: on iOS, `connect` does
+      // after its prompt, and `sendData` reconnects when it loses the network.
+      function leaveUnusedHotspot() {
+        if (target.transport === 'softap' && radio.isIdle) nativeModule.disconnect(name);
+      }
+
       return operation.runAbortableTask(signal, async () => {
         if (target.isHotspotJoined) {
           name = await operation.runCall('getJoinedHotspotName', () =>
             driver.getJoinedHotspotName(),
           );
         }
-        const link = new NativeLink(nativeModule, operation, { ...target, name });
+        const link = new NativeLink(
+          nativeModule,
+          operation,
+          { ...target, name },
+          leaveUnusedHotspot,
+        );
         return {
           capabilities: await driver.establishSession(link),
           sendRequest: (endpoint, request) =>
@@ -71,6 +82,7 @@ export function createPhoneConnector(
       });
     },
 
+    hasStageTimeouts: true,
     requiresUserGesture: showsHotspotPrompt,
     blocksServerAccess: (transport) => transport === 'softap',
   };

@@ -1,2 +1,0 @@
-// Expo's push service does not deliver to browsers.
-export { createUnavailablePushService as createPushService } from './unavailable-push-service';

@@ -1,1 +1,0 @@
-export { CameraView } from 'expo-camera';

@@ -49,6 +49,16 @@ it.each([
   expect(describeChange('Outlet 1', 'Power', true, actor)).toBe(expectedSentence);
 });
 
+it.each([
+  ['Your token “Tea” turned Kettle on', 'apiToken', SELF],
+  ["guest@example.com's token “Tea” turned Kettle on", 'apiToken', OTHER_USER],
+  ['You turned Kettle on with the scene “Tea”', 'scene', SELF],
+])('names the source: %s', (expectedSentence, type, actor) => {
+  const detail = { type: 'param.changed', deviceName: 'Outlet 1', param: 'Power', value: true };
+  const source = { type, id: 'source-1', name: 'Tea' };
+  expect(describeDetail({ ...detail, source }, actor)).toBe(expectedSentence);
+});
+
 it('names the schedule that made a change', () => {
   const detail = { type: 'param.changed', deviceName: 'Outlet 1', param: 'Power', value: true };
   expect(describeDetail({ ...detail, scheduleName: 'Morning' }, null)).toBe(

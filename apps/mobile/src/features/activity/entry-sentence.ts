@@ -4,9 +4,16 @@ import { findByName } from '../../services';
 import { describeDeviceChange } from './device-sentence';
 import { describeServiceChange } from './service-sentence';
 
-function getActorName({ actor }: ActivityEntry, viewerId: string | undefined): string {
-  if (actor?.userId === viewerId) return t('activity.actors.self');
-  return actor?.email ?? t('activity.actors.deleted');
+function getActorName({ actor, detail }: ActivityEntry, viewerId: string | undefined): string {
+  const isViewer = actor?.userId === viewerId;
+  const user = actor?.email ?? t('activity.actors.deleted');
+  if (detail.type === 'param.changed' && detail.source?.type === 'apiToken') {
+    const { name } = detail.source;
+    return isViewer
+      ? t('activity.actors.ownToken', { name })
+      : t('activity.actors.token', { user, name });
+  }
+  return isViewer ? t('activity.actors.self') : user;
 }
 
 /** Returns one sentence, with the current names of the node and its devices. */
@@ -28,5 +35,9 @@ export function describeEntry(
     detail.scheduleName === undefined
       ? entry.actor && names.actor
       : t('activity.actors.schedule', { name: detail.scheduleName });
-  return describeDeviceChange(detail, device, actor);
+  const sentence = describeDeviceChange(detail, device, actor);
+  const { source } = detail;
+  return source?.type === 'scene'
+    ? t('activity.byScene', { sentence, name: source.name })
+    : sentence;
 }

@@ -10,7 +10,14 @@ export const activity = {
     message: 'See who switched what, and when a device went offline.',
     secondary: 'What you do with this device appears here. Only its owner sees the rest.',
   },
-  actors: { self: 'You', deleted: 'A deleted user', schedule: 'The schedule “{{name}}”' },
+  actors: {
+    self: 'You',
+    deleted: 'A deleted user',
+    schedule: 'The schedule “{{name}}”',
+    ownToken: 'Your token “{{name}}”',
+    token: "{{user}}'s token “{{name}}”",
+  },
+  byScene: '{{sentence}} with the scene “{{name}}”',
   quotedText: '“{{text}}”',
   byUser: {
     poweredOn: '{{actor}} turned {{device}} on',

@@ -1,5 +1,7 @@
 export { NodeSharingScreen } from './node/node-sharing-screen';
+export { NodePickerScreen } from './picker/node-picker-screen';
 export { ShareDevicesRow } from './picker/share-devices-row';
 export { ShareDevicesScreen } from './picker/share-devices-screen';
+export { useNodeSelection } from './picker/use-node-selection';
 export { SharingRequestsScreen } from './requests/sharing-requests-screen';
-export { formatShareTerms } from './share-format';
+export { formatNameList, formatShareTerms, listDeviceNames } from './share-format';

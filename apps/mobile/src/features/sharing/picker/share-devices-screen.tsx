@@ -1,19 +1,17 @@
 import { newShareRequestSchema } from '@sdc/contracts';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { t } from '../../../i18n';
-import type { DirectoryEntry } from '../../../services';
-import { Button, Dialog, EmptyState, Notice, Screen, ScrollColumn, SearchField } from '../../../ui';
+import { useNodeStore, type DirectoryEntry } from '../../../services';
+import { Button, Dialog, EmptyState, Notice } from '../../../ui';
 import { AddDeviceButton } from '../../device-links';
-import { SnapshotGate } from '../../loading-states';
 import { ShareFields } from '../share-fields';
 import { listDeviceNames } from '../share-format';
 import { useShareForm } from '../use-share-form';
-import { NodePicker } from './node-picker';
-import { getSelectionState } from './node-selection';
+import { NodePickerScreen } from './node-picker-screen';
 import { useNodeSelection } from './use-node-selection';
 
-function ShareFooter({ nodes, deviceCount }: { nodes: DirectoryEntry[]; deviceCount: number }) {
+function ShareFooter({ nodes }: { nodes: DirectoryEntry[] }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   // The form outlives the dialog, so its input is kept while the user corrects the selection.
   const form = useShareForm(nodes, () => {
@@ -32,7 +30,7 @@ function ShareFooter({ nodes, deviceCount }: { nodes: DirectoryEntry[]; deviceCo
       />
       {isDialogOpen && (
         <Dialog
-          title={t('sharing.picker.formTitle', { count: deviceCount })}
+          title={t('sharing.picker.formTitle', { count: listDeviceNames(nodes).length })}
           onClose={() => setIsDialogOpen(false)}
           actions={
             <Button
@@ -49,74 +47,25 @@ function ShareFooter({ nodes, deviceCount }: { nodes: DirectoryEntry[]; deviceCo
   );
 }
 
-function EmptyPicker({ hasOwnedNodes }: { hasOwnedNodes: boolean }) {
+export function ShareDevicesScreen() {
+  const { nodeId } = useLocalSearchParams<{ nodeId?: string }>();
+  const directory = useNodeStore((state) => state.directory);
+  const ownedNodes = useMemo(() => directory.filter(({ role }) => role === 'primary'), [directory]);
+  const picker = useNodeSelection(ownedNodes, nodeId === undefined ? [] : [nodeId]);
+
   return (
-    <ScrollColumn>
-      {hasOwnedNodes ? (
-        <EmptyState
-          illustration="icon"
-          icon="magnify"
-          title={t('common.noMatches')}
-          message={t('sharing.picker.noMatches')}
-        />
-      ) : (
+    <NodePickerScreen
+      title={t('sharing.picker.title')}
+      picker={picker}
+      footer={<ShareFooter nodes={picker.selectedNodes} />}
+      emptyState={
         <EmptyState
           icon="account-multiple-plus"
           title={t('sharing.picker.empty.title')}
           message={t('sharing.picker.empty.message')}
           action={<AddDeviceButton />}
         />
-      )}
-    </ScrollColumn>
-  );
-}
-
-export function ShareDevicesScreen() {
-  const { nodeId } = useLocalSearchParams<{ nodeId?: string }>();
-  const {
-    query,
-    setQuery,
-    selection,
-    hasOwnedNodes,
-    matchingNodes,
-    selectedNodes,
-    toggleSelection,
-  } = useNodeSelection(nodeId);
-  const deviceCount = listDeviceNames(selectedNodes).length;
-  const hasMatches = matchingNodes.length > 0;
-  const isAllSelected = getSelectionState(selection, matchingNodes) === true;
-
-  return (
-    <Screen
-      title={t('sharing.picker.title')}
-      subtitle={
-        hasOwnedNodes ? t('sharing.picker.selectedCount', { count: deviceCount }) : undefined
       }
-      isScrollable={false}
-      actions={
-        hasMatches && (
-          <Button
-            variant="text"
-            size="small"
-            label={isAllSelected ? t('sharing.picker.clear') : t('sharing.picker.selectAll')}
-            onPress={() => toggleSelection(matchingNodes)}
-          />
-        )
-      }
-      subheader={
-        hasOwnedNodes && (
-          <SearchField label={t('devices.search')} value={query} onChangeText={setQuery} />
-        )
-      }
-      footer={hasOwnedNodes && <ShareFooter nodes={selectedNodes} deviceCount={deviceCount} />}
-    >
-      <SnapshotGate>
-        {hasMatches ? (
-          <NodePicker nodes={matchingNodes} selection={selection} onToggle={toggleSelection} />
-        ) : (
-          <EmptyPicker hasOwnedNodes={hasOwnedNodes} />
-        )}
-      </SnapshotGate>
-    </Screen>
+    />
   );
 }

@@ -1,24 +1,20 @@
 import { useMemo, useState } from 'react';
-import { useNodeStore, type DirectoryEntry } from '../../../services';
+import type { DirectoryEntry } from '../../../services';
 import { searchNodes, toggleNodes, type NodeSelection } from './node-selection';
 
-/** A search hides nodes without deselecting them. A node that the user no longer owns drops out. */
-export function useNodeSelection(initialNodeId: string | undefined) {
-  const directory = useNodeStore((state) => state.directory);
+/** A search hides nodes without deselecting them. A node that leaves `nodes` drops out. */
+export function useNodeSelection(nodes: readonly DirectoryEntry[], initialNodeIds: string[]) {
   const [query, setQuery] = useState('');
-  const [selection, setSelection] = useState<NodeSelection>(
-    () => new Set(initialNodeId === undefined ? [] : [initialNodeId]),
-  );
-  const ownedNodes = useMemo(() => directory.filter(({ role }) => role === 'primary'), [directory]);
-  const matchingNodes = useMemo(() => searchNodes(ownedNodes, query), [ownedNodes, query]);
+  const [selection, setSelection] = useState<NodeSelection>(() => new Set(initialNodeIds));
+  const matchingNodes = useMemo(() => searchNodes(nodes, query), [nodes, query]);
 
   return {
     query,
     setQuery,
     selection,
-    hasOwnedNodes: ownedNodes.length > 0,
+    hasNodes: nodes.length > 0,
     matchingNodes,
-    selectedNodes: ownedNodes.filter(({ id }) => selection.has(id)),
+    selectedNodes: nodes.filter(({ id }) => selection.has(id)),
     toggleSelection: (nodes: DirectoryEntry[]) =>
       setSelection((previous) => toggleNodes(previous, nodes)),
   };

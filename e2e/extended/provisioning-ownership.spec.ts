@@ -87,10 +87,10 @@ for (const profile of ['esp-idf', 'arduino']) {
 
       board.setInternetAccess(true);
       await expect.poll(() => user.api.listNodes()).toMatchObject({ nodes: [{ online: true }] });
+      await expect.poll(() => getStoredTimeZone(user)).toBe('Europe/Berlin');
       const reopenedPage = await page.context().newPage();
       await reopenedPage.goto('/');
       await expect(getTile(reopenedPage, 'Light')).toContainText('Online');
-      await expect.poll(() => getStoredTimeZone(user)).toBe('Europe/Berlin');
     });
   });
 }

@@ -5,6 +5,7 @@ import { createHistoryModule } from './modules/history';
 import { createIdentitiesModule } from './modules/identities';
 import { createNodesModule, type ConfigParser } from './modules/nodes';
 import { createNotificationsModule, type Notifier } from './modules/notifications';
+import { createSetupModule } from './modules/setup';
 import { createSharingModule } from './modules/sharing';
 import { createStateModule } from './modules/state';
 import type { Platform } from './platform/platform';
@@ -25,6 +26,7 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   const identities = createIdentitiesModule(platform);
   const nodes = createNodesModule(platform, { accounts, identities, parseConfig });
   const state = createStateModule(platform, { nodes });
+  createSetupModule(platform, { nodes, state });
   const notifications = createNotificationsModule(platform, { accounts, notifier });
   const sharing = createSharingModule(platform, { accounts, nodes, state, notifications });
   const history = createHistoryModule(platform, { nodes, state, notifications });

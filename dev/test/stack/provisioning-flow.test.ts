@@ -1,11 +1,12 @@
-import { parseQrPayload, provisioningMachine, selectPrompt } from '@sdc/provisioning';
-import { getRandomValues, randomBytes } from 'node:crypto';
+import { parseQrPayload, selectPrompt } from '@sdc/provisioning';
+import { getRandomValues } from 'node:crypto';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { createActor, waitFor } from 'xstate';
+import { waitFor } from 'xstate';
 import { createSimulatorConnector } from '../../radio/simulator-connector';
 import { HOME_NETWORK } from '../../simulator/board/wifi-networks';
 import { provisionBoard } from '../../stack/provision-board';
 import { startStack } from '../../stack/start-stack';
+import { buildCredentials, runProvisioning, startProvisioning } from './provisioning-actor';
 
 vi.mock('expo-crypto', () => ({ getRandomValues }));
 
@@ -19,48 +20,6 @@ beforeAll(async () => {
 
 afterAll(() => stack.stop());
 
-const storedClaims = new Map();
-
-function buildCredentials(password = HOME_NETWORK.password) {
-  return { ssid: HOME_NETWORK.ssid, ssidBytes: Buffer.from(HOME_NETWORK.ssid), password };
-}
-
-/** Starts the app's state machine over the dev entry's radio. */
-function startProvisioning(board, credentials) {
-  const ignoreCall = async () => undefined;
-  const actor = createActor(provisioningMachine, {
-    input: {
-      userId: user.id,
-      connector: createSimulatorConnector(() => stack.url),
-      backend: {
-        ...user.api,
-        getClaimReadiness: async () => (await fetch(`${stack.url}/api/claims/readiness`)).json(),
-        waitUntilReachable: ignoreCall,
-      },
-      associationStore: {
-        listAssociations: async () => [],
-        saveAssociation: ignoreCall,
-        removeAssociation: ignoreCall,
-      },
-      claimStore: {
-        listClaims: async () => [...storedClaims.values()],
-        saveClaim: async (claim) => void storedClaims.set(claim.nodeId, claim),
-        removeClaim: async (nodeId) => void storedClaims.delete(nodeId),
-      },
-      getRandomBytes: randomBytes,
-      configureNode: ignoreCall,
-      trackEvent: ignoreCall,
-    },
-  }).start();
-  actor.send({ type: 'start', target: parseQrPayload(board.qrPayload), credentials });
-  return actor;
-}
-
-function runProvisioning(board) {
-  const actor = startProvisioning(board, buildCredentials());
-  return waitFor(actor, (snapshot) => snapshot.matches('done') || snapshot.matches('failed'));
-}
-
 it.concurrent.for([
   ['esp-idf', 'ble', {}],
   ['esp-idf', 'ble', { keyType: 'rsa' }],
@@ -72,7 +31,7 @@ it.concurrent.for([
   'provisions %s firmware over %s with %j and controls it',
   async ([profile, transport, firmware], { expect }) => {
     const board = await stack.simulator.addBoard({ profile, transport, firmware });
-    const snapshot = await runProvisioning(board);
+    const snapshot = await runProvisioning({ stack, user }, board);
     expect(snapshot.matches('done'), String(snapshot.context.error)).toBe(true);
 
     const params = { nodeId: board.flash.credentials.nodeId };
@@ -90,14 +49,14 @@ it.concurrent.for(['esp-idf', 'arduino'])(
   'leaves no node after a wrong password, and adds the %s board after an app restart',
   async (profile, { expect }) => {
     const board = await stack.simulator.addBoard({ profile });
-    const actor = startProvisioning(board, buildCredentials('mistyped'));
+    const actor = startProvisioning({ stack, user }, board, buildCredentials('mistyped'));
     await waitFor(actor, selectPrompt);
     actor.send({ type: 'cancel' });
     await waitFor(actor, (snapshot) => snapshot.matches({ idle: 'ready' }));
     const params = { nodeId: board.flash.credentials.nodeId };
     await expect(user.api.getNode({ params })).rejects.toMatchObject({ status: 403 });
 
-    const snapshot = await runProvisioning(board);
+    const snapshot = await runProvisioning({ stack, user }, board);
     expect(snapshot.context).toMatchObject({
       error: null,
       node: { id: params.nodeId, online: true },
@@ -112,7 +71,7 @@ it.concurrent.for([
   '%s after a failure that Arduino firmware reports as still connecting',
   async ([, credentials, isFinished], { expect }) => {
     const board = await stack.simulator.addBoard({ profile: 'arduino' });
-    const actor = startProvisioning(board, buildCredentials(''));
+    const actor = startProvisioning({ stack, user }, board, buildCredentials(''));
     await waitFor(actor, (snapshot) => snapshot.matches('applying'));
     actor.send({ type: 'cancel' });
     actor.send({ type: 'start', target: parseQrPayload(board.qrPayload), credentials });

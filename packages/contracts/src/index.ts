@@ -26,3 +26,6 @@ export * from './rules/schedule-runs';
 export * from './rules/schedule-timing';
 export * from './rules/standard-types';
 export * from './rules/token-scopes';
+export * from './time-zones/apply-time-zone';
+export * from './time-zones/build-posix-time-zone';
+export * from './time-zones/time-zone-names';

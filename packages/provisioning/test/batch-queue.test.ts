@@ -199,7 +199,7 @@ it('runs unattended rows first, then waits for a tap per row', async () => {
 it('applies the name pattern and the room, and exports no secret', async () => {
   const { queue, environment } = createBatch([{}, {}], { namePattern: 'Lamp', room: ' Lab ' });
   await advanceClock(30_000);
-  expect(environment.dependencies.configureNode.mock.calls.map((call) => call[1])).toEqual([
+  expect(environment.listSubmittedSettings()).toMatchObject([
     { name: 'Lamp 1', room: 'Lab' },
     { name: 'Lamp 2', room: 'Lab' },
   ]);

@@ -31,6 +31,7 @@ function buildValidFields() {
     ...{ name: 'a', room: 'a', devices: [{ name: 'Panel', displayName: 'a' }], isEnabled: true },
     ...{ deviceName: 'Panel', param: 'Text', value: 'a' },
     ...{ scopes: ['read'], expiresAt: '2100-01-01T00:00:00Z' },
+    settings: { name: 'a', room: 'a', timeZone: 'UTC' },
     writes: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     ...{ startTime: '2027-01-01T00:00:00Z', endTime: '2027-01-02T00:00:00Z' },
   };

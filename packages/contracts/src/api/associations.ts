@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
-import { idPathSchema, idSchema } from './fields';
+import { idPathSchema, idSchema, labelSchema } from './fields';
 
 const associationSchema = z.object({
   id: idSchema,
   nodeId: idSchema.nullable().describe('Null until a challenge has been answered.'),
   status: z.enum(['pending', 'confirmed', 'conflict', 'expired']),
+  hasNodeConnected: z
+    .boolean()
+    .optional()
+    .describe('When read as `confirmed`: whether the node has connected since it was set up.'),
 });
 export type Association = z.infer<typeof associationSchema>;
 
@@ -21,6 +25,19 @@ const createdAssociationSchema = associationSchema.extend({
 });
 export type CreatedAssociation = z.infer<typeof createdAssociationSchema>;
 
+const setupSettingsSchema = z
+  .object({
+    name: labelSchema.describe('For the node, and for its device if it has only one.'),
+    room: labelSchema,
+    timeZone: z
+      .string()
+      .regex(/^[\w/:+-]{1,64}$/)
+      .describe('An IANA name. It is written when the node is online.'),
+  })
+  .partial()
+  .describe('Applied once, if the association is confirmed.');
+export type SetupSettings = z.infer<typeof setupSettingsSchema>;
+
 export const associationEndpoints = {
   createAssociation: {
     method: 'POST',
@@ -31,6 +48,7 @@ export const associationEndpoints = {
         method: z.literal('secret'),
         nodeId: idSchema,
         secretKey: z.string().min(1).max(128),
+        settings: setupSettingsSchema.optional(),
       }),
       z.object({ method: z.literal('challenge') }),
     ]),
@@ -42,7 +60,11 @@ export const associationEndpoints = {
     path: '/api/associations/:id/response',
     summary: "Submit the node's signature of the challenge",
     params: idPathSchema,
-    body: z.object({ nodeId: idSchema, signature: z.hex().min(2).max(2048) }),
+    body: z.object({
+      nodeId: idSchema,
+      signature: z.hex().min(2).max(2048),
+      settings: setupSettingsSchema.optional(),
+    }),
     successStatus: 200,
     response: associationSchema,
   },

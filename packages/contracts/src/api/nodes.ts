@@ -52,6 +52,10 @@ export const nodeSchema = z.object({
   configVersion: z.string(),
   online: z.boolean(),
   onlineChangedAt: timestampSchema,
+  isSetupUnfinished: z
+    .literal(true)
+    .optional()
+    .describe('The node was added but has not connected since. Another user may set it up.'),
   createdAt: timestampSchema,
   stateVersion: z.int().describe('Increases with every change; clients ignore lower versions.'),
   primaryUserId: idSchema,

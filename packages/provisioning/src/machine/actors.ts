@@ -61,9 +61,9 @@ export const actors = {
   fetchClaimReadiness: defineStep(fetchClaimReadiness),
   claimDevice: defineStep(claimDevice),
   fetchNetworks: defineStep(fetchNetworks),
-  prepareAssociation: defineStep((scope, { capabilities, challenge }) => {
+  prepareAssociation: defineStep(async (scope, { capabilities, challenge, nodeSettings }) => {
     const method = requireValue(capabilities, 'capabilities').associationMethod;
-    return prepareAssociation(scope, { method, challenge });
+    return { ...(await prepareAssociation(scope, { method, challenge })), nodeSettings };
   }),
   registerAssociation: defineAssociationStep(registerAssociation),
   sendCredentials: defineStep((scope, { credentials }) =>
@@ -76,7 +76,4 @@ export const actors = {
   waitForAssociation: defineAssociationStep(waitForAssociation),
   waitForOnlineNode: defineAssociationStep(waitForOnlineNode),
   fetchNode: defineAssociationStep(fetchNode),
-  configureNode: defineStep(({ configureNode }, { node, nodeSettings }) =>
-    configureNode(requireValue(node, 'node'), nodeSettings),
-  ),
 };

@@ -1,4 +1,4 @@
-import type { ApiClient, Node } from '@sdc/contracts';
+import type { ApiClient } from '@sdc/contracts';
 import type { DeviceConnector, RandomBytesGenerator, TransportType } from '../device-connector';
 import type { ProvisioningErrorCode } from '../provisioning-error';
 import type { PendingAssociation } from './pending-association';
@@ -63,7 +63,7 @@ export interface ProvisioningDependencies {
   associationStore: PendingAssociationStore;
   claimStore: ClaimStore;
   getRandomBytes: RandomBytesGenerator;
-  /** Sets time zone, name and room after association. Repeated if the server is unreachable. */
-  configureNode: (node: Node, settings: NodeSettings) => Promise<void>;
+  /** The IANA zone for new nodes, whose schedules would otherwise run in Asia/Shanghai. */
+  getTimeZone: () => string;
   trackEvent: (event: ProvisioningAnalyticsEvent) => void;
 }

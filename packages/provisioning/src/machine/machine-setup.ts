@@ -91,8 +91,8 @@ export const machineSetup = setup({
       assertEvent(event, 'dismissPrompt');
       return { error: new ProvisioningError(event.code, `Prompt dismissed: step=${context.step}`) };
     }),
-    saveAssociation: ({ context: { dependencies, association, nodeSettings } }) => {
-      const entry = { ...requireValue(association, 'association'), nodeSettings };
+    saveAssociation: ({ context: { dependencies, association } }) => {
+      const entry = requireValue(association, 'association');
       ignoreStorageFailure(dependencies.associationStore.saveAssociation(entry));
     },
     removeAssociation: ({ context: { dependencies, association } }) => {

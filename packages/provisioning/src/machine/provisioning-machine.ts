@@ -44,7 +44,6 @@ const idleState = machineSetup.createStateConfig({
       actions: assign(({ event: { association } }) => ({
         target: { name: association.deviceName, transport: association.transport, pop: null },
         association,
-        nodeSettings: association.nodeSettings ?? {},
         isWifiConnected: true,
       })),
     },
@@ -53,7 +52,7 @@ const idleState = machineSetup.createStateConfig({
 
 const doneState = machineSetup.createStateConfig({
   id: 'done',
-  entry: ['trackCompletion', 'removeAssociation'],
+  entry: ['trackCompletion', 'removeAssociation', 'clearDeviceRecords'],
   initial: 'checkingNode',
   states: {
     checkingNode: {
@@ -82,10 +81,6 @@ const failedState = machineSetup.createStateConfig({
     },
     checkingAssociation: {
       always: [
-        {
-          guard: ({ context }) => context.error?.code === 'server_rejected',
-          target: 'disconnected',
-        },
         { guard: and(['mayHaveCredentials', 'canRetry']), target: 'waitingForOnline' },
         { target: 'disconnected' },
       ],

@@ -83,48 +83,24 @@ export const associatingState = machineSetup.createStateConfig({
 export const confirmingState = machineSetup.createStateConfig({
   id: 'confirming',
   entry: { type: 'enterStep', params: 'confirming' },
-  exit: 'clearDeviceRecords',
-  initial: 'waitingForOnline',
+  initial: 'fetchingNode',
   states: {
-    waitingForOnline: {
-      initial: 'fetchingNode',
-      states: {
-        fetchingNode: {
-          invoke: {
-            src: 'fetchNode',
-            input: selectContext,
-            onDone: {
-              target: 'delayingPoll',
-              actions: assign({ node: ({ event }) => event.output }),
-            },
-            onError: [{ guard: 'isServerUnreachable', target: 'delayingPoll' }, FAILURE_TRANSITION],
-          },
-        },
-        delayingPoll: { after: { pollInterval: 'fetchingNode' } },
-      },
-      always: {
-        guard: 'isNodeOnline',
-        target: 'configuringNode',
-        actions: assign({ isWifiConnected: true }),
-      },
-      after: {
-        onlineConfirmation: [
-          {
-            guard: ({ context }) => context.node === null,
-            target: '#associating.waitingForServer',
-          },
-          { guard: 'isWifiConnected', target: 'configuringNode' },
-          UNKNOWN_WIFI_RESULT_TRANSITION,
-        ],
-      },
-    },
-    configuringNode: {
+    fetchingNode: {
       invoke: {
-        src: 'configureNode',
+        src: 'fetchNode',
         input: selectContext,
-        onDone: '#done',
-        onError: SERVER_ERROR_TRANSITIONS,
+        onDone: { target: 'delayingPoll', actions: assign({ node: ({ event }) => event.output }) },
+        onError: [{ guard: 'isServerUnreachable', target: 'delayingPoll' }, FAILURE_TRANSITION],
       },
     },
+    delayingPoll: { after: { pollInterval: 'fetchingNode' } },
+  },
+  always: { guard: 'isNodeOnline', target: '#done', actions: assign({ isWifiConnected: true }) },
+  after: {
+    onlineConfirmation: [
+      { guard: ({ context }) => context.node === null, target: '#associating.waitingForServer' },
+      { guard: 'isWifiConnected', target: '#done' },
+      UNKNOWN_WIFI_RESULT_TRANSITION,
+    ],
   },
 });

@@ -75,16 +75,19 @@ function throwServerMismatch({ nodeId }: PendingAssociation): never {
   );
 }
 
-/** Gives the server the secret or the signature, unless it already has it. */
+/** Gives the server the secret or the signature and the settings, unless it already has them. */
 export async function registerAssociation(
   scope: StepScope,
   association: PendingAssociation,
 ): Promise<PendingAssociation> {
-  const { backend } = scope;
+  const { backend, getTimeZone } = scope;
+  const settings = { ...association.nodeSettings, timeZone: getTimeZone() };
   if (association.method === 'secret') {
     if (association.associationId !== null) return association;
     const { method, nodeId, secretKey } = association;
-    const created = await backend.createAssociation({ body: { method, nodeId, secretKey } });
+    const created = await backend.createAssociation({
+      body: { method, nodeId, secretKey, settings },
+    });
     if (created.isNodeKnown === false) throwServerMismatch(association);
     checkConfirmation(created);
     return { ...association, associationId: created.id };
@@ -95,7 +98,10 @@ export async function registerAssociation(
   const { associationId: id, nodeId, signature } = association;
   try {
     checkConfirmation(
-      await backend.submitChallengeResponse({ params: { id }, body: { nodeId, signature } }),
+      await backend.submitChallengeResponse({
+        params: { id },
+        body: { nodeId, signature, settings },
+      }),
     );
   } catch (error) {
     const isSignatureRejected = error instanceof ApiError && error.code === 'forbidden';

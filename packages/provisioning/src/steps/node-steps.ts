@@ -1,12 +1,21 @@
 import type { Node } from '@sdc/contracts';
 import type { PendingAssociation } from '../machine/pending-association';
+import { requireValue } from '../require-value';
 import { BACKGROUND_POLL_INTERVAL_MS, pollUntil, throwIfAborted } from '../timing';
 import { isAssociationConfirmed, registerAssociation } from './association-steps';
 import { isServerUnreachable } from './server-access';
 import type { StepScope } from './step-scope';
 
-export function fetchNode({ backend }: StepScope, { nodeId }: PendingAssociation): Promise<Node> {
-  return backend.getNode({ params: { nodeId } });
+/** The connection from before a reset keeps a node online until the server notices its silence. */
+export async function fetchNode(
+  { backend }: StepScope,
+  { nodeId, associationId }: PendingAssociation,
+): Promise<Node> {
+  const node = await backend.getNode({ params: { nodeId } });
+  if (!node.online) return node;
+  const id = requireValue(associationId, 'associationId');
+  const { hasNodeConnected = true } = await backend.getAssociation({ params: { id } });
+  return { ...node, online: hasNodeConnected };
 }
 
 /** Asks the server whether credentials took effect although the device never reported it. */

@@ -49,7 +49,7 @@ export class FakeEnvironment {
         removeClaim: async (nodeId) => void this.storedClaims.delete(nodeId),
       },
       getRandomBytes: randomBytes,
-      configureNode: vi.fn(async () => {}),
+      getTimeZone: () => 'Europe/Berlin',
       trackEvent: vi.fn(),
     };
   }
@@ -75,6 +75,10 @@ export class FakeEnvironment {
       sendRequest: (endpoint, request) => device.handleRequest(endpoint, request),
       close: () => waitForDelay(CLOSE_MS).then(() => void this.connectedDevices.delete(device)),
     };
+  }
+
+  listSubmittedSettings() {
+    return [...this.associationsById.values()].flatMap(({ settings }) => settings ?? []);
   }
 
   findDevice(nodeId) {

@@ -1,31 +1,6 @@
 import type { Node } from '@sdc/contracts';
 import type { NodeSettings } from '@sdc/provisioning';
-import type { NodeStore, NodeStoreState } from '../nodes/node-store';
-import { getViewerTimeZone } from '../time-zone/time-zone-names';
-import { writeTimeZone } from '../time-zone/write-time-zone';
-
-/** Resolves once the node is online with its config, or with undefined at sign-out. */
-function waitForConfiguredNode({ state }: NodeStore, nodeId: string): Promise<Node | undefined> {
-  return new Promise((resolve) => {
-    function checkState({ nodesById }: NodeStoreState, previousState?: NodeStoreState) {
-      const node = nodesById.get(nodeId);
-      const isConfigured = node?.online === true && node.devices.length + node.services.length > 0;
-      const isCleared =
-        previousState !== undefined && nodesById === state.getInitialState().nodesById;
-      if (!isConfigured && !isCleared) return;
-      unsubscribe();
-      resolve(node);
-    }
-    const unsubscribe = state.subscribe(checkState);
-    checkState(state.getState());
-  });
-}
-
-/** Firmware defaults to Asia/Shanghai, in which the node's schedules would otherwise run. */
-async function writePhoneTimeZone(nodeStore: NodeStore, nodeId: string): Promise<void> {
-  const node = await waitForConfiguredNode(nodeStore, nodeId);
-  if (node !== undefined) await writeTimeZone(nodeStore, nodeId, getViewerTimeZone());
-}
+import type { NodeStore } from '../nodes/node-store';
 
 export async function applyNodeSettings(
   nodeStore: NodeStore,
@@ -39,14 +14,4 @@ export async function applyNodeSettings(
       ? node.devices.map((device) => ({ name: device.name, displayName: name }))
       : undefined;
   await nodeStore.updateNode(node.id, { name, room, devices });
-}
-
-/** Applies the name and room to a new node. The time zone follows once the node is online. */
-export function configureNode(
-  nodeStore: NodeStore,
-  node: Node,
-  settings: NodeSettings,
-): Promise<void> {
-  void writePhoneTimeZone(nodeStore, node.id);
-  return applyNodeSettings(nodeStore, node, settings);
 }

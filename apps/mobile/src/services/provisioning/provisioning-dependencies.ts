@@ -1,6 +1,6 @@
 import type { ProvisioningDependencies } from '@sdc/provisioning';
 import type { Services } from '../services';
-import { configureNode } from './configure-node';
+import { getViewerTimeZone } from '../time-zone/time-zone-names';
 
 /** Returns the input of the provisioning machine and of the batch queue. */
 export function buildProvisioningDependencies(
@@ -14,7 +14,7 @@ export function buildProvisioningDependencies(
     associationStore: services.associationStore,
     claimStore: services.claimStore,
     getRandomBytes: services.getRandomBytes,
-    configureNode: (node, settings) => configureNode(services.nodeStore, node, settings),
+    getTimeZone: getViewerTimeZone,
     trackEvent: services.analytics.trackEvent,
   };
 }

@@ -15,6 +15,10 @@ export type { AccessColumns } from './access/node-access.repository';
 export { createAccessError, type NodeGrant, type NodeRequest } from './access/node-access.service';
 export * from './access/readable-values';
 export type { SecretReport } from './associations/associations.service';
+export {
+  IS_SETUP_UNFINISHED_SQL,
+  SetupProgressRepository,
+} from './associations/setup-progress.repository';
 export * from './configs/node-config';
 export type { ConfigParser, ParsedConfig } from './configs/node-configs.service';
 export {

@@ -1,4 +1,4 @@
-import type { ShareTerms } from '@sdc/contracts';
+import type { SetupSettings, ShareTerms } from '@sdc/contracts';
 import type { TransactionScope } from '../../platform/database/transaction';
 import { DomainEvent } from '../../platform/events/domain-event';
 import { defineChannel } from '../../platform/events/event-bus';
@@ -52,6 +52,8 @@ export function createNodeEvents() {
     ownershipDeleted: new DomainEvent<[TransactionScope, ownershipId: number]>(),
     /** A user with access to the board was refused because it has an owner. */
     associationRefused: new DomainEvent<[TransactionScope, AssociationConflict]>(),
+    /** Follows an association with settings, whose name and room are already stored. */
+    setupSettingsAccepted: new DomainEvent<[TransactionScope, nodeId: string, SetupSettings]>(),
     configReplaced: new DomainEvent<[TransactionScope, nodeId: string, NodeConfig]>(),
     shareUpdated: new DomainEvent<
       [TransactionScope, ShareReference, { terms: ShareTerms; actorUserId: string }]

@@ -74,10 +74,12 @@ export class NodeStateRepository {
 
   async assignProcess(nodeIds: string[], processId: number, currentTime: Date): Promise<void> {
     await sql`
-      insert into node_states (node_id, process_id, online_changed_at)
-      select node_id, ${processId}, ${currentTime} from unnest(${nodeIds}::text[]) as node_id
+      insert into node_states (node_id, process_id, online_changed_at, connected_at)
+      select node_id, ${processId}, ${currentTime}, ${currentTime}
+      from unnest(${nodeIds}::text[]) as node_id
       order by node_id collate "C"
-      on conflict (node_id) do update set process_id = excluded.process_id
+      on conflict (node_id) do update
+        set process_id = excluded.process_id, connected_at = excluded.connected_at
     `.execute(this.database);
   }
 

@@ -8,12 +8,11 @@ export function registerAssociationRoutes(app: HttpApp, service: AssociationServ
   registerEndpoint(app, endpoints.createAssociation, ({ userId, body }) =>
     body.method === 'challenge'
       ? service.createChallenge(userId)
-      : service.createSecretAssociation({ userId, nodeId: body.nodeId }, body.secretKey),
+      : service.createSecretAssociation({ userId, nodeId: body.nodeId }, body),
   );
-  registerEndpoint(app, endpoints.submitChallengeResponse, ({ userId, params, body }) => {
-    const signature = Buffer.from(body.signature, 'hex');
-    return service.submitChallengeResponse({ userId, nodeId: body.nodeId }, params.id, signature);
-  });
+  registerEndpoint(app, endpoints.submitChallengeResponse, ({ userId, params, body }) =>
+    service.submitChallengeResponse({ userId, nodeId: body.nodeId }, params.id, body),
+  );
   registerEndpoint(app, endpoints.getAssociation, ({ userId, params }) =>
     service.getAssociation(params.id, userId),
   );

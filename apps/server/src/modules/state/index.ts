@@ -32,6 +32,7 @@ export {
 } from './writes/write-channels';
 export type { WriteDelivery } from './writes/write-dispatcher';
 export type {
+  NodeLabelService,
   NodeViewService,
   PresenceService,
   ReportGapDetector,
@@ -147,6 +148,7 @@ export function createStateModule(platform: Platform, { nodes }: { nodes: NodesM
   lifecycle.addRetentionTask('writes', (time) => writeService.deleteExpiredWrites(time));
   return {
     events,
+    nodeLabelService,
     nodeViewService,
     writeService,
     ...createConnectionServices(platform, nodes, events),

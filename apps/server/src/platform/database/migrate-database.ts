@@ -14,6 +14,7 @@ import * as clockCheckpoint from './migrations/010-clock-checkpoint';
 import * as historyGaps from './migrations/011-history-gaps';
 import * as apiTokens from './migrations/012-api-tokens';
 import * as unconfirmedValues from './migrations/013-unconfirmed-values';
+import * as setupProgress from './migrations/014-setup-progress';
 import { acquireAdvisoryLock } from './transaction';
 
 export const MIGRATIONS = new Map<string, Migration>([
@@ -30,6 +31,7 @@ export const MIGRATIONS = new Map<string, Migration>([
   ['011-history-gaps', historyGaps],
   ['012-api-tokens', apiTokens],
   ['013-unconfirmed-values', unconfirmedValues],
+  ['014-setup-progress', setupProgress],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

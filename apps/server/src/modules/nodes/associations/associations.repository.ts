@@ -44,7 +44,7 @@ export class AssociationRepository {
   listPendingAssociations(secret: NodeSecret, currentTime: Date) {
     return this.database
       .selectFrom('associations')
-      .select(['id', 'userId'])
+      .select(['id', 'userId', 'settings'])
       .where((builder) => builder.and({ ...secret, status: 'pending' }))
       .where('expiresAt', '>', currentTime)
       .orderBy('expiresAt')

@@ -1,5 +1,5 @@
 import { constants, hash, randomBytes, randomUUID, verify, type KeyObject } from 'node:crypto';
-import type { Association, CreatedAssociation } from '@sdc/contracts';
+import type { Association, CreatedAssociation, SetupSettings } from '@sdc/contracts';
 import { DAY_MS, MINUTE_MS } from '../../../platform/clock';
 import { ServiceError } from '../../../platform/errors';
 import type { Platform } from '../../../platform/platform';
@@ -10,6 +10,7 @@ import type { LockedNode } from '../node-states.repository';
 import type { NodeTransaction, NodeTransactionRunner } from '../node-transaction';
 import type { OwnershipService } from '../ownerships/ownerships.service';
 import { AssociationRepository, type AssociationRow } from './associations.repository';
+import { SetupProgressRepository } from './setup-progress.repository';
 
 /** The app's request and the node's proof must arrive within this time of each other. */
 const ASSOCIATION_LIFETIME_MS = 10 * MINUTE_MS;
@@ -36,14 +37,14 @@ function hashSecret(secretKey: string): string {
 }
 
 /** Accepts ECDSA in DER and RSA-PSS, whose salt length depends on the node's Mbed TLS version. */
-function verifyChallengeSignature(challenge: string, signature: Buffer, key: KeyObject) {
+function verifyChallengeSignature(challenge: string, signature: string, key: KeyObject) {
   const rsaOptions = {
     key,
     padding: constants.RSA_PKCS1_PSS_PADDING,
     saltLength: constants.RSA_PSS_SALTLEN_AUTO,
   };
   const options = key.asymmetricKeyType === 'rsa' ? rsaOptions : { key };
-  return verify('sha256', Buffer.from(challenge), options, signature);
+  return verify('sha256', Buffer.from(challenge), options, Buffer.from(signature, 'hex'));
 }
 
 /** Starts an ownership once a signed-in user and an authenticated node have proved their contact. */
@@ -61,9 +62,13 @@ export class AssociationService {
     return { id: row.id, nodeId: null, status: 'pending', challenge };
   }
 
-  async submitChallengeResponse({ userId, nodeId }: NodeRequest, id: string, signature: Buffer) {
-    const { identityService, nodeTransactionRunner } = this.dependencies;
-    const { challenge, ...association } = await this.requireAssociation(id, userId);
+  async submitChallengeResponse(
+    { userId, nodeId }: NodeRequest,
+    id: string,
+    { signature, settings }: { signature: string; settings?: SetupSettings },
+  ) {
+    const { clock, identityService, nodeTransactionRunner, ownershipService } = this.dependencies;
+    const { association, challenge, issuedAt } = await this.requireAssociation(id, userId);
     if (association.status === 'expired') return association;
     const refusal = new ServiceError(
       'forbidden',
@@ -77,19 +82,38 @@ export class AssociationService {
       const node = await this.lockNode(nodeTransaction, nodeId);
       const repository = new AssociationRepository(nodeTransaction.transaction);
       if (!(await repository.consumeChallenge(id, nodeId))) throw refusal;
-      const status = await this.settleAssociation(nodeTransaction, node, { id, userId });
+      const progress = new SetupProgressRepository(nodeTransaction.transaction);
+      const { hasConnected, wasSetupUnfinished } = await progress.getProgressSince(
+        nodeId,
+        issuedAt,
+      );
+      const { ownershipId, primaryUserId } = node;
+      if (wasSetupUnfinished && ownershipId !== null && primaryUserId !== userId) {
+        // Over a hotspot the signature follows the boot report, whose values must be kept.
+        const reason = hasConnected ? 'transfer' : 'reset';
+        await ownershipService.endOwnerships(nodeTransaction, [{ nodeId, ownershipId }], reason);
+      }
+      const currentNode = await this.lockNode(nodeTransaction, nodeId);
+      const status = await this.settleAssociation(nodeTransaction, currentNode, {
+        id,
+        userId,
+        settings,
+      });
+      if (currentNode.ownershipId === null && !hasConnected) {
+        await progress.recordSetupStart(nodeId, clock.getDate());
+      }
       return { id, nodeId, status };
     });
   }
 
   async createSecretAssociation(
     { userId, nodeId }: NodeRequest,
-    secretKey: string,
+    { secretKey, settings }: { secretKey: string; settings?: SetupSettings },
   ): Promise<CreatedAssociation> {
     const { identityService, nodeTransactionRunner } = this.dependencies;
     const isNodeKnown = (await identityService.findPublicKey(nodeId)) !== null;
     const secret = { nodeId, secretHash: hashSecret(secretKey) };
-    const row = { ...this.buildPendingRow(userId), ...secret };
+    const row = { ...this.buildPendingRow(userId), ...secret, settings: settings ?? null };
     const status = await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
       const node = await this.lockNode(nodeTransaction, nodeId);
       const repository = new AssociationRepository(nodeTransaction.transaction);
@@ -99,14 +123,20 @@ export class AssociationService {
         return row.status;
       // A used secret only confirms the repeated request of the user who already owns the node.
       if (report.isUsed && node.primaryUserId !== userId) return row.status;
-      return this.settleAssociation(nodeTransaction, node, row);
+      const request = report.isUsed ? { ...row, settings: null } : row;
+      return this.settleAssociation(nodeTransaction, node, request);
     });
     return { id: row.id, nodeId, status, isNodeKnown };
   }
 
   async getAssociation(id: string, userId: string): Promise<Association> {
-    const { challenge, ...association } = await this.requireAssociation(id, userId);
-    return association;
+    const { association, secretHash, issuedAt } = await this.requireAssociation(id, userId);
+    if (association.status !== 'confirmed' || association.nodeId === null) return association;
+    // A secret is confirmed by the node's own report.
+    if (secretHash !== null) return { ...association, hasNodeConnected: true };
+    const progress = new SetupProgressRepository(this.dependencies.database);
+    const { hasConnected } = await progress.getProgressSince(association.nodeId, issuedAt);
+    return { ...association, hasNodeConnected: hasConnected };
   }
 
   async handleSecretReport(nodeId: string, report: SecretReport): Promise<void> {
@@ -147,7 +177,7 @@ export class AssociationService {
   private async settleAssociation(
     nodeTransaction: NodeTransaction,
     { nodeId, primaryUserId }: LockedNode,
-    { id, userId }: { id: string; userId: string },
+    { id, userId, settings }: { id: string; userId: string; settings?: SetupSettings | null },
   ): Promise<AssociationRow['status']> {
     const { events, ownershipService } = this.dependencies;
     const repository = new AssociationRepository(nodeTransaction.transaction);
@@ -158,6 +188,11 @@ export class AssociationService {
     }
     if (primaryUserId === null) {
       await ownershipService.startOwnership(nodeTransaction, { userId, nodeId });
+      // A restored ownership may have the progress of its earlier set-up.
+      await new SetupProgressRepository(nodeTransaction.transaction).recordSetupStart(nodeId, null);
+    }
+    if (settings) {
+      await ownershipService.applySetupSettings(nodeTransaction, { userId, nodeId }, settings);
     }
     await repository.markSecretsUsed(nodeId);
     await repository.updateStatus(id, 'confirmed');
@@ -185,7 +220,8 @@ export class AssociationService {
     const isExpired =
       row.status === 'pending' && row.expiresAt <= this.dependencies.clock.getDate();
     const status: Association['status'] = isExpired ? 'expired' : row.status;
-    return { id, nodeId: row.nodeId, status, challenge: row.challenge };
+    const issuedAt = new Date(row.expiresAt.getTime() - ASSOCIATION_LIFETIME_MS);
+    return { ...row, issuedAt, association: { id, nodeId: row.nodeId, status } };
   }
 
   private buildPendingRow(userId: string): AssociationRow {
@@ -195,6 +231,7 @@ export class AssociationService {
       userId,
       status: 'pending',
       expiresAt: this.getExpiryTime(),
+      settings: null,
       ...proof,
     };
   }

@@ -1,4 +1,4 @@
-import { resolveRoomName, type NodeChanges } from '@sdc/contracts';
+import { resolveRoomName, type NodeChanges, type SetupSettings } from '@sdc/contracts';
 import { DAY_MS } from '../../../platform/clock';
 import { acquireAdvisoryLock } from '../../../platform/database/transaction';
 import type { Platform } from '../../../platform/platform';
@@ -141,6 +141,26 @@ export class OwnershipService {
       });
       nodeTransaction.markNodesChanged([nodeId]);
     });
+  }
+
+  async applySetupSettings(
+    nodeTransaction: NodeTransaction,
+    { userId, nodeId }: NodeRequest,
+    settings: SetupSettings,
+  ): Promise<void> {
+    const repository = new OwnershipRepository(nodeTransaction.transaction);
+    const labels = await repository.getLabels(nodeId);
+    const room =
+      settings.room === undefined
+        ? labels.room
+        : resolveRoomName(settings.room, nodeId, await repository.listOwnedNodes(userId));
+    await repository.updateLabels(nodeId, { ...labels, name: settings.name ?? labels.name, room });
+    nodeTransaction.markNodesChanged([nodeId]);
+    await this.dependencies.events.setupSettingsAccepted.runHandlers(
+      nodeTransaction,
+      nodeId,
+      settings,
+    );
   }
 
   private async recordOwner(nodeTransaction: NodeTransaction, nodeIds: string[], userId: string) {

@@ -109,6 +109,7 @@ export function buildNodeView(node: UserNode, currentTimeMs: number): Node {
     configVersion: config.configVersion,
     online: node.isOnline,
     onlineChangedAt: node.onlineChangedAt.toISOString(),
+    ...(node.isSetupUnfinished && { isSetupUnfinished: true }),
     createdAt: node.createdAt.toISOString(),
     stateVersion: node.stateVersion,
     primaryUserId: node.primaryUserId,

@@ -1,6 +1,7 @@
 import type { AccessLevel, ParamValue } from '@sdc/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
+import { IS_SETUP_UNFINISHED_SQL } from '../../nodes';
 
 type StoredValue = [
   paramKey: number,
@@ -52,6 +53,7 @@ export class NodeViewRepository {
         join.onRef('nodeAccesses.ownershipId', '=', 'ownerships.id').on('userId', '=', userId),
       )
       .select(['role', 'accessLevel', 'accessExpiresAt'])
+      .select(IS_SETUP_UNFINISHED_SQL.as('isSetupUnfinished'))
       .select([storedShares.as('shares'), isOfflineAlertEnabled.as('isOfflineAlertEnabled')])
       .execute();
   }

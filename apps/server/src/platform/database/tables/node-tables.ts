@@ -1,4 +1,10 @@
-import type { AccessLevel, NodeAccess, ParamValue, ParamWrite } from '@sdc/contracts';
+import type {
+  AccessLevel,
+  NodeAccess,
+  ParamValue,
+  ParamWrite,
+  SetupSettings,
+} from '@sdc/contracts';
 import type { ColumnType, Generated } from 'kysely';
 
 /** State of a node that has connected or been associated, with or without an owner. */
@@ -9,6 +15,8 @@ interface NodeStatesTable {
   stateVersion: Generated<number>;
   isOnline: Generated<boolean>;
   onlineChangedAt: Date;
+  /** The start of the node's latest connection. */
+  connectedAt: Date | null;
   /** The server process that accepted the node's latest connection. */
   processId: number | null;
 }
@@ -46,6 +54,17 @@ interface OwnershipsTable {
   createdAt: Date;
   /** Null for a current ownership. An ended one can be restored until this time. */
   retainedUntil: Date | null;
+  /** The time of a signature that started the ownership before the node connected. */
+  setupStartedAt: Date | null;
+  /** The first connection after `setupStartedAt`. */
+  firstConnectedAt: Date | null;
+}
+
+interface PendingSettingsTable {
+  ownershipId: number;
+  /** The ownership's `deviceNames` at the association. Null if no device is to be named. */
+  formerDeviceNames: [deviceName: string, displayName: string][] | null;
+  timeZone: string | null;
 }
 
 interface SharesTable {
@@ -83,6 +102,7 @@ interface AssociationsTable {
   nodeId: string | null;
   secretHash: string | null;
   challenge: string | null;
+  settings: SetupSettings | null;
   status: 'pending' | 'confirmed' | 'conflict';
   expiresAt: Date;
 }
@@ -122,6 +142,7 @@ export interface NodeTables {
   nodeGrants: NodeGrantsView;
   offlineAlerts: OfflineAlertsTable;
   associations: AssociationsTable;
+  pendingSettings: PendingSettingsTable;
   reportedSecrets: ReportedSecretsTable;
   paramWrites: ParamWritesTable;
 }

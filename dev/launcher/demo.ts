@@ -8,12 +8,11 @@ await runLauncher(async (signal) => {
 
   console.log('Starting Metro…');
   const metro = await startMetro({
-    port,
+    ports: [port],
     isLanEnabled,
     environment: { EXPO_PUBLIC_DEMO: '1' },
     signal,
   });
-  await metro.readiness;
 
   console.log(`
   Demo, on sample data: http://${publicHost}:${port}

@@ -1,5 +1,7 @@
+import getPort from 'get-port';
 import { getDatabaseUrl } from '../stack/database-schema';
 import { startMetro } from '../stack/expo-cli';
+import { findFreePort } from '../stack/free-port';
 import { readHostSetting, readPortSetting } from './listen-address';
 import { prepareDatabase } from './prepare-database';
 import { runLauncher } from './run-launcher';
@@ -14,9 +16,12 @@ await runLauncher(async (signal) => {
   await prepareDatabase(getDatabaseUrl());
 
   console.log('Starting Metro, the server and the simulated boards…');
-  const metro = await startMetro({ isLanEnabled, signal });
+  const ports = [await getPort({ port: 8081 }), await findFreePort()];
   // The server's modules take seconds to load, which Metro uses for its own start.
-  const { runStack } = await import('./run-stack');
+  const [metro, { runStack }] = await Promise.all([
+    startMetro({ ports, isLanEnabled, signal }),
+    import('./run-stack'),
+  ]);
   signal.throwIfAborted();
   await runStack({ host, publicHost, port, mqttPort }, metro, signal);
 });

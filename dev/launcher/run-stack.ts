@@ -39,11 +39,10 @@ export async function runStack(addresses: Addresses, metro: Metro, signal: Abort
     { level: process.env.LOG_LEVEL || 'warn' },
     createPrettyStream({ sync: true }),
   );
-  const mailPagePort = await getPort({ port: 1080 });
   const stack = await startStack({
     schemaName: 'dev',
     ...addresses,
-    mailPagePort,
+    mailPagePort: await getPort({ port: 1080 }),
     metroUrl: metro.url,
     delays: REALISTIC_DELAYS,
     serverDependencies: { logger },
@@ -52,9 +51,10 @@ export async function runStack(addresses: Addresses, metro: Metro, signal: Abort
     const saveBoards = await restoreBoards(stack, CACHE_DIRECTORY);
     const saveTimer = setInterval(saveBoards, SAVE_INTERVAL_MS);
     try {
-      await metro.readiness;
+      // Fails if Metro has stopped meanwhile.
+      await Promise.race([metro.exit, Promise.resolve()]);
       signal.throwIfAborted();
-      printAddresses(stack, `http://${addresses.publicHost}:${mailPagePort}`);
+      printAddresses(stack, `http://${addresses.publicHost}:${String(stack.mailPagePort)}`);
       await metro.exit;
     } finally {
       clearInterval(saveTimer);

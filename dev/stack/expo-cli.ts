@@ -1,5 +1,4 @@
 import { execaNode } from 'execa';
-import getPort from 'get-port';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { waitUntil } from './wait-until';
@@ -19,11 +18,6 @@ const runExpoCli = execaNode({
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
 });
 
-/** The banner names Metro's URL, which serves the app without the API. */
-function* omitMetroBanner(line: unknown) {
-  if (!METRO_BANNER_PATTERN.test(String(line))) yield line;
-}
-
 /** Metro builds a bundle only on request, and shares that build with later requests. */
 async function requestWebBundle(metroUrl: string, signal: AbortSignal): Promise<void> {
   const page = await fetch(metroUrl, { headers: { accept: 'text/html' }, signal });
@@ -32,8 +26,8 @@ async function requestWebBundle(metroUrl: string, signal: AbortSignal): Promise<
 }
 
 interface MetroOptions {
-  /** Default: 8081 if it is free, otherwise any free port. */
-  port?: number;
+  /** Tried in order, because another program can take a free port before Metro listens. */
+  ports: number[];
   isLanEnabled: boolean;
   environment?: Record<string, string>;
   signal: AbortSignal;
@@ -41,40 +35,53 @@ interface MetroOptions {
 
 export type Metro = Awaited<ReturnType<typeof startMetro>>;
 
-/**
- * Starts Metro for the dev entry and bundles the web app in the background. `readiness` resolves
- * when Metro listens. `exit` resolves after `signal` aborts, and rejects on a crash.
- */
-export async function startMetro({ port, isLanEnabled, environment = {}, signal }: MetroOptions) {
-  const metroPort = port ?? (await getPort({ port: 8081 }));
-  const url = `http://localhost:${metroPort}`;
+/** Resolves to null if Metro exits before it listens on `port`. */
+async function launchMetro(port: number, { isLanEnabled, environment, signal }: MetroOptions) {
+  let status: 'listening' | 'exited' | undefined;
+
+  /** The banner names Metro's URL, which serves the app without the API. */
+  function* omitBanner(line: unknown) {
+    // A request to the port would not tell this Metro from another program.
+    if (String(line).startsWith('Waiting on ')) status = 'listening';
+    if (!METRO_BANNER_PATTERN.test(String(line))) yield line;
+  }
+
   const exit = runExpoCli(
     EXPO_CLI_PATH,
-    ['start', isLanEnabled ? '--lan' : '--localhost', '--port', String(metroPort)],
+    ['start', isLanEnabled ? '--lan' : '--localhost', '--port', String(port)],
     {
-      env: environment,
+      env: { ...environment },
       // Piped: on a TTY the CLI prints an Expo Go QR code and key commands, and neither works here.
-      stdout: [omitMetroBanner, 'inherit'],
+      stdout: [omitBanner, 'inherit'],
       stderr: 'inherit',
       cancelSignal: signal,
       buffer: false,
       reject: false,
     },
   ).then(({ exitCode }) => {
+    status = 'exited';
     if (!signal.aborted) throw new Error(`Metro stopped: exitCode=${String(exitCode)}`);
   });
+  // The caller awaits `exit` later.
+  exit.catch(() => undefined);
+  const outcome = await waitUntil('Metro listens', METRO_TIMEOUT_MS, () => Promise.resolve(status));
+  signal.throwIfAborted();
+  return outcome === 'listening' ? { url: `http://localhost:${port}`, exit } : null;
+}
 
-  const isListening = () =>
-    fetch(`${url}/status`).then(
-      ({ ok }) => ok,
-      () => false,
-    );
-  const readiness = waitUntil('Metro listens', METRO_TIMEOUT_MS, () =>
-    Promise.race([exit.then(() => true), isListening()]),
-  ).then(() => signal.throwIfAborted());
-  // The caller awaits `readiness`, and Metro prints a bundling error itself.
-  readiness.then(() => requestWebBundle(url, signal)).catch(() => undefined);
-  return { url, readiness, exit };
+/**
+ * Starts Metro for the dev entry, resolves when it listens, and bundles the web app in the
+ * background. `exit` resolves after `signal` aborts, and rejects on a crash.
+ */
+export async function startMetro(options: MetroOptions) {
+  for (const port of options.ports) {
+    const metro = await launchMetro(port, options);
+    if (metro === null) continue;
+    // Metro prints a bundling error itself.
+    requestWebBundle(metro.url, options.signal).catch(() => undefined);
+    return metro;
+  }
+  throw new Error(`Metro did not start: ports=${options.ports.join()}`);
 }
 
 /** Builds an Expo project for the web; by default the dev entry. */

@@ -2,6 +2,7 @@ import { MailDev } from 'maildev';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { startPortForwarder } from './port-forwarder';
 import { waitUntil } from './wait-until';
 
 const MAIL_TIMEOUT_MS = 15_000;
@@ -14,13 +15,19 @@ export async function startMailInbox(webHost: string, webPort?: number) {
   const mailDev = new MailDev({
     ip: '127.0.0.1',
     smtp: 0,
-    webIp: webHost,
-    web: webPort,
+    webIp: '127.0.0.1',
+    // After a failure to listen, MailDev cannot be stopped and keeps the process alive.
+    web: 0,
     disableWeb: webPort === undefined,
     mailDirectory,
     silent: true,
   });
-  const { smtp, storage } = await mailDev.start();
+  const { api, smtp, storage } = await mailDev.start();
+  const apiPort = api?.getPort();
+  const forwarder =
+    apiPort && webPort
+      ? await startPortForwarder({ host: webHost, port: webPort }, apiPort)
+      : undefined;
   const readMailIds = new Set<string>();
 
   async function takeUnreadCode(email: string): Promise<string | undefined> {
@@ -32,6 +39,7 @@ export async function startMailInbox(webHost: string, webPort?: number) {
   }
 
   return {
+    pagePort: forwarder?.port,
     smtpUrl: `smtp://127.0.0.1:${smtp.getAddress().port}`,
 
     /** Waits for a code that was mailed to `email` and not read yet, and returns the newest. */
@@ -39,6 +47,7 @@ export async function startMailInbox(webHost: string, webPort?: number) {
       waitUntil(`a code is mailed to ${email}`, MAIL_TIMEOUT_MS, () => takeUnreadCode(email)),
 
     async stop() {
+      forwarder?.stop();
       await mailDev.stop();
       await rm(mailDirectory, { recursive: true, force: true });
     },

@@ -26,7 +26,7 @@ interface StackOptions {
   /** Ports default to free ones. */
   port?: number;
   mqttPort?: number;
-  /** Default: the inbox has no web page. */
+  /** Another port is used if this one is taken. Default: the inbox has no web page. */
   mailPagePort?: number;
   /** The app comes from a running Metro or from an exported directory; with neither there is none. */
   metroUrl?: string;
@@ -129,6 +129,7 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
     simulator,
     createUser,
     signInUser,
+    mailPagePort: mailInbox.pagePort,
     readMailedCode: mailInbox.readMailedCode,
     stopServer,
     /** Starts the server again on the same ports, if `stopServer` has stopped it. */

@@ -5,6 +5,7 @@ import type { Platform } from '../../platform/platform';
 import type { AssociationConflict, NodesModule } from '../nodes';
 import type { NotificationsModule } from '../notifications';
 import type { StateModule } from '../state';
+import { clearFutureSendTimes } from './future-send-times';
 import { NodeAlertService } from './node-alerts.service';
 import { OfflineAlertRepository } from './offline-alerts.repository';
 import { OfflineAlertService } from './offline-alerts.service';
@@ -23,7 +24,7 @@ export type AlertsModule = ReturnType<typeof createAlertsModule>;
 
 /** Notifications about firmware alerts, offline nodes and refused associations. */
 export function createAlertsModule(
-  { clock, database, eventBus, jobQueue, lifecycle }: Platform,
+  { clock, clockGuard, database, eventBus, jobQueue, lifecycle }: Platform,
   { nodes, state, notifications }: AlertsModuleDependencies,
 ) {
   const { events, nodeAccessService, nodeTransactionRunner } = nodes;
@@ -81,5 +82,8 @@ export function createAlertsModule(
     intervalMs: POLL_INTERVAL_MS,
     runTask: () => nodeAlertService.sendSummaries(),
   });
+  lifecycle.addRetentionTask('alert times', () =>
+    clearFutureSendTimes(database, clockGuard.getLatestDate()),
+  );
   return { nodeAlertService };
 }

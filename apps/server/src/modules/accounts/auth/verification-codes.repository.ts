@@ -65,10 +65,10 @@ export class VerificationCodeRepository {
       .execute();
   }
 
-  async deleteOldCodes(cutoffTime: Date): Promise<void> {
+  async deleteCodesOutside(cutoffTime: Date, maxTime: Date): Promise<void> {
     await this.database
       .deleteFrom('verificationCodes')
-      .where('createdAt', '<=', cutoffTime)
+      .where((builder) => builder('createdAt', '<=', cutoffTime).or('createdAt', '>', maxTime))
       .execute();
   }
 

@@ -70,7 +70,9 @@ export class VerificationCodeService {
   }
 
   deleteExpiredCodes(now: Date): Promise<void> {
-    return this.codeRepository.deleteOldCodes(new Date(now.getTime() - DAY_MS));
+    // A code from a clock that was ahead would stay valid, and block new ones, until that time.
+    const maxTime = new Date(this.clock.getTimeMs() + HOUR_MS);
+    return this.codeRepository.deleteCodesOutside(new Date(now.getTime() - DAY_MS), maxTime);
   }
 
   private hashCode({ email, purpose, password }: CodeBinding, code: string): Buffer {

@@ -36,6 +36,22 @@ it.each([
   expect(app.getNodeState().directory).toHaveLength(1);
 });
 
+it('keeps its session and retries while the server refuses further sockets', async () => {
+  const { client, app } = await launchConnectedApp([buildLightNode()]);
+  client.getSocket().emitClose();
+  await advanceTime(500);
+  client.sockets[1].emitClose(4429);
+  await advanceTime(1000);
+  expect(app.getNodeState().dataStatus).toBe('cached');
+
+  client.sockets[2].openWithSnapshot([buildLightNode()]);
+
+  expect(client.sockets[2].sentMessages).toEqual([
+    { type: 'authenticate', accessToken: 'access-1' },
+  ]);
+  expect(app.getNodeState()).toMatchObject({ dataStatus: 'live', isServerReachable: true });
+});
+
 it('marks the data as stale while reconnecting fails, backs off, and recovers', async () => {
   const { client, app } = await launchConnectedApp([buildLightNode()]);
   const delaysMs = [];

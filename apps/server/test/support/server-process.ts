@@ -11,8 +11,6 @@ import { dropSchema, TEST_DATABASE_URL } from './test-database';
 import { startTestMailbox } from './test-mailbox';
 import { createTestSettings } from './test-server';
 
-/** The flag of `npm start`, and a heap limit past which the process aborts. */
-const NODE_FLAGS = ['--max-semi-space-size=16', '--max-old-space-size=128'];
 const METRICS_TOKEN = 'metrics-token-of-the-tests';
 const MEMORY_SAMPLE_INTERVAL_MS = 100;
 
@@ -38,7 +36,13 @@ async function printProblems(subprocess) {
  * Runs the production bundle with its own SMTP and push servers until the current test ends. It
  * gets a new schema, unless `overrides` are the settings of another process.
  */
-export async function startServerProcess({ runBundle }: ServerBundle, overrides = {}) {
+export async function startServerProcess(
+  { runBundle }: ServerBundle,
+  overrides = {},
+  { maxHeapMib = 128 } = {},
+) {
+  // The flag of `npm start`, and a heap limit past which the process aborts.
+  const nodeFlags = ['--max-semi-space-size=16', `--max-old-space-size=${maxHeapMib}`];
   const mailbox = await startTestMailbox();
   const pushServer = await startPushServer();
   const settings = createTestSettings({
@@ -72,7 +76,7 @@ export async function startServerProcess({ runBundle }: ServerBundle, overrides 
 
     /** Starts a new process on the same data and on new ports. */
     async startProcess() {
-      const startedProcess = runBundle([...NODE_FLAGS, 'dist/main.js'], settings);
+      const startedProcess = runBundle([...nodeFlags, 'dist/main.js'], settings);
       subprocess = startedProcess;
       onTestFailed(() => printProblems(startedProcess));
       Object.assign(server, await readBoundPorts(startedProcess));

@@ -3,10 +3,12 @@ import {
   importDeviceList,
   openScanner,
   pasteCode,
+  startProvisioning,
   submitPop,
   submitWifiPassword,
 } from '../support/add-device-steps';
-import { HOME_NETWORK, signInUser, test } from '../support/fixtures';
+import { getTile } from '../support/device-steps';
+import { expect, HOME_NETWORK, signInUser, test } from '../support/fixtures';
 import { getTextField, pressButton } from '../support/page-steps';
 import { auditDialog, auditScreen } from '../support/screen-audit';
 
@@ -47,6 +49,20 @@ test('the steps of Add device are accessible', async ({ page, user, addBoard, sh
   await openScanner(page);
   await pasteCode(page, unreachableBoard.qrPayload);
   await auditScreen(page, 'add-failure', 'Device not found');
+});
+
+test('an unfinished set-up is accessible', async ({ page, user, addBoard }) => {
+  const board = await addBoard({ hasInternet: false });
+  await signInUser(page, user);
+  await startProvisioning(page, board);
+  await expect.poll(() => board.getStatus()).toBe('connectingToServer');
+  await pressButton(page, 'Close');
+  await auditScreen(page, 'unfinished-tile', 'Set-up not finished');
+  await getTile(page, 'New device').click();
+  await auditScreen(page, 'unfinished-node', "It hasn't connected yet");
+
+  board.setInternetAccess(true);
+  await expect(page.getByText('Set-up not finished')).toHaveCount(0);
 });
 
 test('the steps of Add several are accessible', async ({ page, user, addBoard, showQrCode }) => {

@@ -1,3 +1,4 @@
+import { buildPosixTimeZone } from '@sdc/contracts';
 import { createFakeServices } from '@sdc/dev/fakes/fake-services';
 import { buildLightNode, buildSharedFields } from '@sdc/dev/fakes/node-builders';
 import {
@@ -15,7 +16,6 @@ import {
 import { searchTimeZones } from '../../src/features/maintenance/time-zone-options';
 import { writeTimeZone } from '../../src/services';
 import { resolveNodeTimeZone } from '../../src/services/time-zone/node-time-zone';
-import { buildPosixTimeZone } from '../../src/services/time-zone/posix-time-zone';
 import { advanceTimers } from '../support/advance-timers';
 import { fc } from '../support/fast-check';
 import { renderWithServices } from '../support/render-with-services';

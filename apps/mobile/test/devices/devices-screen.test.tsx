@@ -97,6 +97,12 @@ it('opens Node detail from the card of a node without devices', async () => {
   expect(view.getPathname()).toBe('/nodes/node-1');
 });
 
+it('does not claim to have seen a node whose set-up is unfinished', async () => {
+  await renderDevices([buildLightNode({ online: false, isSetupUnfinished: true, devices: [] })]);
+  expect(screen.getByText('Set-up not finished')).toBeOnTheScreen();
+  expect(screen.queryByText(/Last seen/)).toBeNull();
+});
+
 it('tags a shared device, and disables its switch for a view-only user', async () => {
   await renderDevices([buildLightNode(buildSharedFields({ accessLevel: 'view' }))]);
   expect(screen.getByText('Shared')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { buildPosixTimeZone } from '../../src/services/time-zone/posix-time-zone';
+import { buildPosixTimeZone } from '@sdc/contracts';
 
 const { DateTimeFormat } = Intl;
 

@@ -11,7 +11,7 @@ import {
 import { mock } from 'jest-mock-extended';
 import { createActor } from 'xstate';
 import type { NodeStore } from '../../src/services/nodes/node-store';
-import { applyNodeSettings } from '../../src/services/provisioning/configure-node';
+import { applyNodeSettings } from '../../src/services/provisioning/apply-node-settings';
 import { HEALTH_POLL_INTERVAL_MS } from '../../src/services/provisioning/provisioning-backend';
 import { buildProvisioningDependencies } from '../../src/services/provisioning/provisioning-dependencies';
 import { createSearchPrefixStore } from '../../src/services/provisioning/search-prefix-store';

@@ -49,6 +49,14 @@ describe('a node that a signature added', () => {
     expect(await createNodeApi(fixture.guest, node.nodeId).getValue('Power')).not.toBeNull();
   });
 
+  it('is not taken by the late signature of an earlier attempt', async () => {
+    const node = await claimTestNode(fixture.server, fixture.owner);
+    const submitSignature = await signChallenge(fixture.guest, node);
+    await associateNode(fixture.owner, node);
+    await node.connect();
+    expect((await submitSignature()).status).toBe('conflict');
+  });
+
   it('belongs to its owner after one connection', async () => {
     const { node } = await startSetup();
     await node.connect();

@@ -15,6 +15,7 @@ interface NodeWriter<Outcome> {
   writeValue: (assignment: Assignment) => Promise<Outcome>;
 }
 
+/** Finds a service param by its type, since firmware may give it and its service any name. */
 export function findServiceParam(
   node: Node,
   paramType: string,

@@ -28,9 +28,9 @@ const NEWER_ZONES = [
   { name: 'America/Nuuk', firmwareName: 'America/Godthab' },
   { name: 'Europe/Kyiv', firmwareName: 'Europe/Kiev' },
   { name: 'Pacific/Kanton', firmwareName: 'Pacific/Enderbury' },
-  { name: 'America/Ciudad_Juarez', firmwareName: null },
-  { name: 'America/Coyhaique', firmwareName: null },
-  { name: 'Asia/Qostanay', firmwareName: null },
+  { name: 'America/Ciudad_Juarez', firmwareName: null, equivalentName: 'America/Denver' },
+  { name: 'America/Coyhaique', firmwareName: null, equivalentName: 'America/Punta_Arenas' },
+  { name: 'Asia/Qostanay', firmwareName: null, equivalentName: 'Asia/Aqtobe' },
 ];
 
 export function getCurrentZoneName(timeZone: string): string {
@@ -47,6 +47,12 @@ export function getFirmwareZoneName(timeZone: string): string | null {
   const newerZone = NEWER_ZONES.find(({ name }) => name === currentName);
   if (newerZone) return newerZone.firmwareName;
   return GEOGRAPHIC_ZONE_PATTERN.test(currentName) ? currentName : null;
+}
+
+/** Returns a zone with the same current rules that Android 8 knows; Hermes throws for others. */
+export function getPortableZoneName(timeZone: string): string {
+  const newerZone = NEWER_ZONES.find(({ name }) => name === timeZone);
+  return newerZone?.firmwareName ?? newerZone?.equivalentName ?? timeZone;
 }
 
 export function getViewerTimeZone(): string {

@@ -1,12 +1,12 @@
-export const MINUTE_MS = 60_000;
+import type { UtcOffsetGetter } from '../rules/posix-time-zone';
+import { getPortableZoneName } from './time-zone-names';
 
-/** Returns local time minus UTC at `timeMs`, in minutes. */
-export type UtcOffsetGetter = (timeMs: number) => number;
+export const MINUTE_MS = 60_000;
 
 export function createUtcOffsetGetter(timeZone: string): UtcOffsetGetter {
   // Hermes does not implement `timeZoneName: 'longOffset'` on every platform.
   const format = new Intl.DateTimeFormat('en-US', {
-    timeZone,
+    timeZone: getPortableZoneName(timeZone),
     hourCycle: 'h23',
     year: 'numeric',
     month: 'numeric',

@@ -12,8 +12,11 @@ function describeDeviceAction(state: NodeStoreState, { settings, ...address }: D
     const param = selectParam(state, { ...address, param: name });
     if (param === undefined || param.uiType === 'trigger') return name;
     const valueText = formatParamValue(param, value);
-    const isEvident = param.type === PARAM_TYPES.power || param.type === PARAM_TYPES.brightness;
-    return isEvident ? valueText : t('automations.actions.setting', { name, value: valueText });
+    const isParamNameRedundant =
+      param.type === PARAM_TYPES.power || param.type === PARAM_TYPES.brightness;
+    return isParamNameRedundant
+      ? valueText
+      : t('automations.actions.setting', { name, value: valueText });
   });
   return t('automations.actions.summary', {
     name: selectDevice(state, address)?.displayName ?? address.deviceName,

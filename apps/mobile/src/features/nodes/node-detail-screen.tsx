@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { isNodeActionAllowed } from '../../services';
-import { ListCard, Screen, Section, spacing } from '../../ui';
+import { ListCard, Notice, Screen, Section, spacing } from '../../ui';
 import { MaintenanceSection, TimeZoneSection } from '../maintenance';
 import { NodeGuard } from '../loading-states';
 import { ChangeWifiRow } from './change-wifi-row';
@@ -20,6 +20,12 @@ function NodeDetail({ node, onCloseMessageChange }: EndAccessRowProps) {
   return (
     <Screen title={t('nodes.title')}>
       <NodeSummary node={node} />
+      {node.isSetupUnfinished && (
+        <Notice
+          title={t('nodes.setupUnfinished.title')}
+          message={t('nodes.setupUnfinished.message')}
+        />
+      )}
       <NodeLinks node={node} />
       <NodeDevices devices={node.devices} />
       {node.access.role === 'secondary' && <AccessTerms node={node} />}

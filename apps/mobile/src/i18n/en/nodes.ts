@@ -12,6 +12,11 @@ export const nodes = {
     access: 'Your access',
     about: 'About',
   },
+  setupUnfinished: {
+    title: 'Set-up not finished',
+    message:
+      "It hasn't connected yet. Check that it is on, add it again, or remove it here. Until it connects, another account can add it too.",
+  },
   noDevices: {
     title: 'No devices reported',
     message: 'They appear here once the node has sent its configuration.',

@@ -29,18 +29,7 @@ export function selectParam(state: NodeStoreState, address: ParamAddress): Param
   return findByName(deviceOrService?.params, address.param);
 }
 
-/** Finds a service param by its type, since firmware may give it and its service any name. */
-export function findServiceParam(
-  node: Node,
-  paramType: string,
-): { param: Param; address: ParamAddress } | undefined {
-  for (const service of node.services) {
-    const param = service.params.find(({ type }) => type === paramType);
-    if (param === undefined) continue;
-    return { param, address: { nodeId: node.id, deviceName: service.name, param: param.name } };
-  }
-  return undefined;
-}
+export { findServiceParam } from '@sdc/contracts';
 
 export function isNodeActionAllowed(node: Node | undefined, action: NodeAction): boolean {
   return canPerformNodeAction(node?.access ?? null, action, Date.now());

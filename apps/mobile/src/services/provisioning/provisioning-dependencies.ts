@@ -1,6 +1,6 @@
+import { getViewerTimeZone } from '@sdc/contracts';
 import type { ProvisioningDependencies } from '@sdc/provisioning';
 import type { Services } from '../services';
-import { getViewerTimeZone } from '../time-zone/time-zone-names';
 
 /** Returns the input of the provisioning machine and of the batch queue. */
 export function buildProvisioningDependencies(

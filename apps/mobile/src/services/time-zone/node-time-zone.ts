@@ -1,8 +1,15 @@
-import { PARAM_TYPES, parsePosixTimeZone, type Node, type UtcOffsetGetter } from '@sdc/contracts';
+import {
+  arePosixTimeZonesEqual,
+  buildPosixTimeZone,
+  getCurrentZoneName,
+  getViewerTimeZone,
+  PARAM_TYPES,
+  parsePosixTimeZone,
+  type Node,
+  type UtcOffsetGetter,
+} from '@sdc/contracts';
 import { useMemo } from 'react';
 import { findServiceParam } from '../nodes/node-selectors';
-import { arePosixTimeZonesEqual, buildPosixTimeZone } from './posix-time-zone';
-import { getCurrentZoneName, getViewerTimeZone } from './time-zone-names';
 
 const FIRMWARE_DEFAULT_TIME_ZONE = 'Asia/Shanghai';
 

@@ -26,8 +26,17 @@ interface TileProps {
   onPress: () => void;
 }
 
-function LastSeenText({ timestamp }: { timestamp: string }) {
-  return t('devices.tile.lastSeen', { time: useTimeAgo(timestamp) });
+function OfflineText({
+  timestamp,
+  isSetupUnfinished,
+}: {
+  timestamp: string;
+  isSetupUnfinished: boolean;
+}) {
+  const time = useTimeAgo(timestamp);
+  return isSetupUnfinished
+    ? t('nodes.setupUnfinished.title')
+    : t('devices.tile.lastSeen', { time });
 }
 
 function SharedTag({ isOnTint, isStale }: { isOnTint: boolean; isStale: boolean }) {
@@ -46,7 +55,7 @@ function SharedTag({ isOnTint, isStale }: { isOnTint: boolean; isStale: boolean 
 export function Tile({
   name,
   description,
-  nodeStatus: { offlineSince, isShared, isStale },
+  nodeStatus: { offlineSince, isSetupUnfinished, isShared, isStale },
   tintColor,
   selectionColor,
   control,
@@ -78,7 +87,11 @@ export function Tile({
           color="onSurfaceVariant"
           numberOfLines={isOnline && typeof description === 'string' ? 1 : 2}
         >
-          {isOnline ? description : <LastSeenText timestamp={offlineSince} />}
+          {isOnline ? (
+            description
+          ) : (
+            <OfflineText timestamp={offlineSince} isSetupUnfinished={isSetupUnfinished} />
+          )}
         </Text>
         <View style={styles.bottomLine}>
           <StatusBadge isOnline={isOnline} isStale={isStale} />

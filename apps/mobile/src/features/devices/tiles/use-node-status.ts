@@ -4,6 +4,7 @@ import { useNodeStore } from '../../../services';
 export interface NodeStatus {
   /** Undefined while the node is online. */
   offlineSince: string | undefined;
+  isSetupUnfinished: boolean;
   isShared: boolean;
   isStale: boolean;
 }
@@ -15,6 +16,7 @@ export function useNodeStatus(nodeId: string): NodeStatus {
       const node = state.nodesById.get(nodeId);
       return {
         offlineSince: node?.online ? undefined : node?.onlineChangedAt,
+        isSetupUnfinished: node?.isSetupUnfinished === true,
         isShared: node?.access.role === 'secondary',
         isStale: state.isStale,
       };

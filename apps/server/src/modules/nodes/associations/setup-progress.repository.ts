@@ -34,14 +34,15 @@ export class SetupProgressRepository {
     `.execute(this.database);
   }
 
-  /** `wasSetupUnfinished` refers to `time` and to the node's current ownership. */
+  /** `wasSetupUnfinished` means that the current ownership's set-up had begun but not ended at `time`. */
   async getProgressSince(nodeId: string, time: Date) {
     return this.database
       .selectFrom('nodeStates')
       .leftJoin('ownerships', 'ownerships.id', 'nodeStates.ownershipId')
       .select([
         sql<boolean>`(connected_at >= ${time}) is true`.as('hasConnected'),
-        sql<boolean>`(${IS_SETUP_UNFINISHED_SQL} or first_connected_at > ${time}) is true`.as(
+        sql<boolean>`(setup_started_at <= ${time}
+          and (${IS_SETUP_UNFINISHED_SQL} or first_connected_at > ${time})) is true`.as(
           'wasSetupUnfinished',
         ),
       ])

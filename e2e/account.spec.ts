@@ -36,6 +36,31 @@ test('a code can be sent again after the cooldown, and pasted with a space', asy
   await expect(page.getByText('No devices yet')).toBeVisible();
 });
 
+test('a sign-up outlasts a reload and a lost response', async ({
+  page,
+  readMailedCode,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowError(/ERR_CONNECTION_RESET/);
+  consoleMonitor.allowHttpRefusal(400, '/auth/verify');
+  const { email, password } = createCredentials();
+  await startSignUp(page, { email, password });
+  await page.reload();
+  const dropResponse = (route) => route.fetch().then(() => route.abort('connectionreset'));
+  await page.route('/auth/verify', dropResponse, { times: 1 });
+
+  await fillFields(page, { 'Verification code': await readMailedCode(email), Password: password });
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText("Can't reach sign-in")).toBeVisible();
+  await pressButton(page, 'Confirm');
+  await expect(page.getByText('No devices yet')).toBeVisible();
+});
+
+test("the router's sitemap is not served", async ({ page }) => {
+  await page.goto('/_sitemap');
+  await expect(page.getByText('Page not found').first()).toBeVisible();
+});
+
 test('a password change signs out the other browser, as does revoking its session', async ({
   user,
   openSignedInPage,
@@ -92,6 +117,7 @@ test('deleting the account lists its nodes and takes them from its guests', asyn
   await pressButton(page.getByRole('dialog'), 'Delete');
 
   await expect(guestPage.getByText('No devices yet')).toBeVisible();
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
   await submitSignIn(page, user);
   await expect(page.getByText('Wrong e-mail or password')).toBeVisible();
 });

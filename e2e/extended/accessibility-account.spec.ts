@@ -27,6 +27,8 @@ test('the signed-out screens are accessible', async ({ page, consoleMonitor }) =
   await fillFields(page, { Password: password });
   await pressButton(page, 'Sign up');
   await auditScreen(page, 'sign-up-code', 'Check your e-mail');
+  await page.reload();
+  await auditScreen(page, 'sign-up-code-restored', 'Start again with a new code');
 });
 
 test('the screen of a server without mail is accessible', async ({ page }) => {
@@ -74,4 +76,28 @@ test('the settings are accessible', async ({ page, user, addNode }) => {
   await pressButton(page, 'Delete account');
   await auditScreen(page, 'delete-account', 'will be released');
   await auditDialog(page, 'delete-account-confirmation', 'Delete account', 'Delete your account?');
+});
+
+test('the API token screens are accessible', async ({ page, user, addNode }) => {
+  await Promise.all([signInUser(page, user), addNode(user, {}, buildLightNames('Floor lamp'))]);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^API tokens/);
+  await auditScreen(page, 'tokens-empty', 'No API tokens');
+  const expiresAt = '2100-01-01T00:00:00Z';
+  await user.api.createApiToken({ body: { name: 'W'.repeat(64), scopes: ['control'], expiresAt } });
+
+  await pressButton(page, 'New token');
+  await fillFields(page, { Name: 'Grafana' });
+  await page.getByRole('radio', { name: 'Only selected devices' }).click();
+  await page.getByRole('checkbox', { name: /^Floor lamp/ }).click();
+  await auditScreen(page, 'token-devices', '1 device selected');
+  await pressButton(page, 'Done');
+  await auditScreen(page, 'token-form', 'Create token');
+  await pressButton(page, 'Create token');
+  await auditScreen(page, 'token-created', 'Copy it now');
+
+  await pressButton(page, 'Done');
+  await pressButton(page.getByRole('dialog'), 'Leave');
+  await auditScreen(page, 'tokens', 'Never used');
+  await auditDialog(page, 'token-revocation', 'Revoke Grafana', 'Revoke “Grafana”?');
 });

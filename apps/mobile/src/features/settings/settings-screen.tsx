@@ -63,6 +63,12 @@ export function SettingsScreen() {
             onPress={() => router.navigate('/settings/sessions')}
           />
           <ListRow
+            icon="key-outline"
+            title={t('apiTokens.title')}
+            subtitle={t('apiTokens.description')}
+            onPress={() => router.navigate('/settings/tokens')}
+          />
+          <ListRow
             icon="account-remove-outline"
             title={t('settings.deletion.title')}
             onPress={() => router.navigate('/settings/delete-account')}

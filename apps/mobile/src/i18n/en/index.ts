@@ -1,4 +1,5 @@
 import { activity } from './activity';
+import { apiTokens } from './api-tokens';
 import { auth } from './auth';
 import { automations } from './automations';
 import { batch } from './batch';
@@ -18,6 +19,7 @@ import { shell } from './shell';
 
 export const en = {
   activity,
+  apiTokens,
   auth,
   automations,
   batch,

@@ -7,12 +7,11 @@ import {
   Button,
   ButtonRow,
   Card,
+  DetailLine,
   formatDateTime,
-  Icon,
   spacing,
   Text,
   useTimeUntil,
-  type IconName,
 } from '../../../ui';
 import { DecisionButton } from '../decision-button';
 import { formatNameList, listRequestedNames } from '../share-format';
@@ -45,17 +44,6 @@ function DeviceNames({ names }: { names: string[] }) {
   );
 }
 
-function TermLine({ icon, text }: { icon: IconName; text: string }) {
-  return (
-    <View style={styles.termLine}>
-      <Icon name={icon} size={20} />
-      <Text variant="bodyMedium" color="onSurfaceVariant" style={styles.texts}>
-        {text}
-      </Text>
-    </View>
-  );
-}
-
 function RequestTerms({ request }: { request: ShareRequest }) {
   const { kind, accessLevel, accessExpiresAt, expiresAt } = request;
   const timeUntil = useTimeUntil(expiresAt);
@@ -63,16 +51,16 @@ function RequestTerms({ request }: { request: ShareRequest }) {
     <View style={styles.terms}>
       {kind === 'transfer' ? (
         <>
-          <TermLine icon="account-arrow-right-outline" text={t('sharing.requests.transfer')} />
-          <TermLine icon="shield-alert" text={t('sharing.requests.localControl')} />
+          <DetailLine icon="account-arrow-right-outline" text={t('sharing.requests.transfer')} />
+          <DetailLine icon="shield-alert" text={t('sharing.requests.localControl')} />
         </>
       ) : (
         <>
-          <TermLine
+          <DetailLine
             icon={accessLevel === 'view' ? 'eye-outline' : 'toggle-switch-outline'}
             text={t(`sharing.terms.levels.${accessLevel}`)}
           />
-          <TermLine
+          <DetailLine
             icon="calendar-clock-outline"
             text={
               accessExpiresAt === null
@@ -82,7 +70,7 @@ function RequestTerms({ request }: { request: ShareRequest }) {
           />
         </>
       )}
-      <TermLine icon="clock-outline" text={t('sharing.requests.requestExpiry', { timeUntil })} />
+      <DetailLine icon="clock-outline" text={t('sharing.requests.requestExpiry', { timeUntil })} />
     </View>
   );
 }
@@ -125,5 +113,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   expandButton: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
   terms: { gap: spacing.sm, marginBottom: spacing.xs },
-  termLine: { flexDirection: 'row', gap: spacing.sm },
 });

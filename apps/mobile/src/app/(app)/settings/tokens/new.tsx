@@ -1,0 +1,1 @@
+export { NewTokenScreen as default } from '../../../../features/api-tokens';

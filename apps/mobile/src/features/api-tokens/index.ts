@@ -1,0 +1,2 @@
+export { NewTokenScreen } from './new-token-screen';
+export { TokensScreen } from './tokens-screen';

@@ -1,0 +1,35 @@
+import { apiTokenRequestSchema, type CreatedApiToken } from '@sdc/contracts';
+import { addDays } from 'date-fns/addDays';
+import { z } from 'zod';
+import { useServices, type DirectoryEntry } from '../../services';
+import { useZodForm } from '../../ui';
+import { useTokenCommand } from './token-queries';
+
+export const DEVICE_SCOPES = ['read', 'control'] as const;
+export const UNLIMITED_LIFETIME = 0;
+
+const tokenFormSchema = apiTokenRequestSchema
+  .pick({ name: true })
+  .extend({ scope: z.enum(DEVICE_SCOPES), lifetimeDays: z.number() });
+
+export type TokenForm = ReturnType<typeof useTokenForm>;
+
+/** `nodes` is null for a token that covers all nodes. */
+export function useTokenForm(
+  nodes: DirectoryEntry[] | null,
+  onCreated: (token: CreatedApiToken) => void,
+) {
+  const createToken = useTokenCommand(useServices().authService.createApiToken);
+  return useZodForm({
+    schema: tokenFormSchema,
+    defaultValues: { name: '', scope: 'read', lifetimeDays: UNLIMITED_LIFETIME },
+    onSubmit: async ({ name, scope, lifetimeDays }) => {
+      const nodeIds = nodes?.map(({ id }) => id);
+      const expiresAt =
+        lifetimeDays === UNLIMITED_LIFETIME
+          ? undefined
+          : addDays(new Date(), lifetimeDays).toISOString();
+      onCreated(await createToken({ name, scopes: [scope], nodeIds, expiresAt }));
+    },
+  });
+}

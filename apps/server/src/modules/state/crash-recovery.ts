@@ -14,7 +14,7 @@ interface RecoveryDependencies extends Pick<Platform, 'clock' | 'logger' | 'proc
 export function createCrashRecovery(dependencies: RecoveryDependencies): PeriodicTask {
   const { clock, logger, processLock, presenceService, writeSettlement } = dependencies;
 
-  async function runTask(): Promise<void> {
+  async function recoverProcesses(): Promise<void> {
     if (await processLock.isLockHeld()) {
       await presenceService.markNodesOfDeadProcessesOffline();
       await writeSettlement.rejectAbandonedWrites();
@@ -23,7 +23,6 @@ export function createCrashRecovery(dependencies: RecoveryDependencies): Periodi
       presenceService.invalidateOwnPresence();
       await processLock.acquireLock();
     }
-    await presenceService.repairOwnPresence();
   }
 
   return new PeriodicTask({
@@ -31,6 +30,6 @@ export function createCrashRecovery(dependencies: RecoveryDependencies): Periodi
     intervalMs: RECOVERY_INTERVAL_MS,
     clock,
     logger,
-    runTask,
+    runTask: () => recoverProcesses().finally(() => presenceService.repairOwnPresence()),
   });
 }

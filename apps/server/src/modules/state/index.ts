@@ -10,6 +10,7 @@ import { ReportRepository } from './reports/reports.repository';
 import { ReportService } from './reports/reports.service';
 import { createStateEvents, type StateEvents } from './state-events';
 import { registerStateRoutes } from './state.routes';
+import { UnsavedDisconnections } from './unsaved-disconnections';
 import { NodeViewService } from './views/node-views.service';
 import { WriteDispatcher } from './writes/write-dispatcher';
 import { WriteSettlement } from './writes/write-settlement';
@@ -48,6 +49,7 @@ function createConnectionServices(
   platform: Platform,
   { nodeConfigService, nodeTransactionRunner }: NodesModule,
   events: StateEvents,
+  unsavedDisconnections: UnsavedDisconnections,
 ) {
   const { clock, database, eventBus, lifecycle, logger, metrics, pool, processLock } = platform;
   const reportGapDetector = createReportGapDetector({ clock, database, lifecycle, logger });
@@ -60,6 +62,7 @@ function createConnectionServices(
     nodeTransactionRunner,
     processLock,
     reportGapDetector,
+    unsavedDisconnections,
   });
   const writeSettlement = new WriteSettlement({
     clock,
@@ -114,11 +117,13 @@ export function createStateModule(platform: Platform, { nodes }: { nodes: NodesM
   const { clock, createRateLimiter, database, eventBus, lifecycle, logger, pool } = platform;
   const { nodeAccessService, nodeConfigService, ownershipService } = nodes;
   const events = createStateEvents();
+  const unsavedDisconnections = new UnsavedDisconnections(platform);
   const nodeViewService = new NodeViewService({
     clock,
     database,
     nodeAccessService,
     nodeConfigService,
+    unsavedDisconnections,
   });
   const writeService = new WriteService({
     clock,
@@ -151,6 +156,6 @@ export function createStateModule(platform: Platform, { nodes }: { nodes: NodesM
     nodeLabelService,
     nodeViewService,
     writeService,
-    ...createConnectionServices(platform, nodes, events),
+    ...createConnectionServices(platform, nodes, events, unsavedDisconnections),
   };
 }

@@ -1,4 +1,5 @@
 import type { Timer } from '../../platform/clock';
+import { isDiskFullError, isReadOnlyError } from '../../platform/database/database-errors';
 import type { Platform } from '../../platform/platform';
 import { BatchQueue } from '../../platform/tasks/batch-queue';
 import type { NodeTransactionRunner, PresenceUpdate } from '../nodes';
@@ -6,6 +7,7 @@ import { FlapDetector } from './flap-detector';
 import { PresenceRepository } from './presence.repository';
 import type { ReportGapDetector } from './reports/report-gaps';
 import { nodesConnectedChannel, type StateEvents } from './state-events';
+import type { UnsavedDisconnections } from './unsaved-disconnections';
 
 const MAX_BATCH_SIZE = 500;
 /** A node in a reboot or subscribe loop returns within this time, and so causes no transition. */
@@ -18,6 +20,7 @@ interface PresenceDependencies extends Pick<
   events: StateEvents;
   nodeTransactionRunner: NodeTransactionRunner;
   reportGapDetector: ReportGapDetector;
+  unsavedDisconnections: UnsavedDisconnections;
 }
 
 /** Stores presence. Only the process with a node's latest connection can change it. */
@@ -116,6 +119,21 @@ export class PresenceService {
   }
 
   private async savePresence(update: PresenceUpdate): Promise<void> {
+    const { unsavedDisconnections } = this.dependencies;
+    try {
+      await this.commitPresence(update);
+    } catch (error) {
+      // After another failure, a node may have connected to a process that can still write.
+      if (isReadOnlyError(error) || isDiskFullError(error)) {
+        const offlineNodeIds = update.nodeIds.filter((id) => !update.onlineNodeIds.includes(id));
+        unsavedDisconnections.announceResult(offlineNodeIds, { isSaved: false });
+      }
+      throw error;
+    }
+    unsavedDisconnections.announceResult(update.nodeIds, { isSaved: true });
+  }
+
+  private async commitPresence(update: PresenceUpdate): Promise<void> {
     const { clock, events, nodeTransactionRunner } = this.dependencies;
     await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
       await nodeTransaction.lockNodes(update.nodeIds);

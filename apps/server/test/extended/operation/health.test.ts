@@ -37,7 +37,7 @@ it('reports a read-only database, shows a disconnected node as offline, and reco
   const { url, name } = await createEmptyDatabase();
   const server = await startServerProcess(bundle, { DATABASE_URL: url });
   const tenant = await createTenant(server);
-  const { ownerApi, node } = tenant;
+  const { owner, ownerApi, node } = tenant;
 
   await executeSql(
     TEST_DATABASE_URL,
@@ -51,6 +51,10 @@ it('reports a read-only database, shows a disconnected node as offline, and reco
 
   await waitForHealth(server, { detail: 'Database is read-only' });
   expect(await getOutcome(ownerApi.updateNode({ name: 'Porch' }))).toBe('service_unavailable');
+  const events = await connectEventClient(server, owner);
+  await node.disconnect();
+  await events.waitForEvent('node.updated', (event) => !event.node.online);
+  expect(await ownerApi.getNode()).toMatchObject({ online: false });
 
   await executeSql(TEST_DATABASE_URL, `alter database ${name} reset all`);
 

@@ -128,16 +128,6 @@ export class SessionRepository {
     });
   }
 
-  listPushTokens(userIds: readonly string[]) {
-    return this.database
-      .selectFrom('sessions')
-      .select(['userId', 'pushToken'])
-      .where((builder) => builder('userId', '=', builder.fn.any(builder.val(userIds))))
-      .where('pushToken', 'is not', null)
-      .$narrowType<{ pushToken: string }>()
-      .execute();
-  }
-
   async clearPushTokens(pushTokens: readonly string[]): Promise<void> {
     await this.database
       .updateTable('sessions')

@@ -120,10 +120,6 @@ export class SessionService {
     return this.sessionRepository.setPushToken(sessionId, pushToken);
   }
 
-  listPushTokens(userIds: readonly string[]): Promise<{ userId: string; pushToken: string }[]> {
-    return this.sessionRepository.listPushTokens(userIds);
-  }
-
   removePushTokens(pushTokens: readonly string[]): Promise<void> {
     return this.sessionRepository.clearPushTokens(pushTokens);
   }

@@ -5,6 +5,7 @@ import type { Database } from '../../../platform/database/database';
 import { ServiceError } from '../../../platform/errors';
 import { generateJsonChunks } from '../../../platform/json-chunks';
 import type { NodeAccessService, NodeConfigService, NodeRequest } from '../../nodes';
+import type { UnsavedDisconnections } from '../unsaved-disconnections';
 import { buildNodeContent, buildNodeView } from './node-view';
 import { NodeViewRepository } from './node-views.repository';
 
@@ -30,6 +31,7 @@ interface NodeViewDependencies {
   clock: Clock;
   nodeAccessService: NodeAccessService;
   nodeConfigService: NodeConfigService;
+  unsavedDisconnections: UnsavedDisconnections;
 }
 
 export class NodeViewService {
@@ -41,12 +43,13 @@ export class NodeViewService {
 
   /** Returns the nodes that `actor` may read, oldest first, limited to `nodeIds` if given. */
   async loadNodeViews(actor: Actor, nodeIds?: string[]): Promise<NodeView[]> {
-    const { clock, nodeAccessService, nodeConfigService } = this.dependencies;
+    const { clock, nodeAccessService, nodeConfigService, unsavedDisconnections } =
+      this.dependencies;
     const rows = await this.repository.listUserNodes(actor.userId, nodeIds);
     const nodes = await nodeConfigService.attachConfigs(rows);
     return nodeAccessService.selectActorRows(actor, nodes, 'read').map((node) => ({
       ownershipId: node.ownershipId,
-      node: buildNodeView(node, clock.getTimeMs()),
+      node: buildNodeView(unsavedDisconnections.correctPresence(node), clock.getTimeMs()),
     }));
   }
 

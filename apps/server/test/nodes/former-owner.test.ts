@@ -85,6 +85,15 @@ it('hides what a board reports between a removal while offline and its reset', a
   expect(node.receivedWrites).toEqual([]);
 });
 
+it('deletes the values at the reset of a node that has no owner', async () => {
+  const { node, ownerApi, guestApi } = await addPrivateNode();
+  await ownerApi.removeNode();
+  await node.publishBootMessages(undefined, buildPrivateValues());
+  await node.reportFactoryReset();
+  await node.associateUser(fixture.guest);
+  expect(JSON.stringify(await guestApi.getNode())).not.toMatch(/Private|local-secret/);
+});
+
 it('restores the last value of a merged activity entry after a reset', async () => {
   const { node, ownerApi } = await fixture.addNode();
   for (const Brightness of [30, 40]) await node.reportValues({ Light: { Brightness } });

@@ -46,8 +46,8 @@ export function createNodeEvents() {
     ownershipStarted: new DomainEvent<[TransactionScope, StartedOwnership]>(),
     /** The ownerships are still current while the handlers run. */
     ownershipsEnding: new DomainEvent<[TransactionScope, Ownership[], OwnershipEndReason]>(),
-    /** For data that a handler of `ownershipsEnding` may still read. */
-    ownershipsEnded: new DomainEvent<[TransactionScope, Ownership[], OwnershipEndReason]>(),
+    /** Follows `ownershipsEnding`, except at a transfer. Also the reset of a node without an owner. */
+    nodesReleased: new DomainEvent<[TransactionScope, nodeIds: string[], 'removal' | 'reset']>(),
     /** For rows without a foreign key to the ownership. */
     ownershipDeleted: new DomainEvent<[TransactionScope, ownershipId: number]>(),
     /** A user with access to the board was refused because it has an owner. */

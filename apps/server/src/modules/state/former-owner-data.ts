@@ -41,9 +41,7 @@ export function listErasingWrites(state: ReportedState): WriteRequest[] {
 
 /** Keeps the stored values of one owner from reaching the next, except by a transfer. */
 export function addValueDeletionHandlers({ events }: NodesModule, eventBus: EventBus): void {
-  events.ownershipsEnded.addHandler(async (scope, ownerships, reason) => {
-    if (reason === 'transfer') return;
-    const nodeIds = ownerships.map(({ nodeId }) => nodeId);
+  events.nodesReleased.addHandler(async (scope, nodeIds, reason) => {
     await new ReportRepository(scope.transaction).deleteValues(nodeIds);
     scope.addCommitCallback(() => {
       for (const nodeId of nodeIds) {

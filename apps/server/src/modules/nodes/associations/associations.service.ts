@@ -165,7 +165,10 @@ export class AssociationService {
 
   async handleFactoryReset(nodeId: string): Promise<void> {
     await this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
-      await this.releaseResetNode(nodeTransaction, await this.lockNode(nodeTransaction, nodeId));
+      const node = await this.lockNode(nodeTransaction, nodeId);
+      await this.releaseResetNode(nodeTransaction, node);
+      if (node.ownershipId !== null) return;
+      await this.dependencies.events.nodesReleased.runHandlers(nodeTransaction, [nodeId], 'reset');
     });
   }
 

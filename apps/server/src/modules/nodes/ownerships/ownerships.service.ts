@@ -67,7 +67,9 @@ export class OwnershipService {
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);
     await nodeTransaction.nodeStates.updateOwnershipIds(nodeIds);
     nodeTransaction.markNodesChanged(nodeIds, userIds);
-    await events.ownershipsEnded.runHandlers(nodeTransaction, ownerships, reason);
+    if (reason !== 'transfer') {
+      await events.nodesReleased.runHandlers(nodeTransaction, nodeIds, reason);
+    }
     if (reason !== 'reset') nodeTransaction.addCommitCallback(() => ownershipCleanup.requestRun());
   }
 

@@ -1,10 +1,11 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { execa } from 'execa';
 import { expect, it } from 'vitest';
 import { useServerBundle } from '../../support/server-bundle';
 import { startServerProcess } from '../../support/server-process';
 import { createTenant, expectWriteRoundTrip } from '../faults/fault-fixtures';
+import { readDocumentedCode } from './operation-fixtures';
 
 const bundle = useServerBundle();
 
@@ -56,4 +57,17 @@ it('writes a loopback host into credentials only if MQTT_PUBLIC_HOST names it', 
   await createCredentials({ MQTT_PUBLIC_HOST: 'localhost' });
   await createCredentials({ PUBLIC_URL: 'https://devices.example.com' });
   expect((await pool.query('select from node_identities')).rowCount).toBe(2);
+});
+
+it("gives LAN-only firmware the CA for MQTT and for updates, with the guide's commands", async () => {
+  const { settings, caCertificatePem } = await startServerProcess(bundle);
+  const script = (await readDocumentedCode('rmaker_mqtt_server.crt', 'docs/firmware.md'))
+    .replaceAll(/\/path\/to\S+server_certs/g, '.')
+    .replaceAll('npm run --silent cli --', 'node dist/cli.js');
+
+  await execa({ cwd: bundle.directory, env: settings })`sh -e -c ${script}`;
+
+  for (const name of ['rmaker_mqtt_server.crt', 'rmaker_ota_server.crt']) {
+    expect(readFileSync(join(bundle.directory, name), 'utf8').trim()).toBe(caCertificatePem);
+  }
 });

@@ -28,9 +28,9 @@ export function readProjectFile(path: string) {
   return readFile(join(PROJECT_DIRECTORY, path), 'utf8');
 }
 
-/** Returns the code block of the operations manual that contains `text`. */
-export async function readDocumentedCode(text: string) {
-  const manual = await readProjectFile('docs/operations.md');
+/** Returns the code block of a manual that contains `text`. */
+export async function readDocumentedCode(text: string, path = 'docs/operations.md') {
+  const manual = await readProjectFile(path);
   const blocks = Array.from(manual.matchAll(/^```\w+\n(.+?)^```/gms), ([, code]) => code);
   const block = blocks.find((code) => code.includes(text));
   if (block === undefined) throw new Error(`No code block contains the text: text=${text}`);

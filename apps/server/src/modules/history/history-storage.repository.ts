@@ -191,8 +191,11 @@ export class HistoryStorageRepository {
       and time_us < ${cutoffUs}`;
     await this.runWithoutTimeout(async (transaction) => {
       await sql`
-        ${listSeries('history_aggregates')},
-        deleted_samples as (delete from history_samples stored using series where ${isExpired})
+        ${listSeries('history_samples')}
+        delete from history_samples stored using series where ${isExpired}
+      `.execute(transaction);
+      await sql`
+        ${listSeries('history_aggregates')}
         delete from history_aggregates stored using series
         where period_us = ${SHORT_PERIOD_US} and ${isExpired}
       `.execute(transaction);

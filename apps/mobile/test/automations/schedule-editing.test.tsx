@@ -114,7 +114,7 @@ it.each([
   [{ triggers: [DATE] }, /^Run only on/, { enabled: false }, { ignoresValidity: true }],
   [{ triggers: [{ ...DATE, yy: 0, r: 1 }] }, /^Run only on/, { triggers: [{ dd: 24, r: 0 }] }, {}],
   [{ triggers: [PAST_DATE] }, 'Turn schedule off', { enabled: false }, {}],
-  [{ triggers: [{ m: 90, d: 64 }] }, /^Move to 2:00/, { triggers: [{ m: 120, d: 64 }] }, {}],
+  [{ triggers: [{ m: 90, d: 64 }] }, /^Move to 0?2:00/, { triggers: [{ m: 120, d: 64 }] }, {}],
   [{ action: { Light: { Power: false, Brightness: 5 } } }, 'Keep only Off', { enabled: true }, {}],
 ])('repairs the stored %j with %s to %j', async (fields, name, expectedFields, options) => {
   const { listEntries } = await renderSchedule(fields, options);

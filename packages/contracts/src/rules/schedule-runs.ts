@@ -51,11 +51,12 @@ function matchesDay(timing: Extract<Timing, { minuteOfDay: number }>, day: Date)
 /** Lists the local times within a range of local time that `timing` names. */
 export function listLocalTimes(timing: Timing, { startMs, endMs }: TimeRange): number[] {
   if (!('minuteOfDay' in timing)) return [];
+  const isInRange = (timeMs: number) => timeMs >= startMs && timeMs <= endMs;
+  if (timing.type === 'date') return [getLocalTimeMs(timing)].filter(isInRange);
   const localTimes: number[] = [];
   for (let dayMs = startMs - (startMs % DAY_MS); dayMs <= endMs; dayMs += DAY_MS) {
     const timeMs = dayMs + timing.minuteOfDay * MINUTE_MS;
-    if (timeMs < startMs || timeMs > endMs) continue;
-    if (matchesDay(timing, new Date(dayMs))) localTimes.push(timeMs);
+    if (isInRange(timeMs) && matchesDay(timing, new Date(dayMs))) localTimes.push(timeMs);
   }
   const isSingleRun =
     (timing.type === 'weekly' && timing.weekdayMask === 0) ||

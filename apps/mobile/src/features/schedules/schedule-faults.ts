@@ -15,15 +15,15 @@ import {
   listDeviceActions,
   type AutomationEntry,
 } from '../action-editor';
-import { buildTimingChanges } from './schedule-operations';
+import { buildTimingChanges, planCountdownRestoration } from './schedule-operations';
 import { findSkippedTime, listUpcomingTimes } from './schedule-rules';
 import { formatMinuteOfDay, formatUtcDate } from './timing-text';
 
-/** Why a stored schedule will not do what its row says, and the operation that corrects it. */
+/** Why a stored schedule will not do what its row says, and the operations that correct it. */
 export interface ScheduleFault {
   message: string;
   repairLabel: string;
-  repairOperation: ScheduleOperation;
+  repairOperations: ScheduleOperation[];
 }
 
 function buildTimingEdit(entry: AutomationEntry, timing: EditableTiming): ScheduleOperation {
@@ -35,8 +35,8 @@ function findWrongDayFault(entry: AutomationEntry, timeZone: NodeTimeZone): Sche
   const message = t('schedules.faults.wrongDay');
   const [nextTime] = listUpcomingTimes(parseTrigger(entry.triggers[0]), timeZone);
   if (nextTime === undefined) {
-    const repairOperation = { id: entry.id, operation: 'disable' } as const;
-    return { message, repairLabel: t('schedules.repairs.disable'), repairOperation };
+    const repairLabel = t('schedules.repairs.disable');
+    return { message, repairLabel, repairOperations: [{ id: entry.id, operation: 'disable' }] };
   }
   const timing: DateTiming = {
     type: 'date',
@@ -48,7 +48,7 @@ function findWrongDayFault(entry: AutomationEntry, timeZone: NodeTimeZone): Sche
   return {
     message,
     repairLabel: t('schedules.repairs.runOnce', { date: formatUtcDate(nextTime) }),
-    repairOperation: buildTimingEdit(entry, timing),
+    repairOperations: [buildTimingEdit(entry, timing)],
   };
 }
 
@@ -67,11 +67,12 @@ function findSkippedTimeFault(
   return {
     message: t('schedules.faults.skippedTime', { date: formatUtcDate(skippedTime) }),
     repairLabel: t('schedules.repairs.move', { time: formatMinuteOfDay(minuteOfDay) }),
-    repairOperation: buildTimingEdit(entry, { ...timing, minuteOfDay }),
+    repairOperations: [buildTimingEdit(entry, { ...timing, minuteOfDay })],
   };
 }
 
-function findPowerOffFault({ id, action }: AutomationEntry, node: Node): ScheduleFault | null {
+function findPowerOffFault(entry: AutomationEntry, node: Node): ScheduleFault | null {
+  const { id, action } = entry;
   const repairedActions = listDeviceActions(node.id, action).flatMap((deviceAction) => {
     const { deviceName, settings } = deviceAction;
     const params = findByName(node.devices, deviceName)?.params ?? [];
@@ -83,7 +84,10 @@ function findPowerOffFault({ id, action }: AutomationEntry, node: Node): Schedul
   return {
     message: t('schedules.faults.powerOff'),
     repairLabel: t('schedules.repairs.keepOff'),
-    repairOperation: { id, operation: 'edit', action: repairedAction },
+    repairOperations: [
+      { id, operation: 'edit', action: repairedAction },
+      ...planCountdownRestoration(entry),
+    ],
   };
 }
 

@@ -55,7 +55,7 @@ export function FaultNotice({ nodeId, entry, fault, canWrite }: FaultNoticeProps
 
   async function repairSchedule() {
     const target = { nodeId, kind: 'schedule', id: entry.id } as const;
-    const failure = await writeOperations(nodeStore, target, () => [fault.repairOperation]);
+    const failure = await writeOperations(nodeStore, target, () => fault.repairOperations);
     if (failure === null) return t('schedules.repairs.done', { name });
     const result = failure.reason === 'dates_unsupported' ? 'disabled' : 'failed';
     return t(`schedules.repairs.${result}`, { name, reason: describeFailure(failure) });

@@ -37,7 +37,11 @@ export function planEnabling(entry: AutomationEntry): ScheduleOperation[] {
 }
 
 /** Any edit restarts the countdown of an enabled timer, while a disabled one accepts its `ts`. */
-function planCountdownRestoration({ id, enabled, triggers }: AutomationEntry): ScheduleOperation[] {
+export function planCountdownRestoration({
+  id,
+  enabled,
+  triggers,
+}: AutomationEntry): ScheduleOperation[] {
   if (!enabled || triggers[0]?.rsec === undefined) return [];
   return [
     { id, operation: 'disable' },

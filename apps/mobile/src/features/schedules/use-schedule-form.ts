@@ -24,6 +24,7 @@ export function useScheduleForm(
   const [initialContent, setInitialContent] = useState(
     initialEntry && getEntryContent(initialEntry),
   );
+  const [loadedFields, setLoadedFields] = useState<ContentFieldName[]>([]);
   const [name, timing, actions] = useWatch({
     control: form.control,
     name: ['name', 'timing', 'actions'],
@@ -57,13 +58,16 @@ export function useScheduleForm(
   }
 
   function loadFields(fields: ContentFieldName[]) {
+    acknowledgeFields(fields);
+    setLoadedFields(fields);
+  }
+  if (followedFields.length > 0) loadFields(followedFields);
+
+  const resetFields = useEffectEvent((fields: ContentFieldName[]) => {
     const reportedValues = createDefaultValues(node, entry);
     for (const field of fields) form.resetField(field, { defaultValue: reportedValues[field] });
-    acknowledgeFields(fields);
-  }
-
-  const followEntry = useEffectEvent(() => loadFields(followedFields));
-  useEffect(() => followEntry(), [entry]);
+  });
+  useEffect(() => resetFields(loadedFields), [loadedFields]);
 
   return {
     form,

@@ -33,7 +33,7 @@ export const schedules = {
     checked: 'Checked just now',
   },
   conflict: {
-    title: 'Meanwhile, this was changed elsewhere to:',
+    title: 'Changed elsewhere to',
     keep: 'Keep mine',
     discard: 'Use this',
     deleted: "This schedule was deleted elsewhere, so it can't be saved.",

@@ -1,7 +1,7 @@
 import { EVENTS_PATH, type ClientMessage } from '@sdc/contracts';
 import { WebSocket } from 'ws';
 
-const PING_COUNT = 5000;
+const PING_COUNT = 300;
 const PING_MESSAGE = JSON.stringify({ type: 'ping' } satisfies ClientMessage);
 
 interface FloodSocket {

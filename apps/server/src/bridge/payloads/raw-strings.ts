@@ -6,7 +6,7 @@ const MEMBER_PREFIX_PATTERN = /(?:(?:^\{|\},)"([^"]*)":\{|,)"([^"]*)":/y;
 const TOKEN_PATTERN = /"(?:[^"\\]|\\.)*"?|[[\]{},]/gs;
 const REPORT_SUFFIX = '}}';
 /** Each backtracking step can scan the rest of the report again. */
-const MAX_BACKTRACK_COUNT = 16;
+const MAX_BACKTRACK_COUNT = 4;
 
 /** Returns the index after a value that is not a string, or -1. */
 function findValueEnd(text: string, startIndex: number): number {

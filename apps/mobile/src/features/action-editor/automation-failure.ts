@@ -33,6 +33,7 @@ export function findStorageFailure(node: Node, key: EntryKey): AutomationFailure
 }
 
 export function describeFailure(failure: AutomationFailure): string {
+  if ('isDelivered' in failure) return t('automations.failures.sent');
   switch (failure.reason) {
     case 'refused':
       return failure.userMessage;

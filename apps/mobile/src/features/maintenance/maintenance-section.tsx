@@ -36,11 +36,13 @@ export function MaintenanceSection({ node }: { node: Node }) {
     const failure = getOutcomeFailure(
       await nodeStore.writeParam(address, true, { isSilent: true }),
     );
-    showSnackbar(
-      failure
-        ? t(`maintenance.${key}.failed`, { name, reason: describeFailure(failure) })
-        : t(`maintenance.${key}.done`, { name }),
-    );
+    if (failure === null) {
+      showSnackbar(t(`maintenance.${key}.done`, { name }));
+    } else if ('isDelivered' in failure) {
+      showSnackbar(t('maintenance.sent', { name, label: t(`maintenance.${key}.label`) }));
+    } else {
+      showSnackbar(t(`maintenance.${key}.failed`, { name, reason: describeFailure(failure) }));
+    }
   }
 
   return (

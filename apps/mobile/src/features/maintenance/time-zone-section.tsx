@@ -54,7 +54,11 @@ export function TimeZoneSection({ node }: { node: Node }) {
       {change.data && (
         <Notice
           tone="error"
-          message={t('maintenance.timeZone.failed', { reason: describeFailure(change.data) })}
+          message={
+            'isDelivered' in change.data
+              ? describeFailure(change.data)
+              : t('maintenance.timeZone.failed', { reason: describeFailure(change.data) })
+          }
           action={
             <Button
               variant="destructiveText"

@@ -6,14 +6,9 @@ import {
   selectParam,
   useServices,
   type NodeStoreState,
-  type WriteFailure,
   type WriteFailureEvent,
 } from '../../services';
 import { useSnackbar } from '../../ui';
-
-function isDeliveredWrite(failure: WriteFailure): boolean {
-  return failure.reason === 'not_confirmed' && failure.isDelivered === true;
-}
 
 function describeWriteFailure(
   state: NodeStoreState,
@@ -29,7 +24,7 @@ function describeWriteFailure(
 
   const powerChange = value === true ? 'turnOn' : 'turnOff';
   const change = selectParam(state, address)?.type === PARAM_TYPES.power ? powerChange : 'change';
-  return isDeliveredWrite(failure)
+  return 'isDelivered' in failure
     ? t(`shell.writeUnconfirmed.${change}`, { name })
     : t(`shell.writeFailure.${change}`, { name, reason });
 }
@@ -51,7 +46,7 @@ export function useWriteFailureSnackbar(): void {
         };
         showSnackbar(
           describeWriteFailure(nodeStore.state.getState(), event),
-          canRetry && !isDeliveredWrite(failure) ? retryAction : undefined,
+          canRetry && !('isDelivered' in failure) ? retryAction : undefined,
         );
       }),
     [nodeStore, showSnackbar],

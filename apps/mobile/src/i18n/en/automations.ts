@@ -54,6 +54,7 @@ export const automations = {
     node_offline: 'Offline. Try again when it is back online.',
     server_unreachable: "The server can't be reached.",
     not_confirmed: "The device didn't confirm.",
+    sent: 'Sent, not confirmed.',
     not_stored: "The device didn't accept the change.",
     dates_unsupported:
       'Its firmware would run a date on the wrong days. Choose weekdays or a timer.',

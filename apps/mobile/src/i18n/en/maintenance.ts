@@ -1,6 +1,7 @@
 export const maintenance = {
   title: 'Maintenance',
   offline: 'Available when the node is online.',
+  sent: '{{name}}: {{label}} was sent, not confirmed.',
   restart: {
     label: 'Restart',
     title: 'Restart {{name}}?',

@@ -73,7 +73,7 @@ export interface NodeStoreState {
 export type WriteFailure =
   | { reason: 'server_unreachable' | 'node_offline' | 'forbidden' }
   /** With `isDelivered` the node may have applied the write, so no text may claim a failure. */
-  | { reason: 'not_confirmed'; isDelivered?: boolean }
+  | { reason: 'not_confirmed'; isDelivered?: true }
   /** An invalid value or another refusal; `userMessage` names the cause. */
   | { reason: 'refused'; userMessage: string };
 

@@ -123,6 +123,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   offlineTile: { borderColor: colors.outlineVariant, backgroundColor: colors.background },
   topLine: {
     minHeight: sizes.iconDisc,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

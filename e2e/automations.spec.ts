@@ -69,6 +69,7 @@ test('the chart shows reported values and exports them as CSV', async ({
   await expect(chart).toContainText(['18:00', '00:00', '06:00', '12:00'].join(''));
   await chart.tap({ position: { x: 5, y: 60 } });
   await expect(card.getByText('28 Mar 2037, 15:00')).toBeVisible();
+  await page.unrouteAll();
 
   // The gap must reach the end of the chart although the viewer's clock is ahead of the server's.
   await page.clock.setFixedTime(Date.now() + 48.5 * millisecondsInHour);

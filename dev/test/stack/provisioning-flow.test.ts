@@ -3,7 +3,6 @@ import { getRandomValues } from 'node:crypto';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { waitFor } from 'xstate';
 import { createSimulatorConnector } from '../../radio/simulator-connector';
-import { HOME_NETWORK } from '../../simulator/board/wifi-networks';
 import { provisionBoard } from '../../stack/provision-board';
 import { startStack } from '../../stack/start-stack';
 import { buildCredentials, runProvisioning, startProvisioning } from './provisioning-actor';

@@ -34,6 +34,9 @@ it('serves with the settings in .env, loads its optional modules, and exits on S
   const page = await fetch(url, { headers: { 'accept-encoding': 'br' } });
   expect([page.headers.get('content-encoding'), await page.text()]).toEqual(['br', 'page']);
   expect((await fetch(`${url}/api/docs/static/swagger-ui.css`)).status).toBe(200);
+  expect((await (await fetch(`${url}/api/openapi.json`)).json()).paths).toHaveProperty([
+    '/api/health',
+  ]);
   await fetch(`${url}/auth/signup`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
@@ -74,6 +77,16 @@ it('runs the CLI, also when the reader closes the pipe', async () => {
   const subprocess = runBundle(['dist/cli.js', 'user', 'list']);
   subprocess.stdout.destroy();
   expect(await subprocess).toMatchObject({ exitCode: 0, stderr: '' });
+});
+
+it('checks the MQTT endpoint with the CLI', async () => {
+  const { settings, mqttPort } = await startServerProcess({ directory, runBundle });
+  const endpoint = { MQTT_PUBLIC_HOST: '127.0.0.1', MQTT_PUBLIC_PORT: String(mqttPort) };
+  const { stdout } = await runBundle(['dist/cli.js', 'mqtt', 'check-endpoint'], {
+    ...settings,
+    ...endpoint,
+  });
+  expect(stdout).toContain('The broker accepts nodes');
 });
 
 it('starts the CLI from the build, or from the source where there is no build', async () => {

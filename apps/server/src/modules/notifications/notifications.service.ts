@@ -5,7 +5,7 @@ import type { TransactionScope } from '../../platform/database/transaction';
 import { defineChannel } from '../../platform/events/event-bus';
 import type { Platform } from '../../platform/platform';
 import { formatNotificationText } from './notification-text';
-import { NotificationRepository, type AddressedNotification } from './notifications.repository';
+import { NotificationRepository } from './notifications.repository';
 import type { PushService } from './push.service';
 
 export const NOTIFICATION_RETENTION_MS = 90 * DAY_MS;

@@ -17,20 +17,17 @@ import { OWNER } from './sample-users';
 
 export interface AccountData {
   nodes?: Node[];
-  /** The nodes that accepting an incoming request adds. */
-  offeredNodes?: Node[];
   shareRequests?: ShareRequest[];
   notifications?: Notification[];
   activity?: ActivityEntry[];
 }
 
-/** One account's data in memory. Each change is published as the server would publish it. */
+/** One account's sample data in memory. Each change is published as an event. */
 export class FakeAccount {
-  readonly offeredNodes: Node[];
-  readonly requestsById: Map<string, ShareRequest>;
   /** Newest first. */
   readonly activity: ActivityEntry[];
   private readonly nodesById: Map<string, Node>;
+  private readonly shareRequests: ShareRequest[];
   private notifications: Notification[];
   private listener: EventStreamListener | null = null;
   private isReachable = true;
@@ -38,8 +35,7 @@ export class FakeAccount {
 
   constructor(data: AccountData) {
     this.nodesById = new Map(data.nodes?.map((node) => [node.id, node]));
-    this.requestsById = new Map(data.shareRequests?.map((request) => [request.id, request]));
-    this.offeredNodes = data.offeredNodes ?? [];
+    this.shareRequests = data.shareRequests ?? [];
     this.notifications = data.notifications ?? [];
     this.activity = [...(data.activity ?? [])];
   }
@@ -112,13 +108,6 @@ export class FakeAccount {
     this.publishEvent({ type: 'params.reported', nodeId, ...report });
   }
 
-  saveShareRequest(shareRequest: ShareRequest): ShareRequest {
-    if (shareRequest.status === 'pending') this.requestsById.set(shareRequest.id, shareRequest);
-    else this.requestsById.delete(shareRequest.id);
-    this.publishEvent({ type: 'shareRequest.updated', shareRequest });
-    return shareRequest;
-  }
-
   addNotification(notification: Notification): void {
     this.notifications = [notification, ...this.notifications];
     this.publishEvent({ type: 'notification.created', notification });
@@ -137,13 +126,12 @@ export class FakeAccount {
 
   private publishSnapshot(): void {
     if (!this.isReachable) this.listener?.onUnreachable();
-    const requests = [...this.requestsById.values()];
     this.publishEvent({
       type: 'snapshot',
       nodes: [...this.nodesById.values()],
       shareRequests: {
-        incoming: requests.filter((request) => request.fromUserId !== OWNER.id),
-        outgoing: requests.filter((request) => request.fromUserId === OWNER.id),
+        incoming: this.shareRequests.filter((request) => request.fromUserId !== OWNER.id),
+        outgoing: this.shareRequests.filter((request) => request.fromUserId === OWNER.id),
       },
       notifications: this.notifications,
     });

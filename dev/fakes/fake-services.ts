@@ -19,12 +19,14 @@ import { createFakeGateway } from './fake-gateway';
 import { createFakeProvisioning } from './fake-provisioning';
 import { createFakePushService } from './fake-push-service';
 import { createFakeServerService, type FakeServerOptions } from './fake-server-service';
-import { FakeWrites } from './fake-writes';
+import { FakeWrites, type OperationReportBuilder } from './fake-writes';
 import { createMemoryStorage } from './memory-storage';
 
 interface FakeServicesOptions extends AccountData {
   isSignedIn?: boolean;
   server?: FakeServerOptions;
+  /** Default: such writes are refused. */
+  buildOperationReports?: OperationReportBuilder;
 }
 
 /**
@@ -34,10 +36,11 @@ interface FakeServicesOptions extends AccountData {
 export function createFakeServices({
   isSignedIn = true,
   server,
+  buildOperationReports,
   ...data
 }: FakeServicesOptions = {}) {
   const account = new FakeAccount(data);
-  const writes = new FakeWrites(account);
+  const writes = new FakeWrites(account, buildOperationReports);
   const gateway = createFakeGateway(account, writes);
   const authService = createFakeAuthService(account.runRequest, { isSignedIn });
   const lifecycle = createEmitter<LifecycleEvent>();

@@ -1,26 +1,43 @@
-import type { ParamWrite, WriteRequest } from '@sdc/contracts';
+import {
+  PARAM_TYPES,
+  type Node,
+  type ParamValues,
+  type ParamWrite,
+  type WriteRequest,
+} from '@sdc/contracts';
+import { findByName } from '@sdc/mobile/src/services/nodes/node-selectors';
 import type { FakeAccount } from './fake-account';
-import { createApiError } from './fake-request';
-import { buildActivityEntry, generateId } from './feed-builders';
+import { createApiError, rejectServerRequest } from './fake-request';
+import { generateId } from './feed-builders';
 import { getTimestamp } from './relative-time';
 import { OWNER } from './sample-users';
-import { buildWriteReports } from './write-reports';
 
-/** Answers writes as an online node does, unless a test suspends the acknowledgements. */
+/** Returns the reports with which `node` answers a write of schedule or scene operations. */
+export type OperationReportBuilder = (node: Node, write: WriteRequest) => ParamValues[];
+
+function isOperationWrite(node: Node, { deviceName, param }: WriteRequest): boolean {
+  const paramType = findByName(findByName(node.services, deviceName)?.params, param)?.type;
+  return paramType === PARAM_TYPES.schedules || paramType === PARAM_TYPES.scenes;
+}
+
+/** Reports each written value back, unless a test suspends the acknowledgements. */
 export class FakeWrites {
   /** Oldest first. */
   readonly receivedWrites: ParamWrite[] = [];
   private readonly account: FakeAccount;
+  private readonly buildOperationReports: OperationReportBuilder | undefined;
   private isSuspended = false;
 
-  constructor(account: FakeAccount) {
+  constructor(account: FakeAccount, buildOperationReports?: OperationReportBuilder) {
     this.account = account;
+    this.buildOperationReports = buildOperationReports;
   }
 
-  createWrite(nodeId: string, request: WriteRequest): ParamWrite {
-    if (!this.account.getNode(nodeId).online) {
-      throw createApiError('node_offline', 'The device is offline');
-    }
+  createWrite(nodeId: string, request: WriteRequest): ParamWrite | Promise<never> {
+    const node = this.account.getNode(nodeId);
+    if (!node.online) throw createApiError('node_offline', 'The device is offline');
+    if (isOperationWrite(node, request) && !this.buildOperationReports)
+      return rejectServerRequest();
     const write: ParamWrite = {
       ...request,
       id: generateId('write'),
@@ -61,13 +78,12 @@ export class FakeWrites {
     this.account.publishEvent({ type: 'write.updated', write });
   }
 
-  private applyWrite({ nodeId, deviceName, param, value }: ParamWrite): void {
-    const request = { deviceName, param, value };
-    for (const values of buildWriteReports(this.account.getNode(nodeId), request)) {
-      this.account.reportValues(nodeId, values);
-    }
-    this.account.addActivityEntry(
-      buildActivityEntry({ nodeId, detail: { type: 'param.changed', ...request } }),
-    );
+  private applyWrite(write: ParamWrite): void {
+    const node = this.account.getNode(write.nodeId);
+    const reports =
+      this.buildOperationReports && isOperationWrite(node, write)
+        ? this.buildOperationReports(node, write)
+        : [{ [write.deviceName]: { [write.param]: write.value } }];
+    for (const values of reports) this.account.reportValues(node.id, values);
   }
 }

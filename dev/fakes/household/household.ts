@@ -56,7 +56,6 @@ export function buildHousehold(): AccountData {
 
   return {
     nodes,
-    offeredNodes: [offeredNode],
     shareRequests: [
       incomingRequest,
       buildOutgoingRequest(fanNodes, { createdAt: getTimestamp(-20) }),

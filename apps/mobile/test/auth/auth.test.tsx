@@ -1,9 +1,4 @@
-import {
-  OWNER,
-  SAMPLE_CODE,
-  SAMPLE_PASSWORD,
-  SAMPLE_SERVER_URL,
-} from '@sdc/dev/fakes/sample-users';
+import { OWNER, SAMPLE_PASSWORD, SAMPLE_SERVER_URL } from '@sdc/dev/fakes/sample-users';
 import { SAMPLE_SERVER_INFO } from '@sdc/dev/fakes/fake-server-service';
 import { createMemoryStorage } from '@sdc/dev/fakes/memory-storage';
 import { CODE_LIFETIME_MS, CODE_RESEND_COOLDOWN_MS } from '@sdc/contracts';
@@ -17,7 +12,28 @@ import { advanceTimers } from '../support/advance-timers';
 import { renderApp } from '../support/render-with-services';
 import { fillFields, pressButton } from '../support/user-actions';
 
-const renderSignedOutApp = (options = {}) => renderApp({ isSignedIn: false, ...options });
+const CODE = '123456';
+
+/** The server accepts every code request and every code. */
+function renderSignedOutApp({ serviceOverrides, ...options } = {}) {
+  const overrideServices = ({ authService }) => ({
+    authService: {
+      ...authService,
+      signUp: jest.fn().mockResolvedValue(),
+      verifySignUp: jest.fn(() =>
+        authService.signIn({ email: OWNER.email, password: SAMPLE_PASSWORD }),
+      ),
+      requestPasswordReset: jest.fn().mockResolvedValue(),
+      confirmPasswordReset: jest.fn().mockResolvedValue(),
+    },
+    ...serviceOverrides,
+  });
+  return renderApp({ isSignedIn: false, overrideServices, ...options });
+}
+
+function expectSubmittedCode(command, email) {
+  expect(command.mock.calls).toMatchObject([[{ email, password: 'new password 1', code: CODE }]]);
+}
 
 async function signIn(password = SAMPLE_PASSWORD) {
   await fillFields({ 'E-mail': ' Owner@Example.COM ', Password: password });
@@ -112,13 +128,14 @@ describe('sign in', () => {
 
 describe('sign up', () => {
   it('requires a matching confirmation, then accepts a code pasted with a space', async () => {
-    const { view } = await renderSignedOutApp({ initialUrl: '/sign-up' });
+    const { services, view } = await renderSignedOutApp({ initialUrl: '/sign-up' });
     await submitSignUp('other password 1');
     expect(screen.getByText("The passwords don't match")).toBeOnTheScreen();
 
     await submitSignUp();
-    await fillFields({ 'Verification code': SAMPLE_CODE.replace(/^.../, '$& ') });
+    await fillFields({ 'Verification code': CODE.replace(/^.../, '$& ') });
     await pressButton('Confirm');
+    expectSubmittedCode(services.authService.verifySignUp, 'guest@example.com');
     expect(view.getPathname()).toBe('/');
   });
 
@@ -157,17 +174,15 @@ describe('sign up', () => {
 });
 
 it('returns to Sign in with the e-mail address after a password reset', async () => {
-  const { view } = await renderSignedOutApp();
+  const { services, view } = await renderSignedOutApp();
   await pressButton('Forgot password?');
   await fillFields({ 'E-mail': OWNER.email });
   await pressButton('Send code');
-  await fillFields({ 'Verification code': SAMPLE_CODE, 'New password': 'new password 1' });
+  await fillFields({ 'Verification code': CODE, 'New password': 'new password 1' });
   await pressButton('Reset password');
+  expectSubmittedCode(services.authService.confirmPasswordReset, OWNER.email);
   expect(view.getPathname()).toBe('/sign-in');
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(OWNER.email);
-
-  await signIn('new password 1');
-  expect(view.getPathname()).toBe('/');
 });
 
 describe('after a reload', () => {
@@ -175,10 +190,8 @@ describe('after a reload', () => {
   beforeEach(() => void (storage = createMemoryStorage()));
 
   function loadPage(initialUrl) {
-    const overrideServices = () => ({
-      pendingCodeStore: createPendingCodeStore(storage, createSessionScope()),
-    });
-    return renderSignedOutApp({ initialUrl, overrideServices });
+    const pendingCodeStore = createPendingCodeStore(storage, createSessionScope());
+    return renderSignedOutApp({ initialUrl, serviceOverrides: { pendingCodeStore } });
   }
 
   it('continues a sign-up at its code, without having stored the password', async () => {
@@ -187,10 +200,11 @@ describe('after a reload', () => {
     expect(JSON.stringify([...storage.items])).not.toContain('new password 1');
     screen.unmount();
 
-    const { view } = await loadPage('/sign-up');
+    const { services, view } = await loadPage('/sign-up');
     expect(screen.getByText(/code we sent to guest@example.com/)).toBeOnTheScreen();
-    await fillFields({ 'Verification code': SAMPLE_CODE, Password: 'new password 1' });
+    await fillFields({ 'Verification code': CODE, Password: 'new password 1' });
     await pressButton('Confirm');
+    expectSubmittedCode(services.authService.verifySignUp, 'guest@example.com');
     expect(view.getPathname()).toBe('/');
   });
 
@@ -200,9 +214,10 @@ describe('after a reload', () => {
     await pressButton('Send code');
     screen.unmount();
 
-    const { view } = await loadPage('/forgot-password');
-    await fillFields({ 'Verification code': SAMPLE_CODE, 'New password': 'new password 1' });
+    const { services, view } = await loadPage('/forgot-password');
+    await fillFields({ 'Verification code': CODE, 'New password': 'new password 1' });
     await pressButton('Reset password');
+    expectSubmittedCode(services.authService.confirmPasswordReset, OWNER.email);
     expect(view.getPathname()).toBe('/sign-in');
     expect(storage.items.size).toBe(0);
   });

@@ -20,6 +20,7 @@ import { advanceTimers } from '../support/advance-timers';
 import { fc } from '../support/fast-check';
 import { renderWithServices } from '../support/render-with-services';
 import { pressButton } from '../support/user-actions';
+import { buildOperationReports } from '../support/write-reports';
 
 const START_TIME_MS = Date.UTC(2027, 0, 8);
 const YEAR_MS = 365 * 86_400_000;
@@ -42,7 +43,7 @@ async function writeZone(
 ) {
   const node = buildLightNode({ services: [buildTimeService(reportedName), ...services] });
   node.services[0].params[1].value = reportedPosixZone;
-  const fakes = createFakeServices({ nodes: [node] });
+  const fakes = createFakeServices({ nodes: [node], buildOperationReports });
   const outcome = writeTimeZone(fakes.services.nodeStore, node.id, timeZone);
   await jest.advanceTimersByTimeAsync(0);
   expect(await outcome).toEqual({ status: 'applied' });

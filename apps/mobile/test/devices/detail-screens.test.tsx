@@ -161,7 +161,7 @@ describe('Node detail', () => {
 
   it('lets a secondary user set the offline alert and leave, but not manage the node', async () => {
     const nodes = [buildLightNode(buildSharedFields({ accessLevel: 'view' }))];
-    const { account, view } = await renderApp({ initialUrl: NODE_URL, nodes });
+    const { account, gateway, view } = await renderApp({ initialUrl: NODE_URL, nodes });
     for (const text of [GUEST.email, 'View only', 'No end date']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
@@ -172,6 +172,7 @@ describe('Node detail', () => {
     await pressControl('switch', /Offline alert/);
     expect(account.getNode(DEFAULT_NODE_ID).isOfflineAlertEnabled).toBe(true);
 
+    jest.spyOn(gateway.api, 'removeShare').mockResolvedValue();
     await pressButton('Leave');
     fireEvent.press(screen.getAllByRole('button', { name: 'Leave' }).at(-1));
     await advanceTimers(0);

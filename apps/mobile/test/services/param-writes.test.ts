@@ -6,6 +6,7 @@ import { getTimestamp } from '@sdc/dev/fakes/relative-time';
 import { buildStandardServices } from '@sdc/dev/fakes/service-builders';
 import { getParamKey, selectParam } from '../../src/services/nodes/node-selectors';
 import { SLIDER_DEBOUNCE_MS } from '../../src/services/nodes/optimistic-writer';
+import { buildOperationReports } from '../support/write-reports';
 import {
   advanceTime,
   BRIGHTNESS,
@@ -31,6 +32,7 @@ function getShownValue(nodeStore, address) {
 
 function createFixture(nodeFields = {}) {
   const fake = createFakeServices({
+    buildOperationReports,
     nodes: [buildLightNode({ services: buildStandardServices(), ...nodeFields })],
   });
   const { nodeStore } = fake.services;

@@ -1,3 +1,4 @@
+import { createApiError } from '@sdc/dev/fakes/fake-request';
 import { buildLightNode, buildSharedFields, UNLIMITED_CONTROL } from '@sdc/dev/fakes/node-builders';
 import { GUEST, OWNER, SAMPLE_PASSWORD } from '@sdc/dev/fakes/sample-users';
 import { act, screen } from '@testing-library/react-native';
@@ -11,13 +12,24 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: { version: '1.2.3' } },
 }));
 
+function scriptAuthService(commands) {
+  return ({ authService }) => ({ authService: { ...authService, ...commands } });
+}
+
 it('shows the e-mail address and the app version', async () => {
   await renderApp({ initialUrl: '/settings' });
   for (const text of [OWNER.email, '1.2.3']) expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 it('changes the password only with the current one, then returns to Settings', async () => {
-  const { view } = await renderApp({ initialUrl: '/settings/password' });
+  const changePassword = jest
+    .fn()
+    .mockRejectedValueOnce(createApiError('incorrect_password', 'Wrong password'))
+    .mockResolvedValue();
+  const { view } = await renderApp({
+    initialUrl: '/settings/password',
+    overrideServices: scriptAuthService({ changePassword }),
+  });
   await fillFields({
     'Current password': 'wrong password 1',
     'New password': 'new password 1',
@@ -28,12 +40,18 @@ it('changes the password only with the current one, then returns to Settings', a
 
   await fillFields({ 'Current password': SAMPLE_PASSWORD });
   await pressButton('Change password');
+  expect(changePassword.mock.lastCall).toMatchObject([
+    { currentPassword: SAMPLE_PASSWORD, newPassword: 'new password 1' },
+  ]);
   expect(screen.getByText('Password changed')).toBeOnTheScreen();
   expect(view.getPathname()).toBe('/settings');
 });
 
 it('loads the sessions when the connection returns, and revokes one', async () => {
-  const { account } = await renderApp({ initialUrl: '/settings' });
+  const { account, services } = await renderApp({ initialUrl: '/settings' });
+  const [currentSession, tabletSession] = await services.authService.listSessions();
+  const revokeSession = jest.spyOn(services.authService, 'revokeSession').mockResolvedValue();
+  const listSessions = jest.spyOn(services.authService, 'listSessions');
   act(() => account.setServerReachable(false));
   await pressButton(/^Sessions/);
   await advanceTimers(10);
@@ -44,8 +62,10 @@ it('loads the sessions when the connection returns, and revokes one', async () =
   await advanceTimers(10);
   expect(screen.queryByText('No connection')).toBeNull();
 
+  listSessions.mockResolvedValue([currentSession]);
   await pressButton('Sign out Tablet');
   await advanceTimers(10);
+  expect(revokeSession.mock.lastCall[0]).toBe(tabletSession.id);
   expect(screen.queryByText('Tablet')).toBeNull();
   expect(screen.getByText('This device')).toBeOnTheScreen();
 });
@@ -56,7 +76,12 @@ it('lists the released nodes and shares before it deletes the account', async ()
     buildLightNode({ id: 'owned', shares }),
     buildLightNode({ id: 'shared', ...buildSharedFields() }),
   ];
-  const { view } = await renderApp({ initialUrl: '/settings/delete-account', nodes });
+  const deleteAccount = jest.fn(() => services.authService.signOut());
+  const { services, view } = await renderApp({
+    initialUrl: '/settings/delete-account',
+    nodes,
+    overrideServices: scriptAuthService({ deleteAccount }),
+  });
   expect(screen.getByText('1 node will be released')).toBeOnTheScreen();
   expect(screen.getByText(`${GUEST.email} will lose access`)).toBeOnTheScreen();
   expect(screen.getByText("You'll lose access to 1 shared node")).toBeOnTheScreen();
@@ -64,6 +89,7 @@ it('lists the released nodes and shares before it deletes the account', async ()
   await pressButton('Delete account');
   await fillFields({ Password: SAMPLE_PASSWORD });
   await pressButton('Delete');
+  expect(deleteAccount.mock.lastCall[0]).toEqual({ password: SAMPLE_PASSWORD });
   expect(view.getPathname()).toBe('/sign-in');
 });
 

@@ -4,13 +4,14 @@ import { AppProviders } from '../../src/features/shell/app-providers';
 import { SessionProviders } from '../../src/features/shell/session-providers';
 import { ServicesContext } from '../../src/services';
 import { advanceTimers } from './advance-timers';
+import { buildOperationReports } from './write-reports';
 
 async function renderRoutes(
   routes,
   { initialUrl = '/', overrideServices = () => ({}), ...fakeOptions },
 ) {
   jest.useFakeTimers();
-  const fakes = createFakeServices(fakeOptions);
+  const fakes = createFakeServices({ buildOperationReports, ...fakeOptions });
   const services = { ...fakes.services, ...overrideServices(fakes.services) };
   const view = renderRouter(routes, {
     initialUrl,

@@ -10,7 +10,7 @@ import {
   type ScheduleOperation,
   type WriteRequest,
 } from '@sdc/contracts';
-import { findByName } from '@sdc/mobile/src/services/nodes/node-selectors';
+import { findByName } from '../../src/services/nodes/node-selectors';
 
 type Entry = Scene | Schedule;
 
@@ -27,14 +27,10 @@ function applyOperation(entries: Entry[], request: SceneOperation | ScheduleOper
   return entries.map((entry) => (entry.id === fields.id ? { ...entry, ...changes } : entry));
 }
 
-/** Returns the reports with which `node` answers `write`. */
-export function buildWriteReports(node: Node, write: WriteRequest): ParamValues[] {
+/** Returns the reports with which `node` answers a write of schedule or scene operations. */
+export function buildOperationReports(node: Node, write: WriteRequest): ParamValues[] {
   const { deviceName, param: paramName, value } = write;
   const param = findByName(findByName(node.services, deviceName)?.params, paramName);
-  if (param?.type !== PARAM_TYPES.scenes && param?.type !== PARAM_TYPES.schedules) {
-    return [{ [deviceName]: { [paramName]: value } }];
-  }
-
   const schema = param.type === PARAM_TYPES.scenes ? sceneOperationSchema : scheduleOperationSchema;
   let entries = param.value as Entry[];
   const actions: ParamValues[] = [];

@@ -21,10 +21,11 @@ export async function notifyOwnerOfQuota(
     .select('userId')
     .where('nodeId', '=', nodeId)
     .where('role', '=', 'primary')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('notifications')
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder
+            .selectFrom('notifications')
             .whereRef('notifications.userId', '=', 'nodeAccesses.userId')
             .where('notifications.nodeId', '=', nodeId)
             .where('type', '=', NOTIFICATION_TYPE),

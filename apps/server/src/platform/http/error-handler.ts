@@ -9,7 +9,7 @@ import { ServiceError } from '../errors';
 
 type HttpError = Error & { statusCode?: number };
 
-function convertError(error: HttpError, request: FastifyRequest): ServiceError {
+export function convertError(error: HttpError, request: FastifyRequest): ServiceError {
   if (error instanceof ServiceError) return error;
   const { statusCode = 500, message } = error;
   if (statusCode === 413) {

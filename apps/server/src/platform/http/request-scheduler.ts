@@ -1,11 +1,13 @@
 import { finished, Readable } from 'node:stream';
 import { isGeneratorObject } from 'node:util/types';
+import { HTTP_STATUS_BY_ERROR_CODE } from '@sdc/contracts';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ConcurrencyLimiter, createConcurrencyError } from '../concurrency-limiter';
 import { ServiceError } from '../errors';
 import type { BulkScheduler } from '../tasks/bulk-scheduler';
 import { FairQueue } from '../tasks/fair-queue';
 import { getClientAddress } from './client-address';
+import { convertError } from './error-handler';
 
 export const STREAM_LIMIT = { name: 'streamed-responses', limit: 16 };
 const QUEUE_OPTIONS = { concurrencyPerClient: 4, waitTimeoutMs: 10_000 };
@@ -53,9 +55,8 @@ export class RequestScheduler {
     this.bulkScheduler.recordRequest(clientKey);
     const queue = request.method === 'GET' ? this.readQueue : this.changeQueue;
     // People share an address, so a slow mail server must not delay their other routes.
-    const releaseSlot = await queue.acquireSlot(
-      userId ?? `${clientKey} ${request.routeOptions.url}`,
-    );
+    const queueKey = userId ?? `${clientKey} ${request.routeOptions.url}`;
+    const releaseSlot = await queue.acquireSlot(queueKey);
 
     let isSlotHeld = false;
     try {
@@ -65,6 +66,14 @@ export class RequestScheduler {
       // A response occupies memory until the client has read it.
       isSlotHeld = !(result instanceof Readable);
       return result;
+    } catch (error) {
+      // In an outage, the waiting requests would time out a few at a time, with a misleading 429.
+      const { code } = convertError(error as Error, request);
+      if (HTTP_STATUS_BY_ERROR_CODE[code] === 503) {
+        const detail = `A preceding request failed: requestId=${request.id}`;
+        queue.refuseWaitingTasks(queueKey, new ServiceError(code, detail));
+      }
+      throw error;
     } finally {
       if (isSlotHeld) finished(reply.raw, releaseSlot);
       else releaseSlot();

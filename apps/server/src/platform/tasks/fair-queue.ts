@@ -10,10 +10,14 @@ interface FairQueueOptions {
   waitTimeoutMs?: number;
 }
 
+interface WaitingTask {
+  start(): void;
+  refuse(error: Error): void;
+}
+
 interface ClientState {
   runningCount: number;
-  /** The functions that start the waiting tasks, oldest first. */
-  startCallbacks: Set<() => void>;
+  waitingTasks: Set<WaitingTask>;
 }
 
 /** Starts each client's tasks in order, and serves the clients round-robin. */
@@ -38,12 +42,11 @@ export class FairQueue {
   async acquireSlot(clientKey: string): Promise<() => void> {
     const client = this.clientsByKey.get(clientKey) ?? {
       runningCount: 0,
-      startCallbacks: new Set(),
+      waitingTasks: new Set(),
     };
     this.clientsByKey.set(clientKey, client);
     const deleteIdleClient = () => {
-      if (client.runningCount + client.startCallbacks.size === 0)
-        this.clientsByKey.delete(clientKey);
+      if (client.runningCount + client.waitingTasks.size === 0) this.clientsByKey.delete(clientKey);
     };
     if (this.hasClientCapacity(client) && this.hasTotalCapacity())
       this.changeRunningCount(client, 1);
@@ -56,25 +59,37 @@ export class FairQueue {
     };
   }
 
-  private waitForSlot(client: ClientState, handleTimeout: () => void): Promise<void> {
+  refuseWaitingTasks(clientKey: string, error: Error): void {
+    this.clientsByKey.get(clientKey)?.waitingTasks.forEach((task) => task.refuse(error));
+  }
+
+  private waitForSlot(client: ClientState, handleRefusal: () => void): Promise<void> {
     const { name, concurrencyPerClient, maxWaitingCountPerClient, waitTimeoutMs } = this.options;
-    const { startCallbacks } = client;
-    if (startCallbacks.size === maxWaitingCountPerClient) {
+    const { waitingTasks } = client;
+    if (waitingTasks.size === maxWaitingCountPerClient) {
       throw createConcurrencyError({ name: `waiting-${name}`, limit: maxWaitingCountPerClient });
     }
     return new Promise((resolve, reject) => {
-      const startTask = () => {
-        clearTimeout(timeout);
-        resolve();
+      const timeout =
+        waitTimeoutMs &&
+        setTimeout(
+          () => task.refuse(createConcurrencyError({ name, limit: concurrencyPerClient })),
+          waitTimeoutMs,
+        );
+      const task: WaitingTask = {
+        start: () => {
+          clearTimeout(timeout);
+          resolve();
+        },
+        refuse: (error) => {
+          clearTimeout(timeout);
+          waitingTasks.delete(task);
+          this.updateReadiness(client);
+          handleRefusal();
+          reject(error);
+        },
       };
-      const refuseTask = () => {
-        startCallbacks.delete(startTask);
-        this.updateReadiness(client);
-        handleTimeout();
-        reject(createConcurrencyError({ name, limit: concurrencyPerClient }));
-      };
-      const timeout = waitTimeoutMs && setTimeout(refuseTask, waitTimeoutMs);
-      startCallbacks.add(startTask);
+      waitingTasks.add(task);
       this.updateReadiness(client);
     });
   }
@@ -82,12 +97,12 @@ export class FairQueue {
   private startWaitingTasks(): void {
     // The iteration also visits a client that it has moved to the end.
     for (const client of this.readyClients) {
-      const [startTask] = client.startCallbacks;
-      if (!startTask || !this.hasTotalCapacity()) return;
+      const [task] = client.waitingTasks;
+      if (!task || !this.hasTotalCapacity()) return;
       this.readyClients.delete(client);
-      client.startCallbacks.delete(startTask);
+      client.waitingTasks.delete(task);
       this.changeRunningCount(client, 1);
-      startTask();
+      task.start();
     }
   }
 
@@ -98,7 +113,7 @@ export class FairQueue {
   }
 
   private updateReadiness(client: ClientState): void {
-    const isReady = client.startCallbacks.size > 0 && this.hasClientCapacity(client);
+    const isReady = client.waitingTasks.size > 0 && this.hasClientCapacity(client);
     if (isReady) this.readyClients.add(client);
     else this.readyClients.delete(client);
   }

@@ -37,11 +37,11 @@ export async function startFloodScenario(bundle: ServerBundle, processOptions = 
     stopFlood: () => controller.abort(),
 
     /** Sends `count` requests at once as the flooding user, and counts their statuses. */
-    sendRequests: (count: number, path: string, buildOptions = (_index: number) => ({})) =>
+    sendRequests: (count: number, path: string, buildOptions?: (index: number) => object) =>
       countOutcomes(count, (index) => {
         const defaults = { accessToken: tenant.owner.accessToken, clientAddress: '192.0.2.1' };
         return sendFloodRequest(
-          { url: server.httpUrl + path, ...defaults, ...buildOptions(index) },
+          { url: server.httpUrl + path, ...defaults, ...buildOptions?.(index) },
           signal,
         );
       }),

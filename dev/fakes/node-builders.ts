@@ -1,23 +1,35 @@
-import { PARAM_TYPES, type Device, type Node, type ShareTerms } from '@sdc/contracts';
+import {
+  PARAM_TYPES,
+  presentDevice,
+  type Device,
+  type Node,
+  type ShareTerms,
+} from '@sdc/contracts';
 import { buildPowerParam, buildSliderParam } from './param-builders';
 import { GUEST, OWNER, SAMPLE_TIMESTAMP } from './sample-users';
 
 export const DEFAULT_NODE_ID = 'node-1';
 export const UNLIMITED_CONTROL: ShareTerms = { accessLevel: 'control', accessExpiresAt: null };
 
-/** Builds a switch, unless `fields` says otherwise. The first param is the primary one. */
+/**
+ * Builds a switch, unless `fields` says otherwise. The first param is the primary one. The kind,
+ * roles, labels and units follow from the types, the names and `fields.overrides`.
+ */
 export function buildDevice(name: string, fields: Partial<Device> = {}): Device {
-  const { params = [buildPowerParam(false)] } = fields;
-  return {
+  const { params = [buildPowerParam(false)], primaryParam = params[0]?.name ?? null } = fields;
+  const device = {
     nodeId: DEFAULT_NODE_ID,
     name,
     displayName: name,
     type: 'esp.device.switch',
-    primaryParam: params[0]?.name ?? null,
+    declaredPrimaryParam: primaryParam,
+    overrides: {},
+    version: 0,
     attributes: [],
     params,
     ...fields,
   };
+  return { ...device, ...presentDevice(device, device.overrides) };
 }
 
 /** Builds an online node of `OWNER`, unless `fields` says otherwise. */
@@ -45,7 +57,11 @@ export function buildNode({
     access: { role: 'primary', ...UNLIMITED_CONTROL },
     isOfflineAlertEnabled: false,
     attributes: [],
-    devices: devices.map((device) => ({ ...device, nodeId: id })),
+    devices: devices.map((device) => ({
+      ...device,
+      ...presentDevice(device, device.overrides, fields.room),
+      nodeId: id,
+    })),
     services: [],
     ...fields,
   };

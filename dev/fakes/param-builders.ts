@@ -1,9 +1,9 @@
-import { PARAM_TYPES, type Param } from '@sdc/contracts';
+import { PARAM_TYPES, presentParam, type Param } from '@sdc/contracts';
 import { getTimestamp } from './relative-time';
 
 /** Builds a writable toggle, unless `fields` says otherwise. */
 export function buildParam(name: string, fields: Partial<Param> = {}): Param {
-  return {
+  const param = presentParam({
     name,
     type: null,
     dataType: 'bool',
@@ -16,7 +16,8 @@ export function buildParam(name: string, fields: Partial<Param> = {}): Param {
     updatedAt: getTimestamp(),
     isUnconfirmed: false,
     ...fields,
-  };
+  } satisfies Partial<Param>);
+  return { ...param, ...fields };
 }
 
 export function buildPowerParam(value: boolean): Param {

@@ -1,4 +1,4 @@
-import { paramSchema } from '@sdc/contracts';
+import { paramSchema, presentParam } from '@sdc/contracts';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { parseAlert } from '../../src/bridge/payloads/alert-payload';
@@ -83,7 +83,7 @@ describe('parseConfig', () => {
       fc.property(fc.array(fc.oneof(paramArbitrary, fc.jsonValue())), (params) => {
         const definitions = parseDefinitions([...params, buildParam('Power', 'bool')]);
         for (const definition of definitions)
-          paramSchema.parse({ ...definition, value: null, updatedAt: null });
+          paramSchema.parse({ ...presentParam(definition), value: null, updatedAt: null });
         expect(definitions.at(-1)?.name).toBe('Power');
       }),
     );

@@ -3,6 +3,9 @@ import { apiTokenScopesSchema } from './api-tokens';
 import type { EndpointTable } from './endpoint';
 import { idSchema, labelSchema, nodePathSchema, timestampSchema } from './fields';
 import { paramSchema } from './params';
+import { deviceOverridesSchema, devicePresentationSchema } from './presentation';
+
+export * from '../presentation';
 
 const attributeSchema = z.object({ name: z.string(), value: z.string() });
 export type Attribute = z.infer<typeof attributeSchema>;
@@ -18,7 +21,10 @@ export type Service = z.infer<typeof serviceSchema>;
 export const deviceSchema = serviceSchema.extend({
   nodeId: idSchema,
   displayName: z.string(),
-  primaryParam: z.string().nullable(),
+  ...devicePresentationSchema.shape,
+  declaredPrimaryParam: z.string().nullable().describe("The config's `primary`."),
+  overrides: deviceOverridesSchema.describe('What the owner has set.'),
+  version: z.int().describe('Increases when `overrides` changes.'),
 });
 export type Device = z.infer<typeof deviceSchema>;
 

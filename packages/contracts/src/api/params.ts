@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from './fields';
+import { paramPresentationSchema, type ParamPresentation } from './presentation';
 
 export type ParamValue =
   null | boolean | number | string | ParamValue[] | { [key: string]: ParamValue };
@@ -56,7 +57,13 @@ export const paramSchema = z.object({
     .boolean()
     .default(false)
     .describe('The value may have changed without a report.'),
+  ...paramPresentationSchema.shape,
 });
 export type Param = z.infer<typeof paramSchema>;
+/** A param as the node's config declares it. */
+export type ParamDefinition = Omit<
+  Param,
+  'value' | 'updatedAt' | 'isUnconfirmed' | keyof ParamPresentation
+>;
 export type DataType = Param['dataType'];
 export type UiType = Param['uiType'];

@@ -1,13 +1,17 @@
-import { paramSchema, type Bounds, type DataType, type UiType } from '@sdc/contracts';
+import {
+  getDefaultBounds,
+  paramSchema,
+  type Bounds,
+  type DataType,
+  type ParamDefinition,
+  type UiType,
+} from '@sdc/contracts';
 import { z } from 'zod';
-import type { ParamConfig } from '../../modules/nodes';
 import { createLenientListSchema, optionalTextSchema } from './lenient-schemas';
 
 const MAX_STEPPER_STEP_COUNT = 20;
 const MAX_DROPDOWN_STEP_COUNT = 100;
 const EMPTY_BOUNDS = { min: null, max: null, step: null };
-
-type ParamDefinition = ParamConfig['definition'];
 
 const optionalNumberSchema = z.number().nullable().default(null).catch(null);
 
@@ -71,7 +75,7 @@ export const paramDefinitionSchema = z
       type,
       dataType,
       properties: [...new Set(declared.properties)],
-      bounds: deriveBounds(dataType, declared.bounds),
+      bounds: deriveBounds(dataType, declared.bounds) ?? getDefaultBounds({ type, dataType }),
       validStrs: hasOptions ? [...new Set(declared.valid_strs)] : null,
       maxItemCount: dataType === 'array' && Number.isSafeInteger(max) ? max : null,
     };

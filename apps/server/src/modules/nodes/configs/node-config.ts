@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
-import { isJsonObject, type Attribute, type DataType, type Param } from '@sdc/contracts';
+import { isJsonObject, type Attribute, type DataType, type ParamDefinition } from '@sdc/contracts';
 
 const PARAM_KEY_BYTE_COUNT = 6;
 
 export interface ParamConfig {
   /** Result of `computeParamKey`. */
   key: number;
-  definition: Omit<Param, 'value' | 'updatedAt' | 'isUnconfirmed'>;
+  definition: ParamDefinition;
 }
 
 /** A device or a service. Firmware addresses both by name, in one namespace. */

@@ -17,18 +17,13 @@ import {
   type DeviceConfig,
   type NodeConfig,
 } from '../../nodes';
+import { getPresentation, type PresentedParam } from './presentation-cache';
 import type { OwnedNodeRow, UserNodeRow } from './node-views.repository';
 
 const UNCONFIGURED_NODE_NAME = 'New device';
 
 type OwnedNode = OwnedNodeRow & { config: NodeConfig };
 type UserNode = Omit<UserNodeRow, keyof AccessColumns> & { config: NodeConfig; access: NodeAccess };
-
-function findReportedName(params: Param[]): string | undefined {
-  const value = params.find(({ type }) => type === PARAM_TYPES.name)?.value;
-  const name = typeof value === 'string' ? normalizeLabel(value) : '';
-  return name === '' ? undefined : name;
-}
 
 function getDefaultNodeName({ config, deviceNames }: OwnedNode, devices: Device[]): string {
   const [firstDevice] = devices;
@@ -49,8 +44,17 @@ export function buildNodeContent(node: OwnedNode, { canManage }: { canManage: bo
   const storedValuesByKey = new Map(node.storedValues.map((stored) => [stored[0], stored]));
   const displayNames = new Map(node.deviceNames);
 
-  function buildParams(device: DeviceConfig): Param[] {
-    return Array.from(device.params.values(), ({ key, definition }) => {
+  function findReportedName({ params }: DeviceConfig): string | undefined {
+    const nameParam = [...params.values()].find(
+      ({ definition }) => definition.type === PARAM_TYPES.name,
+    );
+    const value = nameParam && storedValuesByKey.get(nameParam.key)?.[1];
+    const name = typeof value === 'string' ? normalizeLabel(value) : '';
+    return name === '' ? undefined : name;
+  }
+
+  function buildParams(device: DeviceConfig, params: PresentedParam[]): Param[] {
+    return params.map(({ key, definition }) => {
       const [, storedValue = null, updatedAtMs, isUnconfirmed = false] =
         storedValuesByKey.get(key) ?? [];
       // Reflashing can change the data type of a param whose value is already stored.
@@ -69,12 +73,26 @@ export function buildNodeContent(node: OwnedNode, { canManage }: { canManage: bo
   for (const device of config.devices.values()) {
     const { name, type, attributes, primaryParam, isService } = device;
     if (!canManage && !isUnrestrictedDevice(device)) continue;
-    const params = buildParams(device);
+    const displayName = displayNames.get(name) ?? findReportedName(device) ?? name;
+    const overrides = {};
+    const presentation = getPresentation(config, device, { displayName, overrides });
+    const params = buildParams(device, presentation.params);
     if (isService) {
       services.push({ name, type, attributes, params });
     } else {
-      const displayName = displayNames.get(name) ?? findReportedName(params) ?? name;
-      devices.push({ nodeId, name, displayName, type, primaryParam, attributes, params });
+      devices.push({
+        nodeId,
+        name,
+        displayName,
+        type,
+        attributes,
+        ...presentation,
+        room: presentation.room ?? node.room,
+        declaredPrimaryParam: primaryParam,
+        overrides,
+        version: 0,
+        params,
+      });
     }
   }
   return { name: node.name ?? getDefaultNodeName(node, devices), devices, services };

@@ -1,5 +1,6 @@
 export { QrScanner } from './camera/qr-scanner';
 
+export { Gauge } from './feedback/gauge';
 export { Notice } from './feedback/notice';
 export { OrbitIllustration, Rings } from './feedback/orbit-illustration';
 export { ListSkeleton, Skeleton, SkeletonGroup } from './feedback/skeleton';
@@ -19,9 +20,11 @@ export { matchesSearchQuery } from './formatting/search-query';
 
 export { Chip } from './inputs/chip';
 export { DateTimeField } from './inputs/date-time-field';
+export { Dial } from './inputs/dial';
 export { Form, SubmitButton, UsernameHint } from './inputs/form';
 export { FormFields } from './inputs/form-fields';
 export { FormTextField } from './inputs/form-text-field';
+export { HoldButton } from './inputs/hold-button';
 export {
   bindStepActions,
   createHorizontalPan,
@@ -32,6 +35,7 @@ export { SegmentedControl } from './inputs/segmented-control';
 export { Select } from './inputs/select';
 export { CheckboxRow, RadioRow, SwitchRow } from './inputs/selection-rows';
 export { Slider } from './inputs/slider';
+export { addSteps, convertValueToRatio } from './inputs/slider-math';
 export { Stepper } from './inputs/stepper';
 export { Switch } from './inputs/switch';
 export { TextField } from './inputs/text-field';

@@ -1,6 +1,8 @@
-import type { AccessibilityProps } from 'react-native';
+import type { Bounds } from '@sdc/contracts';
+import { Platform, type AccessibilityProps, type ViewProps } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { bindKeyboardActions } from '../primitives/keyboard-actions';
+import { addSteps, getPageStepCount } from './slider-math';
 
 export const DRAG_THRESHOLD = 6;
 export const SCROLL_THRESHOLD = 14;
@@ -40,6 +42,40 @@ export function bindStepActions(
       Home: () => moveBySteps(-Infinity),
       End: () => moveBySteps(Infinity),
       ...otherActionsByKey,
+    }),
+  };
+}
+
+interface SliderRoleOptions {
+  label: string;
+  value: number;
+  valueText?: string;
+  bounds: Bounds;
+  onValueChange: (value: number) => void;
+  disabled: boolean;
+}
+
+/** Returns the props that make a view a slider for keyboards and screen readers. */
+export function bindSliderRole(options: SliderRoleOptions): ViewProps {
+  const { label, value, valueText, bounds, onValueChange, disabled } = options;
+  const pageStepCount = getPageStepCount(bounds);
+
+  function moveBySteps(stepCount: number) {
+    const newValue = addSteps(value, stepCount, bounds);
+    if (!disabled && newValue !== value) onValueChange(newValue);
+  }
+
+  return {
+    ...bindStepActions(moveBySteps, { page: pageStepCount, screenReader: pageStepCount }),
+    tabIndex: disabled ? -1 : 0,
+    'aria-label': label,
+    'aria-disabled': disabled,
+    'aria-valuetext': valueText ?? String(value),
+    // React Native accepts only integers for these three.
+    ...(Platform.OS === 'web' && {
+      'aria-valuemin': bounds.min,
+      'aria-valuemax': bounds.max,
+      'aria-valuenow': value,
     }),
   };
 }

@@ -4,13 +4,8 @@ import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { IconName } from '../primitives/icons';
 import { createThemedStyles, radii } from '../theme';
-import { bindStepActions, createHorizontalPan, SCROLL_THRESHOLD } from './horizontal-adjustment';
-import {
-  addSteps,
-  convertRatioToValue,
-  convertValueToRatio,
-  getPageStepCount,
-} from './slider-math';
+import { bindSliderRole, createHorizontalPan, SCROLL_THRESHOLD } from './horizontal-adjustment';
+import { convertRatioToValue, convertValueToRatio } from './slider-math';
 import { FillTrack, HANDLE_WIDTH_BY_VARIANT, HueTrack } from './slider-tracks';
 
 interface SliderProps {
@@ -47,7 +42,6 @@ export function Slider({
   const [dragValue, setDragValue] = useState<number | null>(null);
   const displayedValue = dragValue ?? value;
   const ratio = convertValueToRatio(displayedValue, bounds);
-  const pageStepCount = getPageStepCount(bounds);
 
   function getValueAt(x: number) {
     const handleWidth = HANDLE_WIDTH_BY_VARIANT[variant];
@@ -56,10 +50,6 @@ export function Slider({
 
   function changeValue(newValue: number) {
     if (!disabled && newValue !== displayedValue) onValueChange(newValue);
-  }
-
-  function moveBySteps(stepCount: number) {
-    changeValue(addSteps(value, stepCount, bounds));
   }
 
   function dragHandle({ x }: { x: number }) {
@@ -88,16 +78,13 @@ export function Slider({
   return (
     <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
       <View
-        {...bindStepActions(moveBySteps, { page: pageStepCount, screenReader: pageStepCount })}
-        tabIndex={disabled ? -1 : 0}
-        aria-label={label}
-        aria-disabled={disabled}
-        aria-valuetext={valueText ?? String(displayedValue)}
-        // React Native accepts only integers for these three.
-        {...(Platform.OS === 'web' && {
-          'aria-valuemin': bounds.min,
-          'aria-valuemax': bounds.max,
-          'aria-valuenow': displayedValue,
+        {...bindSliderRole({
+          label,
+          value: displayedValue,
+          valueText,
+          bounds,
+          onValueChange,
+          disabled,
         })}
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
         style={[styles.slider, !disabled && styles.enabledSlider]}

@@ -21,8 +21,10 @@ const variantStyles = StyleSheet.create(typography);
 
 /** As in the systems' own type scales, text that is already large grows less than body text. */
 const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  displayLarge: 1.1,
   displaySmall: 1.5,
   headlineMedium: 1.5,
+  headlineSmall: 1.5,
 };
 
 export function Text({

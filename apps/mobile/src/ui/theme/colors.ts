@@ -71,6 +71,8 @@ export const lightPalettes = {
   violet: { fillColor: '#C3A1FF', accentColor: '#7443CC', containerColor: '#E5D5FF' },
   teal: { fillColor: '#62D9D0', accentColor: '#087A75', containerColor: '#C8F1EC' },
   coral: { fillColor: '#FFA587', accentColor: '#C2461C', containerColor: '#FFDFD2' },
+  sky: { fillColor: '#7CCBFF', accentColor: '#0A6AAE', containerColor: '#CFEAFF' },
+  green: { fillColor: '#A5DB6B', accentColor: '#437714', containerColor: '#DFF2C6' },
 } satisfies Record<string, DevicePalette>;
 
 export type PaletteName = keyof typeof lightPalettes;
@@ -85,6 +87,8 @@ export const darkPalettes: Record<PaletteName, DevicePalette> = {
   violet: createDarkPalette(lightPalettes.violet, '#362A54'),
   teal: createDarkPalette(lightPalettes.teal, '#143B3B'),
   coral: createDarkPalette(lightPalettes.coral, '#472920'),
+  sky: createDarkPalette(lightPalettes.sky, '#15364F'),
+  green: createDarkPalette(lightPalettes.green, '#283A17'),
 };
 
 export function getHueColor(hueDegrees: number): string {

@@ -17,8 +17,10 @@ export type FontWeightName = keyof typeof fontFamilies;
 const { regular, medium, semibold, bold } = fontFamilies;
 
 export const typography = {
+  displayLarge: { fontFamily: bold, fontSize: 56, lineHeight: 62, letterSpacing: -1.6 },
   displaySmall: { fontFamily: bold, fontSize: 40, lineHeight: 44, letterSpacing: -1 },
   headlineMedium: { fontFamily: bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
+  headlineSmall: { fontFamily: semibold, fontSize: 24, lineHeight: 28, letterSpacing: -0.5 },
   titleLarge: { fontFamily: semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   titleMedium: { fontFamily: semibold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   bodyLarge: { fontFamily: regular, fontSize: 16, lineHeight: 24, letterSpacing: 0 },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { BoardModel } from '../node/definitions';
+import { APPLIANCE_MODELS } from './appliance-models';
 import { IRRIGATION_CONTROLLER } from './irrigation-controller';
 import { FAN, LIGHT, MAX_FAN_SPEED, SWITCH, TEMPERATURE_SENSOR } from './standard-devices';
 import { togglePower } from './standard-params';
@@ -11,6 +12,21 @@ export const modelNameSchema = z.enum([
   'sensor',
   'multi-device',
   'all-controls',
+  'outlet',
+  'lock',
+  'simple-lock',
+  'blinds',
+  'garage-door',
+  'thermostat',
+  'air-conditioner',
+  'contact-sensor',
+  'motion-sensor',
+  'tank',
+  'energy-meter',
+  'plant-monitor',
+  'relay-board',
+  'minimal-light',
+  'stepper-motor',
 ]);
 export type ModelName = z.infer<typeof modelNameSchema>;
 
@@ -69,4 +85,5 @@ export const BOARD_MODELS: Record<ModelName, BoardModel> = {
       if (isTankEmpty) node.raiseAlert('The water tank is empty');
     },
   },
+  ...APPLIANCE_MODELS,
 };

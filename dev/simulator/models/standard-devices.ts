@@ -4,6 +4,7 @@ import {
   defineNameParam,
   definePowerParam,
   defineSliderParam,
+  repeatTask,
 } from './standard-params';
 
 const SAMPLE_INTERVAL_MS = 60_000;
@@ -71,13 +72,11 @@ export const TEMPERATURE_SENSOR: DeviceDefinition = {
   handleBoot(sensor, node) {
     const { min, max, step } = TEMPERATURE_SWEEP;
     let delta = step;
-    const reportTemperature = () => {
+    repeatTask(node, SAMPLE_INTERVAL_MS, () => {
       const temperature = Number(sensor.getValue('Temperature')) + delta;
       if (temperature >= max) delta = -step;
       if (temperature <= min) delta = step;
       node.reportValue(sensor.definition.name, 'Temperature', temperature);
-      node.clock.setTimer(SAMPLE_INTERVAL_MS, reportTemperature);
-    };
-    node.clock.setTimer(SAMPLE_INTERVAL_MS, reportTemperature);
+    });
   },
 };

@@ -6,6 +6,10 @@ export function defineWritableParam(name: string, options: ParamOptions): ParamD
   return { name, properties: ['read', 'write'], ...options };
 }
 
+export function defineReadOnlyParam(name: string, options: ParamOptions): ParamDefinition {
+  return { name, properties: ['read'], ...options };
+}
+
 export function defineNameParam(initialValue: string): ParamDefinition {
   return defineWritableParam('Name', {
     type: 'esp.param.name',
@@ -41,6 +45,17 @@ export function acceptWrite({ paramName, value }: ParamWrite, device: DeviceHand
   device.updateValue(paramName, value);
 }
 
+export function repeatTask(node: NodeHandle, intervalMs: number, runTask: () => void): void {
+  node.clock.setTimer(intervalMs, () => {
+    runTask();
+    repeatTask(node, intervalMs, runTask);
+  });
+}
+
+export function toggleValue(node: NodeHandle, deviceName: string, paramName: string): void {
+  node.reportValue(deviceName, paramName, !node.getDevice(deviceName).getValue(paramName));
+}
+
 export function togglePower(node: NodeHandle, deviceName: string): void {
-  node.reportValue(deviceName, 'Power', !node.getDevice(deviceName).getValue('Power'));
+  toggleValue(node, deviceName, 'Power');
 }

@@ -1,4 +1,22 @@
-import { mdiChip, mdiFan, mdiHubOutline, mdiLightbulb, mdiPower, mdiThermometer } from '@mdi/js';
+import {
+  mdiAirConditioner,
+  mdiBlinds,
+  mdiChip,
+  mdiDoor,
+  mdiFan,
+  mdiGarage,
+  mdiHubOutline,
+  mdiLightbulb,
+  mdiLightningBolt,
+  mdiLock,
+  mdiMotionSensor,
+  mdiPower,
+  mdiPowerPlug,
+  mdiSprout,
+  mdiThermometer,
+  mdiThermostat,
+  mdiWaves,
+} from '@mdi/js';
 import type { BoardView } from '../http/board-view';
 
 export const MODEL_LABELS: Record<BoardView['model'], string> = {
@@ -8,6 +26,21 @@ export const MODEL_LABELS: Record<BoardView['model'], string> = {
   sensor: 'Temperature sensor',
   'multi-device': 'Multi-device node',
   'all-controls': 'Every control type',
+  outlet: 'Outlet',
+  lock: 'Lock (the button jams it)',
+  'simple-lock': 'Lock with an on/off value',
+  blinds: 'Blinds',
+  'garage-door': 'Garage door',
+  thermostat: 'Thermostat',
+  'air-conditioner': 'Air conditioner',
+  'contact-sensor': 'Contact sensor',
+  'motion-sensor': 'Motion sensor',
+  tank: 'Water tank with pump',
+  'energy-meter': 'Energy meter',
+  'plant-monitor': 'Plant monitor',
+  'relay-board': 'Four relays',
+  'minimal-light': 'Bulb with a minimal config',
+  'stepper-motor': 'Stepper motor',
 };
 
 export const MODEL_ICONS: Record<BoardView['model'], string> = {
@@ -17,6 +50,21 @@ export const MODEL_ICONS: Record<BoardView['model'], string> = {
   sensor: mdiThermometer,
   'multi-device': mdiHubOutline,
   'all-controls': mdiChip,
+  outlet: mdiPowerPlug,
+  lock: mdiLock,
+  'simple-lock': mdiLock,
+  blinds: mdiBlinds,
+  'garage-door': mdiGarage,
+  thermostat: mdiThermostat,
+  'air-conditioner': mdiAirConditioner,
+  'contact-sensor': mdiDoor,
+  'motion-sensor': mdiMotionSensor,
+  tank: mdiWaves,
+  'energy-meter': mdiLightningBolt,
+  'plant-monitor': mdiSprout,
+  'relay-board': mdiHubOutline,
+  'minimal-light': mdiLightbulb,
+  'stepper-motor': mdiChip,
 };
 
 export const PROFILE_LABELS: Record<BoardView['profile'], string> = {

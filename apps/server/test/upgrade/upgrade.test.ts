@@ -1,0 +1,114 @@
+import { BoardClock } from '@sdc/dev/simulator/board/board-clock';
+import { createSocketOpener } from '@sdc/dev/simulator/mqtt/broker-socket';
+import { Simulator } from '@sdc/dev/simulator/simulator';
+import { readdirSync, readFileSync } from 'node:fs';
+import pg from 'pg';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { createManualClock } from '../support/manual-clock';
+import { generateSchemaName, TEST_DATABASE_URL } from '../support/test-database';
+import { startTestServer } from '../support/test-server';
+import { readAccount } from './read-account';
+
+const RELEASES_URL = new URL('releases/', import.meta.url);
+
+/** Restores `dump` as `schema`, and returns the names of its empty tables. */
+async function restoreDump(dump: string, schema: string) {
+  const client = new pg.Client(TEST_DATABASE_URL);
+  await client.connect();
+  try {
+    await client.query(dump.replaceAll('released_schema', schema));
+    const { rows } = await client.query('select tablename from pg_tables where schemaname = $1', [
+      schema,
+    ]);
+    const emptyTableNames = [];
+    for (const { tablename } of rows) {
+      const { rowCount } = await client.query(`select from ${schema}.${tablename}`);
+      if (rowCount === 0) emptyTableNames.push(tablename);
+    }
+    return emptyTableNames;
+  } finally {
+    await client.end();
+  }
+}
+
+describe.each(readdirSync(RELEASES_URL))('a database of release %s', (version) => {
+  const readReleaseFile = (name) =>
+    readFileSync(new URL(`${version}/${name}`, RELEASES_URL), 'utf8');
+  const { time, appSecret, accounts, resetCode, flash } = JSON.parse(
+    readReleaseFile('recording.json'),
+  );
+  const [owner, guest, buyer] = accounts;
+  const createApi = ({ accessToken }) => server.createApi(() => accessToken);
+  let server;
+  let emptyTableNames;
+
+  beforeAll(async () => {
+    const schema = generateSchemaName();
+    emptyTableNames = await restoreDump(readReleaseFile('dump.sql'), schema);
+    const clock = createManualClock();
+    clock.shiftSystemTime(Date.parse(time) - clock.getTimeMs());
+    server = await startTestServer({
+      clock,
+      settings: { DATABASE_SCHEMA: schema, APP_SECRET: appSecret },
+    });
+  });
+  afterAll(() => server?.stop());
+
+  it('has rows in every table', () => {
+    expect(emptyTableNames).toEqual([]);
+  });
+
+  it.each(accounts)('shows $email what the release showed', async (account) => {
+    expect(await readAccount(createApi(account), Date.parse(time))).toMatchObject(
+      account.responses,
+    );
+  });
+
+  it('accepts a stored session and password', async () => {
+    const tokens = await server.api.refreshAccessToken({
+      body: { refreshToken: owner.refreshToken },
+    });
+    expect(await createApi(tokens).getAccount()).toMatchObject({ email: owner.email });
+    expect((await server.signIn(owner)).id).toBe(owner.responses.user.id);
+  });
+
+  it("reconnects a board, which applies a secondary user's write", async () => {
+    const { mqttPort: port, caCertificatePem } = server;
+    const { nodeId, mqttHost: hostName } = flash.credentials;
+    const openSocket = createSocketOpener({
+      hostName,
+      ipAddress: '127.0.0.1',
+      port,
+      caCertificatePem,
+    });
+    const simulator = new Simulator({ openSocket });
+    onTestFinished(() => simulator.removeBoards());
+    const board = simulator.startBoard(flash, { clock: new BoardClock(server.clock.getTimeMs) });
+    const api = createApi(guest);
+    await expect.poll(() => api.getNode({ params: { nodeId } })).toMatchObject({ online: true });
+
+    const body = { deviceName: 'Light', param: 'Brightness', value: 61 };
+    const { id } = await api.createWrite({ params: { nodeId }, body });
+    await expect
+      .poll(() => api.getWrite({ params: { nodeId, id } }))
+      .toMatchObject({ status: 'applied' });
+    expect(board.getParamValue('Light', 'Brightness')).toBe(61);
+  });
+
+  it('completes a pending share and a pending transfer', async () => {
+    const api = createApi(buyer);
+    for (const { id } of buyer.responses.incoming) await api.acceptShareRequest({ params: { id } });
+    const { nodes } = await api.listNodes();
+    expect(nodes.map(({ primaryEmail }) => primaryEmail).sort()).toEqual([
+      buyer.email,
+      owner.email,
+    ]);
+  });
+
+  // Last, because the reset revokes the recorded session.
+  it('accepts a stored reset code', async () => {
+    const credentials = { email: buyer.email, password: 'new password 1' };
+    await server.api.confirmPasswordReset({ body: { ...credentials, code: resetCode } });
+    expect((await server.signIn(credentials)).id).toBe(buyer.responses.user.id);
+  });
+});

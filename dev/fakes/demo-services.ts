@@ -1,6 +1,6 @@
 import { createFileService } from '@sdc/mobile/src/services/files/create-file-service';
 import { createCameraPermission } from '@sdc/mobile/src/services/permissions/camera-permission';
-import { createUnavailablePushService } from '@sdc/mobile/src/services/push/unavailable-push-service';
+import { createUnavailablePushService } from '@sdc/mobile/src/services/push/push-service';
 import type { Services } from '@sdc/mobile/src/services/services';
 import { createFakeServices } from './fake-services';
 import { buildHousehold } from './household/household';

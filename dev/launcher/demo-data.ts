@@ -4,7 +4,7 @@ import type { BoardOptions } from '../simulator/simulator';
 import { provisionBoard } from '../stack/provision-board';
 import type { Stack } from '../stack/start-stack';
 import type { UserCredentials, UserSession } from '../stack/user-session';
-import { LaunchError } from './launch-error';
+import { LaunchError } from './run-launcher';
 import { publishSampleHistory } from './sample-history';
 
 export const OWNER_ACCOUNT = { email: 'owner@example.com', password: 'demo-password-1' };

@@ -2,12 +2,14 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { flashSchema, type Flash } from '../simulator/board/flash';
+import type { Stack } from '../stack/start-stack';
+import { createDemoData } from './demo-data';
 
 /**
  * Keeps the flash of simulated boards between runs. The file is named after the device CA: a wiped
  * or different database has another CA, which would refuse the stored certificates.
  */
-export class FlashCache {
+class FlashCache {
   private readonly filePath: string;
   private savedText?: string;
 
@@ -34,4 +36,14 @@ export class FlashCache {
     renameSync(temporaryPath, this.filePath);
     this.savedText = text;
   }
+}
+
+/** Starts the boards of the previous run, or creates the demo data. Returns the function that saves them. */
+export async function restoreBoards(stack: Stack, cacheDirectory: string): Promise<() => void> {
+  const { simulator } = stack;
+  const cache = new FlashCache(cacheDirectory, stack.caCertificatePem);
+  const images = cache.loadImages();
+  if (images) images.forEach((flash) => simulator.startBoard(flash));
+  else await createDemoData(stack);
+  return () => cache.saveImages(simulator.listBoards().map(({ flash }) => flash));
 }

@@ -3,7 +3,7 @@ import { createServer, isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { z } from 'zod';
 import { readSetting } from '../stack/read-setting';
-import { getErrorCode, LaunchError } from './launch-error';
+import { getErrorCode, LaunchError } from './run-launcher';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];

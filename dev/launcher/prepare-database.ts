@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { createDatabaseIfMissing } from '../stack/database-schema';
-import { LaunchError } from './launch-error';
+import { LaunchError } from './run-launcher';
 
 const URL_REMEDY = 'DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/DATABASE in .env';
 const AUTHORIZATION_ERROR_CLASS = '28';

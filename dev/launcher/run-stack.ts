@@ -6,7 +6,7 @@ import { REALISTIC_DELAYS } from '../simulator/board/delays';
 import type { Metro } from '../stack/expo-cli';
 import { startStack, type Stack } from '../stack/start-stack';
 import { GUEST_ACCOUNT, OWNER_ACCOUNT } from './demo-data';
-import { restoreBoards } from './restore-boards';
+import { restoreBoards } from './flash-cache';
 
 const CACHE_DIRECTORY = fileURLToPath(new URL('../.cache', import.meta.url));
 const SAVE_INTERVAL_MS = 1000;

@@ -2,7 +2,7 @@ import { mdiClose, mdiGestureTapButton } from '@mdi/js';
 import { memo } from 'react';
 import type { BoardView } from '../http/board-view';
 import { useBoardAction } from './board-queries';
-import { CopyButton, Icon, Toggle } from './controls';
+import { CopyButton, Icon, QrCode, Toggle } from './controls';
 import {
   MODEL_ICONS,
   MODEL_LABELS,
@@ -10,7 +10,6 @@ import {
   STATUS_LABELS,
   TRANSPORT_LABELS,
 } from './labels';
-import { QrCode } from './qr-code';
 
 type DeviceView = BoardView['devices'][number];
 

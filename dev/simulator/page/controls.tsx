@@ -1,5 +1,6 @@
 import { mdiCheck, mdiContentCopy } from '@mdi/js';
-import { useEffect, useState } from 'react';
+import { toCanvas } from 'qrcode';
+import { useEffect, useRef, useState } from 'react';
 
 const COPY_CONFIRMATION_MS = 1500;
 
@@ -59,5 +60,18 @@ export function CopyButton({
       <Icon path={isCopied ? mdiCheck : mdiContentCopy} />
       {!isIconOnly && label}
     </button>
+  );
+}
+
+export function QrCode({ payload, label }: { payload: string; label: string }) {
+  const canvasRef = useRef<HTMLCanvasElement>(null);
+  useEffect(() => {
+    void toCanvas(canvasRef.current, payload, { errorCorrectionLevel: 'L', margin: 3, scale: 8 });
+  }, [payload]);
+
+  return (
+    <div className="qr-code" role="img" aria-label={label}>
+      <canvas ref={canvasRef} />
+    </div>
   );
 }

@@ -8,7 +8,7 @@ import { createServer } from 'node:net';
 import { GUEST_ACCOUNT, OWNER_ACCOUNT } from '../../launcher/demo-data';
 import { readPortSetting } from '../../launcher/listen-address';
 import { prepareDatabase } from '../../launcher/prepare-database';
-import { restoreBoards } from '../../launcher/restore-boards';
+import { restoreBoards } from '../../launcher/flash-cache';
 import { dropSchema, getDatabaseUrl } from '../../stack/database-schema';
 import { findFreePort } from '../../stack/free-port';
 import { startStack } from '../../stack/start-stack';

@@ -11,7 +11,7 @@ import { ignoreError } from './promises';
 import { buildProvisioningDependencies } from './provisioning/provisioning-dependencies';
 import { createSearchPrefixStore } from './provisioning/search-prefix-store';
 import { createPushService } from './push/create-push-service';
-import { createUnavailablePushService } from './push/unavailable-push-service';
+import { createUnavailablePushService } from './push/push-service';
 import { getRandomBytes } from './random-bytes';
 import type { Services } from './services';
 

@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 import { useServices } from '../../services';
 import { Button, ButtonRow, getErrorMessage, useSnackbar } from '../../ui';
 import { closeFlow } from '../provisioning';
-import { countRows } from './row-counts';
+import { countRows } from './queue-progress';
 
 interface QueueFooterProps {
   queue: BatchQueue;

@@ -1,7 +1,18 @@
+import type { BatchRowSnapshot } from '@sdc/provisioning';
 import { View } from 'react-native';
 import { t } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../ui';
-import type { countRows } from './row-counts';
+
+export function countRows(rows: BatchRowSnapshot[]) {
+  const addedCount = rows.filter(({ status }) => status === 'online' || status === 'added').length;
+  const failedCount = rows.filter(({ status }) => status === 'failed').length;
+  return {
+    rowCount: rows.length,
+    addedCount,
+    failedCount,
+    unfinishedCount: rows.length - addedCount - failedCount,
+  };
+}
 
 export function QueueProgress({ counts }: { counts: ReturnType<typeof countRows> }) {
   const styles = useStyles();

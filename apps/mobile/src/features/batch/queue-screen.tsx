@@ -6,9 +6,8 @@ import { Chip, EmptyState, Screen, Section, spacing, useColumnStyle, VirtualList
 import { closeFlow } from '../provisioning';
 import type { RowFailure } from './failure-dialog';
 import { QueueFooter } from './queue-footer';
-import { QueueProgress } from './queue-progress';
 import { QueueRow, TYPICAL_ROW_HEIGHT } from './queue-row';
-import { countRows } from './row-counts';
+import { countRows, QueueProgress } from './queue-progress';
 
 interface QueueScreenProps {
   queue: BatchQueue;

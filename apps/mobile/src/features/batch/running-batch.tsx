@@ -9,7 +9,7 @@ import { FailureDialog, type RowFailure } from './failure-dialog';
 import { ImportDialog } from './import-dialog';
 import { NetworkPromptScreen } from './network-screens';
 import { QueueScreen } from './queue-screen';
-import { countRows } from './row-counts';
+import { countRows } from './queue-progress';
 import { SearchDialog } from './search-dialog';
 import { useBatchQueue } from './use-batch-queue';
 

@@ -1,4 +1,5 @@
 import type { Notification } from '@sdc/contracts';
+import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore, Subscribe } from '../observable';
 
 export type PushStatus =
@@ -19,4 +20,13 @@ export interface PushService {
   disablePush: () => Promise<void>;
   /** Delivers each tapped notification once, including the one that launched the app. */
   subscribeToTaps: Subscribe<PushTarget>;
+}
+
+export function createUnavailablePushService(): PushService {
+  return {
+    state: createStore(() => ({ status: 'unavailable' as const })),
+    enablePush: () => Promise.resolve(),
+    disablePush: () => Promise.resolve(),
+    subscribeToTaps: () => () => undefined,
+  };
 }

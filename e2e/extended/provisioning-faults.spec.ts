@@ -12,7 +12,7 @@ import { expect, expectAccessiblePage } from '../support/fixtures';
 import { expectHeading, getTextField, pressButton } from '../support/page-steps';
 import { test } from '../support/provisioning-fixtures';
 
-/** Longer than the 30 s after which the app gives up on a request or an association. */
+/** Longer than the app's 30 s timeout for a request or an association. */
 const STEP_TIMEOUT = { timeout: 45_000 };
 
 for (const [step, type, expectedTitle] of [

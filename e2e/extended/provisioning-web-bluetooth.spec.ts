@@ -11,12 +11,12 @@ import {
   submitPop,
 } from '../support/add-device-steps';
 import { emulateBluetoothBoards } from '../support/bluetooth-emulation';
-import { expect, expectAccessiblePage, signInUser, test as base } from '../support/fixtures';
+import { expect, expectAccessiblePage, signInUser, test as baseTest } from '../support/fixtures';
 import { expectHeading, pressButton } from '../support/page-steps';
 
 const APP_DIRECTORY = fileURLToPath(new URL('../../apps/mobile', import.meta.url));
 
-const test = base.extend({
+const test = baseTest.extend({
   stackOptions: [
     async ({ stackOptions }, use) => {
       const webAppDirectory = await mkdtemp(join(tmpdir(), 'sdc-production-app-'));

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 import { createFakeCamera } from '@sdc/dev/stack/fake-camera';
 import { provisionBoard } from '@sdc/dev/stack/provision-board';
 import { startStack } from '@sdc/dev/stack/start-stack';
@@ -20,7 +20,7 @@ async function prepareContext(context, consoleMonitor) {
   return context;
 }
 
-export const test = base.extend({
+export const test = baseTest.extend({
   /** Further options of `startStack`, set with `test.use`. */
   stackOptions: [{}, { scope: 'worker', option: true }],
 

@@ -1,6 +1,6 @@
-import { test as base } from './fixtures';
+import { test as baseTest } from './fixtures';
 
-export const test = base.extend({
+export const test = baseTest.extend({
   /** `user` on Devices. */
   page: async ({ user, openSignedInPage }, use) => use(await openSignedInPage(user)),
 });

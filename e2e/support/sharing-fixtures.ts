@@ -1,7 +1,7 @@
-import { test as base } from './fixtures';
+import { test as baseTest } from './fixtures';
 import { buildLightNames } from './sharing-steps';
 
-export const test = base.extend({
+export const test = baseTest.extend({
   /** Two users on Devices, each in a browser of their own. The owner has a light, "Floor lamp". */
   household: async ({ createUser, addNode, openSignedInPage }, use) => {
     const [owner, guest] = await Promise.all([createUser(), createUser()]);

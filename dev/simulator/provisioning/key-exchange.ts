@@ -60,24 +60,27 @@ export function startSecurity2Exchange(
   );
   const exchange = { username, salt, clientPublicKey, devicePublicKey };
   // S = (A·v^u)^b
-  const base =
+  const sharedSecretBase =
     bytesToNumberBE(clientPublicKey) * pow(verifier, computeScrambler(exchange), SRP_PRIME);
-  const expected = deriveKeyAndProofs(pow(base % SRP_PRIME, privateKey, SRP_PRIME), exchange);
+  const keyAndProofs = deriveKeyAndProofs(
+    pow(sharedSecretBase % SRP_PRIME, privateKey, SRP_PRIME),
+    exchange,
+  );
 
   return {
     startResponse: { devicePublicKey, salt },
     verifyProof(clientProof) {
-      if (!equalBytes(clientProof, expected.clientProof)) return undefined;
+      if (!equalBytes(clientProof, keyAndProofs.clientProof)) return undefined;
       const deviceNonce =
         firmware.securityPatchVersion === 0
           ? randomBytes(16)
           : Buffer.concat([randomBytes(8), Buffer.of(0, 0, 0, 1)]);
       const cipher = createGcmCipher(
-        expected.sessionKey,
+        keyAndProofs.sessionKey,
         deviceNonce,
         firmware.securityPatchVersion,
       );
-      return { cipher, deviceProof: expected.deviceProof, deviceNonce };
+      return { cipher, deviceProof: keyAndProofs.deviceProof, deviceNonce };
     },
   };
 }

@@ -88,7 +88,7 @@ describe('connecting', () => {
     expect(flow.getPrompt().type).toBe('credentials');
   });
 
-  it('never repeats a failed handshake by itself and accepts a corrected code', async () => {
+  it('never repeats a failed handshake automatically and accepts a corrected code', async () => {
     const flow = createFlow();
     await flow.connectDevice({ pop: 'mistyped' }, 600_000);
     expect(flow.getSession()).toMatchObject({ error: 'handshake_failed', pop: 'mistyped' });

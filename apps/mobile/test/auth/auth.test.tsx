@@ -208,7 +208,7 @@ describe('after a reload', () => {
     expect(view.getPathname()).toBe('/');
   });
 
-  it('continues a password reset at its code, and then forgets it', async () => {
+  it('continues a password reset at its code, and then deletes the stored request', async () => {
     await loadPage('/forgot-password');
     await fillFields({ 'E-mail': OWNER.email });
     await pressButton('Send code');
@@ -222,7 +222,7 @@ describe('after a reload', () => {
     expect(storage.items.size).toBe(0);
   });
 
-  it('forgets a code that has expired', async () => {
+  it('discards a code that has expired', async () => {
     const sentAtMs = jest.getRealSystemTime() - CODE_LIFETIME_MS;
     const request = { flow: 'signUp', serverUrl: SAMPLE_SERVER_URL, email: OWNER.email, sentAtMs };
     await storage.setItem('pending-code', JSON.stringify(request));

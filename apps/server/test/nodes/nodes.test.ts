@@ -78,7 +78,7 @@ describe('node view', () => {
 });
 
 describe('names and rooms', () => {
-  it('writes a new device name to the node, and keeps it when the node forgets it', async () => {
+  it('writes a new device name to the node, and keeps it when the node resets it', async () => {
     const config = { ...LIGHT_CONFIG, info: { name: 'Acme Bulb' } };
     const { node, ownerApi } = await fixture.addNode({ config });
     await ownerApi.updateNode({ devices: [{ name: 'Light', displayName: ' Desk  lamp ' }] });

@@ -26,7 +26,7 @@ it('sends one message to each node, and settles each write', async () => {
   expect(second.node.receivedWrites).toEqual([{ Light: { Power: true } }]);
 });
 
-it('refuses each bad assignment by itself, in order', async () => {
+it('refuses each invalid assignment independently, in order', async () => {
   const [shared, viewOnly, unshared, offline] = await Promise.all(
     [1, 2, 3, 4].map(() => fixture.addNode()),
   );

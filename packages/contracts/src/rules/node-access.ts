@@ -15,7 +15,7 @@ export type NodeAction =
   | 'schedule'
   /** Rename, share, transfer or remove the node; see all activity; use restricted services. */
   | 'manage'
-  /** Give up a share. */
+  /** Remove the caller's own share. */
   | 'leave';
 
 /** No API token may perform an unlisted action. */

@@ -25,16 +25,19 @@ export async function runSecurity2Handshake(options: HandshakeOptions): Promise<
   });
   const { devicePublicKey, salt } = requirePayload(startResponse, 'startResponse');
   const exchange = { username, pop, salt, clientPublicKey, devicePublicKey };
-  const derived = deriveKeyAndProofs(computeClientSharedSecret(privateKey, exchange), exchange);
+  const keyAndProofs = deriveKeyAndProofs(
+    computeClientSharedSecret(privateKey, exchange),
+    exchange,
+  );
 
   const verifyResponse = await exchangeHandshakeMessage(transport, {
     case: 'security2',
     value: {
       type: HandshakeMessageType.VERIFY_REQUEST,
-      payload: { case: 'verifyRequest', value: { clientProof: derived.clientProof } },
+      payload: { case: 'verifyRequest', value: { clientProof: keyAndProofs.clientProof } },
     },
   }).catch(throwProofRejection);
   const verification = requirePayload(verifyResponse, 'verifyResponse', 'handshake_failed');
-  verifyDeviceProof(verification.deviceProof, derived.deviceProof);
-  return createGcmCipher(derived.sessionKey, verification.deviceNonce, securityPatchVersion);
+  verifyDeviceProof(verification.deviceProof, keyAndProofs.deviceProof);
+  return createGcmCipher(keyAndProofs.sessionKey, verification.deviceNonce, securityPatchVersion);
 }

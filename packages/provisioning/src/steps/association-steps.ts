@@ -85,12 +85,12 @@ export async function registerAssociation(
   if (association.method === 'secret') {
     if (association.associationId !== null) return association;
     const { method, nodeId, secretKey } = association;
-    const created = await backend.createAssociation({
+    const createdAssociation = await backend.createAssociation({
       body: { method, nodeId, secretKey, settings },
     });
-    if (created.isNodeKnown === false) throwServerMismatch(association);
-    checkConfirmation(created);
-    return { ...association, associationId: created.id };
+    if (createdAssociation.isNodeKnown === false) throwServerMismatch(association);
+    checkConfirmation(createdAssociation);
+    return { ...association, associationId: createdAssociation.id };
   }
 
   // A challenge is single-use, and the response to an earlier submission may have been lost.

@@ -48,7 +48,7 @@ export async function waitForOnlineNode(scope: StepScope, pendingAssociation: Pe
 }
 
 /**
- * A signature adds the node before it joins Wi-Fi, so it would stay if the user now gave up. A node
+ * A signature adds the node before it joins Wi-Fi, so it would remain after a cancellation. A node
  * that has reported its config or has been shared is kept, because removal deletes its data.
  */
 export async function removeUnusedNode(scope: StepScope, association: PendingAssociation) {

@@ -9,7 +9,7 @@ export interface StepScope extends ProvisioningDependencies {
   signal: AbortSignal;
 }
 
-/** Returns the open session, reconnecting first if it was lost or given up for a server call. */
+/** Returns the open session, reconnecting first if it was lost or closed for a server call. */
 export function acquireSession({ link, target, signal }: StepScope): Promise<SecureSession> {
   return link.connect(target, signal);
 }

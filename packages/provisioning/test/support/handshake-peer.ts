@@ -32,15 +32,18 @@ function startSecurity2({ clientPublicKey }, { pop, username = 'wifiprov', prov 
     (srp.computeMultiplier() * verifier + pow(SRP_GENERATOR, privateKey, SRP_PRIME)) % SRP_PRIME,
   );
   const exchange = { username, salt, clientPublicKey, devicePublicKey };
-  const base =
+  const sharedSecretBase =
     bytesToNumberBE(clientPublicKey) * pow(verifier, srp.computeScrambler(exchange), SRP_PRIME);
-  const derived = srp.deriveKeyAndProofs(pow(base, privateKey, SRP_PRIME), exchange);
+  const keyAndProofs = srp.deriveKeyAndProofs(
+    pow(sharedSecretBase, privateKey, SRP_PRIME),
+    exchange,
+  );
   const deviceNonce = randomBytes(prov.sec_patch_ver === 1 ? 12 : 16);
   return {
     startResponse: { devicePublicKey, salt },
-    expectedProof: derived.clientProof,
-    verifyResponse: { deviceProof: derived.deviceProof, deviceNonce },
-    cipher: createGcmCipher(derived.sessionKey, deviceNonce, prov.sec_patch_ver ?? 0),
+    expectedProof: keyAndProofs.clientProof,
+    verifyResponse: { deviceProof: keyAndProofs.deviceProof, deviceNonce },
+    cipher: createGcmCipher(keyAndProofs.sessionKey, deviceNonce, prov.sec_patch_ver ?? 0),
   };
 }
 

@@ -7,9 +7,9 @@ export interface Interval {
 export function mergeIntervals(intervals: Interval[]): Interval[] {
   const mergedIntervals: Interval[] = [];
   for (const interval of [...intervals].sort((first, second) => first.startMs - second.startMs)) {
-    const previous = mergedIntervals.at(-1);
-    if (previous && interval.startMs < previous.endMs) {
-      previous.endMs = Math.max(previous.endMs, interval.endMs);
+    const previousInterval = mergedIntervals.at(-1);
+    if (previousInterval && interval.startMs < previousInterval.endMs) {
+      previousInterval.endMs = Math.max(previousInterval.endMs, interval.endMs);
     } else {
       mergedIntervals.push({ ...interval });
     }

@@ -6,7 +6,7 @@ import type { Requirement } from './phone-permission';
 /** Requires all of `permissions`, which are requested together. */
 export function requireRuntimePermissions(...permissions: Permission[]): Requirement {
   // A check on Android answers only "granted" or "denied". Whether the user refused, and whether
-  // for good, is known only from the result of the last request.
+  // permanently, is known only from the result of the last request.
   let statusWithoutGrant: PermissionStatus = 'undetermined';
 
   return {

@@ -26,7 +26,7 @@ interface DialogProps {
   onClose: () => void;
   /** Pinned under the content: a `Button` or a `ButtonRow`. */
   actions?: ReactNode;
-  /** `rows` bring their own side padding. A `list` also scrolls by itself, in a fixed height. */
+  /** `rows` have their own side padding. A `list` is also a scroll container of fixed height. */
   contentType?: 'padded' | 'rows' | 'list';
 }
 

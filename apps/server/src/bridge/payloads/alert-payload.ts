@@ -43,6 +43,9 @@ export function parseAlert(payloadText: string, config: NodeConfig): string {
       : readAlertText(payloadText, unescapedText);
   // The firmware truncates at 100 bytes, also within a character.
   const text = normalizeLabel(fullText.replace(/\uFFFD$/, '').slice(0, MAX_ALERT_LENGTH));
-  if (text === '') throw new InvalidPayloadError('Alert has no text and no device param');
+  if (text === '')
+    throw new InvalidPayloadError(
+      `Alert has no text and no device param: payloadLength=${payloadText.length}`,
+    );
   return text;
 }

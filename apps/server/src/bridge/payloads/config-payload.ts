@@ -60,7 +60,8 @@ function buildDeviceConfig(
 
 export function parseConfig(document: string): ParsedConfig {
   const json = parseFirmwareJson(document);
-  if (!isJsonObject(json)) throw new InvalidPayloadError('Config is not a JSON object');
+  if (!isJsonObject(json))
+    throw new InvalidPayloadError(`Config is not a JSON object: payloadLength=${document.length}`);
   const { config_version, info, attributes, devices, services } = configSchema.parse(json);
   // Without node_id, all boards with the same firmware have the same hash.
   const sharedContent = JSON.stringify({ ...json, node_id: undefined });

@@ -13,7 +13,8 @@ export function serializeWrites(writes: WriteRequest[]): string {
 /** Omits the entries that are not objects of param values. */
 export function parseReport(text: string): ParamValues {
   const json = parseFirmwareJson(text);
-  if (!isJsonObject(json)) throw new InvalidPayloadError('Report is not a JSON object');
+  if (!isJsonObject(json))
+    throw new InvalidPayloadError(`Report is not a JSON object: payloadLength=${text.length}`);
   const values = Object.values(json).every(isJsonObject)
     ? json
     : Object.fromEntries(Object.entries(json).filter(([, value]) => isJsonObject(value)));

@@ -50,11 +50,15 @@ export function escapeRawStrings(text: string, config: NodeConfig): string | nul
     visitedParams.add(param);
     const startIndex = index + prefix.length;
     for (const endIndex of listValueEnds(text, startIndex)) {
-      const rest = escapeMembers(endIndex, device);
+      const remainingJson = escapeMembers(endIndex, device);
       if (backtrackCount > MAX_BACKTRACK_COUNT) return null;
-      if (rest === null) continue;
+      if (remainingJson === null) continue;
       const value = text.slice(startIndex, endIndex);
-      return prefix + (value.startsWith('"') ? JSON.stringify(value.slice(1, -1)) : value) + rest;
+      return (
+        prefix +
+        (value.startsWith('"') ? JSON.stringify(value.slice(1, -1)) : value) +
+        remainingJson
+      );
     }
     visitedParams.delete(param);
     backtrackCount++;

@@ -28,7 +28,8 @@ function findSeriesParam(config: NodeConfig, seriesName: string) {
 /** Omits the series of params that `config` does not declare. */
 export function parseTimeSeries(text: string, config: NodeConfig): TimeSeries[] {
   const { data } = payloadSchema.safeParse(parseFirmwareJson(text));
-  if (data === undefined) throw new InvalidPayloadError('Time series is not a JSON object');
+  if (data === undefined)
+    throw new InvalidPayloadError(`Time series is not a JSON object: payloadLength=${text.length}`);
   return data.flatMap((series) => {
     const target = findSeriesParam(config, series.name);
     const records = series.records.map(({ t, v }) => ({ timeMs: Math.round(t * 1000), value: v }));

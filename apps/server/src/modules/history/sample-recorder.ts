@@ -106,7 +106,7 @@ export class SampleRecorder implements ReportCommitPart {
           continue;
         }
         if (!isSampleValue(device, param.definition.dataType, value)) continue;
-        const received = {
+        const receivedSample = {
           nodeId: state.nodeId,
           paramKey: param.key,
           timeUs: timeMs * 1000,
@@ -115,8 +115,8 @@ export class SampleRecorder implements ReportCommitPart {
         // Several records in one message are a backlog, which no report repeats.
         const { sample, replacedSample } =
           records.length === 1
-            ? this.getDeduplicator(state).addTimeSeriesSample(received, receivedAtMs)
-            : { sample: received };
+            ? this.getDeduplicator(state).addTimeSeriesSample(receivedSample, receivedAtMs)
+            : { sample: receivedSample };
         if (replacedSample) {
           if (allowance.remainingCount <= 0) continue;
           changes.replacedSamples.push(replacedSample);

@@ -113,7 +113,8 @@ export async function createCertificateSigner(
 /** Throws unless the request is signed with its own key. Requested extensions are ignored. */
 export async function parseCertificateRequest(csrPem: string): Promise<CertificateSubject> {
   const request = new x509.Pkcs10CertificateRequest(csrPem);
-  if (!(await request.verify())) throw new Error('Signature does not match the public key');
+  if (!(await request.verify()))
+    throw new Error(`Signature does not match the public key: subject=${request.subject}`);
   const key = Buffer.from(request.publicKey.rawData);
   return {
     commonName: request.subjectName.getField('CN').join(),

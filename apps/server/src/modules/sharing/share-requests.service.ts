@@ -133,7 +133,10 @@ export class ShareRequestService {
       const repository = new ShareRequestRepository(nodeTransaction.transaction);
       await repository.insertRequest(request).catch((error: unknown) => {
         if (!isForeignKeyViolation(error)) throw error;
-        throw new ServiceError('user_not_found', 'The user of toEmail or the sender was deleted');
+        throw new ServiceError(
+          'user_not_found',
+          `The user of toEmail or the sender was deleted: toEmail=${recipient.email}, userId=${userId}`,
+        );
       });
       const change = { actorUserId: userId, ownerships };
       await shareRequestPublisher.publishStatus(nodeTransaction, request, change);

@@ -17,14 +17,20 @@ export function convertError(error: HttpError, request: FastifyRequest): Service
     return new ServiceError('payload_too_large', `${message}: maxByteCount=${bodyLimit}`);
   }
   if (statusCode === 415) {
-    return new ServiceError('unsupported_media_type', 'Content-Type must be application/json');
+    return new ServiceError(
+      'unsupported_media_type',
+      `Content-Type must be application/json: contentType=${request.headers['content-type'] ?? 'none'}`,
+    );
   }
   if (statusCode < 500) return new ServiceError('invalid_request', message);
   if (isUnstorableTextError(error)) {
     return new ServiceError('invalid_request', 'Text must not contain the character U+0000');
   }
   if (isForeignKeyViolation(error)) {
-    return new ServiceError('forbidden', 'The user or node was deleted during the request');
+    return new ServiceError(
+      'forbidden',
+      `The user or node was deleted during the request: requestId=${request.id}`,
+    );
   }
   return isDatabaseUnavailableError(error)
     ? new ServiceError('service_unavailable', `Database is unavailable: requestId=${request.id}`)

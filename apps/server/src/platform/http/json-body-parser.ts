@@ -21,7 +21,7 @@ export function registerJsonBodyParser(app: FastifyInstance): void {
       value = text === '' ? undefined : JSON.parse(text);
     } catch {
       // The message of the SyntaxError quotes the body, which may hold a password.
-      done(new ServiceError('invalid_request', 'body: Invalid JSON'));
+      done(new ServiceError('invalid_request', `body: Invalid JSON: bodyLength=${text.length}`));
       return;
     }
     done(null, value);

@@ -10,7 +10,7 @@ import { WizardScreen } from '../wizard-screen';
 function ConnectionTrigger({ target }: { target: ProvisioningTarget }) {
   const { deviceConnector } = useServices();
   const { actor } = useAddDeviceFlow();
-  // A phone shows its hotspot prompt by itself, but a browser opens its chooser only from a tap.
+  // A phone shows its hotspot prompt automatically; a browser opens its chooser only on a tap.
   const requiresTap = target.transport === 'ble' && deviceConnector.requiresUserGesture(target);
 
   useEffect(() => {

@@ -18,7 +18,7 @@ import {
   type SecurityVersion,
 } from './native-module';
 
-// A scan ends by itself within 6 s, except that iOS waits for the radio to be switched on.
+// A scan times out within 6 s, except that iOS waits for the radio to be switched on.
 export const SCAN_CALL_OPTIONS: CallOptions = {
   errorCode: 'unexpected_error',
   timeoutErrorCode: 'bluetooth_off',

@@ -14,7 +14,7 @@ import {
   type NativeProvisioningModule,
 } from './native-module';
 
-/** A search closes an open session, because it makes the native module forget every device. */
+/** A search closes an open session, because it clears the native module's device list. */
 export function createPhoneConnector(
   nativeModule: NativeProvisioningModule,
   driver: PlatformDriver,

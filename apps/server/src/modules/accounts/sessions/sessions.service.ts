@@ -35,7 +35,10 @@ export class SessionService {
       user.passwordHash,
     );
     if (principal === undefined) {
-      throw new ServiceError('invalid_credentials', 'Password changed during the sign-in');
+      throw new ServiceError(
+        'invalid_credentials',
+        `Password changed during the sign-in: userId=${user.id}`,
+      );
     }
     return { accessToken: await this.accessTokenCodec.signToken(principal), refreshToken };
   }

@@ -27,17 +27,17 @@ export class OwnershipService {
   async startOwnership(nodeTransaction: NodeTransaction, { userId, nodeId }: NodeRequest) {
     const { clock, clockGuard, events } = this.dependencies;
     const repository = new OwnershipRepository(nodeTransaction.transaction);
-    const restored = await repository.restoreOwnership(
+    const restoredOwnership = await repository.restoreOwnership(
       nodeId,
       userId,
       clockGuard.getEarliestDate(),
     );
-    const ownerships = restored
-      ? [restored]
+    const ownerships = restoredOwnership
+      ? [restoredOwnership]
       : await repository.insertOwnerships([nodeId], userId, clock.getDate());
     await this.recordOwner(nodeTransaction, [nodeId], userId);
-    const resetAt = restored
-      ? new Date(restored.retainedUntil.getTime() - RESTORE_PERIOD_MS)
+    const resetAt = restoredOwnership
+      ? new Date(restoredOwnership.retainedUntil.getTime() - RESTORE_PERIOD_MS)
       : null;
     for (const { ownershipId } of ownerships) {
       const ownership = { nodeId, ownershipId, userId, resetAt };

@@ -82,21 +82,23 @@ export class WriteService {
     const cachedGrant = this.cachedGrants.get(grantKey);
     if (cachedGrant) {
       // Saves a query: the insert verifies the grant. Only the current one may refuse the write.
-      const prepared = await catchRefusal(this.prepareWrite(nodeRequest, cachedGrant, request));
-      const isAccepted = !(prepared instanceof ServiceError);
-      if (isAccepted && (await this.sendWrites([prepared], cachedGrant.fingerprint))) {
-        return prepared.write;
+      const preparedWrite = await catchRefusal(
+        this.prepareWrite(nodeRequest, cachedGrant, request),
+      );
+      const isAccepted = !(preparedWrite instanceof ServiceError);
+      if (isAccepted && (await this.sendWrites([preparedWrite], cachedGrant.fingerprint))) {
+        return preparedWrite.write;
       }
       this.cachedGrants.delete(grantKey);
     }
     const grant = await nodeAccessService.requireAccess({ ...nodeRequest, action: 'control' });
     this.cachedGrants.set(grantKey, grant);
-    const prepared = await this.prepareWrite(nodeRequest, grant, request);
-    await this.sendWrites([prepared]);
-    return prepared.write;
+    const preparedWrite = await this.prepareWrite(nodeRequest, grant, request);
+    await this.sendWrites([preparedWrite]);
+    return preparedWrite.write;
   }
 
-  /** Each assignment succeeds or fails by itself. */
+  /** Each assignment succeeds or fails independently. */
   async createWriteGroup(actor: Actor, assignments: Assignment[]): Promise<WriteResult[]> {
     await this.groupRateLimiter.consumeQuota(actor.userId, Math.max(assignments.length, 1));
     const nodeIds = [...new Set(assignments.map(({ nodeId }) => nodeId))];

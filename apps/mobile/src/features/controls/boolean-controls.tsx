@@ -10,7 +10,7 @@ function OnOffControl(props: ControlProps) {
   const { param, isBusy } = props;
   return (
     <ControlStack param={param} isBusy={isBusy} valueText={formatControlValue(props)}>
-      <OnOffButtons {...props} label={param.name} />
+      <OnOffButtons {...props} label={param.label} />
     </ControlStack>
   );
 }
@@ -21,7 +21,7 @@ export function ToggleControl(props: ControlProps) {
   return (
     <ControlRow param={param}>
       <Switch
-        label={param.name}
+        label={param.label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
@@ -36,7 +36,7 @@ export function PushButtonControl(props: ControlProps) {
   const { param, value } = props;
   if (typeof value !== 'boolean' || props.isUnconfirmed) return <OnOffControl {...props} />;
   return (
-    <ControlRow param={param} valueText={formatParamValue(param, value)}>
+    <ControlRow param={param} valueText={formatParamValue(param, value, props)}>
       <PowerButton {...props} size={sizes.field} />
     </ControlRow>
   );
@@ -47,7 +47,7 @@ export function TriggerControl({ param, onChange, disabled, isBusy }: ControlPro
     <Button
       variant="tonal"
       icon="play"
-      label={param.name}
+      label={param.label}
       disabled={disabled}
       isLoading={isBusy}
       onPress={() => onChange(true)}

@@ -1,7 +1,8 @@
 import type { Param, ParamValue } from '@sdc/contracts';
 import type { DevicePalette } from '../../ui';
+import type { FormatContext } from './param-format';
 
-export interface ControlProps {
+export interface ControlProps extends FormatContext {
   /** Supplies the label, types and constraints. Its own `value` is ignored. */
   param: Param;
   /** Null if unknown. */

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, Spinner, Text } from '../../ui';
 import type { ControlProps } from './control-props';
@@ -7,7 +7,7 @@ interface ControlRowProps extends Pick<ControlProps, 'param' | 'isBusy'> {
   valueText?: string;
 }
 
-/** A param's name, followed by its value or by a control that fits on the same line. */
+/** A param's label, followed by its value or by a control that fits on the same line. */
 export function ControlRow({
   param,
   isBusy,
@@ -18,7 +18,7 @@ export function ControlRow({
     <View style={styles.row}>
       <View style={styles.label}>
         <Text variant="titleMedium" style={styles.name}>
-          {param.name}
+          {param.label}
         </Text>
         {isBusy && <Spinner />}
       </View>
@@ -32,11 +32,20 @@ export function ControlRow({
   );
 }
 
+interface ControlStackProps extends ControlRowProps {
+  /** An icon button after the value. */
+  action?: ReactNode;
+}
+
 /** A `ControlRow` above a control that takes the full width. */
-export function ControlStack({ children, ...rowProps }: PropsWithChildren<ControlRowProps>) {
+export function ControlStack({
+  action,
+  children,
+  ...rowProps
+}: PropsWithChildren<ControlStackProps>) {
   return (
     <View style={styles.stack}>
-      <ControlRow {...rowProps} />
+      <ControlRow {...rowProps}>{action && <View style={styles.action}>{action}</View>}</ControlRow>
       {children}
     </View>
   );
@@ -53,5 +62,6 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  action: { margin: -spacing.sm },
   stack: { gap: spacing.sm },
 });

@@ -17,12 +17,12 @@ export function DropdownControl(props: ControlProps) {
   const isSelected = !isLastKnown && (typeof value === 'string' || typeof value === 'number');
   const options = listAllowedValues(param).map((optionValue) => ({
     value: optionValue,
-    label: formatParamValue(param, optionValue),
+    label: formatParamValue(param, optionValue, props),
   }));
   return (
     <ControlStack param={param} isBusy={isBusy}>
       <Select
-        label={param.name}
+        label={param.label}
         isLabelHidden
         options={options}
         value={isSelected ? value : null}

@@ -1,15 +1,16 @@
 import { t } from '../../i18n';
 import { useTimeAgo } from '../../ui';
 import type { ControlProps } from './control-props';
-import { formatParamValue } from './param-format';
+import { formatParamValue, type FormatContext } from './param-format';
 
 /** Returns "On", or "Last known: On". */
 export function formatControlValue({
   param,
   value,
   isLastKnown,
-}: Pick<ControlProps, 'param' | 'value' | 'isLastKnown'>): string {
-  const text = formatParamValue(param, value);
+  ...context
+}: Pick<ControlProps, 'param' | 'value' | 'isLastKnown'> & FormatContext): string {
+  const text = formatParamValue(param, value, context);
   return isLastKnown ? t('controls.lastKnown', { value: text }) : text;
 }
 

@@ -1,8 +1,14 @@
-import { PARAM_TYPES, type Device, type Param } from '@sdc/contracts';
+import {
+  findRoleParam,
+  PARAM_TYPES,
+  type Device,
+  type Param,
+  type ParamRole,
+} from '@sdc/contracts';
 
 /** The name param is shown and changed as `Device.displayName`. */
-function isVisible({ uiType, type }: Param): boolean {
-  return uiType !== 'hidden' && type !== PARAM_TYPES.name;
+function isVisible({ isHidden, type }: Param): boolean {
+  return !isHidden && type !== PARAM_TYPES.name;
 }
 
 function isWritable({ properties }: Param): boolean {
@@ -39,4 +45,9 @@ export function listReadOnlyParams({ params }: Device): Param[] {
 /** Returns the declared primary param, unless it has no value that may be shown. */
 export function findPrimaryParam({ params, primaryParam }: Device): Param | undefined {
   return params.find((param) => param.name === primaryParam && isVisible(param) && hasState(param));
+}
+
+export function findVisibleRoleParam(device: Device, role: ParamRole): Param | undefined {
+  const param = findRoleParam(device, role);
+  return param && isVisible(param) ? param : undefined;
 }

@@ -28,7 +28,7 @@ export function PowerButton({
   return (
     <Touchable
       role="switch"
-      aria-label={param.name}
+      aria-label={param.label}
       aria-checked={isOn}
       aria-busy={isBusy}
       disabled={disabled}

@@ -1,9 +1,11 @@
 import { PARAM_TYPES } from '@sdc/contracts';
 import { useState } from 'react';
-import { Slider, Stepper, type IconName } from '../../ui';
+import { t } from '../../i18n';
+import { IconButton, Slider, Stepper, type IconName } from '../../ui';
 import type { ControlProps } from './control-props';
 import { ControlRow, ControlStack } from './control-row';
 import { DropdownControl } from './dropdown-control';
+import { ExactValueDialog } from './exact-value-dialog';
 import { formatControlValue } from './last-known';
 import { formatParamValue } from './param-format';
 import { isWriteOnly } from './param-selection';
@@ -21,6 +23,7 @@ const ICON_BY_PARAM_TYPE = new Map<string | null, IconName>([
 export function SliderControl(props: ControlProps) {
   const { param, value, onChange, disabled, isBusy, palette } = props;
   const [dragValue, setDragValue] = useState<number | null>(null);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (param.bounds === null) return <TextControl {...props} />;
   const handleValue = typeof value === 'number' ? value : param.bounds.min;
   const valueText = formatControlValue({ ...props, value: dragValue ?? value });
@@ -31,10 +34,23 @@ export function SliderControl(props: ControlProps) {
   }
 
   return (
-    <ControlStack param={param} isBusy={isBusy} valueText={valueText}>
+    <ControlStack
+      param={param}
+      isBusy={isBusy}
+      valueText={valueText}
+      action={
+        <IconButton
+          icon="keyboard-outline"
+          color="onSurfaceVariant"
+          label={t('controls.typeValue', { label: param.label })}
+          disabled={disabled}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      }
+    >
       <Slider
         variant={param.uiType === 'hue' ? 'hue' : 'fill'}
-        label={param.name}
+        label={param.label}
         icon={ICON_BY_PARAM_TYPE.get(param.type)}
         bounds={param.bounds}
         value={handleValue}
@@ -44,6 +60,7 @@ export function SliderControl(props: ControlProps) {
         fillColor={palette?.fillColor}
         disabled={disabled}
       />
+      {isDialogOpen && <ExactValueDialog {...props} onClose={() => setIsDialogOpen(false)} />}
     </ControlStack>
   );
 }
@@ -56,10 +73,10 @@ export function StepperControl(props: ControlProps) {
   return (
     <ControlRow param={param} isBusy={isBusy}>
       <Stepper
-        label={param.name}
+        label={param.label}
         bounds={param.bounds}
         value={typeof value === 'number' ? value : null}
-        valueText={formatParamValue(param, value)}
+        valueText={formatParamValue(param, value, props)}
         onValueChange={onChange}
         disabled={disabled}
       />

@@ -1,17 +1,17 @@
-import type { DataType } from '@sdc/contracts';
+import { getDisplayUnit, type DataType } from '@sdc/contracts';
 import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
 import { t } from '../../i18n';
 import { Button, spacing, TextField } from '../../ui';
 import type { ControlProps } from './control-props';
 import { ControlStack } from './control-row';
-import { formatParamValue, getParamUnit } from './param-format';
-import { formatParamInput, parseParamInput } from './param-input';
+import { formatParamValue } from './param-format';
+import { formatParamInput, parseParamInput, toInputValue } from './param-input';
 
 type KeyboardProps = Pick<TextInputProps, 'keyboardType' | 'multiline' | 'enterKeyHint'>;
 
 // The decimal keypad of iOS, also in its browsers, has no minus sign.
-const NUMBER_KEYBOARD: KeyboardProps = {
+export const NUMBER_KEYBOARD: KeyboardProps = {
   keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
 };
 // The default keyboard of iOS types curly quotes, which are invalid in JSON.
@@ -41,22 +41,24 @@ export function TextControl({
   isBusy,
   isFormField,
   isLastKnown,
+  temperatureUnit,
 }: ControlProps) {
   const [draft, setDraft] = useState<Draft | null>(null);
   const submittedDraft = useRef<Draft>(null);
-  const label = param.name;
+  const label = param.label;
+  const valueText = formatParamInput(toInputValue(param, value, temperatureUnit));
 
   function changeText(text: string) {
     setDraft({ text });
     if (!isFormField) return;
-    const result = parseParamInput(param, text);
+    const result = parseParamInput(param, text, temperatureUnit);
     onChange(result.isValid ? result.value : null);
   }
 
   function submitDraft() {
     if (disabled || (draft === null && !isLastKnown)) return;
-    const submission = { text: draft?.text ?? formatParamInput(value) };
-    const result = parseParamInput(param, submission.text);
+    const submission = { text: draft?.text ?? valueText };
+    const result = parseParamInput(param, submission.text, temperatureUnit);
     setDraft(result.isValid ? null : { ...submission, error: result.message });
     if (!result.isValid) return;
     submittedDraft.current = submission;
@@ -78,9 +80,9 @@ export function TextControl({
         autoComplete="off"
         enterKeyHint="done"
         {...KEYBOARD_BY_DATA_TYPE[param.dataType]}
-        value={draft?.text ?? formatParamInput(value)}
+        value={draft?.text ?? valueText}
         placeholder={value === null && !isFormField ? formatParamValue(param, null) : undefined}
-        suffix={getParamUnit(param)}
+        suffix={getDisplayUnit(param, temperatureUnit) ?? undefined}
         error={draft?.error}
         disabled={disabled}
         onChangeText={changeText}

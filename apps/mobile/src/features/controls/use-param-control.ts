@@ -24,6 +24,7 @@ export interface ParamBinding {
   isLastKnown: boolean;
   onChange: ControlProps['onChange'];
   disabled: boolean;
+  isPending: boolean;
   /** The latest write has been pending for `SPINNER_DELAY_MS`. */
   isBusy: boolean;
 }
@@ -61,7 +62,7 @@ export function useParamControl(device: Device, param: Param | undefined): Param
     const { status } = await nodeStore.writeParam({ ...deviceAddress, param: param.name }, value);
     if (status === 'failed') onFailure?.();
     if (status === 'applied' && !hasState(param)) {
-      showSnackbar(t('controls.sent', { label: param.name, name: device.displayName }));
+      showSnackbar(t('controls.sent', { label: param.label, name: device.displayName }));
     }
   }
 
@@ -71,6 +72,7 @@ export function useParamControl(device: Device, param: Param | undefined): Param
     isLastKnown: isUnconfirmed && pendingWrite === undefined,
     onChange: (value, onFailure) => void writeValue(value, onFailure),
     disabled: !canWrite,
+    isPending: pendingWrite !== undefined,
     isBusy: useIsWriteDelayed(pendingWrite),
   };
 }

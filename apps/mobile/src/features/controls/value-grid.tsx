@@ -1,26 +1,28 @@
-import type { Attribute, Param } from '@sdc/contracts';
+import type { Attribute, Device, Param } from '@sdc/contracts';
 import { View } from 'react-native';
 import { Card, createThemedStyles, spacing, Text, useWindowLayout } from '../../ui';
 import { LastKnownAge } from './last-known';
-import { formatParamValue } from './param-format';
 import { hasUnconfirmedValue } from './param-selection';
+import { useValueFormat } from './use-value-format';
 
 /** A longer value gets a row of its own. */
 const MAX_SHORT_VALUE_LENGTH = 9;
 
 interface ValueGridProps {
+  device: Device;
   params: Param[];
   attributes: Attribute[];
 }
 
 /** A card of labelled values: read-only params, then attributes. */
-export function ValueGrid({ params, attributes }: ValueGridProps) {
+export function ValueGrid({ device, params, attributes }: ValueGridProps) {
   const styles = useStyles();
   const { isNarrow, isLargeText } = useWindowLayout();
+  const { formatValue } = useValueFormat();
   const cells = [
     ...params.map((param) => ({
-      name: param.name,
-      value: formatParamValue(param, param.value),
+      name: param.label,
+      value: formatValue(param, param.value, device),
       lastKnownAt: hasUnconfirmedValue(param) ? param.updatedAt : null,
     })),
     ...attributes.map((attribute) => ({ ...attribute, lastKnownAt: null })),

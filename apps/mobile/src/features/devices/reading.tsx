@@ -1,6 +1,5 @@
 import type { Param } from '@sdc/contracts';
 import { Text, useWindowLayout, type TextVariant } from '../../ui';
-import { getParamUnit } from '../controls';
 
 /** A longer number is set in the next smaller size. */
 const MAX_SHORT_TEXT_LENGTH = 4;
@@ -22,11 +21,11 @@ export function Reading({ param, numberText, size }: ReadingProps) {
   const variants = VARIANTS_BY_SIZE[size];
   const { isNarrow } = useWindowLayout();
   const isReduced = isNarrow || numberText.length > MAX_SHORT_TEXT_LENGTH;
-  const unit = getParamUnit(param);
+  const unit = param.unit;
   return (
     <Text variant={isReduced ? variants.reduced : variants.regular}>
       {numberText}
-      {unit !== undefined && (
+      {unit !== null && (
         <Text variant={variants.unit} weight="medium" color="onSurfaceVariant">
           {THIN_SPACE + unit}
         </Text>

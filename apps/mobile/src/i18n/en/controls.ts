@@ -1,3 +1,5 @@
+import { reportedStates, writableStates } from './device-states';
+
 export const controls = {
   on: 'On',
   off: 'Off',
@@ -13,7 +15,25 @@ export const controls = {
   save: 'Save {{label}}',
   cancel: 'Cancel editing {{label}}',
   sent: '{{label}} sent to {{name}}',
+  typeValue: 'Type a value for {{label}}',
+  exactValue: 'Value',
+  range: 'From {{min}} to {{max}}',
+  set: 'Set',
+  openPercent: 'How far open',
+  states: { ...writableStates, ...reportedStates },
+  unlock: {
+    title: 'Unlock {{name}}?',
+    message: 'Anyone will be able to open it.',
+    confirm: 'Unlock',
+  },
+  possibleUnlock: {
+    title: 'Send {{label}}?',
+    message: 'This may unlock {{name}}.',
+    confirm: 'Send',
+  },
   errors: {
+    belowMin: 'The lowest value is {{limit}}',
+    aboveMax: 'The highest value is {{limit}}',
     notNumber: 'Enter a number',
     notInteger: 'Enter a whole number, without a point or comma',
     ambiguousComma: 'The comma can be read two ways. Enter {{integer}} or {{decimal}}',

@@ -15,6 +15,7 @@ export const shell = {
   writeFailure: {
     turnOn: "Couldn't turn on {{name}}. {{reason}}",
     turnOff: "Couldn't turn off {{name}}. {{reason}}",
+    action: '{{name}}: {{action}} failed. {{reason}}',
     change: "Couldn't change {{name}}. {{reason}}",
     reasons: {
       not_confirmed: "The device didn't confirm.",
@@ -26,6 +27,7 @@ export const shell = {
   writeUnconfirmed: {
     turnOn: '{{name}}: On was sent, not confirmed.',
     turnOff: '{{name}}: Off was sent, not confirmed.',
+    action: '{{name}}: {{action}} was sent, not confirmed.',
     change: '{{name}}: your change was sent, not confirmed.',
   },
   notFound: {

@@ -29,7 +29,7 @@ export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
           ))}
         </Card>
       )}
-      <ValueGrid params={valueParams} attributes={device.attributes} />
+      <ValueGrid device={device} params={valueParams} attributes={device.attributes} />
       <HistoryCard device={device} />
       {(hasSchedulesRow || canManage) && (
         <ListCard dividerInset="icon">

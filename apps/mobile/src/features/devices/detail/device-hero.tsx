@@ -1,4 +1,4 @@
-import { PARAM_TYPES, type Device, type Param } from '@sdc/contracts';
+import { formatNumber, PARAM_TYPES, type Device, type Param } from '@sdc/contracts';
 import { View } from 'react-native';
 import { t } from '../../../i18n';
 import { useIsDataStale, useIsNodeOnline } from '../../../services';
@@ -16,7 +16,6 @@ import {
 } from '../../../ui';
 import {
   formatControlValue,
-  formatNumber,
   isSwitchParam,
   LastKnownAge,
   OnOffButtons,

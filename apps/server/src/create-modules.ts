@@ -5,6 +5,7 @@ import { createHistoryModule } from './modules/history';
 import { createIdentitiesModule } from './modules/identities';
 import { createNodesModule, type ConfigParser } from './modules/nodes';
 import { createNotificationsModule, type Notifier } from './modules/notifications';
+import { createScenesModule } from './modules/scenes';
 import { createSetupModule } from './modules/setup';
 import { createSharingModule } from './modules/sharing';
 import { createStateModule } from './modules/state';
@@ -32,5 +33,6 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   const history = createHistoryModule(platform, { nodes, state, notifications });
   createActivityModule(platform, { nodes, state, sharing });
   const alerts = createAlertsModule(platform, { nodes, state, notifications });
-  return { accounts, identities, nodes, state, notifications, sharing, history, alerts };
+  const scenes = createScenesModule(platform, { nodes, state });
+  return { accounts, identities, nodes, state, notifications, sharing, history, alerts, scenes };
 }

@@ -14,6 +14,7 @@ export * from './api/history';
 export * from './api/nodes';
 export * from './api/notifications';
 export * from './api/params';
+export * from './api/scenes';
 export * from './api/server-info';
 export * from './api/sharing';
 export * from './api/writes';

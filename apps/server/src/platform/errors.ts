@@ -16,6 +16,7 @@ const USER_MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   already_shared: 'This person already has access',
   share_request_pending: 'This person already has a pending request',
   share_request_closed: 'This request is no longer available',
+  version_conflict: 'This was changed elsewhere in the meantime',
   payload_too_large: 'That is too much data to send at once',
   unsupported_media_type: 'The server accepts only JSON',
   rate_limited: 'Too many attempts. Try again in a moment.',

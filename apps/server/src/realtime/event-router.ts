@@ -2,6 +2,7 @@ import type { ParamValues, ServerEvent } from '@sdc/contracts';
 import { activityUpdatedChannel, type ActivityUpdate } from '../modules/activity';
 import { nodesChangedChannel } from '../modules/nodes';
 import { userEventChannel, type UserEvent } from '../modules/notifications';
+import { scenesChangedChannel } from '../modules/scenes';
 import {
   reportsCommittedChannel,
   writesSettledChannel,
@@ -20,6 +21,7 @@ export interface ReportMessage {
 export type RoutedMessage =
   | ReportMessage
   | { type: 'nodesChanged'; nodeIds: string[] }
+  | { type: 'scenesChanged' }
   | ({ type: 'write' } & SettledWrite)
   | ({ type: 'activity' } & ActivityUpdate)
   | { type: 'userEvent'; event: UserEvent };
@@ -74,7 +76,9 @@ export class EventRouter {
       const type = 'nodesChanged';
       for (const nodeId of nodeIds) nodeIndex.sendMessage(nodeId, { type, nodeIds: [nodeId] });
       for (const userId of userIds) userIndex.sendMessage(userId, { type, nodeIds });
+      this.announceScenes(userIds);
     });
+    eventBus.addListener(scenesChangedChannel, ({ userIds }) => this.announceScenes(userIds));
     eventBus.addListener(writesSettledChannel, (settledWrites) => {
       for (const { ownershipId, write } of settledWrites) {
         userIndex.sendMessage(write.userId, { type: 'write', ownershipId, write });
@@ -88,5 +92,9 @@ export class EventRouter {
     eventBus.addListener(userEventChannel, ({ userIds, event }) => {
       for (const userId of userIds) userIndex.sendMessage(userId, { type: 'userEvent', event });
     });
+  }
+
+  private announceScenes(userIds: string[]): void {
+    for (const userId of userIds) this.userIndex.sendMessage(userId, { type: 'scenesChanged' });
   }
 }

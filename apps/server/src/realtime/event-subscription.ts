@@ -2,6 +2,7 @@ import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import type { ServerEventOfType } from '@sdc/contracts';
 import type { NodeAccessService, NodeConfigService } from '../modules/nodes';
 import type { NotificationService, UserEvent } from '../modules/notifications';
+import type { SceneService } from '../modules/scenes';
 import type { ShareRequestService } from '../modules/sharing';
 import type { NodeView, NodeViewService } from '../modules/state';
 import type { Actor } from '../platform/actor';
@@ -12,6 +13,7 @@ import type { EventRouter, RoutedMessage, Subscriber } from './event-router';
 import type { EventSocket } from './event-socket';
 import { NodeEventFilter } from './node-event-filter';
 import { NodeWatcher } from './node-watcher';
+import { SceneFeed } from './scene-feed';
 
 export const MAX_QUEUED_MESSAGE_COUNT = 100_000;
 /** A client that does not read its snapshot keeps the later reports in the queue. */
@@ -24,6 +26,7 @@ export interface SubscriptionDependencies {
   nodeAccessService: NodeAccessService;
   nodeConfigService: NodeConfigService;
   nodeViewService: NodeViewService;
+  sceneService: SceneService;
   shareRequestService: ShareRequestService;
   notificationService: NotificationService;
 }
@@ -46,6 +49,7 @@ interface SubscriptionClient {
 export class EventSubscription implements Subscriber {
   private readonly nodeFilter: NodeEventFilter;
   private readonly nodeWatcher: NodeWatcher;
+  private readonly sceneFeed: SceneFeed;
   private readonly stopController = new AbortController();
   private queuedMessages: RoutedMessage[] = [];
   private queuedReportLength = 0;
@@ -56,9 +60,12 @@ export class EventSubscription implements Subscriber {
     private readonly client: SubscriptionClient,
     private readonly dependencies: SubscriptionDependencies,
   ) {
-    const { clock, eventRouter } = dependencies;
+    const { clock, eventRouter, sceneService } = dependencies;
     this.nodeFilter = new NodeEventFilter(client.actor.userId, client.socket, clock);
     this.nodeWatcher = new NodeWatcher(this, eventRouter, clock);
+    this.sceneFeed = new SceneFeed(client.actor, sceneService, (event) => {
+      if (!this.stopController.signal.aborted) client.socket.sendEvent(event);
+    });
   }
 
   start(): void {
@@ -91,6 +98,9 @@ export class EventSubscription implements Subscriber {
         this.queueMessage(message);
         void this.runLoad(() => this.reloadChangedNodes());
         break;
+      case 'scenesChanged':
+        this.sceneFeed.sendChanges().catch((error: unknown) => this.reportFailure(error));
+        break;
       case 'write':
         this.nodeFilter.sendWrite(message);
         break;
@@ -120,8 +130,12 @@ export class EventSubscription implements Subscriber {
       this.queuedReportLength = 0;
       for (const message of this.queuedMessages.splice(0)) this.receiveMessage(message);
     } catch (error) {
-      if (!this.stopController.signal.aborted) this.client.handleFailure(error);
+      this.reportFailure(error);
     }
+  }
+
+  private reportFailure(error: unknown): void {
+    if (!this.stopController.signal.aborted) this.client.handleFailure(error);
   }
 
   private async sendSnapshot(): Promise<void> {
@@ -129,15 +143,16 @@ export class EventSubscription implements Subscriber {
       this.dependencies;
     const { actor, socket } = this.client;
     const { userId, apiToken } = actor;
-    const [nodeIds, shareRequests, notifications] = await Promise.all([
+    const [nodeIds, scenes, shareRequests, notifications] = await Promise.all([
       nodeAccessService.listReadableNodeIds(actor),
+      this.sceneFeed.loadSnapshot(),
       apiToken ? { incoming: [], outgoing: [] } : shareRequestService.listPendingRequests(userId),
       apiToken ? [] : notificationService.listNotifications(userId),
     ]);
     this.snapshotNotificationIds = new Set(notifications.map(({ id }) => id));
 
     const batches = await nodeConfigService.splitIntoBatches(nodeIds);
-    const fields: SnapshotFields = { type: 'snapshot', shareRequests, notifications };
+    const fields: SnapshotFields = { type: 'snapshot', scenes, shareRequests, notifications };
     const chunks = generateJsonChunks({ fields, arrayKey: 'nodes' }, batches, async (batch) => {
       const views = await this.loadViews(batch);
       for (const view of views) this.recordView(view);

@@ -20,7 +20,7 @@ const GOING_AWAY_CLOSE_CODE = 1001;
 export async function registerEventRoutes(
   app: HttpApp,
   { bulkScheduler, clock, eventBus, logger, metrics }: Platform,
-  { accounts, nodes, state, notifications, sharing }: Modules,
+  { accounts, nodes, state, notifications, sharing, scenes }: Modules,
 ): Promise<void> {
   const dependencies: ConnectionDependencies = {
     bulkScheduler,
@@ -35,6 +35,7 @@ export async function registerEventRoutes(
     nodeConfigService: nodes.nodeConfigService,
     nodeViewService: state.nodeViewService,
     notificationService: notifications.notificationService,
+    sceneService: scenes.sceneService,
     shareRequestService: sharing.shareRequestService,
   };
   await app.register(fastifyWebsocket, {

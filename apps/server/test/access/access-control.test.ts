@@ -114,7 +114,10 @@ describe('events', () => {
         })),
       );
 
-      await causeEvent?.(scenario);
+      await causeEvent?.(
+        scenario,
+        [...clients, ...tokenClients].filter(({ role }) => recipientRoles.includes(role)),
+      );
 
       for (const client of clients) {
         if (recipientRoles.includes(client.role) && causeEvent) await client.waitForEvent(type);

@@ -1,12 +1,12 @@
 import type { ServerEvent } from '@sdc/contracts';
 import { READING_ROLES, USER_ROLES, type Role, type Scenario } from './access-scenario';
-import { POWER_WRITE, REBOOT_WRITE } from './route-table';
+import { addressScene, POWER_WRITE, REBOOT_WRITE } from './route-table';
 
 type EventRow = [
   type: ServerEvent['type'],
   cause: string,
   recipientRoles: readonly Role[],
-  causeEvent?: (scenario: Scenario) => Promise<unknown>,
+  causeEvent?: (scenario: Scenario, recipients) => Promise<unknown>,
 ];
 
 function writeAsSecondaryUser({ users, nodeId }: Scenario) {
@@ -24,6 +24,12 @@ function declineShareRequest({ users, shareRequestId }: Scenario) {
 async function readInvitation({ users: { invited } }: Scenario) {
   const { notifications } = await invited.api.listNotifications();
   await invited.api.markNotificationsRead({ body: { ids: notifications.map(({ id }) => id) } });
+}
+
+async function deleteAnnouncedScene(scenario: Scenario, recipients) {
+  const address = await addressScene(scenario);
+  for (const client of recipients) await client.waitForEvent('scene.updated');
+  await scenario.users.primary.api.deleteScene(address);
 }
 
 /** These events also reach the API tokens of their recipients. */
@@ -46,6 +52,8 @@ export const TOKEN_EVENT_TABLE: EventRow[] = [
       users.primary.api.removeShare({ params: { nodeId, userId: users.viewOnly.id } }),
   ],
   ['write.updated', "a secondary user's write", ['secondary'], writeAsSecondaryUser],
+  ['scene.updated', 'a new scene', READING_ROLES, (scenario) => addressScene(scenario)],
+  ['scene.removed', 'a deleted scene', READING_ROLES, deleteAnnouncedScene],
 ];
 
 export const EVENT_TABLE: EventRow[] = [

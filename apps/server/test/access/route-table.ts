@@ -88,6 +88,35 @@ async function addressApiToken({ users }: Scenario) {
   return { params: { id } };
 }
 
+function buildScene({ nodeId }: Scenario) {
+  return { body: { name: 'Evening', actions: [{ nodeId, ...POWER_WRITE }] } };
+}
+
+export async function addressScene(scenario: Scenario, creator = scenario.users.primary) {
+  const { id } = await creator.api.createScene(buildScene(scenario));
+  return { params: { id } };
+}
+
+function defineSceneRows(creatorRole: 'primary' | 'secondary') {
+  const editingRoles = [...new Set([creatorRole, 'primary'] as const)];
+  const defineSceneRow = (route: RouteRow['route'], roles: readonly Role[], body?: object) =>
+    defineRow(
+      route,
+      roles,
+      async (scenario) => ({
+        ...(await addressScene(scenario, scenario.users[creatorRole])),
+        body,
+      }),
+      `of the ${creatorRole} user`,
+    );
+  return [
+    allowTokens('read', defineSceneRow(endpoints.getScene, READING_ROLES)),
+    allowTokens('control', defineSceneRow(endpoints.runScene, CONTROLLING_ROLES)),
+    defineSceneRow(endpoints.updateScene, editingRoles, { name: 'Night' }),
+    defineSceneRow(endpoints.deleteScene, editingRoles),
+  ];
+}
+
 function createChallenge({ users }: Scenario) {
   return users.primary.api.createAssociation({ body: { method: 'challenge' } });
 }
@@ -204,6 +233,14 @@ export const ROUTE_TABLE: RouteRow[] = [
     ({ users, nodeId }) => addressWrite(users.primary, nodeId, REBOOT_WRITE),
     'to a service',
   ),
+
+  allowTokens(
+    'read',
+    defineRow(endpoints.listScenes, USER_ROLES, (scenario) => addressScene(scenario)),
+  ),
+  defineRow(endpoints.createScene, CONTROLLING_ROLES, buildScene),
+  ...defineSceneRows('primary'),
+  ...defineSceneRows('secondary'),
 
   defineRow(endpoints.createShareRequest, PRIMARY_ONLY, ({ users, nodeId }) => ({
     body: { nodeIds: [nodeId], toEmail: users.unrelated.email },

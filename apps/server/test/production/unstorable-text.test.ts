@@ -32,6 +32,8 @@ function buildValidFields() {
     ...{ deviceName: 'Panel', param: 'Text', value: 'a' },
     ...{ scopes: ['read'], expiresAt: '2100-01-01T00:00:00Z' },
     settings: { name: 'a', room: 'a', timeZone: 'UTC' },
+    actions: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
+    idempotencyKey: 'a',
     writes: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     ...{ startTime: '2027-01-01T00:00:00Z', endTime: '2027-01-02T00:00:00Z' },
   };

@@ -59,6 +59,10 @@ async function startSubscription() {
       nodeViewService: {
         loadNodeViews: () => new Promise((resolve) => pendingLoads.push(resolve)),
       },
+      sceneService: {
+        listScenes: async () => [],
+        listChanges: async () => ({ updatedScenes: [], removedIds: [] }),
+      },
       shareRequestService: { listPendingRequests: async () => ({ incoming: [], outgoing: [] }) },
       notificationService: { listNotifications: async () => [{ id: 'listed notification' }] },
     } as unknown as SubscriptionDependencies,

@@ -147,6 +147,7 @@ describe('delivery', () => {
     expect(snapshot).toEqual({
       type: 'snapshot',
       ...(await guest.api.listNodes()),
+      ...(await guest.api.listScenes()),
       ...(await guest.api.listNotifications()),
       shareRequests: await guest.api.listShareRequests(),
     });

@@ -7,6 +7,7 @@ import { claimEndpoints } from './claims';
 import { historyEndpoints } from './history';
 import { nodeEndpoints } from './nodes';
 import { notificationEndpoints } from './notifications';
+import { sceneEndpoints } from './scenes';
 import { serverInfoEndpoints } from './server-info';
 import { sharingEndpoints } from './sharing';
 import { writeEndpoints } from './writes';
@@ -20,6 +21,7 @@ export const endpoints = {
   ...associationEndpoints,
   ...nodeEndpoints,
   ...writeEndpoints,
+  ...sceneEndpoints,
   ...historyEndpoints,
   ...sharingEndpoints,
   ...notificationEndpoints,

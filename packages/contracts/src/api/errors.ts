@@ -16,6 +16,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   already_shared: 409,
   share_request_pending: 409,
   share_request_closed: 409,
+  version_conflict: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

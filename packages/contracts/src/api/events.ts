@@ -4,6 +4,7 @@ import { idSchema, timestampSchema } from './fields';
 import { nodeSchema } from './nodes';
 import { notificationSchema } from './notifications';
 import { paramValuesSchema } from './params';
+import { sceneSchema } from './scenes';
 import { pendingShareRequestsSchema, shareRequestSchema } from './sharing';
 import { paramWriteSchema } from './writes';
 
@@ -30,6 +31,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('snapshot'),
     nodes: z.array(nodeSchema),
+    scenes: z.array(sceneSchema),
     shareRequests: pendingShareRequestsSchema,
     notifications: z.array(notificationSchema),
   }),
@@ -43,6 +45,8 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('node.updated'), node: nodeSchema }),
   z.object({ type: z.literal('node.removed'), nodeId: idSchema }),
   z.object({ type: z.literal('write.updated'), write: paramWriteSchema }),
+  z.object({ type: z.literal('scene.updated'), scene: sceneSchema }),
+  z.object({ type: z.literal('scene.removed'), sceneId: idSchema }),
   z.object({ type: z.literal('shareRequest.updated'), shareRequest: shareRequestSchema }),
   z.object({ type: z.literal('notification.created'), notification: notificationSchema }),
   z.object({ type: z.literal('notifications.read'), ids: z.array(idSchema) }),

@@ -49,16 +49,15 @@ function isCompleteTrigger({ m, d, dd, rsec, sr, ss, lat, lon }: ScheduleTrigger
   return rsec !== undefined || (m !== undefined && (d !== undefined || dd !== undefined));
 }
 
-const sceneSchema = z.object({
+const sceneEntrySchema = z.object({
   id: automationIdSchema,
   name: automationNameSchema,
   action: paramValuesSchema,
   info: createByteLimitedSchema(MAX_SCENE_INFO_BYTES, 'This note is too long').optional(),
   flags: z.int32().optional(),
 });
-export type Scene = z.infer<typeof sceneSchema>;
 
-const scheduleDefinitionSchema = sceneSchema.extend({
+const scheduleDefinitionSchema = sceneEntrySchema.extend({
   // The firmware reads only the first trigger.
   triggers: z
     .array(scheduleTriggerSchema.refine(isCompleteTrigger, 'Choose when the schedule runs'))
@@ -75,8 +74,8 @@ export type Schedule = z.infer<typeof scheduleSchema>;
 
 // `add` requires `action`: without it the node persists and reports invalid JSON.
 export const sceneOperationSchema = z.discriminatedUnion('operation', [
-  sceneSchema.extend({ operation: z.literal('add') }),
-  sceneSchema.partial().extend({ id: automationIdSchema, operation: z.literal('edit') }),
+  sceneEntrySchema.extend({ operation: z.literal('add') }),
+  sceneEntrySchema.partial().extend({ id: automationIdSchema, operation: z.literal('edit') }),
   z.object({ id: automationIdSchema, operation: z.enum(['remove', 'activate', 'deactivate']) }),
 ]);
 export type SceneOperation = z.infer<typeof sceneOperationSchema>;

@@ -32,6 +32,7 @@ export {
   type SettledWrite,
 } from './writes/write-channels';
 export type { WriteDelivery } from './writes/write-dispatcher';
+export { normalizeDeviceAssignment, type WriteContext } from './writes/write-target';
 export type {
   NodeLabelService,
   NodeViewService,

@@ -5,6 +5,7 @@ import type { HistoryTables } from './tables/history-tables';
 import type { IdentityTables } from './tables/identity-tables';
 import type { NodeTables } from './tables/node-tables';
 import type { PlatformTables } from './tables/platform-tables';
+import type { SceneTables } from './tables/scene-tables';
 import type { SharingTables } from './tables/sharing-tables';
 
 export type Tables = PlatformTables &
@@ -12,6 +13,7 @@ export type Tables = PlatformTables &
   IdentityTables &
   NodeTables &
   HistoryTables &
+  SceneTables &
   SharingTables;
 
 /** The database, or one of its transactions. Names are camelCase here and snake_case in SQL. */

@@ -15,6 +15,7 @@ import * as historyGaps from './migrations/011-history-gaps';
 import * as apiTokens from './migrations/012-api-tokens';
 import * as unconfirmedValues from './migrations/013-unconfirmed-values';
 import * as setupProgress from './migrations/014-setup-progress';
+import * as scenes from './migrations/015-scenes';
 import { acquireAdvisoryLock } from './transaction';
 
 export const MIGRATIONS = new Map<string, Migration>([
@@ -32,6 +33,7 @@ export const MIGRATIONS = new Map<string, Migration>([
   ['012-api-tokens', apiTokens],
   ['013-unconfirmed-values', unconfirmedValues],
   ['014-setup-progress', setupProgress],
+  ['015-scenes', scenes],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -60,8 +60,13 @@ export class NodeAccessService {
   }
 
   /** Omits the nodes for which `actor` may not perform `action`. */
-  async listGrants(actor: Actor, nodeIds: string[], action: NodeAction): Promise<NodeGrant[]> {
-    const rows = await this.repository.listGrants(this.database, actor.userId, nodeIds);
+  async listGrants(
+    actor: Actor,
+    nodeIds: string[],
+    action: NodeAction,
+    database = this.database,
+  ): Promise<NodeGrant[]> {
+    const rows = await this.repository.listGrants(database, actor.userId, nodeIds);
     return this.selectActorRows(actor, rows, action);
   }
 

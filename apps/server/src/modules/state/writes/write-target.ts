@@ -1,6 +1,7 @@
 import {
   canPerformNodeAction,
   normalizeParamValue,
+  type Assignment,
   type NodeAccess,
   type NodeAction,
   type WriteRequest,
@@ -70,4 +71,14 @@ export function requireValidValue(
   if (!result.isValid) throw createValueError(request, result.message);
   requireIntactString(context, request, result.value);
   return result.value;
+}
+
+/** Validates an assignment that is stored for later writes, which may not address a service. */
+export function normalizeDeviceAssignment(
+  context: WriteContext,
+  assignment: Assignment,
+): Assignment {
+  const { device, param } = requireWritableParam(context, assignment);
+  if (device.isService) throw createValueError(assignment, "Choose one of a device's own settings");
+  return { ...assignment, value: requireValidValue(context, param, assignment) };
 }

@@ -3,6 +3,7 @@ import type {
   Node,
   Notification,
   ParamValues,
+  Scene,
   ServerEvent,
   ShareRequest,
 } from '@sdc/contracts';
@@ -17,6 +18,7 @@ import { OWNER } from './sample-users';
 
 export interface AccountData {
   nodes?: Node[];
+  scenes?: Scene[];
   shareRequests?: ShareRequest[];
   notifications?: Notification[];
   activity?: ActivityEntry[];
@@ -27,6 +29,7 @@ export class FakeAccount {
   /** Newest first. */
   readonly activity: ActivityEntry[];
   private readonly nodesById: Map<string, Node>;
+  private readonly scenes: Scene[];
   private readonly shareRequests: ShareRequest[];
   private notifications: Notification[];
   private listener: EventStreamListener | null = null;
@@ -35,6 +38,7 @@ export class FakeAccount {
 
   constructor(data: AccountData) {
     this.nodesById = new Map(data.nodes?.map((node) => [node.id, node]));
+    this.scenes = data.scenes ?? [];
     this.shareRequests = data.shareRequests ?? [];
     this.notifications = data.notifications ?? [];
     this.activity = [...(data.activity ?? [])];
@@ -129,6 +133,7 @@ export class FakeAccount {
     this.publishEvent({
       type: 'snapshot',
       nodes: [...this.nodesById.values()],
+      scenes: this.scenes,
       shareRequests: {
         incoming: this.shareRequests.filter((request) => request.fromUserId !== OWNER.id),
         outgoing: this.shareRequests.filter((request) => request.fromUserId === OWNER.id),

@@ -38,6 +38,10 @@ export function createFakeGateway(account: FakeAccount, writes: FakeWrites): Ser
       })),
     getHistory: ({ params, query }) =>
       runRequest(() => buildSampleHistory(account.getNode(params.nodeId), query)),
+    createScene: rejectServerRequest,
+    updateScene: rejectServerRequest,
+    deleteScene: rejectServerRequest,
+    runScene: rejectServerRequest,
     createShareRequest: rejectServerRequest,
     acceptShareRequest: rejectServerRequest,
     declineShareRequest: rejectServerRequest,

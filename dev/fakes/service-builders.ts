@@ -2,11 +2,12 @@ import {
   PARAM_TYPES,
   SERVICE_TYPES,
   type Param,
-  type Scene,
   type Schedule,
   type Service,
 } from '@sdc/contracts';
 import { buildParam } from './param-builders';
+
+type SceneEntry = Pick<Schedule, 'id' | 'name' | 'action'>;
 
 const LIST_FIELDS = { dataType: 'array', uiType: 'text', maxItemCount: 10 } as const;
 const TEXT_FIELDS = { dataType: 'string', uiType: 'text' } as const;
@@ -21,7 +22,7 @@ export function buildScheduleService(value: Schedule[] = []): Service {
   ]);
 }
 
-export function buildSceneService(value: Scene[] = []): Service {
+export function buildSceneService(value: SceneEntry[] = []): Service {
   return buildService('Scenes', SERVICE_TYPES.scenes, [
     buildParam('Scenes', { ...LIST_FIELDS, type: PARAM_TYPES.scenes, value }),
   ]);
@@ -43,7 +44,7 @@ export function buildSystemService(): Service {
 }
 
 export function buildStandardServices(
-  entries: { schedules?: Schedule[]; scenes?: Scene[] } = {},
+  entries: { schedules?: Schedule[]; scenes?: SceneEntry[] } = {},
 ): Service[] {
   return [
     buildTimeService(),

@@ -11,6 +11,7 @@ import { getTimestamp } from '../relative-time';
 import { GUEST, OWNER } from '../sample-users';
 import { buildSwitch } from './devices';
 import { buildHouseholdNodes } from './nodes';
+import { HOUSEHOLD_SCENES } from './scenes';
 
 type ActivityRow = [
   ageHours: number,
@@ -56,6 +57,7 @@ export function buildHousehold(): AccountData {
 
   return {
     nodes,
+    scenes: HOUSEHOLD_SCENES,
     shareRequests: [
       incomingRequest,
       buildOutgoingRequest(fanNodes, { createdAt: getTimestamp(-20) }),

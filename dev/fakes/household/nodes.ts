@@ -1,4 +1,4 @@
-import type { Node, ParamValues, Scene, Schedule } from '@sdc/contracts';
+import type { Node, Schedule } from '@sdc/contracts';
 import { buildNode, buildSharedFields, UNLIMITED_CONTROL } from '../node-builders';
 import { getTimestamp } from '../relative-time';
 import { GUEST } from '../sample-users';
@@ -18,14 +18,6 @@ const OFF = { isOn: false };
 const WEEKDAY_MASK = 0b001_1111;
 const EVERY_DAY_MASK = 0b111_1111;
 const HOUSEHOLD_AGE_HOURS = 400 * 24;
-
-function buildMovieScene(action: ParamValues): Scene {
-  return { id: 'movie', name: 'Movie night', action };
-}
-
-function buildBedtimeScene(action: ParamValues): Scene {
-  return { id: 'bedtime', name: 'Bedtime', action };
-}
 
 const EVENING_SCHEDULE: Schedule = {
   id: 'evening',
@@ -51,20 +43,13 @@ function listNodeFields(): Partial<Node>[] {
       room: 'Living room',
       devices: [buildColorLight('Floor lamp', ON, 72)],
       shares: [{ userId: GUEST.id, email: GUEST.email, ...UNLIMITED_CONTROL }],
-      services: buildStandardServices({
-        schedules: [EVENING_SCHEDULE],
-        scenes: [
-          buildMovieScene({ Light: { Power: true, Brightness: 15 } }),
-          buildBedtimeScene({ Light: { Power: false } }),
-        ],
-      }),
+      services: buildStandardServices({ schedules: [EVENING_SCHEDULE] }),
     },
     {
       id: 'ceiling-fan',
       type: 'Fan',
       room: 'Living room',
       devices: [buildFan('Ceiling fan')],
-      services: buildStandardServices({ scenes: [buildMovieScene({ Fan: { Power: true } })] }),
     },
     {
       id: 'greenhouse',
@@ -80,7 +65,6 @@ function listNodeFields(): Partial<Node>[] {
       onlineChangedAt: getTimestamp(-2),
       isOfflineAlertEnabled: true,
       devices: [buildDimmableLight('Porch light', OFF, 100)],
-      services: buildStandardServices({ scenes: [buildBedtimeScene({ Light: { Power: false } })] }),
     },
     {
       id: 'kitchen-socket',
@@ -101,9 +85,6 @@ function listNodeFields(): Partial<Node>[] {
       type: 'Lightbulb',
       room: 'Bedroom',
       devices: [buildColorLight('Bedside lamp', OFF, 30)],
-      services: buildStandardServices({
-        scenes: [buildBedtimeScene({ Light: { Power: true, Brightness: 20 } })],
-      }),
     },
     {
       id: 'bedroom-climate',

@@ -4,13 +4,19 @@ import type { WriteFailureEvent } from './nodes/node-store';
 import { startNodeSynchronizer, type NodeSynchronizer } from './nodes/node-synchronizer';
 import { createEmitter, type Subscribe } from './observable';
 import type { LifecycleEvent } from './platform/app-platform';
+import { createSceneService } from './scenes/scene-service';
 import type { Services } from './services';
 import { createSessionScope, type SessionScope } from './session/session-scope';
 import { createSharingService } from './sharing/create-sharing-service';
 
 type NodeServices = Pick<
   Services,
-  'nodeStore' | 'sharingService' | 'notificationService' | 'activityService' | 'historyService'
+  | 'nodeStore'
+  | 'sceneService'
+  | 'sharingService'
+  | 'notificationService'
+  | 'activityService'
+  | 'historyService'
 >;
 
 /** Builds the services that need nothing but a session's `ServerGateway`. */
@@ -64,6 +70,7 @@ export function createNodeServices(
         await reloadNode(nodeId);
       },
     },
+    sceneService: createSceneService(store, requireSynchronizer),
     sharingService: createSharingService(requireSynchronizer),
     notificationService: {
       async markNotificationsRead(ids) {

@@ -17,6 +17,7 @@ import type { Permission, TransportPermissions } from './permissions/permission'
 import type { SearchPrefixStore } from './provisioning/search-prefix-store';
 import type { WifiCredentialStore } from './provisioning/wifi-credential-store';
 import type { PushService } from './push/push-service';
+import type { SceneService } from './scenes/scene-service';
 import type { ServerService } from './server/server-service';
 import type { SharingService } from './sharing/sharing-service';
 
@@ -48,6 +49,7 @@ export interface Services {
   authService: AuthService;
   pendingCodeStore: PendingCodeStore;
   nodeStore: NodeStore;
+  sceneService: SceneService;
   sharingService: SharingService;
   notificationService: NotificationService;
   activityService: ActivityService;

@@ -2,7 +2,7 @@ import { buildTrigger, hasDatePassed, parseTrigger, scheduleOperationSchema } fr
 import { buildLightNode, buildSharedFields, DEFAULT_NODE_ID } from '@sdc/dev/fakes/node-builders';
 import { buildStandardServices } from '@sdc/dev/fakes/service-builders';
 import { act, screen } from '@testing-library/react-native';
-import { nameFieldSchema } from '../../src/features/action-editor';
+import { nameFieldSchema } from '../../src/features/schedules/schedule-name';
 import {
   buildTiming,
   createScheduleFormSchema,

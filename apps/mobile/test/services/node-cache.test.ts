@@ -1,4 +1,5 @@
 import { createFakeServices } from '@sdc/dev/fakes/fake-services';
+import { HOUSEHOLD_SCENES } from '@sdc/dev/fakes/household/scenes';
 import { buildLightNode, buildSharedFields } from '@sdc/dev/fakes/node-builders';
 import { buildParam } from '@sdc/dev/fakes/param-builders';
 import { getTimestamp } from '@sdc/dev/fakes/relative-time';
@@ -206,4 +207,18 @@ it.each(['{"nodes":', '{"nodes":[{"id":1}]}'])('ignores the corrupt page %s', as
     dataStatus: 'loading',
     directory: [],
   });
+});
+
+it('caches the scenes that fit, and drops a removed one at once', async () => {
+  const { client } = await launchConnectedApp([buildLightNode()]);
+  const socket = client.getSocket();
+  const [keptScene, removedScene] = HOUSEHOLD_SCENES;
+  const largeScene = { ...keptScene, id: 'large', name: 'a'.repeat(MAX_PAGE_LENGTH) };
+  for (const scene of [keptScene, removedScene, largeScene]) {
+    socket.emitEvent({ type: 'scene.updated', scene });
+  }
+  socket.emitEvent({ type: 'scene.removed', sceneId: removedScene.id });
+  await advanceTime(10);
+  client.isOnline = false;
+  expect((await restartApp(client)).getNodeState().scenes).toEqual([keptScene]);
 });

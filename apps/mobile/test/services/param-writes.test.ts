@@ -20,7 +20,6 @@ import {
 
 enableFakeTimers();
 
-const SCENES = { nodeId: 'node-1', deviceName: 'Scenes', param: 'Scenes' };
 const SCHEDULES = { nodeId: 'node-1', deviceName: 'Schedule', param: 'Schedules' };
 const REBOOT = { nodeId: 'node-1', deviceName: 'System', param: 'Reboot' };
 const NOT_CONFIRMED = { status: 'failed', failure: { reason: 'not_confirmed' } };
@@ -142,7 +141,7 @@ describe('optimistic value', () => {
   it('gives concurrent operations on one service their own outcomes', async () => {
     const { nodeStore, writes, onFailure } = createFixture();
     const outcomes = ['first', 'second'].map((id) =>
-      nodeStore.writeParam(SCENES, [{ id, operation: 'activate' }], { isSilent: true }),
+      nodeStore.writeParam(SCHEDULES, [{ id, operation: 'enable' }], { isSilent: true }),
     );
     await advanceTime();
     writes.settleWrite(writes.receivedWrites[1].id, 'rejected');

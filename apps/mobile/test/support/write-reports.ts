@@ -1,25 +1,20 @@
 import {
   PARAM_TYPES,
-  sceneOperationSchema,
   scheduleOperationSchema,
   type Node,
   type ParamValues,
-  type Scene,
-  type SceneOperation,
   type Schedule,
   type ScheduleOperation,
   type WriteRequest,
 } from '@sdc/contracts';
 import { findByName } from '../../src/services/nodes/node-selectors';
 
-type Entry = Scene | Schedule;
-
-function applyOperation(entries: Entry[], request: SceneOperation | ScheduleOperation): Entry[] {
+function applyOperation(entries: Schedule[], request: ScheduleOperation): Schedule[] {
   const { operation, ...fields } = request;
   const isListed = entries.some((entry) => entry.id === fields.id);
   // The firmware adds the entry of an edit with an unknown id, which must then have all fields.
   if (!isListed && (operation === 'add' || operation === 'edit')) {
-    return [...entries, ('triggers' in fields ? { ...fields, enabled: true } : fields) as Entry];
+    return [...entries, { ...fields, enabled: true } as Schedule];
   }
   if (operation === 'remove') return entries.filter((entry) => entry.id !== fields.id);
   const isToggle = operation === 'enable' || operation === 'disable';
@@ -27,17 +22,11 @@ function applyOperation(entries: Entry[], request: SceneOperation | ScheduleOper
   return entries.map((entry) => (entry.id === fields.id ? { ...entry, ...changes } : entry));
 }
 
-/** Returns the reports with which `node` answers a write of schedule or scene operations. */
+/** Returns the reports with which `node` answers a write of schedule operations. */
 export function buildOperationReports(node: Node, write: WriteRequest): ParamValues[] {
   const { deviceName, param: paramName, value } = write;
   const param = findByName(findByName(node.services, deviceName)?.params, paramName);
-  const schema = param.type === PARAM_TYPES.scenes ? sceneOperationSchema : scheduleOperationSchema;
-  let entries = param.value as Entry[];
-  const actions: ParamValues[] = [];
-  for (const request of schema.array().parse(value)) {
-    entries = applyOperation(entries, request);
-    const entry = entries.find(({ id }) => id === request.id);
-    if (request.operation === 'activate' && entry !== undefined) actions.push(entry.action);
-  }
-  return [...actions, { [deviceName]: { [paramName]: entries } }];
+  const operations = scheduleOperationSchema.array().parse(value);
+  const entries = operations.reduce(applyOperation, param.value as Schedule[]);
+  return [{ [deviceName]: { [paramName]: entries } }];
 }

@@ -28,7 +28,7 @@ export function ActionEditor({
   children,
   ...pickerProps
 }: PropsWithChildren<ActionEditorProps>) {
-  const { entryKey, value, onChange } = pickerProps;
+  const { nodeAction, value, onChange } = pickerProps;
   const columnStyle = useColumnStyle('form');
   const [pickerNodes, setPickerNodes] = useState<Node[] | null>(null);
   const { query, setQuery, matches, listRef } = useActionSearch(value, submitCount);
@@ -41,7 +41,7 @@ export function ActionEditor({
     return (
       <View style={styles.item}>
         <DeviceActionCard
-          kind={entryKey.kind}
+          nodeAction={nodeAction}
           action={action}
           onChange={(newAction) => replaceActions(new Map([[action, newAction]]))}
           onRemove={() => onChange(value.filter((item) => item !== action))}
@@ -64,7 +64,7 @@ export function ActionEditor({
       {(value.length > MAX_CARD_COUNT_WITHOUT_SEARCH || query !== '') && (
         <>
           <SearchField label={t('devices.search')} value={query} onChangeText={setQuery} />
-          <PowerButtons kind={entryKey.kind} actions={matches} onChange={replaceActions} />
+          <PowerButtons nodeAction={nodeAction} actions={matches} onChange={replaceActions} />
         </>
       )}
       {query !== '' && matches.length === 0 && (

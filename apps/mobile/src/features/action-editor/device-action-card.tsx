@@ -1,7 +1,13 @@
-import type { Param } from '@sdc/contracts';
+import type { NodeAction, Param } from '@sdc/contracts';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { findByName, useDevice, useIsNodeOnline, useNodeStore } from '../../services';
+import {
+  findByName,
+  isNodeActionAllowed,
+  useDevice,
+  useIsNodeOnline,
+  useNodeStore,
+} from '../../services';
 import {
   Card,
   Chip,
@@ -13,7 +19,6 @@ import {
   useDeviceAppearance,
 } from '../../ui';
 import { listWritableParams, ParamControl } from '../controls';
-import { canWriteAutomations, type AutomationKind } from './automation-list';
 import {
   captureSetting,
   findPowerOffSetting,
@@ -24,7 +29,7 @@ import {
 } from './device-actions';
 
 interface DeviceActionCardProps {
-  kind: AutomationKind;
+  nodeAction: NodeAction;
   action: DeviceAction;
   onChange: (action: DeviceAction) => void;
   onRemove: () => void;
@@ -53,12 +58,19 @@ function ForeignSettingRow({ setting, onRemove }: { setting: Setting; onRemove?:
   );
 }
 
-export function DeviceActionCard({ kind, action, onChange, onRemove }: DeviceActionCardProps) {
+export function DeviceActionCard({
+  nodeAction,
+  action,
+  onChange,
+  onRemove,
+}: DeviceActionCardProps) {
   const { nodeId, deviceName, settings } = action;
   const device = useDevice(action);
   const isOnline = useIsNodeOnline(nodeId);
   const room = useNodeStore(({ nodesById }) => nodesById.get(nodeId)?.room);
-  const canEdit = useNodeStore(({ nodesById }) => canWriteAutomations(nodesById.get(nodeId), kind));
+  const canEdit = useNodeStore(({ nodesById }) =>
+    isNodeActionAllowed(nodesById.get(nodeId), nodeAction),
+  );
   const palette = useDeviceAppearance(device?.type ?? '');
   const params = device ? listWritableParams(device) : [];
   const name = device?.displayName ?? deviceName;
@@ -91,7 +103,7 @@ export function DeviceActionCard({ kind, action, onChange, onRemove }: DeviceAct
           )}
           {!isOnline && <StatusBadge isOnline={false} />}
         </View>
-        {(canEdit || !device) && <RemoveButton name={name} onPress={onRemove} />}
+        <RemoveButton name={name} onPress={onRemove} />
       </View>
       {params.length > 0 && (
         <View role="group" aria-label={t('automations.actions.settings')} style={styles.chips}>

@@ -1,6 +1,7 @@
 import {
   normalizeParamValue,
   PARAM_TYPES,
+  type Assignment,
   type Device,
   type Param,
   type ParamValue,
@@ -43,6 +44,22 @@ export function buildNodeAction(nodeId: string, deviceActions: DeviceAction[]): 
         deviceName,
         Object.fromEntries(settings.map(({ name, value }) => [name, value])),
       ]),
+  );
+}
+
+export function groupAssignments(assignments: Assignment[]): DeviceAction[] {
+  const actionsByDevice = new Map<string, DeviceAction>();
+  for (const { param: name, value, ...address } of assignments) {
+    const action = actionsByDevice.get(getDeviceKey(address)) ?? { ...address, settings: [] };
+    action.settings.push({ name, value });
+    actionsByDevice.set(getDeviceKey(address), action);
+  }
+  return [...actionsByDevice.values()];
+}
+
+export function listAssignments(deviceActions: DeviceAction[]): Assignment[] {
+  return deviceActions.flatMap(({ nodeId, deviceName, settings }) =>
+    settings.map(({ name, value }) => ({ nodeId, deviceName, param: name, value })),
   );
 }
 

@@ -1,29 +1,29 @@
-import type { Device, Node } from '@sdc/contracts';
+import type { Device, Node, NodeAction } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../i18n';
+import { isNodeActionAllowed } from '../../services';
 import { Button, CheckboxRow, DeviceDisc, ListDialog, matchesSearchQuery } from '../../ui';
-import { describeFailure, findStorageFailure } from './automation-failure';
-import type { EntryKey } from './automation-list';
 import { getDeviceKey, hasSettings, type DeviceAction } from './device-actions';
 
 const MAX_ROW_COUNT_WITHOUT_SEARCH = 8;
 
 export interface DevicePickerProps {
-  entryKey: EntryKey;
+  /** The access to a node that choosing and editing its devices requires. */
+  nodeAction: NodeAction;
   value: DeviceAction[];
   onChange: (deviceActions: DeviceAction[]) => void;
   /** Returns the action with which a newly chosen device starts. */
   createAction: (device: Device) => DeviceAction;
 }
 
-/** Lists the devices that can be chosen first, and the others with the reason. */
-function listChoices(nodes: Node[], entryKey: EntryKey) {
+/** Lists the devices that can be chosen first. */
+function listChoices(nodes: Node[], nodeAction: NodeAction) {
   return nodes
     .flatMap((node) => {
-      const failure = findStorageFailure(node, entryKey);
+      const isAllowed = isNodeActionAllowed(node, nodeAction);
       return node.devices.filter(hasSettings).map((device) => ({
         device,
-        failure,
+        isAllowed,
         key: getDeviceKey({ nodeId: node.id, deviceName: device.name }),
         details: [
           node.name !== device.displayName && node.name,
@@ -34,23 +34,23 @@ function listChoices(nodes: Node[], entryKey: EntryKey) {
           .join(' · '),
       }));
     })
-    .sort((first, second) => Number(first.failure !== null) - Number(second.failure !== null));
+    .sort((first, second) => Number(second.isAllowed) - Number(first.isAllowed));
 }
 
 export function DevicePickerDialog({
   nodes,
-  entryKey,
+  nodeAction,
   value,
   onChange,
   createAction,
   onClose,
 }: DevicePickerProps & { nodes: Node[]; onClose: () => void }) {
   const [query, setQuery] = useState('');
-  const choices = listChoices(nodes, entryKey);
+  const choices = listChoices(nodes, nodeAction);
   const matches = choices.filter(({ device, details }) =>
     matchesSearchQuery(`${device.displayName} ${details}`, query),
   );
-  const selectableMatches = matches.filter(({ failure }) => failure === null);
+  const selectableMatches = matches.filter(({ isAllowed }) => isAllowed);
   const selectedKeys = new Set(value.map(getDeviceKey));
   const selectedCount = selectableMatches.filter(({ key }) => selectedKeys.has(key)).length;
 
@@ -77,9 +77,11 @@ export function DevicePickerDialog({
         <CheckboxRow
           leading={<DeviceDisc deviceType={choice.device.type} />}
           title={choice.device.displayName}
-          subtitle={choice.failure ? describeFailure(choice.failure) : choice.details || undefined}
+          subtitle={
+            choice.isAllowed ? choice.details || undefined : t('automations.failures.forbidden')
+          }
           value={selectedKeys.has(choice.key)}
-          disabled={choice.failure !== null}
+          disabled={!choice.isAllowed}
           onValueChange={(isSelected) => changeSelection([choice], isSelected)}
         />
       )}

@@ -1,8 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { t } from '../../i18n';
 import {
   Button,
+  FormDialog,
+  getErrorMessage,
   IconButton,
   LeaveGuard,
   navigateBack,
@@ -11,13 +14,14 @@ import {
   Text,
   useSnackbar,
 } from '../../ui';
-import type { EntryKey } from './automation-list';
-import type { OperationPlanner } from './automation-writer';
-import { DeleteDialog, SaveResultDialog } from './result-dialogs';
-import { useNodeWrites } from './use-node-writes';
+
+type EditorKind = 'scene' | 'schedule';
+
+/** Resolves with the reason for a failure, as text for the user, or with null. */
+type Command<Input> = (input: Input) => Promise<string | null>;
 
 interface EditorScreenProps<Input extends FieldValues, Output> {
-  entryKey: EntryKey;
+  kind: EditorKind;
   /** The stored name of the entry, or undefined for a new one. */
   storedName: string | undefined;
   subtitle?: string;
@@ -27,33 +31,73 @@ interface EditorScreenProps<Input extends FieldValues, Output> {
   formError: string | undefined;
   /** Prevents saving while the entry conflicts with a change that was made elsewhere. */
   conflictNotice?: ReactElement;
-  createSavePlanner: (values: Output) => OperationPlanner;
-  planDeletion: OperationPlanner;
+  onSave: Command<Output>;
+  onDelete: Command<undefined>;
 }
 
-/** The frame of the scene and schedule forms: saving, deleting and their results per node. */
+function useCommand<Input>(runCommand: Command<Input>, onSuccess: () => void) {
+  const [failureText, setFailureText] = useState<string | null>(null);
+  const { mutate, isPending } = useMutation({
+    mutationFn: (input: Input) => runCommand(input).catch(getErrorMessage),
+    onSuccess(text) {
+      setFailureText(text);
+      if (text === null) onSuccess();
+    },
+  });
+  return { start: mutate, isPending, failureText, clearFailure: () => setFailureText(null) };
+}
+
+interface DeleteDialogProps {
+  kind: EditorKind;
+  name: string;
+  onDelete: Command<undefined>;
+  onFinish: () => void;
+  onCancel: () => void;
+}
+
+function DeleteDialog({ kind, name, onDelete, onFinish, onCancel }: DeleteDialogProps) {
+  const { start, isPending, failureText } = useCommand(onDelete, onFinish);
+  return (
+    <FormDialog
+      isDestructive
+      title={t('automations.delete.title', { name })}
+      confirmLabel={t('automations.delete.confirm')}
+      form={{
+        isSubmitting: isPending,
+        submitError: failureText,
+        submitForm: () => start(undefined),
+      }}
+      onClose={onCancel}
+    >
+      <Text color="onSurfaceVariant">{t(`automations.delete.messages.${kind}`)}</Text>
+    </FormDialog>
+  );
+}
+
+/** The frame of the scene and schedule forms: saving, deleting and their failures. */
 export function EditorScreen<Input extends FieldValues, Output>({
-  entryKey,
+  kind,
   storedName,
   subtitle,
   parentHref,
   form,
   formError,
   conflictNotice,
-  createSavePlanner,
-  planDeletion,
+  onSave,
+  onDelete,
   children,
 }: PropsWithChildren<EditorScreenProps<Input, Output>>) {
-  const { kind } = entryKey;
   const showSnackbar = useSnackbar();
   const { isDirty } = useFormState({ control: form.control });
   const [phase, setPhase] = useState<'editing' | 'deleting' | 'finished'>('editing');
-  const writes = useNodeWrites(entryKey, () => finishEditing(t(`automations.saved.${kind}`)));
-  const saveEntry = form.handleSubmit((values) => writes.startWrites(createSavePlanner(values)));
-  const hasConflict = conflictNotice !== undefined && phase === 'editing' && !writes.isPending;
+  const saving = useCommand(onSave, () => finishEditing(t(`automations.saved.${kind}`)));
+  const saveEntry = () => void form.handleSubmit((values) => saving.start(values))();
+  const hasConflict = conflictNotice !== undefined && phase === 'editing' && !saving.isPending;
+  // The notice explains the failure, which must not appear once the conflict is resolved.
+  if (hasConflict && saving.failureText !== null) saving.clearFailure();
 
-  function finishEditing(message?: string) {
-    if (message !== undefined) showSnackbar(message);
+  function finishEditing(message: string) {
+    showSnackbar(message);
     setPhase('finished');
   }
 
@@ -75,7 +119,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
           <IconButton
             icon="delete-outline"
             label={t(`automations.delete.labels.${kind}`)}
-            disabled={writes.isPending}
+            disabled={saving.isPending}
             onPress={() => setPhase('deleting')}
           />
         )
@@ -84,30 +128,35 @@ export function EditorScreen<Input extends FieldValues, Output>({
         <>
           {hasConflict && conflictNotice}
           <Notice tone="error" message={formError ?? null} />
-          {writes.hasProgress && (
-            <Text color="onSurfaceVariant" align="center">
-              {t('automations.results.partlySaved', writes.counts)}
-            </Text>
-          )}
           <Button
             label={t('common.save')}
             disabled={hasConflict}
-            isLoading={writes.isPending}
-            onPress={() => void saveEntry()}
+            isLoading={saving.isPending}
+            onPress={saveEntry}
           />
         </>
       }
     >
       {children}
-      {phase === 'editing' && writes.hasFailed && !hasConflict && (
-        <SaveResultDialog writes={writes} onFinish={finishEditing} />
+      {saving.failureText !== null && (
+        <FormDialog
+          title={t('automations.notSaved')}
+          confirmLabel={t('common.retry')}
+          cancelLabel={t('automations.keepEditing')}
+          form={{
+            isSubmitting: saving.isPending,
+            submitError: saving.failureText,
+            submitForm: saveEntry,
+          }}
+          onClose={saving.clearFailure}
+        />
       )}
       {phase === 'deleting' && (
         <DeleteDialog
-          entryKey={entryKey}
+          kind={kind}
           name={storedName || t('automations.unnamed')}
-          planOperations={planDeletion}
-          onFinish={finishEditing}
+          onDelete={onDelete}
+          onFinish={() => finishEditing(t(`automations.deleted.${kind}`))}
           onCancel={() => setPhase('editing')}
         />
       )}

@@ -1,27 +1,18 @@
 export { ActionEditor } from './action-editor';
 export { useActionSummary } from './action-summary';
-export { describeFailure, getOutcomeFailure } from './automation-failure';
-export {
-  canWriteAutomations,
-  findAutomationList,
-  findEntry,
-  type AutomationEntry,
-  type AutomationList,
-  type EntryKey,
-} from './automation-list';
-export { generateEntryId, planRemoval, planSave, writeOperations } from './automation-writer';
 export {
   buildNodeAction,
   captureDeviceState,
   capturePrimarySetting,
   findPowerOffSetting,
+  getDeviceKey,
+  groupAssignments,
   hasSettings,
+  listAssignments,
   listDeviceActions,
-  type DeviceAction,
 } from './device-actions';
-export { areValuesEqual } from './entry-comparison';
+export { EditConflictNotice } from './edit-conflict-notice';
 export { EditorScreen } from './editor-screen';
-export { actionsFieldSchema, nameFieldSchema } from './form-fields';
-export { NodeResultList } from './node-result-list';
+export { actionsFieldSchema } from './form-fields';
 export { useFirstLiveValue } from './use-first-live-value';
-export { useNodeWrites } from './use-node-writes';
+export { describeFailure, getOutcomeFailure } from './write-failure';

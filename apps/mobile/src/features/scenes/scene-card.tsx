@@ -1,11 +1,10 @@
+import type { Scene } from '@sdc/contracts';
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { useIsServerReachable, useNodeStore } from '../../services';
 import {
-  Button,
-  ButtonRow,
   IconButton,
   IconDisc,
   ListCard,
@@ -15,72 +14,26 @@ import {
   Tag,
   Text,
   Touchable,
-  useSnackbar,
-  useTheme,
 } from '../../ui';
-import {
-  canWriteAutomations,
-  findEntry,
-  NodeResultList,
-  useActionSummary,
-  useNodeWrites,
-  type EntryKey,
-} from '../action-editor';
-import type { Scene } from './scene-list';
+import { groupAssignments, useActionSummary } from '../action-editor';
+import { RunResults } from './run-results';
+import { useSceneAppearance } from './scene-icons';
+import { useCanEditScene } from './scene-list';
+import { useSceneRun } from './use-scene-run';
 
-function RunResults({ run }: { run: ReturnType<typeof useNodeWrites> }) {
-  return (
-    <View style={styles.results}>
-      <Text role="alert" variant="labelLarge" color="onSurfaceVariant">
-        {t('scenes.run.partial', run.counts)}
-      </Text>
-      <NodeResultList results={run.results} successText={t('scenes.run.success')} />
-      <ButtonRow>
-        <Button
-          variant="text"
-          size="small"
-          label={t('scenes.run.dismiss')}
-          onPress={run.clearResults}
-        />
-        <Button
-          variant="tonal"
-          size="small"
-          label={t('common.retry')}
-          isLoading={run.isPending}
-          onPress={run.retryFailedWrites}
-        />
-      </ButtonRow>
-    </View>
-  );
-}
-
-interface SceneCardProps {
-  scene: Scene;
-  onStart: (sceneId: string) => void;
-}
-
-export const SceneCard = memo(function SceneCard({ scene, onStart }: SceneCardProps) {
-  const { id, nodeIds } = scene;
-  const { colors } = useTheme();
-  const showSnackbar = useSnackbar();
+export const SceneCard = memo(function SceneCard({ scene }: { scene: Scene }) {
+  const { id, name, actions } = scene;
+  const { icon, fillColor } = useSceneAppearance(scene.icon);
   const isServerReachable = useIsServerReachable();
-  const summary = useActionSummary(scene.actions);
-  const canControl = useNodeStore(({ nodesById }) =>
-    nodeIds.some((nodeId) => canWriteAutomations(nodesById.get(nodeId), 'scene')),
-  );
+  const deviceActions = useMemo(() => groupAssignments(actions), [actions]);
+  const summary = useActionSummary(deviceActions);
   const offlineCount = useNodeStore(
-    ({ nodesById }) => nodeIds.filter((nodeId) => !nodesById.get(nodeId)?.online).length,
+    ({ nodesById }) =>
+      deviceActions.filter(({ nodeId }) => nodesById.get(nodeId)?.online === false).length,
   );
-  const name = scene.names.join(' / ') || t('automations.unnamed');
-  const entryKey: EntryKey = { kind: 'scene', id };
-  const run = useNodeWrites(entryKey, () => showSnackbar(t('scenes.run.done', { name })));
-  const canRun = canControl && isServerReachable;
-
-  function runScene() {
-    if (run.isPending) return;
-    onStart(id);
-    run.startWrites((node) => (findEntry(node, entryKey) ? [{ id, operation: 'activate' }] : []));
-  }
+  const canEdit = useCanEditScene(scene);
+  const run = useSceneRun(scene, { showsResults: true });
+  const { canControl, canRun } = run;
 
   const content = (
     <>
@@ -89,9 +42,9 @@ export const SceneCard = memo(function SceneCard({ scene, onStart }: SceneCardPr
           <Spinner isDecorative />
         ) : (
           <IconDisc
-            icon={canControl ? 'play' : 'eye-outline'}
+            icon={canControl ? icon : 'eye-outline'}
             size={sizes.touchTarget}
-            {...(canRun && { backgroundColor: colors.primary, iconColor: colors.onPrimary })}
+            backgroundColor={canRun ? fillColor : undefined}
           />
         )}
       </View>
@@ -107,9 +60,6 @@ export const SceneCard = memo(function SceneCard({ scene, onStart }: SceneCardPr
         <Text variant="bodyMedium" color="onSurfaceVariant">
           {summary}
         </Text>
-        {run.hasProgress && !run.hasFailed && (
-          <Text variant="labelLarge">{t('scenes.run.partial', run.counts)}</Text>
-        )}
         {!canControl && <Text variant="bodyMedium">{t('scenes.viewOnly')}</Text>}
       </View>
     </>
@@ -117,32 +67,34 @@ export const SceneCard = memo(function SceneCard({ scene, onStart }: SceneCardPr
 
   return (
     <ListCard role="group" aria-label={name}>
-      {canControl ? (
-        <View style={styles.header}>
+      <View style={styles.header}>
+        {canControl ? (
           <Touchable
             aria-label={t('scenes.runLabel', { name })}
             accessibilityHint={summary}
             aria-busy={run.isPending}
             disabled={!canRun}
-            onPress={runScene}
-            style={[styles.body, styles.runTarget]}
+            onPress={run.runScene}
+            style={styles.body}
           >
             {content}
           </Touchable>
+        ) : (
+          <View style={styles.body}>{content}</View>
+        )}
+        {canEdit && (
           <View style={styles.editButton}>
             <IconButton
               icon="pencil-outline"
               color="onSurfaceVariant"
               label={t('scenes.editLabel', { name })}
-              disabled={!canRun}
+              disabled={!isServerReachable}
               onPress={() => router.push({ pathname: '/scenes/edit', params: { id } })}
             />
           </View>
-        </View>
-      ) : (
-        <View style={styles.body}>{content}</View>
-      )}
-      {run.hasFailed && <RunResults run={run} />}
+        )}
+      </View>
+      {run.results.length > 0 && <RunResults run={run} />}
     </ListCard>
   );
 });
@@ -150,8 +102,14 @@ export const SceneCard = memo(function SceneCard({ scene, onStart }: SceneCardPr
 const styles = StyleSheet.create({
   header: { justifyContent: 'center' },
   editButton: { position: 'absolute', right: spacing.sm },
-  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
-  runTarget: { paddingRight: sizes.touchTarget + spacing.sm, outlineOffset: -4 },
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingRight: sizes.touchTarget + spacing.sm,
+    outlineOffset: -4,
+  },
   disc: { width: sizes.touchTarget, height: sizes.touchTarget, justifyContent: 'center' },
   texts: { flex: 1, gap: 2 },
   titleLine: {
@@ -161,5 +119,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { maxWidth: '100%' },
-  results: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,40 +1,34 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { Scene } from '@sdc/contracts';
 import { useLocalSearchParams } from 'expo-router';
-import { memo, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { useController } from 'react-hook-form';
 import { t } from '../../i18n';
-import { selectDevice, useServices } from '../../services';
-import { Button, FormTextField, navigateBack, Screen, Section, Text } from '../../ui';
+import { isNodeActionAllowed, selectDevice, useServices } from '../../services';
+import { Button, FormTextField, navigateBack, Notice, Screen, Section, Text } from '../../ui';
 import {
   ActionEditor,
-  actionsFieldSchema,
-  canWriteAutomations,
   captureDeviceState,
+  EditConflictNotice,
   EditorScreen,
-  generateEntryId,
-  nameFieldSchema,
-  planRemoval,
+  groupAssignments,
+  useActionSummary,
   useFirstLiveValue,
-  type EntryKey,
 } from '../action-editor';
 import { NodePlaceholder } from '../loading-states';
-import { planSceneSave, useScenes, type Scene } from './scene-list';
+import { SceneIconPicker } from './scene-icons';
+import { useCanEditScene, useScenes } from './scene-list';
+import { useSceneForm } from './use-scene-form';
 
 const SCENES_HREF = '/scenes';
-const sceneFormSchema = z.object({ name: nameFieldSchema, actions: actionsFieldSchema });
 
-// Each node that saves the scene renders the parent again.
-const SceneForm = memo(function SceneForm({ scene }: { scene: Scene | undefined }) {
-  const services = useServices();
-  const { getState } = services.nodeStore.state;
-  const [id] = useState(() => scene?.id ?? generateEntryId(services));
-  const entryKey: EntryKey = { kind: 'scene', id };
-  const name = scene?.names[0] ?? '';
-  const form = useForm({
-    resolver: zodResolver(sceneFormSchema),
-    defaultValues: { name, actions: scene?.actions ?? [] },
-  });
+function SceneForm({ scene }: { scene: Scene | undefined }) {
+  const { getState } = useServices().nodeStore.state;
+  const { form, isRemoved, conflictingScene, saveScene, deleteScene, ...resolutions } =
+    useSceneForm(scene);
+  const conflictSummary = useActionSummary(groupAssignments(conflictingScene?.actions ?? []));
+  const conflictNotice = conflictingScene && (
+    <EditConflictNotice storedTexts={[conflictingScene.name, conflictSummary]} {...resolutions} />
+  );
+  const { field: iconField } = useController({ control: form.control, name: 'icon' });
   const { field, fieldState } = useController({ control: form.control, name: 'actions' });
   const { value: actions, onChange } = field;
 
@@ -42,7 +36,7 @@ const SceneForm = memo(function SceneForm({ scene }: { scene: Scene | undefined 
     onChange(
       actions.map((action) => {
         const device = selectDevice(getState(), action);
-        const canEdit = canWriteAutomations(getState().nodesById.get(action.nodeId), 'scene');
+        const canEdit = isNodeActionAllowed(getState().nodesById.get(action.nodeId), 'control');
         return device && canEdit ? captureDeviceState(device) : action;
       }),
     );
@@ -50,16 +44,19 @@ const SceneForm = memo(function SceneForm({ scene }: { scene: Scene | undefined 
 
   return (
     <EditorScreen
-      entryKey={entryKey}
-      storedName={scene && name}
+      kind="scene"
+      storedName={scene?.name}
       parentHref={SCENES_HREF}
       form={form}
       formError={fieldState.error?.message}
-      createSavePlanner={(values) => (node) => planSceneSave(node, entryKey, values)}
-      planDeletion={(node) => planRemoval(node, entryKey)}
+      conflictNotice={
+        isRemoved ? <Notice tone="error" message={t('scenes.unavailable')} /> : conflictNotice
+      }
+      onSave={saveScene}
+      onDelete={deleteScene}
     >
       <ActionEditor
-        entryKey={entryKey}
+        nodeAction="control"
         value={actions}
         onChange={onChange}
         listNodes={() => [...getState().nodesById.values()]}
@@ -73,6 +70,7 @@ const SceneForm = memo(function SceneForm({ scene }: { scene: Scene | undefined 
           placeholder={t('scenes.namePlaceholder')}
           autoComplete="off"
         />
+        <SceneIconPicker value={iconField.value} onChange={iconField.onChange} />
         <Section
           title={t('scenes.devices', { count: actions.length })}
           action={
@@ -91,12 +89,13 @@ const SceneForm = memo(function SceneForm({ scene }: { scene: Scene | undefined 
       </ActionEditor>
     </EditorScreen>
   );
-});
+}
 
 /** Edits the scene in the `id` query parameter, or creates one without it. */
 export function SceneEditorScreen() {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const scene = useFirstLiveValue(useScenes().find((candidate) => candidate.id === id));
+  const storedScene = useScenes().find((candidate) => candidate.id === id);
+  const scene = useFirstLiveValue(useCanEditScene(storedScene) ? storedScene : undefined);
   if (scene || !id) return <SceneForm scene={scene} />;
   return (
     <Screen title={t('automations.edit.scene')} parentHref={SCENES_HREF}>

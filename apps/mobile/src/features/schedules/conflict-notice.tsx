@@ -1,13 +1,12 @@
 import { parseTrigger } from '@sdc/contracts';
-import { t } from '../../i18n';
-import { Button, Notice } from '../../ui';
-import { listDeviceActions, useActionSummary, type AutomationEntry } from '../action-editor';
+import { EditConflictNotice, listDeviceActions, useActionSummary } from '../action-editor';
 import type { ContentFieldName } from './schedule-content';
+import type { ScheduleEntry } from './schedule-list';
 import { describeTiming } from './timing-text';
 
 interface ConflictNoticeProps {
   nodeId: string;
-  entry: AutomationEntry;
+  entry: ScheduleEntry;
   conflictingFields: ContentFieldName[];
   keepEdits: () => void;
   discardEdits: () => void;
@@ -18,26 +17,13 @@ export function ConflictNotice({
   nodeId,
   entry,
   conflictingFields,
-  keepEdits,
-  discardEdits,
+  ...resolutions
 }: ConflictNoticeProps) {
   const textByField = {
     name: entry.name,
     timing: describeTiming(parseTrigger(entry.triggers[0])),
     actions: useActionSummary(listDeviceActions(nodeId, entry.action)),
   };
-  const buttonProps = { variant: 'destructiveText', size: 'small' } as const;
-  return (
-    <Notice
-      tone="error"
-      title={t('schedules.conflict.title')}
-      message={conflictingFields.map((field) => textByField[field]).join('\n')}
-      action={
-        <>
-          <Button {...buttonProps} label={t('schedules.conflict.keep')} onPress={keepEdits} />
-          <Button {...buttonProps} label={t('schedules.conflict.discard')} onPress={discardEdits} />
-        </>
-      }
-    />
-  );
+  const storedTexts = conflictingFields.map((field) => textByField[field]);
+  return <EditConflictNotice storedTexts={storedTexts} {...resolutions} />;
 }

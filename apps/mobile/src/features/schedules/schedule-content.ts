@@ -1,5 +1,6 @@
 import { parseTrigger, type ParamValues, type Timing } from '@sdc/contracts';
-import { areValuesEqual, type AutomationEntry } from '../action-editor';
+import { areValuesEqual } from './entry-comparison';
+import type { ScheduleEntry } from './schedule-list';
 
 /** What the editor can change. Each field is written only if the user has changed it. */
 export interface ScheduleContent {
@@ -11,7 +12,7 @@ export interface ScheduleContent {
 const FIELD_NAMES = ['name', 'timing', 'actions'] as const;
 export type ContentFieldName = (typeof FIELD_NAMES)[number];
 
-export function getEntryContent({ name, triggers, action }: AutomationEntry): ScheduleContent {
+export function getEntryContent({ name, triggers, action }: ScheduleEntry): ScheduleContent {
   return { name: name.trim(), timing: parseTrigger(triggers[0]), actions: action };
 }
 

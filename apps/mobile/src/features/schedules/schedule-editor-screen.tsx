@@ -17,35 +17,40 @@ import {
 } from '../../ui';
 import {
   ActionEditor,
-  capturePrimarySetting,
   EditorScreen,
-  findEntry,
-  generateEntryId,
+  capturePrimarySetting,
   hasSettings,
-  planRemoval,
   useFirstLiveValue,
-  type AutomationEntry,
-  type EntryKey,
 } from '../action-editor';
 import { describeNodeTimeZone } from '../maintenance';
 import { getNodeHref } from '../device-links';
 import { NodeGuard, NodePlaceholder } from '../loading-states';
 import { ConflictNotice } from './conflict-notice';
+import type { ScheduleValues } from './schedule-form';
+import { findEntry, type ScheduleEntry } from './schedule-list';
 import { planScheduleSave } from './schedule-operations';
 import { describeAccessRestriction } from './schedule-rules';
+import {
+  createRetryPlanner,
+  describeScheduleFailure,
+  generateEntryId,
+  planRemoval,
+  writeOperations,
+  type OperationPlanner,
+} from './schedule-writer';
 import { TimingEditor } from './timing-editor';
 import { useScheduleForm } from './use-schedule-form';
 
 interface ScheduleFormProps {
   node: Node;
-  initialEntry: AutomationEntry | undefined;
+  initialEntry: ScheduleEntry | undefined;
 }
 
 function ScheduleForm({ node, initialEntry }: ScheduleFormProps) {
   const services = useServices();
   const timeZone = useNodeTimeZone(node);
   const [id] = useState(() => initialEntry?.id ?? generateEntryId(services));
-  const entryKey: EntryKey = { kind: 'schedule', id };
+  const [isRetry, setIsRetry] = useState(false);
   const { form, entry, initialContent, ...conflict } = useScheduleForm(
     node,
     initialEntry,
@@ -67,23 +72,35 @@ function ScheduleForm({ node, initialEntry }: ScheduleFormProps) {
     ) : undefined;
   }
 
-  // Another app may use the same id on other nodes, whose schedules this screen must not change.
+  async function writeSchedule(planOperations: OperationPlanner) {
+    const failure = await writeOperations(
+      services.nodeStore,
+      { nodeId: node.id, id },
+      planOperations,
+    );
+    return failure && describeScheduleFailure(failure);
+  }
+
+  function saveSchedule(values: ScheduleValues) {
+    const planOperations = (target: Node) => planScheduleSave(target, id, values, initialContent);
+    setIsRetry(true);
+    return writeSchedule(isRetry ? createRetryPlanner(planOperations) : planOperations);
+  }
+
   return (
     <EditorScreen
-      entryKey={entryKey}
+      kind="schedule"
       storedName={(entry ?? initialEntry)?.name}
       subtitle={node.name}
       parentHref={getNodeHref(node.id, 'schedules')}
       form={form}
       formError={actions.fieldState.error?.message}
       conflictNotice={renderConflict()}
-      createSavePlanner={(values) => (target) =>
-        target.id === node.id ? planScheduleSave(target, entryKey, values, initialContent) : []
-      }
-      planDeletion={(target) => (target.id === node.id ? planRemoval(target, entryKey) : [])}
+      onSave={saveSchedule}
+      onDelete={() => writeSchedule((target) => planRemoval(target, id))}
     >
       <ActionEditor
-        entryKey={entryKey}
+        nodeAction="schedule"
         value={actions.field.value}
         onChange={actions.field.onChange}
         listNodes={() => [node]}
@@ -130,7 +147,7 @@ function ScheduleForm({ node, initialEntry }: ScheduleFormProps) {
 
 function ScheduleLoader({ node }: { node: Node }) {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const entry = useFirstLiveValue(id ? findEntry(node, { kind: 'schedule', id }) : undefined);
+  const entry = useFirstLiveValue(id ? findEntry(node, id) : undefined);
   const restriction = describeAccessRestriction(node);
   if (restriction === null && (entry || !id)) {
     return <ScheduleForm node={node} initialEntry={entry} />;

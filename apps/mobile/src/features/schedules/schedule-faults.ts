@@ -9,12 +9,8 @@ import {
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { t } from '../../i18n';
 import { findByName, type NodeTimeZone } from '../../services';
-import {
-  buildNodeAction,
-  findPowerOffSetting,
-  listDeviceActions,
-  type AutomationEntry,
-} from '../action-editor';
+import { buildNodeAction, findPowerOffSetting, listDeviceActions } from '../action-editor';
+import type { ScheduleEntry } from './schedule-list';
 import { buildTimingChanges, planCountdownRestoration } from './schedule-operations';
 import { findSkippedTime, listUpcomingTimes } from './schedule-rules';
 import { formatMinuteOfDay, formatUtcDate } from './timing-text';
@@ -26,11 +22,11 @@ export interface ScheduleFault {
   repairOperations: ScheduleOperation[];
 }
 
-function buildTimingEdit(entry: AutomationEntry, timing: EditableTiming): ScheduleOperation {
+function buildTimingEdit(entry: ScheduleEntry, timing: EditableTiming): ScheduleOperation {
   return { id: entry.id, operation: 'edit', ...buildTimingChanges(timing, entry) };
 }
 
-function findWrongDayFault(entry: AutomationEntry, timeZone: NodeTimeZone): ScheduleFault | null {
+function findWrongDayFault(entry: ScheduleEntry, timeZone: NodeTimeZone): ScheduleFault | null {
   if (!canRunOnWrongDay(entry)) return null;
   const message = t('schedules.faults.wrongDay');
   const [nextTime] = listUpcomingTimes(parseTrigger(entry.triggers[0]), timeZone);
@@ -52,10 +48,7 @@ function findWrongDayFault(entry: AutomationEntry, timeZone: NodeTimeZone): Sche
   };
 }
 
-function findSkippedTimeFault(
-  entry: AutomationEntry,
-  timeZone: NodeTimeZone,
-): ScheduleFault | null {
+function findSkippedTimeFault(entry: ScheduleEntry, timeZone: NodeTimeZone): ScheduleFault | null {
   const timing = parseTrigger(entry.triggers[0]);
   if (timing.type !== 'weekly' && timing.type !== 'date') return null;
   const skippedTime = findSkippedTime(timing, timeZone);
@@ -71,7 +64,7 @@ function findSkippedTimeFault(
   };
 }
 
-function findPowerOffFault(entry: AutomationEntry, node: Node): ScheduleFault | null {
+function findPowerOffFault(entry: ScheduleEntry, node: Node): ScheduleFault | null {
   const { id, action } = entry;
   const repairedActions = listDeviceActions(node.id, action).flatMap((deviceAction) => {
     const { deviceName, settings } = deviceAction;
@@ -91,7 +84,7 @@ function findPowerOffFault(entry: AutomationEntry, node: Node): ScheduleFault | 
   };
 }
 
-export function findScheduleFault(entry: AutomationEntry, node: Node, timeZone: NodeTimeZone) {
+export function findScheduleFault(entry: ScheduleEntry, node: Node, timeZone: NodeTimeZone) {
   if (!entry.enabled) return null;
   return (
     findWrongDayFault(entry, timeZone) ??

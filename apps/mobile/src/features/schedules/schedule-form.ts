@@ -13,13 +13,13 @@ import { t } from '../../i18n';
 import type { NodeTimeZone } from '../../services';
 import {
   actionsFieldSchema,
-  areValuesEqual,
   capturePrimarySetting,
   hasSettings,
   listDeviceActions,
-  nameFieldSchema,
-  type AutomationEntry,
 } from '../action-editor';
+import { areValuesEqual } from './entry-comparison';
+import type { ScheduleEntry } from './schedule-list';
+import { nameFieldSchema } from './schedule-name';
 import { describeEnableRestriction, findSkippedTime } from './schedule-rules';
 import { formatUtcDate } from './timing-text';
 
@@ -110,7 +110,7 @@ function findTimingError(timing: EditableTiming, timeZone: NodeTimeZone): string
 }
 
 /** A timing that the stored `entry` already has is checked only if saving enables it. */
-export function createScheduleFormSchema(timeZone: NodeTimeZone, entry?: AutomationEntry) {
+export function createScheduleFormSchema(timeZone: NodeTimeZone, entry?: ScheduleEntry) {
   const isNewTiming = (timing: EditableTiming | null): timing is EditableTiming =>
     timing !== null && !areValuesEqual(timing, parseTrigger(entry?.triggers[0]));
   return z
@@ -135,7 +135,7 @@ export function createScheduleFormSchema(timeZone: NodeTimeZone, entry?: Automat
 
 export type ScheduleValues = z.output<ReturnType<typeof createScheduleFormSchema>>;
 
-export function createDefaultValues(node: Node, entry: AutomationEntry | undefined) {
+export function createDefaultValues(node: Node, entry: ScheduleEntry | undefined) {
   if (entry) {
     const timing = createTimingFields(parseTrigger(entry.triggers[0]));
     const actions = listDeviceActions(node.id, entry.action);

@@ -7,27 +7,23 @@ import {
   type Node,
   type ScheduleOperation,
 } from '@sdc/contracts';
-import {
-  buildNodeAction,
-  findEntry,
-  planSave,
-  type AutomationEntry,
-  type EntryKey,
-} from '../action-editor';
+import { buildNodeAction } from '../action-editor';
 import { listChangedFields, type ScheduleContent } from './schedule-content';
 import type { ScheduleValues } from './schedule-form';
+import { findEntry, type ScheduleEntry } from './schedule-list';
+import { planSave } from './schedule-writer';
 
 const NO_VALIDITY = { start: 0, end: 0 };
 
 /** A date brings its `validity`, which must not outlive it. Another app's is otherwise kept. */
-export function buildTimingChanges(timing: EditableTiming, entry: AutomationEntry | undefined) {
+export function buildTimingChanges(timing: EditableTiming, entry: ScheduleEntry | undefined) {
   const triggers = [buildTrigger(timing)];
   if (timing.type === 'date') return { triggers, validity: buildDateValidity(timing) };
   const hasDateValidity = entry?.validity && parseTrigger(entry.triggers[0]).type === 'date';
   return hasDateValidity ? { triggers, validity: NO_VALIDITY } : { triggers };
 }
 
-export function planEnabling(entry: AutomationEntry): ScheduleOperation[] {
+export function planEnabling(entry: ScheduleEntry): ScheduleOperation[] {
   const { id } = entry;
   const timing = parseTrigger(entry.triggers[0]);
   const enableOperation = { id, operation: 'enable' } as const;
@@ -41,7 +37,7 @@ export function planCountdownRestoration({
   id,
   enabled,
   triggers,
-}: AutomationEntry): ScheduleOperation[] {
+}: ScheduleEntry): ScheduleOperation[] {
   if (!enabled || triggers[0]?.rsec === undefined) return [];
   return [
     { id, operation: 'disable' },
@@ -53,11 +49,11 @@ export function planCountdownRestoration({
 /** Writes only the fields that differ from `initialContent`, on which the user's edits are based. */
 export function planScheduleSave(
   node: Node,
-  key: EntryKey,
+  id: string,
   { name, actions, timing, shouldEnable }: ScheduleValues,
   initialContent: ScheduleContent | undefined,
 ) {
-  const entry = findEntry(node, key);
+  const entry = findEntry(node, id);
   const action = buildNodeAction(node.id, actions);
   const changedFields = listChangedFields(initialContent, {
     name,
@@ -65,7 +61,7 @@ export function planScheduleSave(
     timing: timing ?? { type: 'unknown' },
   });
   const newTiming = changedFields.includes('timing') ? timing : null;
-  const operations = planSave(node, key, {
+  const operations = planSave(node, id, {
     ...(changedFields.includes('name') && { name }),
     ...(changedFields.includes('actions') && { action }),
     ...(newTiming && buildTimingChanges(newTiming, entry)),
@@ -74,5 +70,5 @@ export function planScheduleSave(
 
   if (!newTiming && operations.length > 0) operations.push(...planCountdownRestoration(entry));
   if (!shouldEnable || entry.enabled) return operations;
-  return operations.concat(newTiming ? { id: key.id, operation: 'enable' } : planEnabling(entry));
+  return operations.concat(newTiming ? { id, operation: 'enable' } : planEnabling(entry));
 }

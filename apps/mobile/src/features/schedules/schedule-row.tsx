@@ -13,15 +13,11 @@ import {
   useTheme,
   type IconName,
 } from '../../ui';
-import {
-  describeFailure,
-  listDeviceActions,
-  useActionSummary,
-  writeOperations,
-  type AutomationEntry,
-} from '../action-editor';
+import { listDeviceActions, useActionSummary } from '../action-editor';
+import type { ScheduleEntry } from './schedule-list';
 import { planEnabling } from './schedule-operations';
 import { describeEnableRestriction, isScheduleActive } from './schedule-rules';
+import { describeScheduleFailure, writeOperations } from './schedule-writer';
 import { describeSchedule } from './timing-text';
 
 const ICON_BY_TIMING_TYPE: Record<Timing['type'], IconName> = {
@@ -37,7 +33,7 @@ const ICON_BY_TIMING_TYPE: Record<Timing['type'], IconName> = {
 
 interface ScheduleRowProps {
   nodeId: string;
-  entry: AutomationEntry;
+  entry: ScheduleEntry;
   timeZone: NodeTimeZone;
   /** Undefined for a user who may not change schedules. */
   onEdit: (() => void) | undefined;
@@ -60,9 +56,9 @@ export function ScheduleRow({ nodeId, entry, timeZone, onEdit, isReachable }: Sc
       const restriction = operation === 'enable' && describeEnableRestriction(entry, timeZone);
       if (restriction) return restriction;
       const operations = operation === 'enable' ? planEnabling(entry) : [{ id, operation }];
-      const target = { nodeId, kind: 'schedule', id } as const;
+      const target = { nodeId, id };
       const failure = await writeOperations(nodeStore, target, () => operations);
-      return failure && describeFailure(failure);
+      return failure && describeScheduleFailure(failure);
     },
     onSuccess: (reason, operation) => {
       if (reason !== null) showSnackbar(t(`schedules.${operation}Failed`, { name, reason }));

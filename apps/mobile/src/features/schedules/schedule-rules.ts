@@ -10,13 +10,9 @@ import {
 } from '@sdc/contracts';
 import { millisecondsInDay } from 'date-fns/constants';
 import { t } from '../../i18n';
-import type { NodeTimeZone } from '../../services';
-import {
-  canWriteAutomations,
-  findAutomationList,
-  hasSettings,
-  type AutomationEntry,
-} from '../action-editor';
+import { isNodeActionAllowed, type NodeTimeZone } from '../../services';
+import { hasSettings } from '../action-editor';
+import { findScheduleList, type ScheduleEntry } from './schedule-list';
 
 /** Reaches the next February 29, and every date that the form accepts. */
 const DATE_SEARCH_DAY_COUNT = 12 * 366;
@@ -38,7 +34,7 @@ export function findSkippedTime(timing: Timing, timeZone: NodeTimeZone): Date | 
 }
 
 /** The firmware leaves a date enabled after its run, although `validity` prevents another. */
-export function isScheduleActive(entry: AutomationEntry, timeZone: NodeTimeZone): boolean {
+export function isScheduleActive(entry: ScheduleEntry, timeZone: NodeTimeZone): boolean {
   const timing = parseTrigger(entry.triggers[0]);
   const isFinished =
     hasDatePassed(timing, Date.now(), timeZone.getUtcOffset) && !canRunOnWrongDay(entry);
@@ -46,14 +42,14 @@ export function isScheduleActive(entry: AutomationEntry, timeZone: NodeTimeZone)
 }
 
 /** Returns why `entry` must not be enabled with its stored timing, or null if it may be. */
-export function describeEnableRestriction(entry: AutomationEntry, timeZone: NodeTimeZone) {
+export function describeEnableRestriction(entry: ScheduleEntry, timeZone: NodeTimeZone) {
   const timing = parseTrigger(entry.triggers[0]);
   if (hasDatePassed(timing, Date.now(), timeZone.getUtcOffset)) return t('schedules.datePassed');
   return timing.type !== 'date' && canRunOnWrongDay(entry) ? t('schedules.wrongDays') : null;
 }
 
 /** The firmware computes the next run of a one-time trigger only with a set clock. */
-export function isClockUnset(entries: AutomationEntry[]): boolean {
+export function isClockUnset(entries: ScheduleEntry[]): boolean {
   return entries.some(
     ({ enabled, triggers: [trigger] }) =>
       // A solar trigger also has no next run during a polar night.
@@ -63,13 +59,13 @@ export function isClockUnset(entries: AutomationEntry[]): boolean {
 
 /** False for a sensor, unless another app has stored a schedule on it. */
 export function canHaveSchedules(node: Node): boolean {
-  const list = findAutomationList(node, 'schedule');
+  const list = findScheduleList(node);
   return list !== undefined && (list.entries.length > 0 || node.devices.some(hasSettings));
 }
 
 /** Returns why the user may not change the schedules of `node`, or null if they may. */
 export function describeAccessRestriction(node: Node): string | null {
-  if (canWriteAutomations(node, 'schedule')) return null;
+  if (isNodeActionAllowed(node, 'schedule')) return null;
   const isViewOnly = node.access.accessLevel === 'view';
   return t(`schedules.restrictions.${isViewOnly ? 'viewOnly' : 'timeLimited'}`);
 }

@@ -3,17 +3,17 @@ import { router } from 'expo-router';
 import { t } from '../../i18n';
 import { useIsServerReachable, useNodeTimeZone } from '../../services';
 import { Button, EmptyState, ListCard, Notice, Screen, Text } from '../../ui';
-import { findAutomationList, type AutomationList } from '../action-editor';
 import { TimeZoneSection } from '../maintenance';
 import { getNodeHref } from '../device-links';
 import { NodeGuard } from '../loading-states';
 import { findScheduleFault } from './schedule-faults';
+import { findScheduleList, type ScheduleList } from './schedule-list';
 import { FaultNotice, UnsetClockNotice } from './schedule-notices';
 import { ScheduleRow } from './schedule-row';
 import { canHaveSchedules, describeAccessRestriction, isClockUnset } from './schedule-rules';
 
 /** Returns why no schedule can be added now, or null if one can. */
-function describeRestriction(node: Node, { reachedLimit }: AutomationList): string | null {
+function describeRestriction(node: Node, { reachedLimit }: ScheduleList): string | null {
   const accessRestriction = describeAccessRestriction(node);
   if (accessRestriction !== null) return accessRestriction;
   if (!node.online) return t('schedules.restrictions.offline');
@@ -23,7 +23,7 @@ function describeRestriction(node: Node, { reachedLimit }: AutomationList): stri
 function NodeSchedules({ node }: { node: Node }) {
   const timeZone = useNodeTimeZone(node);
   const isReachable = useIsServerReachable() && node.online;
-  const list = findAutomationList(node, 'schedule');
+  const list = findScheduleList(node);
   const screenProps = {
     title: t('schedules.title'),
     subtitle: node.name,

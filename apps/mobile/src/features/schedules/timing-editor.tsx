@@ -3,8 +3,8 @@ import { minutesInHour } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { Button, Card, DateTimeField, SegmentedControl, spacing, Text, TextField } from '../../ui';
-import type { AutomationEntry } from '../action-editor';
 import { buildTiming, type TimingFields } from './schedule-form';
+import type { ScheduleEntry } from './schedule-list';
 import { createTimeOfDay, describeTiming } from './timing-text';
 import { WeekdayPicker } from './weekday-picker';
 
@@ -55,7 +55,7 @@ function DelayFields({ fields, onChange }: FieldGroupProps) {
 
 const FIELD_GROUP_BY_MODE = { weekly: WeekdayFields, date: DateFields, delay: DelayFields };
 
-function describeCountdown(entry: AutomationEntry | undefined): string {
+function describeCountdown(entry: ScheduleEntry | undefined): string {
   if (entry?.enabled === false) return t('schedules.form.delayHints.disabled');
   const isRunning = entry?.triggers[0]?.rsec !== undefined;
   return t(`schedules.form.delayHints.${isRunning ? 'running' : 'new'}`);
@@ -63,7 +63,7 @@ function describeCountdown(entry: AutomationEntry | undefined): string {
 
 interface TimingEditorProps extends FieldGroupProps {
   /** What the node holds, whose timing the mode `unchanged` keeps. */
-  entry: AutomationEntry | undefined;
+  entry: ScheduleEntry | undefined;
   timeZoneText: string;
   error: string | undefined;
 }

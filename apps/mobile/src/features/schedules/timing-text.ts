@@ -11,7 +11,8 @@ import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { isValid } from 'date-fns/isValid';
 import { t } from '../../i18n';
 import { formatDate, formatDateTime, formatDuration, formatTime } from '../../ui';
-import { areValuesEqual, type AutomationEntry } from '../action-editor';
+import { areValuesEqual } from './entry-comparison';
+import type { ScheduleEntry } from './schedule-list';
 
 const TEXT_KEY_BY_WEEKDAY_MASK = new Map<number, 'once' | 'everyDay' | 'weekdays' | 'weekends'>([
   [0, 'once'],
@@ -119,7 +120,7 @@ export function describeSchedule({
   enabled,
   triggers: [trigger],
   validity,
-}: AutomationEntry): string {
+}: ScheduleEntry): string {
   const timing = parseTrigger(trigger);
   const isDateValidity =
     timing.type === 'date' && areValuesEqual(validity, buildDateValidity(timing));

@@ -3,9 +3,10 @@ import type { Node } from '@sdc/contracts';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { NodeTimeZone } from '../../services';
-import { buildNodeAction, findEntry, type AutomationEntry } from '../action-editor';
+import { buildNodeAction } from '../action-editor';
 import { getEntryContent, listChangedFields, type ContentFieldName } from './schedule-content';
 import { buildTiming, createDefaultValues, createScheduleFormSchema } from './schedule-form';
+import { findEntry, type ScheduleEntry } from './schedule-list';
 
 /**
  * A field that the user has not edited follows the node's reports. One that was also changed
@@ -13,10 +14,10 @@ import { buildTiming, createDefaultValues, createScheduleFormSchema } from './sc
  */
 export function useScheduleForm(
   node: Node,
-  initialEntry: AutomationEntry | undefined,
+  initialEntry: ScheduleEntry | undefined,
   timeZone: NodeTimeZone,
 ) {
-  const entry = initialEntry && findEntry(node, { kind: 'schedule', id: initialEntry.id });
+  const entry = initialEntry && findEntry(node, initialEntry.id);
   const form = useForm({
     resolver: zodResolver(createScheduleFormSchema(timeZone, entry)),
     defaultValues: createDefaultValues(node, initialEntry),

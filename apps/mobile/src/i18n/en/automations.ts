@@ -11,11 +11,12 @@ export const automations = {
     labels: { scene: 'Delete scene', schedule: 'Delete schedule' },
     title: 'Delete {{name}}?',
     messages: {
-      scene: 'It is deleted from each of its devices, for everyone who uses them.',
+      scene: 'It is deleted for everyone who uses it.',
       schedule: 'It is deleted from the device and no longer runs.',
     },
     confirm: 'Delete',
   },
+  conflict: { title: 'Changed elsewhere to', keep: 'Keep mine', discard: 'Use this' },
   keepEditing: 'Keep editing',
   discard: {
     title: 'Discard changes?',
@@ -42,14 +43,7 @@ export const automations = {
     moreDevices_other: '{{count}} more devices',
     empty: 'Changes nothing',
   },
-  results: {
-    pending: 'Waiting for the device…',
-    saved: 'Saved',
-    deleted: 'Deleted',
-    saving: 'Saving…',
-    notSaved: 'Not saved',
-    partlySaved: 'Saved on {{successCount}} of {{nodeCount}}',
-  },
+  notSaved: 'Not saved',
   failures: {
     node_offline: 'Offline. Try again when it is back online.',
     server_unreachable: "The server can't be reached.",
@@ -59,15 +53,8 @@ export const automations = {
     dates_unsupported:
       'Its firmware would run a date on the wrong days. Choose weekdays or a timer.',
     forbidden: "Your access to this device doesn't allow this.",
-    unsupported: {
-      scene: "Its firmware doesn't support scenes.",
-      schedule: "Its firmware doesn't support schedules.",
-    },
-    limit_reached: {
-      scene_one: 'It holds only {{count}} scene. Delete that one first.',
-      scene_other: 'It holds at most {{count}} scenes. Delete one first.',
-      schedule_one: 'It holds only {{count}} schedule. Delete that one first.',
-      schedule_other: 'It holds at most {{count}} schedules. Delete one first.',
-    },
+    unsupported: "Its firmware doesn't support schedules.",
+    limit_reached_one: 'It holds only {{count}} schedule. Delete that one first.',
+    limit_reached_other: 'It holds at most {{count}} schedules. Delete one first.',
   },
 } as const;

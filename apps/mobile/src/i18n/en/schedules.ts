@@ -33,9 +33,6 @@ export const schedules = {
     checked: 'Checked just now',
   },
   conflict: {
-    title: 'Changed elsewhere to',
-    keep: 'Keep mine',
-    discard: 'Use this',
     deleted: "This schedule was deleted elsewhere, so it can't be saved.",
   },
   empty: 'No schedules yet',

@@ -59,7 +59,7 @@ export const sharing = {
     accessLoss: 'You and everyone you shared it with lose access.',
     dataLoss: 'Its node name, room, history and activity are deleted.',
     keptData:
-      'Its Wi-Fi network, device names, schedules and scenes stay on it, and the schedules keep running.',
+      'Its Wi-Fi network, device names and schedules stay on it, and the schedules keep running. It leaves your scenes.',
     localControl:
       'Any code for local control stays the same until they reset it to factory settings.',
     acknowledgement: "I understand that I can't take it back",

@@ -1,4 +1,9 @@
-import { nodeSchema, notificationSchema, pendingShareRequestsSchema } from '@sdc/contracts';
+import {
+  nodeSchema,
+  notificationSchema,
+  pendingShareRequestsSchema,
+  sceneSchema,
+} from '@sdc/contracts';
 import { z } from 'zod';
 
 // Nodes are stored in pages, in display order. The first page holds all that the first screen
@@ -18,6 +23,10 @@ export const firstPageSchema = pageSchema.extend({
   notifications: z.array(notificationSchema).readonly(),
 });
 export type FirstPage = z.infer<typeof firstPageSchema>;
+
+/** Apart from the first page, which is saved again for every few reports. */
+export const SCENES_KEY = 'scenes';
+export const scenesSchema = z.array(sceneSchema);
 
 export function getPageKey(pageIndex: number): string {
   return `nodes/${pageIndex}`;

@@ -1,8 +1,8 @@
-import { getServiceActions, type Node } from '@sdc/contracts';
+import { getServiceActions, type Node, type Scene } from '@sdc/contracts';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { NodeStoreState } from '../nodes/node-store';
 import type { KeyValueStorage } from '../storage/stored-value';
-import { getPageKey, NODES_PER_PAGE, type FirstPage, type Page } from './cache-format';
+import { getPageKey, NODES_PER_PAGE, SCENES_KEY, type FirstPage, type Page } from './cache-format';
 
 /** Android cannot read a row above 2 MB, and a UTF-16 code unit takes up to 3 bytes there. */
 export const MAX_PAGE_LENGTH = 600_000;
@@ -36,8 +36,25 @@ function buildPages(state: NodeStoreState): [FirstPage, ...Page[]] {
   ];
 }
 
+/** Omits the largest scenes if not all fit in a page. */
+function serializeScenes(scenes: readonly Scene[]): string {
+  let length = 1;
+  const texts = scenes
+    .map((scene) => JSON.stringify(scene))
+    .sort((first, second) => first.length - second.length)
+    .filter((text) => (length += text.length + 1) <= MAX_PAGE_LENGTH);
+  return `[${texts.join()}]`;
+}
+
 export function createCacheWriter(storage: KeyValueStorage): CacheWriter {
   const savedPages: { nodes: Node[]; length: number }[] = [];
+  let savedScenes: { scenes: readonly Scene[]; length: number } | undefined;
+
+  async function saveScenes(scenes: readonly Scene[]) {
+    const text = serializeScenes(scenes);
+    await storage.setItem(SCENES_KEY, text).catch(() => storage.removeItem(SCENES_KEY));
+    return { scenes, length: text.length };
+  }
 
   /** A page that does not fit is emptied, since its old content may hold a revoked node. */
   async function savePage(pageIndex: number, page: Page, maxLength: number) {
@@ -57,7 +74,8 @@ export function createCacheWriter(storage: KeyValueStorage): CacheWriter {
 
   return async (state, yieldThread) => {
     const pages = buildPages(state);
-    let remainingLength = MAX_CACHE_LENGTH;
+    if (savedScenes?.scenes !== state.scenes) savedScenes = await saveScenes(state.scenes);
+    let remainingLength = MAX_CACHE_LENGTH - savedScenes.length;
     for (const [pageIndex, page] of pages.entries()) {
       let savedPage = savedPages[pageIndex];
       if (savedPage === undefined || pageIndex === 0 || !shallow(savedPage.nodes, page.nodes)) {

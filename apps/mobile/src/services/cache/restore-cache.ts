@@ -4,7 +4,14 @@ import { replaceNodes, type NodeStateStore } from '../nodes/node-state';
 import type { DataStatus } from '../nodes/node-store';
 import { waitForDelay } from '../promises';
 import { createStoredValue, type KeyValueStorage } from '../storage/stored-value';
-import { firstPageSchema, getPageKey, pageSchema, type Page } from './cache-format';
+import {
+  firstPageSchema,
+  getPageKey,
+  pageSchema,
+  SCENES_KEY,
+  scenesSchema,
+  type Page,
+} from './cache-format';
 
 /** Lets the first screen render before the other pages compete for the thread. */
 export const REMAINING_PAGES_DELAY_MS = 500;
@@ -23,13 +30,17 @@ export async function restoreCache(
   const hasStatus = (status: DataStatus) =>
     !signal.aborted && store.getState().dataStatus === status;
 
-  const firstPage = await createStoredValue(storage, getPageKey(0), firstPageSchema).loadValue();
+  const [firstPage, scenes] = await Promise.all([
+    createStoredValue(storage, getPageKey(0), firstPageSchema).loadValue(),
+    createStoredValue(storage, SCENES_KEY, scenesSchema).loadValue(),
+  ]);
   if (firstPage === null || !hasStatus('loading')) return;
   const { pageCount, syncedAt, rooms, summary, shareRequests, notifications } = firstPage;
   store.setState((state) => ({
     ...replaceNodes(state, getReadableNodes(firstPage)),
     ...(pageCount > 1 ? { dataStatus: 'partial', rooms, summary } : { dataStatus: 'cached' }),
     syncedAt,
+    scenes: scenes ?? [],
     shareRequests,
     notifications,
   }));

@@ -2,6 +2,7 @@ import {
   NOTIFICATION_FEED_SIZE,
   type Node,
   type Notification,
+  type Scene,
   type ServerEvent,
   type ServerEventOfType,
   type ShareRequest,
@@ -28,6 +29,17 @@ function upsertById<Item extends { id: string }>(items: readonly Item[], newItem
     : [newItem, ...items];
 }
 
+/** A slow HTTP response may hold an older version than an event. */
+function upsertScene(store: NodeStateStore, scene: Scene): void {
+  const { scenes } = store.getState();
+  const isKnown = scenes.some(({ id, version }) => id === scene.id && version >= scene.version);
+  if (!isKnown) store.setState({ scenes: upsertById(scenes, scene) });
+}
+
+function removeScene(store: NodeStateStore, sceneId: string): void {
+  store.setState(({ scenes }) => ({ scenes: scenes.filter(({ id }) => id !== sceneId) }));
+}
+
 export function createEventProcessor(store: NodeStateStore, userId: string): EventProcessor {
   // A slow HTTP response may still describe one of these requests as pending.
   const closedRequestIds = new Set<string>();
@@ -46,12 +58,14 @@ export function createEventProcessor(store: NodeStateStore, userId: string): Eve
     queuedEvents.push(event);
   }
 
-  function applySnapshot({ nodes, shareRequests, notifications }: ServerEventOfType<'snapshot'>) {
+  function applySnapshot(snapshot: ServerEventOfType<'snapshot'>) {
+    const { nodes, scenes, shareRequests, notifications } = snapshot;
     store.setState((state) => ({
       ...replaceNodes(state, nodes),
       dataStatus: 'live',
       isServerReachable: true,
       isStale: false,
+      scenes: reuseIfEqual(state.scenes, scenes),
       shareRequests: reuseIfEqual(state.shareRequests, shareRequests),
       notifications: reuseIfEqual(state.notifications, notifications),
     }));
@@ -101,6 +115,8 @@ export function createEventProcessor(store: NodeStateStore, userId: string): Eve
     // A write is settled after this call and must find its reported value in the store.
     flushEvents();
     if (event.type === 'snapshot') applySnapshot(event);
+    else if (event.type === 'scene.updated') upsertScene(store, event.scene);
+    else if (event.type === 'scene.removed') removeScene(store, event.sceneId);
     else if (event.type === 'shareRequest.updated') applyShareRequest(event.shareRequest);
     else if (event.type === 'notification.created') addNotification(event.notification);
     else if (event.type === 'notifications.read') markNotificationsRead(event.ids);

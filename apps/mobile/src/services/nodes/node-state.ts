@@ -19,6 +19,8 @@ export function createNodeStateStore(): NodeStateStore {
     rooms: [],
     summary: summarizeDevices([]),
     pendingWrites: new Map(),
+    scenes: [],
+    sceneRuns: new Map(),
     shareRequests: { incoming: [], outgoing: [] },
     notifications: [],
   }));

@@ -4,6 +4,7 @@ import type {
   Notification,
   ParamValue,
   PendingShareRequests,
+  Scene,
 } from '@sdc/contracts';
 import type { ReadonlyStore, Subscribe } from '../observable';
 
@@ -39,6 +40,15 @@ export interface PendingWrite {
   value: ParamValue;
 }
 
+/** The latest run of a scene from this app. */
+export interface SceneRun {
+  /** Of the scene when it ran. */
+  version: number;
+  isPending: boolean;
+  /** One per action, or none before the first result. A retry keeps them until it ends. */
+  outcomes: WriteOutcome[];
+}
+
 export type DataStatus =
   /** Neither the cache nor the server has supplied data. */
   | 'loading'
@@ -65,6 +75,9 @@ export interface NodeStoreState {
   summary: DeviceSummary;
   /** Keyed by `getParamKey`. */
   pendingWrites: ReadonlyMap<string, PendingWrite>;
+  scenes: readonly Scene[];
+  /** Keyed by scene id. */
+  sceneRuns: ReadonlyMap<string, SceneRun>;
   shareRequests: PendingShareRequests;
   /** Newest first. */
   notifications: readonly Notification[];

@@ -9,6 +9,7 @@ import { createEventProcessor, type EventProcessor } from './event-processor';
 import type { NodeStateStore } from './node-state';
 import type { NodeStore, WriteFailureEvent } from './node-store';
 import { createOptimisticWriter } from './optimistic-writer';
+import { createWriteGroupTracker, type WriteGroupTracker } from './write-group-tracker';
 import { createWriteTracker } from './write-tracker';
 
 /** A reachable server usually sends its snapshot sooner, so the screen does not flicker. */
@@ -26,6 +27,7 @@ export interface NodeSynchronizer extends Pick<NodeStore, 'writeParam' | 'refres
   userId: string;
   api: NodeApi;
   processor: EventProcessor;
+  trackWriteGroup: WriteGroupTracker['trackWriteGroup'];
   /** Fetches a node after a command whose response has no `stateVersion`. Never rejects. */
   reloadNode: (nodeId: string) => Promise<void>;
   /** Disconnects and empties the store. */
@@ -39,6 +41,7 @@ export function startNodeSynchronizer(
   const { api } = gateway;
   const processor = createEventProcessor(store, userId);
   const tracker = createWriteTracker(api);
+  const groupTracker = createWriteGroupTracker(api);
   const writer = createOptimisticWriter(store, tracker, onWriteFailure);
   const stopAccessExpiry = startAccessExpiry(store);
   const refreshResolvers: (() => void)[] = [];
@@ -57,10 +60,14 @@ export function startNodeSynchronizer(
       return;
     }
     processor.processEvent(event);
-    if (event.type === 'write.updated') tracker.handleWriteUpdate(event.write);
+    if (event.type === 'write.updated') {
+      tracker.handleWriteUpdate(event.write);
+      groupTracker.handleWriteUpdate(event.write);
+    }
     if (event.type === 'snapshot') {
       clearTimeout(staleTimer);
       tracker.pollOutcomes();
+      groupTracker.pollOutcomes();
       onActivity(null);
       finishRefreshes();
     }
@@ -104,6 +111,7 @@ export function startNodeSynchronizer(
     userId,
     api,
     processor,
+    trackWriteGroup: groupTracker.trackWriteGroup,
     writeParam: writer.writeParam,
     refreshNodes: () =>
       new Promise((resolve) => {
@@ -119,6 +127,7 @@ export function startNodeSynchronizer(
       clearTimeout(staleTimer);
       processor.stop();
       writer.cancelWrites();
+      groupTracker.cancelGroups();
       finishRefreshes();
       store.setState(store.getInitialState());
     },

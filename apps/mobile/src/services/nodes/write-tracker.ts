@@ -12,7 +12,7 @@ const SENT_NOT_CONFIRMED: WriteOutcome = {
   status: 'failed',
   failure: { reason: 'not_confirmed', isDelivered: true },
 };
-const SERVER_UNREACHABLE: WriteOutcome = {
+export const SERVER_UNREACHABLE: WriteOutcome = {
   status: 'failed',
   failure: { reason: 'server_unreachable' },
 };
@@ -46,15 +46,24 @@ function toWriteFailure(error: unknown): WriteFailure {
   if (!(error instanceof ApiError) || error.userMessage === undefined) {
     return { reason: 'server_unreachable' };
   }
-  const { code, userMessage } = error;
+  return getRefusalFailure(error.code, error.userMessage);
+}
+
+export function getRefusalFailure(code: string, userMessage: string): WriteFailure {
   return code === 'server_unreachable' || code === 'node_offline' || code === 'forbidden'
     ? { reason: code }
     : { reason: 'refused', userMessage };
 }
 
-function applyStatus(write: SentWrite, { status, isDelivered }: ParamWrite): void {
-  if (status === 'applied') write.settle({ status });
-  else if (status === 'rejected') write.settle(isDelivered ? SENT_NOT_CONFIRMED : NOT_CONFIRMED);
+/** Returns undefined for a pending write. */
+export function getSettledOutcome({ status, isDelivered }: ParamWrite): WriteOutcome | undefined {
+  if (status === 'rejected') return isDelivered ? SENT_NOT_CONFIRMED : NOT_CONFIRMED;
+  return status === 'applied' ? { status } : undefined;
+}
+
+function applyStatus(write: SentWrite, record: ParamWrite): void {
+  const outcome = getSettledOutcome(record);
+  if (outcome) write.settle(outcome);
 }
 
 /** Requests on separate connections can overtake each other. */

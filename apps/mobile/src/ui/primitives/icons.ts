@@ -28,6 +28,7 @@ import blinds from '@iconify-icons/mdi/blinds';
 import bluetooth from '@iconify-icons/mdi/bluetooth';
 import bluetoothConnect from '@iconify-icons/mdi/bluetooth-connect';
 import bluetoothOff from '@iconify-icons/mdi/bluetooth-off';
+import bookOpenVariant from '@iconify-icons/mdi/book-open-variant';
 import calendar from '@iconify-icons/mdi/calendar';
 import calendarClock from '@iconify-icons/mdi/calendar-clock';
 import calendarClockOutline from '@iconify-icons/mdi/calendar-clock-outline';
@@ -74,6 +75,7 @@ import gauge from '@iconify-icons/mdi/gauge';
 import gestureTapHold from '@iconify-icons/mdi/gesture-tap-hold';
 import help from '@iconify-icons/mdi/help';
 import history from '@iconify-icons/mdi/history';
+import home from '@iconify-icons/mdi/home';
 import homeAutomation from '@iconify-icons/mdi/home-automation';
 import homePlus from '@iconify-icons/mdi/home-plus';
 import homeSearch from '@iconify-icons/mdi/home-search';
@@ -92,9 +94,11 @@ import mapClockOutline from '@iconify-icons/mdi/map-clock-outline';
 import minus from '@iconify-icons/mdi/minus';
 import minusBox from '@iconify-icons/mdi/minus-box';
 import motionSensor from '@iconify-icons/mdi/motion-sensor';
+import movieOpen from '@iconify-icons/mdi/movie-open';
 import numeric1CircleOutline from '@iconify-icons/mdi/numeric-1-circle-outline';
 import numeric2CircleOutline from '@iconify-icons/mdi/numeric-2-circle-outline';
 import numeric3CircleOutline from '@iconify-icons/mdi/numeric-3-circle-outline';
+import partyPopper from '@iconify-icons/mdi/party-popper';
 import pencilOutline from '@iconify-icons/mdi/pencil-outline';
 import play from '@iconify-icons/mdi/play';
 import playlistPlus from '@iconify-icons/mdi/playlist-plus';
@@ -113,6 +117,7 @@ import shieldAlertOutline from '@iconify-icons/mdi/shield-alert-outline';
 import shieldCheckOutline from '@iconify-icons/mdi/shield-check-outline';
 import shieldKeyOutline from '@iconify-icons/mdi/shield-key-outline';
 import shieldLockOutline from '@iconify-icons/mdi/shield-lock-outline';
+import silverwareForkKnife from '@iconify-icons/mdi/silverware-fork-knife';
 import sunThermometer from '@iconify-icons/mdi/sun-thermometer';
 import thermometer from '@iconify-icons/mdi/thermometer';
 import thermostat from '@iconify-icons/mdi/thermostat';
@@ -123,7 +128,9 @@ import trashCanOutline from '@iconify-icons/mdi/trash-can-outline';
 import trayArrowDown from '@iconify-icons/mdi/tray-arrow-down';
 import viewGrid from '@iconify-icons/mdi/view-grid';
 import viewGridOutline from '@iconify-icons/mdi/view-grid-outline';
+import walk from '@iconify-icons/mdi/walk';
 import waterPercent from '@iconify-icons/mdi/water-percent';
+import weatherNight from '@iconify-icons/mdi/weather-night';
 import weatherSunsetDown from '@iconify-icons/mdi/weather-sunset-down';
 import weatherSunsetUp from '@iconify-icons/mdi/weather-sunset-up';
 import whiteBalanceSunny from '@iconify-icons/mdi/white-balance-sunny';
@@ -164,6 +171,7 @@ export const ICONS = {
   bluetooth,
   'bluetooth-connect': bluetoothConnect,
   'bluetooth-off': bluetoothOff,
+  'book-open-variant': bookOpenVariant,
   calendar,
   'calendar-clock': calendarClock,
   'calendar-clock-outline': calendarClockOutline,
@@ -210,6 +218,7 @@ export const ICONS = {
   'gesture-tap-hold': gestureTapHold,
   help,
   history,
+  home,
   'home-automation': homeAutomation,
   'home-plus': homePlus,
   'home-search': homeSearch,
@@ -228,9 +237,11 @@ export const ICONS = {
   minus,
   'minus-box': minusBox,
   'motion-sensor': motionSensor,
+  'movie-open': movieOpen,
   'numeric-1-circle-outline': numeric1CircleOutline,
   'numeric-2-circle-outline': numeric2CircleOutline,
   'numeric-3-circle-outline': numeric3CircleOutline,
+  'party-popper': partyPopper,
   'pencil-outline': pencilOutline,
   play,
   'playlist-plus': playlistPlus,
@@ -249,6 +260,7 @@ export const ICONS = {
   'shield-check-outline': shieldCheckOutline,
   'shield-key-outline': shieldKeyOutline,
   'shield-lock-outline': shieldLockOutline,
+  'silverware-fork-knife': silverwareForkKnife,
   'sun-thermometer': sunThermometer,
   thermometer,
   thermostat,
@@ -259,7 +271,9 @@ export const ICONS = {
   'tray-arrow-down': trayArrowDown,
   'view-grid': viewGrid,
   'view-grid-outline': viewGridOutline,
+  walk,
   'water-percent': waterPercent,
+  'weather-night': weatherNight,
   'weather-sunset-down': weatherSunsetDown,
   'weather-sunset-up': weatherSunsetUp,
   'white-balance-sunny': whiteBalanceSunny,

@@ -30,6 +30,13 @@ export class ScriptedSocket {
   openWithSnapshot(nodes = [], fields = {}) {
     this.onopen?.();
     const shareRequests = { incoming: [], outgoing: [] };
-    this.emitEvent({ type: 'snapshot', nodes, shareRequests, notifications: [], ...fields });
+    this.emitEvent({
+      type: 'snapshot',
+      nodes,
+      scenes: [],
+      shareRequests,
+      notifications: [],
+      ...fields,
+    });
   }
 }

@@ -1,15 +1,7 @@
-import {
-  areFloatsEqual,
-  type SceneOperation,
-  type ScheduleOperation,
-  type ScheduleTrigger,
-} from '@sdc/contracts';
-import type { AutomationEntry } from './automation-list';
+import { areFloatsEqual, type ScheduleOperation, type ScheduleTrigger } from '@sdc/contracts';
+import type { ScheduleEntry } from './schedule-list';
 
-export type Operation = SceneOperation | ScheduleOperation;
-export type EntryFields = Partial<
-  Pick<AutomationEntry, 'name' | 'action' | 'triggers' | 'validity'>
->;
+export type EntryFields = Partial<Pick<ScheduleEntry, 'name' | 'action' | 'triggers' | 'validity'>>;
 
 export function areValuesEqual(first: unknown, second: unknown): boolean {
   if (typeof first === 'number' && typeof second === 'number') {
@@ -28,19 +20,19 @@ export function areValuesEqual(first: unknown, second: unknown): boolean {
 }
 
 /** The node adds fields of its own to a trigger, such as the time of the next run. */
-function hasTrigger(entry: AutomationEntry, trigger: ScheduleTrigger | undefined): boolean {
+function hasTrigger(entry: ScheduleEntry, trigger: ScheduleTrigger | undefined): boolean {
   const [reportedTrigger] = entry.triggers;
   return areValuesEqual({ ...reportedTrigger, ...trigger }, reportedTrigger);
 }
 
 /** The node omits a limit that is 0. */
-function hasValidity(entry: AutomationEntry | undefined, { start = 0, end = 0 }): boolean {
+function hasValidity(entry: ScheduleEntry | undefined, { start = 0, end = 0 }): boolean {
   return (entry?.validity?.start ?? 0) === start && (entry?.validity?.end ?? 0) === end;
 }
 
 /** The node keeps every field that an edit omits exactly as it is, whichever app wrote it. */
 export function selectChangedFields(
-  entry: AutomationEntry | undefined,
+  entry: ScheduleEntry | undefined,
   { name, action, triggers, validity }: EntryFields,
 ): EntryFields {
   return {
@@ -52,7 +44,10 @@ export function selectChangedFields(
 }
 
 /** Whether the reported `entry`, which is undefined if it is not listed, shows `operation`. */
-function isOperationReported(entry: AutomationEntry | undefined, operation: Operation): boolean {
+function isOperationReported(
+  entry: ScheduleEntry | undefined,
+  operation: ScheduleOperation,
+): boolean {
   if (entry === undefined) return operation.operation === 'remove';
   switch (operation.operation) {
     case 'add':
@@ -61,12 +56,15 @@ function isOperationReported(entry: AutomationEntry | undefined, operation: Oper
     case 'enable':
     case 'disable':
       return entry.enabled === (operation.operation === 'enable');
-    default:
-      return operation.operation !== 'remove';
+    case 'remove':
+      return false;
   }
 }
 
-export function areOperationsReported(entry: AutomationEntry | undefined, operations: Operation[]) {
+export function areOperationsReported(
+  entry: ScheduleEntry | undefined,
+  operations: ScheduleOperation[],
+) {
   const endsEnabled = operations.at(-1)?.operation === 'enable';
   return operations
     .filter(({ operation }) => !(endsEnabled && operation === 'disable'))

@@ -1,21 +1,13 @@
 import {
-  getServiceActions,
   PARAM_TYPES,
   paramValuesSchema,
   scheduleSchema,
   scheduleTriggerSchema,
-  SERVICE_TYPES,
   type Node,
   type Param,
 } from '@sdc/contracts';
 import { z } from 'zod';
-import { findServiceParam, isNodeActionAllowed, type ParamAddress } from '../../services';
-
-const TYPES_BY_KIND = {
-  scene: { serviceType: SERVICE_TYPES.scenes, paramType: PARAM_TYPES.scenes },
-  schedule: { serviceType: SERVICE_TYPES.schedule, paramType: PARAM_TYPES.schedules },
-};
-export type AutomationKind = keyof typeof TYPES_BY_KIND;
+import { findServiceParam, type ParamAddress } from '../../services';
 
 /** Another app may have stored anything, so each field but `id` has a fallback. */
 const entrySchema = z.object({
@@ -26,23 +18,23 @@ const entrySchema = z.object({
   triggers: z.array(scheduleTriggerSchema).catch([]),
   validity: scheduleSchema.shape.validity.catch(undefined),
 });
-/** A scene or schedule as its node reported it. A scene uses only `id`, `name` and `action`. */
-export type AutomationEntry = z.infer<typeof entrySchema>;
+/** A schedule as its node reported it. */
+export type ScheduleEntry = z.infer<typeof entrySchema>;
 
-export interface AutomationList {
+export interface ScheduleList {
   address: ParamAddress;
-  entries: AutomationEntry[];
+  entries: ScheduleEntry[];
   /** Reported items without an id, which no operation can address. */
   unreadableCount: number;
   /** The node's entry limit if it has been reached, otherwise null. */
   reachedLimit: number | null;
 }
 
-const listsByParam = new WeakMap<Param, AutomationList>();
+const listsByParam = new WeakMap<Param, ScheduleList>();
 
 /** Returns the same object until the node reports another list, so store selectors can use it. */
-export function findAutomationList(node: Node, kind: AutomationKind): AutomationList | undefined {
-  const target = findServiceParam(node, TYPES_BY_KIND[kind].paramType);
+export function findScheduleList(node: Node): ScheduleList | undefined {
+  const target = findServiceParam(node, PARAM_TYPES.schedules);
   if (target === undefined) return undefined;
   const { param, address } = target;
   if (!listsByParam.has(param)) {
@@ -58,15 +50,6 @@ export function findAutomationList(node: Node, kind: AutomationKind): Automation
   return listsByParam.get(param);
 }
 
-export interface EntryKey {
-  kind: AutomationKind;
-  id: string;
-}
-
-export function findEntry(node: Node, { kind, id }: EntryKey): AutomationEntry | undefined {
-  return findAutomationList(node, kind)?.entries.find((entry) => entry.id === id);
-}
-
-export function canWriteAutomations(node: Node | undefined, kind: AutomationKind): boolean {
-  return isNodeActionAllowed(node, getServiceActions(TYPES_BY_KIND[kind].serviceType).write);
+export function findEntry(node: Node, id: string): ScheduleEntry | undefined {
+  return findScheduleList(node)?.entries.find((entry) => entry.id === id);
 }

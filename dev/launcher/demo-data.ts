@@ -31,6 +31,11 @@ const OWNER_NODES: DemoNode[] = [
   { macAddress: '020000D00003', model: 'switch', name: 'Coffee maker', room: 'Kitchen' },
   { macAddress: '020000D00004', model: 'sensor', name: 'Greenhouse', room: 'Garden' },
   { macAddress: '020000D00005', model: 'all-controls', name: 'Irrigation', room: 'Garden' },
+  { macAddress: '020000D00006', model: 'lock', name: 'Front door', room: 'Hallway' },
+  { macAddress: '020000D00007', model: 'thermostat', name: 'Thermostat', room: 'Living room' },
+  { macAddress: '020000D00008', model: 'blinds', name: 'Kitchen blinds', room: 'Kitchen' },
+  { macAddress: '020000D00009', model: 'energy-meter', name: 'Energy meter', room: 'Hallway' },
+  { macAddress: '020000D0000A', model: 'tank', name: 'Water tank', room: 'Garden' },
 ];
 
 const UNPROVISIONED_BOARDS: BoardOptions[] = [

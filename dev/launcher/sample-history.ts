@@ -24,18 +24,51 @@ const GENERATOR_BY_PARAM_NAME = new Map<string, (time: Date) => FirmwareValue>([
   ['Soil moisture', (time) => Math.round(42 - 5 * getDailyWave(time) + 6 * getDrift(time))],
 ]);
 
+const MEAN_LOAD_KW = 0.45;
+const METER_START_TIME = new Date(2025, 0);
+
+/** The integral of a load that varies over the day and from day to day, so it only increases. */
+function getEnergyKwh(time: Date): number {
+  const hours = (time.getTime() - METER_START_TIME.getTime()) / 3_600_000;
+  const variation = 2 * Math.sin(((hours - 15) / 12) * Math.PI) + 5 * Math.sin(hours / 17);
+  return Number((MEAN_LOAD_KW * (hours + variation)).toFixed(2));
+}
+
+/** By "device.param". These take precedence over `GENERATOR_BY_PARAM_NAME`. */
+const GENERATOR_BY_QUALIFIED_NAME = new Map<string, (time: Date) => FirmwareValue>([
+  ['Thermostat.Setpoint', (time) => (getDailyWave(time) > -0.5 ? 21 : 17)],
+  [
+    'Thermostat.Temperature',
+    (time) => Math.min(210, Math.round(200 + 26 * getDailyWave(time) + 3 * getDrift(time))) / 10,
+  ],
+  ['Blinds.Position', (time) => (getDailyWave(time) > -0.3 ? 100 : 0)],
+  ['Water Tank.Level', (time) => Math.round(62 + 8 * getDailyWave(time) + 20 * getDrift(time))],
+  [
+    'Energy Meter.Power',
+    (time) =>
+      Math.round(1000 * MEAN_LOAD_KW * (1 + 0.5 * getDailyWave(time) + 0.3 * getDrift(time))),
+  ],
+  ['Energy Meter.Energy', getEnergyKwh],
+]);
+
 /** Publishes the past week on the time-series topic. */
 export function publishSampleHistory(board: SimulatedBoard): void {
   const endSeconds = board.clock.getEpochSeconds();
   for (const device of BOARD_MODELS[board.flash.model].devices) {
     for (const param of device.params) {
-      const generateValue = GENERATOR_BY_PARAM_NAME.get(param.name);
+      const generateValue =
+        GENERATOR_BY_QUALIFIED_NAME.get(`${device.name}.${param.name}`) ??
+        GENERATOR_BY_PARAM_NAME.get(param.name);
       if (!generateValue) continue;
       const samples = Array.from({ length: SAMPLE_COUNT }, (_item, index) => {
         const epochSeconds = endSeconds - (SAMPLE_COUNT - index) * SAMPLE_INTERVAL_SECONDS;
         return { epochSeconds, value: generateValue(new Date(epochSeconds * 1000)) };
       });
       board.node.reportSamples(device.name, param.name, samples);
+      // The counter continues from its history.
+      if (generateValue === getEnergyKwh) {
+        board.node.reportValue(device.name, param.name, getEnergyKwh(new Date(endSeconds * 1000)));
+      }
     }
   }
 }

@@ -79,6 +79,11 @@ export const deviceOverridesSchema = z.object({
 });
 export type DeviceOverrides = z.infer<typeof deviceOverridesSchema>;
 
+export const overrideChangesSchema = deviceOverridesSchema.extend({
+  isReset: z.boolean().optional().describe('First restores every default except the room.'),
+});
+export type OverrideChanges = z.infer<typeof overrideChangesSchema>;
+
 export const paramPresentationSchema = z.object({
   label: z.string(),
   unit: z.string().nullable().describe('The unit of `value`, which is never converted.'),

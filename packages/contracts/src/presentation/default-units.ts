@@ -83,7 +83,10 @@ function isDescribedByDeviceName(param: ParamDefinition, device: DeviceDefinitio
 
 function measureByDeviceName(param: ParamDefinition, device: DeviceDefinition): Measurement {
   const firmwareName = parseName(device.name);
-  const name = [parseName(device.displayName), firmwareName].find(isInformative);
+  const name =
+    firmwareName.unit === undefined
+      ? [parseName(device.displayName), firmwareName].find(isInformative)
+      : firmwareName;
   if (name === undefined) {
     return firmwareName.isNeutral && param.type === PARAM_TYPES.temperature
       ? CELSIUS

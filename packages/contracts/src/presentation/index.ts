@@ -2,6 +2,7 @@ export * from '../api/presentation';
 export * from './device-icons';
 export * from './device-kinds';
 export * from './device-states';
+export * from './merge-overrides';
 export * from './param-roles';
 export * from './present-device';
 export * from './present-param';

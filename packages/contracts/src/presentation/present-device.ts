@@ -62,6 +62,8 @@ function findDefaultParam(
       return candidates.find(({ isCounter }) => isCounter);
     case 'reading':
       return leadingParam ?? declaredParam ?? candidates.find(({ uiType }) => uiType === 'label');
+    case 'targetTemperature':
+      return declaredParam ?? candidates.find(({ unit }) => isTemperatureUnit(unit));
     case 'level':
       return declaredParam ?? (isTemperatureUnit(leadingParam?.unit) ? undefined : leadingParam);
     default:
@@ -84,7 +86,10 @@ function assignRoles(
     // A meter's only value may be both its reading and its counter.
     const assignedNames = role === 'counter' ? [] : Object.values(roles);
     const candidates = device.params.filter(
-      (param) => canPlayRole(param, role) && !assignedNames.includes(param.name),
+      (param) =>
+        canPlayRole(param, role) &&
+        !assignedNames.includes(param.name) &&
+        (!param.isHidden || (isMainRole && role !== 'reading')),
     );
     const defaultParam =
       findDefaultParam(
@@ -128,6 +133,24 @@ function getDefaultIcon(
   return typeIcon ?? readingIcon ?? DEVICE_KINDS[iconKind].icons[0];
 }
 
+/** Of a thermostat's two temperatures, one without a standard type has the unit of the other. */
+function shareTemperatureUnit(
+  params: PresentedParam[],
+  roles: Roles,
+  overrides: DeviceOverrides,
+): void {
+  const temperatures = params.filter(
+    ({ name }) => name === roles.targetTemperature || name === roles.currentTemperature,
+  );
+  const sharedUnit = temperatures.map(({ unit }) => unit).find(isTemperatureUnit) ?? null;
+  for (const param of temperatures) {
+    const isOverridden = overrides.params?.some(
+      ({ name, unit }) => name === param.name && unit === null,
+    );
+    if (!isOverridden) param.unit ??= sharedUnit;
+  }
+}
+
 /**
  * Turns a device's config and its owner's overrides into a kind, roles, labels and units. It reads
  * no values, and a presented device can be presented again with other `overrides`.
@@ -143,6 +166,7 @@ export function presentDevice<Item extends ParamDefinition>(
   );
   const device = { ...definition, params };
   const { kind, roles } = chooseKind(device, overrides);
+  shareTemperatureUnit(params, roles, overrides);
   const { mainRole = 'power', invertedParamPattern } = DEVICE_KINDS[kind];
   const mainParam = params.find(({ name }) => name === roles[mainRole]);
   const isMainParamChosen =

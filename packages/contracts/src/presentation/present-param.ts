@@ -33,11 +33,12 @@ export function presentParam<Item extends ParamDefinition>(
   overrides: Omit<ParamOverrides, 'name'> = {},
 ): Item & ParamPresentation {
   const isNumeric = isNumericParam(param);
-  const measurement = inferMeasurement(param, device);
+  const bounds = param.bounds ?? getDefaultBounds(param);
+  const measurement = inferMeasurement({ ...param, bounds }, device);
   const { unit = measurement.unit ?? null } = overrides;
   return {
     ...param,
-    bounds: param.bounds ?? getDefaultBounds(param),
+    bounds,
     label:
       overrides.label ??
       measurement.label ??

@@ -44,14 +44,19 @@ const QUANTITIES: Quantity[] = [
   },
 ];
 
-/** Words that name a sensor, its location or a period, and so neither a quantity nor a doubt. */
+/** Words that name a sensor or its location, and so neither a quantity nor a doubt. */
 const NEUTRAL_WORDS = new Set(
-  `sensor probe meter monitor node device esp dht sht aht value reading my the and draw use usage
-  consumption total today room living dining bedroom bathroom kitchen hall hallway office study
+  `sensor probe monitor node device esp dht sht aht value reading my the and
+  room living dining bedroom bathroom kitchen hall hallway office study
   nursery attic loft basement cellar garage shed workshop conservatory greenhouse garden balcony
   porch upstairs downstairs indoor outdoor inside outside ambient home house climate freezer fridge
   refrigerator oven boiler sauna`.split(/\s+/),
 );
+
+/** Words that follow a quantity without changing it, as in "Energy today". */
+const SUFFIX_PATTERN = /^(meter|draw|use|usage|consumption|total|today)$/;
+/** Words before "power" with which it is not measured in watts. */
+const OTHER_UNIT_PATTERN = /^(apparent|reactive|tx|rx)$/;
 
 /** Units that are recognised at the end of a name, and offered to the owner. */
 export const COMMON_UNITS = [
@@ -136,15 +141,17 @@ export function parseName(name: string): ParsedName {
   const label = shortName === '' ? name : shortName;
 
   const words = splitWords(label).filter((word) => !NEUTRAL_WORDS.has(word));
-  const lastWord = words.at(-1) ?? '';
+  const lastWord = words.filter((word) => !SUFFIX_PATTERN.test(word)).at(-1) ?? '';
   const matches = [...new Set(words.flatMap((word) => findQuantity(word) ?? []))];
   const mainMatches = matches.filter(({ isQualifier }) => !isQualifier);
   const quantities = mainMatches.length > 0 ? mainMatches : matches.slice(-1);
+  const hasSubject =
+    quantities.length === 1 && !words.some((word) => OTHER_UNIT_PATTERN.test(word));
   return {
     label,
     unit: bracketedUnit ?? findTrailingUnit(lastWord, quantities),
     quantities,
-    subject: quantities.length === 1 && findQuantity(lastWord) ? quantities[0] : undefined,
+    subject: hasSubject && findQuantity(lastWord) ? quantities[0] : undefined,
     isNeutral: words.length === 0,
   };
 }

@@ -138,10 +138,11 @@ export class EventSubscription implements Subscriber {
     if (!this.stopController.signal.aborted) this.client.handleFailure(error);
   }
 
-  private async sendSnapshot(): Promise<void> {
+  private async prepareSnapshot() {
+    this.stopController.signal.throwIfAborted();
     const { nodeAccessService, nodeConfigService, shareRequestService, notificationService } =
       this.dependencies;
-    const { actor, socket } = this.client;
+    const { actor } = this.client;
     const { userId, apiToken } = actor;
     const [nodeIds, scenes, shareRequests, notifications] = await Promise.all([
       nodeAccessService.listReadableNodeIds(actor),
@@ -153,13 +154,22 @@ export class EventSubscription implements Subscriber {
 
     const batches = await nodeConfigService.splitIntoBatches(nodeIds);
     const fields: SnapshotFields = { type: 'snapshot', scenes, shareRequests, notifications };
+    return { fields, batches };
+  }
+
+  private async sendSnapshot(): Promise<void> {
+    const { bulkScheduler } = this.dependencies;
+    const { actor, socket } = this.client;
+    const { fields, batches } = await bulkScheduler.runStep(actor.userId, () =>
+      this.prepareSnapshot(),
+    );
     const chunks = generateJsonChunks({ fields, arrayKey: 'nodes' }, batches, async (batch) => {
       const views = await this.loadViews(batch);
       for (const view of views) this.recordView(view);
       return views.map(({ node }) => node);
     });
     let remainingCount = batches.length;
-    for await (const text of this.dependencies.bulkScheduler.scheduleChunks(userId, chunks)) {
+    for await (const text of bulkScheduler.scheduleChunks(actor.userId, chunks)) {
       const isLast = --remainingCount === 0;
       const transmission = socket.sendSnapshotFragment(text, { isLast });
       if (isLast) return;

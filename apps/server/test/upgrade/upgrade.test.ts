@@ -64,6 +64,27 @@ describe.each(readdirSync(RELEASES_URL))('a database of release %s', (version) =
     );
   });
 
+  it('lists the scenes of the offline nodes, those with one id as one scene', async () => {
+    const lampId = flash.credentials.nodeId;
+    const porchId = owner.responses.nodes.find(({ id }) => id !== lampId).id;
+    const buildAction = (nodeId, param, value) => ({ nodeId, deviceName: 'Light', param, value });
+    const listScenes = async (account) => {
+      const { scenes } = await createApi(account).listScenes();
+      return scenes.map(({ name, actions }) => [name, new Set(actions)]).sort();
+    };
+    const expectedScenes = [
+      [
+        'Movie night',
+        new Set([buildAction(lampId, 'Brightness', 15), buildAction(porchId, 'Brightness', 5)]),
+      ],
+      ['Off', new Set([buildAction(lampId, 'Power', false)])],
+    ];
+
+    await expect.poll(() => listScenes(owner)).toEqual(expectedScenes);
+    expect(await listScenes(guest)).toEqual(expectedScenes);
+    expect(await listScenes(buyer)).toEqual([]);
+  });
+
   it('accepts a stored session and password', async () => {
     const tokens = await server.api.refreshAccessToken({
       body: { refreshToken: owner.refreshToken },

@@ -2,8 +2,12 @@ import { createHash } from 'node:crypto';
 import { isJsonObject } from '@sdc/contracts';
 import { z } from 'zod';
 import { computeParamKey, type DeviceConfig, type ParsedConfig } from '../../modules/nodes';
-import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
-import { createLenientListSchema, optionalTextSchema } from './lenient-schemas';
+import {
+  createLenientListSchema,
+  InvalidPayloadError,
+  optionalTextSchema,
+  parseFirmwareJson,
+} from './firmware-json';
 import { paramDefinitionSchema } from './param-definition';
 
 /** The examples of ESP-IDF and Arduino name every node "ESP RainMaker Device" or the like. */

@@ -7,7 +7,7 @@ import {
   type UiType,
 } from '@sdc/contracts';
 import { z } from 'zod';
-import { createLenientListSchema, optionalTextSchema } from './lenient-schemas';
+import { createLenientListSchema, optionalTextSchema } from './firmware-json';
 
 const MAX_STEPPER_STEP_COUNT = 20;
 const MAX_DROPDOWN_STEP_COUNT = 100;

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import type { TimeSeries } from '../../modules/history';
 import type { NodeConfig } from '../../modules/nodes';
-import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
-import { createLenientListSchema } from './lenient-schemas';
+import { createLenientListSchema, InvalidPayloadError, parseFirmwareJson } from './firmware-json';
 
 const recordSchema = z.object({ t: z.number(), v: z.union([z.number(), z.boolean()]) });
 const seriesSchema = z.object({ name: z.string(), records: createLenientListSchema(recordSchema) });

@@ -18,7 +18,7 @@ import * as setupProgress from './migrations/014-setup-progress';
 import * as scenes from './migrations/015-scenes';
 import { acquireAdvisoryLock } from './transaction';
 
-export const MIGRATIONS = new Map<string, Migration>([
+const MIGRATIONS = new Map<string, Migration>([
   ['001-accounts', accounts],
   ['002-identities', identities],
   ['003-nodes', nodes],
@@ -46,16 +46,12 @@ async function createMigrationTable(transaction: Database, schema: string): Prom
 }
 
 /**
- * Creates `schema` and applies the pending `migrations` in one transaction.
+ * Creates `schema` and applies the pending migrations in one transaction.
  *
  * Kysely's Migrator is unsuitable: it inspects the tables of every schema in the database, and
  * fails if one of those schemas is dropped meanwhile.
  */
-export async function migrateDatabase(
-  database: Database,
-  schema: string,
-  migrations = MIGRATIONS,
-): Promise<void> {
+export async function migrateDatabase(database: Database, schema: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await sql`SET LOCAL statement_timeout = 0`.execute(transaction);
     await acquireAdvisoryLock(transaction, `migrations:${schema}`);
@@ -63,13 +59,13 @@ export async function migrateDatabase(
 
     const rows = await transaction.selectFrom('migrations').select('name').execute();
     const appliedNames = rows.map(({ name }) => name);
-    const unknownName = appliedNames.find((name) => !migrations.has(name));
+    const unknownName = appliedNames.find((name) => !MIGRATIONS.has(name));
     if (unknownName !== undefined) {
       throw new ConfigError([
         `DATABASE_URL names a database of a newer server version: migration=${unknownName}`,
       ]);
     }
-    for (const [name, migration] of migrations) {
+    for (const [name, migration] of MIGRATIONS) {
       if (appliedNames.includes(name)) continue;
       await migration.up(transaction);
       await transaction.insertInto('migrations').values({ name }).execute();

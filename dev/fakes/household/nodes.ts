@@ -3,6 +3,7 @@ import { buildNode, buildSharedFields, UNLIMITED_CONTROL } from '../node-builder
 import { getTimestamp } from '../relative-time';
 import { GUEST } from '../sample-users';
 import { buildStandardServices } from '../service-builders';
+import { listApplianceNodeFields } from './appliances';
 import {
   buildColorLight,
   buildDimmableLight,
@@ -102,6 +103,7 @@ function listNodeFields(): Partial<Node>[] {
     { id: 'sprinkler', type: 'Irrigation', room: 'Garden', devices: [buildSprinkler('Sprinkler')] },
     { id: 'pond-pump', room: 'Garden', devices: [buildSwitch('Switch', 'Pond pump', ON)] },
     { id: 'shed-light', room: 'Garden', devices: [buildSwitch('Switch', 'Shed light', OFF)] },
+    ...listApplianceNodeFields(),
   ];
 }
 

@@ -18,6 +18,7 @@ export * from './api/scenes';
 export * from './api/server-info';
 export * from './api/sharing';
 export * from './api/writes';
+export * from './presentation';
 export * from './rules/automations';
 export * from './rules/credentials';
 export * from './rules/node-access';

@@ -5,8 +5,6 @@ import { idSchema, labelSchema, nodePathSchema, timestampSchema } from './fields
 import { paramSchema } from './params';
 import { deviceOverridesSchema, devicePresentationSchema } from './presentation';
 
-export * from '../presentation';
-
 const attributeSchema = z.object({ name: z.string(), value: z.string() });
 export type Attribute = z.infer<typeof attributeSchema>;
 

@@ -5,13 +5,16 @@ import {
   sceneSchema,
 } from '@sdc/contracts';
 import { z } from 'zod';
+import { unpresentedNodeSchema } from './unpresented-node';
 
 // Nodes are stored in pages, in display order. The first page holds all that the first screen
 // needs, so a warm start takes the same time for any number of devices.
 
 export const NODES_PER_PAGE = 24;
 
-export const pageSchema = z.object({ nodes: z.array(nodeSchema) });
+export const pageSchema = z.object({
+  nodes: z.array(z.union([nodeSchema, unpresentedNodeSchema])),
+});
 export type Page = z.infer<typeof pageSchema>;
 
 export const firstPageSchema = pageSchema.extend({

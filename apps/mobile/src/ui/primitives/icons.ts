@@ -58,6 +58,7 @@ import creationOutline from '@iconify-icons/mdi/creation-outline';
 import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import devices from '@iconify-icons/mdi/devices';
 import door from '@iconify-icons/mdi/door';
+import dotsHorizontal from '@iconify-icons/mdi/dots-horizontal';
 import earth from '@iconify-icons/mdi/earth';
 import emailOffOutline from '@iconify-icons/mdi/email-off-outline';
 import emailOutline from '@iconify-icons/mdi/email-outline';
@@ -126,6 +127,7 @@ import timerSand from '@iconify-icons/mdi/timer-sand';
 import toggleSwitchOutline from '@iconify-icons/mdi/toggle-switch-outline';
 import trashCanOutline from '@iconify-icons/mdi/trash-can-outline';
 import trayArrowDown from '@iconify-icons/mdi/tray-arrow-down';
+import tuneVariant from '@iconify-icons/mdi/tune-variant';
 import viewGrid from '@iconify-icons/mdi/view-grid';
 import viewGridOutline from '@iconify-icons/mdi/view-grid-outline';
 import walk from '@iconify-icons/mdi/walk';
@@ -138,9 +140,11 @@ import wifi from '@iconify-icons/mdi/wifi';
 import wifiCog from '@iconify-icons/mdi/wifi-cog';
 import wifiOff from '@iconify-icons/mdi/wifi-off';
 import wifiRemove from '@iconify-icons/mdi/wifi-remove';
+import { APPLIANCE_ICONS } from './appliance-icons';
 
 /** Each icon is a module of its own, because Metro does not remove unused exports. */
 export const ICONS = {
+  ...APPLIANCE_ICONS,
   'access-point': accessPoint,
   'access-point-off': accessPointOff,
   account,
@@ -201,6 +205,7 @@ export const ICONS = {
   'delete-outline': deleteOutline,
   devices,
   door,
+  'dots-horizontal': dotsHorizontal,
   earth,
   'email-off-outline': emailOffOutline,
   'email-outline': emailOutline,
@@ -269,6 +274,7 @@ export const ICONS = {
   'toggle-switch-outline': toggleSwitchOutline,
   'trash-can-outline': trashCanOutline,
   'tray-arrow-down': trayArrowDown,
+  'tune-variant': tuneVariant,
   'view-grid': viewGrid,
   'view-grid-outline': viewGridOutline,
   walk,

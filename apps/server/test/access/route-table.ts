@@ -41,6 +41,7 @@ const HISTORY_QUERY = {
   param: 'Brightness',
   startTime: '2020-01-01T00:00:00Z',
   endTime: '2020-01-02T00:00:00Z',
+  boundaries: '2020-01-01T00:00:00Z,2020-01-02T00:00:00Z',
 };
 
 function defineRow(
@@ -189,6 +190,7 @@ export const ROUTE_TABLE: RouteRow[] = [
       'as CSV',
     ),
   ),
+  allowTokens('read', defineRow(endpoints.getUsage, READING_ROLES, { query: HISTORY_QUERY })),
   defineRow(endpoints.listActivity, USER_ROLES),
   defineRow(endpoints.listNodeActivity, READING_ROLES),
 

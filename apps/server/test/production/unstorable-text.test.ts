@@ -35,6 +35,7 @@ function buildValidFields() {
     actions: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     idempotencyKey: 'a',
     writes: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
+    ...{ boundaries: '2027-01-01T00:00:00Z,2027-01-02T00:00:00Z', actorUserId: 'a' },
     ...{ startTime: '2027-01-01T00:00:00Z', endTime: '2027-01-02T00:00:00Z' },
   };
 }

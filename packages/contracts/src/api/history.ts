@@ -41,6 +41,41 @@ const historySchema = z.object({
 });
 export type History = z.infer<typeof historySchema>;
 
+const MAX_USAGE_BOUNDARY_COUNT = 64;
+
+/** Returns epoch milliseconds, with NaN for an item that is no timestamp. */
+export function parseUsageBoundaries(boundaries: string): number[] {
+  return boundaries
+    .split(',', MAX_USAGE_BOUNDARY_COUNT + 1)
+    .map((item) => Date.parse(timestampSchema.safeParse(item.trim()).data ?? ''));
+}
+
+function areValidBoundaries(boundaries: string): boolean {
+  const timesMs = parseUsageBoundaries(boundaries);
+  const isAscending = timesMs.every((timeMs, index) => timeMs > (timesMs[index - 1] ?? -Infinity));
+  return isAscending && timesMs.length >= 2 && timesMs.length <= MAX_USAGE_BOUNDARY_COUNT;
+}
+
+const usageQuerySchema = z.object({
+  deviceName: z.string(),
+  param: z.string(),
+  boundaries: z
+    .string()
+    .refine(areValidBoundaries, `Enter 2 to ${MAX_USAGE_BOUNDARY_COUNT} ascending timestamps`)
+    .describe('Timestamps separated by commas. Each two adjacent ones delimit a period.'),
+});
+export type UsageQuery = z.infer<typeof usageQuerySchema>;
+
+const usageAmountSchema = z.object({
+  value: z.number().nullable().describe('Null if the readings say nothing about the period.'),
+  isEstimated: z.boolean().describe('A gap between readings was divided in proportion to time.'),
+  isIncomplete: z.boolean().describe('More may have been used in the elapsed part of the period.'),
+});
+export type UsageAmount = z.infer<typeof usageAmountSchema>;
+
+const usageSchema = z.object({ periods: z.array(usageAmountSchema), total: usageAmountSchema });
+export type Usage = z.infer<typeof usageSchema>;
+
 export const historyEndpoints = {
   getHistory: {
     method: 'GET',
@@ -51,5 +86,15 @@ export const historyEndpoints = {
     query: historyQuerySchema,
     successStatus: 200,
     response: historySchema,
+  },
+  getUsage: {
+    method: 'GET',
+    path: '/api/nodes/:nodeId/usage',
+    summary: 'Get the increase of a counter, such as kWh, in each of several periods',
+    tokenScope: 'read',
+    params: nodePathSchema,
+    query: usageQuerySchema,
+    successStatus: 200,
+    response: usageSchema,
   },
 } as const satisfies EndpointTable;

@@ -23,7 +23,7 @@ export type Bucket = Omit<
   'ownershipId' | 'paramKey' | 'periodUs' | 'hasOmittedSamples'
 >;
 
-function matchSeries({ ownershipId, paramKey }: SeriesRange) {
+export function matchSeries({ ownershipId, paramKey }: SeriesRange) {
   return sql<boolean>`ownership_id = ${ownershipId} and param_key = ${paramKey}`;
 }
 

@@ -1,8 +1,11 @@
 import {
   MAX_HISTORY_POINT_COUNT,
+  parseUsageBoundaries,
   type History,
   type HistoryPoint,
   type HistoryQuery,
+  type Usage,
+  type UsageQuery,
 } from '@sdc/contracts';
 import { DAY_MS, HOUR_MS } from '../../platform/clock';
 import { ServiceError } from '../../platform/errors';
@@ -15,6 +18,8 @@ import {
   HOURLY_PERIOD_US,
   SHORT_PERIOD_US,
 } from './aggregates';
+import { CounterReadingRepository } from './counter-readings.repository';
+import { computeUsage } from './counter-usage';
 import { formatTimeUs, generateCsv } from './history-csv';
 import { getRetentionCutoffUs } from './history-maintenance';
 import { HistoryRepository, type Bucket, type SeriesRange } from './history.repository';
@@ -103,6 +108,25 @@ export class HistoryService {
         })),
       }),
     };
+  }
+
+  async getUsage(request: NodeRequest, { boundaries, ...series }: UsageQuery): Promise<Usage> {
+    const { clock, config, database } = this.dependencies;
+    const boundariesMs = parseUsageBoundaries(boundaries);
+    const range = await this.resolveRange(request, {
+      ...series,
+      startTime: new Date(Math.min(...boundariesMs)).toISOString(),
+      endTime: new Date(Math.max(...boundariesMs)).toISOString(),
+    });
+    const currentUs = clock.getTimeMs() * 1000;
+    const cutoffUs = getRetentionCutoffUs(clock.getTimeMs(), config.history.rawRetentionDays);
+    const readings = await new CounterReadingRepository(database).listReadings(
+      range,
+      cutoffUs,
+      currentUs,
+    );
+    const boundariesUs = boundariesMs.map((timeMs) => timeMs * 1000);
+    return computeUsage(readings, boundariesUs, currentUs);
   }
 
   async exportCsv(

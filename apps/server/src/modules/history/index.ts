@@ -68,6 +68,9 @@ export function createHistoryModule(
       reply.header('content-disposition', 'attachment; filename="history.csv"');
       return csvStream;
     });
+    registerEndpoint(app, endpoints.getUsage, ({ actor, params, query }) =>
+      historyService.getUsage({ ...actor, nodeId: params.nodeId }, query),
+    );
   });
   lifecycle.addComponent({ stop: () => sampleRecorder.waitUntilIdle() });
   lifecycle.addComponent({

@@ -33,6 +33,7 @@ export {
 export { SearchField } from './inputs/search-field';
 export { SegmentedControl } from './inputs/segmented-control';
 export { Select } from './inputs/select';
+export { SelectChip } from './inputs/select-chip';
 export { CheckboxRow, RadioRow, SwitchRow } from './inputs/selection-rows';
 export { Slider } from './inputs/slider';
 export { addSteps, convertValueToRatio } from './inputs/slider-math';

@@ -25,7 +25,7 @@ export function Chip({
   icon,
   ...touchableProps
 }: ChipProps) {
-  const styles = useStyles();
+  const styles = useChipStyles();
   const contentColor = isSelected ? 'inverseOnSurface' : 'onSurfaceVariant';
   return (
     <Touchable
@@ -52,7 +52,7 @@ export function Chip({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+export const useChipStyles = createThemedStyles(({ colors }) => ({
   target: {
     maxWidth: 240,
     paddingVertical: TARGET_PADDING,
@@ -74,5 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outlineVariant,
   },
   selectedChip: { borderColor: colors.inverseSurface, backgroundColor: colors.inverseSurface },
+  tonalChip: { borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
   label: { flexShrink: 1 },
 }));

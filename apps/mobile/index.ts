@@ -1,4 +1,12 @@
 import { registerApp } from './src/register-app';
 import { createServices } from './src/services/create-services';
+import { ignoreError } from './src/services/promises';
+import { startWebAppUpdates } from './src/services/updates/web-app-updates';
 
-registerApp(createServices());
+const services = createServices();
+registerApp(services);
+
+// Only an exported web app has a service worker, and browsers run it only in a secure context.
+if (!__DEV__ && 'serviceWorker' in navigator) {
+  startWebAppUpdates(services.nodeStore.state).catch(ignoreError);
+}

@@ -7,6 +7,10 @@ const METRO_TIMEOUT_MS = 180_000;
 const METRO_BANNER_PATTERN = /^(Waiting on |Logs for your project |$)/;
 const BUNDLE_PATH_PATTERN = /(?<=<script src=")[^"]+\.bundle\?[^"]+/;
 const DEV_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const SERVICE_WORKER_BUILD_URL = new URL(
+  '../../apps/mobile/service-worker/build.mts',
+  import.meta.url,
+);
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 // The CLI runs without a shell or an npx wrapper, so that killing it stops Metro on every platform.
@@ -84,6 +88,13 @@ export async function startMetro(options: MetroOptions) {
   throw new Error(`Metro did not start: ports=${options.ports.join()}`);
 }
 
+export async function addServiceWorker(webAppDirectory: string): Promise<void> {
+  await execaNode(SERVICE_WORKER_BUILD_URL, [webAppDirectory], {
+    nodeOptions: ['--import', 'tsx'],
+    ipc: false,
+  });
+}
+
 /** Builds an Expo project for the web; by default the dev entry. */
 export async function exportWebApp(
   outputDirectory: string,
@@ -91,4 +102,5 @@ export async function exportWebApp(
 ): Promise<void> {
   const exportArguments = ['export', '--platform', 'web', '--output-dir', outputDirectory];
   await runExpoCli(EXPO_CLI_PATH, exportArguments, { cwd: projectDirectory });
+  await addServiceWorker(outputDirectory);
 }

@@ -1,11 +1,15 @@
-import type {
-  ActivityEntry,
-  Node,
-  Notification,
-  ParamValues,
-  Scene,
-  ServerEvent,
-  ShareRequest,
+import {
+  applyPreferenceOperations,
+  DEFAULT_PREFERENCES,
+  type ActivityEntry,
+  type Node,
+  type Notification,
+  type ParamValues,
+  type PreferenceOperation,
+  type Preferences,
+  type Scene,
+  type ServerEvent,
+  type ShareRequest,
 } from '@sdc/contracts';
 import type {
   EventStream,
@@ -32,6 +36,7 @@ export class FakeAccount {
   private readonly scenes: Scene[];
   private readonly shareRequests: ShareRequest[];
   private notifications: Notification[];
+  private preferences = DEFAULT_PREFERENCES;
   private listener: EventStreamListener | null = null;
   private isReachable = true;
   private readonly reachabilityResolvers: (() => void)[] = [];
@@ -123,6 +128,12 @@ export class FakeAccount {
     );
   }
 
+  updatePreferences(operations: PreferenceOperation[]): Preferences {
+    this.preferences = applyPreferenceOperations(this.preferences, operations);
+    this.publishEvent({ type: 'preferences.updated', preferences: this.preferences });
+    return this.preferences;
+  }
+
   addActivityEntry(entry: ActivityEntry): void {
     this.activity.unshift(entry);
     this.publishEvent({ type: 'activity.updated', entry });
@@ -139,6 +150,7 @@ export class FakeAccount {
         outgoing: this.shareRequests.filter((request) => request.fromUserId === OWNER.id),
       },
       notifications: this.notifications,
+      preferences: this.preferences,
     });
   }
 }

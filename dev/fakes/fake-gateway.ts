@@ -27,6 +27,7 @@ export function createFakeGateway(account: FakeAccount, writes: FakeWrites): Ser
       runRequest(() => {
         account.updateNode(params.nodeId, { isOfflineAlertEnabled: body.isEnabled });
       }),
+    updatePreferences: ({ body }) => runRequest(() => account.updatePreferences(body.operations)),
     createWrite: ({ params, body }) => runRequest(() => writes.createWrite(params.nodeId, body)),
     getWrite: ({ params }) => runRequest(() => writes.getWrite(params.id)),
     markNotificationsRead: ({ body }) => runRequest(() => account.markNotificationsRead(body.ids)),

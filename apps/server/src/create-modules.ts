@@ -5,6 +5,7 @@ import { createHistoryModule } from './modules/history';
 import { createIdentitiesModule } from './modules/identities';
 import { createNodesModule, type ConfigParser } from './modules/nodes';
 import { createNotificationsModule, type Notifier } from './modules/notifications';
+import { createPreferencesModule } from './modules/preferences';
 import { createScenesModule } from './modules/scenes';
 import { createSetupModule } from './modules/setup';
 import { createSharingModule } from './modules/sharing';
@@ -34,5 +35,17 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   createActivityModule(platform, { nodes, state, sharing });
   const alerts = createAlertsModule(platform, { nodes, state, notifications });
   const scenes = createScenesModule(platform, { nodes, state });
-  return { accounts, identities, nodes, state, notifications, sharing, history, alerts, scenes };
+  const preferences = createPreferencesModule(platform, { nodes });
+  return {
+    accounts,
+    identities,
+    nodes,
+    state,
+    notifications,
+    sharing,
+    history,
+    alerts,
+    scenes,
+    preferences,
+  };
 }

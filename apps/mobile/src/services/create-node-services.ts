@@ -59,6 +59,7 @@ export function createNodeServices(
         const body = { ...changes, room: room && resolveRoomName(room, nodeId, directory) };
         processor.applyNodeResponse(await api.updateNode({ params: { nodeId }, body }));
       },
+      updatePreferences: async (operations) => requireSynchronizer().updatePreferences(operations),
       async removeNode(nodeId) {
         const { api, processor } = requireSynchronizer();
         await api.removeNode({ params: { nodeId } });

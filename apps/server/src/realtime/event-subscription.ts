@@ -2,6 +2,7 @@ import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import type { ServerEventOfType } from '@sdc/contracts';
 import type { NodeAccessService, NodeConfigService } from '../modules/nodes';
 import type { NotificationService, UserEvent } from '../modules/notifications';
+import type { PreferenceService } from '../modules/preferences';
 import type { SceneService } from '../modules/scenes';
 import type { ShareRequestService } from '../modules/sharing';
 import type { NodeView, NodeViewService } from '../modules/state';
@@ -29,6 +30,7 @@ export interface SubscriptionDependencies {
   sceneService: SceneService;
   shareRequestService: ShareRequestService;
   notificationService: NotificationService;
+  preferenceService: PreferenceService;
 }
 
 type SnapshotFields = Omit<ServerEventOfType<'snapshot'>, 'nodes'>;
@@ -144,16 +146,23 @@ export class EventSubscription implements Subscriber {
       this.dependencies;
     const { actor } = this.client;
     const { userId, apiToken } = actor;
-    const [nodeIds, scenes, shareRequests, notifications] = await Promise.all([
+    const [nodeIds, scenes, shareRequests, notifications, preferences] = await Promise.all([
       nodeAccessService.listReadableNodeIds(actor),
       this.sceneFeed.loadSnapshot(),
       apiToken ? { incoming: [], outgoing: [] } : shareRequestService.listPendingRequests(userId),
       apiToken ? [] : notificationService.listNotifications(userId),
+      apiToken ? undefined : this.dependencies.preferenceService.getPreferences(userId),
     ]);
     this.snapshotNotificationIds = new Set(notifications.map(({ id }) => id));
 
     const batches = await nodeConfigService.splitIntoBatches(nodeIds);
-    const fields: SnapshotFields = { type: 'snapshot', scenes, shareRequests, notifications };
+    const fields: SnapshotFields = {
+      type: 'snapshot',
+      scenes,
+      shareRequests,
+      notifications,
+      preferences,
+    };
     return { fields, batches };
   }
 

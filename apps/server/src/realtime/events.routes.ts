@@ -20,7 +20,7 @@ const GOING_AWAY_CLOSE_CODE = 1001;
 export async function registerEventRoutes(
   app: HttpApp,
   { bulkScheduler, clock, eventBus, logger, metrics }: Platform,
-  { accounts, nodes, state, notifications, sharing, scenes }: Modules,
+  { accounts, nodes, state, notifications, sharing, scenes, preferences }: Modules,
 ): Promise<void> {
   const dependencies: ConnectionDependencies = {
     bulkScheduler,
@@ -36,6 +36,7 @@ export async function registerEventRoutes(
     nodeViewService: state.nodeViewService,
     notificationService: notifications.notificationService,
     sceneService: scenes.sceneService,
+    preferenceService: preferences.preferenceService,
     shareRequestService: sharing.shareRequestService,
   };
   await app.register(fastifyWebsocket, {

@@ -82,4 +82,13 @@ export const EVENT_TABLE: EventRow[] = [
     ({ node }) => node.publishMessage('alert', { 'esp.alert.str': 'Smoke' }),
   ],
   ['notifications.read', 'a read invitation', ['invited'], readInvitation],
+  [
+    'preferences.updated',
+    'an ordered room',
+    ['secondary'],
+    ({ users }) =>
+      users.secondary.api.updatePreferences({
+        body: { operations: [{ type: 'addRooms', rooms: ['Hall'] }] },
+      }),
+  ],
 ];

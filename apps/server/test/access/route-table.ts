@@ -149,6 +149,14 @@ export const ROUTE_TABLE: RouteRow[] = [
     params: { id: users.primary.sessionId },
   })),
   defineRow(endpoints.setPushToken, USER_ROLES, { body: { pushToken: null } }),
+  defineRow(endpoints.getPreferences, USER_ROLES),
+  defineRow(endpoints.updatePreferences, READING_ROLES, ({ nodeId }) => ({
+    body: {
+      operations: [
+        { type: 'addDevices', list: 'favorites', devices: [{ nodeId, deviceName: 'Light' }] },
+      ],
+    },
+  })),
   defineRow(endpoints.listApiTokens, USER_ROLES),
   defineRow(endpoints.createApiToken, USER_ROLES, { body: { name: 'A', scopes: ['read'] } }),
   defineRow(

@@ -31,6 +31,10 @@ function buildValidFields() {
     ...{ name: 'a', room: 'a', devices: [{ name: 'Panel', displayName: 'a' }], isEnabled: true },
     ...{ deviceName: 'Panel', param: 'Text', value: 'a' },
     ...{ scopes: ['read'], expiresAt: '2100-01-01T00:00:00Z' },
+    operations: [
+      { type: 'addDevices', list: 'favorites', devices: [{ nodeId, deviceName: 'Panel' }] },
+      { type: 'addRooms', rooms: ['a'] },
+    ],
     settings: { name: 'a', room: 'a', timeZone: 'UTC' },
     actions: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     idempotencyKey: 'a',

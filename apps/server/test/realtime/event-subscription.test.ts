@@ -63,6 +63,7 @@ async function startSubscription() {
         listScenes: async () => [],
         listChanges: async () => ({ updatedScenes: [], removedIds: [] }),
       },
+      preferenceService: { getPreferences: async () => undefined },
       shareRequestService: { listPendingRequests: async () => ({ incoming: [], outgoing: [] }) },
       notificationService: { listNotifications: async () => [{ id: 'listed notification' }] },
     } as unknown as SubscriptionDependencies,

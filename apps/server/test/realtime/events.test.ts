@@ -150,6 +150,7 @@ describe('delivery', () => {
       ...(await guest.api.listScenes()),
       ...(await guest.api.listNotifications()),
       shareRequests: await guest.api.listShareRequests(),
+      preferences: await guest.api.getPreferences(),
     });
     expect([snapshot.nodes.length, snapshot.notifications.length]).toEqual([2, 1]);
   });

@@ -7,6 +7,7 @@ import { claimEndpoints } from './claims';
 import { historyEndpoints } from './history';
 import { nodeEndpoints } from './nodes';
 import { notificationEndpoints } from './notifications';
+import { preferenceEndpoints } from './preferences';
 import { sceneEndpoints } from './scenes';
 import { serverInfoEndpoints } from './server-info';
 import { sharingEndpoints } from './sharing';
@@ -17,6 +18,7 @@ export const endpoints = {
   ...authEndpoints,
   ...accountEndpoints,
   ...apiTokenEndpoints,
+  ...preferenceEndpoints,
   ...claimEndpoints,
   ...associationEndpoints,
   ...nodeEndpoints,

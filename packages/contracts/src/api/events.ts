@@ -4,6 +4,7 @@ import { idSchema, timestampSchema } from './fields';
 import { nodeSchema } from './nodes';
 import { notificationSchema } from './notifications';
 import { paramValuesSchema } from './params';
+import { preferencesSchema } from './preferences';
 import { sceneSchema } from './scenes';
 import { pendingShareRequestsSchema, shareRequestSchema } from './sharing';
 import { paramWriteSchema } from './writes';
@@ -34,6 +35,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
     scenes: z.array(sceneSchema),
     shareRequests: pendingShareRequestsSchema,
     notifications: z.array(notificationSchema),
+    preferences: preferencesSchema.optional().describe('Absent for an API token.'),
   }),
   z.object({
     type: z.literal('params.reported'),
@@ -51,6 +53,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('notification.created'), notification: notificationSchema }),
   z.object({ type: z.literal('notifications.read'), ids: z.array(idSchema) }),
   z.object({ type: z.literal('activity.updated'), entry: activityEntrySchema }),
+  z.object({ type: z.literal('preferences.updated'), preferences: preferencesSchema }),
   z.object({ type: z.literal('pong') }),
 ]);
 export type ServerEvent = z.infer<typeof serverEventSchema>;

@@ -7,6 +7,7 @@ import { common } from './common';
 import { controls } from './controls';
 import { devices } from './devices';
 import { history } from './history';
+import { home } from './home';
 import { maintenance } from './maintenance';
 import { nodes } from './nodes';
 import { notifications } from './notifications';
@@ -27,6 +28,7 @@ export const en = {
   controls,
   devices,
   history,
+  home,
   maintenance,
   nodes,
   notifications,

@@ -1,7 +1,9 @@
 import {
+  DEFAULT_PREFERENCES,
   nodeSchema,
   notificationSchema,
   pendingShareRequestsSchema,
+  preferencesSchema,
   sceneSchema,
 } from '@sdc/contracts';
 import { z } from 'zod';
@@ -24,6 +26,7 @@ export const firstPageSchema = pageSchema.extend({
   summary: z.object({ deviceCount: z.int(), poweredOnCount: z.int(), offlineCount: z.int() }),
   shareRequests: pendingShareRequestsSchema,
   notifications: z.array(notificationSchema).readonly(),
+  preferences: preferencesSchema.default(DEFAULT_PREFERENCES),
 });
 export type FirstPage = z.infer<typeof firstPageSchema>;
 

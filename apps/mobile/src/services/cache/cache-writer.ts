@@ -20,7 +20,7 @@ function omitRestrictedServices(node: Node): Node {
 }
 
 function buildPages(state: NodeStoreState): [FirstPage, ...Page[]] {
-  const { directory, nodesById, rooms, summary, shareRequests, notifications } = state;
+  const { directory, nodesById, rooms, summary, shareRequests, notifications, preferences } = state;
   const nodes = directory.flatMap(({ id }) => nodesById.get(id) ?? []);
   const pageCount = Math.ceil(nodes.length / NODES_PER_PAGE);
   const [firstPage = { nodes: [] }, ...otherPages] = Array.from(
@@ -31,7 +31,16 @@ function buildPages(state: NodeStoreState): [FirstPage, ...Page[]] {
   );
   const syncedAt = state.dataStatus === 'live' ? new Date().toISOString() : state.syncedAt;
   return [
-    { ...firstPage, pageCount, syncedAt, rooms, summary, shareRequests, notifications },
+    {
+      ...firstPage,
+      pageCount,
+      syncedAt,
+      rooms,
+      summary,
+      shareRequests,
+      notifications,
+      preferences,
+    },
     ...otherPages,
   ];
 }

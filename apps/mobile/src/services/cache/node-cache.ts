@@ -10,7 +10,13 @@ import { restoreCache } from './restore-cache';
 export const REPORT_SAVE_INTERVAL_MS = 10_000;
 
 /** Changes to these fields are rare, and a revoked node must leave the cache at once. */
-const IMMEDIATELY_SAVED_FIELDS = ['dataStatus', 'directory', 'scenes', 'shareRequests'] as const;
+const IMMEDIATELY_SAVED_FIELDS = [
+  'dataStatus',
+  'directory',
+  'scenes',
+  'shareRequests',
+  'preferences',
+] as const;
 
 /** Restores the store from `storage` and then saves its changes, until the result is called. */
 export function startNodeCache(

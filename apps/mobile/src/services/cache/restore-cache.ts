@@ -43,6 +43,7 @@ export async function restoreCache(
     scenes: scenes ?? [],
     shareRequests,
     notifications,
+    preferences: firstPage.preferences,
   }));
 
   const remainingNodes: Node[] = [];

@@ -6,6 +6,7 @@ export type NodeApi = Pick<
   | 'updateNode'
   | 'removeNode'
   | 'setOfflineAlert'
+  | 'updatePreferences'
   | 'createWrite'
   | 'getWrite'
   | 'createScene'

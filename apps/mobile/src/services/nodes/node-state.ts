@@ -1,4 +1,4 @@
-import type { Node, ServerEventOfType } from '@sdc/contracts';
+import { DEFAULT_PREFERENCES, type Node, type ServerEventOfType } from '@sdc/contracts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { applyReport } from './apply-report';
 import { buildDirectory, summarizeDevices } from './node-directory';
@@ -23,6 +23,7 @@ export function createNodeStateStore(): NodeStateStore {
     sceneRuns: new Map(),
     shareRequests: { incoming: [], outgoing: [] },
     notifications: [],
+    preferences: DEFAULT_PREFERENCES,
   }));
 }
 

@@ -4,6 +4,8 @@ import type {
   Notification,
   ParamValue,
   PendingShareRequests,
+  PreferenceOperation,
+  Preferences,
   Scene,
 } from '@sdc/contracts';
 import type { ReadonlyStore, Subscribe } from '../observable';
@@ -81,6 +83,8 @@ export interface NodeStoreState {
   shareRequests: PendingShareRequests;
   /** Newest first. */
   notifications: readonly Notification[];
+  /** Includes the changes that the server has not answered yet. */
+  preferences: Preferences;
 }
 
 export type WriteFailure =
@@ -123,6 +127,8 @@ export interface NodeStore {
   /** Resolves after a new snapshot or a failed connection attempt. Never rejects. */
   refreshNodes: () => Promise<void>;
   updateNode: (nodeId: string, changes: NodeChanges) => Promise<void>;
+  /** Updates `state` at once, and reverts it if the request fails. */
+  updatePreferences: (operations: PreferenceOperation[]) => Promise<void>;
   removeNode: (nodeId: string) => Promise<void>;
   setOfflineAlert: (nodeId: string, preference: { isEnabled: boolean }) => Promise<void>;
 }

@@ -2,6 +2,7 @@ import type { ActivityEntry, ServerEvent } from '@sdc/contracts';
 import type { NodeApi } from '../gateway/server-gateway';
 import type { Subscribe } from '../observable';
 import type { LifecycleEvent } from '../platform/app-platform';
+import { createPreferenceSynchronizer } from '../preferences/preference-synchronizer';
 import { ignoreError } from '../promises';
 import type { UserSession } from '../session/session-scope';
 import { startAccessExpiry } from './access-expiry';
@@ -23,7 +24,10 @@ interface NodeSynchronizerOptions {
 }
 
 /** Keeps the store equal to the server's state for the duration of one session. */
-export interface NodeSynchronizer extends Pick<NodeStore, 'writeParam' | 'refreshNodes'> {
+export interface NodeSynchronizer extends Pick<
+  NodeStore,
+  'writeParam' | 'refreshNodes' | 'updatePreferences'
+> {
   userId: string;
   api: NodeApi;
   processor: EventProcessor;
@@ -40,6 +44,7 @@ export function startNodeSynchronizer(
 ): NodeSynchronizer {
   const { api } = gateway;
   const processor = createEventProcessor(store, userId);
+  const preferences = createPreferenceSynchronizer(store, api);
   const tracker = createWriteTracker(api);
   const groupTracker = createWriteGroupTracker(api);
   const writer = createOptimisticWriter(store, tracker, onWriteFailure);
@@ -59,6 +64,7 @@ export function startNodeSynchronizer(
       onActivity(event.entry);
       return;
     }
+    preferences.processEvent(event);
     processor.processEvent(event);
     if (event.type === 'write.updated') {
       tracker.handleWriteUpdate(event.write);
@@ -113,6 +119,7 @@ export function startNodeSynchronizer(
     processor,
     trackWriteGroup: groupTracker.trackWriteGroup,
     writeParam: writer.writeParam,
+    updatePreferences: preferences.updatePreferences,
     refreshNodes: () =>
       new Promise((resolve) => {
         refreshResolvers.push(resolve);
@@ -126,6 +133,7 @@ export function startNodeSynchronizer(
       stream.close();
       clearTimeout(staleTimer);
       processor.stop();
+      preferences.stop();
       writer.cancelWrites();
       groupTracker.cancelGroups();
       finishRefreshes();

@@ -15,7 +15,7 @@ const MAX_TITLE_LENGTH = 100;
 const MAX_BODY_LENGTH = 600;
 
 export type UserEvent = ServerEventOfType<
-  'shareRequest.updated' | 'notification.created' | 'notifications.read'
+  'shareRequest.updated' | 'notification.created' | 'notifications.read' | 'preferences.updated'
 >;
 
 /** Carries the events whose recipients do not depend on access to a node. */

@@ -16,6 +16,7 @@ import * as apiTokens from './migrations/012-api-tokens';
 import * as unconfirmedValues from './migrations/013-unconfirmed-values';
 import * as setupProgress from './migrations/014-setup-progress';
 import * as scenes from './migrations/015-scenes';
+import * as preferences from './migrations/016-preferences';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -34,6 +35,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['013-unconfirmed-values', unconfirmedValues],
   ['014-setup-progress', setupProgress],
   ['015-scenes', scenes],
+  ['016-preferences', preferences],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

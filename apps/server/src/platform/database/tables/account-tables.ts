@@ -1,5 +1,5 @@
-import type { ApiTokenScope } from '@sdc/contracts';
-import type { Generated } from 'kysely';
+import type { ApiTokenScope, Preferences } from '@sdc/contracts';
+import type { Generated, JSONColumnType } from 'kysely';
 
 export type CodePurpose = 'signUp' | 'passwordReset';
 
@@ -30,6 +30,12 @@ export interface AccountTables {
     expiresAt: Date | null;
     createdAt: Date;
     lastUsedAt: Date | null;
+  };
+  userPreferences: {
+    userId: string;
+    content: JSONColumnType<Preferences>;
+    /** The nodes that `content` refers to. */
+    nodeIds: string[];
   };
   verificationCodes: {
     id: Generated<number>;

@@ -1,0 +1,1 @@
+export { useListMembership, usePreference, useUpdatePreferences } from './use-preferences';

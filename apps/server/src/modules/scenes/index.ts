@@ -15,11 +15,12 @@ export type { SceneService };
 
 function registerSceneRoutes(
   app: HttpApp,
+  { bulkScheduler }: Platform,
   sceneService: SceneService,
   editingService: SceneEditingService,
 ): void {
   registerEndpoint(app, endpoints.listScenes, async ({ actor }) => ({
-    scenes: await sceneService.listScenes(actor),
+    scenes: await bulkScheduler.runStep(actor.userId, () => sceneService.listScenes(actor)),
   }));
   registerEndpoint(app, endpoints.getScene, ({ actor, params }) =>
     sceneService.getScene(actor, params.id),
@@ -75,6 +76,6 @@ export function createScenesModule(
     const accesses = await new SceneRepository(scope.transaction).listNodeUsers(nodeIds);
     await sceneStore.removeActions(scope, accesses);
   });
-  lifecycle.addRoutes((app) => registerSceneRoutes(app, sceneService, editingService));
+  lifecycle.addRoutes((app) => registerSceneRoutes(app, platform, sceneService, editingService));
   return { sceneService, events: { sceneDeleted: sceneStore.deletionEvent } };
 }

@@ -30,14 +30,19 @@ export class SceneService {
     this.repository = new SceneRepository(dependencies.database);
   }
 
-  /** Lists the oldest scene first. */
+  /** Lists the oldest scene first. The caller runs it as a bulk step. */
   async listScenes(actor: Actor): Promise<Scene[]> {
-    return (await this.listChanges(actor, new Map())).updatedScenes;
+    return (await this.compareScenes(actor, new Map())).updatedScenes;
   }
 
   /** Compares the scenes that `actor` sees with `knownVersions`, which is keyed by scene id. */
-  async listChanges(actor: Actor, knownVersions: ReadonlyMap<string, number>) {
-    const { bulkScheduler, nodeAccessService } = this.dependencies;
+  listChanges(actor: Actor, knownVersions: ReadonlyMap<string, number>) {
+    const { bulkScheduler } = this.dependencies;
+    return bulkScheduler.runStep(actor.userId, () => this.compareScenes(actor, knownVersions));
+  }
+
+  private async compareScenes(actor: Actor, knownVersions: ReadonlyMap<string, number>) {
+    const { nodeAccessService } = this.dependencies;
     const candidates = await this.repository.listCandidates(actor.userId);
     const readableNodeIds = new Set(
       candidates.length > 0 ? await nodeAccessService.listReadableNodeIds(actor) : [],
@@ -48,9 +53,7 @@ export class SceneService {
     const updatedIds = visibleRows.flatMap(({ id, version }) =>
       knownVersions.get(id) === version ? [] : id,
     );
-    const loadScenes = () => this.repository.listScenes(updatedIds);
-    const scenes =
-      updatedIds.length > 0 ? await bulkScheduler.runStep(actor.userId, loadScenes) : [];
+    const scenes = updatedIds.length > 0 ? await this.repository.listScenes(updatedIds) : [];
     return {
       // A scene may have changed between the two queries.
       updatedScenes: scenes.filter((scene) =>

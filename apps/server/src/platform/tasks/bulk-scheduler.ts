@@ -33,7 +33,7 @@ export class BulkScheduler {
     this.requestTimesMs.set(clientKey, performance.now());
   }
 
-  /** `step` should take a few milliseconds, and must not wait for the client. */
+  /** `step` should take a few milliseconds, and must wait neither for the client nor for a step. */
   runStep<Result>(userId: string, step: () => Promise<Result>): Promise<Result> {
     return this.userQueue.runTask(userId, async () => {
       const delayMs = this.getDelayMs(userId);

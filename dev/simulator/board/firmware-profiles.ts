@@ -28,6 +28,8 @@ export const firmwareSchema = z.object({
   hasLenientJson: z.boolean(),
   /** The RainMaker of Arduino 2.x neither applies nor reports the `validity` of a schedule. */
   hasScheduleValidity: z.boolean(),
+  /** The RainMaker of Arduino 2.x restarts a finished timer, which it reports as disabled. */
+  repeatsTimers: z.boolean(),
   /** Replaces the model's project name, as Arduino's precompiled app descriptor does. */
   projectName: z.string().nullable(),
   /** The sketch applies a write to one of its devices without reporting the new value. */
@@ -53,6 +55,7 @@ const ESP_IDF: Firmware = {
   usesBasicIngest: true,
   hasLenientJson: false,
   hasScheduleValidity: true,
+  repeatsTimers: false,
   projectName: null,
   omitsWriteReports: false,
 };
@@ -84,6 +87,7 @@ export const FIRMWARE_PROFILES: Record<ProfileName, Firmware> = {
     hasProvCtrl: false,
     usesBasicIngest: false,
     hasScheduleValidity: false,
+    repeatsTimers: true,
     projectName: null,
   },
 };

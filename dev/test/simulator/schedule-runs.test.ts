@@ -52,6 +52,13 @@ function formatTime(timeMs) {
 }
 
 describe("the firmware's defects", () => {
+  it('repeat a timer of Arduino 2.x that reads as disabled', async () => {
+    const triggers = [{ rsec: 10 * 3600 }];
+    const { listRunsWithin, getEntry } = await addSchedule({ triggers }, { profile: 'esp-idf-4' });
+    expect(await listRunsWithin(1)).toHaveLength(2);
+    expect(getEntry().enabled).toBe(false);
+  });
+
   it.for([CHRISTMAS_EVE, { ...CHRISTMAS_EVE, yy: 0, r: 1 }])(
     'run the distant date %j every 49.7 days',
     async (trigger) => {

@@ -1,3 +1,4 @@
+import type { WriteRequest } from '@sdc/contracts';
 import type { IPublishPacket, ISubscribePacket, IUnsubscribePacket, Packet } from 'mqtt-packet';
 import {
   listErasingWrites,
@@ -59,6 +60,7 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     try {
       await presenceService.registerConnection(nodeId);
       this.state = await reportService.loadState(nodeId);
+      this.state.correctionSender = { clock, sendWrites: (writes) => this.sendOwnWrites(writes) };
       const processor = new MessageProcessor(this.state, this.dependencies);
       this.messageQueue = new MessageQueue({ clock, socket, processor, duplicateFilter });
       this.presenceMonitor.start();
@@ -104,8 +106,9 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
 
   handleRelease({ isReset }: NodeRelease): void {
     if (this.state === undefined) return;
-    const writes = isReset || !this.presenceMonitor.isOnline() ? [] : listErasingWrites(this.state);
-    if (writes.length > 0) this.sendMessage(serializeWrites(writes));
+    if (!isReset && this.presenceMonitor.isOnline()) {
+      this.sendOwnWrites(listErasingWrites(this.state));
+    }
     this.state.clearValues();
   }
 
@@ -140,9 +143,8 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     if (!this.hasPendingMessages()) this.dependencies.reportGapDetector.recordTraffic(this.nodeId);
   }
 
-  /** The refresh is no user's write, so it has no status and no activity entry. */
-  private refreshUnconfirmedValues(): void {
-    const writes = this.state?.listRefreshWrites() ?? [];
+  /** These are no user's writes, so they have no status and no activity entry. */
+  private sendOwnWrites(writes: WriteRequest[]): void {
     if (writes.length > 0) this.sendMessage(serializeWrites(writes));
   }
 
@@ -157,7 +159,7 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   private async acceptSubscriptions({ messageId, subscriptions }: ISubscribePacket): Promise<void> {
     if (subscriptions.some(({ topic }) => topic === this.topics.writeTopic)) {
       this.refreshTimer ??= this.dependencies.clock.startTimeout(REFRESH_DELAY_MS, () =>
-        this.refreshUnconfirmedValues(),
+        this.sendOwnWrites(this.state?.listRefreshWrites() ?? []),
       );
       await this.socket.suspendDuringTask(this.presenceMonitor.handleSubscription());
     }

@@ -19,7 +19,7 @@ function formatSchedule(schedule: Schedule): string {
   ]);
 }
 
-export function createScheduleService({ hasScheduleValidity }: Firmware): DeviceDefinition {
+export function createScheduleService(firmware: Firmware): DeviceDefinition {
   let scheduler: Scheduler;
 
   const formatSchedules = () =>
@@ -33,7 +33,7 @@ export function createScheduleService({ hasScheduleValidity }: Firmware): Device
     attributes: { daylight_support: 'yes' },
     params: [defineListParam('Schedules', 'esp.param.schedules')],
     handleBoot(service, node) {
-      scheduler = new Scheduler(node, hasScheduleValidity, () => reportSchedules(node));
+      scheduler = new Scheduler(node, firmware, () => reportSchedules(node));
       scheduler.restoreSchedules(String(service.getValue('Schedules')));
       service.updateValue('Schedules', formatSchedules());
     },

@@ -1,4 +1,5 @@
 import type { TimerCanceller } from '../../board/board-clock';
+import type { Firmware } from '../../board/firmware-profiles';
 import type { NodeHandle } from '../definitions';
 import type { JsonReader } from '../json-reader';
 import { AutomationList, type Automation } from './automation-list';
@@ -38,7 +39,7 @@ export class Scheduler {
 
   constructor(
     private readonly node: NodeHandle,
-    private readonly hasValiditySupport: boolean,
+    private readonly firmware: Firmware,
     private readonly onExpiry: () => void,
   ) {}
 
@@ -67,7 +68,9 @@ export class Scheduler {
   }
 
   private updateTiming(schedule: Schedule, fields: JsonReader): void {
-    const validity = this.hasValiditySupport ? fields.getMember('validity', 'object') : undefined;
+    const validity = this.firmware.hasScheduleValidity
+      ? fields.getMember('validity', 'object')
+      : undefined;
     schedule.validity.start = validity?.getInt('start') ?? schedule.validity.start;
     schedule.validity.end = validity?.getInt('end') ?? schedule.validity.end;
 
@@ -117,6 +120,9 @@ export class Scheduler {
     if (!isExpired) return;
     this.setEnabled(schedule, false);
     this.onExpiry();
+    if (this.firmware.repeatsTimers && schedule.trigger.type === 'relative') {
+      this.startTimer(schedule, currentSeconds);
+    }
   }
 
   private isExpired(

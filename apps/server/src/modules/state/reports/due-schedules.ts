@@ -3,16 +3,14 @@ import {
   listRunTimes,
   PARAM_TYPES,
   parsePosixTimeZone,
-  scheduleSchema,
   type Schedule,
   type UtcOffsetGetter,
 } from '@sdc/contracts';
 import type { ReportedParam, ReportedState } from './reported-state';
+import { parseScheduleList } from './schedule-list';
 
 /** Covers the error of the node's clock and the latency of its report. */
 const TOLERANCE_MS = 5000;
-/** Bounds the work per report. The firmware holds 10 schedules by default. */
-const MAX_SCHEDULE_COUNT = 100;
 
 interface ParsedSchedules {
   listJson: string;
@@ -24,13 +22,8 @@ interface ParsedSchedules {
 const parsedSchedulesByState = new WeakMap<ReportedState, ParsedSchedules>();
 
 function parseSchedules(listJson: string, timeZoneJson: string): ParsedSchedules {
-  const list: unknown = JSON.parse(listJson);
   const timeZone: unknown = JSON.parse(timeZoneJson);
-  const entries: unknown[] = Array.isArray(list) ? list : [];
-  const enabledSchedules = entries
-    .slice(0, MAX_SCHEDULE_COUNT)
-    .flatMap((entry) => scheduleSchema.safeParse(entry).data ?? [])
-    .filter(({ enabled }) => enabled);
+  const enabledSchedules = parseScheduleList(listJson).filter(({ enabled }) => enabled);
   const getUtcOffset = parsePosixTimeZone(typeof timeZone === 'string' ? timeZone : '');
   return { listJson, timeZoneJson, enabledSchedules, getUtcOffset };
 }

@@ -5,6 +5,7 @@ import {
   type ParamValues,
   type WriteRequest,
 } from '@sdc/contracts';
+import type { Clock } from '../../../platform/clock';
 import {
   computeParamKey,
   isValueOfDataType,
@@ -13,6 +14,7 @@ import {
   type NodeConfig,
   type ParamConfig,
 } from '../../nodes';
+import { listTimerStopOperations } from './schedule-list';
 
 /** Limit for the JSON text of all values of one node, in characters. */
 const MAX_STATE_SIZE = 256 * 1024;
@@ -29,6 +31,12 @@ export interface ReportedParam {
   value: ParamValue;
   valueJson: string;
   isChanged: boolean;
+}
+
+/** Sends the writes that a report calls for because of a defect of the firmware. */
+interface CorrectionSender {
+  clock: Clock;
+  sendWrites: (writes: WriteRequest[]) => void;
 }
 
 const serviceParamKeysByConfig = new WeakMap<NodeConfig, Map<string | null, number>>();
@@ -55,6 +63,8 @@ export class ReportedState {
   private size = 0;
   /** The schedule list's key, if the list was unconfirmed at connection and has had no report. */
   private unconfirmedListKey: number | undefined;
+  /** Set by the node's connection. */
+  correctionSender?: CorrectionSender;
 
   constructor(
     readonly nodeId: string,
@@ -97,8 +107,16 @@ export class ReportedState {
         const isUnknown = definition && !isValueOfDataType(reportedValue, definition.dataType);
         const value = isUnknown ? null : reportedValue;
         const valueJson = JSON.stringify(value);
-        const isChanged = valueJson !== this.valueJsonByKey.get(paramKey);
+        const previousJson = this.valueJsonByKey.get(paramKey);
+        const isChanged = valueJson !== previousJson;
         if (!this.storeValue(paramKey, valueJson)) continue;
+        if (isChanged && definition?.type === PARAM_TYPES.schedules) {
+          this.stopFinishedTimers(
+            { deviceName, param: paramName },
+            previousJson ?? '[]',
+            valueJson,
+          );
+        }
         if (!isUnknown) unalteredCount++;
         params.push({
           deviceName,
@@ -144,6 +162,17 @@ export class ReportedState {
         .filter(({ key }) => key === this.unconfirmedListKey)
         .map(({ definition }) => ({ deviceName, param: definition.name, value: [] })),
     );
+  }
+
+  private stopFinishedTimers(
+    address: Omit<WriteRequest, 'value'>,
+    previousJson: string,
+    listJson: string,
+  ): void {
+    if (this.correctionSender === undefined) return;
+    const { clock, sendWrites } = this.correctionSender;
+    const value = listTimerStopOperations(previousJson, listJson, clock.getTimeMs());
+    if (value.length > 0) sendWrites([{ ...address, value }]);
   }
 
   private storeValue(paramKey: number, valueJson: string): boolean {

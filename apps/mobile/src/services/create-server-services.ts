@@ -40,8 +40,16 @@ export function createServerServices(platform: AppPlatform) {
     wifiCredentialStore: createWifiCredentialStore(platform.secureStorage, sessionScope),
   };
 
-  void restoreServer().then(() =>
-    sessionManager.restoreSession(serverService.state.getState().url),
-  );
+  // Its token is not passed on, since the target of a redirect can be another server.
+  function endRedirectedSession() {
+    const record = sessionManager.getRecord();
+    if (record === null || record.serverUrl === serverService.state.getState().url) return;
+    void sessionManager.endSession({ isSessionExpired: true });
+  }
+
+  serverService.state.subscribe(endRedirectedSession);
+  void restoreServer()
+    .then(() => sessionManager.restoreSession(serverService.state.getState().url))
+    .then(endRedirectedSession);
   return { services, sessionScope };
 }

@@ -117,6 +117,23 @@ describe('ServerService', () => {
     expect(client.listRequests('POST /auth/signin')).toEqual([]);
   });
 
+  it('replaces a stored address that redirects, and sends it no further password', async () => {
+    const client = createTestClient();
+    const firstApp = await client.launchApp();
+    await firstApp.serverService.selectServer('192.168.1.20');
+    await firstApp.signInAs(OWNER);
+    client.routes['GET /api/server-info'] = () =>
+      Object.defineProperty(replyJson(SAMPLE_SERVER_INFO), 'url', { value: SAMPLE_SERVER_URL });
+
+    const app = await client.launchApp();
+    expect(app.getAuthState().status).toBe('signedOut');
+    await app.signInAs(OWNER);
+
+    const [, request] = client.listRequests('POST /auth/signin');
+    expect(request.url).toBe(`${SAMPLE_SERVER_URL}/auth/signin`);
+    expect((await client.launchApp()).getAuthState().status).toBe('signedIn');
+  });
+
   it('stores the target of a redirect, unless it is plain HTTP to a public host', async () => {
     const client = createTestClient();
     const { serverService } = await client.launchApp();

@@ -53,11 +53,20 @@ export function createHttpServerService(platform: AppPlatform): HttpServerServic
     await storedServer.saveValue(server);
   }
 
+  /**
+   * Returns the target of a redirect. Through the redirect, a request would lose its Authorization
+   * header, and send its password to an `http://` address first.
+   */
+  async function resolveServer(url: string): Promise<ServerRecord> {
+    const { responseUrl, info } = await fetchServerInfo(fetch, url);
+    return { url: originUrl ?? normalizeServerAddress(responseUrl), info };
+  }
+
   async function refreshInfo() {
     const { url } = state.getState();
     if (url === null) return;
-    const { info } = await fetchServerInfo(fetch, url);
-    if (state.getState().url === url) await saveServer({ url, info });
+    const server = await resolveServer(url);
+    if (state.getState().url === url) await saveServer(server);
   }
 
   platform.subscribeToLifecycle((event) => {
@@ -68,9 +77,7 @@ export function createHttpServerService(platform: AppPlatform): HttpServerServic
     state,
     canSelectServer: originUrl === null,
     async selectServer(address) {
-      const { responseUrl, info } = await fetchServerInfo(fetch, normalizeServerAddress(address));
-      // A redirect drops the Authorization header, so its target is validated and stored instead.
-      await saveServer({ url: normalizeServerAddress(responseUrl), info });
+      await saveServer(await resolveServer(normalizeServerAddress(address)));
     },
     async restoreServer() {
       const server = await storedServer.loadValue();

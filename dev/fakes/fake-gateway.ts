@@ -1,4 +1,11 @@
-import { nodeChangesSchema, type Node, type NodeChanges } from '@sdc/contracts';
+import {
+  mergeOverrides,
+  nodeChangesSchema,
+  overrideChangesSchema,
+  presentDevice,
+  type Node,
+  type NodeChanges,
+} from '@sdc/contracts';
 import type { NodeApi, ServerGateway } from '@sdc/mobile/src/services/gateway/server-gateway';
 import { findByName } from '@sdc/mobile/src/services/nodes/node-selectors';
 import type { FakeAccount } from './fake-account';
@@ -11,7 +18,13 @@ function getChangedFields(node: Node, changes: NodeChanges): Partial<Node> {
   return {
     name,
     room,
-    devices: node.devices.map((device) => ({ ...device, ...findByName(devices, device.name) })),
+    devices: node.devices.map((device) => {
+      const { displayName = device.displayName, ...fields } =
+        findByName(devices, device.name) ?? {};
+      const overrides = mergeOverrides(device.overrides, overrideChangesSchema.parse(fields));
+      const definition = { ...device, displayName, overrides };
+      return { ...definition, ...presentDevice(definition, overrides, room) };
+    }),
   };
 }
 

@@ -69,7 +69,7 @@ export class MessageProcessor {
           : associationService.handleSecretReport(nodeId, mapping);
       }
       case 'alert':
-        return nodeAlertService.sendFirmwareAlert({ nodeId, text: parseAlert(text, config) });
+        return nodeAlertService.sendFirmwareAlert({ nodeId, content: parseAlert(text, config) });
     }
   }
 

@@ -28,7 +28,17 @@ function buildValidFields() {
     ...{ password, currentPassword: password, newPassword: password, refreshToken: 'a' },
     ...{ pushToken: 'ExpoPushToken[a]', mac_addr: 'AABBCCDDEEFF', platform: 'esp32', csr: 'a' },
     ...{ method: 'secret', secretKey: 'a', signature: '00', accessLevel: 'view' },
-    ...{ name: 'a', room: 'a', devices: [{ name: 'Panel', displayName: 'a' }], isEnabled: true },
+    ...{ name: 'a', room: 'a', isEnabled: true },
+    devices: [
+      {
+        name: 'Panel',
+        displayName: 'a',
+        room: 'a',
+        icon: 'a',
+        roles: { reading: 'Text' },
+        params: [{ name: 'Text', label: 'a', unit: 'a' }],
+      },
+    ],
     ...{ deviceName: 'Panel', param: 'Text', value: 'a' },
     ...{ scopes: ['read'], expiresAt: '2100-01-01T00:00:00Z' },
     operations: [

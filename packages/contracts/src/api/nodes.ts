@@ -3,7 +3,11 @@ import { apiTokenScopesSchema } from './api-tokens';
 import type { EndpointTable } from './endpoint';
 import { idSchema, labelSchema, nodePathSchema, timestampSchema } from './fields';
 import { paramSchema } from './params';
-import { deviceOverridesSchema, devicePresentationSchema } from './presentation';
+import {
+  deviceOverridesSchema,
+  devicePresentationSchema,
+  overrideChangesSchema,
+} from './presentation';
 
 const attributeSchema = z.object({ name: z.string(), value: z.string() });
 export type Attribute = z.infer<typeof attributeSchema>;
@@ -75,15 +79,22 @@ export const nodeSchema = z.object({
 export type Node = z.infer<typeof nodeSchema>;
 
 /** Without a maximum, zod would build an issue for each of the 18,000 items that a body may hold. */
-const MAX_RENAMED_DEVICE_COUNT = 1000;
+const MAX_CHANGED_DEVICE_COUNT = 1000;
+
+const deviceChangesSchema = overrideChangesSchema.extend({
+  name: z.string(),
+  displayName: labelSchema.optional(),
+  version: z
+    .int()
+    .optional()
+    .describe("The request gets 409 unless this is the device's `version`."),
+});
+export type DeviceChanges = z.infer<typeof deviceChangesSchema>;
 
 export const nodeChangesSchema = z.object({
   name: labelSchema.optional(),
   room: labelSchema.nullable().optional(),
-  devices: z
-    .array(z.object({ name: z.string(), displayName: labelSchema }))
-    .max(MAX_RENAMED_DEVICE_COUNT)
-    .optional(),
+  devices: z.array(deviceChangesSchema).max(MAX_CHANGED_DEVICE_COUNT).optional(),
 });
 export type NodeChanges = z.infer<typeof nodeChangesSchema>;
 
@@ -108,7 +119,7 @@ export const nodeEndpoints = {
   updateNode: {
     method: 'PATCH',
     path: '/api/nodes/:nodeId',
-    summary: 'Rename a node or its devices, or set its room',
+    summary: 'Set the names and rooms of a node and its devices, or customise a device',
     params: nodePathSchema,
     body: nodeChangesSchema,
     successStatus: 200,

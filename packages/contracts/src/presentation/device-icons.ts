@@ -1,3 +1,5 @@
+import type { ParamDefinition } from '../api/params';
+
 /** The Material Design icons that the app draws for devices. */
 export const DEVICE_ICONS = [
   'lightbulb',
@@ -77,6 +79,19 @@ const ICONS_BY_TYPE: [pattern: RegExp, icon: DeviceIcon][] = [
   [/security-panel/, 'shield-home'],
   [/gateway|thread-br/, 'router-wireless'],
 ];
+
+/** Names of a read-only boolean that say what it detects. */
+const ICONS_BY_STATE_NAME: [pattern: RegExp, icon: DeviceIcon][] = [
+  [/^(door[ _]?)?open$|^closed$/i, 'door'],
+  [/^motion([ _]?detected)?$/i, 'motion-sensor'],
+  [/^leak([ _]?detected)?$/i, 'water-alert'],
+  [/^smoke([ _]?detected)?$/i, 'smoke-detector'],
+];
+
+export function findStateIcon(param: ParamDefinition | undefined): DeviceIcon | undefined {
+  if (param?.dataType !== 'bool' || param.properties.includes('write')) return undefined;
+  return ICONS_BY_STATE_NAME.find(([pattern]) => pattern.test(param.name))?.[1];
+}
 
 export function findTypeIcon(typeName: string): DeviceIcon | undefined {
   return ICONS_BY_TYPE.find(([pattern]) => pattern.test(typeName))?.[1];

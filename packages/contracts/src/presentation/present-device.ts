@@ -9,7 +9,7 @@ import {
 } from '../api/presentation';
 import { PARAM_TYPES } from '../rules/standard-types';
 import { inferMeasurement, type DeviceDefinition } from './default-units';
-import { findTypeIcon, type DeviceIcon } from './device-icons';
+import { findStateIcon, findTypeIcon, type DeviceIcon } from './device-icons';
 import { DEVICE_KINDS, listKindRoles } from './device-kinds';
 import { canPlayRole, findDeclaredParam } from './param-roles';
 import { presentParam } from './present-param';
@@ -34,6 +34,7 @@ function listDefaultKinds(device: Definition): DeviceKind[] {
     DEVICE_KINDS[kind].typePattern?.test(typeName),
   );
   if (typeKinds.length > 0 && !typeKinds.includes('sensor')) return typeKinds;
+  if (findStateIcon(findLeadingParam(device))) return ['binarySensor'];
   const names = [device.displayName, device.name].map((name) => splitWords(name).join(' ')).join();
   return deviceKindSchema.options.filter(
     (kind) => typeKinds.includes(kind) || DEVICE_KINDS[kind].namePattern?.test(names),
@@ -130,7 +131,7 @@ function getDefaultIcon(
     kind === 'other' || defaultKinds.includes(kind) ? findTypeIcon(getTypeName(device)) : undefined;
   const readingIcon =
     kind === 'sensor' && mainParam ? inferMeasurement(mainParam, device).icon : undefined;
-  return typeIcon ?? readingIcon ?? DEVICE_KINDS[iconKind].icons[0];
+  return typeIcon ?? readingIcon ?? findStateIcon(mainParam) ?? DEVICE_KINDS[iconKind].icons[0];
 }
 
 /** Of a thermostat's two temperatures, one without a standard type has the unit of the other. */

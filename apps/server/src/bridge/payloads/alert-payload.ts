@@ -1,11 +1,10 @@
-import { isJsonObject, normalizeLabel, type ParamValue } from '@sdc/contracts';
+import { isJsonObject, normalizeLabel, type ParamValues } from '@sdc/contracts';
 import type { NodeConfig } from '../../modules/nodes';
 import { InvalidPayloadError, parseFirmwareJson } from './firmware-json';
 import { parseReport } from './params-payload';
 
 const TEXT_KEY = 'esp.alert.str';
 const TEXT_ALERT_PATTERN = /^\s*\{\s*"esp\.alert\.str"\s*:\s*"(.*)"\s*\}\s*$/s;
-const MAX_ALERT_LENGTH = 200;
 
 /** The firmware inserts the text without escaping it, so the payload may be invalid JSON. */
 function readAlertText(payloadText: string, unescapedText: string): string {
@@ -18,34 +17,25 @@ function readAlertText(payloadText: string, unescapedText: string): string {
   }
 }
 
-function describeParam(paramName: string, value: ParamValue): string {
-  if (typeof value === 'object') return `${paramName} changed`;
-  if (typeof value === 'boolean') return `${paramName} is ${value ? 'on' : 'off'}`;
-  return `${paramName} is ${value}`;
-}
-
 /** Leaves out services, because an alert also reaches the users who may not read them. */
-function describeParams(payloadText: string, config: NodeConfig): string {
-  return Object.entries(parseReport(payloadText))
-    .filter(([deviceName]) => config.devices.get(deviceName)?.isService === false)
-    .flatMap(([deviceName, values]) =>
-      Object.entries(values).map(([name, value]) => `${deviceName}: ${describeParam(name, value)}`),
-    )
-    .join(', ');
+function readDeviceValues(payloadText: string, config: NodeConfig): ParamValues | null {
+  const entries = Object.entries(parseReport(payloadText)).filter(
+    ([deviceName, values]) =>
+      config.devices.get(deviceName)?.isService === false && Object.keys(values).length > 0,
+  );
+  return entries.length > 0 ? Object.fromEntries(entries) : null;
 }
 
-/** Returns the text for users of an alert, which is either a string or a set of param values. */
-export function parseAlert(payloadText: string, config: NodeConfig): string {
+/** Returns the content of an alert, which is either a text or a set of param values. */
+export function parseAlert(payloadText: string, config: NodeConfig): string | ParamValues {
   const unescapedText = TEXT_ALERT_PATTERN.exec(payloadText)?.[1];
-  const fullText =
+  // The firmware truncates a text at 100 bytes, also within a character.
+  const content =
     unescapedText === undefined
-      ? describeParams(payloadText, config)
-      : readAlertText(payloadText, unescapedText);
-  // The firmware truncates at 100 bytes, also within a character.
-  const text = normalizeLabel(fullText.replace(/\uFFFD$/, '').slice(0, MAX_ALERT_LENGTH));
-  if (text === '')
-    throw new InvalidPayloadError(
-      `Alert has no text and no device param: payloadLength=${payloadText.length}`,
-    );
-  return text;
+      ? readDeviceValues(payloadText, config)
+      : normalizeLabel(readAlertText(payloadText, unescapedText).replace(/\uFFFD$/, ''));
+  if (content !== null && content !== '') return content;
+  throw new InvalidPayloadError(
+    `Alert has no text and no device param: payloadLength=${payloadText.length}`,
+  );
 }

@@ -1,3 +1,4 @@
+import type { ParamValues } from '@sdc/contracts';
 import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
 import type { TransactionScope } from '../../platform/database/transaction';
 import { defineChannel } from '../../platform/events/event-bus';
@@ -17,6 +18,7 @@ import {
 } from './alert-notifications';
 import { AlertSummaryRepository } from './alert-summaries.repository';
 import { extendSummary, formatSummary } from './alert-summary';
+import { describeAlertValues, truncateAlertText } from './alert-text';
 import { AlertThrottle } from './alert-throttle';
 
 /** One repeated text uses at most 3 of the 5 alerts, so it cannot delay a different alert. */
@@ -61,7 +63,21 @@ export class NodeAlertService {
   }
 
   /** An alert past the limit is stored for `sendSummaries`. */
-  async sendFirmwareAlert({ nodeId, text }: { nodeId: string; text: string }): Promise<void> {
+  async sendFirmwareAlert({
+    nodeId,
+    content,
+  }: {
+    nodeId: string;
+    content: string | ParamValues;
+  }): Promise<void> {
+    const { nodeViewService } = this.dependencies;
+    const text = truncateAlertText(
+      typeof content === 'string'
+        ? content
+        : describeAlertValues(content, await nodeViewService.loadDevices([nodeId])),
+    );
+    // A node without an owner has no devices to describe.
+    if (text === '') return;
     await this.firmwareThrottle.throttleAlert(nodeId, text, {
       sendAlert: () => this.notifyReaders(nodeId, (node) => buildFirmwareNotification(node, text)),
       deferAlert: () => this.deferAlert(nodeId, text),

@@ -1,4 +1,10 @@
-import { PARAM_TYPES, type NodeChanges } from '@sdc/contracts';
+import {
+  canPlayRole,
+  PARAM_TYPES,
+  paramRoleSchema,
+  type DeviceChanges,
+  type NodeChanges,
+} from '@sdc/contracts';
 import { ServiceError } from '../../platform/errors';
 import type { Platform } from '../../platform/platform';
 import type {
@@ -17,23 +23,57 @@ interface NodeLabelDependencies extends Pick<Platform, 'logger'> {
   writeService: WriteService;
 }
 
+function requireValidChanges(
+  config: NodeConfig,
+  { name, params = [], roles = {} }: DeviceChanges,
+): void {
+  const device = config.devices.get(name);
+  if (device === undefined || device.isService) {
+    throw new ServiceError('invalid_request', `Unknown device: name=${name}`, {
+      userMessage: 'This device no longer exists',
+    });
+  }
+  const unknownParam = params.find((param) => !device.params.has(param.name));
+  if (unknownParam) {
+    throw new ServiceError(
+      'invalid_request',
+      `Unknown param: deviceName=${name}, param=${unknownParam.name}`,
+      {
+        userMessage: 'This device no longer has one of these values',
+      },
+    );
+  }
+  for (const role of paramRoleSchema.options) {
+    const paramName = roles[role];
+    if (typeof paramName !== 'string') continue;
+    const param = device.params.get(paramName);
+    if (param && canPlayRole(param.definition, role)) continue;
+    throw new ServiceError(
+      'invalid_request',
+      `Param cannot play role: deviceName=${name}, param=${paramName}, role=${role}`,
+      {
+        userMessage: "This value can't be used for that",
+      },
+    );
+  }
+}
+
 /** Returns the writes that copy the new display names to the devices' own name params. */
 function buildNameWrites(config: NodeConfig, { devices = [] }: NodeChanges) {
-  const displayNames = new Map(devices.map(({ name, displayName }) => [name, displayName]));
+  const displayNames = new Map(
+    devices.flatMap(({ name, displayName }) =>
+      displayName === undefined ? [] : [[name, displayName] as const],
+    ),
+  );
   return [...displayNames].flatMap(([deviceName, value]) => {
-    const device = config.devices.get(deviceName);
-    if (device === undefined || device.isService) {
-      throw new ServiceError('invalid_request', `Unknown device: name=${deviceName}`, {
-        userMessage: 'This device no longer exists',
-      });
-    }
-    return [...device.params.values()]
+    const params = config.devices.get(deviceName)?.params.values() ?? [];
+    return [...params]
       .filter(({ definition }) => definition.type === PARAM_TYPES.name)
       .map(({ definition }) => ({ deviceName, param: definition.name, value }));
   });
 }
 
-/** Stores the names that an owner gives, and also writes them to the node. */
+/** Stores an owner's names and overrides, and also writes the names to the node. */
 export class NodeLabelService {
   constructor(private readonly dependencies: NodeLabelDependencies) {}
 
@@ -41,10 +81,11 @@ export class NodeLabelService {
     const { nodeAccessService, nodeConfigService, ownershipService, writeService, logger } =
       this.dependencies;
     const grant = await nodeAccessService.requireAccess({ ...request, action: 'manage' });
-    const nameWrites = buildNameWrites(await nodeConfigService.loadConfig(grant), changes);
+    const config = await nodeConfigService.loadConfig(grant);
+    for (const device of changes.devices ?? []) requireValidChanges(config, device);
     await ownershipService.updateLabels(request, changes);
     // The stored name takes precedence, so an offline node or a read-only param is no failure.
-    for (const nameWrite of nameWrites) {
+    for (const nameWrite of buildNameWrites(config, changes)) {
       await writeService.createWrite(request, nameWrite).catch((error: unknown) => {
         logger.debug({ err: error, nodeId: grant.nodeId }, 'Name param was not written');
       });

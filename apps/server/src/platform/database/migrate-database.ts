@@ -17,6 +17,7 @@ import * as unconfirmedValues from './migrations/013-unconfirmed-values';
 import * as setupProgress from './migrations/014-setup-progress';
 import * as scenes from './migrations/015-scenes';
 import * as preferences from './migrations/016-preferences';
+import * as deviceOverrides from './migrations/017-device-overrides';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -36,6 +37,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['014-setup-progress', setupProgress],
   ['015-scenes', scenes],
   ['016-preferences', preferences],
+  ['017-device-overrides', deviceOverrides],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -1,3 +1,4 @@
+import type { Device } from '@sdc/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
 
@@ -6,10 +7,11 @@ export interface Ownership {
   ownershipId: number;
 }
 
-interface OwnershipLabels {
+export interface OwnershipLabels {
   name: string | null;
   room: string | null;
   deviceNames: [deviceName: string, displayName: string][];
+  deviceOverrides: Pick<Device, 'name' | 'version' | 'overrides'>[];
 }
 
 export class OwnershipRepository {
@@ -52,10 +54,14 @@ export class OwnershipRepository {
     return rows.map(({ userId }) => userId);
   }
 
-  /** Copies from ended ownerships to the current ones of the same nodes. */
-  async copyDeviceNames(endedIds: number[]): Promise<void> {
+  /** Copies from ended ownerships to the current ones of the same nodes, without the rooms. */
+  async copyDeviceLabels(endedIds: number[]): Promise<void> {
     await sql`
-      update ownerships set device_names = ended.device_names from ownerships ended
+      update ownerships set device_names = ended.device_names, device_overrides = (
+        select coalesce(jsonb_agg(entry #- '{overrides,room}'), '[]')
+        from jsonb_array_elements(ended.device_overrides) entry
+      )
+      from ownerships ended
       where ended.id = any(${endedIds}) and ownerships.node_id = ended.node_id
         and ownerships.retained_until is null
     `.execute(this.database);
@@ -64,7 +70,7 @@ export class OwnershipRepository {
   listOwnedNodes(userId: string) {
     return this.database
       .selectFrom('ownerships')
-      .select(['nodeId as id', 'room'])
+      .select(['nodeId as id', 'room', 'deviceOverrides'])
       .where('primaryUserId', '=', userId)
       .where('retainedUntil', 'is', null)
       .execute();
@@ -73,7 +79,7 @@ export class OwnershipRepository {
   getLabels(nodeId: string): Promise<OwnershipLabels> {
     return this.database
       .selectFrom('ownerships')
-      .select(['name', 'room', 'deviceNames'])
+      .select(['name', 'room', 'deviceNames', 'deviceOverrides'])
       .where('nodeId', '=', nodeId)
       .where('retainedUntil', 'is', null)
       .executeTakeFirstOrThrow();
@@ -82,7 +88,11 @@ export class OwnershipRepository {
   async updateLabels(nodeId: string, labels: OwnershipLabels): Promise<void> {
     await this.database
       .updateTable('ownerships')
-      .set({ ...labels, deviceNames: JSON.stringify(labels.deviceNames) })
+      .set({
+        ...labels,
+        deviceNames: JSON.stringify(labels.deviceNames),
+        deviceOverrides: JSON.stringify(labels.deviceOverrides),
+      })
       .where('nodeId', '=', nodeId)
       .where('retainedUntil', 'is', null)
       .execute();

@@ -1,4 +1,4 @@
-import { resolveRoomName, type NodeChanges, type SetupSettings } from '@sdc/contracts';
+import type { NodeChanges, SetupSettings } from '@sdc/contracts';
 import { DAY_MS } from '../../../platform/clock';
 import { acquireAdvisoryLock } from '../../../platform/database/transaction';
 import type { Platform } from '../../../platform/platform';
@@ -7,6 +7,7 @@ import type { IdentityService } from '../../identities';
 import type { NodeAccessService, NodeRequest } from '../access/node-access.service';
 import type { NodeEvents, OwnershipEndReason } from '../node-events';
 import type { NodeTransaction, NodeTransactionRunner } from '../node-transaction';
+import { applyLabelChanges, createRoomResolver } from './label-changes';
 import { OwnershipRepository, type Ownership } from './ownerships.repository';
 
 const RESTORE_PERIOD_MS = 30 * DAY_MS;
@@ -73,7 +74,7 @@ export class OwnershipService {
     if (reason !== 'reset') nodeTransaction.addCommitCallback(() => ownershipCleanup.requestRun());
   }
 
-  /** Replaces the ownerships with ones of `newUserId` that keep only the device names, and returns those. */
+  /** Replaces the ownerships with ones of `newUserId` that keep only the device labels, and returns those. */
   async transferOwnerships(
     nodeTransaction: NodeTransaction,
     ownerships: Ownership[],
@@ -84,7 +85,7 @@ export class OwnershipService {
     const createdAt = this.dependencies.clock.getDate();
     const repository = new OwnershipRepository(nodeTransaction.transaction);
     const newOwnerships = await repository.insertOwnerships(nodeIds, newUserId, createdAt);
-    await repository.copyDeviceNames(ownerships.map(({ ownershipId }) => ownershipId));
+    await repository.copyDeviceLabels(ownerships.map(({ ownershipId }) => ownershipId));
     await this.recordOwner(nodeTransaction, nodeIds, newUserId);
     return newOwnerships;
   }
@@ -125,22 +126,19 @@ export class OwnershipService {
     const { nodeTransactionRunner, nodeAccessService } = this.dependencies;
     await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
       const repository = new OwnershipRepository(nodeTransaction.transaction);
-      let { room } = changes;
-      if (typeof room === 'string') {
-        await acquireAdvisoryLock(nodeTransaction.transaction, `rooms:${userId}`);
-        room = resolveRoomName(room, nodeId, await repository.listOwnedNodes(userId));
-      }
+      const hasRoom = [changes, ...(changes.devices ?? [])].some(
+        ({ room }) => typeof room === 'string',
+      );
+      if (hasRoom) await acquireAdvisoryLock(nodeTransaction.transaction, `rooms:${userId}`);
+      const resolveRoom = createRoomResolver(
+        nodeId,
+        hasRoom ? await repository.listOwnedNodes(userId) : [],
+      );
       const accessRequest = { userId, nodeIds: [nodeId], action: 'manage' as const };
       await nodeAccessService.lockAccessibleNodes(nodeTransaction, accessRequest);
 
       const labels = await repository.getLabels(nodeId);
-      const deviceNames = new Map(labels.deviceNames);
-      for (const { name, displayName } of changes.devices ?? []) deviceNames.set(name, displayName);
-      await repository.updateLabels(nodeId, {
-        name: changes.name ?? labels.name,
-        room: room === undefined ? labels.room : room,
-        deviceNames: [...deviceNames],
-      });
+      await repository.updateLabels(nodeId, applyLabelChanges(labels, changes, resolveRoom));
       nodeTransaction.markNodesChanged([nodeId]);
     });
   }
@@ -155,7 +153,7 @@ export class OwnershipService {
     const room =
       settings.room === undefined
         ? labels.room
-        : resolveRoomName(settings.room, nodeId, await repository.listOwnedNodes(userId));
+        : createRoomResolver(nodeId, await repository.listOwnedNodes(userId))(settings.room);
     await repository.updateLabels(nodeId, { ...labels, name: settings.name ?? labels.name, room });
     nodeTransaction.markNodesChanged([nodeId]);
     await this.dependencies.events.setupSettingsAccepted.runHandlers(

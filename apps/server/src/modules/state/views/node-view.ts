@@ -43,6 +43,7 @@ export function buildNodeContent(node: OwnedNode, { canManage }: { canManage: bo
   const { nodeId, config } = node;
   const storedValuesByKey = new Map(node.storedValues.map((stored) => [stored[0], stored]));
   const displayNames = new Map(node.deviceNames);
+  const overridesByName = new Map(node.deviceOverrides.map((entry) => [entry.name, entry]));
 
   function findReportedName({ params }: DeviceConfig): string | undefined {
     const nameParam = [...params.values()].find(
@@ -74,7 +75,7 @@ export function buildNodeContent(node: OwnedNode, { canManage }: { canManage: bo
     const { name, type, attributes, primaryParam, isService } = device;
     if (!canManage && !isUnrestrictedDevice(device)) continue;
     const displayName = displayNames.get(name) ?? findReportedName(device) ?? name;
-    const overrides = {};
+    const { overrides = {}, version = 0 } = overridesByName.get(name) ?? {};
     const presentation = getPresentation(config, device, { displayName, overrides });
     const params = buildParams(device, presentation.params);
     if (isService) {
@@ -90,7 +91,7 @@ export function buildNodeContent(node: OwnedNode, { canManage }: { canManage: bo
         room: presentation.room ?? node.room,
         declaredPrimaryParam: primaryParam,
         overrides,
-        version: 0,
+        version,
         params,
       });
     }

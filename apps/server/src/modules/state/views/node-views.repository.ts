@@ -67,7 +67,7 @@ export class NodeViewRepository {
       .select(['ownerships.id as ownershipId', 'ownerships.nodeId', 'ownerships.createdAt'])
       .select(['name', 'room', 'deviceNames', 'isOnline', 'onlineChangedAt', 'stateVersion'])
       .select(['users.id as primaryUserId', 'users.email as primaryEmail', 'configHash'])
-      .select(storedValues.as('storedValues'))
+      .select(['deviceOverrides', storedValues.as('storedValues')])
       .where('retainedUntil', 'is', null)
       .orderBy('ownerships.id');
     return nodeIds ? query.where('ownerships.nodeId', '=', sql<string>`any(${nodeIds})`) : query;

@@ -1,4 +1,4 @@
-import type { Node } from '@sdc/contracts';
+import type { Device, Node } from '@sdc/contracts';
 import type { Actor } from '../../../platform/actor';
 import type { Clock } from '../../../platform/clock';
 import type { Database } from '../../../platform/database/database';
@@ -87,13 +87,26 @@ export class NodeViewService {
 
   /** Returns the display names of the owned nodes among `nodeIds`, with no access check. */
   async loadNodeLabels(nodeIds: string[]): Promise<Map<string, NodeLabel>> {
+    const nodes = await this.loadNodeContents(nodeIds);
+    return new Map(
+      nodes.map(({ nodeId, name, devices }) => [
+        nodeId,
+        { name, deviceNames: devices.map(({ displayName }) => displayName) },
+      ]),
+    );
+  }
+
+  /** Returns the presented devices of the owned nodes among `nodeIds`, with no access check. */
+  async loadDevices(nodeIds: string[]): Promise<Device[]> {
+    return (await this.loadNodeContents(nodeIds)).flatMap(({ devices }) => devices);
+  }
+
+  private async loadNodeContents(nodeIds: string[]) {
     const rows = await this.repository.listOwnedNodes(nodeIds);
     const nodes = await this.dependencies.nodeConfigService.attachConfigs(rows);
-    return new Map(
-      nodes.map((node) => {
-        const { name, devices } = buildNodeContent(node, { canManage: false });
-        return [node.nodeId, { name, deviceNames: devices.map(({ displayName }) => displayName) }];
-      }),
-    );
+    return nodes.map((node) => ({
+      nodeId: node.nodeId,
+      ...buildNodeContent(node, { canManage: false }),
+    }));
   }
 }

@@ -1,5 +1,6 @@
 import type {
   AccessLevel,
+  Device,
   NodeAccess,
   ParamValue,
   ParamWrite,
@@ -51,6 +52,7 @@ interface OwnershipsTable {
   name: string | null;
   room: string | null;
   deviceNames: ColumnType<[deviceName: string, displayName: string][], never, string>;
+  deviceOverrides: ColumnType<Pick<Device, 'name' | 'version' | 'overrides'>[], never, string>;
   createdAt: Date;
   /** Null for a current ownership. An ended one can be restored until this time. */
   retainedUntil: Date | null;

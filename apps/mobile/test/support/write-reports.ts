@@ -1,5 +1,4 @@
 import {
-  PARAM_TYPES,
   scheduleOperationSchema,
   type Node,
   type ParamValues,

@@ -92,5 +92,6 @@ it.each([
   [{ uiType: 'label' }, false, 'No'],
   [{}, { dry: [1] }, '{"dry":[1]}'],
 ])('formats a param with %j and the value %j as %j', (fields, value, expectedText) => {
-  expect(formatParamValue(buildParam('Value', fields), value)).toBe(expectedText);
+  const dataType = typeof value === 'number' ? 'float' : 'bool';
+  expect(formatParamValue(buildParam('Value', { dataType, ...fields }), value)).toBe(expectedText);
 });

@@ -76,12 +76,12 @@ it('switches a device from its tile, and names a slow write', async () => {
 it.each([
   [
     'a number',
-    buildReadOnlyParam('Air', { type: PARAM_TYPES.temperature, value: 21.537 }),
+    buildReadOnlyParam('Temperature', { type: PARAM_TYPES.temperature, value: 21.537 }),
     /21\.5\s°C/,
   ],
-  ['a read-only bool', buildReadOnlyParam('Open', { dataType: 'bool', value: true }), /Open: Yes/],
-  ['unreported', buildReadOnlyParam('Air', { value: null }), /Air: Unknown/],
-  ['an unreported toggle', buildParam('Power', { value: null }), /Power: Unknown/],
+  ['a read-only bool', buildReadOnlyParam('Open', { dataType: 'bool', value: true }), /OpenYes/],
+  ['unreported', buildReadOnlyParam('Air', { value: null }), /AirUnknown/],
+  ['an unreported toggle', buildParam('Power', { value: null }), /PowerUnknown/],
   ['hidden', buildParam('Secret', { uiType: 'hidden' }), /ShedOnline$/],
   ['a trigger', buildParam('Ring', { uiType: 'trigger' }), /ShedOnline$/],
   ['write-only', buildParam('Unlock', { properties: ['write'] }), /ShedOnline$/],

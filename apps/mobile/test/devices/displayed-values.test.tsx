@@ -30,7 +30,8 @@ it('truncates a long value on the tile and wraps it in Device detail', async () 
   const value = 'x'.repeat(4000);
   const params = [buildReadOnlyParam('Log', { dataType: 'string', value })];
   await renderTank({ params });
-  expect(screen.getByText(/^Log: x+/)).toHaveProp('numberOfLines', 1);
+  expect(screen.getByText(value)).toHaveProp('numberOfLines', 3);
+  expect(screen.queryByText('Log')).toBeNull();
 
   await pressButton(/Tank/);
   expect(screen.getByText(value).props.numberOfLines).toBeUndefined();

@@ -67,14 +67,13 @@ export function DeviceActionCard({
   const { nodeId, deviceName, settings } = action;
   const device = useDevice(action);
   const isOnline = useIsNodeOnline(nodeId);
-  const room = useNodeStore(({ nodesById }) => nodesById.get(nodeId)?.room);
   const canEdit = useNodeStore(({ nodesById }) =>
     isNodeActionAllowed(nodesById.get(nodeId), nodeAction),
   );
-  const palette = useDeviceAppearance(device?.type ?? '');
+  const palette = useDeviceAppearance(device);
   const params = device ? listWritableParams(device) : [];
   const name = device?.displayName ?? deviceName;
-  const subtitle = canEdit ? room : t('automations.failures.forbidden');
+  const subtitle = canEdit ? device?.room : t('automations.failures.forbidden');
   const isPowerOff = findPowerOffSetting(settings, params) !== undefined;
 
   function changeSettings(newSettings: Setting[]) {
@@ -87,13 +86,13 @@ export function DeviceActionCard({
 
   function toggleSetting(param: Param) {
     if (findByName(settings, param.name)) removeSetting(param.name);
-    else changeSettings([...settings, captureSetting(param)]);
+    else if (device) changeSettings([...settings, captureSetting(device, param)]);
   }
 
   return (
     <Card role="group" aria-label={name}>
       <View style={styles.row}>
-        <DeviceDisc deviceType={device?.type} />
+        <DeviceDisc device={device} />
         <View style={styles.texts}>
           <Text variant="titleMedium">{name}</Text>
           {Boolean(subtitle) && (
@@ -114,8 +113,8 @@ export function DeviceActionCard({
                 key={param.name}
                 role="checkbox"
                 icon={isSelected ? 'check' : 'plus'}
-                label={param.name}
-                aria-label={t('automations.actions.set', { name: param.name })}
+                label={param.label}
+                aria-label={t('automations.actions.set', { name: param.label })}
                 isSelected={isSelected}
                 disabled={!canEdit || (isPowerOff && !isSelected)}
                 onPress={() => toggleSetting(param)}
@@ -136,6 +135,7 @@ export function DeviceActionCard({
             <ParamControl
               key={setting.name}
               isFormField
+              device={device}
               param={param}
               palette={palette}
               value={setting.value}

@@ -1,4 +1,5 @@
 import {
+  getLockValue,
   normalizeParamValue,
   PARAM_TYPES,
   type Assignment,
@@ -8,7 +9,7 @@ import {
   type ParamValues,
 } from '@sdc/contracts';
 import { findByName, type DeviceAddress } from '../../services';
-import { listWritableParams } from '../controls';
+import { canWriteUnlock, getLockDirection, listWritableParams } from '../controls';
 
 export interface Setting {
   /** The param's name. */
@@ -63,7 +64,11 @@ export function listAssignments(deviceActions: DeviceAction[]): Assignment[] {
   );
 }
 
-export function captureSetting(param: Param): Setting {
+/** A lock starts at Lock whatever its state, so that an action unlocks only if the user chose so. */
+export function captureSetting(device: Device, param: Param): Setting {
+  const lockDirection = getLockDirection(device, param);
+  if (lockDirection)
+    return { name: param.name, value: getLockValue(lockDirection, param, 'locked') };
   const result = normalizeParamValue(param, param.uiType === 'trigger' ? true : param.value);
   return { name: param.name, value: result.isValid ? result.value : null };
 }
@@ -106,7 +111,10 @@ export function upsertSetting(settings: Setting[], newSetting: Setting): Setting
 
 export function captureDeviceState(device: Device): DeviceAction {
   const params = listWritableParams(device).filter(isPartOfState);
-  const currentSettings = params.map(captureSetting).filter(({ value }) => value !== null);
+  const currentSettings = params.flatMap((param) => {
+    const setting = captureSetting(device, param);
+    return setting.value === null || canWriteUnlock(device, param, setting.value) ? [] : setting;
+  });
   const offSetting = findPowerOffSetting(currentSettings, params);
   const settings = offSetting ? [offSetting] : currentSettings;
   return { nodeId: device.nodeId, deviceName: device.name, settings };
@@ -114,8 +122,9 @@ export function captureDeviceState(device: Device): DeviceAction {
 
 export function capturePrimarySetting(device: Device): DeviceAction {
   const params = listWritableParams(device);
-  const param = params.find(({ name }) => name === device.primaryParam) ?? params[0];
-  const settings = param ? [captureSetting(param)] : [];
+  const param =
+    params.find(({ name }) => name === (device.roles.lock ?? device.primaryParam)) ?? params[0];
+  const settings = param ? [captureSetting(device, param)] : [];
   return { nodeId: device.nodeId, deviceName: device.name, settings };
 }
 

@@ -75,7 +75,7 @@ export function DevicePickerDialog({
       getKey={({ key }) => key}
       renderRow={(choice) => (
         <CheckboxRow
-          leading={<DeviceDisc deviceType={choice.device.type} />}
+          leading={<DeviceDisc device={choice.device} />}
           title={choice.device.displayName}
           subtitle={
             choice.isAllowed ? choice.details || undefined : t('automations.failures.forbidden')

@@ -17,7 +17,9 @@ function listPowerTargets(state: NodeStoreState, actions: DeviceAction[], nodeAc
     const param = listWritableParams(device).find(
       ({ type, dataType }) => type === PARAM_TYPES.power && dataType === 'bool',
     );
-    return param ? [{ action, param }] : [];
+    // A relay that operates a lock or a door is not switched in bulk.
+    const isExcluded = device.kind === 'lock' || param?.name === device.roles.position;
+    return param && !isExcluded ? [{ action, param }] : [];
   });
 }
 

@@ -1,5 +1,5 @@
 import { SERVICE_TYPES, type ActivityDetail, type ActivityEntry } from '@sdc/contracts';
-import { findByName, selectDevice, useNodeStore } from '../../services';
+import { findByName, useDevice, useNodeStore } from '../../services';
 import { DeviceDisc, IconDisc, useTheme, type ColorName, type IconName } from '../../ui';
 import type { ParamChange } from './device-sentence';
 
@@ -40,12 +40,12 @@ function EventDisc({ type, icon }: { type: ActivityDetail['type']; icon: IconNam
 
 function ChangeDisc({ nodeId, change }: { nodeId: string; change: ParamChange }) {
   const { type, deviceName, value } = change;
-  const deviceType = useNodeStore((state) => selectDevice(state, { nodeId, deviceName })?.type);
+  const device = useDevice({ nodeId, deviceName });
   const serviceType = useNodeStore(
     (state) => findByName(state.nodesById.get(nodeId)?.services, deviceName)?.type,
   );
   return serviceType === undefined ? (
-    <DeviceDisc deviceType={deviceType} isTinted={value !== false} />
+    <DeviceDisc device={device} isTinted={value !== false} />
   ) : (
     <EventDisc type={type} icon={ICON_BY_SERVICE_TYPE.get(serviceType) ?? 'cog'} />
   );

@@ -46,7 +46,7 @@ export function ParamControl(ownProps: ControlProps) {
 /** A `ParamControl` that shows the live value of `param` and writes changes to the node. */
 export function ConnectedParamControl({ device, param }: { device: Device; param: Param }) {
   const binding = useParamControl(device, param);
-  const palette = useDeviceAppearance(device.type);
+  const palette = useDeviceAppearance(device);
   const [unlockValue, setUnlockValue] = useState<ParamValue>(null);
 
   function changeValue(value: ParamValue, onFailure?: () => void) {

@@ -30,7 +30,7 @@ interface HistoryContentProps {
 }
 
 export function HistoryContent({ device, param, range, width }: HistoryContentProps) {
-  const palette = useDeviceAppearance(device.type);
+  const palette = useDeviceAppearance(device);
   const { data, error, refetch } = useHistoryQuery(device, param, range);
 
   if (error && !data) {

@@ -8,7 +8,7 @@ function DeviceRow({ device }: { device: Device }) {
   const href = getDeviceHref({ nodeId: device.nodeId, deviceName: device.name });
   return (
     <ListRow
-      leading={<DeviceDisc deviceType={device.type} />}
+      leading={<DeviceDisc device={device} />}
       title={device.displayName}
       onPress={() => router.navigate(href)}
     />

@@ -2,7 +2,8 @@ import type { Node } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { useNodeStore, type DirectoryEntry } from '../../services';
-import { DeviceDisc, ListCard, ListRow, ListSkeleton, Section, Text } from '../../ui';
+import { ListCard, ListRow, ListSkeleton, Section, Text } from '../../ui';
+import { NodeDisc } from '../device-links';
 
 const COLLAPSED_ROW_COUNT = 20;
 
@@ -18,11 +19,7 @@ function NodeRow({ entry }: { entry: DirectoryEntry }) {
     return node && describeShares(node);
   });
   return (
-    <ListRow
-      leading={<DeviceDisc deviceType={entry.devices[0]?.type} />}
-      title={entry.name}
-      subtitle={subtitle}
-    />
+    <ListRow leading={<NodeDisc nodeId={entry.id} />} title={entry.name} subtitle={subtitle} />
   );
 }
 

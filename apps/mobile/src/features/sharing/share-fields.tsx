@@ -1,7 +1,8 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { DeviceDisc, Form, FormTextField, Notice, spacing, Text } from '../../ui';
+import { Form, FormTextField, Notice, spacing, Text } from '../../ui';
+import { NodeDisc } from '../device-links';
 import { formatNameList, listDeviceNames, type NamedNode } from './share-format';
 import { TermsFields } from './terms-fields';
 import type { ShareForm } from './use-share-form';
@@ -25,7 +26,7 @@ export function ShareFields({ form, nodes }: { form: ShareForm; nodes: readonly 
   return (
     <Form>
       <View style={styles.introduction}>
-        <DeviceDisc deviceType={nodes[0]?.devices[0]?.type} />
+        <NodeDisc nodeId={nodes[0]?.id} />
         <Text variant="bodyMedium" color="onSurfaceVariant" style={styles.introductionText}>
           {introduction.slice(0, namesIndex)}
           <Text variant="labelLarge">{names}</Text>

@@ -1,3 +1,5 @@
+import { kinds } from './kinds';
+
 export const devices = {
   title: 'Devices',
   summary: '{{poweredOnCount}} of {{deviceCount}} on',
@@ -24,11 +26,11 @@ export const devices = {
     lastSeen: 'Last seen {{time}}',
     turningOn: 'Turning on…',
     turningOff: 'Turning off…',
-    onWithBrightness: 'On · {{level}}',
+    onWithLevel: 'On · {{level}}',
     onWithSpeed: 'On · Speed {{level}}',
-    paramValue: '{{name}}: {{value}}',
     noDevices: 'No devices reported',
   },
+  kinds,
   detail: {
     title: 'Device',
     updated: 'Updated {{time}}',

@@ -27,7 +27,10 @@ interface DialProps {
   /** A measured value, which is marked on the track. */
   markerValue?: number;
   bounds: Bounds;
+  /** Called at the end of a drag, and for each step by keyboard or screen reader. */
   onValueChange: (value: number) => void;
+  /** Called during a drag with what to pass as `value`, and with null at its end. */
+  onDragValueChange: (value: number | null) => void;
   /** Without one, the dial is neutral. */
   palette?: DevicePalette;
   trackColor: string;
@@ -40,6 +43,7 @@ export function Dial({
   markerValue,
   palette,
   trackColor,
+  onDragValueChange,
   children,
   ...sliderProps
 }: PropsWithChildren<DialProps>) {
@@ -47,6 +51,7 @@ export function Dial({
   const styles = useStyles();
   const { colors } = useTheme();
   const [dragOrigin, setDragOrigin] = useState<Point | null>(null);
+  const [hasMoved, setHasMoved] = useState(false);
   const ratio = convertValueToRatio(value ?? bounds.min, bounds);
   const markerRatio = markerValue === undefined ? ratio : convertValueToRatio(markerValue, bounds);
   const handle = convertRatioToPoint(ratio);
@@ -65,10 +70,16 @@ export function Dial({
       const newRatio = convertPointToRatio(point);
       const newValue = convertRatioToValue(newRatio, bounds);
       if (newValue !== value && Math.abs(newRatio - ratio) <= MAX_RATIO_CHANGE) {
-        onValueChange(newValue);
+        setHasMoved(true);
+        onDragValueChange(newValue);
       }
     })
-    .onFinalize(() => setDragOrigin(null));
+    .onFinalize((_event, isCompleted) => {
+      if (isCompleted && hasMoved && value !== null) onValueChange(value);
+      setDragOrigin(null);
+      setHasMoved(false);
+      onDragValueChange(null);
+    });
 
   return (
     <View style={styles.dial}>

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, useDeviceAppearance, useTheme } from '../theme';
+import type { AppearanceSource } from '../theme/device-appearance';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 
@@ -45,11 +46,11 @@ const styles = StyleSheet.create({
 
 interface DeviceDiscProps {
   /** Undefined for a node that has not reported its devices. */
-  deviceType: string | undefined;
+  device: AppearanceSource | undefined;
   isTinted?: boolean;
 }
 
-export function DeviceDisc({ deviceType = '', isTinted = true }: DeviceDiscProps) {
-  const { icon, fillColor } = useDeviceAppearance(deviceType);
+export function DeviceDisc({ device, isTinted = true }: DeviceDiscProps) {
+  const { icon, fillColor } = useDeviceAppearance(device);
   return <IconDisc icon={icon} backgroundColor={isTinted ? fillColor : undefined} />;
 }

@@ -141,10 +141,12 @@ import wifiCog from '@iconify-icons/mdi/wifi-cog';
 import wifiOff from '@iconify-icons/mdi/wifi-off';
 import wifiRemove from '@iconify-icons/mdi/wifi-remove';
 import { APPLIANCE_ICONS } from './appliance-icons';
+import { STATE_ICONS } from './state-icons';
 
 /** Each icon is a module of its own, because Metro does not remove unused exports. */
 export const ICONS = {
   ...APPLIANCE_ICONS,
+  ...STATE_ICONS,
   'access-point': accessPoint,
   'access-point-off': accessPointOff,
   account,

@@ -15,14 +15,18 @@ const COLORS_BY_TONE = {
 interface TagProps {
   label: string;
   icon?: IconName;
+  /** As high as a line of its text. */
+  isCompact?: boolean;
   tone?: keyof typeof COLORS_BY_TONE;
 }
 
-export function Tag({ label, icon, tone = 'primary' }: TagProps) {
+export function Tag({ label, icon, isCompact, tone = 'primary' }: TagProps) {
   const { colors } = useTheme();
   const { container, content } = COLORS_BY_TONE[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: colors[container] }]}>
+    <View
+      style={[styles.tag, isCompact && styles.compactTag, { backgroundColor: colors[container] }]}
+    >
       {icon && <Icon name={icon} size={14} color={content} />}
       <Text variant="labelMedium" color={content}>
         {label}
@@ -40,4 +44,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radii.full,
   },
+  compactTag: { paddingHorizontal: 5, paddingVertical: 0 },
 });

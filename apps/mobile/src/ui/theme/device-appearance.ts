@@ -1,38 +1,50 @@
+import { getDeviceIcon, type Device, type DeviceIcon, type DeviceKind } from '@sdc/contracts';
 import type { IconName } from '../primitives/icons';
 import type { DevicePalette, PaletteName } from './colors';
 import { useTheme } from './theme';
+
+export type AppearanceSource = Pick<Device, 'kind' | 'icon'>;
 
 interface DeviceAppearance extends DevicePalette {
   icon: IconName;
 }
 
-interface AppearanceRule {
-  pattern: RegExp;
-  icon: IconName;
-  paletteName: PaletteName;
-}
+const UNKNOWN_DEVICE: AppearanceSource = { kind: 'other', icon: 'chip' };
 
-// Makers define their own types, such as `acme.device.humidity-sensor`. The first match applies.
-const APPEARANCE_RULES: AppearanceRule[] = [
-  { pattern: /temperature/, icon: 'thermometer', paletteName: 'coral' },
-  { pattern: /humidity/, icon: 'water-percent', paletteName: 'teal' },
-  { pattern: /motion/, icon: 'motion-sensor', paletteName: 'blue' },
-  { pattern: /sensor/, icon: 'gauge', paletteName: 'blue' },
-  { pattern: /light|\blamp/, icon: 'lightbulb', paletteName: 'amber' },
-  { pattern: /switch/, icon: 'power', paletteName: 'blue' },
-  { pattern: /outlet|plug|socket/, icon: 'power-plug', paletteName: 'violet' },
-  { pattern: /\block/, icon: 'lock', paletteName: 'violet' },
-  { pattern: /\bfan/, icon: 'fan', paletteName: 'teal' },
-  { pattern: /air-conditioner/, icon: 'air-conditioner', paletteName: 'teal' },
-  { pattern: /thermostat/, icon: 'thermostat', paletteName: 'coral' },
-  { pattern: /blinds/, icon: 'blinds', paletteName: 'blue' },
-  { pattern: /garage/, icon: 'garage', paletteName: 'violet' },
-];
+const PALETTES_BY_KIND: Partial<Record<DeviceKind, PaletteName>> = {
+  light: 'amber',
+  switch: 'blue',
+  pump: 'blue',
+  cover: 'blue',
+  outlet: 'violet',
+  lock: 'violet',
+  garageDoor: 'violet',
+  fan: 'teal',
+  thermostat: 'coral',
+  tank: 'sky',
+  meter: 'green',
+};
 
-/** Returns the icon and colours of a device type such as `esp.device.lightbulb`. */
-export function useDeviceAppearance(deviceType: string): DeviceAppearance {
+/** For the other kinds, whose icon says what the device is or measures. */
+const PALETTES_BY_ICON: Partial<Record<DeviceIcon, PaletteName>> = {
+  lightbulb: 'amber',
+  'white-balance-sunny': 'amber',
+  lock: 'violet',
+  fan: 'teal',
+  'water-percent': 'teal',
+  thermometer: 'coral',
+  thermostat: 'coral',
+  water: 'sky',
+  waves: 'sky',
+  sprout: 'green',
+  battery: 'green',
+  'lightning-bolt': 'green',
+};
+
+export function useDeviceAppearance(device = UNKNOWN_DEVICE): DeviceAppearance {
   const { palettes } = useTheme();
-  const typeName = deviceType.slice(deviceType.lastIndexOf('.') + 1).toLowerCase();
-  const rule = APPEARANCE_RULES.find(({ pattern }) => pattern.test(typeName));
-  return { icon: rule?.icon ?? 'chip', ...palettes[rule?.paletteName ?? 'blue'] };
+  const icon = getDeviceIcon(device);
+  const paletteName = PALETTES_BY_KIND[device.kind] ?? PALETTES_BY_ICON[icon] ?? 'blue';
+  // The thermostat's warm tint would read as heating.
+  return { icon, ...palettes[icon === 'air-conditioner' ? 'sky' : paletteName] };
 }

@@ -11,7 +11,7 @@ export const sizes = {
   field: 56,
   row: 56,
   powerButton: 112,
-  tileHeight: 144,
+  tileHeight: 96,
   tileMinWidth: 160,
   tabBarHeight: 68,
   railWidth: 88,

@@ -15,6 +15,6 @@ export function useWindowLayout() {
     isExpanded: width >= breakpoints.expanded,
     isLargeText: fontScale > LARGE_FONT_SCALE,
     screenMargin: isCompact ? spacing.lg : spacing.xxl,
-    tileGap: isCompact ? spacing.md : spacing.xl,
+    tileGap: isCompact ? spacing.sm : spacing.xl,
   };
 }

@@ -7,12 +7,14 @@ import { ConnectedParamControl, ValueGrid } from '../../controls';
 import { HistoryCard } from '../../history';
 import { NameRow, RoomRow, SchedulesRow } from '../../nodes';
 import { canHaveSchedules } from '../../schedules';
-import { DeviceHero } from './device-hero';
+import { DefaultHero } from '../kinds/default-hero';
+import { findKindView } from '../kinds/kind-views';
 import { groupParamsBySection } from './param-sections';
 
 /** The cards of Device detail, for both its screen and its pane. */
 export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
   const { heroParam, controlParams, valueParams } = groupParamsBySection(device);
+  const view = findKindView(device);
   const canManage = isNodeActionAllowed(node, 'manage');
   const hasSchedulesRow = canHaveSchedules(node);
 
@@ -21,7 +23,11 @@ export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
       {!isNodeActionAllowed(node, 'control') && (
         <Notice icon="eye-outline" message={t('devices.detail.viewOnly')} />
       )}
-      <DeviceHero device={device} param={heroParam} />
+      {view ? (
+        <view.Hero device={device} param={view.param} />
+      ) : (
+        <DefaultHero device={device} param={heroParam} />
+      )}
       {controlParams.length > 0 && (
         <Card style={styles.controls}>
           {controlParams.map((param) => (
@@ -31,6 +37,7 @@ export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
       )}
       <ValueGrid device={device} params={valueParams} attributes={device.attributes} />
       <HistoryCard device={device} />
+      {view?.Footer && <view.Footer device={device} param={view.param} />}
       {(hasSchedulesRow || canManage) && (
         <ListCard dividerInset="icon">
           {hasSchedulesRow && <SchedulesRow nodeId={node.id} />}

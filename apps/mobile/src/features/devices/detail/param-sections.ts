@@ -1,10 +1,7 @@
-import type { Device, Param } from '@sdc/contracts';
-import {
-  findPrimaryParam,
-  isSwitchParam,
-  listReadOnlyParams,
-  listWritableParams,
-} from '../../controls';
+import type { Device, Param, ParamRole } from '@sdc/contracts';
+import { isSwitchParam, listReadOnlyParams, listWritableParams } from '../../controls';
+import { findKindView } from '../kinds/kind-views';
+import { findMainParam } from '../main-param';
 
 interface ParamSections {
   heroParam: Param | undefined;
@@ -16,15 +13,21 @@ function isHeroParam(param: Param): boolean {
   return param.dataType === 'bool' || param.dataType === 'int' || param.dataType === 'float';
 }
 
-/** The hero can only switch a bool, so a writable number that it shows also keeps its control. */
+/** The default hero can only switch a bool, so a writable number that it shows keeps its control. */
 export function groupParamsBySection(device: Device): ParamSections {
-  const primaryParam = findPrimaryParam(device);
-  const heroParam = primaryParam && isHeroParam(primaryParam) ? primaryParam : undefined;
+  const view = findKindView(device);
+  const mainParam = view ? undefined : findMainParam(device);
+  const heroParam = mainParam && isHeroParam(mainParam) ? mainParam : undefined;
+  const hasRole = ({ name }: Param, roles: ParamRole[] = []) =>
+    roles.some((role) => device.roles[role] === name);
   return {
     heroParam,
     controlParams: listWritableParams(device).filter(
-      (param) => param !== heroParam || !isSwitchParam(param),
+      (param) =>
+        !hasRole(param, view?.controlledRoles) && (param !== heroParam || !isSwitchParam(param)),
     ),
-    valueParams: listReadOnlyParams(device).filter((param) => param !== heroParam),
+    valueParams: listReadOnlyParams(device).filter(
+      (param) => !hasRole(param, view?.displayedRoles) && param !== heroParam,
+    ),
   };
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { t } from '../../../i18n';
 import { useNodeStore } from '../../../services';
-import { IconDisc } from '../../../ui';
+import { useDeviceAppearance } from '../../../ui';
 import { getNodeHref } from '../../device-links';
 import { Tile } from './tile';
 import { useNodeStatus } from './use-node-status';
@@ -10,15 +10,16 @@ import { useNodeStatus } from './use-node-status';
 export function EmptyNodeTile({ nodeId }: { nodeId: string }) {
   const name = useNodeStore((state) => state.nodesById.get(nodeId)?.name);
   const nodeStatus = useNodeStatus(nodeId);
+  const { icon, ...palette } = useDeviceAppearance();
   if (name === undefined) return null;
   return (
     <Tile
       name={name}
-      description={t('devices.tile.noDevices')}
+      icon={icon}
+      palette={palette}
+      note={t('devices.tile.noDevices')}
       nodeStatus={nodeStatus}
       onPress={() => router.navigate(getNodeHref(nodeId))}
-    >
-      <IconDisc icon="chip" />
-    </Tile>
+    />
   );
 }

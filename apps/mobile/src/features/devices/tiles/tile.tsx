@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { t } from '../../../i18n';
 import {
   createThemedStyles,
+  IconDisc,
   radii,
   sizes,
   spacing,
@@ -10,97 +11,117 @@ import {
   Tag,
   Text,
   Touchable,
-  useTimeAgo,
+  useTheme,
   useWindowLayout,
+  type DevicePalette,
+  type IconName,
 } from '../../../ui';
+import { useToneColors, type Tone } from '../use-tone-colors';
+import { OfflineNote, TileNote } from './tile-texts';
 import type { NodeStatus } from './use-node-status';
 
-interface TileProps {
+const DISC_SIZE = 32;
+const STATE_HEIGHT = 36;
+const PADDING = 10;
+
+export interface TileFrame {
   name: string;
-  description?: ReactNode;
+  icon: IconName;
+  palette: DevicePalette;
   nodeStatus: NodeStatus;
-  tintColor?: string;
-  selectionColor?: string;
-  /** Shown in the top corner, outside the tile's own touch target. */
+  isSelected?: boolean;
+  /** Without it the tile is a preview, which has no control. */
+  onPress?: () => void;
+}
+
+interface TileProps extends TileFrame {
+  /** An offline tile is always neutral. */
+  tone?: Tone;
+  /** Small text under the state. The last-seen time replaces it. */
+  note?: ReactNode;
+  /** Shown in the bottom corner, outside the tile's own touch target. */
   control?: ReactNode;
-  onPress: () => void;
+  /** The width that the state leaves free for `control`. */
+  controlWidth?: number;
+  /** Puts `control` under the state, for a state that needs the whole width. */
+  isStacked?: boolean;
 }
 
-function OfflineText({
-  timestamp,
-  isSetupUnfinished,
-}: {
-  timestamp: string;
-  isSetupUnfinished: boolean;
-}) {
-  const time = useTimeAgo(timestamp);
-  return isSetupUnfinished
-    ? t('nodes.setupUnfinished.title')
-    : t('devices.tile.lastSeen', { time });
-}
-
-function SharedTag({ isOnTint, isStale }: { isOnTint: boolean; isStale: boolean }) {
-  const { isNarrow } = useWindowLayout();
-  return (
-    <Tag
-      // With the icon, the tag would wrap under the longer status of a stale node.
-      icon={isNarrow || isStale ? undefined : 'account-multiple'}
-      label={t('devices.tile.shared')}
-      tone={isOnTint ? 'surface' : 'primary'}
-    />
-  );
-}
-
-/** A card of the grid. `children` form its top line. */
+/** A card of the grid. `children` show the device's state. */
 export function Tile({
   name,
-  description,
-  nodeStatus: { offlineSince, isSetupUnfinished, isShared, isStale },
-  tintColor,
-  selectionColor,
-  control,
+  icon,
+  palette,
+  nodeStatus,
+  isSelected,
   onPress,
+  tone: onlineTone = 'neutral',
+  note,
+  control,
+  controlWidth = sizes.touchTarget,
+  isStacked = false,
   children,
 }: PropsWithChildren<TileProps>) {
   const styles = useStyles();
-  const isOnline = offlineSince === undefined;
+  const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
+  const { isOnline, isShared, isStale } = nodeStatus;
+  const tone = isOnline ? onlineTone : 'neutral';
+  const { containerColor, disc } = useToneColors(tone, palette);
+  const hasControl = Boolean(control) && onPress !== undefined;
+  const needsOwnLine =
+    isStacked || (controlWidth > sizes.touchTarget && (isNarrow || fontScale > 1));
+  const controlInset = needsOwnLine
+    ? { marginBottom: STATE_HEIGHT }
+    : { marginRight: controlWidth };
+  const surfaceStyle = [
+    styles.tile,
+    !isOnline && styles.offlineTile,
+    containerColor !== undefined && { backgroundColor: containerColor },
+  ];
+
+  const content = (
+    <>
+      <View style={styles.header}>
+        <IconDisc icon={icon} size={DISC_SIZE} style={styles.disc} {...disc} />
+        <View style={styles.titles}>
+          <Text variant="labelLarge" numberOfLines={2}>
+            {name}
+          </Text>
+          <View style={styles.status}>
+            <StatusBadge isOnline={isOnline} isStale={isStale} />
+            {isShared && (
+              <Tag
+                isCompact
+                label={t('devices.tile.shared')}
+                tone={containerColor === undefined ? 'primary' : 'surface'}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      <View style={[styles.state, hasControl && controlInset]}>
+        {children}
+        {isOnline ? Boolean(note) && <TileNote>{note}</TileNote> : <OfflineNote {...nodeStatus} />}
+      </View>
+    </>
+  );
+
   return (
     <View role="group" aria-label={name} style={styles.container}>
-      <Touchable
-        onPress={onPress}
-        style={[
-          styles.tile,
-          !isOnline && styles.offlineTile,
-          tintColor !== undefined && { backgroundColor: tintColor },
-        ]}
-      >
-        <View style={styles.topLine}>{children}</View>
-        <Text
-          variant="titleMedium"
-          color={isOnline ? 'onSurface' : 'onSurfaceVariant'}
-          numberOfLines={2}
-        >
-          {name}
-        </Text>
-        <Text
-          variant="bodyMedium"
-          color="onSurfaceVariant"
-          numberOfLines={isOnline && typeof description === 'string' ? 1 : 2}
-        >
-          {isOnline ? (
-            description
-          ) : (
-            <OfflineText timestamp={offlineSince} isSetupUnfinished={isSetupUnfinished} />
-          )}
-        </Text>
-        <View style={styles.bottomLine}>
-          <StatusBadge isOnline={isOnline} isStale={isStale} />
-          {isShared && <SharedTag isOnTint={tintColor !== undefined} isStale={isStale} />}
-        </View>
-      </Touchable>
-      {control && <View style={styles.control}>{control}</View>}
-      {selectionColor !== undefined && (
-        <View style={[styles.selection, { borderColor: selectionColor }]} />
+      {onPress ? (
+        <Touchable onPress={onPress} style={surfaceStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={surfaceStyle}>{content}</View>
+      )}
+      {hasControl && <View style={styles.control}>{control}</View>}
+      {(tone === 'alert' || isSelected) && (
+        <View
+          style={[styles.outline, { borderColor: isSelected ? palette.accentColor : colors.error }]}
+        />
       )}
     </View>
   );
@@ -110,10 +131,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
+    justifyContent: 'space-between',
     minHeight: sizes.tileHeight,
-    paddingTop: 11,
-    paddingBottom: 9,
-    paddingHorizontal: 13,
+    padding: PADDING - 1,
+    paddingLeft: spacing.md - 1,
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: radii.card,
@@ -121,30 +142,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineOffset: -2,
   },
   offlineTile: { borderColor: colors.outlineVariant, backgroundColor: colors.background },
-  topLine: {
-    minHeight: sizes.iconDisc,
-    alignContent: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginLeft: -2,
-    marginBottom: spacing.md,
-  },
-  bottomLine: {
-    minHeight: 28,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-    rowGap: spacing.xs,
-    marginTop: 'auto',
-    marginRight: -2,
-    paddingTop: spacing.xs,
-  },
-  control: { position: 'absolute', top: spacing.sm, right: spacing.md },
-  selection: {
+  header: { flexDirection: 'row', gap: spacing.sm },
+  disc: { marginTop: 2 },
+  titles: { flex: 1 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
+  state: { minHeight: STATE_HEIGHT, justifyContent: 'center', marginTop: spacing.xs },
+  control: { position: 'absolute', right: PADDING, bottom: spacing.xs, flexDirection: 'row' },
+  outline: {
     position: 'absolute',
     inset: 0,
     borderWidth: 2,

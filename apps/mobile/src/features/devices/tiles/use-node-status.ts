@@ -2,8 +2,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { useNodeStore } from '../../../services';
 
 export interface NodeStatus {
-  /** Undefined while the node is online. */
-  offlineSince: string | undefined;
+  isOnline: boolean;
+  onlineChangedAt: string | number;
   isSetupUnfinished: boolean;
   isShared: boolean;
   isStale: boolean;
@@ -15,7 +15,8 @@ export function useNodeStatus(nodeId: string): NodeStatus {
     useShallow((state) => {
       const node = state.nodesById.get(nodeId);
       return {
-        offlineSince: node?.online ? undefined : node?.onlineChangedAt,
+        isOnline: node?.online === true,
+        onlineChangedAt: node?.onlineChangedAt ?? 0,
         isSetupUnfinished: node?.isSetupUnfinished === true,
         isShared: node?.access.role === 'secondary',
         isStale: state.isStale,

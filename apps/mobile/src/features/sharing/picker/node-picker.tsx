@@ -2,13 +2,8 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { t } from '../../../i18n';
 import type { DirectoryEntry } from '../../../services';
-import {
-  CardList,
-  CheckboxRow,
-  createThemedStyles,
-  DeviceDisc,
-  type CardListSection,
-} from '../../../ui';
+import { CardList, CheckboxRow, createThemedStyles, type CardListSection } from '../../../ui';
+import { NodeDisc } from '../../device-links';
 import { formatNameList, listDeviceNames } from '../share-format';
 import {
   getSelectionState,
@@ -69,7 +64,7 @@ function PickerRow({
   return (
     <View style={kind === 'room' && styles.roomRow}>
       <CheckboxRow
-        leading={kind === 'node' && <DeviceDisc deviceType={nodes[0]?.devices[0]?.type} />}
+        leading={kind === 'node' && <NodeDisc nodeId={nodes[0]?.id} />}
         title={title}
         subtitle={subtitle}
         value={getSelectionState(selection, nodes)}

@@ -1,0 +1,42 @@
+import type { Device, DeviceKind, Param, ParamRole } from '@sdc/contracts';
+import type { ComponentType } from 'react';
+import { findMainRoleParam } from '../main-param';
+import { CoverHero, CoverTile } from './cover';
+import type { KindProps, KindTileProps } from './kind-props';
+import { LockHero, LockRows } from './lock-hero';
+import { LockTile } from './lock-tile';
+import { ThermostatHero } from './thermostat-hero';
+import { ThermostatTile } from './thermostat-tile';
+
+interface KindView {
+  Tile: ComponentType<KindTileProps>;
+  /** The first cards of Device detail. */
+  Hero: ComponentType<KindProps>;
+  /** The roles that `Hero` operates. Every other writable param gets its ordinary control. */
+  controlledRoles: ParamRole[];
+  /** The roles whose values `Hero` only shows. */
+  displayedRoles?: ParamRole[];
+  /** Cards that follow the device's values. */
+  Footer?: ComponentType<KindProps>;
+}
+
+const COVER_VIEW: KindView = { Tile: CoverTile, Hero: CoverHero, controlledRoles: ['position'] };
+
+/** Any other kind shows its main param as a switch or a value. */
+const VIEWS_BY_KIND: Partial<Record<DeviceKind, KindView>> = {
+  lock: { Tile: LockTile, Hero: LockHero, controlledRoles: ['lock'], Footer: LockRows },
+  cover: COVER_VIEW,
+  garageDoor: COVER_VIEW,
+  thermostat: {
+    Tile: ThermostatTile,
+    Hero: ThermostatHero,
+    controlledRoles: ['targetTemperature', 'mode'],
+    displayedRoles: ['currentTemperature'],
+  },
+};
+
+export function findKindView(device: Device): (KindView & { param: Param }) | undefined {
+  const view = VIEWS_BY_KIND[device.kind];
+  const param = findMainRoleParam(device);
+  return view && param && { ...view, param };
+}

@@ -1,0 +1,95 @@
+import { View } from 'react-native';
+import { t } from '../../../i18n';
+import { createThemedStyles, Icon, opacities, radii, sizes, Text, Touchable } from '../../../ui';
+import { Tile } from '../tiles/tile';
+import { PILL_HEIGHT } from '../tiles/tile-button';
+import { LabeledValue, TileState } from '../tiles/tile-texts';
+import type { KindTileProps } from './kind-props';
+import { useThermostat } from './use-thermostat';
+
+const STEPPER_WIDTH = 98;
+const PILL_MARGIN = (sizes.touchTarget - PILL_HEIGHT) / 2;
+
+export function ThermostatTile({ frame, ...props }: KindTileProps) {
+  const styles = useStyles();
+  const { binding, target, activity, isActive, currentParam, stepButtons, formatDegrees } =
+    useThermostat(props);
+  const targetText = formatDegrees(props.param, target);
+  const hasStepper = frame.nodeStatus.isOnline && !binding.isUnconfirmed;
+
+  function renderState() {
+    const isOff = activity === 'off';
+    if (typeof currentParam?.value !== 'number' || currentParam.isUnconfirmed) {
+      return isOff && <TileState text={t('controls.off')} />;
+    }
+    const label = t(isOff ? 'controls.off' : 'devices.kinds.thermostat.now');
+    const text = formatDegrees(currentParam, currentParam.value);
+    return (
+      <LabeledValue
+        label={frame.nodeStatus.isOnline && !frame.nodeStatus.isStale ? label : undefined}
+        text={text}
+      />
+    );
+  }
+
+  const stepper = (
+    <>
+      <View style={[styles.pill, isActive && styles.pillOnTint]}>
+        <Text aria-live="polite" variant="labelLarge" maxFontSizeMultiplier={1.2}>
+          {targetText}
+        </Text>
+      </View>
+      {stepButtons.map(({ icon, label, disabled, onPress }) => (
+        <Touchable
+          key={icon}
+          isRepeatable
+          aria-label={label}
+          disabled={disabled}
+          onPress={onPress}
+          stateLayerStyle={styles.stateLayer}
+          style={[styles.target, icon === 'plus' && styles.endTarget, disabled && styles.disabled]}
+        >
+          <Icon name={icon} size={18} color="onSurface" />
+        </Touchable>
+      ))}
+    </>
+  );
+
+  return (
+    <Tile
+      {...frame}
+      tone={isActive ? 'active' : 'neutral'}
+      note={
+        binding.isLastKnown && t('devices.kinds.thermostat.lastKnownTarget', { value: targetText })
+      }
+      control={hasStepper && stepper}
+      controlWidth={STEPPER_WIDTH}
+    >
+      {renderState()}
+    </Tile>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  pill: {
+    position: 'absolute',
+    inset: 0,
+    marginVertical: PILL_MARGIN,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceVariant,
+  },
+  pillOnTint: { backgroundColor: colors.surface },
+  target: {
+    width: STEPPER_WIDTH / 2,
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+    borderRadius: radii.full,
+    outlineOffset: -2,
+  },
+  endTarget: { alignItems: 'flex-end' },
+  stateLayer: { marginVertical: PILL_MARGIN },
+  disabled: { opacity: opacities.disabled },
+}));

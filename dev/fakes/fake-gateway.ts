@@ -1,3 +1,4 @@
+import { matchesActivityFilter } from '@sdc/contracts';
 import {
   mergeOverrides,
   nodeChangesSchema,
@@ -11,7 +12,7 @@ import { findByName } from '@sdc/mobile/src/services/nodes/node-selectors';
 import type { FakeAccount } from './fake-account';
 import { rejectServerRequest } from './fake-request';
 import type { FakeWrites } from './fake-writes';
-import { buildSampleHistory } from './sample-history';
+import { buildSampleHistory, buildSampleUsage } from './sample-history';
 
 function getChangedFields(node: Node, changes: NodeChanges): Partial<Node> {
   const { name = node.name, room = node.room, devices } = nodeChangesSchema.parse(changes);
@@ -44,10 +45,16 @@ export function createFakeGateway(account: FakeAccount, writes: FakeWrites): Ser
     createWrite: ({ params, body }) => runRequest(() => writes.createWrite(params.nodeId, body)),
     getWrite: ({ params }) => runRequest(() => writes.getWrite(params.id)),
     markNotificationsRead: ({ body }) => runRequest(() => account.markNotificationsRead(body.ids)),
-    listActivity: () => runRequest(() => ({ entries: [...account.activity], nextCursor: null })),
-    listNodeActivity: ({ params }) =>
+    listActivity: ({ query }) =>
       runRequest(() => ({
-        entries: account.activity.filter((entry) => entry.nodeId === params.nodeId),
+        entries: account.activity.filter((entry) => matchesActivityFilter(entry, query)),
+        nextCursor: null,
+      })),
+    listNodeActivity: ({ params, query }) =>
+      runRequest(() => ({
+        entries: account.activity.filter(
+          (entry) => entry.nodeId === params.nodeId && matchesActivityFilter(entry, query),
+        ),
         nextCursor: null,
       })),
     getHistory: ({ params, query }) =>
@@ -56,6 +63,7 @@ export function createFakeGateway(account: FakeAccount, writes: FakeWrites): Ser
     updateScene: rejectServerRequest,
     deleteScene: rejectServerRequest,
     runScene: rejectServerRequest,
+    getUsage: ({ query }) => runRequest(() => buildSampleUsage(query)),
     createShareRequest: rejectServerRequest,
     acceptShareRequest: rejectServerRequest,
     declineShareRequest: rejectServerRequest,

@@ -1,4 +1,12 @@
-import type { History, HistoryQuery, Node } from '@sdc/contracts';
+import {
+  parseUsageBoundaries,
+  type History,
+  type HistoryQuery,
+  type Node,
+  type Usage,
+  type UsageAmount,
+  type UsageQuery,
+} from '@sdc/contracts';
 import { findByName } from '@sdc/mobile/src/services/nodes/node-selectors';
 import { millisecondsInHour } from 'date-fns/constants';
 
@@ -40,5 +48,26 @@ export function buildSampleHistory(node: Node, query: HistoryQuery): History {
     offlineIntervals: node.online
       ? []
       : [{ startTime: node.onlineChangedAt, endTime: query.endTime }],
+  };
+}
+
+/** Increases by about 0.45 an hour, with a daily cycle and a slower one. */
+function getCounterTotal(timeMs: number): number {
+  const hours = Math.min(timeMs, Date.now()) / millisecondsInHour;
+  return 0.45 * hours + Math.sin((Math.PI * hours) / 12) + 2 * Math.sin(hours / 17);
+}
+
+function getSampleAmount(startMs: number, endMs: number): UsageAmount {
+  const value = startMs < Date.now() ? getCounterTotal(endMs) - getCounterTotal(startMs) : null;
+  return { value, isEstimated: false, isIncomplete: value === null };
+}
+
+export function buildSampleUsage({ boundaries }: UsageQuery): Usage {
+  const timesMs = parseUsageBoundaries(boundaries);
+  return {
+    periods: timesMs
+      .slice(1)
+      .map((endMs, index) => getSampleAmount(timesMs[index] ?? endMs, endMs)),
+    total: getSampleAmount(Math.min(...timesMs), Math.max(...timesMs)),
   };
 }

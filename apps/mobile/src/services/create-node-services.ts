@@ -82,16 +82,18 @@ export function createNodeServices(
     },
     activityService: {
       subscribeToActivity: activityEntries.subscribe,
-      async listActivity({ nodeId, cursor }) {
+      async listActivity({ nodeId, ...query }) {
         const { api } = requireSynchronizer();
         return nodeId === undefined
-          ? api.listActivity({ query: { cursor } })
-          : api.listNodeActivity({ params: { nodeId }, query: { cursor } });
+          ? api.listActivity({ query })
+          : api.listNodeActivity({ params: { nodeId }, query });
       },
     },
     historyService: {
       getHistory: async (nodeId, query) =>
         requireSynchronizer().api.getHistory({ params: { nodeId }, query }),
+      getUsage: async (nodeId, query) =>
+        requireSynchronizer().api.getUsage({ params: { nodeId }, query }),
       getHistoryCsv: async (nodeId, query) =>
         sessionScope.requireSession().gateway.getHistoryCsv(nodeId, query),
     },

@@ -1,4 +1,12 @@
-import type { ActivityEntry, ActivityPage, History, HistoryQuery } from '@sdc/contracts';
+import type {
+  ActivityEntry,
+  ActivityFilter,
+  ActivityPage,
+  History,
+  HistoryQuery,
+  Usage,
+  UsageQuery,
+} from '@sdc/contracts';
 import type {
   ClaimStore,
   DeviceConnector,
@@ -30,12 +38,15 @@ export interface NotificationService {
 /** Queries reject with `ApiError`. */
 export interface HistoryService {
   getHistory: (nodeId: string, query: HistoryQuery) => Promise<History>;
+  getUsage: (nodeId: string, query: UsageQuery) => Promise<Usage>;
   getHistoryCsv: (nodeId: string, query: HistoryQuery) => Promise<string>;
 }
 
 export interface ActivityService {
   /** Lists one node's activity or, without `nodeId`, the account's. Rejects with `ApiError`. */
-  listActivity: (query: { nodeId?: string; cursor?: string }) => Promise<ActivityPage>;
+  listActivity: (
+    query: ActivityFilter & { nodeId?: string; cursor?: string },
+  ) => Promise<ActivityPage>;
   /**
    * Delivers new entries and, under a known `id`, changed ones. Null means that entries may have
    * been missed, so loaded pages are stale.

@@ -62,7 +62,43 @@ const activityPageSchema = z.object({
 });
 export type ActivityPage = z.infer<typeof activityPageSchema>;
 
-const activityQuerySchema = z.object({
+export const ACTIVITY_KINDS = ['change', 'connection', 'access'] as const;
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+
+export const ACTIVITY_TYPES = activityDetailSchema.options.flatMap<ActivityDetail['type']>(
+  ({ shape: { type } }) => ('options' in type ? type.options : type.value),
+);
+
+export function getActivityKind(type: ActivityDetail['type']): ActivityKind {
+  if (type === 'node.online' || type === 'node.offline') return 'connection';
+  return type === 'node.added' || /^(share|transfer)\./.test(type) ? 'access' : 'change';
+}
+
+const activityFilterSchema = z.object({
+  kind: z.enum(ACTIVITY_KINDS).optional().describe('`access` is setup, sharing and transfers.'),
+  actorUserId: idSchema.optional(),
+  deviceName: z
+    .string()
+    .optional()
+    .describe("Omits changes of the node's other devices and of its services."),
+});
+export type ActivityFilter = z.infer<typeof activityFilterSchema>;
+
+/** Decides for a live entry what the server decides for a stored one. */
+export function matchesActivityFilter(
+  { actor, detail }: ActivityEntry,
+  { kind, actorUserId, deviceName }: ActivityFilter,
+): boolean {
+  return (
+    (kind === undefined || kind === getActivityKind(detail.type)) &&
+    (actorUserId === undefined || actorUserId === actor?.userId) &&
+    (deviceName === undefined ||
+      detail.type !== 'param.changed' ||
+      deviceName === detail.deviceName)
+  );
+}
+
+const activityQuerySchema = activityFilterSchema.extend({
   cursor: z
     .string()
     .regex(/^\d{1,18}$/)
@@ -75,7 +111,7 @@ export const activityEndpoints = {
     method: 'GET',
     path: '/api/activity',
     summary: 'List the activity of all accessible nodes',
-    query: activityQuerySchema,
+    query: activityQuerySchema.omit({ deviceName: true }),
     successStatus: 200,
     response: activityPageSchema,
   },

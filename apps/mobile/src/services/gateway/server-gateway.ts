@@ -23,6 +23,7 @@ export type NodeApi = Pick<
   | 'listActivity'
   | 'listNodeActivity'
   | 'getHistory'
+  | 'getUsage'
 >;
 
 export interface EventStreamListener {

@@ -1,6 +1,7 @@
-import type { ActivityDetail, ActivityEntry } from '@sdc/contracts';
+import type { ActivityDetail, ActivityEntry, ActivityFilter } from '@sdc/contracts';
 import { sql, type Expression } from 'kysely';
 import { formatArray, type Database } from '../../platform/database/database';
+import { listFilterConditions } from './activity-filter';
 
 export interface NewActivityEntry {
   ownershipId: number;
@@ -13,7 +14,7 @@ export interface ActivityUpdate {
   entry: ActivityEntry;
 }
 
-export interface ActivityRange {
+export interface ActivityRange extends ActivityFilter {
   /** Exclusive upper bound of the entry ids. */
   cursor?: string;
   limit: number;
@@ -88,7 +89,12 @@ export class ActivityRepository {
   }
 
   listOwnershipEntries(ownershipId: number, range: ActivityRange): Promise<ActivityEntry[]> {
-    return this.listEntries(sql`ownership_id = ${ownershipId}`, range);
+    // The index of actors starts with the primary user.
+    const primaryUserCondition = sql`
+      and primary_user_id = (select primary_user_id from ownerships where id = ${ownershipId})`;
+    const condition = sql`
+      ownership_id = ${ownershipId} ${range.actorUserId === undefined ? sql`` : primaryUserCondition}`;
+    return this.listEntries(condition, range);
   }
 
   listPrimaryUserEntries(userId: string, range: ActivityRange): Promise<ActivityEntry[]> {
@@ -116,11 +122,20 @@ export class ActivityRepository {
     await this.database.deleteFrom('activityEntries').where('createdAt', '<', time).execute();
   }
 
-  /** Subqueries replace joins, so that the only plan is one backward scan of an index range. */
-  private async listEntries(condition: Expression<unknown>, { cursor, limit }: ActivityRange) {
+  /** Subqueries replace joins, so that the only plan is a backward scan of each index range. */
+  private async listEntries(condition: Expression<unknown>, range: ActivityRange) {
+    const { cursor, limit } = range;
+    const scans = listFilterConditions(range).map(
+      (filterCondition) => sql`(
+        select * from activity_entries
+        where ${condition} and ${filterCondition}
+          ${cursor === undefined ? sql`` : sql`and id < ${cursor}::bigint`}
+        order by id desc limit ${limit}
+      )`,
+    );
     const { rows } = await sql<ActivityRow>`
-      select ${activityColumns}, ${currentDetail} as detail from activity_entries
-      where ${condition} ${cursor === undefined ? sql`` : sql`and id < ${cursor}::bigint`}
+      select ${activityColumns}, ${currentDetail} as detail
+      from (${sql.join(scans, sql` union all `)}) entries
       order by id desc limit ${limit}
     `.execute(this.database);
     return rows.map((row) => buildActivityUpdate(row).entry);

@@ -11,8 +11,8 @@ interface ActivityDependencies extends Pick<Platform, 'database' | 'clock'> {
 }
 
 /** One entry beyond the limit shows whether there is a next page. */
-function extendRange({ cursor, limit }: ActivityRange): ActivityRange {
-  return { cursor, limit: limit + 1 };
+function extendRange(range: ActivityRange): ActivityRange {
+  return { ...range, limit: range.limit + 1 };
 }
 
 function buildPage(candidates: ActivityEntry[], { limit }: ActivityRange): ActivityPage {

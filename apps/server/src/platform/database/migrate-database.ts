@@ -18,6 +18,7 @@ import * as setupProgress from './migrations/014-setup-progress';
 import * as scenes from './migrations/015-scenes';
 import * as preferences from './migrations/016-preferences';
 import * as deviceOverrides from './migrations/017-device-overrides';
+import * as activityFilters from './migrations/018-activity-filters';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -38,6 +39,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['015-scenes', scenes],
   ['016-preferences', preferences],
   ['017-device-overrides', deviceOverrides],
+  ['018-activity-filters', activityFilters],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

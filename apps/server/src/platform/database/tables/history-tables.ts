@@ -1,5 +1,5 @@
 import type { ActivityDetail } from '@sdc/contracts';
-import type { ColumnType, Generated } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 interface HistorySamplesTable {
   ownershipId: number;
@@ -51,6 +51,9 @@ interface ActivityEntriesTable {
   detail: ColumnType<ActivityDetail, string, string>;
   /** While set, the stored value of this param takes precedence over `detail.value`. */
   openParamKey: number | null;
+  entryType: GeneratedAlways<ActivityDetail['type']>;
+  /** Hash of `detail.deviceName`. */
+  deviceKey: GeneratedAlways<number | null>;
 }
 
 export interface HistoryTables {

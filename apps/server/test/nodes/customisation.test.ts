@@ -137,3 +137,21 @@ it.each([
   const { notifications } = await fixture.owner.api.listNotifications();
   expect(notifications.find((item) => item.nodeId === nodeId).body).toBe(expectedText);
 });
+
+it.each([
+  ['config', ',Humidity,Temperature,63'],
+  ['given', `,Fern,"'=Air (%)",63`],
+])('exports history with the %s names', async (names, expectedCells) => {
+  const { node, nodeId, updateDevices } = await addNode();
+  await node.reportValues({ Humidity: { Temperature: 63 } });
+  await updateDevices({
+    name: 'Humidity',
+    displayName: 'Fern',
+    params: [{ name: 'Temperature', label: '=Air' }],
+  });
+  const range = { startTime: '2020-01-01T00:00:00Z', endTime: '2100-01-01T00:00:00Z' };
+  const query = { deviceName: 'Humidity', param: 'Temperature', ...range, names };
+  expect(await fixture.owner.api.getHistoryCsv({ params: { nodeId }, query })).toContain(
+    expectedCells,
+  );
+});

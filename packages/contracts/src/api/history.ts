@@ -14,6 +14,10 @@ const historyQuerySchema = z.object({
     .enum(['true', 'false'])
     .optional()
     .describe('For `csv`: adds a marked row for each hour whose raw samples are not all stored.'),
+  names: z
+    .enum(['config', 'given'])
+    .optional()
+    .describe('For `csv`: `given` writes the display name, and the label with its unit.'),
 });
 export type HistoryQuery = Omit<z.infer<typeof historyQuerySchema>, 'format'>;
 

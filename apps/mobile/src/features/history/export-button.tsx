@@ -17,9 +17,11 @@ export function ExportButton({ device, query }: { device: Device; query: History
       const text = await historyService.getHistoryCsv(device.nodeId, {
         ...query,
         includeAggregates: 'true',
+        names: 'given',
       });
       const date = lightFormat(query.endTime, 'yyyy-MM-dd');
-      const name = `${device.displayName} ${query.param} ${date}.csv`;
+      const label = device.params.find(({ name }) => name === query.param)?.label ?? query.param;
+      const name = `${device.displayName} ${label} ${date}.csv`;
       if (hasDataRows(text)) await fileService.saveCsvFile({ name, text });
       else showSnackbar(t('history.nothingToExport'));
     },

@@ -20,6 +20,7 @@ import {
 import { ShareDevicesRow } from '../sharing';
 import { PushSection } from './push-section';
 import { ServerRow } from './server-row';
+import { TemperatureSection } from './temperature-section';
 
 export function SettingsScreen() {
   const { authService } = useServices();
@@ -49,6 +50,7 @@ export function SettingsScreen() {
         </ListCard>
       </Section>
       <PushSection />
+      <TemperatureSection />
       <Section title={t('settings.account')}>
         <ListCard dividerInset="icon">
           <ListRow

@@ -5,6 +5,7 @@ import { automations } from './automations';
 import { batch } from './batch';
 import { common } from './common';
 import { controls } from './controls';
+import { customise } from './customise';
 import { devices } from './devices';
 import { history } from './history';
 import { home } from './home';
@@ -26,6 +27,7 @@ export const en = {
   batch,
   common,
   controls,
+  customise,
   devices,
   history,
   home,

@@ -11,6 +11,7 @@ import { DAY_MS, HOUR_MS } from '../../platform/clock';
 import { ServiceError } from '../../platform/errors';
 import type { Platform } from '../../platform/platform';
 import type { NodeAccessService, NodeConfigService, NodeRequest } from '../nodes';
+import type { NodeViewService } from '../state';
 import {
   ceilToPeriod,
   computeMean,
@@ -33,6 +34,7 @@ const MAX_SHORT_PERIOD_RANGE_US = 10 * DAY_MS * 1000;
 interface HistoryDependencies extends Pick<Platform, 'database' | 'clock' | 'config'> {
   nodeAccessService: NodeAccessService;
   nodeConfigService: NodeConfigService;
+  nodeViewService: NodeViewService;
 }
 
 /** Returns the period of the aggregates to read, or null for the raw samples. */
@@ -134,7 +136,19 @@ export class HistoryService {
     query: HistoryQuery,
   ): Promise<AsyncGenerator<string, void>> {
     const range = await this.resolveRange(request, query);
-    return generateCsv(this.repository, range, query);
+    const names = query.names === 'given' && (await this.loadGivenNames(request, query));
+    return generateCsv(this.repository, range, { ...query, ...names });
+  }
+
+  private async loadGivenNames({ nodeId }: NodeRequest, query: HistoryQuery) {
+    const devices = await this.dependencies.nodeViewService.loadDevices([nodeId]);
+    const device = devices.find(({ name }) => name === query.deviceName);
+    const { label = query.param, unit } =
+      device?.params.find(({ name }) => name === query.param) ?? {};
+    return {
+      deviceName: device?.displayName ?? query.deviceName,
+      param: unit ? `${label} (${unit})` : label,
+    };
   }
 
   private async resolveRange(request: NodeRequest, query: HistoryQuery): Promise<SeriesRange> {

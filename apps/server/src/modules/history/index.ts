@@ -45,6 +45,7 @@ export function createHistoryModule(
     database,
     nodeAccessService,
     nodeConfigService,
+    nodeViewService,
   });
 
   state.reportCommitter.addPart(sampleRecorder);

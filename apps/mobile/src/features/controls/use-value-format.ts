@@ -1,5 +1,6 @@
 import type { Device, Param, ParamValue, TemperatureUnit } from '@sdc/contracts';
 import { useMemo } from 'react';
+import { usePreference } from '../preferences';
 import { formatParamValue } from './param-format';
 
 export interface ValueFormat {
@@ -10,7 +11,7 @@ export interface ValueFormat {
 
 /** Formats values in the user's temperature unit. The result changes only with that unit. */
 export function useValueFormat(): ValueFormat {
-  const temperatureUnit = '°C';
+  const temperatureUnit = usePreference('temperatureUnit');
   return useMemo(
     () => ({
       temperatureUnit,

@@ -6,6 +6,7 @@ export * from './nodes/node-selectors';
 export type * from './nodes/node-store';
 export { retryAfterLocalNetworkPrompt } from './permissions/local-network-prompt';
 export type * from './permissions/permission';
+export * from './preferences/room-sections';
 export { applyNodeSettings } from './provisioning/apply-node-settings';
 export * from './provisioning/provisioning-dependencies';
 export type * from './provisioning/search-prefix-store';

@@ -1,1 +1,2 @@
+export { FavoriteButton } from './favorite-button';
 export { useListMembership, usePreference, useUpdatePreferences } from './use-preferences';

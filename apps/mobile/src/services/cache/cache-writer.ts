@@ -1,6 +1,7 @@
 import { getServiceActions, type Node, type Scene } from '@sdc/contracts';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { NodeStoreState } from '../nodes/node-store';
+import { buildRoomSections } from '../preferences/room-sections';
 import type { KeyValueStorage } from '../storage/stored-value';
 import { getPageKey, NODES_PER_PAGE, SCENES_KEY, type FirstPage, type Page } from './cache-format';
 
@@ -21,7 +22,13 @@ function omitRestrictedServices(node: Node): Node {
 
 function buildPages(state: NodeStoreState): [FirstPage, ...Page[]] {
   const { directory, nodesById, rooms, summary, shareRequests, notifications, preferences } = state;
-  const nodes = directory.flatMap(({ id }) => nodesById.get(id) ?? []);
+  const nodeIds = new Set([
+    ...preferences.favorites.map(({ nodeId }) => nodeId),
+    ...buildRoomSections(directory, rooms, preferences).flatMap(({ blocks }) =>
+      blocks.map(({ node }) => node.id),
+    ),
+  ]);
+  const nodes = [...nodeIds].flatMap((nodeId) => nodesById.get(nodeId) ?? []);
   const pageCount = Math.ceil(nodes.length / NODES_PER_PAGE);
   const [firstPage = { nodes: [] }, ...otherPages] = Array.from(
     { length: pageCount },

@@ -1,4 +1,6 @@
-import type { Device, Node } from '@sdc/contracts';
+import type { Node } from '@sdc/contracts';
+import { listEntryRooms } from '../preferences/room-sections';
+import { isPoweredOn } from './node-selectors';
 import type { DeviceSummary, DirectoryEntry, NodeStoreState } from './node-store';
 import { reuseIfEqual } from './structural-sharing';
 
@@ -11,7 +13,14 @@ function buildEntry({ id, name, room, access, createdAt, devices }: Node): Direc
     room,
     role: access.role,
     createdAt,
-    devices: devices.map(({ name, displayName, type }) => ({ name, displayName, type })),
+    devices: devices.map(({ name, displayName, type, kind, icon, room }) => ({
+      name,
+      displayName,
+      type,
+      kind,
+      icon,
+      room,
+    })),
   };
 }
 
@@ -26,18 +35,11 @@ export function buildDirectory(previous: Directory, nodes: Iterable<Node>): Dire
   const directory = Array.from(nodes, (node) =>
     reuseIfEqual(previousEntries.get(node.id), buildEntry(node)),
   ).sort(compareEntries);
-  const rooms = [...new Set(directory.flatMap((entry) => entry.room ?? []))];
+  const rooms = [...new Set(directory.flatMap(listEntryRooms).filter((room) => room !== null))];
   return {
     directory: reuseIfEqual(previous.directory, directory),
     rooms: reuseIfEqual(previous.rooms, rooms),
   };
-}
-
-function isPoweredOn({ params, primaryParam }: Device): boolean {
-  return params.some(
-    ({ name, value, properties, isUnconfirmed }) =>
-      value === true && !isUnconfirmed && name === primaryParam && properties.includes('write'),
-  );
 }
 
 export function summarizeDevices(nodes: Iterable<Node>): DeviceSummary {

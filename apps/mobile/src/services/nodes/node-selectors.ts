@@ -35,6 +35,20 @@ export function isNodeActionAllowed(node: Node | undefined, action: NodeAction):
   return canPerformNodeAction(node?.access ?? null, action, Date.now());
 }
 
+export function isPoweredOn({ params, roles }: Device): boolean {
+  return params.some(
+    ({ name, value, isUnconfirmed }) => value === true && !isUnconfirmed && name === roles.power,
+  );
+}
+
+export function selectPoweredOnCount(state: NodeStoreState, addresses: DeviceAddress[]): number {
+  return addresses.filter(({ nodeId, deviceName }) => {
+    const node = state.nodesById.get(nodeId);
+    const device = node?.online && findByName(node.devices, deviceName);
+    return device && isPoweredOn(device);
+  }).length;
+}
+
 export function selectUnreadCount(state: NodeStoreState): number {
   return state.notifications.filter((notification) => !notification.isRead).length;
 }

@@ -1,4 +1,5 @@
 import type {
+  Device,
   Node,
   NodeChanges,
   Notification,
@@ -27,12 +28,12 @@ export interface DirectoryEntry {
   room: string | null;
   role: Node['access']['role'];
   createdAt: string;
-  devices: { name: string; displayName: string; type: string }[];
+  devices: Pick<Device, 'name' | 'displayName' | 'type' | 'kind' | 'icon' | 'room'>[];
 }
 
 export interface DeviceSummary {
   deviceCount: number;
-  /** Devices of online nodes whose primary param is a writable bool with the confirmed value true. */
+  /** Devices of online nodes whose power param has the confirmed value true. */
   poweredOnCount: number;
   offlineCount: number;
 }

@@ -19,7 +19,9 @@ import alert from '@iconify-icons/mdi/alert';
 import alertCircle from '@iconify-icons/mdi/alert-circle';
 import alertCircleOutline from '@iconify-icons/mdi/alert-circle-outline';
 import alertOutline from '@iconify-icons/mdi/alert-outline';
+import arrowDown from '@iconify-icons/mdi/arrow-down';
 import arrowLeft from '@iconify-icons/mdi/arrow-left';
+import arrowUp from '@iconify-icons/mdi/arrow-up';
 import bellAlertOutline from '@iconify-icons/mdi/bell-alert-outline';
 import bellBadgeOutline from '@iconify-icons/mdi/bell-badge-outline';
 import bellOffOutline from '@iconify-icons/mdi/bell-off-outline';
@@ -119,7 +121,10 @@ import shieldCheckOutline from '@iconify-icons/mdi/shield-check-outline';
 import shieldKeyOutline from '@iconify-icons/mdi/shield-key-outline';
 import shieldLockOutline from '@iconify-icons/mdi/shield-lock-outline';
 import silverwareForkKnife from '@iconify-icons/mdi/silverware-fork-knife';
+import star from '@iconify-icons/mdi/star';
+import starOutline from '@iconify-icons/mdi/star-outline';
 import sunThermometer from '@iconify-icons/mdi/sun-thermometer';
+import tablet from '@iconify-icons/mdi/tablet';
 import thermometer from '@iconify-icons/mdi/thermometer';
 import thermostat from '@iconify-icons/mdi/thermostat';
 import timerOutline from '@iconify-icons/mdi/timer-outline';
@@ -128,6 +133,7 @@ import toggleSwitchOutline from '@iconify-icons/mdi/toggle-switch-outline';
 import trashCanOutline from '@iconify-icons/mdi/trash-can-outline';
 import trayArrowDown from '@iconify-icons/mdi/tray-arrow-down';
 import tuneVariant from '@iconify-icons/mdi/tune-variant';
+import viewDashboardEditOutline from '@iconify-icons/mdi/view-dashboard-edit-outline';
 import viewGrid from '@iconify-icons/mdi/view-grid';
 import viewGridOutline from '@iconify-icons/mdi/view-grid-outline';
 import walk from '@iconify-icons/mdi/walk';
@@ -168,7 +174,9 @@ export const ICONS = {
   'alert-circle': alertCircle,
   'alert-circle-outline': alertCircleOutline,
   'alert-outline': alertOutline,
+  'arrow-down': arrowDown,
   'arrow-left': arrowLeft,
+  'arrow-up': arrowUp,
   'bell-alert-outline': bellAlertOutline,
   'bell-badge-outline': bellBadgeOutline,
   'bell-off-outline': bellOffOutline,
@@ -268,7 +276,10 @@ export const ICONS = {
   'shield-key-outline': shieldKeyOutline,
   'shield-lock-outline': shieldLockOutline,
   'silverware-fork-knife': silverwareForkKnife,
+  star,
+  'star-outline': starOutline,
   'sun-thermometer': sunThermometer,
+  tablet,
   thermometer,
   thermostat,
   'timer-outline': timerOutline,
@@ -277,6 +288,7 @@ export const ICONS = {
   'trash-can-outline': trashCanOutline,
   'tray-arrow-down': trayArrowDown,
   'tune-variant': tuneVariant,
+  'view-dashboard-edit-outline': viewDashboardEditOutline,
   'view-grid': viewGrid,
   'view-grid-outline': viewGridOutline,
   walk,

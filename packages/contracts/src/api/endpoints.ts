@@ -8,9 +8,11 @@ import { historyEndpoints } from './history';
 import { nodeEndpoints } from './nodes';
 import { notificationEndpoints } from './notifications';
 import { preferenceEndpoints } from './preferences';
+import { ruleEndpoints } from './rules';
 import { sceneEndpoints } from './scenes';
 import { serverInfoEndpoints } from './server-info';
 import { sharingEndpoints } from './sharing';
+import { timedWriteEndpoints } from './timed-writes';
 import { writeEndpoints } from './writes';
 
 export const endpoints = {
@@ -24,6 +26,8 @@ export const endpoints = {
   ...nodeEndpoints,
   ...writeEndpoints,
   ...sceneEndpoints,
+  ...ruleEndpoints,
+  ...timedWriteEndpoints,
   ...historyEndpoints,
   ...sharingEndpoints,
   ...notificationEndpoints,

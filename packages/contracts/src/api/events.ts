@@ -5,6 +5,7 @@ import { nodeSchema } from './nodes';
 import { notificationSchema } from './notifications';
 import { paramValuesSchema } from './params';
 import { preferencesSchema } from './preferences';
+import { ruleSchema } from './rules';
 import { sceneSchema } from './scenes';
 import { pendingShareRequestsSchema, shareRequestSchema } from './sharing';
 import { paramWriteSchema } from './writes';
@@ -49,6 +50,9 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('write.updated'), write: paramWriteSchema }),
   z.object({ type: z.literal('scene.updated'), scene: sceneSchema }),
   z.object({ type: z.literal('scene.removed'), sceneId: idSchema }),
+  z.object({ type: z.literal('rule.updated'), rule: ruleSchema }),
+  z.object({ type: z.literal('rule.removed'), ruleId: idSchema }),
+  z.object({ type: z.literal('timedWrites.changed'), nodeId: idSchema }),
   z.object({ type: z.literal('shareRequest.updated'), shareRequest: shareRequestSchema }),
   z.object({ type: z.literal('notification.created'), notification: notificationSchema }),
   z.object({ type: z.literal('notifications.read'), ids: z.array(idSchema) }),

@@ -26,6 +26,8 @@ const APPEARANCE_BY_TYPE: Record<Notification['type'], { icon: IconName; palette
   'shareRequest.declined': { icon: 'account-remove', palette: 'violet' },
   'node.historyLimited': { icon: 'chart-line', palette: 'coral' },
   'node.associationConflict': { icon: 'shield-alert', palette: 'coral' },
+  'rule.message': { icon: 'bell-outline', palette: 'blue' },
+  'rule.problem': { icon: 'alert-circle', palette: 'coral' },
   'node.alert': { icon: 'alert', palette: 'amber' },
   'node.offline': { icon: 'cloud-off-outline', palette: 'coral' },
 };

@@ -31,6 +31,8 @@ export function getNotificationHref(
     case 'node.alert':
     case 'node.offline':
     case 'node.historyLimited':
+    case 'rule.message':
+    case 'rule.problem':
       return device && otherDevices.length === 0
         ? getDeviceHref({ nodeId, deviceName: device.name })
         : getNodeHref(nodeId);

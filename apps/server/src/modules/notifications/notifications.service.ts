@@ -15,7 +15,13 @@ const MAX_TITLE_LENGTH = 100;
 const MAX_BODY_LENGTH = 600;
 
 export type UserEvent = ServerEventOfType<
-  'shareRequest.updated' | 'notification.created' | 'notifications.read' | 'preferences.updated'
+  | 'shareRequest.updated'
+  | 'notification.created'
+  | 'notifications.read'
+  | 'preferences.updated'
+  | 'rule.updated'
+  | 'rule.removed'
+  | 'timedWrites.changed'
 >;
 
 /** Carries the events whose recipients do not depend on access to a node. */

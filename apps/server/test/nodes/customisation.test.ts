@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { exportHistoryRows } from '../history/history-export';
 import { buildParam } from '../support/node-configs';
 import { useNodeFixture } from './node-fixture';
 
@@ -149,9 +150,9 @@ it.each([
     displayName: 'Fern',
     params: [{ name: 'Temperature', label: '=Air' }],
   });
-  const range = { startTime: '2020-01-01T00:00:00Z', endTime: '2100-01-01T00:00:00Z' };
-  const query = { deviceName: 'Humidity', param: 'Temperature', ...range, names };
-  expect(await fixture.owner.api.getHistoryCsv({ params: { nodeId }, query })).toContain(
+  const range = { startMs: 0, endMs: fixture.server.clock.getTimeMs() + 1000 };
+  const query = { nodeId, deviceName: 'Humidity', param: 'Temperature', ...range, names };
+  expect((await exportHistoryRows(fixture.server, fixture.owner, query))[1]).toContain(
     expectedCells,
   );
 });

@@ -16,8 +16,8 @@ export function DeviceDetailScreen() {
   return (
     <Screen
       title={device.displayName}
-      subtitle={node.room ?? undefined}
-      actions={<DetailActions nodeId={node.id} />}
+      subtitle={device.room ?? undefined}
+      actions={<DetailActions address={address} />}
     >
       <DeviceDetail key={getDeviceHref(address)} node={node} device={device} />
     </Screen>

@@ -36,9 +36,9 @@ export function DevicePane({ address, onClose }: { address: DeviceAddress; onClo
         <ScreenHeader
           variant="pane"
           title={title}
-          subtitle={node?.room ?? undefined}
+          subtitle={device?.room ?? undefined}
           actions={
-            <DetailActions nodeId={address.nodeId}>
+            <DetailActions address={address}>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </DetailActions>
           }

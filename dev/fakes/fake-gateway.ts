@@ -1,5 +1,5 @@
-import { matchesActivityFilter } from '@sdc/contracts';
 import {
+  matchesActivityFilter,
   mergeOverrides,
   nodeChangesSchema,
   overrideChangesSchema,

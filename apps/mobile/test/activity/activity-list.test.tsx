@@ -1,5 +1,6 @@
 import { buildActivityEntry } from '@sdc/dev/fakes/feed-builders';
 import { buildLightNode, DEFAULT_NODE_ID } from '@sdc/dev/fakes/node-builders';
+import { OWNER } from '@sdc/dev/fakes/sample-users';
 import { act, screen } from '@testing-library/react-native';
 import { startOfToday } from 'date-fns/startOfToday';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
@@ -12,7 +13,7 @@ import {
 import { advanceTimers } from '../support/advance-timers';
 import { measureLists } from '../support/measure-lists';
 import { renderWithServices } from '../support/render-with-services';
-import { pressButton } from '../support/user-actions';
+import { pressButton, pressControl } from '../support/user-actions';
 
 function buildBrightnessEntry(value, fields) {
   const detail = { type: 'param.changed', deviceName: 'Light', param: 'Brightness', value };
@@ -32,7 +33,7 @@ async function renderActivity() {
     overrideServices: () => ({ activityService }),
   });
   const [publishEntry] = activityService.subscribeToActivity.mock.lastCall;
-  return { account, requests, publishEntry };
+  return { account, activityService, requests, publishEntry };
 }
 
 async function listShownValues() {
@@ -78,6 +79,21 @@ it('keeps entries that arrive while a page loads, and replaces a changed one', a
   expect(requests.map(({ query }) => query.cursor)).toEqual([undefined, '7']);
   requests[1].resolve({ entries: [buildBrightnessEntry(10)], nextCursor: null });
   expect(await listShownValues()).toEqual(['10%', '20%', '40%']);
+});
+
+it('sends a filter to the server, and applies it to live entries', async () => {
+  const { activityService, requests } = await renderActivity();
+  await pressButton('Person, Anyone');
+  await pressControl('radio', 'You');
+  const { query, resolve } = requests.at(-1);
+  expect(query.actorUserId).toBe(OWNER.id);
+  resolve({ entries: [], nextCursor: null });
+
+  const [publishEntry] = activityService.subscribeToActivity.mock.lastCall;
+  publishEntry(buildBrightnessEntry(30));
+  publishEntry(buildBrightnessEntry(40, { actor: null }));
+  expect(await listShownValues()).toEqual(['30%']);
+  expect(screen.queryByText(/40%/)).toBeNull();
 });
 
 it('renames the day when unchanged entries are reloaded after midnight', async () => {

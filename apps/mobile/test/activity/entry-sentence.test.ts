@@ -139,3 +139,20 @@ it('never shows a structured value as JSON', () => {
     }),
   );
 });
+
+it("uses the kind's wording, the given label and the user's unit", () => {
+  const params = [buildPowerParam(true), buildSliderParam('Limit')];
+  const overrides = {
+    kind: 'lock',
+    params: [{ name: 'Limit', label: 'Heater limit', unit: '°C' }],
+  };
+  const node = buildNode({
+    devices: [buildDevice('Relay', { displayName: 'Front door', params, overrides })],
+  });
+  const describeValue = (param, value) => {
+    const detail = { type: 'param.changed', deviceName: 'Relay', param, value };
+    return describeEntry(buildActivityEntry({ detail, actor: SELF }), node, OWNER.id, '°F');
+  };
+  expect(describeValue('Power', false)).toBe('You unlocked Front door');
+  expect(describeValue('Limit', 20)).toBe('You set Heater limit of Front door to 68 °F');
+});

@@ -1,10 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { useNodeStore } from '../../services';
 import {
   Button,
-  CardList,
   EmptyState,
   ErrorState,
   getErrorMessage,
@@ -13,17 +12,47 @@ import {
   ScrollColumn,
   spacing,
 } from '../../ui';
+import { ActivityFilters, type ActivitySelection } from './activity-filters';
 import { groupEntriesByDay, listEntries } from './activity-pages';
-import { ActivityRow } from './activity-row';
-import { useActivityQuery } from './use-activity-query';
+import { GroupedEntryList } from './grouped-entry-list';
+import { useActivityQuery, type ActivityQuery } from './use-activity-query';
 
 interface ActivityListProps {
   /** Without it, the list has the activity of all accessible nodes. */
   nodeId?: string;
+  initialDeviceName?: string;
   emptyMessage: string;
 }
 
-export function ActivityList({ nodeId, emptyMessage }: ActivityListProps) {
+interface FilteredListProps {
+  query: ActivityQuery;
+  emptyMessage: string;
+  onClearFilters: () => void;
+}
+
+export function ActivityList({ nodeId, initialDeviceName, emptyMessage }: ActivityListProps) {
+  const [selection, setSelection] = useState<ActivitySelection>({
+    nodeId,
+    deviceName: initialDeviceName,
+  });
+  // The server refuses a filter for a node that the user has lost.
+  const isNodeMissing = useNodeStore(
+    ({ nodesById }) => selection.nodeId !== undefined && !nodesById.has(selection.nodeId),
+  );
+  const query = isNodeMissing ? { ...selection, nodeId, deviceName: undefined } : selection;
+  return (
+    <>
+      <ActivityFilters scopeNodeId={nodeId} selection={query} onChange={setSelection} />
+      <FilteredList
+        key={JSON.stringify(query)}
+        {...{ query, emptyMessage }}
+        onClearFilters={() => setSelection({ nodeId })}
+      />
+    </>
+  );
+}
+
+function FilteredList({ query, emptyMessage, onClearFilters }: FilteredListProps) {
   const {
     data,
     dataUpdatedAt,
@@ -33,7 +62,7 @@ export function ActivityList({ nodeId, emptyMessage }: ActivityListProps) {
     isFetchNextPageError,
     fetchNextPage,
     refetch,
-  } = useActivityQuery(nodeId);
+  } = useActivityQuery(query);
   const directory = useNodeStore((state) => state.directory);
   const sections = useMemo(() => {
     // The entries of a node disappear together with the access to it.
@@ -68,16 +97,27 @@ export function ActivityList({ nodeId, emptyMessage }: ActivityListProps) {
       );
     }
     if (!data || hasNextPage) return <ListSkeleton />;
+    if ((query.deviceName ?? query.actorUserId ?? query.kind) !== undefined) {
+      return (
+        <EmptyState
+          icon="history"
+          title={t('activity.filters.emptyTitle')}
+          message={t('activity.filters.emptyMessage')}
+          action={
+            <Button variant="tonal" label={t('activity.filters.clear')} onPress={onClearFilters} />
+          }
+        />
+      );
+    }
     return <EmptyState icon="history" title={t('activity.empty.title')} message={emptyMessage} />;
   }
 
   if (sections.length === 0) return <ScrollColumn>{renderPlaceholder()}</ScrollColumn>;
 
   return (
-    <CardList
-      isAnchored
+    <GroupedEntryList
       sections={sections}
-      renderItem={(entry) => <ActivityRow entry={entry} />}
+      hasNextPage={hasNextPage}
       onEndReached={loadNextPage}
       footer={
         <View style={styles.footer}>

@@ -1,8 +1,9 @@
 import type { Node } from '@sdc/contracts';
+import { useLocalSearchParams } from 'expo-router';
 import { t } from '../../i18n';
 import { isNodeActionAllowed } from '../../services';
 import { Screen } from '../../ui';
-import { getNodeHref } from '../device-links';
+import { getNodeHref, unescapeDeviceName } from '../device-links';
 import { NodeGuard, SnapshotGate } from '../loading-states';
 import { ActivityList } from './activity-list';
 
@@ -18,6 +19,8 @@ export function ActivityScreen() {
 
 function NodeActivity({ node }: { node: Node }) {
   const { id, name } = node;
+  const { device } = useLocalSearchParams();
+  const deviceName = typeof device === 'string' ? unescapeDeviceName(device) : undefined;
   const canManage = isNodeActionAllowed(node, 'manage');
   return (
     <Screen
@@ -27,7 +30,9 @@ function NodeActivity({ node }: { node: Node }) {
       isScrollable={false}
     >
       <ActivityList
+        key={deviceName}
         nodeId={id}
+        initialDeviceName={deviceName}
         emptyMessage={canManage ? t('activity.empty.message') : t('activity.empty.secondary')}
       />
     </Screen>

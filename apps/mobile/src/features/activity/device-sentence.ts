@@ -1,4 +1,5 @@
 import {
+  DEVICE_KINDS,
   PARAM_TYPES,
   type ActivityDetail,
   type Device,
@@ -7,14 +8,23 @@ import {
 } from '@sdc/contracts';
 import { t } from '../../i18n';
 import { findByName } from '../../services';
-import { formatParamValue } from '../controls';
+import {
+  describeKindChange,
+  formatParamValue,
+  getValueWording,
+  type FormatContext,
+} from '../controls';
 
 const MAX_TEXT_LENGTH = 64;
 
 export type ParamChange = Extract<ActivityDetail, { type: 'param.changed' }>;
 
 /** A device can have several power params, or a primary param such as "Locked". */
-function isMainPower({ primaryParam, params }: Device, { name, type }: Param): boolean {
+function isMainPower(
+  { kind, roles, primaryParam, params }: Device,
+  { name, type }: Param,
+): boolean {
+  if (name === roles.power && DEVICE_KINDS[kind].mainRole === 'power') return true;
   if (type !== PARAM_TYPES.power) return false;
   return name === primaryParam || params.filter((param) => param.type === type).length === 1;
 }
@@ -33,8 +43,14 @@ function classifyChange(device: Device, param: Param, value: ParamValue) {
   return param.type === PARAM_TYPES.name ? 'renamed' : 'set';
 }
 
-function formatValue(param: Param, value: ParamValue): string {
-  const text = formatParamValue(param, value);
+export function isPowerChange(change: ParamChange, device: Device | undefined): boolean {
+  const param = findByName(device?.params, change.param);
+  if (!device || !param || getValueWording(device, param, change.value)) return false;
+  return classifyChange(device, param, change.value).startsWith('powered');
+}
+
+function formatValue(param: Param, value: ParamValue, context: FormatContext): string {
+  const text = formatParamValue(param, value, context);
   const isFreeText = typeof value === 'string' && param.validStrs === null;
   return isFreeText ? t('activity.quotedText', { text }) : text;
 }
@@ -42,15 +58,19 @@ function formatValue(param: Param, value: ParamValue): string {
 /** `actor` is null for a change at the device. New firmware may have removed the device or param. */
 export function describeDeviceChange(
   change: ParamChange,
-  device: Device | undefined,
+  context: FormatContext,
   actor: string | null,
 ): string {
+  const { device } = context;
   const param = findByName(device?.params, change.param);
+  const kindSentence = device && param && describeKindChange(device, param, change.value, actor);
+  if (kindSentence !== undefined) return kindSentence;
+
   const kind = device && param ? classifyChange(device, param, change.value) : 'changed';
   const values = {
     device: device?.displayName ?? change.deviceName,
-    param: change.param,
-    value: param ? formatValue(param, change.value) : '',
+    param: param?.label ?? change.param,
+    value: param ? formatValue(param, change.value, context) : '',
   };
   return actor === null
     ? t(`activity.atDevice.${kind}`, values)

@@ -1,1 +1,2 @@
 export { ActivityScreen, NodeActivityScreen } from './activity-screens';
+export { RecentActivityCard } from './recent-activity-card';

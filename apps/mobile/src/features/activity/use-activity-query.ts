@@ -1,4 +1,4 @@
-import type { ActivityEntry } from '@sdc/contracts';
+import { matchesActivityFilter, type ActivityEntry, type ActivityFilter } from '@sdc/contracts';
 import {
   infiniteQueryOptions,
   useInfiniteQuery,
@@ -6,7 +6,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useServices, type ActivityService } from '../../services';
 import { mergeEntries } from './activity-pages';
 
@@ -15,10 +15,12 @@ const MERGE_INTERVAL_MS = 250;
 /** Past this size the pages are reloaded, which bounds the list of a screen that stays open. */
 const MAX_FIRST_PAGE_SIZE = 1000;
 
-function getQueryOptions(activityService: ActivityService, nodeId: string | undefined) {
+export type ActivityQuery = ActivityFilter & { nodeId?: string };
+
+function getQueryOptions(activityService: ActivityService, query: ActivityQuery) {
   return infiniteQueryOptions({
-    queryKey: ['activity', nodeId ?? null],
-    queryFn: ({ pageParam }) => activityService.listActivity({ nodeId, cursor: pageParam }),
+    queryKey: ['activity', query],
+    queryFn: ({ pageParam }) => activityService.listActivity({ ...query, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
   });
@@ -28,9 +30,9 @@ function getQueryOptions(activityService: ActivityService, nodeId: string | unde
 function startLiveUpdates(
   queryClient: QueryClient,
   activityService: ActivityService,
-  nodeId: string | undefined,
+  query: ActivityQuery,
 ): () => void {
-  const { queryKey } = getQueryOptions(activityService, nodeId);
+  const { queryKey } = getQueryOptions(activityService, query);
   const queuedEntries: ActivityEntry[] = [];
 
   async function reloadPages() {
@@ -42,7 +44,12 @@ function startLiveUpdates(
 
   const unsubscribe = activityService.subscribeToActivity((entry) => {
     if (entry === null) void reloadPages();
-    else if (nodeId === undefined || entry.nodeId === nodeId) queuedEntries.push(entry);
+    else if (
+      entry.nodeId === (query.nodeId ?? entry.nodeId) &&
+      matchesActivityFilter(entry, query)
+    ) {
+      queuedEntries.push(entry);
+    }
   });
   const timer = setInterval(() => {
     // The result of a running request would overwrite the merged entries.
@@ -65,14 +72,18 @@ function startLiveUpdates(
  * Pages through one node's activity or, without `nodeId`, the account's. A tab stays mounted when
  * it is hidden, so the query is live only while its screen has the focus, and reloads on return.
  */
-export function useActivityQuery(nodeId: string | undefined) {
+export function useActivityQuery({ nodeId, deviceName, actorUserId, kind }: ActivityQuery) {
+  const query = useMemo(
+    () => ({ nodeId, deviceName, actorUserId, kind }),
+    [nodeId, deviceName, actorUserId, kind],
+  );
   const { activityService } = useServices();
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
 
   useEffect(
-    () => (isFocused ? startLiveUpdates(queryClient, activityService, nodeId) : undefined),
-    [isFocused, queryClient, activityService, nodeId],
+    () => (isFocused ? startLiveUpdates(queryClient, activityService, query) : undefined),
+    [isFocused, queryClient, activityService, query],
   );
-  return useInfiniteQuery({ ...getQueryOptions(activityService, nodeId), subscribed: isFocused });
+  return useInfiniteQuery({ ...getQueryOptions(activityService, query), subscribed: isFocused });
 }

@@ -2,7 +2,7 @@ export { ExactValueDialog } from './exact-value-dialog';
 export { formatControlValue, LastKnownAge } from './last-known';
 export { OnOffButtons } from './on-off-buttons';
 export { ConnectedParamControl, ParamControl } from './param-control';
-export { formatParamValue } from './param-format';
+export { formatParamValue, type FormatContext } from './param-format';
 export {
   findPrimaryParam,
   findVisibleRoleParam,

@@ -12,14 +12,17 @@ interface ValueGridProps {
   device: Device;
   params: Param[];
   attributes: Attribute[];
+  /** Computed values, such as today's use. */
+  totals?: Attribute[];
 }
 
-/** A card of labelled values: read-only params, then attributes. */
-export function ValueGrid({ device, params, attributes }: ValueGridProps) {
+/** A card of labelled values: totals, read-only params, then attributes. */
+export function ValueGrid({ device, params, attributes, totals = [] }: ValueGridProps) {
   const styles = useStyles();
   const { isNarrow, isLargeText } = useWindowLayout();
   const { formatValue } = useValueFormat();
   const cells = [
+    ...totals.map((total) => ({ ...total, lastKnownAt: null })),
     ...params.map((param) => ({
       name: param.label,
       value: formatValue(param, param.value, device),

@@ -1,19 +1,28 @@
 import { Fragment, useId } from 'react';
 import { Defs, Line, Path, Pattern, Rect, Text } from 'react-native-svg';
 import { typography, useTheme } from '../../ui';
-import { CHART_HEIGHT, PLOT_BOTTOM, PLOT_TOP, type ChartLayout } from './chart-layout';
+import {
+  CHART_HEIGHT,
+  PLOT_BOTTOM,
+  PLOT_MARGIN,
+  PLOT_TOP,
+  type Axes,
+  type ChartLayout,
+} from './chart-layout';
 import type { Interval } from './intervals';
 
 const { fontFamily, fontSize } = typography.labelMedium;
 
-/** Draws the labels, the grid and a hatched band for each of `gaps`. */
-export function ChartAxes({ layout, gaps }: { layout: ChartLayout; gaps: Interval[] }) {
+/** Draws a hatched band for each of `gaps`. */
+export function GapBands({
+  layout: { timeScale },
+  gaps,
+}: {
+  layout: ChartLayout;
+  gaps: Interval[];
+}) {
   const { colors } = useTheme();
   const patternId = useId();
-  const { left, right, timeScale } = layout;
-  const textProps = { fontFamily, fontSize, fill: colors.onSurfaceVariant };
-  const lineProps = { x1: left, x2: right, stroke: colors.outlineVariant };
-
   return (
     <>
       <Defs>
@@ -30,7 +39,20 @@ export function ChartAxes({ layout, gaps }: { layout: ChartLayout; gaps: Interva
           fill={`url(#${patternId})`}
         />
       ))}
-      {layout.valueTicks.map(({ y, label }) => (
+    </>
+  );
+}
+
+/** Draws the labels and the grid. */
+export function ChartAxes({ axes }: { axes: Axes }) {
+  const { colors } = useTheme();
+  const { left, right, valueTicks, rightTicks, timeTicks } = axes;
+  const textProps = { fontFamily, fontSize, fill: colors.onSurfaceVariant };
+  const lineProps = { x1: left, x2: right, stroke: colors.outlineVariant };
+
+  return (
+    <>
+      {valueTicks.map(({ y, label }) => (
         <Fragment key={y}>
           <Line {...lineProps} y1={y} y2={y} strokeDasharray="3 4" />
           <Text {...textProps} transform={`translate(0 ${y + fontSize / 3})`}>
@@ -38,8 +60,17 @@ export function ChartAxes({ layout, gaps }: { layout: ChartLayout; gaps: Interva
           </Text>
         </Fragment>
       ))}
+      {rightTicks?.map(({ y, label }) => (
+        <Text
+          key={y}
+          {...textProps}
+          transform={`translate(${right + PLOT_MARGIN} ${y + fontSize / 3})`}
+        >
+          {label}
+        </Text>
+      ))}
       <Line {...lineProps} y1={PLOT_BOTTOM} y2={PLOT_BOTTOM} />
-      {layout.timeTicks.map(({ x, label }) => (
+      {timeTicks.map(({ x, label }) => (
         <Text
           key={x}
           {...textProps}

@@ -8,42 +8,40 @@ import {
   DRAG_THRESHOLD,
   spacing,
 } from '../../ui';
-import type { ChartLayout } from './chart-layout';
-import type { Series } from './series';
-import { moveCursor } from './series-cursor';
+import type { Interval } from './intervals';
 
 const TAP_CURSOR_DURATION_MS = 4000;
 const PAGE_STEP_COUNT = 20;
 
 interface ChartCursorAreaProps {
-  series: Series;
-  layout: ChartLayout;
+  interval: Interval;
   /** The accessible name. */
   label: string;
   /** The reading at `cursorTimeMs`, as a screen reader announces it. */
   valueText: string;
   cursorTimeMs: number;
+  getTimeAt: (x: number) => number;
+  getTimeAfterSteps: (stepCount: number) => number;
   /** Null hides the cursor. */
   onCursorChange: (timeMs: number | null) => void;
 }
 
 /** Moves a cursor along the time axis by touch, mouse, keyboard or screen reader. */
 export function ChartCursorArea({
-  series,
-  layout,
+  interval,
   label,
   valueText,
   cursorTimeMs,
+  getTimeAt,
+  getTimeAfterSteps,
   onCursorChange,
   children,
 }: PropsWithChildren<ChartCursorAreaProps>) {
   const styles = useStyles();
   const [tappedTimeMs, setTappedTimeMs] = useState<number | null>(null);
-  const getTimeAt = (x: number) => layout.timeScale.invert(x).getTime();
   const hideCursor = () => onCursorChange(null);
   const moveToPointer = ({ x }: { x: number }) => onCursorChange(getTimeAt(x));
-  const moveBySteps = (stepCount: number) =>
-    onCursorChange(moveCursor(series, cursorTimeMs, stepCount));
+  const moveBySteps = (stepCount: number) => onCursorChange(getTimeAfterSteps(stepCount));
 
   function moveToTap({ x }: { x: number }) {
     onCursorChange(getTimeAt(x));
@@ -80,8 +78,8 @@ export function ChartCursorArea({
         aria-valuetext={valueText}
         // React Native accepts only 32-bit integers for these three.
         {...(Platform.OS === 'web' && {
-          'aria-valuemin': series.startMs,
-          'aria-valuemax': series.endMs,
+          'aria-valuemin': interval.startMs,
+          'aria-valuemax': interval.endMs,
           'aria-valuenow': cursorTimeMs,
         })}
         onBlur={hideCursor}

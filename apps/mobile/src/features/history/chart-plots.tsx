@@ -1,11 +1,12 @@
 import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
-import { memo } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { memo, useId } from 'react';
+import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { useTheme, type DevicePalette } from '../../ui';
-import { PLOT_BOTTOM, PLOT_TOP, type ChartLayout } from './chart-layout';
+import { CHART_HEIGHT, PLOT_BOTTOM, PLOT_TOP, type ChartLayout } from './chart-layout';
 import { listStateSpans, type Series, type SeriesPoint } from './series';
 
 const LINE_WIDTH = 2;
+export const COMPARED_LINE_DASHES = '4 3';
 /** Keeps a state that lasted for seconds visible in a long range. */
 const MIN_BAR_WIDTH = 2;
 
@@ -58,6 +59,39 @@ export const LinePlot = memo(function LinePlot({ series, layout, palette }: Plot
       {lastPoint?.timeMs === series.endMs && (
         <PointMarker x={getX(lastPoint)} y={getY(lastPoint)} color={palette.accentColor} />
       )}
+    </>
+  );
+});
+
+/** Draws a dashed line, later by `offsetMs`. The end of a longer month is cut off. */
+export const ComparedPlot = memo(function ComparedPlot({
+  series,
+  layout,
+  offsetMs,
+}: Omit<PlotProps, 'palette'> & { offsetMs: number }) {
+  const { colors } = useTheme();
+  const clipId = useId();
+  const timeScale = layout.timeScale.copy().clamp(false);
+  const drawLine = line<SeriesPoint>(
+    ({ timeMs }) => timeScale(timeMs + offsetMs),
+    ({ value }) => layout.comparedScale(value),
+  ).curve(series.isStepped ? curveStepAfter : curveMonotoneX);
+  return (
+    <>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Rect width={layout.right} height={CHART_HEIGHT} />
+        </ClipPath>
+      </Defs>
+      <Path
+        d={series.segments.map((points) => drawLine(points)).join('')}
+        clipPath={`url(#${clipId})`}
+        fill="none"
+        stroke={colors.onSurfaceVariant}
+        strokeWidth={1.5}
+        strokeDasharray={COMPARED_LINE_DASHES}
+        strokeLinecap="round"
+      />
     </>
   );
 });

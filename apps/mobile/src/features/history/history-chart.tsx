@@ -1,62 +1,80 @@
-import type { Param } from '@sdc/contracts';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { t } from '../../i18n';
-import {
-  createThemedStyles,
-  formatDateTime,
-  spacing,
-  Text,
-  useTheme,
-  type DevicePalette,
-} from '../../ui';
-import { ChartAxes } from './chart-axes';
+import { formatDateTime, useTheme, type DevicePalette } from '../../ui';
+import { ChartAxes, GapBands } from './chart-axes';
 import { ChartCursorArea } from './chart-cursor-area';
-import { CHART_HEIGHT, createChartLayout, PLOT_BOTTOM, PLOT_TOP } from './chart-layout';
-import { LinePlot, PointMarker, TimelinePlot } from './chart-plots';
-import type { HistoryRange } from './history-query';
-import type { Series } from './series';
-import { getReading } from './series-cursor';
-import { describeReading, summarizeSeries } from './series-text';
+import { CHART_HEIGHT, createChartLayout, PLOT_BOTTOM, PLOT_TOP, type Trace } from './chart-layout';
+import { ComparedPlot, LinePlot, PointMarker, TimelinePlot } from './chart-plots';
+import { ChartTooltip } from './chart-tooltip';
+import type { HistoryRange } from './period';
+import { getReading, moveCursor } from './series-cursor';
+import { describeReading, hasTwoStates } from './series-text';
 
 interface HistoryChartProps {
-  series: Series;
-  param: Param;
+  trace: Trace;
+  comparedTrace: Trace | undefined;
+  /** The accessible name. */
+  label: string;
   range: HistoryRange;
   palette: DevicePalette;
   width: number;
 }
 
-export function HistoryChart({ series, param, range, palette, width }: HistoryChartProps) {
+function describeComparedReading(
+  { series, param, label, context }: Trace,
+  elapsedMs: number,
+): string {
+  const value = describeReading(getReading(series, series.startMs + elapsedMs), param, context);
+  return t('history.comparedValue', { label, value });
+}
+
+export function HistoryChart({
+  trace,
+  comparedTrace,
+  label,
+  range,
+  palette,
+  width,
+}: HistoryChartProps) {
+  const { series, param, context } = trace;
   const { colors } = useTheme();
-  const styles = useStyles();
   const [cursorTimeMs, setCursorTimeMs] = useState<number | null>(null);
   const layout = useMemo(
-    () => createChartLayout(series, param, range, width),
-    [series, param, range, width],
+    () => createChartLayout(trace, comparedTrace, range, width),
+    [trace, comparedTrace, range, width],
   );
-  const isTimeline = param.dataType === 'bool';
+  const isTimeline = hasTwoStates(series, param, context);
   const Plot = isTimeline ? TimelinePlot : LinePlot;
   const hasCursor = cursorTimeMs !== null;
-  const reading = getReading(series, cursorTimeMs ?? series.endMs);
-  const readingText = describeReading(reading, param);
-  const timeText = formatDateTime(reading.timeMs);
+  const timeMs = cursorTimeMs ?? series.endMs;
+  const reading = getReading(series, timeMs);
+  const lines = [describeReading(reading, param, context), formatDateTime(reading.timeMs)];
+  if (comparedTrace)
+    lines.push(describeComparedReading(comparedTrace, reading.timeMs - series.startMs));
   const x = layout.timeScale(reading.timeMs);
-  const summary = summarizeSeries(series, param).join('. ');
 
   return (
     <ChartCursorArea
-      series={series}
-      layout={layout}
-      label={t(`history.chartLabels.${range}`, { name: param.name, summary })}
-      valueText={t('common.labelWithValue', { label: readingText, value: timeText })}
-      cursorTimeMs={cursorTimeMs ?? series.endMs}
+      interval={series}
+      label={label}
+      valueText={lines.join(', ')}
+      cursorTimeMs={timeMs}
+      getTimeAt={(pointerX) => layout.timeScale.invert(pointerX).getTime()}
+      getTimeAfterSteps={(stepCount) => moveCursor(series, timeMs, stepCount)}
       onCursorChange={setCursorTimeMs}
     >
       <Svg aria-hidden width={width} height={CHART_HEIGHT}>
-        <ChartAxes layout={layout} gaps={series.gaps} />
+        <GapBands layout={layout} gaps={series.gaps} />
+        <ChartAxes axes={layout} />
         <Plot series={series} layout={layout} palette={palette} />
+        {comparedTrace && (
+          <ComparedPlot
+            series={comparedTrace.series}
+            layout={layout}
+            offsetMs={series.startMs - comparedTrace.series.startMs}
+          />
+        )}
         {hasCursor && (
           <Line x1={x} x2={x} y1={PLOT_TOP} y2={PLOT_BOTTOM} stroke={colors.onSurface} />
         )}
@@ -68,39 +86,7 @@ export function HistoryChart({ series, param, range, palette, width }: HistoryCh
           />
         )}
       </Svg>
-      {hasCursor && (
-        // The two spacers keep the tooltip above the cursor and within the chart's width.
-        <View aria-hidden style={styles.tooltipRow}>
-          <View style={{ flexGrow: x }} />
-          <View style={styles.tooltip}>
-            <Text variant="labelLarge" color="inverseOnSurface" align="center">
-              {readingText}
-            </Text>
-            <Text variant="labelMedium" color="inverseOnSurface" align="center">
-              {timeText}
-            </Text>
-          </View>
-          <View style={{ flexGrow: width - x }} />
-        </View>
-      )}
+      {hasCursor && <ChartTooltip lines={lines} x={x} width={width} />}
     </ChartCursorArea>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  tooltipRow: {
-    position: 'absolute',
-    right: 0,
-    bottom: CHART_HEIGHT - PLOT_TOP,
-    left: 0,
-    flexDirection: 'row',
-    pointerEvents: 'none',
-  },
-  tooltip: {
-    flexShrink: 1,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: spacing.md,
-    backgroundColor: colors.inverseSurface,
-  },
-}));

@@ -1,108 +1,91 @@
-import type { Device, Param } from '@sdc/contracts';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Line } from 'react-native-svg';
 import { t } from '../../i18n';
-import {
-  Button,
-  getErrorMessage,
-  Icon,
-  radii,
-  sizes,
-  Skeleton,
-  SkeletonGroup,
-  spacing,
-  Text,
-  useDeviceAppearance,
-} from '../../ui';
-import { CHART_HEIGHT } from './chart-layout';
-import { ExportButton } from './export-button';
+import { useDeviceAppearance, useTheme } from '../../ui';
+import { useValueFormat } from '../controls';
+import { ChartFooter, FooterItem, SWATCH_SIZE } from './chart-footer';
+import type { Trace } from './chart-layout';
+import { areQueriesLoaded, EmptyChart, LoadingChart } from './chart-placeholder';
+import { COMPARED_LINE_DASHES } from './chart-plots';
 import { HistoryChart } from './history-chart';
-import { useHistoryQuery, type HistoryRange } from './history-query';
+import type { HistoryViewProps } from './history-params';
+import { buildPeriodRequests, useHistoryQuery, type PeriodRequest } from './history-query';
+import { PeriodStepper } from './period-stepper';
+import { formatCalendarPeriod } from './period-text';
 import { summarizeSeries } from './series-text';
 
-/** All states have the height of the chart with its footer, so the card does not jump. */
-const CONTENT_HEIGHT = CHART_HEIGHT + sizes.touchTarget - spacing.sm;
+const SWATCH_LINE = { x2: SWATCH_SIZE, y1: SWATCH_SIZE / 2, y2: SWATCH_SIZE / 2, strokeWidth: 2 };
 
-interface HistoryContentProps {
-  device: Device;
-  param: Param;
-  range: HistoryRange;
-  width: number;
+function useTrace(request: PeriodRequest, label: string) {
+  const { device, param } = request;
+  const { temperatureUnit } = useValueFormat();
+  const query = useHistoryQuery(request);
+  const series = query.data?.series;
+  const trace = useMemo(
+    (): Trace | undefined =>
+      series && { series, param, label, context: { device, temperatureUnit } },
+    [series, param, label, device, temperatureUnit],
+  );
+  return [trace, query] as const;
 }
 
-export function HistoryContent({ device, param, range, width }: HistoryContentProps) {
+/** Charts a measurement, a setting or a state. */
+export function HistoryContent(props: HistoryViewProps) {
+  const { source, comparison, period, onPeriodChange, width } = props;
+  const { device, param } = source;
+  const { range } = period;
+  const { colors } = useTheme();
   const palette = useDeviceAppearance(device);
-  const { data, error, refetch } = useHistoryQuery(device, param, range);
+  const [request, comparedRequest] = buildPeriodRequests(props);
+  const comparedLabel = comparison === 'period' ? t(`history.before.${range}`) : comparison?.label;
+  const [trace, query] = useTrace(request, param.label);
+  const [comparedTrace, comparedQuery] = useTrace(comparedRequest, comparedLabel ?? '');
+  const isCurrent = period.startMs === null;
+  const title = isCurrent ? t(`history.latest.${range}`) : formatCalendarPeriod(period);
 
-  if (error && !data) {
+  function renderChart() {
+    const queries = [query, comparedQuery];
+    if (!trace || !query.data || !areQueriesLoaded(queries) || width === 0)
+      return <LoadingChart queries={queries} />;
+    if (trace.series.segments.length === 0) return <EmptyChart message={t('history.empty')} />;
+
+    const summaryTexts = summarizeSeries(trace.series, param, trace.context);
+    const label = t(`history.chartLabels.${isCurrent ? range : 'calendar'}`, {
+      name: param.label,
+      period: title,
+      summary: summaryTexts.join('. '),
+    });
     return (
-      <View style={styles.message}>
-        <Text variant="bodyMedium" color="onSurfaceVariant" align="center">
-          {t('history.loadFailed', { reason: getErrorMessage(error) })}
-        </Text>
-        <Button
-          variant="tonal"
-          size="small"
-          label={t('common.retry')}
-          onPress={() => void refetch()}
-        />
+      <View>
+        <HistoryChart key={title} {...{ trace, comparedTrace, label, range, palette, width }} />
+        <ChartFooter device={device} query={query.data.query}>
+          {comparedTrace && (
+            <>
+              <FooterItem text={comparison === 'period' ? title : trace.label}>
+                <Line {...SWATCH_LINE} stroke={palette.accentColor} />
+              </FooterItem>
+              <FooterItem text={comparedTrace.label}>
+                <Line
+                  {...SWATCH_LINE}
+                  stroke={colors.onSurfaceVariant}
+                  strokeDasharray={COMPARED_LINE_DASHES}
+                />
+              </FooterItem>
+            </>
+          )}
+          {summaryTexts.map((text) => (
+            <FooterItem key={text} text={text} />
+          ))}
+        </ChartFooter>
       </View>
     );
   }
-  if (!data || width === 0) {
-    return (
-      <SkeletonGroup>
-        <Skeleton height={CONTENT_HEIGHT} borderRadius={radii.field} />
-      </SkeletonGroup>
-    );
-  }
-  if (data.series.segments.length === 0) {
-    return (
-      <View style={styles.message}>
-        <Icon name="chart-line" />
-        <Text variant="bodyMedium" color="onSurfaceVariant" align="center">
-          {t('history.empty')}
-        </Text>
-      </View>
-    );
-  }
+
   return (
     <>
-      <HistoryChart series={data.series} {...{ param, range, palette, width }} />
-      <View style={styles.footer}>
-        <View style={styles.summary}>
-          {summarizeSeries(data.series, param).map((summaryText) => (
-            <Text key={summaryText} variant="labelMedium" color="onSurfaceVariant">
-              {summaryText}
-            </Text>
-          ))}
-        </View>
-        <ExportButton device={device} query={data.query} />
-      </View>
+      <PeriodStepper {...{ title, period, onPeriodChange }} />
+      {renderChart()}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  message: {
-    minHeight: CONTENT_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xxl,
-  },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    marginRight: -spacing.sm,
-    marginBottom: -spacing.sm,
-  },
-  summary: {
-    flexGrow: 1,
-    flexBasis: 120,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-  },
-});

@@ -1,1 +1,2 @@
 export { HistoryCard } from './history-card';
+export { useUsageToday } from './usage-query';

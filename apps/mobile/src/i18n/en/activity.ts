@@ -10,6 +10,43 @@ export const activity = {
     message: 'See who switched what, and when a device went offline.',
     secondary: 'What you do with this device appears here. Only its owner sees the rest.',
   },
+  filters: {
+    device: 'Device',
+    person: 'Person',
+    kind: 'Kind',
+    allDevices: 'All devices',
+    anyone: 'Anyone',
+    kinds: {
+      all: 'All kinds',
+      change: 'Changes',
+      connection: 'Online and offline',
+      access: 'Setup and sharing',
+    },
+    emptyTitle: 'No matching activity',
+    emptyMessage: 'Nothing that you can see matches these filters.',
+    clear: 'Clear filters',
+  },
+  recent: {
+    title: 'Recent activity',
+    ownTitle: 'Your recent activity',
+    seeAll: 'See all',
+    atDevice: 'At the device',
+  },
+  groups: {
+    orMore: '{{number}} or more',
+    nodes: '{{number}} nodes',
+    scene: '{{actor}} ran the scene “{{name}}”',
+    byUser: {
+      poweredOn: '{{actor}} turned {{number}} devices on',
+      poweredOff: '{{actor}} turned {{number}} devices off',
+      changed: '{{actor}} made {{number}} changes',
+    },
+    atDevice: {
+      poweredOn: '{{number}} devices turned on',
+      poweredOff: '{{number}} devices turned off',
+      changed: '{{number}} values changed at the devices',
+    },
+  },
   actors: {
     self: 'You',
     deleted: 'A deleted user',

@@ -45,6 +45,7 @@ import checkCircleOutline from '@iconify-icons/mdi/check-circle-outline';
 import checkboxBlankOutline from '@iconify-icons/mdi/checkbox-blank-outline';
 import checkboxMarked from '@iconify-icons/mdi/checkbox-marked';
 import chevronDown from '@iconify-icons/mdi/chevron-down';
+import chevronLeft from '@iconify-icons/mdi/chevron-left';
 import chevronRight from '@iconify-icons/mdi/chevron-right';
 import chip from '@iconify-icons/mdi/chip';
 import clockOutline from '@iconify-icons/mdi/clock-outline';
@@ -200,6 +201,7 @@ export const ICONS = {
   'checkbox-blank-outline': checkboxBlankOutline,
   'checkbox-marked': checkboxMarked,
   'chevron-down': chevronDown,
+  'chevron-left': chevronLeft,
   'chevron-right': chevronRight,
   chip,
   'clock-outline': clockOutline,

@@ -1,10 +1,11 @@
-import type { Device, Node } from '@sdc/contracts';
+import { findRoleParam, type Device, type Node } from '@sdc/contracts';
 import { StyleSheet } from 'react-native';
 import { t } from '../../../i18n';
 import { isNodeActionAllowed } from '../../../services';
 import { Card, ListCard, Notice, spacing } from '../../../ui';
+import { RecentActivityCard } from '../../activity';
 import { ConnectedParamControl, ValueGrid } from '../../controls';
-import { HistoryCard } from '../../history';
+import { HistoryCard, useUsageToday } from '../../history';
 import { NameRow, RoomRow, SchedulesRow } from '../../nodes';
 import { canHaveSchedules } from '../../schedules';
 import { DefaultHero } from '../kinds/default-hero';
@@ -15,6 +16,7 @@ import { groupParamsBySection } from './param-sections';
 export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
   const { heroParam, controlParams, valueParams } = groupParamsBySection(device);
   const view = findKindView(device);
+  const usageToday = useUsageToday(device, findRoleParam(device, 'counter'));
   const canManage = isNodeActionAllowed(node, 'manage');
   const hasSchedulesRow = canHaveSchedules(node);
 
@@ -35,7 +37,13 @@ export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
           ))}
         </Card>
       )}
-      <ValueGrid device={device} params={valueParams} attributes={device.attributes} />
+      <ValueGrid
+        device={device}
+        params={valueParams}
+        attributes={device.attributes}
+        totals={usageToday === null ? [] : [{ name: t('activity.today'), value: usageToday }]}
+      />
+      {view?.hasRecentActivity && <RecentActivityCard device={device} />}
       <HistoryCard device={device} />
       {view?.Footer && <view.Footer device={device} param={view.param} />}
       {(hasSchedulesRow || canManage) && (

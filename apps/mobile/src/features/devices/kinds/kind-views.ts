@@ -16,6 +16,7 @@ interface KindView {
   controlledRoles: ParamRole[];
   /** The roles whose values `Hero` only shows. */
   displayedRoles?: ParamRole[];
+  hasRecentActivity?: boolean;
   /** Cards that follow the device's values. */
   Footer?: ComponentType<KindProps>;
 }
@@ -24,9 +25,15 @@ const COVER_VIEW: KindView = { Tile: CoverTile, Hero: CoverHero, controlledRoles
 
 /** Any other kind shows its main param as a switch or a value. */
 const VIEWS_BY_KIND: Partial<Record<DeviceKind, KindView>> = {
-  lock: { Tile: LockTile, Hero: LockHero, controlledRoles: ['lock'], Footer: LockRows },
+  lock: {
+    Tile: LockTile,
+    Hero: LockHero,
+    controlledRoles: ['lock'],
+    hasRecentActivity: true,
+    Footer: LockRows,
+  },
   cover: COVER_VIEW,
-  garageDoor: COVER_VIEW,
+  garageDoor: { ...COVER_VIEW, hasRecentActivity: true },
   thermostat: {
     Tile: ThermostatTile,
     Hero: ThermostatHero,

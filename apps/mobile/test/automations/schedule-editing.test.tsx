@@ -1,4 +1,4 @@
-import { buildDateValidity, parseTrigger } from '@sdc/contracts';
+import { buildDateValidity, PARAM_WRITE_TIMEOUT_MS, parseTrigger } from '@sdc/contracts';
 import {
   buildDevice,
   buildLightNode,
@@ -60,6 +60,28 @@ async function renderSchedule(fields, { ignoresValidity = false } = {}) {
     },
   };
 }
+
+it.each([
+  ['switch', () => pressControl('switch', 'Morning'), 'Morning: Sent, not confirmed.'],
+  ['repair', () => pressButton(/^Run only on/), 'Morning: Sent, not confirmed.'],
+  [
+    'save',
+    async () => {
+      await pressButton(/^Morning/);
+      await fillFields({ Name: 'Dawn' });
+      await pressButton('Save');
+    },
+    'Sent, not confirmed.',
+  ],
+])('claims no failure of a delivered %s', async (_name, startWrite, expectedText) => {
+  const { writes } = await renderSchedule({ triggers: [DATE] });
+  writes.suspendAcknowledgements();
+  await startWrite();
+  writes.receivedWrites[0].isDelivered = true;
+  await advanceTimers(PARAM_WRITE_TIMEOUT_MS + 1000);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText(/Not saved|Couldn't/)).toBeNull();
+});
 
 describe('a date', () => {
   it('is saved with its validity, which a weekly time clears again', async () => {

@@ -31,6 +31,8 @@ interface EditorScreenProps<Input extends FieldValues, Output> {
   formError: string | undefined;
   /** Prevents saving while the entry conflicts with a change that was made elsewhere. */
   conflictNotice?: ReactElement;
+  /** The last save got no confirmation, but may have worked. */
+  isSaveUnconfirmed?: boolean;
   onSave: Command<Output>;
   onDelete: Command<undefined>;
 }
@@ -83,6 +85,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   form,
   formError,
   conflictNotice,
+  isSaveUnconfirmed,
   onSave,
   onDelete,
   children,
@@ -140,7 +143,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
       {children}
       {saving.failureText !== null && (
         <FormDialog
-          title={t('automations.notSaved')}
+          title={t(isSaveUnconfirmed ? 'automations.maybeSaved' : 'automations.notSaved')}
           confirmLabel={t('common.retry')}
           cancelLabel={t('automations.keepEditing')}
           form={{

@@ -7,6 +7,7 @@ export function getOutcomeFailure(outcome: WriteOutcome): WriteFailure | null {
 }
 
 export function describeFailure(failure: WriteFailure): string {
+  if ('isDelivered' in failure) return t('automations.failures.sent');
   return failure.reason === 'refused'
     ? failure.userMessage
     : t(`automations.failures.${failure.reason}`);

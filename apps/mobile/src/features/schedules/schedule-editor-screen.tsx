@@ -51,6 +51,7 @@ function ScheduleForm({ node, initialEntry }: ScheduleFormProps) {
   const timeZone = useNodeTimeZone(node);
   const [id] = useState(() => initialEntry?.id ?? generateEntryId(services));
   const [isRetry, setIsRetry] = useState(false);
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
   const { form, entry, initialContent, ...conflict } = useScheduleForm(
     node,
     initialEntry,
@@ -78,6 +79,7 @@ function ScheduleForm({ node, initialEntry }: ScheduleFormProps) {
       { nodeId: node.id, id },
       planOperations,
     );
+    setIsUnconfirmed(failure?.reason === 'not_confirmed');
     return failure && describeScheduleFailure(failure);
   }
 
@@ -96,6 +98,7 @@ function ScheduleForm({ node, initialEntry }: ScheduleFormProps) {
       form={form}
       formError={actions.fieldState.error?.message}
       conflictNotice={renderConflict()}
+      isSaveUnconfirmed={isUnconfirmed}
       onSave={saveSchedule}
       onDelete={() => writeSchedule((target) => planRemoval(target, id))}
     >

@@ -6,13 +6,13 @@ import {
   type Node,
   type ScheduleOperation,
 } from '@sdc/contracts';
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { minutesInHour } from 'date-fns/constants';
 import { t } from '../../i18n';
 import { findByName, type NodeTimeZone } from '../../services';
 import { buildNodeAction, findPowerOffSetting, listDeviceActions } from '../action-editor';
 import type { ScheduleEntry } from './schedule-list';
 import { buildTimingChanges, planCountdownRestoration } from './schedule-operations';
-import { findSkippedTime, listUpcomingTimes } from './schedule-rules';
+import { findSkippedTime, getReplacementMinute, listUpcomingTimes } from './schedule-rules';
 import { formatMinuteOfDay, formatUtcDate } from './timing-text';
 
 /** Why a stored schedule will not do what its row says, and the operations that correct it. */
@@ -53,10 +53,7 @@ function findSkippedTimeFault(entry: ScheduleEntry, timeZone: NodeTimeZone): Sch
   if (timing.type !== 'weekly' && timing.type !== 'date') return null;
   const skippedTime = findSkippedTime(timing, timeZone);
   if (skippedTime === undefined) return null;
-  const hourStart = skippedTime.getUTCHours() * minutesInHour;
-  // Greenland skips the day's last hour, and midnight would belong to another day.
-  const minuteOfDay =
-    hourStart + minutesInHour < minutesInDay ? hourStart + minutesInHour : hourStart - 1;
+  const minuteOfDay = getReplacementMinute(skippedTime);
   return {
     message: t('schedules.faults.skippedTime', { date: formatUtcDate(skippedTime) }),
     repairLabel: t('schedules.repairs.move', { time: formatMinuteOfDay(minuteOfDay) }),

@@ -20,8 +20,8 @@ import {
 import { areValuesEqual } from './entry-comparison';
 import type { ScheduleEntry } from './schedule-list';
 import { nameFieldSchema } from './schedule-name';
-import { describeEnableRestriction, findSkippedTime } from './schedule-rules';
-import { formatUtcDate } from './timing-text';
+import { describeEnableRestriction, findSkippedTime, getReplacementMinute } from './schedule-rules';
+import { formatMinuteOfDay, formatUtcDate } from './timing-text';
 
 const MAX_DELAY_HOURS = 168;
 /** Older firmware has a 32-bit clock, which ends in January of this year. */
@@ -101,7 +101,10 @@ function findTimingError(timing: EditableTiming, timeZone: NodeTimeZone): string
     return t('schedules.form.errors.distant', { year: CLOCK_OVERFLOW_YEAR });
   }
   const skippedTime = findSkippedTime(timing, timeZone);
-  if (skippedTime) return t('schedules.form.errors.skipped', { date: formatUtcDate(skippedTime) });
+  if (skippedTime) {
+    const time = formatMinuteOfDay(getReplacementMinute(skippedTime));
+    return t('schedules.form.errors.skipped', { date: formatUtcDate(skippedTime), time });
+  }
   if (timing.type !== 'delay') return undefined;
   if (Number.isNaN(timing.delaySeconds)) return t('schedules.form.errors.notInteger');
   if (timing.delaySeconds === 0) return t('schedules.form.errors.noDelay');

@@ -53,8 +53,10 @@ export function FaultNotice({ nodeId, entry, fault, canWrite }: FaultNoticeProps
     const target = { nodeId, id: entry.id };
     const failure = await writeOperations(nodeStore, target, () => fault.repairOperations);
     if (failure === null) return t('schedules.repairs.done', { name });
+    const reason = describeScheduleFailure(failure);
+    if (failure.reason === 'not_confirmed') return t('schedules.unconfirmed', { name, reason });
     const result = failure.reason === 'dates_unsupported' ? 'disabled' : 'failed';
-    return t(`schedules.repairs.${result}`, { name, reason: describeScheduleFailure(failure) });
+    return t(`schedules.repairs.${result}`, { name, reason });
   }
 
   return (

@@ -53,15 +53,21 @@ export function ScheduleRow({ nodeId, entry, timeZone, onEdit, isReachable }: Sc
   // The switch shows only the reported state, with a spinner until the node answers.
   const toggle = useMutation({
     mutationFn: async (operation: 'enable' | 'disable') => {
+      const describeRefusal = (reason: string) =>
+        t(`schedules.${operation}Failed`, { name, reason });
       const restriction = operation === 'enable' && describeEnableRestriction(entry, timeZone);
-      if (restriction) return restriction;
+      if (restriction) return describeRefusal(restriction);
       const operations = operation === 'enable' ? planEnabling(entry) : [{ id, operation }];
       const target = { nodeId, id };
       const failure = await writeOperations(nodeStore, target, () => operations);
-      return failure && describeScheduleFailure(failure);
+      if (failure === null) return null;
+      const reason = describeScheduleFailure(failure);
+      return failure.reason === 'not_confirmed'
+        ? t('schedules.unconfirmed', { name, reason })
+        : describeRefusal(reason);
     },
-    onSuccess: (reason, operation) => {
-      if (reason !== null) showSnackbar(t(`schedules.${operation}Failed`, { name, reason }));
+    onSuccess: (message) => {
+      if (message !== null) showSnackbar(message);
     },
   });
 

@@ -8,7 +8,7 @@ import {
   type Node,
   type Timing,
 } from '@sdc/contracts';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { t } from '../../i18n';
 import { isNodeActionAllowed, type NodeTimeZone } from '../../services';
 import { hasSettings } from '../action-editor';
@@ -31,6 +31,13 @@ export function findSkippedTime(timing: Timing, timeZone: NodeTimeZone): Date | 
   return listUpcomingTimes(timing, timeZone).find(
     (time) => convertToUtc(time.getTime(), timeZone.getUtcOffset) === undefined,
   );
+}
+
+/** Returns a minute of the day next to the hour of `skippedTime`. */
+export function getReplacementMinute(skippedTime: Date): number {
+  const hourStart = skippedTime.getUTCHours() * minutesInHour;
+  // Greenland skips the day's last hour, and midnight would belong to another day.
+  return hourStart + minutesInHour < minutesInDay ? hourStart + minutesInHour : hourStart - 1;
 }
 
 /** The firmware leaves a date enabled after its run, although `validity` prevents another. */

@@ -44,6 +44,7 @@ export const automations = {
     empty: 'Changes nothing',
   },
   notSaved: 'Not saved',
+  maybeSaved: 'May not be saved',
   failures: {
     node_offline: 'Offline. Try again when it is back online.',
     server_unreachable: "The server can't be reached.",

@@ -9,6 +9,7 @@ export const schedules = {
     "{{count}} more schedules from another app can't be read. They are left as they are.",
   enableFailed: "Couldn't turn on {{name}}. {{reason}}",
   disableFailed: "Couldn't turn off {{name}}. {{reason}}",
+  unconfirmed: '{{name}}: {{reason}}',
   datePassed: 'Its date has passed. Edit it to choose a new one.',
   wrongDays: 'The device would run it on the wrong days. Edit it to choose another time.',
   faults: {
@@ -72,7 +73,8 @@ export const schedules = {
     replace: 'Replace',
     errors: {
       past: 'Choose a date and time in the future',
-      skipped: "This time doesn't exist on {{date}}, when the clocks go forward. Choose another.",
+      skipped:
+        "This time doesn't exist on {{date}}, when the clocks go forward. The device would run it early and then stop. Choose another, such as {{time}}.",
       distant: 'Choose a date before {{year}}',
       notInteger: 'Enter hours and minutes as whole numbers',
       noDelay: 'Enter at least 1 minute',

@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGE_PREFIXES = [
   '@react-native',
   '@scure',
   'd3-',
+  'ensure-string',
   'expo',
   'internmap',
   'react-native',

@@ -1,12 +1,14 @@
-import { jsonrepair } from 'jsonrepair';
+import JSON5 from 'json5';
 import { z } from 'zod';
 import type { ProvisioningTarget } from './device-connector';
 import { parseJson } from './parse-json';
 
 const COMPACT_PATTERN = /^NP:([^|]+)\|([^|]*)\|([bs])$/i;
 const LOGGED_URL_PATTERN = /^https?:\/\/[^?]+\?(?:[^&]*&)*?data=/i;
-/** A complete object only, since `jsonrepair` would also close one that is cut off inside its PoP. */
 const FLAT_OBJECT_PATTERN = /^\{[^{}]{1,1000}\}$/;
+/** Next to a delimiter only, since a quotation mark elsewhere belongs to a name or PoP. */
+const TYPOGRAPHIC_QUOTE_PATTERN = /([{,:]\s*)[“”„‘’]|[“”‘’](?=\s*[,:}])/g;
+const CELL_BOUNDARY_PATTERN = /([^\s{,:])\t+(?=[^\s},:])/g;
 
 const optionalTextSchema = z
   .string()
@@ -63,8 +65,11 @@ export function parseQrPayload(text: string): ProvisioningTarget | null {
 export function parsePastedPayload(text: string): ProvisioningTarget | null {
   const target = parseQrPayload(text);
   if (target !== null || !FLAT_OBJECT_PATTERN.test(text.trim())) return target;
+  const json5Text = text
+    .replace(CELL_BOUNDARY_PATTERN, '$1,')
+    .replace(TYPOGRAPHIC_QUOTE_PATTERN, '$1"');
   try {
-    return parseJsonPayload(jsonrepair(text.trim()));
+    return parseJsonPayload(JSON.stringify(JSON5.parse(json5Text)));
   } catch {
     return null;
   }

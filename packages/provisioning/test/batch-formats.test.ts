@@ -44,6 +44,26 @@ describe('parseDeviceList', () => {
     }
   });
 
+  it.each([`{a:${'"a '.repeat(320)}}`, `{a:${'['.repeat(990)}}`])(
+    'finishes a list of malformed payloads at the size limit (%#)',
+    (line) => {
+      expect(parseDeviceList(`${line}\n`.repeat(2000)).problem).toBe('too_many_rows');
+    },
+  );
+
+  it.each([`'ab'cd'`, `'ab' + 'cd'`, 'ab cd', `'abcd`])('guesses no PoP from %s', (pop) => {
+    expect(parseDeviceList(`{'name':'PROV_1','transport':'ble','pop':${pop}}`)).toMatchObject({
+      targets: [],
+      invalidRows: [{ lineNumber: 1, problem: 'invalid_qr_code' }],
+    });
+  });
+
+  it('ends an unclosed quote before a very long line', () => {
+    const list = parseDeviceList(`name,pop\n"PROV_1\nPROV_2,b\n${'x'.repeat(20_000)}",c`);
+    expect(list.invalidRows[0]).toEqual({ lineNumber: 2, problem: 'malformed_row' });
+    expect(list.targets[0]).toMatchObject({ name: 'PROV_2', pop: 'b' });
+  });
+
   it('imports a device whose name only starts like a total', () => {
     expect(parseDeviceList('name,pop\nTOTAL_1a,x\nSummer,y').targets).toHaveLength(2);
   });

@@ -13,6 +13,7 @@ import { fc } from '../support/fast-check';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('../../src/services/files/file-access', () => ({
+  ...jest.requireActual('../../src/services/files/file-access'),
   deletePickedCopy: jest.fn(),
   exportCsvFile: jest.fn(),
   openPickedFile: jest.fn(),
@@ -80,12 +81,9 @@ describe('FileService', () => {
     );
   });
 
-  it.each([
-    ['PROV_1;abcd1234;Küche', { targets: [{ name: 'PROV_1', pop: 'abcd1234' }], problem: null }],
-    ['PROV_1;Küche;', { targets: [], problem: 'unsupported_encoding' }],
-  ])('never misreads the Latin-1 row %s', async (row, expectedList) => {
-    const { text } = await pickFile(Buffer.from(`name;pop;note\n${row}`, 'latin1'));
-    expect(parseDeviceList(text)).toMatchObject(expectedList);
+  it('imports a Latin-1 list', async () => {
+    const { text } = await pickFile(Buffer.from('name;pop\nKüche;Café', 'latin1'));
+    expect(parseDeviceList(text).targets).toMatchObject([{ name: 'Küche', pop: 'Café' }]);
   });
 
   it.each([

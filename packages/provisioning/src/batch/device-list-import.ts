@@ -29,26 +29,26 @@ interface ParsedRow {
   result: ProvisioningTarget | RowProblem;
 }
 
-/** Returns one result for each of the payloads that `text` holds side by side, or none if the first is invalid. */
-function parsePayloads(text: string): (ProvisioningTarget | null)[] {
-  const target = parseQrPayload(text);
-  if (target !== null) return [target];
+/** Splits `text` into the payloads that it holds side by side. Returns at least one. */
+function splitPayloads(text: string): string[] {
   // An unclosed object is matched too, so that it is reported.
-  const payloads = text.match(/\{[^{}]*\}?/g) ?? [];
-  if (parsePastedPayload(payloads[0] ?? '') === null) return [];
-  return payloads.slice(0, MAX_BATCH_ROW_COUNT + 1).map(parsePastedPayload);
+  return parseQrPayload(text) === null ? (text.match(/\{[^{}]*\}?/g) ?? [text]) : [text];
+}
+
+/** Parses on demand, so that the row limit also bounds the work on one long line. */
+function* parsePayloads(texts: string[]): Generator<ProvisioningTarget | null> {
+  for (const text of texts.filter(resemblesPayload)) {
+    for (const payload of splitPayloads(text)) yield parsePastedPayload(payload);
+  }
 }
 
 /** A spreadsheet quotes a payload, adds cells beside it, or splits it at its commas. */
-function parsePayloadLine(line: string): (ProvisioningTarget | null)[] {
+function parsePayloadLine(line: string): Iterable<ProvisioningTarget | null> {
   const cellLists = CSV_DELIMITERS.map((delimiter) => splitCsvLine(line, delimiter));
   const joinedCells = cellLists.map((cells) => [cells.join(',')]);
   for (const texts of [[line], ...cellLists, ...joinedCells]) {
-    const candidates = texts.filter(resemblesPayload).slice(0, MAX_BATCH_ROW_COUNT + 1);
-    if (parsePayloads(candidates[0] ?? '').length === 0) continue;
-    return candidates
-      .map(parsePayloads)
-      .flatMap((targets) => (targets.length > 0 ? targets : [null]));
+    const [firstTarget] = parsePayloads(texts);
+    if (firstTarget) return parsePayloads(texts);
   }
   return [null];
 }

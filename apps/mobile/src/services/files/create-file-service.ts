@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { ensureString } from 'ensure-string';
 import { getDocumentAsync } from 'expo-document-picker';
 import { deletePickedCopy, exportCsvFile, openPickedFile } from './file-access';
 import type { FileService } from './file-service';
@@ -21,8 +21,8 @@ export function createFileService(): FileService {
       try {
         const file = openPickedFile(asset);
         if (file.size > maxByteCount) return { status: 'tooLarge' };
-        // Unlike `TextDecoder`, the Encoding Standard's `decode` follows a UTF-16 byte order mark.
-        const text = legacyHookDecode(new Uint8Array(await file.arrayBuffer()));
+        // Decodes what spreadsheets save: UTF-8, UTF-16 with a byte order mark, and Latin-1.
+        const text = ensureString(new Uint8Array(await file.arrayBuffer()));
         return { status: 'picked', file: { name: asset.name, text } };
       } finally {
         deletePickedCopy(asset);

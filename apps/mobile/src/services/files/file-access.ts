@@ -1,7 +1,11 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { TextFile } from './file-service';
+
+// Expo's polyfill decodes only UTF-8, which is not enough for a picked file.
+globalThis.TextDecoder = TextDecoder;
 
 export function openPickedFile({ uri }: DocumentPickerAsset): Pick<Blob, 'size' | 'arrayBuffer'> {
   return new File(uri);

@@ -22,5 +22,4 @@ export const kinds = {
       lastKnown: 'Last known',
     },
   },
-  meter: { today: 'Today' },
 } as const;

@@ -5,6 +5,7 @@ import { t } from '../../../i18n';
 import { useDevice, type DeviceAddress } from '../../../services';
 import { IconButton, spacing } from '../../../ui';
 import { getNodeHref } from '../../device-links';
+import { FavoriteButton } from '../../preferences';
 import { CustomiseButton } from '../customise/customise-sheet';
 
 /** The device's icon buttons and any further ones, with the last icon at the content's edge. */
@@ -15,6 +16,7 @@ export function DetailActions({
   const device = useDevice(address);
   return (
     <View style={styles.actions}>
+      <FavoriteButton address={address} />
       {device && <CustomiseButton device={device} />}
       <IconButton
         icon="information-outline"

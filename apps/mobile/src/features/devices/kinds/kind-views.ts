@@ -37,7 +37,7 @@ const VIEWS_BY_KIND: Partial<Record<DeviceKind, KindView>> = {
   thermostat: {
     Tile: ThermostatTile,
     Hero: ThermostatHero,
-    controlledRoles: ['targetTemperature', 'mode'],
+    controlledRoles: ['targetTemperature', 'mode', 'power'],
     displayedRoles: ['currentTemperature'],
   },
 };

@@ -1,6 +1,5 @@
-import type { Device, Param } from '@sdc/contracts';
+import type { Device } from '@sdc/contracts';
 import { StyleSheet, View } from 'react-native';
-import { t } from '../../../i18n';
 import {
   Card,
   Icon,
@@ -14,7 +13,7 @@ import {
   useDeviceAppearance,
   type IconName,
 } from '../../../ui';
-import { formatControlValue, useParamControl } from '../../controls';
+import { useModeOptions } from './use-mode-options';
 import { parseThermostatMode, type ThermostatMode } from './use-thermostat';
 
 const ICONS_BY_MODE: Record<ThermostatMode | 'other', IconName> = {
@@ -27,15 +26,16 @@ const ICONS_BY_MODE: Record<ThermostatMode | 'other', IconName> = {
   other: 'thermostat',
 };
 
-export function ModeSelector({ device, param }: { device: Device; param: Param }) {
+export function ModeSelector({ device }: { device: Device }) {
   const { fillColor } = useDeviceAppearance(device);
-  const { value, isLastKnown, isBusy, disabled, onChange } = useParamControl(device, param);
-  const options = param.validStrs ?? [];
-  const selectedOption = isLastKnown ? undefined : options.find((option) => option === value);
+  const modeOptions = useModeOptions(device);
+  if (modeOptions === null) return null;
+  const { label, options, selectedOption, uncertainValues, isBusy, disabled, selectOption } =
+    modeOptions;
 
   return (
     <Card style={styles.card}>
-      <View role="radiogroup" aria-label={param.label} style={styles.options}>
+      <View role="radiogroup" aria-label={label} style={styles.options}>
         {options.map((option) => {
           const isSelected = option === selectedOption;
           const color = isSelected ? 'onFill' : 'onSurfaceVariant';
@@ -46,7 +46,7 @@ export function ModeSelector({ device, param }: { device: Device; param: Param }
               aria-checked={isSelected}
               aria-busy={isSelected && isBusy}
               disabled={disabled}
-              onPress={() => onChange(option)}
+              onPress={() => selectOption(option)}
               style={[
                 styles.option,
                 isSelected && { backgroundColor: fillColor },
@@ -74,12 +74,9 @@ export function ModeSelector({ device, param }: { device: Device; param: Param }
           );
         })}
       </View>
-      {selectedOption === undefined && (
+      {uncertainValues.length > 0 && (
         <Text variant="bodyMedium" color="onSurfaceVariant" align="center">
-          {t('common.labelWithValue', {
-            label: param.label,
-            value: formatControlValue({ param, value, isLastKnown }),
-          })}
+          {uncertainValues.join('\n')}
         </Text>
       )}
     </Card>

@@ -16,7 +16,7 @@ import {
   useDeviceAppearance,
   useTheme,
 } from '../../../ui';
-import { ExactValueDialog, findVisibleRoleParam, useValueFormat } from '../../controls';
+import { ExactValueDialog, useValueFormat } from '../../controls';
 import { LastUpdate } from '../detail/last-update';
 import type { KindProps } from './kind-props';
 import { ModeSelector } from './mode-selector';
@@ -36,7 +36,6 @@ export function ThermostatHero(props: KindProps) {
     useThermostat(props);
   const [dragValue, setDragValue] = useState<number | null>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const modeParam = findVisibleRoleParam(device, 'mode');
   const isLive = isOnline && !isStale;
   const isTinted = isLive && isActive;
   const controlColor = isTinted || !isOnline ? colors.surface : colors.surfaceVariant;
@@ -124,7 +123,7 @@ export function ThermostatHero(props: KindProps) {
         {!isOnline && <Text variant="titleMedium">{t('devices.detail.offlineAdvice')}</Text>}
         <LastUpdate params={binding.isLastKnown ? [param] : device.params} />
       </Card>
-      {modeParam && <ModeSelector device={device} param={modeParam} />}
+      <ModeSelector device={device} />
       {isDialogOpen && (
         <ExactValueDialog {...binding} param={param} onClose={() => setIsDialogOpen(false)} />
       )}

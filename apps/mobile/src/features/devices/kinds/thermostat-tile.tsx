@@ -2,13 +2,12 @@ import { View } from 'react-native';
 import { t } from '../../../i18n';
 import { createThemedStyles, Icon, opacities, radii, sizes, Text, Touchable } from '../../../ui';
 import { Tile } from '../tiles/tile';
-import { PILL_HEIGHT } from '../tiles/tile-button';
+import { PILL_MARGINS, TARGET_OFFSET } from '../tiles/tile-button';
 import { LabeledValue, TileState } from '../tiles/tile-texts';
 import type { KindTileProps } from './kind-props';
 import { useThermostat } from './use-thermostat';
 
 const STEPPER_WIDTH = 98;
-const PILL_MARGIN = (sizes.touchTarget - PILL_HEIGHT) / 2;
 
 export function ThermostatTile({ frame, ...props }: KindTileProps) {
   const styles = useStyles();
@@ -46,7 +45,7 @@ export function ThermostatTile({ frame, ...props }: KindTileProps) {
           aria-label={label}
           disabled={disabled}
           onPress={onPress}
-          stateLayerStyle={styles.stateLayer}
+          stateLayerStyle={PILL_MARGINS}
           style={[styles.target, icon === 'plus' && styles.endTarget, disabled && styles.disabled]}
         >
           <Icon name={icon} size={18} color="onSurface" />
@@ -74,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     position: 'absolute',
     inset: 0,
-    marginVertical: PILL_MARGIN,
+    ...PILL_MARGINS,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
@@ -82,6 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pillOnTint: { backgroundColor: colors.surface },
   target: {
+    top: TARGET_OFFSET,
     width: STEPPER_WIDTH / 2,
     height: sizes.touchTarget,
     justifyContent: 'center',
@@ -90,6 +90,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineOffset: -2,
   },
   endTarget: { alignItems: 'flex-end' },
-  stateLayer: { marginVertical: PILL_MARGIN },
   disabled: { opacity: opacities.disabled },
 }));

@@ -11,11 +11,15 @@ import {
   type IconName,
 } from '../../../ui';
 
-export const PILL_HEIGHT = 32;
-const PILL_INSET = {
-  marginVertical: (sizes.touchTarget - PILL_HEIGHT) / 2,
-  marginLeft: spacing.xs,
+const PILL_HEIGHT = 32;
+const TARGET_PADDING = (sizes.touchTarget - PILL_HEIGHT) / 2;
+/** Moves a touch target below the tile's centre, where a tap must open the device. */
+export const TARGET_OFFSET = 5;
+export const PILL_MARGINS = {
+  marginTop: TARGET_PADDING - TARGET_OFFSET,
+  marginBottom: TARGET_PADDING + TARGET_OFFSET,
 };
+const PILL_INSET = { ...PILL_MARGINS, marginLeft: spacing.xs };
 
 interface TileButtonProps {
   'aria-label': string;
@@ -57,7 +61,7 @@ export function TileButton({ label, icon, isAlert, ...touchableProps }: TileButt
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { minWidth: 50, borderRadius: radii.full, outlineOffset: -2 },
+  target: { top: TARGET_OFFSET, minWidth: 50, borderRadius: radii.full, outlineOffset: -2 },
   disabled: { opacity: opacities.disabled },
   pill: {
     ...PILL_INSET,

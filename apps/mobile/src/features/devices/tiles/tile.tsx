@@ -84,7 +84,12 @@ export function Tile({
   const content = (
     <>
       <View style={styles.header}>
-        <IconDisc icon={icon} size={DISC_SIZE} style={styles.disc} {...disc} />
+        <IconDisc
+          icon={icon}
+          size={isNarrow ? sizes.icon : DISC_SIZE}
+          style={styles.disc}
+          {...disc}
+        />
         <View style={styles.titles}>
           <Text variant="labelLarge" numberOfLines={2}>
             {name}

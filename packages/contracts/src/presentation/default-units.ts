@@ -64,21 +64,17 @@ function isInformative({ unit, quantities }: ParsedName): boolean {
  * who adds a param named after another quantity has named the params instead.
  */
 function isDescribedByDeviceName(param: ParamDefinition, device: DeviceDefinition): boolean {
-  const siblings = device.params.filter(
-    ({ name, type }) => name !== param.name && type !== PARAM_TYPES.name,
-  );
-  if (!device.type.endsWith('sensor')) return siblings.length === 0;
-  const isMainReading =
-    param.type === PARAM_TYPES.temperature || param.name === device.declaredPrimaryParam;
-  const siblingQuantities = siblings
-    .filter(isNumericParam)
-    .flatMap(({ name }) => parseName(name).quantities);
-  return (
-    isMainReading &&
-    siblingQuantities.every(
-      (quantity) => quantity !== HUMIDITY && !parseName(device.name).quantities.includes(quantity),
-    )
-  );
+  const { params, declaredPrimaryParam } = device;
+  const isSibling = ({ name, type }: ParamDefinition) =>
+    name !== param.name && type !== PARAM_TYPES.name;
+  if (!device.type.endsWith('sensor')) return !params.some(isSibling);
+  const stockParam = params.find(({ type }) => type === PARAM_TYPES.temperature);
+  if (param.name !== stockParam?.name && param.name !== declaredPrimaryParam) return false;
+  const { quantities } = parseName(device.name);
+  return params
+    .filter((item) => isSibling(item) && isNumericParam(item))
+    .flatMap(({ name }) => parseName(name).quantities)
+    .every((quantity) => quantity !== HUMIDITY && !quantities.includes(quantity));
 }
 
 function measureByDeviceName(param: ParamDefinition, device: DeviceDefinition): Measurement {

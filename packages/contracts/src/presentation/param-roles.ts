@@ -1,6 +1,7 @@
 import type { ParamDefinition } from '../api/params';
 import type { DevicePresentation, ParamRole } from '../api/presentation';
 import { PARAM_TYPES } from '../rules/standard-types';
+import { DEVICE_KINDS, listKindRoles } from './device-kinds';
 import { splitWords } from './quantities';
 
 /** Unlocked, locked, jammed and unknown. */
@@ -102,6 +103,24 @@ const ROLES: Record<ParamRole, RoleDefinition> = {
 /** Whether the data type and properties of `param` suit `role`. */
 export function canPlayRole(param: ParamDefinition, role: ParamRole): boolean {
   return param.type !== PARAM_TYPES.name && param.uiType !== 'hidden' && ROLES[role].canPlay(param);
+}
+
+/** Returns the params that can play `role` and play none of the kind's earlier roles. */
+export function listRoleCandidates<Item extends ParamDefinition & { isHidden: boolean }>(
+  { kind, roles, params }: Pick<DevicePresentation, 'kind' | 'roles'> & { params: readonly Item[] },
+  role: ParamRole,
+): Item[] {
+  const kindRoles = listKindRoles(kind);
+  // A meter's only value may be both its reading and its counter.
+  const earlierRoles = role === 'counter' ? [] : kindRoles.slice(0, kindRoles.indexOf(role));
+  // Hiding the param of a lock must not turn the lock into a plain switch.
+  const canBeHidden = role === DEVICE_KINDS[kind].mainRole && role !== 'reading';
+  return params.filter(
+    (param) =>
+      canPlayRole(param, role) &&
+      (canBeHidden || !param.isHidden) &&
+      earlierRoles.every((earlierRole) => roles[earlierRole] !== param.name),
+  );
 }
 
 /** Returns the one of `params` that declares `role` by its type, or else by its name. */

@@ -11,7 +11,7 @@ import { PARAM_TYPES } from '../rules/standard-types';
 import { inferMeasurement, type DeviceDefinition } from './default-units';
 import { findStateIcon, findTypeIcon, type DeviceIcon } from './device-icons';
 import { DEVICE_KINDS, listKindRoles } from './device-kinds';
-import { canPlayRole, findDeclaredParam } from './param-roles';
+import { findDeclaredParam, listRoleCandidates } from './param-roles';
 import { presentParam } from './present-param';
 import { splitWords } from './quantities';
 import { isTemperatureUnit } from './value-format';
@@ -84,14 +84,7 @@ function assignRoles(
     const isMainRole = role === DEVICE_KINDS[kind].mainRole;
     const chosenName = overrides.roles?.[role];
     if (chosenName === null && !isMainRole) continue;
-    // A meter's only value may be both its reading and its counter.
-    const assignedNames = role === 'counter' ? [] : Object.values(roles);
-    const candidates = device.params.filter(
-      (param) =>
-        canPlayRole(param, role) &&
-        !assignedNames.includes(param.name) &&
-        (!param.isHidden || (isMainRole && role !== 'reading')),
-    );
+    const candidates = listRoleCandidates({ kind, roles, params: device.params }, role);
     const defaultParam =
       findDefaultParam(
         role,

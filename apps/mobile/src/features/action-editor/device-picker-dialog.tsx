@@ -27,7 +27,7 @@ function listChoices(nodes: Node[], nodeAction: NodeAction) {
         key: getDeviceKey({ nodeId: node.id, deviceName: device.name }),
         details: [
           node.name !== device.displayName && node.name,
-          node.room,
+          device.room,
           !node.online && t('common.offline'),
         ]
           .filter(Boolean)

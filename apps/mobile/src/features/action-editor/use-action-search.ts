@@ -8,8 +8,8 @@ import { findActionError } from './form-fields';
 function searchActions(state: NodeStoreState, actions: DeviceAction[], query: string) {
   return actions.filter((action) => {
     const node = state.nodesById.get(action.nodeId);
-    const name = selectDevice(state, action)?.displayName ?? action.deviceName;
-    return matchesSearchQuery([name, node?.name, node?.room].join(' '), query);
+    const { displayName = action.deviceName, room } = selectDevice(state, action) ?? {};
+    return matchesSearchQuery([displayName, node?.name, room].join(' '), query);
   });
 }
 

@@ -22,7 +22,13 @@ export function IconPicker({ preview, onEdit }: CustomisationProps) {
   const selectedIcon = getDeviceIcon(preview);
   const [initialIcon] = useState(selectedIcon);
   const [isExpanded, setIsExpanded] = useState(false);
-  const icons = [...new Set([initialIcon, ...DEVICE_KINDS[preview.kind].icons, ...DEVICE_ICONS])];
+  const icons = [
+    ...new Set([
+      initialIcon,
+      ...DEVICE_KINDS[preview.kind].icons,
+      ...(isExpanded ? DEVICE_ICONS : []),
+    ]),
+  ];
 
   return (
     <View style={styles.field}>

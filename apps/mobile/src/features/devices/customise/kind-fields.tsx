@@ -1,8 +1,8 @@
 import {
-  canPlayRole,
   DEVICE_KINDS,
   deviceKindSchema,
   listKindRoles,
+  listRoleCandidates,
   presentDevice,
   type ParamRole,
 } from '@sdc/contracts';
@@ -14,15 +14,8 @@ import type { CustomisationProps } from './use-customisation';
 const NO_PARAM_INDEX = -1;
 
 function RoleSelect({ preview, paramRole, onEdit }: CustomisationProps & { paramRole: ParamRole }) {
-  const { kind, params, roles, overrides } = preview;
-  const candidates = params.filter(
-    (param) =>
-      canPlayRole(param, paramRole) &&
-      presentDevice(preview, {
-        ...overrides,
-        roles: { ...overrides.roles, [paramRole]: param.name },
-      }).roles[paramRole] === param.name,
-  );
+  const { kind, params, roles } = preview;
+  const candidates = listRoleCandidates({ kind, params, roles }, paramRole);
   const options = candidates.map(({ label }, index) => ({ value: index, label }));
   if (paramRole !== DEVICE_KINDS[kind].mainRole)
     options.push({ value: NO_PARAM_INDEX, label: t('customise.none') });

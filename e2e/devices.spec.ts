@@ -100,6 +100,7 @@ test('a device is renamed, put in a room and found', async ({
   await expect(tiles).toContainText(['Café terrace', 'Switch', 'Light', 'Fan', 'Temperature']);
   await page.getByRole('radio', { name: 'Kitchen' }).click();
   await expect(tiles).toHaveCount(4);
+  await getMatchingButton(page, 'Search devices').click();
   await page.getByRole('searchbox').fill(' CAFE');
   await expect(page.getByText('No matching devices')).toBeVisible();
   await page.getByRole('radio', { name: 'All' }).click();

@@ -43,6 +43,14 @@ export function createFakeGateway(account: FakeAccount, writes: FakeWrites): Ser
       }),
     updatePreferences: ({ body }) => runRequest(() => account.updatePreferences(body.operations)),
     createWrite: ({ params, body }) => runRequest(() => writes.createWrite(params.nodeId, body)),
+    createWriteGroup: ({ body }) =>
+      runRequest(async () => ({
+        results: await Promise.all(
+          body.writes.map(async (write) => ({
+            write: await writes.createWrite(write.nodeId, write),
+          })),
+        ),
+      })),
     getWrite: ({ params }) => runRequest(() => writes.getWrite(params.id)),
     markNotificationsRead: ({ body }) => runRequest(() => account.markNotificationsRead(body.ids)),
     listActivity: ({ query }) =>

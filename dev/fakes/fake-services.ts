@@ -4,6 +4,7 @@ import { createNodeStateStore } from '@sdc/mobile/src/services/nodes/node-state'
 import { createEmitter } from '@sdc/mobile/src/services/observable';
 import { createFixedPermission } from '@sdc/mobile/src/services/permissions/permission';
 import type { LifecycleEvent } from '@sdc/mobile/src/services/platform/app-platform';
+import { createWakeLockStore } from '@sdc/mobile/src/services/preferences/wake-lock-store';
 import {
   createAssociationStore,
   createClaimStore,
@@ -73,6 +74,7 @@ export function createFakeServices({
     claimStore: createClaimStore(sessionScope),
     wifiCredentialStore: createWifiCredentialStore(createMemoryStorage(), sessionScope),
     searchPrefixStore: createSearchPrefixStore(createMemoryStorage()),
+    wakeLockStore: createWakeLockStore(createMemoryStorage()),
     getRandomBytes: (byteCount) =>
       Uint8Array.from({ length: byteCount }, () => Math.random() * 256),
     transportPermissions: { ble: permission, softap: permission, openWifiSettings: null },

@@ -58,6 +58,7 @@ test('the device screens are accessible', async ({
   await getTile(page, 'Floor lamp').getByRole('switch').click();
   await auditScreen(page, 'snackbar', "Couldn't turn off Floor lamp");
 
+  await pressButton(page, 'Search devices');
   await page.getByRole('searchbox').fill('Cellar');
   await auditScreen(page, 'devices-no-match', 'No matching devices');
   await pressButton(page, 'Show all devices');

@@ -52,6 +52,9 @@ export function createNodeServices(
       subscribeToWriteFailures: writeFailures.subscribe,
       writeParam: async (...write) =>
         synchronizerScope.getSession()?.writeParam(...write) ?? { status: 'cancelled' },
+      writeParams: async (assignments) =>
+        synchronizerScope.getSession()?.writeParams(assignments) ??
+        assignments.map(() => ({ status: 'cancelled' })),
       refreshNodes: async () => synchronizerScope.getSession()?.refreshNodes(),
       async updateNode(nodeId, { room, ...changes }) {
         const { api, processor } = requireSynchronizer();

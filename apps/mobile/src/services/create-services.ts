@@ -7,6 +7,7 @@ import { createCameraPermission } from './permissions/camera-permission';
 import { createTransportPermissions } from './permissions/transport-permissions';
 import { getHostEnvironment } from './platform/host-environment';
 import { observeLifecycle } from './platform/observe-lifecycle';
+import { createWakeLockStore } from './preferences/wake-lock-store';
 import { ignoreError } from './promises';
 import { buildProvisioningDependencies } from './provisioning/provisioning-dependencies';
 import { createSearchPrefixStore } from './provisioning/search-prefix-store';
@@ -34,6 +35,7 @@ export function createServices(): Services {
       : createUnavailablePushService(),
     fileService: createFileService(),
     searchPrefixStore: createSearchPrefixStore(AsyncStorage),
+    wakeLockStore: createWakeLockStore(AsyncStorage),
     getRandomBytes,
     deviceConnector: createDeviceConnector(),
     transportPermissions: createTransportPermissions(),

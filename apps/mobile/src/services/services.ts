@@ -22,6 +22,7 @@ import type { FileService } from './files/file-service';
 import type { NodeStore } from './nodes/node-store';
 import type { Subscribe } from './observable';
 import type { Permission, TransportPermissions } from './permissions/permission';
+import type { WakeLockStore } from './preferences/wake-lock-store';
 import type { SearchPrefixStore } from './provisioning/search-prefix-store';
 import type { WifiCredentialStore } from './provisioning/wifi-credential-store';
 import type { PushService } from './push/push-service';
@@ -73,6 +74,7 @@ export interface Services {
   claimStore: ClaimStore;
   wifiCredentialStore: WifiCredentialStore;
   searchPrefixStore: SearchPrefixStore;
+  wakeLockStore: WakeLockStore;
   getRandomBytes: RandomBytesGenerator;
   deviceConnector: DeviceConnector;
   transportPermissions: TransportPermissions;

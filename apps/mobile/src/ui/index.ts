@@ -55,6 +55,7 @@ export { ScrollColumn } from './layout/scroll-column';
 export { Section } from './layout/section';
 export { useColumnStyle } from './layout/use-column-style';
 export { VirtualList } from './layout/virtual-list';
+export { useWakeLock } from './layout/use-wake-lock';
 
 export { ConfirmationDialog } from './overlays/confirmation-dialog';
 export { Dialog } from './overlays/dialog';

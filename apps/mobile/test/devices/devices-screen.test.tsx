@@ -29,7 +29,7 @@ afterEach(() => jest.restoreAllMocks());
 it('re-renders only the tile of the reported device among 1,000', async () => {
   const tileSpy = jest.spyOn(tileModule, 'Tile');
   const rowSpy = jest.spyOn(gridRowModule, 'GridRowView');
-  const layoutSpy = jest.spyOn(gridLayoutModule, 'buildGridRows');
+  const layoutSpy = jest.spyOn(gridLayoutModule, 'buildHomeRows');
   const nodes = Array.from({ length: 500 }, (_, index) =>
     buildNode({
       id: `node-${index}`,
@@ -56,10 +56,10 @@ it.each([
   [{ width: 390, fontScale: 1.3 }, 2],
   [{ width: 390, fontScale: 2 }, 1],
   [{ width: 800 }, 3],
-  [{ width: 1280 }, 6],
+  [{ width: 1280 }, 4],
   [{ width: 1280, initialUrl: '/?nodeId=node-1&deviceName=Light' }, 4],
 ])('lays out %j in %i columns', async (options, expectedColumnCount) => {
-  const layoutSpy = jest.spyOn(gridLayoutModule, 'buildGridRows');
+  const layoutSpy = jest.spyOn(gridLayoutModule, 'buildHomeRows');
   await renderDevices([buildLightNode()], options);
   expect(layoutSpy).toHaveBeenLastCalledWith(expect.anything(), expectedColumnCount);
 });
@@ -125,6 +125,7 @@ it('shows all devices again when the selected room ceases to exist', async () =>
 
 it('offers to clear a search without results', async () => {
   await renderDevices([buildLightNode()]);
+  await pressButton('Search devices');
   await fillFields({ 'Search devices': 'kettle' });
   await pressButton('Show all devices');
   await measureLists();

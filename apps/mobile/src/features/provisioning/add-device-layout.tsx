@@ -2,9 +2,9 @@ import { provisioningMachine, type ProvisioningTarget } from '@sdc/provisioning'
 import { useActorRef } from '@xstate/react';
 import { router, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useWakeLock } from '../../ui';
 import { AddDeviceFlowContext, type DeviceResult } from './flow-context';
 import { useProvisioningDependencies } from './use-provisioning-dependencies';
-import { useWakeLock } from './use-wake-lock';
 
 /** Owns the provisioning actor. Unmounting stops it, which disconnects the device. */
 export function AddDeviceLayout() {

@@ -18,6 +18,7 @@ import {
   useSnackbar,
 } from '../../ui';
 import { ShareDevicesRow } from '../sharing';
+import { HomeSection } from './home-section';
 import { PushSection } from './push-section';
 import { ServerRow } from './server-row';
 import { TemperatureSection } from './temperature-section';
@@ -44,6 +45,7 @@ export function SettingsScreen() {
           <Text variant="titleMedium">{user.email}</Text>
         </View>
       </Card>
+      <HomeSection />
       <Section title={t('sharing.title')}>
         <ListCard>
           <ShareDevicesRow />

@@ -1,7 +1,8 @@
 import { Stack } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useAuthState } from '../../services';
-import { ScreenBannerContext, useWindowLayout } from '../../ui';
+import { useStore } from 'zustand';
+import { useAuthState, useServices } from '../../services';
+import { ScreenBannerContext, useWakeLock, useWindowLayout } from '../../ui';
 import { ConnectionBanner } from './connection-banner';
 import { ConsumedInset } from './consumed-inset';
 import { NavigationRail } from './navigation-bars';
@@ -11,13 +12,20 @@ import { useWriteFailureSnackbar } from './use-write-failure-snackbar';
 
 const connectionBanner = <ConnectionBanner />;
 
+function WakeLock() {
+  useWakeLock();
+  return null;
+}
+
 function SignedInNavigator() {
   const { isCompact } = useWindowLayout();
+  const wakeLock = useStore(useServices().wakeLockStore.state);
   usePushNavigation();
   useWriteFailureSnackbar();
 
   return (
     <View style={styles.row}>
+      {wakeLock.isEnabled && <WakeLock />}
       {!isCompact && <NavigationRail />}
       <View style={styles.screens}>
         <ConsumedInset edge="left" isConsumed={!isCompact}>

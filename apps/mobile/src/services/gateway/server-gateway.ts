@@ -8,6 +8,7 @@ export type NodeApi = Pick<
   | 'setOfflineAlert'
   | 'updatePreferences'
   | 'createWrite'
+  | 'createWriteGroup'
   | 'getWrite'
   | 'createScene'
   | 'updateScene'

@@ -1,4 +1,5 @@
 import type {
+  Assignment,
   Device,
   Node,
   NodeChanges,
@@ -124,6 +125,8 @@ export interface NodeStore {
     value: ParamValue,
     options?: WriteOptions,
   ) => Promise<WriteOutcome>;
+  /** Like `writeParam` with `isSilent`, but in one request. Gives one outcome per assignment. */
+  writeParams: (assignments: Assignment[]) => Promise<WriteOutcome[]>;
   subscribeToWriteFailures: Subscribe<WriteFailureEvent>;
   /** Resolves after a new snapshot or a failed connection attempt. Never rejects. */
   refreshNodes: () => Promise<void>;

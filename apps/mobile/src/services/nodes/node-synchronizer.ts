@@ -26,7 +26,7 @@ interface NodeSynchronizerOptions {
 /** Keeps the store equal to the server's state for the duration of one session. */
 export interface NodeSynchronizer extends Pick<
   NodeStore,
-  'writeParam' | 'refreshNodes' | 'updatePreferences'
+  'writeParam' | 'writeParams' | 'refreshNodes' | 'updatePreferences'
 > {
   userId: string;
   api: NodeApi;
@@ -47,7 +47,12 @@ export function startNodeSynchronizer(
   const preferences = createPreferenceSynchronizer(store, api);
   const tracker = createWriteTracker(api);
   const groupTracker = createWriteGroupTracker(api);
-  const writer = createOptimisticWriter(store, tracker, onWriteFailure);
+  const writer = createOptimisticWriter(
+    store,
+    tracker,
+    (writes) => groupTracker.trackWriteGroup(() => api.createWriteGroup({ body: { writes } })),
+    onWriteFailure,
+  );
   const stopAccessExpiry = startAccessExpiry(store);
   const refreshResolvers: (() => void)[] = [];
   let staleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -119,6 +124,7 @@ export function startNodeSynchronizer(
     processor,
     trackWriteGroup: groupTracker.trackWriteGroup,
     writeParam: writer.writeParam,
+    writeParams: writer.writeParams,
     updatePreferences: preferences.updatePreferences,
     refreshNodes: () =>
       new Promise((resolve) => {

@@ -1,4 +1,9 @@
-import type { ParamValue, UiType } from '@sdc/contracts';
+import {
+  MAX_WRITE_GROUP_SIZE,
+  type Assignment,
+  type ParamValue,
+  type UiType,
+} from '@sdc/contracts';
 import { createKeyedDebouncer } from './keyed-debouncer';
 import { getParamKey } from './node-selectors';
 import type { NodeStateStore } from './node-state';
@@ -9,13 +14,13 @@ import type {
   WriteFailureEvent,
   WriteOutcome,
 } from './node-store';
-import type { WriteTracker } from './write-tracker';
+import { NOT_CONFIRMED, toWriteFailure, type WriteTracker } from './write-tracker';
 import { validateWrite } from './write-validation';
 
 export const SLIDER_DEBOUNCE_MS = 300;
 const DEBOUNCED_UI_TYPES = new Set<UiType>(['slider', 'hue']);
 
-interface OptimisticWriter extends Pick<NodeStore, 'writeParam'> {
+interface OptimisticWriter extends Pick<NodeStore, 'writeParam' | 'writeParams'> {
   flushDebouncedWrites: () => void;
   cancelWrites: () => void;
 }
@@ -27,6 +32,7 @@ interface OptimisticWriter extends Pick<NodeStore, 'writeParam'> {
 export function createOptimisticWriter(
   store: NodeStateStore,
   tracker: WriteTracker,
+  sendWriteGroup: (writes: Assignment[]) => Promise<WriteOutcome[]>,
   onFailure: (event: WriteFailureEvent) => void,
 ): OptimisticWriter {
   const debouncer = createKeyedDebouncer(SLIDER_DEBOUNCE_MS);
@@ -53,6 +59,19 @@ export function createOptimisticWriter(
       : { status: 'failed', failure: validation.failure };
   }
 
+  async function sendGroups(assignments: Assignment[]): Promise<WriteOutcome[]> {
+    const requests: Promise<WriteOutcome[]>[] = [];
+    for (let index = 0; index < assignments.length; index += MAX_WRITE_GROUP_SIZE) {
+      const writes = assignments.slice(index, index + MAX_WRITE_GROUP_SIZE);
+      requests.push(
+        sendWriteGroup(writes).catch((error: unknown) =>
+          writes.map(() => ({ status: 'failed', failure: toWriteFailure(error) })),
+        ),
+      );
+    }
+    return (await Promise.all(requests)).flat();
+  }
+
   return {
     async writeParam(address, value, { isSilent = false } = {}) {
       const validation = validateWrite(store.getState(), address, value);
@@ -73,6 +92,25 @@ export function createOptimisticWriter(
           onFailure({ address, value, failure: outcome.failure });
       }
       return outcome;
+    },
+    async writeParams(assignments) {
+      const state = store.getState();
+      const validations = assignments.map((write) => validateWrite(state, write, write.value));
+      const writes = assignments.filter((_write, index) => validations[index]?.isValid);
+      const overlays = new Map(writes.map((write) => [getParamKey(write), { value: write.value }]));
+      store.setState({ pendingWrites: new Map([...state.pendingWrites, ...overlays]) });
+      debouncer.flushDelays();
+      const outcomes = await sendGroups(writes);
+      store.setState(({ pendingWrites }) => ({
+        pendingWrites: new Map(
+          [...pendingWrites].filter(([key, write]) => overlays.get(key) !== write),
+        ),
+      }));
+      return validations.map((validation) =>
+        validation.isValid
+          ? (outcomes.shift() ?? NOT_CONFIRMED)
+          : { status: 'failed', failure: validation.failure },
+      );
     },
     flushDebouncedWrites: debouncer.flushDelays,
     cancelWrites() {

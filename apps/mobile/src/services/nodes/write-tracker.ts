@@ -42,7 +42,7 @@ export interface WriteTracker {
   cancelWrites: () => void;
 }
 
-function toWriteFailure(error: unknown): WriteFailure {
+export function toWriteFailure(error: unknown): WriteFailure {
   if (!(error instanceof ApiError) || error.userMessage === undefined) {
     return { reason: 'server_unreachable' };
   }

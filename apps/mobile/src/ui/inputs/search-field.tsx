@@ -11,10 +11,11 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, value, onChangeText, style }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, autoFocus, style }: SearchFieldProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
@@ -40,6 +41,7 @@ export function SearchField({ label, value, onChangeText, style }: SearchFieldPr
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -9,7 +9,8 @@ import { VirtualList } from './virtual-list';
 const TYPICAL_ROW_HEIGHT = 68;
 
 export interface CardListSection<Item> {
-  /** Must be unique in the list. */
+  /** Must be unique in the list. Defaults to `title`. */
+  key?: string;
   title?: string;
   items: readonly Item[];
 }
@@ -18,7 +19,7 @@ type Row<Item> =
   | { type: 'title'; key: string; title: string }
   | { type: 'item'; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
-function buildRows<Item extends { id: string }>({ title, items }: CardListSection<Item>) {
+function buildRows<Item extends { id: string }>({ key, title, items }: CardListSection<Item>) {
   const rows = items.map<Row<Item>>((item, index) => ({
     type: 'item',
     key: `item:${item.id}`,
@@ -26,7 +27,7 @@ function buildRows<Item extends { id: string }>({ title, items }: CardListSectio
     isFirst: index === 0,
     isLast: index === items.length - 1,
   }));
-  if (title !== undefined) rows.unshift({ type: 'title', key: `title:${title}`, title });
+  if (title !== undefined) rows.unshift({ type: 'title', key: `title:${key ?? title}`, title });
   return rows;
 }
 

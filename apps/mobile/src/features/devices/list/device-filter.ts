@@ -1,33 +1,32 @@
-import type { DirectoryEntry } from '../../../services';
+import type { DirectoryEntry, RoomSection } from '../../../services';
 import { matchesSearchQuery } from '../../../ui';
 
-interface DeviceFilter {
-  query: string;
-  /** Null matches every room. */
-  room: string | null;
-}
+/** `device` is undefined for a node without devices. */
+type DevicePredicate = (
+  node: DirectoryEntry,
+  device?: DirectoryEntry['devices'][number],
+) => boolean;
 
-export interface NodeMatch {
-  node: DirectoryEntry;
-  /** The matching devices. Empty only if the node has none. */
-  devices: DirectoryEntry['devices'];
-}
-
-/** Keeps the directory's order. `query` applies to the names of a device, its node and its room. */
-export function filterDirectory(
-  directory: readonly DirectoryEntry[],
-  { query, room }: DeviceFilter,
-): NodeMatch[] {
-  const nodes = room === null ? directory : directory.filter((node) => node.room === room);
-  if (query.trim() === '') return nodes.map((node) => ({ node, devices: node.devices }));
-
-  return nodes.flatMap((node) => {
-    const nodeText = `${node.name} ${node.room ?? ''}`;
-    const devices = node.devices.filter(({ displayName }) =>
-      matchesSearchQuery(`${displayName} ${nodeText}`, query),
-    );
-    const isMatch =
-      node.devices.length === 0 ? matchesSearchQuery(nodeText, query) : devices.length > 0;
-    return isMatch ? [{ node, devices }] : [];
+/** Omits the blocks and sections that become empty. */
+export function filterSections(
+  sections: RoomSection[],
+  isIncluded: DevicePredicate,
+): RoomSection[] {
+  return sections.flatMap((section) => {
+    const blocks = section.blocks.flatMap(({ node, devices: allDevices }) => {
+      const devices = allDevices.filter((device) => isIncluded(node, device));
+      return (allDevices.length === 0 ? isIncluded(node) : devices.length > 0)
+        ? { node, devices }
+        : [];
+    });
+    return blocks.length > 0 ? { ...section, blocks } : [];
   });
+}
+
+/** `query` applies to the names of a device, its node and its room. */
+export function searchSections(sections: RoomSection[], query: string): RoomSection[] {
+  if (query.trim() === '') return sections;
+  return filterSections(sections, (node, device) =>
+    matchesSearchQuery([device?.displayName, node.name, (device ?? node).room].join(' '), query),
+  );
 }

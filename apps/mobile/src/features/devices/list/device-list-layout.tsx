@@ -1,9 +1,13 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { t } from '../../../i18n';
 import { useNodeStore, type DeviceSummary } from '../../../services';
-import { Screen, useWindowLayout } from '../../../ui';
+import { IconButton, Screen, SearchField, useWindowLayout } from '../../../ui';
 import { AddDeviceButton } from '../../device-links';
 import { BellButton } from '../../notifications';
+
+/** A narrower header has no space for the search button, so the field is always shown under it. */
+const MIN_WIDTH_WITH_SEARCH_BUTTON = 372;
 
 function describeSummary(summary: DeviceSummary): string | undefined {
   if (summary.deviceCount === 0) return undefined;
@@ -14,17 +18,39 @@ function describeSummary(summary: DeviceSummary): string | undefined {
 
 interface DeviceListLayoutProps {
   isLoading: boolean;
-  searchBar: ReactNode;
+  isSearchable: boolean;
+  query: string;
+  onChangeQuery: (query: string) => void;
 }
 
 /** Subscribes to the summary itself, so that a change of its counts does not re-render `children`. */
 export function DeviceListLayout({
   isLoading,
-  searchBar,
+  isSearchable,
+  query,
+  onChangeQuery,
   children,
 }: PropsWithChildren<DeviceListLayoutProps>) {
   const summary = useNodeStore((state) => state.summary);
   const { isExpanded } = useWindowLayout();
+  const { width } = useWindowDimensions();
+  const [wasSearchOpened, setWasSearchOpened] = useState(false);
+  const hasSearchButton = !isExpanded && width >= MIN_WIDTH_WITH_SEARCH_BUTTON;
+  const isSearchOpen = wasSearchOpened || query !== '' || !hasSearchButton;
+  const searchField = isSearchable && isSearchOpen && (
+    <SearchField
+      label={t('devices.search')}
+      value={query}
+      onChangeText={onChangeQuery}
+      autoFocus={wasSearchOpened}
+      style={isExpanded && styles.headerField}
+    />
+  );
+
+  function toggleSearch() {
+    setWasSearchOpened(!isSearchOpen);
+    onChangeQuery('');
+  }
 
   return (
     <Screen
@@ -33,10 +59,17 @@ export function DeviceListLayout({
       isScrollable={false}
       title={t('devices.title')}
       subtitle={isLoading ? t('common.loading') : describeSummary(summary)}
-      subheader={!isExpanded && searchBar}
+      subheader={!isExpanded && searchField}
       actions={
         <>
-          {isExpanded && searchBar}
+          {isExpanded && searchField}
+          {isSearchable && hasSearchButton && (
+            <IconButton
+              icon={isSearchOpen ? 'close' : 'magnify'}
+              label={t(isSearchOpen ? 'home.closeSearch' : 'devices.search')}
+              onPress={toggleSearch}
+            />
+          )}
           <BellButton />
           <AddDeviceButton isInHeader />
         </>
@@ -46,3 +79,5 @@ export function DeviceListLayout({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ headerField: { width: 280 } });

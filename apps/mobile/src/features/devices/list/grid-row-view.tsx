@@ -58,7 +58,7 @@ export function GridRowView({ row, ...options }: GridOptions & { row: GridRow })
         <GridCells>
           {row.segments.map((segment) => (
             <GridCell
-              key={segment.node.id}
+              key={segment.key}
               columnCount={options.columnCount}
               columnSpan={segment.columnSpan}
             >

@@ -18,10 +18,9 @@ function TileSkeleton() {
   return (
     <View style={styles.tile}>
       <View style={styles.tileHeader}>
-        <Skeleton width={sizes.iconDisc} height={sizes.iconDisc} />
-        <Skeleton width={sizes.touchTarget} height={28} />
+        <Skeleton width={32} height={32} />
+        <Skeleton width="55%" />
       </View>
-      <Skeleton width="72%" />
       <Skeleton width="45%" height={12} />
     </View>
   );
@@ -65,7 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tileHeader: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
     marginBottom: 'auto',
   },
 }));

@@ -20,7 +20,7 @@ const OUTLINE_OFFSET = 6;
 const BORDER_WIDTH = 1;
 
 export function NodeGroup({ segment, children }: PropsWithChildren<{ segment: GroupSegment }>) {
-  const { node, isFirst, isLast, columnSpan } = segment;
+  const { node, devices, isFirst, isLast, columnSpan } = segment;
   const styles = useStyles();
   const { tileGap } = useWindowLayout();
   return (
@@ -39,7 +39,7 @@ export function NodeGroup({ segment, children }: PropsWithChildren<{ segment: Gr
           </Text>
           {columnSpan > 1 && (
             <Text variant="labelMedium" color="onSurfaceVariant">
-              {t('devices.deviceCount', { count: node.devices.length })}
+              {t('devices.deviceCount', { count: devices.length })}
             </Text>
           )}
           <Icon name="chevron-right" size={20} />

@@ -1,9 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
-import { Chip, sizes, spacing, useWindowLayout } from '../../../ui';
-
-/** The part of a chip's touch target that lies above or below its outline. */
-const TARGET_PADDING = (sizes.touchTarget - sizes.chip) / 2;
+import { Chip, sizes, spacing, useTheme, useWindowLayout } from '../../../ui';
 
 interface RoomChipsProps {
   rooms: readonly string[];
@@ -12,19 +10,18 @@ interface RoomChipsProps {
 }
 
 export function RoomChips({ rooms, selectedRoom, onSelectRoom }: RoomChipsProps) {
-  const { isCompact, isExpanded, screenMargin, tileGap } = useWindowLayout();
+  const { isCompact, screenMargin } = useWindowLayout();
+  const { colors } = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={t('devices.rooms')}
       showsHorizontalScrollIndicator={!isCompact}
       keyboardShouldPersistTaps="handled"
-      style={[
-        styles.scrollView,
-        !isExpanded && styles.underSearchBar,
-        { marginBottom: tileGap - TARGET_PADDING },
-      ]}
+      style={[styles.scrollView, { backgroundColor: colors.background }]}
       contentContainerStyle={[styles.chips, { paddingHorizontal: screenMargin }]}
     >
       <Chip
@@ -33,12 +30,20 @@ export function RoomChips({ rooms, selectedRoom, onSelectRoom }: RoomChipsProps)
         onPress={() => onSelectRoom(null)}
       />
       {rooms.map((room) => (
-        <Chip
+        <View
           key={room}
-          label={room}
-          isSelected={room === selectedRoom}
-          onPress={() => onSelectRoom(room)}
-        />
+          onLayout={({ nativeEvent: { layout } }) => {
+            // Reveals the room that the URL has selected.
+            if (room === selectedRoom)
+              scrollRef.current?.scrollTo({ x: layout.x - 2 * sizes.touchTarget, animated: false });
+          }}
+        >
+          <Chip
+            label={room}
+            isSelected={room === selectedRoom}
+            onPress={() => onSelectRoom(room)}
+          />
+        </View>
       ))}
     </ScrollView>
   );
@@ -46,6 +51,5 @@ export function RoomChips({ rooms, selectedRoom, onSelectRoom }: RoomChipsProps)
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  underSearchBar: { marginTop: -TARGET_PADDING },
   chips: { gap: spacing.sm },
 });

@@ -1,0 +1,1 @@
+export { HomeEditorScreen as default } from '../../features/devices';

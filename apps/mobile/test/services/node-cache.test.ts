@@ -54,7 +54,7 @@ it('shows cached devices after an offline cold start', async () => {
 
 it('reads one page for the first screen of 1,000 devices, and the rest afterwards', async () => {
   const nodes = buildNodes(1000, { services: buildStandardServices() });
-  nodes[999].room = 'Attic';
+  nodes[999].devices[0].room = 'Attic';
   const { client } = await launchConnectedApp(nodes);
   const getItem = jest.spyOn(client.storage, 'getItem');
 

@@ -181,8 +181,8 @@ describe('demo household', () => {
     expect(notificationSchema.array().parse(notifications)).toEqual(notifications);
     expect(activityEntrySchema.array().parse(activity)).toEqual(activity);
     expect(createFixture().getState().summary).toEqual({
-      deviceCount: 15,
-      poweredOnCount: 6,
+      deviceCount: 21,
+      poweredOnCount: 7,
       offlineCount: 1,
     });
   });

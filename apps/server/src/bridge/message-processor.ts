@@ -1,3 +1,4 @@
+import type { IPublishPacket } from 'mqtt-packet';
 import type { NodeAlertService } from '../modules/alerts';
 import type { SampleRecorder } from '../modules/history';
 import type { AssociationService } from '../modules/nodes';
@@ -5,6 +6,7 @@ import type { ReportedState, ReportService } from '../modules/state';
 import { MINUTE_MS } from '../platform/clock';
 import type { Platform } from '../platform/platform';
 import type { CompletionCallback } from '../platform/tasks/batch-queue';
+import { computeFingerprint } from './duplicate-filter';
 import { parseAlert } from './payloads/alert-payload';
 import { parseConfig } from './payloads/config-payload';
 import { decodePayload, InvalidPayloadError } from './payloads/firmware-json';
@@ -33,17 +35,17 @@ export class MessageProcessor {
   ) {}
 
   /** Calls `callback` without an error once the message is committed or dropped as invalid. */
-  processMessage(kind: MessageKind, payload: Buffer | string, callback: CompletionCallback): void {
+  processMessage(kind: MessageKind, packet: IPublishPacket, callback: CompletionCallback): void {
     try {
       if (kind === 'report' || kind === 'bootReport') {
         // Reports are most of the traffic, so their path creates no promise.
-        const values = parseNodeReport(decodePayload(payload), this.state.config);
+        const values = parseNodeReport(decodePayload(packet.payload), this.state.config);
         const report = { values, isBootReport: kind === 'bootReport' };
         this.dependencies.reportService.submitReport(this.state, report, callback);
       } else if (kind === 'ignored') {
         callback();
       } else {
-        this.processText(kind, decodePayload(payload)).then(
+        this.processPacket(kind, packet).then(
           () => callback(),
           (error: unknown) => callback(this.handleFailure(kind, error)),
         );
@@ -53,10 +55,14 @@ export class MessageProcessor {
     }
   }
 
-  private async processText(kind: 'config' | 'timeSeries' | 'mapping' | 'alert', text: string) {
+  private async processPacket(
+    kind: 'config' | 'timeSeries' | 'mapping' | 'alert',
+    packet: IPublishPacket,
+  ) {
     const { reportService, sampleRecorder, associationService, nodeAlertService } =
       this.dependencies;
     const { nodeId, config } = this.state;
+    const text = decodePayload(packet.payload);
     switch (kind) {
       case 'config':
         return reportService.replaceConfig(this.state, parseConfig(text));
@@ -69,7 +75,12 @@ export class MessageProcessor {
           : associationService.handleSecretReport(nodeId, mapping);
       }
       case 'alert':
-        return nodeAlertService.sendFirmwareAlert({ nodeId, content: parseAlert(text, config) });
+        return nodeAlertService.sendFirmwareAlert({
+          nodeId,
+          content: parseAlert(text, config),
+          fingerprint: computeFingerprint(packet),
+          isRetransmission: packet.dup,
+        });
     }
   }
 

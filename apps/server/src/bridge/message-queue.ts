@@ -131,7 +131,7 @@ export class MessageQueue {
       message.isProcessed = true;
       return true;
     }
-    this.options.processor.processMessage(kind, packet.payload, (error) => {
+    this.options.processor.processMessage(kind, packet, (error) => {
       if (this.isStopped) return;
       if (error) {
         this.stop();

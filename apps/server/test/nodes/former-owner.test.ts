@@ -1,5 +1,5 @@
 import { sign } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { LIGHT_VALUES } from '../support/node-configs';
 import { createTestNode, waitUntil } from '../support/test-node';
 import { useNodeFixture } from './node-fixture';
@@ -60,29 +60,55 @@ it('erases the values and the online boards of a deleted account', async () => {
   expect(await values.selectAll().execute()).toEqual([]);
 });
 
-it('hides what a board reports between a removal while offline and its reset', async () => {
-  const { node, nodeId, ownerApi, guestApi } = await addPrivateNode();
-  const nodeState = fixture.server.database
-    .selectFrom('nodeStates')
-    .select('isOnline')
-    .where('nodeId', '=', nodeId);
-  async function disconnectNode() {
+describe('a board that boots between its removal while offline and an unreported reset', () => {
+  async function disconnectNode(node) {
+    const nodeState = fixture.server.database
+      .selectFrom('nodeStates')
+      .select('isOnline')
+      .where('nodeId', '=', node.nodeId);
     await node.disconnect();
     await waitUntil(async () => expect(await nodeState.execute()).toEqual([{ isOnline: false }]));
   }
-  await disconnectNode();
-  await ownerApi.removeNode();
-  await node.connect();
-  await node.publishBootMessages(undefined, buildPrivateValues());
-  await disconnectNode();
 
-  const { id, challenge } = await fixture.guest.api.createAssociation({
-    body: { method: 'challenge' },
+  async function bootRemovedNode() {
+    const { node, ownerApi, guestApi } = await addPrivateNode();
+    await disconnectNode(node);
+    await ownerApi.removeNode();
+    await node.connect();
+    await node.publishBootMessages(undefined, buildPrivateValues());
+    fixture.server.clock.advanceTime(1000);
+    return { node, guestApi };
+  }
+
+  it.each(['offline', 'still online'])(
+    'shows no old value if it is %s at its signature',
+    async (presence) => {
+      const { node, guestApi } = await bootRemovedNode();
+      if (presence === 'offline') await disconnectNode(node);
+
+      const { api } = fixture.guest;
+      const { id, challenge } = await api.createAssociation({ body: { method: 'challenge' } });
+      const signature = sign('sha256', Buffer.from(challenge!), node.identity.key).toString('hex');
+      await api.submitChallengeResponse({
+        params: { id },
+        body: { nodeId: node.nodeId, signature },
+      });
+
+      expect(JSON.stringify(await guestApi.getNode())).not.toMatch(/Private|local-secret/);
+      expect(await guestApi.getValue('Brightness')).toBeNull();
+      expect(node.receivedWrites).toEqual([]);
+    },
+  );
+
+  it('shows no old text between its secret and its boot report', async () => {
+    const { node, guestApi } = await bootRemovedNode();
+    await node.connect();
+    await node.associateUser(fixture.guest);
+    expect(JSON.stringify(await guestApi.getNode())).not.toMatch(/Private|local-secret/);
+
+    await node.publishBootMessages();
+    expect(JSON.stringify(await guestApi.getNode())).toContain('local-secret');
   });
-  const signature = sign('sha256', Buffer.from(challenge!), node.identity.key).toString('hex');
-  await fixture.guest.api.submitChallengeResponse({ params: { id }, body: { nodeId, signature } });
-  expect(JSON.stringify(await guestApi.getNode())).not.toMatch(/Private|local-secret/);
-  expect(node.receivedWrites).toEqual([]);
 });
 
 it('deletes the values at the reset of a node that has no owner', async () => {

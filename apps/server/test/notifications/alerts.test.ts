@@ -121,6 +121,21 @@ describe('firmware alerts', () => {
     expect(await listAlertTexts(owner)).toEqual(['Tank empty', 'Tank empty (2 times)']);
   });
 
+  it('count no retransmission after a restart, unless its original was lost', async () => {
+    const node = await createTestNode(server, owner);
+    const raiseAlert = (text, packetFields) =>
+      node.publishMessage('alert', { 'esp.alert.str': text }, packetFields);
+    for (const messageId of [901, 902]) await raiseAlert('Tank empty', { messageId });
+
+    await server.restart();
+    await node.connect();
+    for (const messageId of [901, 902]) await raiseAlert('Tank empty', { messageId, dup: true });
+    await raiseAlert('Leak', { messageId: 903, dup: true });
+    await runPeriodicTask(summarySpy, 10_000);
+
+    expect((await listAlertTexts(owner)).toSorted()).toEqual(['Leak', 'Tank empty', 'Tank empty']);
+  });
+
   it('past 5 in 15 minutes are combined, at most once in 5 minutes', async () => {
     const node = await createTestNode(server, owner);
 

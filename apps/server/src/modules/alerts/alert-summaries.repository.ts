@@ -2,6 +2,9 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import type { AlertSummary } from './alert-summary';
 
+/** The bridge reads no more unacknowledged messages of a node than this. */
+const MAX_FINGERPRINT_COUNT = 32;
+
 /** A summary changes only while its node is locked. */
 export class AlertSummaryRepository {
   constructor(private readonly database: Database) {}
@@ -17,6 +20,21 @@ export class AlertSummaryRepository {
       .values({ nodeId, ...columns })
       .onConflict((conflict) => conflict.column('nodeId').doUpdateSet(columns))
       .execute();
+  }
+
+  async hasFingerprint(nodeId: string, fingerprint: number): Promise<boolean> {
+    const { rows } = await sql`
+      select from alert_summaries where node_id = ${nodeId} and ${fingerprint} = any(fingerprints)
+    `.execute(this.database);
+    return rows.length > 0;
+  }
+
+  async recordFingerprint(nodeId: string, fingerprint: number): Promise<void> {
+    await sql`
+      insert into alert_summaries (node_id, fingerprints) values (${nodeId}, ${[fingerprint]})
+      on conflict (node_id) do update set fingerprints =
+        (excluded.fingerprints || alert_summaries.fingerprints)[1:${MAX_FINGERPRINT_COUNT}]
+    `.execute(this.database);
   }
 
   listDueSummaries(lastSentBefore: Date, nodeId?: string) {

@@ -38,6 +38,14 @@ type ContentBuilder = (
   nodeTransaction: NodeTransaction,
 ) => NotificationContent | Promise<NotificationContent | null>;
 
+interface FirmwareAlert {
+  nodeId: string;
+  content: string | ParamValues;
+  /** Identifies the message. It is stored, since another process may get the retransmission. */
+  fingerprint: number;
+  isRetransmission: boolean;
+}
+
 interface NodeAlertDependencies extends Pick<Platform, 'clock' | 'database' | 'eventBus'> {
   nodeAccessService: NodeAccessService;
   nodeTransactionRunner: NodeTransactionRunner;
@@ -63,14 +71,11 @@ export class NodeAlertService {
   }
 
   /** An alert past the limit is stored for `sendSummaries`. */
-  async sendFirmwareAlert({
-    nodeId,
-    content,
-  }: {
-    nodeId: string;
-    content: string | ParamValues;
-  }): Promise<void> {
-    const { nodeViewService } = this.dependencies;
+  async sendFirmwareAlert(alert: FirmwareAlert): Promise<void> {
+    const { nodeId, content, fingerprint, isRetransmission } = alert;
+    const { database, nodeViewService } = this.dependencies;
+    const repository = new AlertSummaryRepository(database);
+    if (isRetransmission && (await repository.hasFingerprint(nodeId, fingerprint))) return;
     const text = truncateAlertText(
       typeof content === 'string'
         ? content
@@ -79,8 +84,16 @@ export class NodeAlertService {
     // A node without an owner has no devices to describe.
     if (text === '') return;
     await this.firmwareThrottle.throttleAlert(nodeId, text, {
-      sendAlert: () => this.notifyReaders(nodeId, (node) => buildFirmwareNotification(node, text)),
-      deferAlert: () => this.deferAlert(nodeId, text),
+      sendAlert: () =>
+        this.notifyReaders(nodeId, async (node, nodeTransaction) => {
+          await nodeTransaction.lockNodes([nodeId]);
+          await new AlertSummaryRepository(nodeTransaction.transaction).recordFingerprint(
+            nodeId,
+            fingerprint,
+          );
+          return buildFirmwareNotification(node, text);
+        }),
+      deferAlert: () => this.deferAlert(alert, text),
     });
   }
 
@@ -121,13 +134,14 @@ export class NodeAlertService {
     );
   }
 
-  private deferAlert(nodeId: string, text: string): Promise<void> {
+  private deferAlert({ nodeId, fingerprint }: FirmwareAlert, text: string): Promise<void> {
     return this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
       const [node] = await nodeTransaction.lockNodes([nodeId]);
       if (!node?.primaryUserId) return;
       const repository = new AlertSummaryRepository(nodeTransaction.transaction);
       const summary = await repository.findSummary(nodeId);
       await repository.saveSummary(nodeId, extendSummary(summary, text));
+      await repository.recordFingerprint(nodeId, fingerprint);
     });
   }
 

@@ -108,7 +108,7 @@ export class NodeStateRepository {
       update node_states set ownership_id = (
         select id from ownerships
         where ownerships.node_id = node_states.node_id and retained_until is null
-      )
+      ), has_former_owner = has_former_owner or ownership_id is not null
       where node_id = any(${nodeIds})
     `.execute(this.database);
   }

@@ -51,6 +51,6 @@ export function addValueDeletionHandlers({ events }: NodesModule, eventBus: Even
   });
   // A board that was removed while offline reports the owner's data again at its next boot.
   events.ownershipStarted.addHandler(({ transaction }, { nodeId }) =>
-    new ReportRepository(transaction).deleteTextOfOfflineNode(nodeId),
+    new ReportRepository(transaction).deleteTextOfClosedConnections(nodeId),
   );
 }

@@ -19,6 +19,8 @@ import * as scenes from './migrations/015-scenes';
 import * as preferences from './migrations/016-preferences';
 import * as deviceOverrides from './migrations/017-device-overrides';
 import * as activityFilters from './migrations/018-activity-filters';
+import * as formerOwners from './migrations/019-former-owners';
+import * as alertFingerprints from './migrations/020-alert-fingerprints';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -40,6 +42,8 @@ const MIGRATIONS = new Map<string, Migration>([
   ['016-preferences', preferences],
   ['017-device-overrides', deviceOverrides],
   ['018-activity-filters', activityFilters],
+  ['019-former-owners', formerOwners],
+  ['020-alert-fingerprints', alertFingerprints],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -67,7 +67,8 @@ export class AssociationService {
     id: string,
     { signature, settings }: { signature: string; settings?: SetupSettings },
   ) {
-    const { clock, identityService, nodeTransactionRunner, ownershipService } = this.dependencies;
+    const { clock, events, identityService, nodeTransactionRunner, ownershipService } =
+      this.dependencies;
     const { association, challenge, issuedAt } = await this.requireAssociation(id, userId);
     if (association.status === 'expired') return association;
     const refusal = new ServiceError(
@@ -83,11 +84,15 @@ export class AssociationService {
       const repository = new AssociationRepository(nodeTransaction.transaction);
       if (!(await repository.consumeChallenge(id, nodeId))) throw refusal;
       const progress = new SetupProgressRepository(nodeTransaction.transaction);
-      const { hasConnected, wasSetupUnfinished } = await progress.getProgressSince(
+      const { hasConnected, hasFormerOwner, wasSetupUnfinished } = await progress.getProgressSince(
         nodeId,
         issuedAt,
       );
       const { ownershipId, primaryUserId } = node;
+      if (ownershipId === null && hasFormerOwner && !hasConnected) {
+        // A board signs only after a reset, which it may not have reported.
+        await events.nodesReleased.runHandlers(nodeTransaction, [nodeId], 'reset');
+      }
       if (wasSetupUnfinished && ownershipId !== null && primaryUserId !== userId) {
         // Over a hotspot the signature follows the boot report, whose values must be kept.
         const reason = hasConnected ? 'transfer' : 'reset';

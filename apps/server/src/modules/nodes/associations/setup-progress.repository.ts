@@ -40,6 +40,7 @@ export class SetupProgressRepository {
       .selectFrom('nodeStates')
       .leftJoin('ownerships', 'ownerships.id', 'nodeStates.ownershipId')
       .select([
+        'hasFormerOwner',
         sql<boolean>`(connected_at >= ${time}) is true`.as('hasConnected'),
         sql<boolean>`(setup_started_at <= ${time}
           and (${IS_SETUP_UNFINISHED_SQL} or first_connected_at > ${time})) is true`.as(

@@ -35,10 +35,12 @@ export class ReportRepository {
   }
 
   /** Keeps numbers and booleans, since a sensor may be asleep before its association completes. */
-  async deleteTextOfOfflineNode(nodeId: string): Promise<void> {
+  async deleteTextOfClosedConnections(nodeId: string): Promise<void> {
     await sql`
-      delete from param_values
-      where node_id = (select node_id from node_states where node_id = ${nodeId} and not is_online)
+      delete from param_values using node_states
+      where node_states.node_id = ${nodeId} and param_values.node_id = node_states.node_id
+        and (not is_online
+          or has_former_owner and to_timestamp(updated_at_ms / 1000.0) < connected_at)
         and json_typeof(value) in ('string', 'array', 'object')
     `.execute(this.database);
   }

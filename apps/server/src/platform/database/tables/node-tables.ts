@@ -13,6 +13,8 @@ interface NodeStatesTable {
   nodeId: string;
   /** The current ownership, repeated here so that storing a report needs no join. */
   ownershipId: number | null;
+  /** The board may still hold and report the data of an ownership that has ended. */
+  hasFormerOwner: Generated<boolean>;
   stateVersion: Generated<number>;
   isOnline: Generated<boolean>;
   onlineChangedAt: Date;

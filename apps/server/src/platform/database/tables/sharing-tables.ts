@@ -41,6 +41,8 @@ interface AlertSummariesTable {
     string | null
   >;
   lastSentAt: Date | null;
+  /** Of the node's latest alert messages, newest first. */
+  fingerprints: ColumnType<number[], never, never>;
 }
 
 export interface SharingTables {

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { CleanupStack } from '../../src/platform/cleanup-stack';
+import { DAY_MS } from '../../src/platform/clock';
 import { loadConfig } from '../../src/platform/config/config';
 import { runTransaction } from '../../src/platform/database/transaction';
 import { createLogger } from '../../src/platform/logger';
@@ -82,6 +83,23 @@ it('retries a failed job after each delay, and then drops it', async () => {
   }
   await expect.poll(process.listJobs).toEqual([]);
   expect(runJob).toHaveBeenCalledTimes(3);
+});
+
+it('retries a job that failed while the clock was ahead, and starts no other job early', async () => {
+  const { clock, startProcess } = createInstallation();
+  const runJob = vi.fn().mockRejectedValueOnce(new Error('Failure'));
+  const process = await startProcess(runJob);
+  clock.shiftSystemTime(400 * DAY_MS);
+  await process.addJobs(['planned'], { dueAt: new Date(clock.getTimeMs() + DAY_MS) });
+  await process.addJobs(['failed']);
+  await expect
+    .poll(process.listJobs)
+    .toContainEqual(expect.objectContaining({ attemptCount: 1, processId: null }));
+
+  clock.shiftSystemTime(-400 * DAY_MS);
+  await clock.advanceTime(10_000);
+
+  await expect.poll(process.listJobs).toMatchObject([{ payload: 'planned', attemptCount: 0 }]);
 });
 
 it('takes over the job of a process that died while running it', async () => {

@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { Clock, Timer } from '../clock';
+import { MINUTE_MS, type Clock, type Timer } from '../clock';
 import type { Database } from '../database/database';
 import type { ProcessLock } from '../database/process-lock';
 import { PeriodicTask } from '../tasks/periodic-task';
@@ -7,6 +7,8 @@ import { JobRepository, type ClaimedJob } from './jobs.repository';
 
 /** Bounds the delay of a job whose process died, or whose announcement was lost. */
 const RECOVERY_INTERVAL_MS = 10_000;
+/** The clocks of two processes may differ by this much. */
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 export interface JobDefinition<Payload> {
   /** Stored with each job, so it must stay the same across releases, as must `Payload`. */
@@ -64,12 +66,19 @@ export class JobWorker {
 
   private async startDueJobs(stopSignal: AbortSignal): Promise<void> {
     const { clock, logger, processLock } = this.dependencies;
-    const { type, concurrency } = this.definition;
+    const { type, concurrency, retryDelaysMs } = this.definition;
     const limit = concurrency - this.runsByJobId.size;
     if (limit === 0) return;
     await this.releaseAbandonedClaims();
-    const claim = { type, processId: processLock.processId, currentTime: clock.getDate(), limit };
-    const jobs = await this.repository.claimDueJobs(claim);
+    const jobs = await this.repository.claimDueJobs({
+      type,
+      processId: processLock.processId,
+      limit,
+      currentTime: clock.getDate(),
+      maxRetryTime: new Date(
+        clock.getTimeMs() + Math.max(0, ...retryDelaysMs) + CLOCK_TOLERANCE_MS,
+      ),
+    });
     for (const job of jobs) {
       const run = this.runJob(job, stopSignal)
         .catch((error: unknown) => logger.warn({ err: error, type }, 'Job result was not saved'))

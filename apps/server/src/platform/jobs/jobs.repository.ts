@@ -3,6 +3,15 @@ import type { Database, Tables } from '../database/database';
 
 export type ClaimedJob = Pick<Selectable<Tables['jobs']>, 'id' | 'payload' | 'attemptCount'>;
 
+interface ClaimRequest {
+  type: string;
+  processId: number;
+  limit: number;
+  currentTime: Date;
+  /** A later retry was scheduled while the clock was ahead, and is due at once. */
+  maxRetryTime: Date;
+}
+
 /** A claim names a process instead of holding a row lock, so a slow job occupies no connection. */
 export class JobRepository {
   constructor(private readonly database: Database) {}
@@ -14,12 +23,13 @@ export class JobRepository {
     `.execute(this.database);
   }
 
-  async claimDueJobs(claim: { type: string; processId: number; currentTime: Date; limit: number }) {
+  async claimDueJobs(claim: ClaimRequest) {
     const { rows } = await sql<ClaimedJob>`
       update jobs set process_id = ${claim.processId}, attempt_count = attempt_count + 1
       where id = any(array(
         select id from jobs
-        where type = ${claim.type} and process_id is null and due_at <= ${claim.currentTime}
+        where type = ${claim.type} and process_id is null
+          and (due_at <= ${claim.currentTime} or attempt_count > 0 and due_at > ${claim.maxRetryTime})
         order by due_at, id limit ${claim.limit} for update skip locked
       ))
       returning id, payload, attempt_count

@@ -132,6 +132,25 @@ export class HistoryStorageRepository {
     });
   }
 
+  /** Counts the raw and omitted samples of each node between two whole hours. */
+  async countNodeSamples(startUs: number, endUs: number) {
+    const isInSeries = sql`
+      ownership_id = ownerships.id and param_key = param_values.param_key
+      and time_us >= ${startUs} and time_us < ${endUs}`;
+    const { rows } = await sql<{ nodeId: string; sampleCount: number }>`
+      select node_id, sum(sample_count)::bigint as sample_count
+      from ownerships join param_values using (node_id), history_watermark, lateral (
+        select sum(sample_count) as sample_count from history_aggregates
+        where ${isInSeries} and period_us = ${HOURLY_PERIOD_US}
+        union all
+        select count(*) from history_samples
+        where ${isInSeries} and time_us >= aggregated_until_us
+      ) counts
+      where sample_count > 0 group by node_id
+    `.execute(this.database);
+    return rows;
+  }
+
   async getWatermarkUs(): Promise<number> {
     return (await this.selectWatermark(this.database).executeTakeFirstOrThrow()).aggregatedUntilUs;
   }

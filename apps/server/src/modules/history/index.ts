@@ -75,6 +75,7 @@ export function createHistoryModule(
   });
   lifecycle.addComponent({ stop: () => sampleRecorder.waitUntilIdle() });
   lifecycle.addComponent({
+    start: () => sampleQuota.loadAllowances(clock.getTimeMs()),
     stop: () =>
       sampleQuota.saveSummaries().catch((error: unknown) => {
         logger.warn({ err: error }, 'Summaries of omitted samples were not saved');

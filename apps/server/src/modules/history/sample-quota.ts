@@ -19,6 +19,17 @@ export class SampleQuota {
     private readonly announceLimit: (nodeId: string) => Promise<void>,
   ) {}
 
+  /** Continues the counts of the current day after a restart. */
+  async loadAllowances(currentTimeMs: number): Promise<void> {
+    this.dayIndex = Math.floor(currentTimeMs / DAY_MS);
+    const startUs = this.dayIndex * DAY_MS * 1000;
+    const repository = new HistoryStorageRepository(this.database);
+    const counts = await repository.countNodeSamples(startUs, startUs + DAY_MS * 1000);
+    for (const { nodeId, sampleCount } of counts) {
+      this.allowancesByNodeId.set(nodeId, { remainingCount: MAX_DAILY_SAMPLE_COUNT - sampleCount });
+    }
+  }
+
   /** The caller decrements `remainingCount` for each row, so that a report costs one lookup. */
   getAllowance(nodeId: string, currentTimeMs: number): { remainingCount: number } {
     const dayIndex = Math.floor(currentTimeMs / DAY_MS);

@@ -53,7 +53,7 @@ it('loses nothing in a start 400 days ahead, and aggregates again afterwards', a
   expect((await ownerApi.listActivity()).at(-1)!.detail.type).toBe('node.added');
 });
 
-it('stores 500,000 samples of one node in a day, then aggregates, and tells the owner', async () => {
+it('stores 500,000 samples of one node in a day, also across a restart, then aggregates, and tells the owner', async () => {
   const paramNames = Array.from({ length: 100 }, (_, index) => `P${index}`);
   const params = paramNames.map((name) => buildParam(name, 'int', { properties: ['read'] }));
   // The quota starts again at midnight UTC, which must not fall within the test.
@@ -75,6 +75,11 @@ it('stores 500,000 samples of one node in a day, then aggregates, and tells the 
       ),
     );
   }
+
+  await server.stopProcess('SIGTERM');
+  await server.startProcess();
+  await node.connect();
+  await node.reportValues({ Meter: { P0: 0 } });
 
   expect(await countRows('history_samples')).toBe(MAX_DAILY_SAMPLE_COUNT);
   await waitUntil(async () => {

@@ -62,10 +62,10 @@ export class EventSubscription implements Subscriber {
     private readonly client: SubscriptionClient,
     private readonly dependencies: SubscriptionDependencies,
   ) {
-    const { clock, eventRouter, sceneService } = dependencies;
+    const { clock, eventRouter } = dependencies;
     this.nodeFilter = new NodeEventFilter(client.actor.userId, client.socket, clock);
     this.nodeWatcher = new NodeWatcher(this, eventRouter, clock);
-    this.sceneFeed = new SceneFeed(client.actor, sceneService, (event) => {
+    this.sceneFeed = new SceneFeed(client.actor, dependencies, (event) => {
       if (!this.stopController.signal.aborted) client.socket.sendEvent(event);
     });
   }

@@ -27,3 +27,12 @@ it('constructs every module directory where the linter reads the order', () => {
   for (const name of readdirSync(MODULE_DIRECTORY))
     expect(wiring).toContain(`create${name}module(`);
 });
+
+it('schedules no bulk step in a service, since a step that calls the service would deadlock', () => {
+  const schedulingPaths = readdirSync(MODULE_DIRECTORY, { recursive: true }).filter(
+    (path) =>
+      /(?<!index|routes)\.ts$/.test(path) &&
+      /bulkScheduler/i.test(readFileSync(join(MODULE_DIRECTORY, path), 'utf8')),
+  );
+  expect(schedulingPaths).toEqual([]);
+});

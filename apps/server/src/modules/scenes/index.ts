@@ -44,15 +44,10 @@ export function createScenesModule(
   platform: Platform,
   { nodes, state: { writeService } }: { nodes: NodesModule; state: StateModule },
 ) {
-  const { bulkScheduler, clock, database, eventBus, lifecycle, logger } = platform;
+  const { clock, database, eventBus, lifecycle, logger } = platform;
   const { nodeAccessService, nodeConfigService, nodeTransactionRunner } = nodes;
   const sceneStore = new SceneStore(eventBus);
-  const sceneService = new SceneService({
-    bulkScheduler,
-    database,
-    nodeAccessService,
-    writeService,
-  });
+  const sceneService = new SceneService({ database, nodeAccessService, writeService });
   const editingService = new SceneEditingService({
     clock,
     nodeAccessService,

@@ -6,7 +6,7 @@ import type { NodeAccessService } from '../nodes';
 import type { WriteService } from '../state';
 import { listNodeIds, SceneRepository } from './scenes.repository';
 
-interface SceneDependencies extends Pick<Platform, 'bulkScheduler' | 'database'> {
+interface SceneDependencies extends Pick<Platform, 'database'> {
   nodeAccessService: NodeAccessService;
   writeService: WriteService;
 }
@@ -30,18 +30,13 @@ export class SceneService {
     this.repository = new SceneRepository(dependencies.database);
   }
 
-  /** Lists the oldest scene first. The caller runs it as a bulk step. */
+  /** Lists the oldest scene first. */
   async listScenes(actor: Actor): Promise<Scene[]> {
-    return (await this.compareScenes(actor, new Map())).updatedScenes;
+    return (await this.listChanges(actor, new Map())).updatedScenes;
   }
 
   /** Compares the scenes that `actor` sees with `knownVersions`, which is keyed by scene id. */
-  listChanges(actor: Actor, knownVersions: ReadonlyMap<string, number>) {
-    const { bulkScheduler } = this.dependencies;
-    return bulkScheduler.runStep(actor.userId, () => this.compareScenes(actor, knownVersions));
-  }
-
-  private async compareScenes(actor: Actor, knownVersions: ReadonlyMap<string, number>) {
+  async listChanges(actor: Actor, knownVersions: ReadonlyMap<string, number>) {
     const { nodeAccessService } = this.dependencies;
     const candidates = await this.repository.listCandidates(actor.userId);
     const readableNodeIds = new Set(

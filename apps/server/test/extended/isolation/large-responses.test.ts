@@ -2,8 +2,10 @@ import { buildApiRequest, endpoints } from '@sdc/contracts';
 import { expect, it } from 'vitest';
 import { computeParamKey } from '../../../src/modules/nodes/configs/node-config';
 import { connectEventClient } from '../../support/event-client';
+import { buildParam } from '../../support/node-configs';
 import { useServerBundle } from '../../support/server-bundle';
 import { getOutcome } from '../../support/sharing-fixtures';
+import { createTestNode } from '../../support/test-node';
 import { MAX_MEMORY_MIB, RECOVERY_POLL_OPTIONS } from '../faults/fault-fixtures';
 import { startFloodScenario } from './isolation-fixtures';
 
@@ -24,6 +26,25 @@ it('refuses all but 16 of 150 unread node lists, until their connections close',
 
   stopFlood();
   await expect.poll(() => getOutcome(owner.api.listNodes()), RECOVERY_POLL_OPTIONS).toBe('ok');
+});
+
+it('also limits the lists of nodes with small configs and large values', async () => {
+  const { server, owner, expectIsolation, sendRequests } = await startFloodScenario(bundle);
+  const paramNames = ['First', 'Second'];
+  const config = {
+    devices: [{ name: 'Log', params: paramNames.map((name) => buildParam(name, 'string')) }],
+  };
+  for (let count = 0; count < 50; count++) {
+    const node = await createTestNode(server, owner, { config, values: {} });
+    for (const name of paramNames)
+      await node.reportValues({ Log: { [name]: 'x'.repeat(120_000) } });
+    await node.disconnect();
+  }
+
+  await expectIsolation(async () => {
+    const statusCounts = await sendRequests(20, '/api/nodes', () => ({ isUnread: true }));
+    expect(statusCounts).toEqual({ 200: 16, 429: 4 });
+  });
 });
 
 it('refuses all but 16 of 50 CSV exports, and still serves that user', async () => {

@@ -6,7 +6,7 @@ import { EMPTY_NODE_CONFIG, type NodeConfig } from './node-config';
 import { NodeConfigRepository } from './node-configs.repository';
 
 const MAX_CACHED_DOCUMENT_LENGTH = 16 * 1024 * 1024;
-/** The configs of about 50 ordinary nodes, or of one of the largest. */
+/** The configs and values of about 50 ordinary nodes, or of one of the largest. */
 const BATCH_BYTE_COUNT = 100_000;
 
 /** A config together with the text that the node sent. */
@@ -68,9 +68,7 @@ export class NodeConfigService {
   /** Splits `nodeIds`, in order, into batches that take a few milliseconds to load and serialize. */
   async splitIntoBatches(nodeIds: string[]): Promise<string[][]> {
     if (nodeIds.length <= 1) return [nodeIds];
-    const rows = await new NodeConfigRepository(this.dependencies.database).listDocumentSizes(
-      nodeIds,
-    );
+    const rows = await new NodeConfigRepository(this.dependencies.database).listNodeSizes(nodeIds);
     const byteCounts = new Map(rows.map(({ nodeId, byteCount }) => [nodeId, byteCount]));
     const batches: string[][] = [];
     let batchByteCount = Infinity;

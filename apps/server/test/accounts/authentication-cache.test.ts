@@ -27,3 +27,15 @@ it('does not share a verification that started before a revocation', async () =>
 
   expect(results).toMatchObject([{ reason: 'revoked' }, { reason: 'revoked' }]);
 });
+
+it('keeps an entry when another credential is revoked', async () => {
+  const cache = new AuthenticationCache(createManualClock());
+  const verifyToken = vi.fn().mockResolvedValueOnce(verifiedToken).mockRejectedValue('revoked');
+  await cache.getPrincipal('token', verifyToken);
+
+  cache.invalidateEntries(new Set(['other session']));
+  expect(await cache.getPrincipal('token', verifyToken)).toEqual(principal);
+
+  cache.invalidateEntries(new Set([principal.sessionId]));
+  await expect(cache.getPrincipal('token', verifyToken)).rejects.toBe('revoked');
+});

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../platform/clock';
 import type { Caller } from '../../platform/http/authentication';
+import { getCredentialId } from './credentials';
 
 const MAX_ENTRY_COUNT = 10_000;
 /** Bounds the delay of a revocation while the link to the revoking process is down. */
@@ -40,10 +41,13 @@ export class AuthenticationCache {
     return principal;
   }
 
-  invalidateEntries(): void {
+  /** Invalidates all entries unless `credentialIds` is given. */
+  invalidateEntries(credentialIds?: ReadonlySet<string>): void {
     this.invalidationCount++;
-    this.entries.clear();
     this.pendingVerifications.clear();
+    for (const [accessToken, { principal }] of [...this.entries]) {
+      if (credentialIds?.has(getCredentialId(principal)) ?? true) this.entries.delete(accessToken);
+    }
   }
 
   /** Rate limits apply after authentication, so a burst would otherwise fill the connection pool. */

@@ -19,7 +19,9 @@ export class Authenticator {
   constructor(private readonly dependencies: AuthenticatorDependencies) {
     const { clock, eventBus } = dependencies;
     this.cache = new AuthenticationCache(clock);
-    eventBus.addListener(credentialRevocationChannel, () => this.cache.invalidateEntries());
+    eventBus.addListener(credentialRevocationChannel, ({ credentialIds }) =>
+      this.cache.invalidateEntries(new Set(credentialIds)),
+    );
     eventBus.addListener(busInterruptionChannel, () => this.cache.invalidateEntries());
   }
 

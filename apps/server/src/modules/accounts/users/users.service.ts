@@ -85,8 +85,12 @@ export class UserService {
   }
 
   /** Also revokes the user's other sessions. API tokens stay valid. */
-  async changePassword({ userId, sessionId }: Principal, password: string): Promise<void> {
-    const passwordHash = await hashPassword(password, userId);
+  async changePassword(
+    { userId, sessionId, ipAddress }: Principal & { ipAddress: string },
+    password: string,
+  ): Promise<void> {
+    // With another key than that of the preceding verification, one client would get both threads.
+    const passwordHash = await hashPassword(password, ipAddress);
     await this.sessionService.revokeUserSessions(
       { userId, retainedSessionId: sessionId },
       ({ transaction }) =>

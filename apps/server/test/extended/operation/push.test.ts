@@ -58,3 +58,19 @@ it('stops during a request, and repeats no message for a phone that has signed o
   await waitForJobCount(0);
   expect(listRecipients()).toEqual(PUSH_TOKENS.slice(1));
 });
+
+it('removes the push token that a receipt reports as unregistered', async () => {
+  const { server, sessions } = await raiseAlert([]);
+  await server.stopProcess('SIGTERM');
+  await server.pool.query(`update push_tickets set created_at = now() - interval '1 hour'`);
+  await server.pool.query(
+    `update push_tickets set id = 'DeviceNotRegistered' where push_token = $1`,
+    [PUSH_TOKENS[0]],
+  );
+
+  await server.startProcess();
+
+  await expect
+    .poll(() => Promise.all(sessions.map(async ({ api }) => (await api.getAccount()).pushToken)))
+    .toEqual([null, ...PUSH_TOKENS.slice(1)]);
+});

@@ -1,8 +1,19 @@
 import { EVENTS_PATH, type ClientMessage } from '@sdc/contracts';
 import { WebSocket } from 'ws';
 
-const PING_COUNT = 300;
+const PING_COUNT = 5000;
 const PING_MESSAGE = JSON.stringify({ type: 'ping' } satisfies ClientMessage);
+/** A text frame with a mask of zeros. One `send()` per ping would saturate the sender instead. */
+const PING_FRAME = Buffer.from([
+  0x81,
+  0x80 | PING_MESSAGE.length,
+  0,
+  0,
+  0,
+  0,
+  ...Buffer.from(PING_MESSAGE),
+]);
+const PING_FRAMES = Buffer.alloc(PING_COUNT * PING_FRAME.length, PING_FRAME);
 
 interface FloodSocket {
   httpUrl: string;
@@ -11,11 +22,10 @@ interface FloodSocket {
   clientAddress?: string;
 }
 
-/** Calls `handleOpen` once the token is sent. `signal` closes the connection. */
+/** Sends the token once it is open. `signal` closes the connection. */
 function openSocket(
   { httpUrl, accessToken, clientAddress }: FloodSocket,
   signal: AbortSignal,
-  handleOpen?: (webSocket: WebSocket) => void,
 ): WebSocket {
   const headers = clientAddress ? { 'x-forwarded-for': clientAddress } : {};
   // Compression would let the socket buffers of the kernel take a whole snapshot.
@@ -25,7 +35,6 @@ function openSocket(
     .on('error', () => undefined)
     .once('open', () => {
       webSocket.send(JSON.stringify({ type: 'authenticate', accessToken } satisfies ClientMessage));
-      handleOpen?.(webSocket);
     });
 }
 
@@ -44,11 +53,13 @@ export function openUnreadSocket(
   signal: AbortSignal,
 ) {
   return new Promise<'sent' | number>((resolve) => {
-    openSocket(target, signal, (webSocket) => {
-      webSocket.pause();
-      const pingCount = target.isPinging ? PING_COUNT : 0;
-      for (let index = 0; index < pingCount; index++) webSocket.send(PING_MESSAGE);
-      resolve('sent');
-    }).once('close', resolve);
+    const webSocket = openSocket(target, signal).once('close', resolve);
+    webSocket.once('upgrade', ({ socket }) => {
+      webSocket.once('open', () => {
+        webSocket.pause();
+        if (target.isPinging) socket.write(PING_FRAMES);
+        resolve('sent');
+      });
+    });
   });
 }

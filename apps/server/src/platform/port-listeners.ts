@@ -4,6 +4,7 @@ import type { Config } from './config/config';
 import { ConfigError } from './config/config-error';
 import { getErrorMessage } from './errors';
 import { trackConnections } from './http/connection-drain';
+import { createSocketLimiter } from './http/connection-limits';
 import type { HttpApp } from './http/register-endpoint';
 import { routeConnection } from './tls/alpn-router';
 import { requireClientCertificate } from './tls/client-certificate';
@@ -37,6 +38,7 @@ function throwPortError(settingName: string, cause: unknown): never {
 export class PortListeners {
   private readonly tcpListeners: TcpListener[] = [];
   private readonly drainHttpConnections: () => Promise<void>;
+  private readonly handshakeLimiter: ReturnType<typeof createSocketLimiter>;
 
   constructor(
     private readonly app: HttpApp,
@@ -44,10 +46,11 @@ export class PortListeners {
     private readonly logger: Logger,
   ) {
     this.drainHttpConnections = trackConnections(app.server);
+    this.handshakeLimiter = createSocketLimiter(config.trustProxy);
   }
 
   async openPorts(options: TlsListenerOptions): Promise<BoundPorts> {
-    const { app, config, logger } = this;
+    const { app, config, handshakeLimiter, logger } = this;
     const { caCertificatePem, serverCertificate, handleNodeConnection } = options;
     const tlsContext = { serverCertificate, logger };
 
@@ -55,15 +58,23 @@ export class PortListeners {
     const acceptMqtt = await createTlsAcceptor(
       mqttOptions,
       tlsContext,
-      requireClientCertificate(caCertificatePem, logger, handleNodeConnection),
+      requireClientCertificate(caCertificatePem, logger, (tlsSocket, tcpSocket) => {
+        handshakeLimiter.releaseSocket(tcpSocket);
+        handleNodeConnection(tlsSocket, tcpSocket);
+      }),
     );
     const mqttPort = await this.openTcpPort('MQTT_PORT', config.mqttPort, acceptMqtt);
 
     let httpsPort = null;
     if (config.httpsPort !== null) {
-      const acceptHttps = await createTlsAcceptor(HTTPS_OPTIONS, tlsContext, (socket) => {
-        app.server.emit('connection', socket);
-      });
+      const acceptHttps = await createTlsAcceptor(
+        HTTPS_OPTIONS,
+        tlsContext,
+        (tlsSocket, tcpSocket) => {
+          handshakeLimiter.releaseSocket(tcpSocket);
+          app.server.emit('connection', tlsSocket);
+        },
+      );
       httpsPort = await this.openTcpPort('HTTPS_PORT', config.httpsPort, (socket) => {
         void routeConnection(socket, { acceptMqtt, acceptHttps });
       });
@@ -91,9 +102,10 @@ export class PortListeners {
     handleConnection: (socket: Socket) => void,
   ): Promise<number> {
     const address = { host: this.config.host, port };
-    const listener = await openTcpListener(address, this.logger, handleConnection).catch(
-      (error: unknown) => throwPortError(settingName, error),
-    );
+    const listener = await openTcpListener(address, this.logger, (socket) => {
+      if (this.handshakeLimiter.admitSocket(socket)) handleConnection(socket);
+      else socket.destroy();
+    }).catch((error: unknown) => throwPortError(settingName, error));
     this.tcpListeners.push(listener);
     return listener.port;
   }

@@ -40,7 +40,12 @@ export async function registerEventRoutes(
     shareRequestService: sharing.shareRequestService,
   };
   await app.register(fastifyWebsocket, {
-    options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES, perMessageDeflate: COMPRESSION_OPTIONS },
+    options: {
+      maxPayload: MAX_CLIENT_MESSAGE_BYTES,
+      perMessageDeflate: COMPRESSION_OPTIONS,
+      // One read can hold thousands of frames, which ws would emit in one event loop iteration.
+      allowSynchronousEvents: false,
+    },
     errorHandler(error, webSocket, request) {
       request.log.debug({ err: error }, 'WebSocket failed');
       webSocket.terminate();

@@ -1,23 +1,38 @@
 import type { Socket } from 'node:net';
-import { setImmediate as waitForImmediate } from 'node:timers/promises';
+import { setImmediate as waitForImmediate, setTimeout as waitForDelay } from 'node:timers/promises';
 import { compile as compileProxyList } from '@fastify/proxy-addr';
 import type { FastifyInstance } from 'fastify';
 import { ConcurrencyLimiter } from '../concurrency-limiter';
 import type { Config } from '../config/config';
+import { EventLoopBudget } from '../tasks/event-loop-budget';
 import { FairQueue } from '../tasks/fair-queue';
 import { getClientAddress } from './client-address';
 
 export const MAX_CONNECTIONS_PER_ADDRESS = 2000;
 export const MAX_PIPELINED_REQUEST_COUNT = 16;
 const REQUESTS_PER_ITERATION = 2;
+/** A fixed charge, which allows an address 250 requests a second while it has to share. */
+const REQUEST_COST_MS = 0.8;
+const REQUEST_BURST_COUNT = 25;
 
-function limitConnections({ server }: FastifyInstance, trustProxy: Config['trustProxy']): void {
+/** Counts sockets per IP address. Those of a trusted proxy belong to many clients and are exempt. */
+export function createSocketLimiter(trustProxy: Config['trustProxy']) {
   const isProxy = Array.isArray(trustProxy) ? compileProxyList(trustProxy) : () => trustProxy;
   const limiter = new ConcurrencyLimiter(MAX_CONNECTIONS_PER_ADDRESS);
+  return {
+    admitSocket(socket: Socket): boolean {
+      const ip = socket.remoteAddress;
+      if (ip !== undefined && isProxy(ip, 0)) return true;
+      return limiter.admitResource(getClientAddress({ ip }), socket);
+    },
+    releaseSocket: (socket: Socket) => limiter.releaseResource(socket),
+  };
+}
+
+function limitConnections({ server }: FastifyInstance, trustProxy: Config['trustProxy']): void {
+  const limiter = createSocketLimiter(trustProxy);
   server.on('connection', (socket) => {
-    const ip = socket.remoteAddress;
-    if (ip !== undefined && isProxy(ip, 0)) return;
-    if (!limiter.admitResource(getClientAddress({ ip }), socket)) socket.destroy();
+    if (!limiter.admitSocket(socket)) socket.destroy();
   });
   // Node removes its own timeout listener here, and nothing else closes a socket whose upgrade
   // fails in a hook or follows a pipelined request. ws clears the timeout when it succeeds.
@@ -50,16 +65,22 @@ function serializePipelinedRequests(app: FastifyInstance): void {
   });
 }
 
-/** Spreads a burst from one address over iterations of the event loop, which stay short for others. */
+/** Spreads a burst from one address over time, so that the event loop stays free for others. */
 function interleaveClients(app: FastifyInstance): void {
   const queue = new FairQueue({
     name: 'new-requests',
     concurrencyPerClient: REQUESTS_PER_ITERATION,
   });
+  const budget = new EventLoopBudget({ burstMs: REQUEST_BURST_COUNT * REQUEST_COST_MS });
   app.addHook('onRequest', (request, _reply, done) => {
-    void queue.runTask(getClientAddress(request), () => {
-      if (!request.socket.destroyed) done();
-      return waitForImmediate();
+    const address = getClientAddress(request);
+    budget.recordRequest(address);
+    void queue.runTask(address, async () => {
+      if (request.socket.destroyed) return;
+      done();
+      budget.consumeTime(address, REQUEST_COST_MS);
+      const delayMs = budget.getDelayMs(address);
+      await (delayMs > 0 ? waitForDelay(delayMs) : waitForImmediate());
     });
   });
 }

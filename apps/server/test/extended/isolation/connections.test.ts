@@ -4,14 +4,14 @@ import { connect } from 'node:net';
 import { join } from 'node:path';
 import { connect as connectTls } from 'node:tls';
 import { sendPipelinedRequests } from '@sdc/dev/stack/floods/http-floods';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import {
   MAX_CONNECTIONS_PER_ADDRESS,
   MAX_PIPELINED_REQUEST_COUNT,
 } from '../../../src/platform/http/connection-limits';
 import { useServerBundle } from '../../support/server-bundle';
 import { startServerProcess } from '../../support/server-process';
-import { RECOVERY_POLL_OPTIONS, runInParallel } from '../faults/fault-fixtures';
+import { createTenant, RECOVERY_POLL_OPTIONS, runInParallel } from '../faults/fault-fixtures';
 import { countDescriptors, createFloodController, startFloodScenario } from './isolation-fixtures';
 
 /** The database connections that a periodic task may open. */
@@ -80,4 +80,23 @@ it('closes the 2,001st connection of an IP address, and serves other addresses',
   controller.abort();
   const { signal } = createFloodController();
   await expect.poll(() => isConnectionServed(signal), RECOVERY_POLL_OPTIONS).toBe(true);
+});
+
+it('closes the 2,001st unfinished TLS handshake of an IP address, and counts no connected node', async () => {
+  const server = await startServerProcess(bundle);
+  const tenant = await createTenant(server);
+  const controller = createFloodController();
+  let closedCount = 0;
+
+  await runInParallel(MAX_CONNECTIONS_PER_ADDRESS + 1, () => {
+    const socket = connect({ host: '127.0.0.1', port: server.mqttPort, signal: controller.signal });
+    socket.on('error', () => undefined).on('close', () => closedCount++);
+    return once(socket, 'connect');
+  });
+
+  await expect.poll(() => closedCount).toBeGreaterThan(0);
+  await tenant.node.reportValues({ Light: { Power: true } });
+  expect(closedCount).toBe(1);
+  controller.abort();
+  await vi.waitFor(() => tenant.node.connect(), RECOVERY_POLL_OPTIONS);
 });

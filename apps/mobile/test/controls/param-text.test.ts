@@ -1,7 +1,12 @@
 import { PARAM_TYPES } from '@sdc/contracts';
 import { buildParam } from '@sdc/dev/fakes/param-builders';
 import { formatParamValue } from '../../src/features/controls/param-format';
-import { formatParamInput, parseParamInput } from '../../src/features/controls/param-input';
+import {
+  formatParamInput,
+  parseBoundedInput,
+  parseParamInput,
+  toInputValue,
+} from '../../src/features/controls/param-input';
 import { fc } from '../support/fast-check';
 
 function parseInput(dataType, input, fields = {}) {
@@ -63,6 +68,25 @@ describe('parseParamInput', () => {
         expect(parseInput('float', text.replace('.', ',')).value).toBe(hundredths / 100);
       }),
     );
+  });
+
+  it.each([
+    ['int', 1],
+    ['float', 0.5],
+  ])('reads back every %s temperature that it shows in °F', (dataType, step) => {
+    const bounds = { min: -20, max: 50, step };
+    const param = buildParam('Target', { type: PARAM_TYPES.targetTemperature, dataType, bounds });
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 70 / step }), (stepIndex) => {
+        const value = bounds.min + stepIndex * step;
+        const text = formatParamInput(toInputValue(param, value, '°F'));
+        expect(parseBoundedInput(param, text, '°F')).toEqual({ isValid: true, value });
+      }),
+    );
+  });
+
+  it("takes the owner's unit as text", () => {
+    expect(parseInput('float', '3 m³ (+', { unit: 'm³ (+' }).value).toBe(3);
   });
 
   it('never reads text without a digit as a number', () => {

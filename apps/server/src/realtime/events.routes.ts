@@ -40,12 +40,7 @@ export async function registerEventRoutes(
     shareRequestService: sharing.shareRequestService,
   };
   await app.register(fastifyWebsocket, {
-    options: {
-      maxPayload: MAX_CLIENT_MESSAGE_BYTES,
-      perMessageDeflate: COMPRESSION_OPTIONS,
-      // One read can hold thousands of frames, which ws would emit in one event loop iteration.
-      allowSynchronousEvents: false,
-    },
+    options: { maxPayload: MAX_CLIENT_MESSAGE_BYTES, perMessageDeflate: COMPRESSION_OPTIONS },
     errorHandler(error, webSocket, request) {
       request.log.debug({ err: error }, 'WebSocket failed');
       webSocket.terminate();

@@ -27,18 +27,27 @@ it('delays a client past its burst only while another one sends requests', () =>
   expect(budget.getDelayMs('a')).toBe(0);
 });
 
-it('paces a burst of one IP address after 25 requests, and answers all of them', async () => {
-  freezeTime();
-  const delaySpy = vi.spyOn(EventLoopBudget.prototype, 'getDelayMs');
-  onTestFinished(() => delaySpy.mockRestore());
-  const app = fastify();
-  registerConnectionLimits(app, { trustProxy: false });
-  app.get('/', () => 'ok');
-  const sendRequest = async (remoteAddress) => (await app.inject({ url: '/', remoteAddress })).body;
+it.each([
+  [27, {}, [4, 8]],
+  [7, { upgrade: 'websocket' }, [20, 40]],
+])(
+  'delays the last two of %d requests with headers %j of one IP address',
+  async (length, headers, expectedDelaysMs) => {
+    freezeTime();
+    const delaySpy = vi.spyOn(EventLoopBudget.prototype, 'getDelayMs');
+    onTestFinished(() => delaySpy.mockRestore());
+    const app = fastify();
+    registerConnectionLimits(app, { trustProxy: false });
+    app.get('/', () => 'ok');
+    const sendRequest = async (remoteAddress) =>
+      (await app.inject({ url: '/', remoteAddress, headers })).body;
 
-  await sendRequest('192.0.2.1');
-  const bodies = await Promise.all(Array.from({ length: 28 }, () => sendRequest('192.0.2.2')));
+    await sendRequest('192.0.2.1');
+    const bodies = await Promise.all(Array.from({ length }, () => sendRequest('192.0.2.2')));
 
-  expect(new Set(bodies)).toEqual(new Set(['ok']));
-  expect(delaySpy.mock.results.map(({ value }) => value).filter(Boolean)).toEqual([2, 4, 6]);
-});
+    expect(new Set(bodies)).toEqual(new Set(['ok']));
+    expect(delaySpy.mock.results.map(({ value }) => value).filter(Boolean)).toEqual(
+      expectedDelaysMs,
+    );
+  },
+);

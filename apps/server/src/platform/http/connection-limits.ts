@@ -11,9 +11,10 @@ import { getClientAddress } from './client-address';
 export const MAX_CONNECTIONS_PER_ADDRESS = 2000;
 export const MAX_PIPELINED_REQUEST_COUNT = 16;
 const REQUESTS_PER_ITERATION = 2;
-/** A fixed charge, which allows an address 250 requests a second while it has to share. */
+/** These charges allow an address 250 requests or 50 WebSockets a second while it has to share. */
 const REQUEST_COST_MS = 0.8;
-const REQUEST_BURST_COUNT = 25;
+const UPGRADE_COST_MS = 4;
+const BURST_MS = 20;
 
 /** Counts sockets per IP address. Those of a trusted proxy belong to many clients and are exempt. */
 export function createSocketLimiter(trustProxy: Config['trustProxy']) {
@@ -71,14 +72,14 @@ function interleaveClients(app: FastifyInstance): void {
     name: 'new-requests',
     concurrencyPerClient: REQUESTS_PER_ITERATION,
   });
-  const budget = new EventLoopBudget({ burstMs: REQUEST_BURST_COUNT * REQUEST_COST_MS });
+  const budget = new EventLoopBudget({ burstMs: BURST_MS });
   app.addHook('onRequest', (request, _reply, done) => {
     const address = getClientAddress(request);
     budget.recordRequest(address);
     void queue.runTask(address, async () => {
       if (request.socket.destroyed) return;
       done();
-      budget.consumeTime(address, REQUEST_COST_MS);
+      budget.consumeTime(address, request.headers.upgrade ? UPGRADE_COST_MS : REQUEST_COST_MS);
       const delayMs = budget.getDelayMs(address);
       await (delayMs > 0 ? waitForDelay(delayMs) : waitForImmediate());
     });

@@ -15,10 +15,23 @@ const TOOLING_IMPORTS = {
   message: 'Production source must not import development, test or benchmark code.',
 };
 
-function restrictImports(files, ...patterns) {
+/** `no-restricted-imports` sees neither dynamic imports nor import types. */
+function restrictImportCalls({ regex, message }) {
+  const pattern = regex.replaceAll('/', '\\x2F');
+  return {
+    selector: `:matches(ImportExpression, TSImportType)[source.value=/${pattern}/]`,
+    message,
+  };
+}
+
+function restrictImports(files, ...ownPatterns) {
+  const patterns = [TOOLING_IMPORTS, ...ownPatterns];
   return {
     files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING_IMPORTS, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns }],
+      'no-restricted-syntax': ['error', ...patterns.map(restrictImportCalls)],
+    },
   };
 }
 

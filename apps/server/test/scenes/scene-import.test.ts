@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { beforeEach, expect, it } from 'vitest';
-import { MIGRATIONS } from '../../src/platform/database/migrate-database';
+import * as sceneMigration from '../../src/platform/database/migrations/015-scenes';
 import { useNodeFixture } from '../nodes/node-fixture';
 import { buildParam, LIGHT_CONFIG } from '../support/node-configs';
 import { waitUntil } from '../support/test-node';
@@ -32,11 +32,10 @@ function expectScenes(user, expectedScenes: object[]) {
 
 /** Returns to the tables of the release without server scenes, and starts the server on them. */
 async function repeatUpgrade() {
-  const name = [...MIGRATIONS.keys()].find((key) => key.endsWith('-scenes'));
   await fixture.server.restart();
   await fixture.server.database.transaction().execute(async (transaction) => {
     await sql`drop table scene_imports, scenes cascade`.execute(transaction);
-    await MIGRATIONS.get(name).up(transaction);
+    await sceneMigration.up(transaction);
   });
   await fixture.server.restart();
 }
@@ -76,6 +75,18 @@ it('restores neither a deleted scene nor the old content of an edited one', asyn
   await expectScenes(fixture.owner, [{ name: 'Sleep', actions: [] }]);
 });
 
+it("keeps a secondary user's entries out of the owner's scene with the same id", async () => {
+  await addNode(EVENING);
+  const [evening] = await expectScenes(fixture.owner, [{ actions: [{}] }]);
+
+  for (const actions of [[{}], [{}, {}]]) {
+    const { nodeId, guestApi } = await addNode();
+    await fixture.shareNode(nodeId);
+    await guestApi.writeValue('Scenes', [{ ...EVENING, operation: 'add' }], 'Scenes');
+    await expectScenes(fixture.owner, [evening, { actions }]);
+  }
+});
+
 it.each([
   ['a transfer', ({ nodeId }) => fixture.shareNode(nodeId, { kind: 'transfer' })],
   [
@@ -99,7 +110,11 @@ it.each([
 it('imports from the offline nodes of an upgraded database, but not from removed ones', async () => {
   await addNode(EVENING);
   await addNode({ ...EVENING, name: 'Dusk' });
-  await addNode({ ...EVENING, name: 'Dusk' });
+  const shared = await addNode();
+  await fixture.shareNode(shared.nodeId);
+  const operation = { ...EVENING, name: 'Dusk', operation: 'add' };
+  await shared.guestApi.writeValue('Scenes', [operation], 'Scenes');
+  await expectScenes(fixture.owner, [{}, {}]);
   const { node, ownerApi } = await addNode();
   await ownerApi.removeNode();
   await node.reportValues(buildValues(EVENING));

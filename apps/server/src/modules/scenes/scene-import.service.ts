@@ -99,31 +99,52 @@ export class SceneImportService {
     );
   }
 
+  /** A secondary user's direct write must not add actions to a scene that they may not edit. */
   private async importGroup(scope: NodeTransaction, { userId, entryKey, parts }: PartGroup) {
-    const { sceneStore } = this.dependencies;
     const repository = new SceneImportRepository(scope.transaction);
-    const nodes = await scope.lockNodes(parts.map(({ nodeId }) => nodeId));
+    const nodeIds = parts.map(({ nodeId }) => nodeId);
+    const nodes = await scope.lockNodes(nodeIds);
     await acquireAdvisoryLock(scope.transaction, `scene-import:${userId}`);
-    const imports = await repository.listUserImports(userId, entryKey);
-    const ownershipIds = new Set(nodes.map(({ ownershipId }) => ownershipId));
-    const importedNodeIds = new Set(imports.map(({ nodeId }) => nodeId));
+    const ownershipIds = new Set(nodes.flatMap(({ ownershipId }) => ownershipId ?? []));
+    const importedNodeIds = new Set(await repository.listImportedNodeIds(nodeIds, entryKey));
     const newParts = parts.filter(
       ({ nodeId, ownershipId }) => ownershipIds.has(ownershipId) && !importedNodeIds.has(nodeId),
     );
+    const authors = await repository.listSecondaryAuthors([...ownershipIds], userId, entryKey);
+    const authorIdsByNodeId = new Map(authors.map((author) => [author.nodeId, author.userId]));
+    // Several users may have edited a scene before an upgrade, which imports it whole.
+    const isFirstOwnImport =
+      newParts.some(({ nodeId }) => !authorIdsByNodeId.has(nodeId)) &&
+      (await repository.listUserImports(userId, entryKey)).length === 0;
+    if (isFirstOwnImport) authorIdsByNodeId.clear();
+
+    const getAuthorId = ({ nodeId }: NodeScene) => authorIdsByNodeId.get(nodeId) ?? userId;
+    for (const authorId of new Set(newParts.map(getAuthorId))) {
+      const authorParts = newParts.filter((part) => getAuthorId(part) === authorId);
+      await this.saveParts(scope, authorId, { userId, entryKey, parts: authorParts });
+    }
+    await this.dependencies.sceneStore.enforceQuota(scope, userId);
+  }
+
+  private async saveParts(scope: NodeTransaction, authorId: string, group: PartGroup) {
+    const { userId, entryKey, parts } = group;
+    const repository = new SceneImportRepository(scope.transaction);
+    const imports = await repository.listUserImports(authorId, entryKey);
     const storedScenes = await new SceneRepository(scope.transaction).lockScenes([
       ...new Set(imports.flatMap(({ sceneId }) => sceneId ?? [])),
     ]);
+    const columns = { entryKey, userId: authorId };
     const isDeleted = imports.length > 0 && storedScenes.length === 0;
     if (isDeleted) {
-      await repository.insertImports(newParts.map(({ nodeId }) => ({ nodeId, entryKey, userId })));
+      await repository.insertImports(parts.map(({ nodeId }) => ({ ...columns, nodeId })));
       return;
     }
-    for (const { scene, actions, nodeIds } of distributeParts(storedScenes, newParts)) {
-      await sceneStore.saveScene(scope, scene, { actions });
+    const ownScenes = storedScenes.filter(({ creatorId }) => creatorId === userId);
+    for (const { scene, actions, nodeIds } of distributeParts(ownScenes, parts)) {
+      await this.dependencies.sceneStore.saveScene(scope, scene, { actions });
       await repository.insertImports(
-        nodeIds.map((nodeId) => ({ nodeId, entryKey, userId, sceneId: scene.id })),
+        nodeIds.map((nodeId) => ({ ...columns, nodeId, sceneId: scene.id })),
       );
     }
-    await sceneStore.enforceQuota(scope, userId);
   }
 }

@@ -36,10 +36,33 @@ export class SceneImportRepository {
       .execute();
   }
 
+  async listImportedNodeIds(nodeIds: string[], entryKey: string): Promise<string[]> {
+    const rows = await this.database
+      .selectFrom('sceneImports')
+      .select('nodeId')
+      .where('nodeId', '=', sql<string>`any(${nodeIds})`)
+      .where('entryKey', '=', entryKey)
+      .execute();
+    return rows.map(({ nodeId }) => nodeId);
+  }
+
+  /** Returns the users other than `userId` who have recently written an action to the entry. */
+  listSecondaryAuthors(ownershipIds: number[], userId: string, entryKey: string) {
+    return this.database
+      .selectFrom('paramWrites')
+      .select(['nodeId', 'userId'])
+      .distinct()
+      .where('ownershipId', '=', sql<number>`any(${ownershipIds})`)
+      .where('userId', '<>', userId)
+      .where(sql<boolean>`strpos(value::text, ${`"id":${entryKey}`}) > 0`)
+      .where(sql<boolean>`strpos(value::text, '"action":') > 0`)
+      .execute();
+  }
+
   listUserImports(userId: string, entryKey: string) {
     return this.database
       .selectFrom('sceneImports')
-      .select(['nodeId', 'sceneId'])
+      .select('sceneId')
       .where('userId', '=', userId)
       .where('entryKey', '=', entryKey)
       .execute();

@@ -14,7 +14,7 @@ export const scenesChangedChannel = defineChannel<{ userIds: string[] }>('scenes
 
 /** Stores the changes of scenes and announces them. It checks no access. */
 export class SceneStore {
-  /** Not published for the scenes of a deleted account. */
+  /** Not published for a deleted account: only its own rows refer to its scenes, and end with it. */
   readonly deletionEvent = new DomainEvent<[TransactionScope, Scene]>();
 
   constructor(private readonly eventBus: EventBus) {}

@@ -8,6 +8,7 @@ import { useServerBundle } from '../../support/server-bundle';
 import { startServerProcess } from '../../support/server-process';
 import { getOutcome } from '../../support/sharing-fixtures';
 import { createTestNode } from '../../support/test-node';
+import { createTokenClient } from '../../support/token-fixtures';
 import {
   expectWriteRoundTrip,
   listActivityTypes,
@@ -73,6 +74,24 @@ it('carries reports in order and each write once while a node moves between proc
   expect(reports.flatMap(({ values }) => values.Light.Temperature ?? [])).toEqual(temperatures);
   expect(node.receivedWrites).toHaveLength(servers.length * 2);
   expect(await listActivityTypes(ownerApi)).not.toContain('node.offline');
+});
+
+it('imports a scene once, runs it with a token and ends that token across processes', async () => {
+  const { appServer, nodeServer, owner, node, events } = await startTwoProcesses();
+  const token = await createTokenClient(nodeServer, owner);
+  const tokenEvents = await token.connectEvents();
+  const action = { Light: { Power: true } };
+
+  await node.reportValues({ Scenes: { Scenes: [{ id: 'b1', name: 'Evening', action }] } });
+  const { scene } = await events.waitForEvent('scene.updated');
+  expect(await tokenEvents.waitForEvent('scene.updated')).toMatchObject({ scene });
+  await appServer.createApi(() => token.token).runScene({ params: { id: scene.id } });
+  await expect.poll(() => node.receivedWrites, RECOVERY_POLL_OPTIONS).toEqual([action]);
+  expect(await token.api.listScenes()).toEqual({ scenes: [scene] });
+
+  await owner.api.revokeApiToken({ params: { id: token.id } });
+  expect(await tokenEvents.closeCode).toBe(EVENT_CLOSE_CODES.unauthenticated);
+  expect(await getOutcome(token.api.listScenes())).toBe('unauthenticated');
 });
 
 it('shares a sign-out and a rate limit, and still limits without Redis', async () => {

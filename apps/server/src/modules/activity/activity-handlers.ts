@@ -2,9 +2,9 @@ import type { ActivityDetail, ShareRequest } from '@sdc/contracts';
 import { listParamKeys, type NodesModule } from '../nodes';
 import type { SharingModule } from '../sharing';
 import type { StateModule } from '../state';
-import type { ActivityLog } from './activity-log';
+import { buildChangeDetail, type ActivityLog } from './activity-log';
 import { ActivityRepository, type NewActivityEntry } from './activity.repository';
-import { buildChangeDetail, buildWriteChange } from './param-activity-recorder';
+import { buildWriteChange } from './param-activity-recorder';
 
 function buildRequestDetail(request: ShareRequest, actorUserId: string | null): ActivityDetail {
   const { kind, status, fromEmail, toEmail: email, accessLevel, accessExpiresAt } = request;

@@ -1,6 +1,8 @@
+import type { ActivityDetail } from '@sdc/contracts';
 import type { TransactionScope } from '../../platform/database/transaction';
 import { defineChannel } from '../../platform/events/event-bus';
 import type { Platform } from '../../platform/platform';
+import type { ParamChange } from '../state';
 import {
   ActivityRepository,
   type ActivityUpdate,
@@ -9,6 +11,11 @@ import {
 
 /** Carries new entries, and entries into which a later change was merged. */
 export const activityUpdatedChannel = defineChannel<ActivityUpdate[]>('activity-updated');
+
+export function buildChangeDetail(change: ParamChange): ActivityDetail {
+  const { deviceName, param, value, source, scheduleName } = change;
+  return { type: 'param.changed', deviceName, param, value, source, scheduleName };
+}
 
 /** Stores activity entries in the transaction of their change, and announces them after it. */
 export class ActivityLog {

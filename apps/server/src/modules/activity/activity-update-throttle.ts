@@ -1,11 +1,13 @@
-import type { ActivityDetail } from '@sdc/contracts';
 import type { Clock, Timer } from '../../platform/clock';
-import type { ActivityLog } from './activity-log';
+import type { ParamChange } from '../state';
+import { buildChangeDetail, type ActivityLog } from './activity-log';
 import { buildActivityUpdate, type ActivityRow, type ActivityUpdate } from './activity.repository';
 
 /** Later updates of an entry are published once they have paused for `CHECK_INTERVAL_MS`. */
 const MAX_IMMEDIATE_UPDATE_COUNT = 10;
 const CHECK_INTERVAL_MS = 2000;
+/** The same bound for all entries together, when much of a fleet changes at once. */
+const MAX_IMMEDIATE_UPDATES_PER_INTERVAL = 500;
 /** Updates that never pause are published after delays that double up to this one. */
 const MAX_DELAY_MS = 20_000;
 const IDLE_TIMEOUT_MS = 10_000;
@@ -14,7 +16,7 @@ type StoredEntry = Omit<ActivityRow, 'detail'>;
 
 interface ThrottledEntry {
   row: StoredEntry;
-  unpublishedDetail: ActivityDetail | null;
+  unpublishedChange: ParamChange | null;
   updateCount: number;
   createdAtMs: number;
   updatedAtMs: number;
@@ -25,6 +27,7 @@ interface ThrottledEntry {
 export class ActivityUpdateThrottle {
   private readonly entriesById = new Map<number, ThrottledEntry>();
   private readonly dueUpdates: ActivityUpdate[] = [];
+  private immediateUpdateCount = 0;
   private timer: Timer | undefined;
 
   constructor(
@@ -32,27 +35,42 @@ export class ActivityUpdateThrottle {
     private readonly clock: Clock,
   ) {}
 
-  addUpdate(row: StoredEntry, detail: ActivityDetail): void {
+  /** Skips the entries without a row, which are those of nodes without an owner. */
+  addUpdates(updates: Iterable<{ savedRow?: StoredEntry; change: ParamChange }>): void {
     const timeMs = this.clock.getTimeMs();
-    let entry = this.entriesById.get(row.id);
-    if (entry === undefined) {
-      const times = { createdAtMs: timeMs, updatedAtMs: timeMs, publishedAtMs: timeMs };
-      entry = { row, unpublishedDetail: null, updateCount: 0, ...times };
-      this.entriesById.set(row.id, entry);
-    }
-    entry.unpublishedDetail = detail;
-    entry.updatedAtMs = timeMs;
-    if (++entry.updateCount <= MAX_IMMEDIATE_UPDATE_COUNT) this.markEntryDue(entry, timeMs);
-  }
-
-  publishDueUpdates(): void {
-    this.activityLog.publishUpdates(this.dueUpdates.splice(0));
-    if (this.entriesById.size === 0) return;
-    this.timer ??= this.clock.startTimeout(CHECK_INTERVAL_MS, () => this.checkEntries());
+    for (const { savedRow, change } of updates)
+      if (savedRow) this.addUpdate(savedRow, change, timeMs);
+    this.publishDueUpdates();
   }
 
   stop(): void {
     this.timer?.cancel();
+  }
+
+  private addUpdate(row: StoredEntry, change: ParamChange, timeMs: number): void {
+    let entry = this.entriesById.get(row.id);
+    if (entry === undefined) {
+      const times = { createdAtMs: timeMs, updatedAtMs: timeMs, publishedAtMs: timeMs };
+      entry = { row, unpublishedChange: null, updateCount: 0, ...times };
+      this.entriesById.set(row.id, entry);
+    }
+    entry.unpublishedChange = change;
+    entry.updatedAtMs = timeMs;
+    if (++entry.updateCount === 1 || this.consumeUpdateQuota(entry))
+      this.markEntryDue(entry, timeMs);
+  }
+
+  private consumeUpdateQuota({ updateCount }: ThrottledEntry): boolean {
+    return (
+      updateCount <= MAX_IMMEDIATE_UPDATE_COUNT &&
+      ++this.immediateUpdateCount <= MAX_IMMEDIATE_UPDATES_PER_INTERVAL
+    );
+  }
+
+  private publishDueUpdates(): void {
+    this.activityLog.publishUpdates(this.dueUpdates.splice(0));
+    if (this.entriesById.size === 0) return;
+    this.timer ??= this.clock.startTimeout(CHECK_INTERVAL_MS, () => this.checkEntries());
   }
 
   private checkEntries(): void {
@@ -66,14 +84,16 @@ export class ActivityUpdateThrottle {
       }
       if (idleMs >= IDLE_TIMEOUT_MS) this.entriesById.delete(id);
     }
+    this.immediateUpdateCount = 0;
     this.timer = undefined;
     this.publishDueUpdates();
   }
 
   private markEntryDue(entry: ThrottledEntry, timeMs: number): void {
-    if (entry.unpublishedDetail === null) return;
-    this.dueUpdates.push(buildActivityUpdate({ ...entry.row, detail: entry.unpublishedDetail }));
-    entry.unpublishedDetail = null;
+    if (entry.unpublishedChange === null) return;
+    const detail = buildChangeDetail(entry.unpublishedChange);
+    this.dueUpdates.push(buildActivityUpdate({ ...entry.row, detail }));
+    entry.unpublishedChange = null;
     entry.publishedAtMs = timeMs;
   }
 }

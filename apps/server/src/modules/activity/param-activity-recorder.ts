@@ -1,4 +1,3 @@
-import type { ActivityDetail } from '@sdc/contracts';
 import { MINUTE_MS } from '../../platform/clock';
 import type {
   ParamChange,
@@ -7,6 +6,7 @@ import type {
   ReportedState,
   RequestedWrite,
 } from '../state';
+import { buildChangeDetail } from './activity-log';
 import type { ActivityUpdateThrottle } from './activity-update-throttle';
 import {
   ACTIVITY_COLUMNS_SQL,
@@ -43,11 +43,6 @@ export function buildWriteChange({
   const { userId: actorUserId, deviceName, param, value } = write;
   const { paramKey } = confirmation;
   return { paramKey, actorUserId, source, deviceName, param, value: activityValue ?? value };
-}
-
-export function buildChangeDetail(change: ParamChange): ActivityDetail {
-  const { deviceName, param, value, source, scheduleName } = change;
-  return { type: 'param.changed', deviceName, param, value, source, scheduleName };
 }
 
 /**
@@ -99,6 +94,7 @@ export class ParamActivityRecorder implements ReportCommitPart {
     const unsavedEntries = [...changedEntries].filter(({ savedRow }) => !savedRow?.isOpen);
     const entries = [...new Set([...unsavedEntries, ...closedEntries])];
     return {
+      isEmpty: entries.length === 0,
       parameters: [
         entries.map(({ nodeId }) => nodeId),
         entries.map(({ savedRow }) => savedRow?.id ?? null),
@@ -108,13 +104,10 @@ export class ParamActivityRecorder implements ReportCommitPart {
         entries.map(({ change }) => JSON.stringify(buildChangeDetail(change))),
         entries.map(({ isOpen, change }) => (isOpen ? change.paramKey : null)),
       ],
-      handleCommit: (savedRows: SavedRow[] | null) => {
+      handleCommit: (savedRows?: SavedRow[] | null) => {
         const rowsByEntryIndex = new Map(savedRows?.map((row) => [row.entryIndex, row]));
         entries.forEach((entry, index) => (entry.savedRow = rowsByEntryIndex.get(index)));
-        for (const { savedRow, change } of changedEntries) {
-          if (savedRow) this.updateThrottle.addUpdate(savedRow, buildChangeDetail(change));
-        }
-        this.updateThrottle.publishDueUpdates();
+        this.updateThrottle.addUpdates(changedEntries);
       },
     };
   }
@@ -133,8 +126,11 @@ export class ParamActivityRecorder implements ReportCommitPart {
       entriesByKey.delete(entry.change.paramKey);
     };
 
-    const writeChanges = confirmedWrites.filter(hasChanges).map(buildWriteChange);
-    for (const change of changes.concat(writeChanges)) {
+    const allChanges =
+      confirmedWrites.length === 0
+        ? changes
+        : [...changes, ...confirmedWrites.filter(hasChanges).map(buildWriteChange)];
+    for (const change of allChanges) {
       const { paramKey, actorUserId, value } = change;
       const entry = entriesByKey.get(paramKey);
       if (

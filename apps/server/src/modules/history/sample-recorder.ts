@@ -13,6 +13,8 @@ const MAX_BATCH_SIZE = 100;
 /** A timestamp outside these limits comes from a node whose clock is not set or is wrong. */
 export const MIN_SAMPLE_TIME_MS = Date.UTC(2020, 0);
 const MAX_CLOCK_LEAD_MS = HOUR_MS;
+/** Not null, because a subscript takes constant time only in an array without nulls. */
+const NO_SAMPLE = 'NaN';
 
 export interface TimeSeries {
   device: DeviceConfig;
@@ -43,11 +45,9 @@ export class SampleRecorder implements ReportCommitPart {
   readonly expressionsSql = `
     samples as (
       insert into history_samples (ownership_id, param_key, time_us, value)
-      select ownership_id, param_key, time_us, sample_value
-      from reported
-      join unnest($1::float8[]) with ordinality as sample_values (sample_value) using (ordinality)
-      join states using (node_id)
-      where ownership_id is not null and sample_value is not null
+      select ownership_id, param_key, time_us, ($1::float8[])[ordinality]
+      from reported join states using (node_id)
+      where ownership_id is not null and ($1::float8[])[ordinality] <> '${NO_SAMPLE}'
     ),
     unknown_intervals as (
       insert into history_unknown_intervals (ownership_id, param_key, start_us)
@@ -68,17 +68,17 @@ export class SampleRecorder implements ReportCommitPart {
     );
   }
 
-  /** `sampleValues` has one element per reported param: null if it adds no raw sample. */
+  /** `sampleValues` has one element per reported param. */
   prepareGroup(reports: PendingReport[]) {
     const { sampleQuota } = this.dependencies;
-    const sampleValues: (number | null)[] = [];
+    const sampleValues: (number | typeof NO_SAMPLE)[] = [];
     const unknownValueOrdinals: number[] = [];
     for (const { state, params, timeUs } of reports) {
       const timeMs = Math.floor(timeUs / 1000);
       const deduplicator = this.getDeduplicator(state);
       const allowance = sampleQuota.getAllowance(state.nodeId, timeMs);
       for (const { device, definition, paramKey, value, isChanged } of params) {
-        const ordinal = sampleValues.push(null);
+        const ordinal = sampleValues.push(NO_SAMPLE);
         if (!device || !definition || !hasHistory(device, definition.dataType)) continue;
         if (!isSampleValue(device, definition.dataType, value)) {
           if (isChanged && allowance.remainingCount-- > 0) unknownValueOrdinals.push(ordinal);

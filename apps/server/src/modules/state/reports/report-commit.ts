@@ -29,16 +29,24 @@ export interface ReportCommitPart {
   /** A scalar subquery whose value `handleCommit` receives. */
   resultSql?: string;
   /** Groups are prepared and committed one at a time. A failed commit ends its nodes' connections. */
-  prepareGroup(reports: PendingReport[]): {
-    parameters: SqlArray[];
-    handleCommit?(result: unknown): void;
-  };
+  prepareGroup(reports: PendingReport[]): PreparedGroup;
 }
 
+interface PreparedGroup {
+  parameters: SqlArray[];
+  /** Omits the part's SQL, which PostgreSQL would plan and initialize even for no rows. */
+  isEmpty?: boolean;
+  handleCommit?(result: unknown): void;
+}
+
+type PartGroup = PreparedGroup & { part: ReportCommitPart; partIndex: number };
+
 interface CommitRow {
-  nodeStates: [nodeId: string, ownershipId: number | null, stateVersion: number][];
+  nodeIds: string[];
+  ownershipIds: (number | null)[];
+  stateVersions: number[];
   appliedWriteIds: string[];
-  partResults: unknown[];
+  resultsByPartIndex: Record<number, unknown>;
 }
 
 // The limit lowers the planner's estimate from 10 ids, for which it would scan all writes, to one.
@@ -84,10 +92,31 @@ function buildStateParameters(reports: PendingReport[], reportCounts: Map<string
   return [...versionParameters, nodeIds, paramKeys, jsonTexts, timesUs, writeIds];
 }
 
+function buildStatement(stateParameters: SqlArray[], partGroups: PartGroup[]): string {
+  const expressions = [STATE_EXPRESSIONS_SQL];
+  const results: string[] = [];
+  let offset = stateParameters.length;
+  for (const { part, partIndex, parameters } of partGroups) {
+    expressions.push(
+      part.expressionsSql.replace(/(?<=\$)\d+/g, (number) => String(Number(number) + offset)),
+    );
+    if (part.resultSql) results.push(`${partIndex}, ${part.resultSql}`);
+    offset += parameters.length;
+  }
+  // One aggregate per column, since json_build_array looks up its arguments' types for each row.
+  return `
+    with ${expressions.join()}
+    select json_agg(node_id) as "nodeIds", json_agg(ownership_id) as "ownershipIds",
+      json_agg(state_version) as "stateVersions",
+      array(select id from applied_writes) as "appliedWriteIds",
+      json_build_object(${results.join()}) as "resultsByPartIndex"
+    from states`;
+}
+
 /** Commits a group of reports with one statement, so that it costs one round trip and WAL flush. */
 export class ReportCommitter {
   private readonly parts: ReportCommitPart[] = [];
-  private statement: string | undefined;
+  private readonly statementsByName = new Map<string, string>();
 
   constructor(private readonly pool: Pool) {}
 
@@ -105,40 +134,35 @@ export class ReportCommitter {
     for (const { state } of reports) {
       reportCounts.set(state.nodeId, (reportCounts.get(state.nodeId) ?? 0) + 1);
     }
-    const partGroups = this.parts.map((part) => part.prepareGroup(reports));
-    const parameterLists = [
+    const partGroups = this.parts.map((part, partIndex) => ({
+      part,
+      partIndex,
+      ...part.prepareGroup(reports),
+    }));
+    const row = await this.executeStatement(
       buildStateParameters(reports, reportCounts),
-      ...partGroups.map(({ parameters }) => parameters),
-    ];
-    const { rows } = await this.pool.query<CommitRow>({
-      name: 'commit-report-group',
-      text: (this.statement ??= this.buildStatement(parameterLists)),
-      values: parameterLists.flat().map(formatArray),
-    });
-    const { nodeStates = [], appliedWriteIds, partResults = [] } = rows[0] ?? {};
+      partGroups.filter(({ isEmpty }) => !isEmpty),
+    );
 
     const ownedNodes = new Map<string, { ownershipId: number; stateVersion: number }>();
-    for (const [nodeId, ownershipId, finalVersion] of nodeStates) {
-      const stateVersion = finalVersion - (reportCounts.get(nodeId) ?? 0);
+    row.nodeIds.forEach((nodeId, index) => {
+      const ownershipId = row.ownershipIds[index] ?? null;
+      const stateVersion = (row.stateVersions[index] ?? 0) - (reportCounts.get(nodeId) ?? 0);
       if (ownershipId !== null) ownedNodes.set(nodeId, { ownershipId, stateVersion });
-    }
+    });
     const notifyParts = () =>
-      partGroups.forEach((group, index) => group.handleCommit?.(partResults[index]));
-    return { ownedNodes, appliedWriteIds: new Set(appliedWriteIds), notifyParts };
+      partGroups.forEach((group) => group.handleCommit?.(row.resultsByPartIndex[group.partIndex]));
+    return { ownedNodes, appliedWriteIds: new Set(row.appliedWriteIds), notifyParts };
   }
 
-  private buildStatement(parameterLists: SqlArray[][]): string {
-    const partExpressions = this.parts.map(({ expressionsSql }, index) => {
-      const offset = parameterLists.slice(0, index + 1).flat().length;
-      return expressionsSql.replace(/(?<=\$)\d+/g, (number) => String(Number(number) + offset));
-    });
-    return `
-      with ${[STATE_EXPRESSIONS_SQL, ...partExpressions].join()}
-      select
-        (select json_agg(json_build_array(node_id, ownership_id, state_version)) from states)
-          as "nodeStates",
-        array(select id from applied_writes) as "appliedWriteIds",
-        json_build_array(${this.parts.map(({ resultSql }) => resultSql ?? 'null').join()})
-          as "partResults"`;
+  private async executeStatement(stateParameters: SqlArray[], partGroups: PartGroup[]) {
+    const name = `commit-report-group:${partGroups.map(({ partIndex }) => partIndex).join()}`;
+    const text = this.statementsByName.get(name) ?? buildStatement(stateParameters, partGroups);
+    this.statementsByName.set(name, text);
+    const parameters = [...stateParameters, ...partGroups.flatMap((group) => group.parameters)];
+    const values = parameters.map(formatArray);
+    const [row] = (await this.pool.query<CommitRow>({ name, text, values })).rows;
+    if (row === undefined) throw new Error(`Statement returned no row: name=${name}`);
+    return row;
   }
 }

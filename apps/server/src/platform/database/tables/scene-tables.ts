@@ -19,7 +19,7 @@ interface SceneImportsTable {
   nodeId: string;
   /** The entry's id as JSON text, which can hold any character. */
   entryKey: string;
-  /** Null if the entry was imported for nobody. */
+  /** The entry's author, whose later parts join `sceneId`. Null if it was imported for nobody. */
   userId: string | null;
   /** Null also once the scene is deleted. */
   sceneId: string | null;

@@ -27,8 +27,12 @@ describe('reports', () => {
   it('commits with a cached plan that scans no table', async () => {
     const querySpy = vi.spyOn(pg.Pool.prototype, 'query');
     onTestFinished(() => querySpy.mockRestore());
-    await fixture.addNode();
-    const [statement] = querySpy.mock.calls.find(([{ name }]) => name === 'commit-report-group');
+    const { node } = await fixture.addNode();
+    // A change adds the activity part to the statement.
+    await node.reportValues({ Light: { Power: true } });
+    const [statement] = querySpy.mock.calls.findLast(([{ name }]) =>
+      name?.startsWith('commit-report-group'),
+    );
     const client = await fixture.server.pool.connect();
     onTestFinished(() => client.release(true));
     await client.query('set plan_cache_mode = force_generic_plan');

@@ -1,4 +1,5 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { WriteRepository } from '../../src/modules/state/writes/writes.repository';
 import { startServer } from '../../src/start-server';
 import { waitUntil } from '../support/test-node';
 import { useNodeFixture } from './node-fixture';
@@ -61,6 +62,22 @@ describe('a write', () => {
     const expectedFields = { status: 'applied', isDelivered: true };
     await waitForWrite(await ownerApi.writeValue(paramName, true), expectedFields);
     expect((await client.waitForEvent('write.updated')).write).toMatchObject(expectedFields);
+  });
+
+  it('whose echo directly follows its PUBACK needs no commit for the delivery', async () => {
+    const { node, ownerApi } = await fixture.addNode();
+    const markWritesDelivered = vi.spyOn(WriteRepository.prototype, 'markWritesDelivered');
+    onTestFinished(() => markWritesDelivered.mockRestore());
+    node.client.onMessage = (message) => {
+      node.client.socket.cork();
+      node.client.acknowledgeMessage(message);
+      if (message.payload.includes('Power')) void node.reportValues(message.payload);
+      node.client.socket.uncork();
+    };
+    await waitForWrite(await ownerApi.writeValue('Power', true), { status: 'applied' });
+    const unreportedWrite = await ownerApi.writeValue('Brightness', 1);
+    await waitForWrite(unreportedWrite, { isDelivered: true });
+    expect(markWritesDelivered.mock.calls).toEqual([[[unreportedWrite.id]]]);
   });
 
   it('that a dead process delivered leaves its param unconfirmed', async () => {

@@ -1,3 +1,4 @@
+import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { areFloatsEqual, PARAM_WRITE_TIMEOUT_MS, type WriteRequest } from '@sdc/contracts';
 import type { Timer } from '../../../platform/clock';
 import type { Platform } from '../../../platform/platform';
@@ -36,6 +37,8 @@ const EMPTY_MATCH: ReportMatch = {
 const SIDE_EFFECT_WINDOW_MS = 2000;
 /** A report can leave the node's or the bridge's queue just after the PUBACK that it preceded. */
 const SIDE_EFFECT_TOLERANCE_MS = 200;
+/** Saving a delivery locks the node, which would delay an echo that follows the PUBACK. */
+const DELIVERY_SAVE_DELAY_MS = 50;
 
 interface TrackedWrite extends RequestedWrite {
   isSettled: boolean;
@@ -173,17 +176,23 @@ export class WriteDispatcher {
   }
 
   private handleDelivery(trackedWrite: TrackedWrite): void {
-    const { clock, logger, writeSettlement } = this.dependencies;
+    const { clock } = this.dependencies;
     trackedWrite.sideEffectDeadlineMs = clock.getTimeMs() + SIDE_EFFECT_TOLERANCE_MS;
     if (trackedWrite.confirmation.isAppliedOnDelivery) {
       void this.settleWrite(trackedWrite, 'applied');
     } else if (!trackedWrite.isSettled) {
-      trackedWrite.deliverySave = writeSettlement
-        .recordDelivery(trackedWrite)
-        .catch((error: unknown) => {
-          logger.warn({ err: error, writeId: trackedWrite.write.id }, 'Delivery was not saved');
-        });
+      trackedWrite.deliverySave = this.saveDelivery(trackedWrite);
     }
+  }
+
+  private async saveDelivery(trackedWrite: TrackedWrite): Promise<void> {
+    const { logger, writeSettlement } = this.dependencies;
+    const { write, confirmation, unreportedKeys } = trackedWrite;
+    await waitForDelay(DELIVERY_SAVE_DELAY_MS);
+    if (!unreportedKeys.has(confirmation.paramKey)) return;
+    await writeSettlement.recordDelivery(trackedWrite).catch((error: unknown) => {
+      logger.warn({ err: error, writeId: write.id }, 'Delivery was not saved');
+    });
   }
 
   private expireWrite(trackedWrite: TrackedWrite): Promise<void> {

@@ -115,6 +115,7 @@ describe('searchSections', () => {
   ])('matches the query %j with %j', (query, expectedNames) => {
     const sections = buildRoomSections(directory, ['Kitchen', 'Living room'], {
       deviceOrder: [],
+      hiddenDevices: [],
       roomOrder: ['Living room'],
     });
     const blocks = searchSections(sections, query).flatMap((section) => section.blocks);

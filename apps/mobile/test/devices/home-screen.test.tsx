@@ -103,6 +103,24 @@ describe('the editor', () => {
     expect(screen.getByText('B is already first')).toBeOnTheScreen();
   });
 
+  it('moves a device past a group whose first device is hidden', async () => {
+    const board = buildNode({ room: 'Hall', devices: [buildRelay('A'), buildRelay('B')] });
+    const { account } = await renderScreen(<HomeEditorScreen />, [board, buildLight('Lamp')]);
+    const devices = ['A', 'B'].map((deviceName) => ({ nodeId: board.id, deviceName }));
+    act(() => {
+      account.updatePreferences([
+        { type: 'addDevices', list: 'deviceOrder', devices },
+        { type: 'addDevices', list: 'hiddenDevices', devices: [devices[0]] },
+      ]);
+    });
+    await pressControl('tab', 'Order');
+    await measureLists();
+
+    await pressButton('Move Lamp up in Hall');
+    await pressButton('Move Lamp up in Hall');
+    expect(screen.getByText('Lamp is already first')).toBeOnTheScreen();
+  });
+
   it("shows a change at once, and on failure reverts it but not another phone's", async () => {
     const { gateway, account, getPreferences } = await renderScreen(<HomeEditorScreen />, [
       buildLight('Lamp'),

@@ -1,3 +1,4 @@
+import { DEFAULT_PREFERENCES } from '@sdc/contracts';
 import { createFakeServices } from '@sdc/dev/fakes/fake-services';
 import { HOUSEHOLD_SCENES } from '@sdc/dev/fakes/household/scenes';
 import { buildLightNode, buildSharedFields } from '@sdc/dev/fakes/node-builders';
@@ -50,6 +51,18 @@ it('shows cached devices after an offline cold start', async () => {
     syncedAt: expect.any(String),
   });
   expect([...state.nodesById.values()]).toEqual([node]);
+});
+
+it('restores the preferences and the favourites with the first page', async () => {
+  const { client, socket } = await launchConnectedApp(buildNodes(100));
+  const favorites = [{ nodeId: 'node-1099', deviceName: 'Light' }];
+  const preferences = { ...DEFAULT_PREFERENCES, version: 1, temperatureUnit: '°F', favorites };
+  socket.emitEvent({ type: 'preferences.updated', preferences });
+  await advanceTime(100);
+
+  const state = (await restartApp(client)).getNodeState();
+  expect(state).toMatchObject({ dataStatus: 'partial', preferences });
+  expect(state.nodesById.has('node-1099')).toBe(true);
 });
 
 it('reads one page for the first screen of 1,000 devices, and the rest afterwards', async () => {

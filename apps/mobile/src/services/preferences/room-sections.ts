@@ -14,6 +14,8 @@ export interface RoomSection {
   blocks: NodeBlock[];
 }
 
+type Arrangement = Pick<Preferences, 'deviceOrder' | 'roomOrder' | 'hiddenDevices'>;
+
 /** Returns a function that gives the index of a key, or a higher one for an unlisted key. */
 function createIndexLookup(keys: readonly string[]): (key: string) => number {
   const indexesByKey = new Map(keys.map((key, index) => [key, index]));
@@ -32,9 +34,13 @@ export function sortRooms(rooms: readonly string[], roomOrder: readonly string[]
 export function buildRoomSections(
   directory: readonly DirectoryEntry[],
   rooms: readonly string[],
-  { deviceOrder, roomOrder }: Pick<Preferences, 'deviceOrder' | 'roomOrder'>,
+  { deviceOrder, roomOrder, hiddenDevices }: Arrangement,
 ): RoomSection[] {
-  const getIndex = createIndexLookup(deviceOrder.map(getDeviceKey));
+  // The user cannot move a hidden device, so it must not determine the position of its block.
+  const hiddenKeys = new Set(hiddenDevices.map(getDeviceKey));
+  const getIndex = createIndexLookup(
+    deviceOrder.map(getDeviceKey).filter((key) => !hiddenKeys.has(key)),
+  );
   const blocksByRoom = new Map<string | null, (NodeBlock & { sortKey: number })[]>(
     [...sortRooms(rooms, roomOrder), null].map((room) => [room, []]),
   );

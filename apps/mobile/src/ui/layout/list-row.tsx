@@ -13,11 +13,25 @@ interface ListRowProps extends RowContentProps {
   trailing?: ReactNode;
   /** Controls at the end of the row, outside its own touch target. */
   action?: ReactNode;
+  /** `action` wraps under the body rather than leave it less than this width. */
+  minBodyWidth?: number;
 }
 
-export function ListRow({ onPress, disabled, trailing, action, ...contentProps }: ListRowProps) {
+export function ListRow({
+  onPress,
+  disabled,
+  trailing,
+  action,
+  minBodyWidth = 220,
+  ...contentProps
+}: ListRowProps) {
   const hasChevron = onPress && !contentProps.tone && !trailing && !action;
-  const style = [rowStyles.row, styles.body, Boolean(action) && styles.bodyBeforeAction];
+  const style = [
+    rowStyles.row,
+    styles.body,
+    { flexBasis: minBodyWidth },
+    Boolean(action) && styles.bodyBeforeAction,
+  ];
   const content = (
     <>
       <RowContent {...contentProps} />
@@ -46,9 +60,8 @@ export function ListRow({ onPress, disabled, trailing, action, ...contentProps }
 }
 
 const styles = StyleSheet.create({
-  // In a narrow window or with large text, `action` wraps under the body.
   container: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  body: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  body: { flexGrow: 1, flexShrink: 1 },
   bodyBeforeAction: { paddingRight: spacing.xs },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 });

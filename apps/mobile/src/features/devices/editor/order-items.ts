@@ -16,12 +16,13 @@ export interface OrderItem {
   name: string;
   /** Present for a device in a group. */
   nodeName?: string;
+  device?: NodeBlock['devices'][number];
   section: string;
   moveUp?: Swap;
   moveDown?: Swap;
 }
 
-function buildSection<Entry extends Pick<OrderItem, 'id' | 'name' | 'nodeName'>>(
+function buildSection<Entry extends Pick<OrderItem, 'id' | 'name' | 'nodeName' | 'device'>>(
   { key, title }: { key: string; title: string },
   entries: Entry[],
   buildOperations: (first: Entry, second: Entry) => PreferenceOperation[],

@@ -2,9 +2,10 @@ import { getDeviceKey } from '@sdc/contracts';
 import { useMemo } from 'react';
 import { t } from '../../../i18n';
 import type { RoomSection } from '../../../services';
-import { CardList, EmptyState, IconButton, ListRow } from '../../../ui';
+import { CardList, EmptyState, IconButton } from '../../../ui';
 import { usePreference, useUpdatePreferences } from '../../preferences';
 import { filterSections } from '../list/device-filter';
+import { EditorRow } from './editor-row';
 import { buildOrderSections, type OrderItem } from './order-items';
 
 const DIRECTIONS = [
@@ -34,7 +35,7 @@ export function OrderList({ roomSections, onAnnounce }: OrderListProps) {
     );
   }, [roomSections, favorites, hiddenDevices]);
 
-  function renderItem({ name, nodeName, section, ...swaps }: OrderItem) {
+  function renderItem({ name, nodeName, device, section, ...swaps }: OrderItem) {
     // A button at the end of its list stays enabled, because a disabled one loses the focus.
     const buttons = DIRECTIONS.map(({ direction, icon, limit }) => {
       const swap = swaps[direction];
@@ -53,7 +54,7 @@ export function OrderList({ roomSections, onAnnounce }: OrderListProps) {
         />
       );
     });
-    return <ListRow title={name} subtitle={nodeName} action={buttons} />;
+    return <EditorRow device={device} title={name} subtitle={nodeName} action={buttons} />;
   }
 
   return sections.length > 0 ? (

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { t } from '../../../i18n';
 import type { RoomSection } from '../../../services';
-import { CardList, DeviceDisc, EmptyState, IconButton, ListRow } from '../../../ui';
+import { CardList, EmptyState, IconButton } from '../../../ui';
 import { FavoriteButton, useListMembership } from '../../preferences';
 import { filterSections, searchSections } from '../list/device-filter';
 import { getRoomTitle } from '../list/home-sections';
+import { EditorRow } from './editor-row';
 import { listDeviceEntries } from './order-items';
 
 function VisibilityRow({
@@ -15,8 +16,9 @@ function VisibilityRow({
 }: ReturnType<typeof listDeviceEntries>[number]) {
   const { isMember: isHidden, toggleMembership } = useListMembership('hiddenDevices', address);
   return (
-    <ListRow
-      leading={<DeviceDisc device={device} isTinted={!isHidden} />}
+    <EditorRow
+      device={device}
+      isHidden={isHidden}
       title={name}
       subtitle={isHidden ? t('home.editor.hidden') : nodeName}
       action={

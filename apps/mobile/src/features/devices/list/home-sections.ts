@@ -32,9 +32,10 @@ export function useRoomSections(): RoomSection[] {
   const rooms = useNodeStore((state) => state.rooms);
   const deviceOrder = usePreference('deviceOrder');
   const roomOrder = usePreference('roomOrder');
+  const hiddenDevices = usePreference('hiddenDevices');
   return useMemo(
-    () => buildRoomSections(directory, rooms, { deviceOrder, roomOrder }),
-    [directory, rooms, deviceOrder, roomOrder],
+    () => buildRoomSections(directory, rooms, { deviceOrder, roomOrder, hiddenDevices }),
+    [directory, rooms, deviceOrder, roomOrder, hiddenDevices],
   );
 }
 

@@ -18,7 +18,7 @@ export function InvitationCard({ style }: { style?: StyleProp<ViewStyle> }) {
     <View style={[styles.card, style]}>
       <Icon name="email-outline" color="onPrimaryContainer" />
       <View accessible style={styles.texts}>
-        <Text variant="labelLarge" color="onPrimaryContainer" numberOfLines={3}>
+        <Text variant="labelLarge" color="onPrimaryContainer" numberOfLines={2}>
           {requests.length === 1
             ? t('home.invitation.title', { email: firstRequest.fromEmail })
             : t('home.invitation.severalTitle', { requestCount: requests.length })}

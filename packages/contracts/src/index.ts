@@ -13,6 +13,7 @@ export * from './api/fields';
 export * from './api/history';
 export * from './api/nodes';
 export * from './api/notifications';
+export * from './api/operations';
 export * from './api/params';
 export * from './api/preferences';
 export * from './api/rule-definition';

@@ -6,6 +6,7 @@ import { createIdentitiesModule } from './modules/identities';
 import { createNodesModule, type ConfigParser } from './modules/nodes';
 import { createNotificationsModule, type Notifier } from './modules/notifications';
 import { createPreferencesModule } from './modules/preferences';
+import { createRulesModule } from './modules/rules';
 import { createScenesModule } from './modules/scenes';
 import { createSetupModule } from './modules/setup';
 import { createSharingModule } from './modules/sharing';
@@ -35,6 +36,7 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   createActivityModule(platform, { nodes, state, sharing });
   const alerts = createAlertsModule(platform, { nodes, state, notifications });
   const scenes = createScenesModule(platform, { nodes, state });
+  createRulesModule(platform, { accounts, nodes, state, notifications, alerts, scenes });
   const preferences = createPreferencesModule(platform, { nodes });
   return {
     accounts,

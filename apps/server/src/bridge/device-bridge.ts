@@ -85,8 +85,10 @@ class DeviceBridge {
   }
 
   async stop(): Promise<void> {
-    const { connectionRegistry, reportService, writeDispatcher } = this.dependencies;
+    const { connectionRegistry, presenceService, reportService, writeDispatcher } =
+      this.dependencies;
     this.isRunning = false;
+    presenceService.beginShutdown();
     for (const removeListener of this.removeListeners) removeListener();
     for (const connection of connectionRegistry.listConnections()) connection.close();
     await Promise.all([

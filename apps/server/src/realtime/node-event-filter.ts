@@ -76,7 +76,7 @@ export class NodeEventFilter {
     this.socket.sendEvent({ type: 'activity.updated', entry });
   }
 
-  private findPermittedNode(nodeId: string, ownershipId: number, action: NodeAction) {
+  private findPermittedNode(nodeId: string, ownershipId: number | null, action: NodeAction) {
     const node = this.nodesById.get(nodeId);
     if (node?.ownershipId !== ownershipId) return undefined;
     return canPerformNodeAction(node.access, action, this.clock.getTimeMs()) ? node : undefined;

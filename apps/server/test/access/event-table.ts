@@ -1,6 +1,12 @@
 import type { ServerEvent } from '@sdc/contracts';
 import { READING_ROLES, USER_ROLES, type Role, type Scenario } from './access-scenario';
-import { addressScene, POWER_WRITE, REBOOT_WRITE } from './route-table';
+import {
+  addressRule,
+  addressScene,
+  addressTimedWrite,
+  POWER_WRITE,
+  REBOOT_WRITE,
+} from './route-table';
 
 type EventRow = [
   type: ServerEvent['type'],
@@ -81,6 +87,14 @@ export const EVENT_TABLE: EventRow[] = [
     READING_ROLES,
     ({ node }) => node.publishMessage('alert', { 'esp.alert.str': 'Smoke' }),
   ],
+  ['rule.updated', "a secondary user's rule", ['secondary'], addressRule],
+  [
+    'rule.removed',
+    "a secondary user's rule",
+    ['secondary'],
+    async (scenario) => scenario.users.secondary.api.deleteRule(await addressRule(scenario)),
+  ],
+  ['timedWrites.changed', 'a timed write', READING_ROLES, addressTimedWrite],
   ['notifications.read', 'a read invitation', ['invited'], readInvitation],
   [
     'preferences.updated',

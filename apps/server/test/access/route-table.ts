@@ -118,6 +118,26 @@ function defineSceneRows(creatorRole: 'primary' | 'secondary') {
   ];
 }
 
+function buildRule({ nodeId }: Scenario) {
+  const triggers = [{ type: 'alert', nodeId }];
+  const actions = [{ type: 'write', nodeId, ...POWER_WRITE }];
+  return { body: { name: 'Alarm', timeZone: 'UTC', triggers, actions } };
+}
+
+export async function addressRule(scenario: Scenario) {
+  const { id } = await scenario.users.secondary.api.createRule(buildRule(scenario));
+  return { params: { id } };
+}
+
+function buildTimedWrite({ nodeId }: Scenario) {
+  return { body: { nodeId, ...POWER_WRITE, revert: { value: false, timeoutSeconds: 600 } } };
+}
+
+export async function addressTimedWrite(scenario: Scenario) {
+  const { id } = await scenario.users.secondary.api.createTimedWrite(buildTimedWrite(scenario));
+  return { params: { id } };
+}
+
 function createChallenge({ users }: Scenario) {
   return users.primary.api.createAssociation({ body: { method: 'challenge' } });
 }
@@ -251,6 +271,24 @@ export const ROUTE_TABLE: RouteRow[] = [
   defineRow(endpoints.createScene, CONTROLLING_ROLES, buildScene),
   ...defineSceneRows('primary'),
   ...defineSceneRows('secondary'),
+
+  defineRow(endpoints.listRules, USER_ROLES),
+  defineRow(endpoints.createRule, CONTROLLING_ROLES, buildRule),
+  // Each part has its own result, which rules-api.test.ts checks for an unrelated user.
+  defineRow(endpoints.testRuleDraft, USER_ROLES, buildRule),
+  defineRow(endpoints.getRule, ['secondary'], addressRule),
+  defineRow(endpoints.updateRule, ['secondary'], async (scenario) => ({
+    ...(await addressRule(scenario)),
+    body: { isEnabled: false },
+  })),
+  defineRow(endpoints.deleteRule, ['secondary'], addressRule),
+  defineRow(endpoints.testRule, ['secondary'], addressRule),
+  defineRow(endpoints.runRule, ['secondary'], addressRule),
+  defineRow(endpoints.listRuleRuns, ['secondary'], addressRule),
+  defineRow(endpoints.listNodeRules, PRIMARY_ONLY),
+  defineRow(endpoints.createTimedWrite, CONTROLLING_ROLES, buildTimedWrite),
+  defineRow(endpoints.listTimedWrites, READING_ROLES, ({ nodeId }) => ({ query: { nodeId } })),
+  defineRow(endpoints.endTimedWrite, CONTROLLING_ROLES, addressTimedWrite),
 
   defineRow(endpoints.createShareRequest, PRIMARY_ONLY, ({ users, nodeId }) => ({
     body: { nodeIds: [nodeId], toEmail: users.unrelated.email },

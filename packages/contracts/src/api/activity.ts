@@ -5,7 +5,7 @@ import { shareTermsSchema } from './nodes';
 import { paramValueSchema } from './params';
 
 const actorSourceSchema = z.object({
-  type: z.enum(['apiToken', 'scene']),
+  type: z.enum(['apiToken', 'scene', 'rule', 'timedWrite']),
   id: idSchema,
   name: z.string().describe('At the time of the action.'),
 });

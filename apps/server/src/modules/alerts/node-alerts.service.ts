@@ -1,6 +1,7 @@
 import type { ParamValues } from '@sdc/contracts';
 import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
-import type { TransactionScope } from '../../platform/database/transaction';
+import { runTransaction, type TransactionScope } from '../../platform/database/transaction';
+import { DomainEvent } from '../../platform/events/domain-event';
 import { defineChannel } from '../../platform/events/event-bus';
 import type { Platform } from '../../platform/platform';
 import type {
@@ -55,6 +56,8 @@ interface NodeAlertDependencies extends Pick<Platform, 'clock' | 'database' | 'e
 
 /** Turns firmware alerts and association conflicts into notifications. */
 export class NodeAlertService {
+  /** Published for each firmware alert, also one that is not sent at once. */
+  readonly alertEvent = new DomainEvent<[TransactionScope, { nodeId: string; text: string }]>();
   private readonly firmwareThrottle: AlertThrottle;
   private readonly conflictThrottle: AlertThrottle;
 
@@ -83,6 +86,9 @@ export class NodeAlertService {
     );
     // A node without an owner has no devices to describe.
     if (text === '') return;
+    await runTransaction(this.dependencies.database, (scope) =>
+      this.alertEvent.runHandlers(scope, { nodeId, text }),
+    );
     await this.firmwareThrottle.throttleAlert(nodeId, text, {
       sendAlert: () =>
         this.notifyReaders(nodeId, async (node, nodeTransaction) => {

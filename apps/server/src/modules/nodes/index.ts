@@ -61,7 +61,7 @@ export function createNodesModule(
 ) {
   const events = createNodeEvents();
   const nodeAccessService = new NodeAccessService({ clock, database, pool });
-  const nodeTransactionRunner = new NodeTransactionRunner({ database, eventBus });
+  const nodeTransactionRunner = new NodeTransactionRunner({ database, eventBus, events });
   const nodeConfigService = new NodeConfigService({
     database,
     events,

@@ -43,6 +43,8 @@ export type NodeEvents = ReturnType<typeof createNodeEvents>;
 
 export function createNodeEvents() {
   return {
+    /** Ends each transaction that `nodesChangedChannel` announces. */
+    nodesChanged: new DomainEvent<[TransactionScope, nodeIds: string[]]>(),
     ownershipStarted: new DomainEvent<[TransactionScope, StartedOwnership]>(),
     /** The ownerships are still current while the handlers run. */
     ownershipsEnding: new DomainEvent<[TransactionScope, Ownership[], OwnershipEndReason]>(),

@@ -13,12 +13,15 @@ export interface PresenceUpdate {
   nodeIds: string[];
   /** Those of `nodeIds` that are online. */
   onlineNodeIds: string[];
+  /** The other nodes are offline because the server or its database was. */
+  isServerDowntime: boolean;
 }
 
 export interface PresenceTransition {
   nodeId: string;
   ownershipId: number | null;
   isOnline: boolean;
+  isServerDowntime: boolean;
   changedAt: Date;
   previousChangedAt: Date;
 }
@@ -92,10 +95,12 @@ export class NodeStateRepository {
           and is_online <> (node_id = any(${update.onlineNodeIds}))
       ),
       updated as (
-        update node_states set is_online = not is_online, online_changed_at = ${changedAt}
+        update node_states set is_online = not is_online, online_changed_at = ${changedAt},
+          is_server_downtime = is_online and ${update.isServerDowntime}
         where node_id = any(array(select node_id from previous))
       )
       select node_id, ownership_id, not is_online as is_online,
+        is_online and ${update.isServerDowntime} as is_server_downtime,
         ${changedAt}::timestamptz as changed_at, online_changed_at as previous_changed_at
       from previous
     `.execute(this.database);

@@ -1,6 +1,6 @@
 import { runTransaction, type TransactionScope } from '../../platform/database/transaction';
 import type { Platform } from '../../platform/platform';
-import { nodesChangedChannel } from './node-events';
+import { nodesChangedChannel, type NodeEvents } from './node-events';
 import { NodeStateRepository, type LockedNode } from './node-states.repository';
 
 /** A database transaction that changes nodes. It announces them only if it commits. */
@@ -17,12 +17,14 @@ export interface NodeTransaction extends TransactionScope {
 }
 
 export class NodeTransactionRunner {
-  constructor(private readonly dependencies: Pick<Platform, 'database' | 'eventBus'>) {}
+  constructor(
+    private readonly dependencies: Pick<Platform, 'database' | 'eventBus'> & { events: NodeEvents },
+  ) {}
 
   runTransaction<Result>(
     changeNodes: (nodeTransaction: NodeTransaction) => Promise<Result>,
   ): Promise<Result> {
-    const { database, eventBus } = this.dependencies;
+    const { database, eventBus, events } = this.dependencies;
     const changedNodeIds = new Set<string>();
     const affectedUserIds = new Set<string>();
 
@@ -44,7 +46,12 @@ export class NodeTransactionRunner {
           for (const userId of userIds) affectedUserIds.add(userId);
         },
       });
-      if (changedNodeIds.size > 0) await nodeStates.incrementStateVersions([...changedNodeIds]);
+      if (changedNodeIds.size > 0) {
+        await nodeStates.incrementStateVersions([...changedNodeIds]);
+        await events.nodesChanged.runHandlers({ transaction, addCommitCallback }, [
+          ...changedNodeIds,
+        ]);
+      }
       return result;
     });
   }

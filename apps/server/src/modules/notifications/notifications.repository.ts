@@ -21,11 +21,16 @@ export class NotificationRepository {
     const rows = await this.database
       .selectFrom('notifications')
       .select(['id', 'type', 'title', 'body', 'nodeId', 'shareRequestId', 'createdAt', 'isRead'])
+      .select('ruleId')
       .where('userId', '=', userId)
       .orderBy('sequenceNumber', 'desc')
       .limit(NOTIFICATION_FEED_SIZE)
       .execute();
-    return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+    return rows.map((row) => ({
+      ...row,
+      ruleId: row.ruleId ?? undefined,
+      createdAt: row.createdAt.toISOString(),
+    }));
   }
 
   /** Returns the ids among `ids` that belong to `userId` and were unread. */

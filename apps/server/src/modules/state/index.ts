@@ -32,7 +32,12 @@ export {
   type SettledWrite,
 } from './writes/write-channels';
 export type { WriteDelivery } from './writes/write-dispatcher';
-export { normalizeDeviceAssignment, type WriteContext } from './writes/write-target';
+export {
+  buildConfirmation,
+  normalizeDeviceAssignment,
+  type WriteContext,
+} from './writes/write-target';
+export { buildWriteInsertSql, serializeWriteRows } from './writes/writes.repository';
 export type {
   NodeLabelService,
   NodeViewService,

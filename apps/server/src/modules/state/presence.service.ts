@@ -31,6 +31,8 @@ export class PresenceService {
   private readonly onlineNodeIds = new Set<string>();
   /** Nodes whose stored presence may be wrong because a database write failed. */
   private readonly unsavedNodeIds = new Set<string>();
+  private readonly repairedNodeIds = new Set<string>();
+  private isShuttingDown = false;
   private readonly connectionQueue = new BatchQueue<string>(MAX_BATCH_SIZE, (nodeIds) =>
     this.assignNodes([...new Set(nodeIds)]),
   );
@@ -70,14 +72,21 @@ export class PresenceService {
   async repairOwnPresence(): Promise<void> {
     const nodeIds = [...this.unsavedNodeIds];
     this.unsavedNodeIds.clear();
+    for (const nodeId of nodeIds) this.repairedNodeIds.add(nodeId);
     await Promise.all(nodeIds.map((nodeId) => this.presenceQueue.processItem(nodeId)));
+    this.repairedNodeIds.clear();
+  }
+
+  /** The disconnections that follow are the server's own downtime. */
+  beginShutdown(): void {
+    this.isShuttingDown = true;
   }
 
   async markNodesOfDeadProcessesOffline(): Promise<void> {
     const processIds = await this.repository.listProcessIdsOfOnlineNodes();
     for (const processId of await this.dependencies.processLock.selectDeadProcessIds(processIds)) {
       const nodeIds = await this.repository.listOnlineNodeIds(processId);
-      await this.savePresence({ processId, nodeIds, onlineNodeIds: [] });
+      await this.savePresence({ processId, nodeIds, onlineNodeIds: [], isServerDowntime: true });
     }
   }
 
@@ -110,8 +119,11 @@ export class PresenceService {
   private async saveOwnPresence(nodeIds: string[]): Promise<void> {
     const { processLock, logger } = this.dependencies;
     const onlineNodeIds = nodeIds.filter((nodeId) => this.onlineNodeIds.has(nodeId));
+    const isServerDowntime =
+      this.isShuttingDown || nodeIds.some((nodeId) => this.repairedNodeIds.has(nodeId));
     try {
-      await this.savePresence({ processId: processLock.processId, nodeIds, onlineNodeIds });
+      const { processId } = processLock;
+      await this.savePresence({ processId, nodeIds, onlineNodeIds, isServerDowntime });
     } catch (error) {
       logger.warn({ err: error, nodeCount: nodeIds.length }, 'Presence was not saved');
       for (const nodeId of nodeIds) this.unsavedNodeIds.add(nodeId);

@@ -30,7 +30,11 @@ export function createStateEvents() {
     /** Precedes the first report of each node's new connection to this process. */
     nodesConnected: new DomainEvent<[TransactionScope, nodeIds: string[]]>(),
     presenceChanged: new DomainEvent<[TransactionScope, PresenceTransition[]]>(),
+    /** Follows the commit that marks writes as delivered, in the process that sent them. */
+    writesDelivered: new DomainEvent<[RequestedWrite[]]>(),
     /** Writes that need no report have reached their nodes. Reports carry the other ones. */
-    writesAppliedOnDelivery: new DomainEvent<[TransactionScope, RequestedWrite[]]>(),
+    writesAppliedOnDelivery: new DomainEvent<
+      [TransactionScope, (RequestedWrite & { ownershipId: number })[]]
+    >(),
   };
 }

@@ -5,6 +5,7 @@ import type { HistoryTables } from './tables/history-tables';
 import type { IdentityTables } from './tables/identity-tables';
 import type { NodeTables } from './tables/node-tables';
 import type { PlatformTables } from './tables/platform-tables';
+import type { RuleTables } from './tables/rule-tables';
 import type { SceneTables } from './tables/scene-tables';
 import type { SharingTables } from './tables/sharing-tables';
 
@@ -13,6 +14,7 @@ export type Tables = PlatformTables &
   IdentityTables &
   NodeTables &
   HistoryTables &
+  RuleTables &
   SceneTables &
   SharingTables;
 

@@ -21,6 +21,7 @@ import * as deviceOverrides from './migrations/017-device-overrides';
 import * as activityFilters from './migrations/018-activity-filters';
 import * as formerOwners from './migrations/019-former-owners';
 import * as alertFingerprints from './migrations/020-alert-fingerprints';
+import * as rules from './migrations/021-rules';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -44,6 +45,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['018-activity-filters', activityFilters],
   ['019-former-owners', formerOwners],
   ['020-alert-fingerprints', alertFingerprints],
+  ['021-rules', rules],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

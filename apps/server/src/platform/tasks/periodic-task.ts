@@ -19,6 +19,7 @@ export class PeriodicTask {
   private timer: Timer | null = null;
   private activeRun: Promise<void> | null = null;
   private isRunRequested = false;
+  private scheduledRun: { timeMs: number; timer: Timer } | undefined;
 
   constructor(private readonly options: PeriodicTaskOptions) {}
 
@@ -35,12 +36,31 @@ export class PeriodicTask {
     this.activeRun ??= this.runWhileRequested();
   }
 
+  /** Keeps only the earliest of the scheduled runs, so each run must schedule the next one. */
+  scheduleRun(delayMs: number): void {
+    const { clock, intervalMs } = this.options;
+    if (delayMs <= 0) {
+      this.requestRun();
+      return;
+    }
+    const timeMs = clock.getMonotonicTimeMs() + delayMs;
+    const isEarliest = delayMs < intervalMs && timeMs < (this.scheduledRun?.timeMs ?? Infinity);
+    if (this.timer === null || !isEarliest) return;
+    this.scheduledRun?.timer.cancel();
+    const timer = clock.startTimeout(delayMs, () => {
+      this.scheduledRun = undefined;
+      this.requestRun();
+    });
+    this.scheduledRun = { timeMs, timer };
+  }
+
   async waitUntilIdle(): Promise<void> {
     await this.activeRun;
   }
 
   async stop(): Promise<void> {
     this.stopController.abort();
+    this.scheduledRun?.timer.cancel();
     this.timer?.cancel();
     this.timer = null;
     this.isRunRequested = false;

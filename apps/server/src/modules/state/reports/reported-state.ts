@@ -30,6 +30,7 @@ export interface ReportedParam {
   definition: ParamConfig['definition'] | undefined;
   value: ParamValue;
   valueJson: string;
+  previousJson: string | undefined;
   isChanged: boolean;
 }
 
@@ -126,6 +127,7 @@ export class ReportedState {
           definition,
           value,
           valueJson,
+          previousJson,
           isChanged,
         });
       }

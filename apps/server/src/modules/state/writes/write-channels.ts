@@ -2,7 +2,7 @@ import type { ActorSource, ParamValue, ParamWrite } from '@sdc/contracts';
 import { defineChannel } from '../../../platform/events/event-bus';
 
 export interface SettledWrite {
-  ownershipId: number;
+  ownershipId: number | null;
   write: ParamWrite;
 }
 
@@ -19,7 +19,8 @@ export interface WriteConfirmation {
 export interface RequestedWrite {
   /** The server process that holds the node's connection. */
   processId: number;
-  ownershipId: number;
+  /** Null for a revert that is sent to a removed node. */
+  ownershipId: number | null;
   write: ParamWrite;
   source?: ActorSource;
   confirmation: WriteConfirmation;

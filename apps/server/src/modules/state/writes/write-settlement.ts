@@ -43,12 +43,14 @@ export class WriteSettlement {
   }
 
   /** For a write that the node has acknowledged, but not yet reported. */
-  recordDelivery({ write }: RequestedWrite): Promise<void> {
-    return this.deliveryQueue.processItem(write);
+  async recordDelivery(requestedWrite: RequestedWrite): Promise<void> {
+    await this.deliveryQueue.processItem(requestedWrite.write);
+    await this.dependencies.events.writesDelivered.runHandlers([requestedWrite]);
   }
 
   /** For writes whose status `applied` has been committed. */
   announceAppliedWrites(writes: RequestedWrite[]): void {
+    void this.dependencies.events.writesDelivered.runHandlers(writes);
     this.dependencies.eventBus.publishMessage(
       writesSettledChannel,
       writes.map(({ ownershipId, write }) => ({
@@ -80,7 +82,10 @@ export class WriteSettlement {
       const appliedIds = new Set(rows.map(({ write }) => write.id));
       const appliedWrites = writes.filter(({ write }) => appliedIds.has(write.id));
       scope.addCommitCallback(() => this.announceAppliedWrites(appliedWrites));
-      await events.writesAppliedOnDelivery.runHandlers(scope, appliedWrites);
+      const ownedWrites = appliedWrites.flatMap(({ ownershipId, ...write }) =>
+        ownershipId === null ? [] : { ...write, ownershipId },
+      );
+      await events.writesAppliedOnDelivery.runHandlers(scope, ownedWrites);
     });
   }
 

@@ -1,6 +1,7 @@
 import {
   canPerformNodeAction,
   normalizeParamValue,
+  PARAM_TYPES,
   type Assignment,
   type NodeAccess,
   type NodeAction,
@@ -8,6 +9,7 @@ import {
 } from '@sdc/contracts';
 import { ServiceError } from '../../../platform/errors';
 import { getRequiredActions, type NodeConfig, type ParamConfig } from '../../nodes';
+import type { WriteConfirmation } from './write-channels';
 
 /** The node that a write addresses, and the access of the user who writes. */
 export interface WriteContext {
@@ -71,6 +73,13 @@ export function requireValidValue(
   if (!result.isValid) throw createValueError(request, result.message);
   requireIntactString(context, request, result.value);
   return result.value;
+}
+
+export function buildConfirmation({ key, definition }: ParamConfig): WriteConfirmation {
+  // A Wi-Fi reset disconnects the node before it can echo.
+  const isAppliedOnDelivery =
+    definition.uiType === 'trigger' || definition.type === PARAM_TYPES.wifiReset;
+  return { paramKey: key, isAppliedOnDelivery, resultParamKeys: [key] };
 }
 
 /** Validates an assignment that is stored for later writes, which may not address a service. */

@@ -5,8 +5,32 @@ import type { Database, Tables } from '../../../platform/database/database';
 import type { RequestedWrite, SettledWrite } from './write-channels';
 
 function buildStoredWrite(row: Selectable<Tables['paramWrites']>): SettledWrite {
-  const { ownershipId, processId, createdAt, ...columns } = row;
+  const { ownershipId, processId, sequenceNumber, createdAt, ...columns } = row;
   return { ownershipId, write: { ...columns, createdAt: createdAt.toISOString() } };
+}
+
+/** Inserts the result of `serializeWriteRows`. A `where` clause may follow. */
+export function buildWriteInsertSql(parameterSql: string): string {
+  return `
+    insert into param_writes
+      (id, node_id, ownership_id, user_id, device_name, param, value, process_id, created_at)
+    select id, "nodeId", "ownershipId", "userId", "deviceName", param, value::json, "processId",
+      "createdAt"
+    from json_to_recordset(${parameterSql}) as writes (
+      id text, "nodeId" text, "ownershipId" integer, "userId" text, "deviceName" text,
+      param text, value text, "processId" integer, "createdAt" timestamptz, "sourceId" text
+    )`;
+}
+
+export function serializeWriteRows(writes: RequestedWrite[]): string {
+  const rows = writes.map(({ write, ownershipId, processId, source }) => ({
+    ...write,
+    value: JSON.stringify(write.value),
+    ownershipId,
+    processId,
+    sourceId: source?.id,
+  }));
+  return JSON.stringify(rows);
 }
 
 export class WriteRepository {
@@ -17,27 +41,14 @@ export class WriteRepository {
 
   /** With `grantFingerprint`, stores nothing and returns false if the user's grant has changed. */
   async insertWrites(writes: RequestedWrite[], grantFingerprint?: string): Promise<boolean> {
-    const rows = writes.map(({ write, ownershipId, processId }) => ({
-      ...write,
-      value: JSON.stringify(write.value),
-      ownershipId,
-      processId,
-    }));
     const { rowCount } = await this.pool.query({
       name: 'insert-writes',
       text: `
-        insert into param_writes
-          (id, node_id, ownership_id, user_id, device_name, param, value, process_id, created_at)
-        select id, "nodeId", "ownershipId", "userId", "deviceName", param, value::json, "processId",
-          "createdAt"
-        from json_to_recordset($1) as writes (
-          id text, "nodeId" text, "ownershipId" integer, "userId" text, "deviceName" text,
-          param text, value text, "processId" integer, "createdAt" timestamptz
-        )
+        ${buildWriteInsertSql('$1')}
         where $2::text is null or $2 = (
           select fingerprint from node_grants where user_id = "userId" and node_id = "nodeId" limit 1
         )`,
-      values: [JSON.stringify(rows), grantFingerprint],
+      values: [serializeWriteRows(writes), grantFingerprint],
     });
     return rowCount === writes.length;
   }
@@ -90,7 +101,12 @@ export class WriteRepository {
     return rows.map(buildStoredWrite);
   }
 
+  /** Keeps the writes whose revert is pending. */
   async deleteWritesBefore(time: Date): Promise<void> {
-    await this.database.deleteFrom('paramWrites').where('createdAt', '<', time).execute();
+    await this.database
+      .deleteFrom('paramWrites')
+      .where('createdAt', '<', time)
+      .where(sql<boolean>`id not in (select unnest(write_ids) from rule_states)`)
+      .execute();
   }
 }

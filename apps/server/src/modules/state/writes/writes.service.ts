@@ -28,6 +28,7 @@ import {
 import { prepareAutomationWrite } from './automation-operations';
 import { writesRequestedChannel, type RequestedWrite } from './write-channels';
 import {
+  buildConfirmation,
   createValueError,
   requireValidValue,
   requireWritableParam,
@@ -148,12 +149,17 @@ export class WriteService {
     return this.repository.deleteWritesBefore(new Date(currentTime.getTime() - WRITE_RETENTION_MS));
   }
 
-  /** Stores pending writes and passes them, once, to the processes with the nodes' connections. */
+  /** Passes stored writes, once, to the processes with the nodes' connections. */
+  dispatchWrites(writes: RequestedWrite[]): void {
+    const { eventBus } = this.dependencies;
+    if (writes.length > 0) eventBus.publishMessage(writesRequestedChannel, writes);
+  }
+
   private async sendWrites(writes: PreparedWrite[], grantFingerprint?: string): Promise<boolean> {
-    const { eventBus, ownershipService } = this.dependencies;
+    const { ownershipService } = this.dependencies;
     if (writes.length === 0) return true;
     if (!(await this.repository.insertWrites(writes, grantFingerprint))) return false;
-    eventBus.publishMessage(writesRequestedChannel, writes);
+    this.dispatchWrites(writes);
     for (const { write, displayName } of writes) {
       if (displayName === undefined) continue;
       const devices = [{ name: write.deviceName, displayName }];
@@ -196,16 +202,13 @@ export class WriteService {
       const storedValue = await this.repository.findReportedValue(nodeId, key);
       return prepareAutomationWrite({ context, request, device, param, storedValue });
     }
-    // A Wi-Fi reset disconnects the node before it can echo.
-    const isAppliedOnDelivery =
-      definition.uiType === 'trigger' || definition.type === PARAM_TYPES.wifiReset;
     const value = requireValidValue(context, param, request);
     const isRenaming =
       definition.type === PARAM_TYPES.name &&
       canPerformNodeAction(context.access, 'manage', context.currentTimeMs);
     return {
       value,
-      confirmation: { paramKey: key, isAppliedOnDelivery, resultParamKeys: [key] },
+      confirmation: buildConfirmation(param),
       displayName: isRenaming ? labelSchema.safeParse(value).data : undefined,
     };
   }

@@ -18,6 +18,8 @@ interface NodeStatesTable {
   stateVersion: Generated<number>;
   isOnline: Generated<boolean>;
   onlineChangedAt: Date;
+  /** The node is offline because the server or its database was. */
+  isServerDowntime: Generated<boolean>;
   /** The start of the node's latest connection. */
   connectedAt: Date | null;
   /** The server process that accepted the node's latest connection. */
@@ -122,8 +124,11 @@ interface ReportedSecretsTable {
 
 interface ParamWritesTable {
   id: string;
+  /** The order of creation. */
+  sequenceNumber: Generated<number>;
   nodeId: string;
-  ownershipId: number;
+  /** Null for a revert that is sent to a removed node. */
+  ownershipId: number | null;
   userId: string;
   deviceName: string;
   param: string;

@@ -19,7 +19,8 @@ interface ShareRequestsTable {
   expiresAt: ColumnType<Date, string, never>;
 }
 
-interface NotificationsTable extends Omit<Notification, 'createdAt'> {
+interface NotificationsTable extends Omit<Notification, 'createdAt' | 'ruleId'> {
+  ruleId: string | null;
   sequenceNumber: GeneratedAlways<number>;
   userId: string;
   createdAt: ColumnType<Date, string, never>;

@@ -1,0 +1,62 @@
+import { evaluateComparison, type ParamValue } from '@sdc/contracts';
+import type { PendingReport, ReportCommitPart } from '../../state';
+import type { RuleEngine } from './rule-engine';
+import type { RuleIndex } from './rule-index';
+
+/**
+ * Commits a rule input with each report that changes the outcome of a comparison. A rule that is
+ * newer than the index gets all reports of its nodes, so a stale index loses nothing.
+ */
+export class ReportInputRecorder implements ReportCommitPart {
+  // The subqueries hide $3, for whose value PostgreSQL would plan each execution anew.
+  readonly expressionsSql = `
+    added_rule_inputs as (
+      insert into rule_inputs (rule_id, input)
+      select rule_id, json_build_object(
+        'type', 'value', 'timeMs', time_us / 1000, 'nodeId', node_id, 'paramKey', param_key,
+        'value', value
+      )
+      from (
+        select * from unnest($1::text[], $2::bigint[]) as changes (rule_id, ordinality)
+        union all
+        select id, ordinality from rules join reported on node_id = any(node_ids)
+        where (select revision from rule_revision) > (select ($3::bigint[])[1])
+          and revision > (select ($3::bigint[])[1])
+      ) changes join reported using (ordinality)
+      order by ordinality
+      returning rule_id
+    )`;
+  readonly resultSql = '(select json_agg(rule_id) from added_rule_inputs)';
+
+  constructor(
+    private readonly ruleIndex: RuleIndex,
+    private readonly ruleEngine: RuleEngine,
+  ) {}
+
+  prepareGroup(reports: PendingReport[]) {
+    const ruleIds: string[] = [];
+    const ordinalities: number[] = [];
+    let ordinality = 0;
+    for (const { state, params } of reports) {
+      const watchesByKey = this.ruleIndex.findWatches(state.nodeId);
+      for (const { paramKey, isChanged, value, previousJson = 'null' } of params) {
+        ordinality++;
+        const watches = isChanged ? watchesByKey?.get(paramKey) : undefined;
+        if (watches === undefined) continue;
+        const previousValue = JSON.parse(previousJson) as ParamValue;
+        for (const { ruleId, comparison } of watches) {
+          if (comparison === undefined) continue;
+          const outcome = evaluateComparison(comparison, value);
+          if (outcome === evaluateComparison(comparison, previousValue)) continue;
+          ruleIds.push(ruleId);
+          ordinalities.push(ordinality);
+        }
+      }
+    }
+    return {
+      parameters: [ruleIds, ordinalities, [this.ruleIndex.revision]],
+      handleCommit: (addedIds: string[] | null) =>
+        this.ruleEngine.requestEvaluation(addedIds ?? []),
+    };
+  }
+}

@@ -1,0 +1,102 @@
+import type { Assignment, RuleDefinition } from '@sdc/contracts';
+import type { Pool } from 'pg';
+import type { EvaluatedRule, RuleInput } from '../core/evaluation';
+import type { RuleState } from '../core/rule-state';
+import type { NodeSnapshot, WriteSnapshot } from '../core/rule-context';
+import { listReferences } from '../rule-references';
+
+export interface ContextRow {
+  nodes: (Omit<NodeSnapshot, 'config'> & { nodeId: string; configHash: string | null })[];
+  scenes: [id: string, actions: Assignment[]][] | null;
+  writes?: [id: string, WriteSnapshot][] | null;
+}
+
+export interface RuleSnapshot extends EvaluatedRule, ContextRow {
+  id: string;
+  creatorId: string;
+  name: string;
+  isTimedWrite: boolean;
+  /** Also true once the creator's account is deleted. */
+  isDeleted: boolean;
+  hasCreator: boolean;
+  state: RuleState;
+  stateVersion: number;
+  inputs: [id: number, RuleInput][];
+}
+
+/** Reads from `rules (creator_id, scene_ids)`. Subqueries keep the plan on the primary keys. */
+function buildContextColumnsSql(nodeIdsSql: string): string {
+  const scenesSql = 'scenes where id = any(rules.scene_ids) and creator_id = rules.creator_id';
+  return `
+    (select json_agg(json_build_array(id, actions)) from ${scenesSql}) as scenes,
+    (select coalesce(json_agg(nodes), '[]') from (
+      select node_id as "nodeId", ownership_id as "ownershipId", process_id as "processId",
+        is_online as "isOnline", is_server_downtime as "isServerDowntime",
+        extract(epoch from online_changed_at) * 1000 as "presenceChangedAtMs",
+        coalesce(extract(epoch from connected_at) * 1000, 0) as "connectedAtMs",
+        (select primary_user_id from ownerships where id = ownership_id) as "primaryUserId",
+        (select config_hash from node_configs where node_id = states.node_id) as "configHash",
+        (select json_build_object(
+            'role', role, 'accessLevel', access_level, 'accessExpiresAt', access_expires_at)
+          from node_accesses
+          where ownership_id = states.ownership_id and user_id = rules.creator_id limit 1
+        ) as access,
+        (select coalesce(json_object_agg(
+            param_key, json_build_object('value', value, 'updatedAtMs', updated_at_ms)), '{}')
+          from param_values where node_id = states.node_id
+        ) as "readingsByKey"
+      from (
+        select distinct unnest(${nodeIdsSql} || array(select unnest(node_ids) from ${scenesSql})) as id
+      ) ids, lateral (select * from node_states where node_id = ids.id limit 1) states
+    ) nodes) as nodes`;
+}
+
+// The subqueries hide the length of $1, for which PostgreSQL would plan each execution anew.
+const SNAPSHOTS_SQL = `
+  with inputs as materialized (
+    select rule_id, json_agg(json_build_array(id, input) order by id) as inputs
+    from rule_inputs where rule_id = any((select $1::text[])::text[]) group by rule_id
+  )
+  select rules.id, creator_id as "creatorId", name, definition, version,
+    saved_at_ms as "savedAtMs", is_timed_write as "isTimedWrite", has_creator as "hasCreator",
+    is_enabled and has_creator as "isEnabled", is_deleted or not has_creator as "isDeleted",
+    state, state_version as "stateVersion", coalesce(inputs, '[]') as inputs,
+    ${buildContextColumnsSql('rules.node_ids || run_node_ids')},
+    (select json_agg(json_build_array(writes.id, json_build_object(
+        'status', status, 'isDelivered', is_delivered, 'overrideStatus', (
+          select status from param_writes
+          where ownership_id = writes.ownership_id and sequence_number > writes.sequence_number
+            and device_name = writes.device_name and param = writes.param
+            and is_delivered and value::text <> writes.value::text
+          order by sequence_number desc limit 1
+        ))))
+      from unnest(write_ids) as write_id,
+        lateral (select * from param_writes where id = write_id limit 1) writes
+    ) as writes
+  from unnest((select $1::text[])::text[]) as requested_id
+  cross join lateral (
+    select *, exists (select from users where users.id = creator_id offset 0) as has_creator
+    from rules where id = requested_id limit 1
+  ) rules
+  cross join lateral (select * from rule_states where rule_id = requested_id limit 1) rule_states
+  left join inputs using (rule_id)`;
+
+const CONTEXT_SQL = `
+  select ${buildContextColumnsSql('$3::text[]')}
+  from (select $1::text as creator_id, $2::text[] as scene_ids) rules`;
+
+/** Reads a rule with its inputs and its context in one statement, so that they agree. */
+export class SnapshotRepository {
+  constructor(private readonly pool: Pool) {}
+
+  async listSnapshots(ruleIds: string[]): Promise<RuleSnapshot[]> {
+    const query = { name: 'list-rule-snapshots', text: SNAPSHOTS_SQL, values: [ruleIds] };
+    return (await this.pool.query<RuleSnapshot>(query)).rows;
+  }
+
+  async getContext(creatorId: string, definition: RuleDefinition): Promise<ContextRow> {
+    const { nodeIds, sceneIds } = listReferences(definition);
+    const { rows } = await this.pool.query<ContextRow>(CONTEXT_SQL, [creatorId, sceneIds, nodeIds]);
+    return rows[0] ?? { nodes: [], scenes: null };
+  }
+}

@@ -1,21 +1,23 @@
+import {
+  createDatabaseIfMissing,
+  DatabaseCreationError,
+  isAuthorizationError,
+} from '@sdc/server/platform/database/create-database';
 import pg from 'pg';
-import { createDatabaseIfMissing } from '../stack/database-schema';
 import { LaunchError } from './run-launcher';
 
 const URL_REMEDY = 'DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/DATABASE in .env';
-const AUTHORIZATION_ERROR_CLASS = '28';
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 
 function explainFailure(error: Error, { host, username, pathname }: URL): LaunchError {
   const code = error instanceof pg.DatabaseError ? error.code : undefined;
-  // pg itself rejects a missing password, during the SASL exchange.
-  if (code?.startsWith(AUTHORIZATION_ERROR_CLASS) || error.message.startsWith('SASL')) {
+  if (isAuthorizationError(error)) {
     return new LaunchError(
       `PostgreSQL at ${host} refused the user "${username}" or its password.`,
       `Set ${URL_REMEDY}.`,
     );
   }
-  if (code === INSUFFICIENT_PRIVILEGE_CODE) {
+  if (error instanceof DatabaseCreationError || code === INSUFFICIENT_PRIVILEGE_CODE) {
     return new LaunchError(
       `The user "${username}" may not create or use the database "${pathname.slice(1)}".`,
       `As an administrator, run: createdb --owner ${username} ${pathname.slice(1)}`,

@@ -3,6 +3,7 @@ import closeWithGrace from 'close-with-grace';
 import { loadConfig } from './platform/config/config';
 import { ConfigError } from './platform/config/config-error';
 import { readEnvironment } from './platform/config/parse-settings';
+import { prepareDatabase } from './platform/database/create-database';
 import { createLogger } from './platform/logger';
 import { startServer } from './start-server';
 
@@ -13,6 +14,7 @@ const DEFAULT_SETTINGS = { WEB_APP_DIRECTORY: join(import.meta.dirname, '../../m
 try {
   const config = loadConfig({ ...DEFAULT_SETTINGS, ...readEnvironment() });
   const logger = createLogger(config.logLevel);
+  await prepareDatabase(config.database.url, logger);
   const server = await startServer(config, { logger });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     logger[err ? 'fatal' : 'info']({ err, signal }, 'Server stopping');

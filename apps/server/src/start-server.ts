@@ -53,6 +53,7 @@ async function startServices(
     serverCertificate: identities.serverCertificate,
     handleNodeConnection: (tlsSocket, tcpSocket) => bridge.handleConnection(tlsSocket, tcpSocket),
   });
+  lifecycle.handlePortsOpened();
   return { ...ports, httpUrl: app.listeningOrigin, caCertificatePem, routes };
 }
 

@@ -20,6 +20,7 @@ interface Component {
 export class Lifecycle {
   private readonly routeRegistrations: RouteRegistration[] = [];
   private readonly components: Component[] = [];
+  private readonly deferredTasks: PeriodicTask[] = [];
   private readonly retentionTasksByName = new Map<string, RetentionTask>();
 
   constructor(
@@ -37,9 +38,14 @@ export class Lifecycle {
     this.components.push(component);
   }
 
-  addPeriodicTask(task: PeriodicTaskDefinition): PeriodicTask {
+  addPeriodicTask(task: PeriodicTaskDefinition & { requiresOpenPorts?: boolean }): PeriodicTask {
     const periodicTask = new PeriodicTask({ ...task, clock: this.clock, logger: this.logger });
-    this.addComponent(periodicTask);
+    if (task.requiresOpenPorts) {
+      this.deferredTasks.push(periodicTask);
+      this.addComponent({ stop: () => periodicTask.stop() });
+    } else {
+      this.addComponent(periodicTask);
+    }
     return periodicTask;
   }
 
@@ -59,6 +65,10 @@ export class Lifecycle {
       await component.start?.();
       cleanupStack.addCleanup(() => component.stop());
     }
+  }
+
+  handlePortsOpened(): void {
+    for (const task of this.deferredTasks) task.start();
   }
 
   private async runRetentionTasks(): Promise<void> {

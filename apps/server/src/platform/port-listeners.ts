@@ -6,6 +6,8 @@ import { getErrorMessage } from './errors';
 import { trackConnections } from './http/connection-drain';
 import { createSocketLimiter } from './http/connection-limits';
 import type { HttpApp } from './http/register-endpoint';
+import { quoteShellArgument } from './shell-argument';
+import { createChallengeAcceptor } from './tls/acme-challenge';
 import { routeConnection } from './tls/alpn-router';
 import { requireClientCertificate } from './tls/client-certificate';
 import type { ServerCertificate } from './tls/server-certificate';
@@ -30,8 +32,12 @@ interface TlsListenerOptions {
 }
 
 function throwPortError(settingName: string, cause: unknown): never {
-  const problem = `${settingName} cannot be opened on HOST: reason=${getErrorMessage(cause)}`;
-  throw new ConfigError([problem], { cause });
+  const problems = [`${settingName} cannot be opened on HOST: reason=${getErrorMessage(cause)}`];
+  if ((cause as NodeJS.ErrnoException).code === 'EACCES' && process.platform === 'linux') {
+    const command = `sudo setcap cap_net_bind_service=+ep ${quoteShellArgument(process.execPath)}`;
+    problems.push(`Allow Node to open ports below 1024 with: ${command}`);
+  }
+  throw new ConfigError(problems, { cause });
 }
 
 /** Connects PORT, MQTT_PORT and HTTPS_PORT to the HTTP app and the MQTT broker. */
@@ -75,8 +81,9 @@ export class PortListeners {
           app.server.emit('connection', tlsSocket);
         },
       );
+      const acceptChallenge = createChallengeAcceptor(() => serverCertificate.loadChallenge());
       httpsPort = await this.openTcpPort('HTTPS_PORT', config.httpsPort, (socket) => {
-        void routeConnection(socket, { acceptMqtt, acceptHttps });
+        void routeConnection(socket, { acceptMqtt, acceptHttps, acceptChallenge });
       });
     }
 

@@ -1,10 +1,9 @@
 import { generateKeyPair, X509Certificate } from 'node:crypto';
 import { promisify } from 'node:util';
-import { compactDecrypt, CompactEncrypt } from 'jose';
 import type { Logger } from 'pino';
-import { deriveKey } from '../../platform/config/config';
 import { ConfigError } from '../../platform/config/config-error';
 import { getErrorMessage, ServiceError } from '../../platform/errors';
+import { SecretCipher } from '../../platform/secret-cipher';
 import { isWithinValidity } from '../../platform/tls/certificate-chain';
 import type { CertificateRepository } from './certificates.repository';
 import type { CertificateSigner, CertificateSubject, KeyAndCertificate } from './x509';
@@ -29,7 +28,7 @@ function requireSupportedKey({ publicKey }: CertificateSubject): void {
 
 /** The device CA. Its private key is stored encrypted under a key derived from APP_SECRET. */
 export class CertificateService {
-  private readonly encryptionKey: Uint8Array;
+  private readonly cipher: SecretCipher;
   private authority: KeyAndCertificate | undefined;
   private signer: CertificateSigner | undefined;
 
@@ -38,7 +37,7 @@ export class CertificateService {
     appSecret: string,
     private readonly logger: Logger,
   ) {
-    this.encryptionKey = deriveKey(appSecret, 'certificate-authority');
+    this.cipher = new SecretCipher(appSecret, 'certificate-authority');
   }
 
   /** Creates the CA on first use. Throws a `ConfigError` if APP_SECRET is not the original one. */
@@ -103,8 +102,7 @@ export class CertificateService {
     const { certificatePem, encryptedPrivateKey } =
       (await this.certificateRepository.findAuthority()) ?? (await this.createAuthority());
     try {
-      const { plaintext } = await compactDecrypt(encryptedPrivateKey, this.encryptionKey);
-      return { certificatePem, privateKeyPem: Buffer.from(plaintext).toString() };
+      return { certificatePem, privateKeyPem: await this.cipher.decryptText(encryptedPrivateKey) };
     } catch (error) {
       const problem =
         'APP_SECRET does not decrypt the device CA; use the value that this database was created with';
@@ -115,9 +113,7 @@ export class CertificateService {
   private async createAuthority() {
     const { createAuthority } = await importX509();
     const { certificatePem, privateKeyPem } = await createAuthority();
-    const encryptedPrivateKey = await new CompactEncrypt(Buffer.from(privateKeyPem))
-      .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-      .encrypt(this.encryptionKey);
+    const encryptedPrivateKey = await this.cipher.encryptText(privateKeyPem);
     return this.certificateRepository.insertAuthority({ certificatePem, encryptedPrivateKey });
   }
 }

@@ -13,6 +13,7 @@ export interface TlsCredentials {
 export interface CertificateSource {
   reloadIntervalMs: number;
   loadCredentials(): Promise<TlsCredentials>;
+  loadChallenge?(): Promise<TlsCredentials | undefined>;
 }
 
 /** The current certificate of the TLS listeners. */
@@ -31,6 +32,11 @@ export class ServerCertificate extends EventEmitter<{ renewal: [TlsCredentials] 
 
   async getCredentials(): Promise<TlsCredentials> {
     return (this.credentials ??= await this.source.loadCredentials());
+  }
+
+  /** Returns the certificate of the TLS-ALPN-01 challenge that is in progress, if there is one. */
+  async loadChallenge(): Promise<TlsCredentials | undefined> {
+    return this.source.loadChallenge?.();
   }
 
   startReloading(): void {
@@ -62,7 +68,7 @@ export class ServerCertificate extends EventEmitter<{ renewal: [TlsCredentials] 
     this.wasValid = isValid;
   }
 
-  private async reloadCredentials(): Promise<void> {
+  async reloadCredentials(): Promise<void> {
     if (this.credentials) this.checkValidity(this.credentials);
     const credentials = await this.source.loadCredentials();
     if (credentials.cert === this.credentials?.cert) return;

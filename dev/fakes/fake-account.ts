@@ -1,3 +1,4 @@
+import { applyReport, type EventStream, type EventStreamListener } from '@sdc/client';
 import {
   applyPreferenceOperations,
   DEFAULT_PREFERENCES,
@@ -11,11 +12,6 @@ import {
   type ServerEvent,
   type ShareRequest,
 } from '@sdc/contracts';
-import type {
-  EventStream,
-  EventStreamListener,
-} from '@sdc/mobile/src/services/gateway/server-gateway';
-import { applyReport } from '@sdc/mobile/src/services/nodes/apply-report';
 import { createApiError, type RequestRunner } from './fake-request';
 import { getTimestamp } from './relative-time';
 import { OWNER } from './sample-users';

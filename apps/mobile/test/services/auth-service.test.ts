@@ -1,6 +1,6 @@
+import { createServerClient } from '@sdc/client';
 import { GUEST, OWNER, SAMPLE_SERVER_URL } from '@sdc/dev/fakes/sample-users';
 import { ACCESS_TOKEN_MAX_AGE_MS } from '../../src/services/gateway/access-token-provider';
-import { createServerClient } from '../../src/services/gateway/request-sender';
 import {
   advanceTime,
   createDeferred,

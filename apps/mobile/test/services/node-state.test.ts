@@ -1,3 +1,4 @@
+import { reuseIfEqual } from '@sdc/client';
 import { buildDevice, buildLightNode, buildNode } from '@sdc/dev/fakes/node-builders';
 import { buildParam, buildReadOnlyParam } from '@sdc/dev/fakes/param-builders';
 import { EVENT_BATCH_INTERVAL_MS } from '../../src/services/nodes/event-processor';
@@ -7,7 +8,6 @@ import {
   createNodeStateStore,
   replaceNodes,
 } from '../../src/services/nodes/node-state';
-import { reuseIfEqual } from '../../src/services/nodes/structural-sharing';
 import { fc } from '../support/fast-check';
 import {
   advanceTime,

@@ -1,10 +1,10 @@
-import { buildLightNode } from '@sdc/dev/fakes/node-builders';
 import {
   HEARTBEAT_INTERVAL_MS,
+  MAX_RECONNECT_DELAY_MS,
   OPEN_TIMEOUT_MS,
   SNAPSHOT_TIMEOUT_MS,
-} from '../../src/services/gateway/event-socket';
-import { MAX_RECONNECT_DELAY_MS } from '../../src/services/gateway/websocket-event-stream';
+} from '@sdc/client';
+import { buildLightNode } from '@sdc/dev/fakes/node-builders';
 import {
   advanceTime,
   createTestClient,

@@ -1,6 +1,6 @@
+import { createServerClient } from '@sdc/client';
 import type { ApiClient, SignInResponse } from '@sdc/contracts';
 import { createCommandRunner, hasErrorCode } from '../gateway/lost-responses';
-import { createServerClient } from '../gateway/request-sender';
 import type { ReadonlyStore } from '../observable';
 import type { AppPlatform } from '../platform/app-platform';
 import type { ServerState } from '../server/server-service';

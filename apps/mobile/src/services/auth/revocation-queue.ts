@@ -1,6 +1,6 @@
+import { createServerClient } from '@sdc/client';
 import { z } from 'zod';
 import { isSessionRevokedError } from '../gateway/access-token-provider';
-import { createServerClient } from '../gateway/request-sender';
 import { isRetryTrigger, type AppPlatform } from '../platform/app-platform';
 import { createSingleFlight, ignoreError } from '../promises';
 import { createStoredValue } from '../storage/stored-value';

@@ -1,10 +1,10 @@
+import { createServerClient } from '@sdc/client';
 import { userSchema, type SignInResponse } from '@sdc/contracts';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createAccessTokenProvider } from '../gateway/access-token-provider';
 import { createHttpGateway, type HttpSession } from '../gateway/http-gateway';
 import { isResponseLost } from '../gateway/lost-responses';
-import { createServerClient } from '../gateway/request-sender';
 import type { ReadonlyStore } from '../observable';
 import type { AppPlatform } from '../platform/app-platform';
 import {

@@ -1,14 +1,9 @@
+import type { AccessTokenProvider } from '@sdc/client';
 import { ApiError } from '@sdc/contracts';
 import { createSingleFlight } from '../promises';
 
 /** Below the server's 30 minutes, so that a request rarely carries an expired token. */
 export const ACCESS_TOKEN_MAX_AGE_MS = 25 * 60 * 1000;
-
-export interface AccessTokenProvider {
-  getAccessToken: () => Promise<string>;
-  /** Has no effect if `accessToken` was already replaced, so concurrent refusals refresh once. */
-  invalidateAccessToken: (accessToken: string) => void;
-}
 
 interface AccessTokenProviderOptions {
   initialAccessToken: string | null;

@@ -1,4 +1,10 @@
 import {
+  createRequestSender,
+  openWebSocketEventStream,
+  REQUEST_TIMEOUT_MS,
+  type AccessTokenProvider,
+} from '@sdc/client';
+import {
   buildApiRequest,
   createApiClient,
   endpoints,
@@ -10,11 +16,8 @@ import {
 } from '@sdc/contracts';
 import type { AppPlatform } from '../platform/app-platform';
 import type { UserSession } from '../session/session-scope';
-import type { AccessTokenProvider } from './access-token-provider';
 import { acceptRepeatedDeletions } from './lost-responses';
-import { createRequestSender, REQUEST_TIMEOUT_MS } from './request-sender';
 import type { ServerGateway } from './server-gateway';
-import { openWebSocketEventStream } from './websocket-event-stream';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 

@@ -1,3 +1,4 @@
+import type { EventStream, EventStreamListener } from '@sdc/client';
 import type { ApiClient, HistoryQuery, ServerEvent } from '@sdc/contracts';
 
 export type NodeApi = Pick<
@@ -26,21 +27,6 @@ export type NodeApi = Pick<
   | 'getHistory'
   | 'getUsage'
 >;
-
-export interface EventStreamListener {
-  /** An attempt to connect has begun, so no event arrives before the next snapshot. */
-  onConnecting: () => void;
-  /** Every connection starts with a snapshot. */
-  onEvent: (event: ServerEvent) => void;
-  /** A connection attempt failed or the server stopped responding. The stream keeps retrying. */
-  onUnreachable: () => void;
-}
-
-export interface EventStream {
-  /** Replaces the connection at once, for a new snapshot. */
-  reconnect: () => void;
-  close: () => void;
-}
 
 /** The authenticated access to a server on which the node state logic runs. */
 export interface ServerGateway {

@@ -1,3 +1,4 @@
+import { reuseIfEqual, type NodeEvent } from '@sdc/client';
 import {
   NOTIFICATION_FEED_SIZE,
   type Node,
@@ -7,8 +8,7 @@ import {
   type ServerEventOfType,
   type ShareRequest,
 } from '@sdc/contracts';
-import { applyNodeEvents, replaceNodes, type NodeEvent, type NodeStateStore } from './node-state';
-import { reuseIfEqual } from './structural-sharing';
+import { applyNodeEvents, replaceNodes, type NodeStateStore } from './node-state';
 
 /** Limits reports and presence changes to ten state updates a second, at any event rate. */
 export const EVENT_BATCH_INTERVAL_MS = 100;

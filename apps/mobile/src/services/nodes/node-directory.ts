@@ -1,8 +1,8 @@
+import { reuseIfEqual } from '@sdc/client';
 import type { Node } from '@sdc/contracts';
 import { listEntryRooms } from '../preferences/room-sections';
 import { isPoweredOn } from './node-selectors';
 import type { DeviceSummary, DirectoryEntry, NodeStoreState } from './node-store';
-import { reuseIfEqual } from './structural-sharing';
 
 type Directory = Pick<NodeStoreState, 'directory' | 'rooms'>;
 

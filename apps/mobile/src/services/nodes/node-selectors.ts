@@ -1,3 +1,4 @@
+import { findByName } from '@sdc/client';
 import {
   canPerformNodeAction,
   type Device,
@@ -11,13 +12,6 @@ export function getParamKey({ nodeId, deviceName, param }: ParamAddress): string
   return JSON.stringify([nodeId, deviceName, param]);
 }
 
-export function findByName<Item extends { name: string }>(
-  items: readonly Item[] | undefined,
-  name: string,
-): Item | undefined {
-  return items?.find((item) => item.name === name);
-}
-
 export function selectDevice(state: NodeStoreState, address: DeviceAddress): Device | undefined {
   return findByName(state.nodesById.get(address.nodeId)?.devices, address.deviceName);
 }
@@ -29,6 +23,7 @@ export function selectParam(state: NodeStoreState, address: ParamAddress): Param
   return findByName(deviceOrService?.params, address.param);
 }
 
+export { findByName } from '@sdc/client';
 export { findServiceParam } from '@sdc/contracts';
 
 export function isNodeActionAllowed(node: Node | undefined, action: NodeAction): boolean {

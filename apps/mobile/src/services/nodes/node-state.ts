@@ -1,12 +1,10 @@
-import { DEFAULT_PREFERENCES, type Node, type ServerEventOfType } from '@sdc/contracts';
+import { applyNodeEvent, reuseIfEqual, reuseUnchangedParts, type NodeEvent } from '@sdc/client';
+import { DEFAULT_PREFERENCES, type Node } from '@sdc/contracts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { applyReport } from './apply-report';
 import { buildDirectory, summarizeDevices } from './node-directory';
 import type { NodeStoreState } from './node-store';
-import { reuseIfEqual, reuseUnchangedParts } from './structural-sharing';
 
 export type NodeStateStore = StoreApi<NodeStoreState>;
-export type NodeEvent = ServerEventOfType<'params.reported' | 'node.updated' | 'node.removed'>;
 
 export function createNodeStateStore(): NodeStateStore {
   return createStore<NodeStoreState>(() => ({
@@ -42,27 +40,6 @@ export function replaceNodes(state: NodeStoreState, nodes: readonly Node[]): Nod
     nodes.map((node) => [node.id, reuseUnchangedParts(state.nodesById.get(node.id), node)]),
   );
   return rebuildDirectory(setNodes(state, nodesById));
-}
-
-function applyNodeEvent(nodesById: Map<string, Node>, event: NodeEvent): void {
-  switch (event.type) {
-    case 'params.reported': {
-      const node = nodesById.get(event.nodeId);
-      if (node !== undefined && event.stateVersion > node.stateVersion) {
-        nodesById.set(node.id, applyReport(node, event));
-      }
-      return;
-    }
-    case 'node.updated': {
-      const node = nodesById.get(event.node.id);
-      if (node === undefined || event.node.stateVersion >= node.stateVersion) {
-        nodesById.set(event.node.id, reuseUnchangedParts(node, event.node));
-      }
-      return;
-    }
-    case 'node.removed':
-      nodesById.delete(event.nodeId);
-  }
 }
 
 export function applyNodeEvents(

@@ -1,3 +1,4 @@
+import { reuseIfEqual } from '@sdc/client';
 import {
   applyPreferenceOperations,
   DEFAULT_PREFERENCES,
@@ -8,7 +9,6 @@ import {
 import type { NodeApi } from '../gateway/server-gateway';
 import type { NodeStateStore } from '../nodes/node-state';
 import type { NodeStore } from '../nodes/node-store';
-import { reuseIfEqual } from '../nodes/structural-sharing';
 import { ignoreError } from '../promises';
 
 interface PreferenceSynchronizer extends Pick<NodeStore, 'updatePreferences'> {

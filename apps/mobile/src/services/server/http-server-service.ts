@@ -1,3 +1,4 @@
+import { createRequestSender } from '@sdc/client';
 import {
   ApiError,
   buildApiRequest,
@@ -7,7 +8,6 @@ import {
 } from '@sdc/contracts';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { createRequestSender } from '../gateway/request-sender';
 import { isRetryTrigger, type AppPlatform } from '../platform/app-platform';
 import { ignoreError } from '../promises';
 import { createStoredValue } from '../storage/stored-value';

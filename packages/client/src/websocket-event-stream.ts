@@ -1,9 +1,29 @@
-import type { AccessTokenProvider } from './access-token-provider';
+import type { ServerEvent } from '@sdc/contracts';
 import { superviseEventSocket } from './event-socket';
-import type { EventStream, EventStreamListener } from './server-gateway';
 
 const MIN_RECONNECT_DELAY_MS = 500;
 export const MAX_RECONNECT_DELAY_MS = 8000;
+
+export interface AccessTokenProvider {
+  getAccessToken: () => Promise<string>;
+  /** Has no effect if `accessToken` was already replaced, so concurrent refusals refresh once. */
+  invalidateAccessToken: (accessToken: string) => void;
+}
+
+export interface EventStreamListener {
+  /** An attempt to connect has begun, so no event arrives before the next snapshot. */
+  onConnecting: () => void;
+  /** Every connection starts with a snapshot. */
+  onEvent: (event: ServerEvent) => void;
+  /** A connection attempt failed or the server stopped responding. The stream keeps retrying. */
+  onUnreachable: () => void;
+}
+
+export interface EventStream {
+  /** Replaces the connection at once, for a new snapshot. */
+  reconnect: () => void;
+  close: () => void;
+}
 
 interface EventStreamOptions {
   createSocket: () => WebSocket;

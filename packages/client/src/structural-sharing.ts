@@ -1,5 +1,11 @@
 import type { Node, Service } from '@sdc/contracts';
-import { findByName } from './node-selectors';
+
+export function findByName<Item extends { name: string }>(
+  items: readonly Item[] | undefined,
+  name: string,
+): Item | undefined {
+  return items?.find((item) => item.name === name);
+}
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;

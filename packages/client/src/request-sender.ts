@@ -1,9 +1,9 @@
 import { createApiClient, type ApiClient, type RequestSender } from '@sdc/contracts';
-import type { AppPlatform } from '../platform/app-platform';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface RequestOptions extends Pick<AppPlatform, 'fetch'> {
+export interface RequestOptions {
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
   serverUrl: string;
   accessToken?: string;
   /** Covers the response body too. */

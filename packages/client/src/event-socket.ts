@@ -55,7 +55,7 @@ export function superviseEventSocket(
     restartTimer(() => reportDisconnect('timeout'), SNAPSHOT_TIMEOUT_MS);
     sendMessage({ type: 'authenticate', accessToken });
   };
-  socket.onmessage = ({ data }: MessageEvent<string>) => {
+  socket.onmessage = ({ data }: { data: string }) => {
     // Events are not validated: the server is authenticated, and this is the app's hot path.
     const event = JSON.parse(data) as ServerEvent;
     isAwaitingMessage = false;

@@ -1,5 +1,6 @@
 import { createAccountsModule } from './modules/accounts';
 import { createActivityModule } from './modules/activity';
+import { createAdminModule } from './modules/admin';
 import { createAlertsModule } from './modules/alerts';
 import { createHistoryModule } from './modules/history';
 import { createIdentitiesModule } from './modules/identities';
@@ -38,8 +39,10 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   const scenes = createScenesModule(platform, { nodes, state });
   createRulesModule(platform, { accounts, nodes, state, notifications, alerts, scenes });
   const preferences = createPreferencesModule(platform, { nodes });
+  const admin = createAdminModule(platform, { accounts, notifications });
   return {
     accounts,
+    admin,
     identities,
     nodes,
     state,

@@ -1,6 +1,7 @@
 export * from './api-client';
 export * from './api/account';
 export * from './api/activity';
+export * from './api/admin-actions';
 export * from './api/api-tokens';
 export * from './api/associations';
 export * from './api/auth';

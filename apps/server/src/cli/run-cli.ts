@@ -1,6 +1,7 @@
 import { Command, CommanderError } from 'commander';
 import { PRODUCT_NAME, SERVER_VERSION } from '../platform/config/config';
 import { ConfigError } from '../platform/config/config-error';
+import { ServiceError } from '../platform/errors';
 import { CommandError, type OperationRunner, type ProcessContext } from './command-context';
 import { addNodeCommands } from './node-commands';
 import { addTlsCommands } from './tls-commands';
@@ -32,7 +33,12 @@ export async function runCli(args: string[], processContext: ProcessContext): Pr
     return 0;
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode;
-    if (!(error instanceof CommandError || error instanceof ConfigError)) throw error;
+    if (!(
+      error instanceof CommandError ||
+      error instanceof ConfigError ||
+      error instanceof ServiceError
+    ))
+      throw error;
     processContext.stderr.write(`${error.message}\n`);
     return 1;
   }

@@ -8,6 +8,7 @@ import { formatTable } from './format-table';
 
 interface UserOptions extends ConfirmationOptions {
   passwordStdin?: true;
+  admin?: true;
 }
 
 type UserOperation = (
@@ -40,10 +41,21 @@ async function requireUserId({ modules }: CommandContext, email: string): Promis
   return user.id;
 }
 
-const createUser: UserOperation = async (context, email, { passwordStdin }) => {
+function defineRoleChange(isAdmin: boolean): UserOperation {
+  return async (context, email) => {
+    const userId = await requireUserId(context, email);
+    await context.modules.admin.adminUserService.updateUser(null, userId, { isAdmin });
+    context.printLine(`${email} is ${isAdmin ? 'an' : 'not an'} administrator`);
+  };
+}
+
+const createUser: UserOperation = async (context, email, { passwordStdin, admin }) => {
   const password = passwordStdin ? await readPassword(context) : generatePassword();
-  const user = await context.modules.accounts.userService.createUser(email, password);
-  if (user === undefined) throw new CommandError(`User already exists: email=${email}`);
+  await context.modules.admin.adminUserService.createUser(null, {
+    email,
+    password,
+    isAdmin: admin,
+  });
   context.printLine(`Created ${email}`);
   if (!passwordStdin) context.printLine(`Password: ${password}`);
 };
@@ -51,7 +63,7 @@ const createUser: UserOperation = async (context, email, { passwordStdin }) => {
 const resetPassword: UserOperation = async (context, email, { passwordStdin }) => {
   const userId = await requireUserId(context, email);
   const password = passwordStdin ? await readPassword(context) : generatePassword();
-  await context.modules.accounts.userService.resetPassword(userId, password);
+  await context.modules.admin.adminUserService.resetPassword(null, userId, password);
   context.printLine(`Reset the password of ${email} and revoked the sessions and API tokens`);
   if (!passwordStdin) context.printLine(`Password: ${password}`);
 };
@@ -59,7 +71,7 @@ const resetPassword: UserOperation = async (context, email, { passwordStdin }) =
 const deleteUser: UserOperation = async (context, email, options) => {
   const userId = await requireUserId(context, email);
   await requireConfirmation(context, options, `Delete ${email} with all shares and history?`);
-  await context.modules.accounts.userService.deleteUser(userId);
+  await context.modules.admin.adminUserService.deleteUser(null, userId);
   context.printLine(`Deleted ${email}`);
 };
 
@@ -72,7 +84,7 @@ async function listUsers({ modules, printLine }: CommandContext): Promise<void> 
 export function addUserCommands(program: Command, runOperation: OperationRunner): void {
   const group = program
     .command('user')
-    .description('create, list and delete users, reset a password');
+    .description('create, list and delete users, reset a password, appoint administrators');
   const passwordOption = [
     '--password-stdin',
     'read the password from standard input instead of generating one',
@@ -86,7 +98,11 @@ export function addUserCommands(program: Command, runOperation: OperationRunner)
         runOperation((context) => operation(context, email, options)),
       );
 
-  addCommand('create', 'create a verified user', createUser).option(...passwordOption);
+  addCommand('create', 'create a verified user', createUser)
+    .option(...passwordOption)
+    .option('--admin', 'make the user an administrator');
+  addCommand('grant-admin', 'make a user an administrator', defineRoleChange(true));
+  addCommand('revoke-admin', 'make an administrator an ordinary user', defineRoleChange(false));
   group
     .command('list')
     .description('list all users')

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../src/platform/clock';
+import { insertAdmin } from '../support/admin-fixtures';
 import {
   formatFutureTime,
   insertNodes,
@@ -12,8 +13,11 @@ import { createTokenClient } from '../support/token-fixtures';
 
 export const CONTROLLING_ROLES = ['timeLimited', 'secondary', 'primary'] as const;
 export const READING_ROLES = ['viewOnly', ...CONTROLLING_ROLES] as const;
-/** `invited` has a pending request; `expired` has a share whose row has not been deleted yet. */
-export const USER_ROLES = ['unrelated', 'invited', 'expired', ...READING_ROLES] as const;
+/**
+ * `admin` has no relation to the node, `invited` has a pending request, and `expired` has a share
+ * whose row has not been deleted yet.
+ */
+export const USER_ROLES = ['unrelated', 'admin', 'invited', 'expired', ...READING_ROLES] as const;
 /** The primary user is last, because that user's request may delete the node. */
 export const ALL_ROLES = ['anonymous', ...USER_ROLES] as const;
 
@@ -26,6 +30,7 @@ export async function createScenario(server: TestServer) {
   const users = Object.fromEntries(
     USER_ROLES.map((role, index) => [role, userList[index]]),
   ) as Record<(typeof USER_ROLES)[number], FixtureUser>;
+  users.admin = await insertAdmin(server);
   const node = await createTestNode(server, users.primary);
   const { nodeId } = node;
   await server.pool.query(

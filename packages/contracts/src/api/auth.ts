@@ -12,9 +12,15 @@ export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   createdAt: timestampSchema,
+  isAdmin: z.boolean().optional().describe('Present for an administrator.'),
   pushToken: z.string().nullable().describe('Push token of the current session.'),
 });
 export type User = z.infer<typeof userSchema>;
+
+export const signupPolicySchema = z
+  .enum(['invitedOnly', 'open'])
+  .describe('`SIGNUP_ALLOWLIST` restricts `open` further.');
+export type SignupPolicy = z.infer<typeof signupPolicySchema>;
 
 export const signUpRequestSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 

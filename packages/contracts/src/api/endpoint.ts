@@ -8,6 +8,8 @@ export interface Endpoint {
   summary: string;
   /** A route without this flag requires an access token. */
   isPublic?: true;
+  /** Refuses every user who is not an administrator, and their API tokens. */
+  isAdminOnly?: true;
   /** Opens the route to API tokens with this scope. Any other route needs a session. */
   tokenScope?: ApiTokenScope;
   params?: z.ZodType;

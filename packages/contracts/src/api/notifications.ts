@@ -16,6 +16,8 @@ export const notificationSchema = z.object({
     'node.alert',
     'node.offline',
     'node.historyLimited',
+    'account.passwordReset',
+    'server.problem',
     'rule.message',
     'rule.problem',
   ]),

@@ -26,6 +26,8 @@ const APPEARANCE_BY_TYPE: Record<Notification['type'], { icon: IconName; palette
   'shareRequest.declined': { icon: 'account-remove', palette: 'violet' },
   'node.historyLimited': { icon: 'chart-line', palette: 'coral' },
   'node.associationConflict': { icon: 'shield-alert', palette: 'coral' },
+  'account.passwordReset': { icon: 'shield-key-outline', palette: 'amber' },
+  'server.problem': { icon: 'server-outline', palette: 'coral' },
   'rule.message': { icon: 'bell-outline', palette: 'blue' },
   'rule.problem': { icon: 'alert-circle', palette: 'coral' },
   'node.alert': { icon: 'alert', palette: 'amber' },

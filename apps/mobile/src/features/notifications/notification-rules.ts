@@ -28,11 +28,7 @@ export function getNotificationHref(
       return getNodeHref(nodeId, 'sharing');
     case 'node.associationConflict':
       return getNodeHref(nodeId);
-    case 'node.alert':
-    case 'node.offline':
-    case 'node.historyLimited':
-    case 'rule.message':
-    case 'rule.problem':
+    default:
       return device && otherDevices.length === 0
         ? getDeviceHref({ nodeId, deviceName: device.name })
         : getNodeHref(nodeId);

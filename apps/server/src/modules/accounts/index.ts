@@ -2,6 +2,9 @@ import { MailService } from '../../platform/mail/mail.service';
 import type { Platform } from '../../platform/platform';
 import { registerAccountRoutes } from './account.routes';
 import { AccountService } from './account.service';
+import { AdminActionLog } from './administration/admin-action-log';
+import { hasAdminRole } from './administration/admin-roles';
+import { SignupPolicyService } from './administration/signup-policy.service';
 import { registerApiTokenRoutes } from './api-tokens/api-tokens.routes';
 import { ApiTokenService } from './api-tokens/api-tokens.service';
 import { registerAuthRoutes } from './auth/auth.routes';
@@ -12,11 +15,12 @@ import { Authenticator } from './authenticator';
 import { AccessTokenCodec } from './sessions/access-tokens';
 import { SessionRepository } from './sessions/sessions.repository';
 import { SessionService } from './sessions/sessions.service';
-import { UserRepository } from './users/users.repository';
 import { UserService } from './users/users.service';
 
+export type { NewAdminAction } from './administration/admin-action-log';
+export { listAdminIds, lockAdminIds } from './administration/admin-roles';
 export { credentialRevocationChannel, getCredentialId } from './credentials';
-export type { Authenticator, SessionService, UserService };
+export type { AdminActionLog, Authenticator, SessionService, SignupPolicyService, UserService };
 
 export type AccountsModule = ReturnType<typeof createAccountsModule>;
 
@@ -33,9 +37,8 @@ export function createAccountsModule(platform: Platform) {
   );
   const apiTokenService = new ApiTokenService({ clock, config, database, eventBus });
   const authenticator = new Authenticator({ apiTokenService, clock, eventBus, sessionService });
-  const userRepository = new UserRepository(database);
   const userService = new UserService(
-    userRepository,
+    database,
     sessionService,
     apiTokenService,
     clock,
@@ -44,15 +47,18 @@ export function createAccountsModule(platform: Platform) {
   const codeRepository = new VerificationCodeRepository(database);
   const codeService = new VerificationCodeService(codeRepository, clock, appSecret);
   const mailService = new MailService(config.mail, logger);
+  const adminActionLog = new AdminActionLog(database, clock);
+  const signupPolicyService = new SignupPolicyService(database, adminActionLog, signupAllowlist);
   const authService = new AuthService(
     userService,
     sessionService,
     codeService,
     mailService,
-    signupAllowlist,
+    signupPolicyService,
   );
 
   lifecycle.addRoutes(async (app) => {
+    app.decorate('hasAdminRole', (userId: string) => hasAdminRole(database, userId));
     const authOptions = { authService, sessionService, createRateLimiter, publicUrl };
     await app.register(registerAuthRoutes, authOptions);
     registerAccountRoutes(app, new AccountService(userService, sessionService), sessionService);
@@ -61,5 +67,13 @@ export function createAccountsModule(platform: Platform) {
   lifecycle.addRetentionTask('codes', (time) => codeService.deleteExpiredCodes(time));
   lifecycle.addRetentionTask('sessions', () => sessionService.deleteExpiredSessions());
   lifecycle.addComponent({ stop: () => mailService.flushDeliveries() });
-  return { apiTokenService, authenticator, userService, sessionService };
+  return {
+    adminActionLog,
+    mailService,
+    signupPolicyService,
+    apiTokenService,
+    authenticator,
+    userService,
+    sessionService,
+  };
 }

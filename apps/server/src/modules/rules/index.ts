@@ -59,6 +59,9 @@ export function createRulesModule(platform: Platform, modules: RulesModuleDepend
   modules.accounts.userService.deletionEvent.addHandler((userId) =>
     ruleStore.deleteUserRules(userId),
   );
+  modules.accounts.userService.disablingEvent.addHandler((scope, userId) =>
+    ruleStore.disableUserRules(scope, userId),
+  );
   lifecycle.addComponent(ruleEngine);
   lifecycle.addRoutes((app) => {
     registerRuleRoutes(app, ruleService);

@@ -22,6 +22,7 @@ import * as activityFilters from './migrations/018-activity-filters';
 import * as formerOwners from './migrations/019-former-owners';
 import * as alertFingerprints from './migrations/020-alert-fingerprints';
 import * as rules from './migrations/021-rules';
+import * as administrators from './migrations/022-administrators';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -46,6 +47,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['019-former-owners', formerOwners],
   ['020-alert-fingerprints', alertFingerprints],
   ['021-rules', rules],
+  ['022-administrators', administrators],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -20,6 +20,8 @@ export type AccessTokenAuthenticator = (accessToken: string) => Promise<Caller>;
 declare module 'fastify' {
   interface FastifyInstance {
     authenticateAccessToken: AccessTokenAuthenticator;
+    /** Added by the accounts module. Not cached, so that a revoked role ends at once. */
+    hasAdminRole: (userId: string) => Promise<boolean>;
   }
   interface FastifyRequest {
     principal: Caller | null;
@@ -42,11 +44,15 @@ export function readBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-/** Refuses an API token unless `endpoint` is open to one of its scopes. */
+/** Applies `isAdminOnly`, and refuses an API token unless `endpoint` is open to one of its scopes. */
 export async function authenticateRequest(request: FastifyRequest, endpoint: Endpoint) {
   request.principal = await request.server.authenticateAccessToken(readBearerToken(request));
   const scopes = request.principal.apiToken?.scopes;
-  const { method, path, tokenScope } = endpoint;
+  const { method, path, tokenScope, isAdminOnly } = endpoint;
+  if (isAdminOnly && !(await request.server.hasAdminRole(request.principal.userId))) {
+    const detail = `Route requires an administrator: method=${method}, path=${path}`;
+    throw new ServiceError('forbidden', detail);
+  }
   if (scopes === undefined || hasTokenScope(scopes, tokenScope)) return;
   throw new ServiceError(
     'forbidden',

@@ -10,6 +10,7 @@ import { ServiceError } from '../../../platform/errors';
 import { DomainEvent } from '../../../platform/events/domain-event';
 import type { Principal, TokenCaller } from '../../../platform/http/authentication';
 import type { Platform } from '../../../platform/platform';
+import { hasAdminRole } from '../administration/admin-roles';
 import { credentialRevocationChannel, isLastUseOutdated } from '../credentials';
 import { ApiTokenSecrets } from './api-token-secrets';
 import { ApiTokenRepository, type ApiTokenFilter, type ApiTokenRow } from './api-tokens.repository';
@@ -125,7 +126,8 @@ export class ApiTokenService {
   }
 
   private async validateRequest(userId: string, request: ApiTokenRequest) {
-    if (request.scopes.includes('firmware')) {
+    const { database } = this.dependencies;
+    if (request.scopes.includes('firmware') && !(await hasAdminRole(database, userId))) {
       throw new ServiceError('forbidden', 'Scope requires an administrator: scope=firmware', {
         userMessage: 'Only an administrator can create a token for firmware',
       });

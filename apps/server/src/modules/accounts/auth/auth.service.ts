@@ -1,6 +1,7 @@
 import type { SignInResponse } from '@sdc/contracts';
 import { ServiceError } from '../../../platform/errors';
 import type { MailService } from '../../../platform/mail/mail.service';
+import type { SignupPolicyService } from '../administration/signup-policy.service';
 import type { SessionService } from '../sessions/sessions.service';
 import { formatUser, type UserCredentials, type UserService } from '../users/users.service';
 import { buildPasswordResetMail, buildSignUpMail, EXISTING_ACCOUNT_MAIL } from './auth-mails';
@@ -24,12 +25,12 @@ export class AuthService {
     private readonly sessionService: SessionService,
     private readonly codeService: VerificationCodeService,
     private readonly mailService: MailService,
-    private readonly signupAllowlist: string[] | null,
+    private readonly signupPolicyService: SignupPolicyService,
   ) {}
 
   /** Stores only a code, so that a sign-up with somebody else's address cannot block it. */
   async signUp({ email, password }: Credentials): Promise<void> {
-    this.requireAllowedEmail(email);
+    await this.signupPolicyService.requireAllowedEmail(email);
     await this.codeService.issueCode({ purpose: 'signUp', email, password }, async (code) => {
       const user = await this.userService.findUserByEmail(email);
       await this.mailService.sendMail(email, user ? EXISTING_ACCOUNT_MAIL : buildSignUpMail(code));
@@ -39,6 +40,7 @@ export class AuthService {
   async verifySignUp(request: SessionRequest & { code: string }): Promise<NewSession> {
     const { email, password, code, clientName } = request;
     await this.codeService.consumeCode({ purpose: 'signUp', email, password }, code);
+    await this.signupPolicyService.requireAllowedEmail(email);
     const user = await this.userService.createUser(email, password);
     if (user === undefined) throw createInvalidCodeError();
     return this.startSession(user, clientName);
@@ -48,6 +50,9 @@ export class AuthService {
     const user = await this.userService.verifyCredentials(request);
     if (user === undefined) {
       throw new ServiceError('invalid_credentials', 'email and password match no account');
+    }
+    if (user.isDisabled) {
+      throw new ServiceError('account_disabled', `User is disabled: userId=${user.id}`);
     }
     return this.startSession(user, request.clientName);
   }
@@ -69,13 +74,6 @@ export class AuthService {
     if (user === undefined) throw createInvalidCodeError();
     await this.userService.resetPassword(user.id, password);
     await this.userService.resetFailureCount(request);
-  }
-
-  private requireAllowedEmail(email: string): void {
-    const domain = email.slice(email.lastIndexOf('@'));
-    if (this.signupAllowlist?.every((entry) => entry !== email && entry !== domain)) {
-      throw new ServiceError('signup_not_allowed', `Not in SIGNUP_ALLOWLIST: email=${email}`);
-    }
   }
 
   private async startSession(user: UserCredentials, clientName?: string): Promise<NewSession> {

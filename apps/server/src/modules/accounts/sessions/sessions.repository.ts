@@ -17,7 +17,7 @@ export type UserChange = (scope: TransactionScope) => Promise<void>;
 export class SessionRepository {
   constructor(private readonly database: Database) {}
 
-  /** Returns undefined if the user no longer has `passwordHash`. */
+  /** Returns undefined if the user is disabled or no longer has `passwordHash`. */
   insertSession(
     session: Insertable<Tables['sessions']>,
     passwordHash: string,
@@ -27,6 +27,7 @@ export class SessionRepository {
         .selectFrom('users')
         .select('passwordHash')
         .where('id', '=', session.userId)
+        .where('isDisabled', '=', false)
         .forShare()
         .executeTakeFirst();
       if (user?.passwordHash !== passwordHash) return undefined;
@@ -89,27 +90,25 @@ export class SessionRepository {
     return session?.id;
   }
 
-  /** Runs `changeUser` in the same transaction. Returns the ids of the deleted sessions. */
-  deleteUserSessions(filter: UserSessionFilter, changeUser: UserChange): Promise<string[]> {
-    const { userId, retainedSessionId = null } = filter;
+  /** The lock conflicts with that of insertSession(), so no session appears during `changeUser`. */
+  changeLockedUser(userId: string, changeUser: UserChange): Promise<void> {
     return runTransaction(this.database, async (scope) => {
-      const { transaction } = scope;
-      // Conflicts with the lock of insertSession(), so that no session appears after the deletion.
-      await transaction
-        .selectFrom('users')
-        .select('id')
-        .where('id', '=', userId)
-        .forNoKeyUpdate()
-        .execute();
-      const sessions = await transaction
-        .deleteFrom('sessions')
-        .where('userId', '=', userId)
-        .where('id', 'is distinct from', retainedSessionId)
-        .returning('id')
-        .execute();
+      const users = scope.transaction.selectFrom('users').select('id');
+      await users.where('id', '=', userId).forNoKeyUpdate().execute();
       await changeUser(scope);
-      return sessions.map(({ id }) => id);
     });
+  }
+
+  /** Returns the ids of the deleted sessions. */
+  async deleteUserSessions(transaction: Database, filter: UserSessionFilter): Promise<string[]> {
+    const { userId, retainedSessionId = null } = filter;
+    const sessions = await transaction
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('id', 'is distinct from', retainedSessionId)
+      .returning('id')
+      .execute();
+    return sessions.map(({ id }) => id);
   }
 
   async deleteUnusedSessions(cutoffTime: Date): Promise<void> {

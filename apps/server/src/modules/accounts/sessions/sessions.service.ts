@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Session } from '@sdc/contracts';
 import { DAY_MS } from '../../../platform/clock';
 import type { ClockGuard } from '../../../platform/clock-guard';
+import type { TransactionScope } from '../../../platform/database/transaction';
 import { ServiceError } from '../../../platform/errors';
 import type { EventBus } from '../../../platform/events/event-bus';
 import type { Principal } from '../../../platform/http/authentication';
@@ -37,7 +38,7 @@ export class SessionService {
     if (principal === undefined) {
       throw new ServiceError(
         'invalid_credentials',
-        `Password changed during the sign-in: userId=${user.id}`,
+        `Account changed during the sign-in: userId=${user.id}`,
       );
     }
     return { accessToken: await this.accessTokenCodec.signToken(principal), refreshToken };
@@ -106,8 +107,21 @@ export class SessionService {
 
   /** Commits the revocation atomically with `changeUser`, the change that requires it. */
   async revokeUserSessions(filter: UserSessionFilter, changeUser: UserChange): Promise<void> {
-    const sessionIds = await this.sessionRepository.deleteUserSessions(filter, changeUser);
-    this.eventBus.publishMessage(credentialRevocationChannel, { credentialIds: sessionIds });
+    await this.sessionRepository.changeLockedUser(filter.userId, async (scope) => {
+      await this.revokeLockedUserSessions(scope, filter);
+      await changeUser(scope);
+    });
+  }
+
+  /** `scope` must have locked or updated the user's row. */
+  async revokeLockedUserSessions(scope: TransactionScope, filter: UserSessionFilter) {
+    const credentialIds = await this.sessionRepository.deleteUserSessions(
+      scope.transaction,
+      filter,
+    );
+    scope.addCommitCallback(() => {
+      this.eventBus.publishMessage(credentialRevocationChannel, { credentialIds });
+    });
   }
 
   deleteExpiredSessions(): Promise<void> {

@@ -1,24 +1,32 @@
 import type { Insertable } from 'kysely';
 import type { Database, Tables } from '../../../platform/database/database';
+import { preserveLastAdmin } from '../administration/admin-roles';
 
 export interface UserRecord {
   id: string;
   email: string;
+  isAdmin: boolean;
+  isDisabled: boolean;
   createdAt: Date;
 }
+
+export type UserFlags = Partial<Pick<UserRecord, 'isAdmin' | 'isDisabled'>>;
 
 export interface UserCredentials extends UserRecord {
   passwordHash: string;
 }
 
-const USER_COLUMNS = ['id', 'email', 'createdAt'] as const;
+const USER_COLUMNS = ['id', 'email', 'isAdmin', 'isDisabled', 'createdAt'] as const;
 
 export class UserRepository {
   constructor(private readonly database: Database) {}
 
   /** Returns undefined if the e-mail address is already registered. */
-  insertUser(user: Insertable<Tables['users']>): Promise<UserCredentials | undefined> {
-    return this.database
+  insertUser(
+    user: Insertable<Tables['users']>,
+    transaction = this.database,
+  ): Promise<UserCredentials | undefined> {
+    return transaction
       .insertInto('users')
       .values(user)
       .onConflict((conflict) => conflict.column('email').doNothing())
@@ -50,7 +58,15 @@ export class UserRepository {
     await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
   }
 
+  async updateFlags(transaction: Database, userId: string, flags: UserFlags): Promise<void> {
+    await preserveLastAdmin(transaction, userId, () =>
+      transaction.updateTable('users').set(flags).where('id', '=', userId).execute(),
+    );
+  }
+
   async deleteUser(transaction: Database, userId: string): Promise<void> {
-    await transaction.deleteFrom('users').where('id', '=', userId).execute();
+    await preserveLastAdmin(transaction, userId, () =>
+      transaction.deleteFrom('users').where('id', '=', userId).execute(),
+    );
   }
 }

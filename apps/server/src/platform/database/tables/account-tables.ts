@@ -1,4 +1,4 @@
-import type { ApiTokenScope, Preferences } from '@sdc/contracts';
+import type { AdminAction, ApiTokenScope, Preferences, SignupPolicy } from '@sdc/contracts';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export type CodePurpose = 'signUp' | 'passwordReset';
@@ -8,6 +8,23 @@ export interface AccountTables {
     id: Generated<string>;
     email: string;
     passwordHash: string;
+    isAdmin: Generated<boolean>;
+    isDisabled: Generated<boolean>;
+    createdAt: Date;
+  };
+  /** Holds exactly one row. */
+  serverSettings: {
+    /** Makes the first-run link differ between databases that have the same APP_SECRET. */
+    firstRunNonce: string;
+    /** Null until an administrator saves a choice. */
+    signupPolicy: SignupPolicy | null;
+  };
+  adminActions: {
+    id: Generated<number>;
+    type: AdminAction['type'];
+    /** Null for the CLI. */
+    adminEmail: string | null;
+    target: string;
     createdAt: Date;
   };
   sessions: {

@@ -6,6 +6,7 @@ import { createHistoryModule } from './modules/history';
 import { createIdentitiesModule } from './modules/identities';
 import { createNodesModule, type ConfigParser } from './modules/nodes';
 import { createNotificationsModule, type Notifier } from './modules/notifications';
+import { createOperationsModule } from './modules/operations';
 import { createPreferencesModule } from './modules/preferences';
 import { createRulesModule } from './modules/rules';
 import { createScenesModule } from './modules/scenes';
@@ -32,6 +33,7 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   const state = createStateModule(platform, { nodes });
   createSetupModule(platform, { nodes, state });
   const notifications = createNotificationsModule(platform, { accounts, notifier });
+  const operations = createOperationsModule(platform, { identities, notifications });
   const sharing = createSharingModule(platform, { accounts, nodes, state, notifications });
   const history = createHistoryModule(platform, { nodes, state, notifications });
   createActivityModule(platform, { nodes, state, sharing });
@@ -47,6 +49,7 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
     nodes,
     state,
     notifications,
+    operations,
     sharing,
     history,
     alerts,

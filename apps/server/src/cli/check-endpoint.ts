@@ -13,7 +13,7 @@ const MESSAGE_BY_PROBLEM: Record<StockFirmwareProblem, string> = {
   port_not_443:
     'The port is not 443. Set HTTPS_PORT=443, or forward port 443 and set MQTT_PUBLIC_PORT=443.',
   certificate_not_trusted:
-    "The certificate has expired or its chain does not end at a public root that the firmware embeds. Set TLS_CERT_FILE to the full chain from a common CA such as Let's Encrypt, and TLS_KEY_FILE to its key.",
+    "The certificate has expired or its chain does not end at a public root that the firmware embeds. Set ACME_EMAIL and read the server's log, or set TLS_CERT_FILE to the full chain from a common CA such as Let's Encrypt.",
   certificate_host_mismatch: 'The certificate does not name MQTT_PUBLIC_HOST.',
   host_is_loopback:
     'The host is a loopback address. Set PUBLIC_URL or MQTT_PUBLIC_HOST to a name that boards can reach.',

@@ -2,6 +2,7 @@ import { Command, CommanderError } from 'commander';
 import { PRODUCT_NAME, SERVER_VERSION } from '../platform/config/config';
 import { ConfigError } from '../platform/config/config-error';
 import { ServiceError } from '../platform/errors';
+import { addBackupCommands } from './backup-commands';
 import { CommandError, type OperationRunner, type ProcessContext } from './command-context';
 import { addNodeCommands } from './node-commands';
 import { addTlsCommands } from './tls-commands';
@@ -22,6 +23,7 @@ function createProgram(processContext: ProcessContext): Command {
     (await import('./run-operation')).runOperation(processContext, operation);
   addUserCommands(program, runOperation);
   addNodeCommands(program, runOperation);
+  addBackupCommands(program, runOperation);
   addTlsCommands(program, runOperation);
   return program;
 }

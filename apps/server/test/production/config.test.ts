@@ -87,7 +87,7 @@ it('reads a .env file saved on Windows, and lets the environment override it', a
 });
 
 it('documents every setting', async () => {
-  const manual = await readFile(new URL('../../../../docs/operations.md', import.meta.url), 'utf8');
+  const manual = await readFile(new URL('../../../../docs/settings.md', import.meta.url), 'utf8');
   expect(
     Object.keys(settingsSchema.shape).filter((name) => !manual.includes(`\`${name}\``)),
   ).toEqual([]);

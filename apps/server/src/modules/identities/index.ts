@@ -2,6 +2,7 @@ import { endpoints } from '@sdc/contracts';
 import { registerEndpoint } from '../../platform/http/register-endpoint';
 import type { Platform } from '../../platform/platform';
 import { ServerCertificate } from '../../platform/tls/server-certificate';
+import { AcmeStore } from './acme-store';
 import { CertificateRepository } from './certificates.repository';
 import { CertificateService } from './certificates.service';
 import { ClaimService } from './claims.service';
@@ -10,10 +11,11 @@ import { IdentityService } from './identities.service';
 import { NodeAuthenticator } from './node-authenticator';
 import { selectCertificateSource } from './server-certificate-sources';
 
+export type { AcmeCertificate } from './acme-store';
 export type { NodeCredentials } from './identities.service';
 export { certificateRevocationChannel } from './node-authenticator';
 export { findStockFirmwareProblems, isLoopbackHost } from './stock-firmware';
-export type { IdentityService };
+export type { AcmeStore, IdentityService };
 
 export type IdentitiesModule = ReturnType<typeof createIdentitiesModule>;
 
@@ -34,7 +36,8 @@ export function createIdentitiesModule(platform: Platform) {
     eventBus,
     clock,
   );
-  const certificateSource = selectCertificateSource(config, certificateService);
+  const acmeStore = new AcmeStore(database, config.appSecret);
+  const certificateSource = selectCertificateSource(config, certificateService, acmeStore);
   const serverCertificate = new ServerCertificate(certificateSource, clock, logger);
   const claimService = new ClaimService(
     identityService,
@@ -57,5 +60,5 @@ export function createIdentitiesModule(platform: Platform) {
     start: () => serverCertificate.startReloading(),
     stop: () => serverCertificate.stopReloading(),
   });
-  return { certificateService, identityService, serverCertificate };
+  return { acmeStore, certificateService, identityService, serverCertificate };
 }

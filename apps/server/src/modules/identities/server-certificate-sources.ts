@@ -5,6 +5,7 @@ import { PRODUCT_NAME, type Config } from '../../platform/config/config';
 import { ConfigError } from '../../platform/config/config-error';
 import { getErrorMessage } from '../../platform/errors';
 import type { CertificateSource, TlsCredentials } from '../../platform/tls/server-certificate';
+import type { AcmeStore } from './acme-store';
 import type { CertificateService } from './certificates.service';
 
 const RELOAD_INTERVAL_MS = 5000;
@@ -56,11 +57,32 @@ function createDeviceCaSource(
   };
 }
 
+/** Serves `initialSource` until a process has stored a certificate for one of `hosts`. */
+function createAcmeSource(
+  hosts: string[],
+  acmeStore: AcmeStore,
+  initialSource: CertificateSource,
+): CertificateSource {
+  return {
+    reloadIntervalMs: RELOAD_INTERVAL_MS,
+    async loadCredentials() {
+      const certificate = await acmeStore.findSecret('certificate');
+      return certificate?.hosts.some((host) => hosts.includes(host))
+        ? { cert: certificate.cert, key: certificate.key }
+        : initialSource.loadCredentials();
+    },
+    loadChallenge: () => acmeStore.findSecret('challenge'),
+  };
+}
+
 export function selectCertificateSource(
   config: Config,
   certificateService: CertificateService,
+  acmeStore: AcmeStore,
 ): CertificateSource {
-  return config.tlsFiles
-    ? createFileSource(config.tlsFiles)
-    : createDeviceCaSource(config, certificateService);
+  if (config.tlsFiles) return createFileSource(config.tlsFiles);
+  const deviceCaSource = createDeviceCaSource(config, certificateService);
+  return config.acme
+    ? createAcmeSource(config.acme.hosts, acmeStore, deviceCaSource)
+    : deviceCaSource;
 }

@@ -1,5 +1,7 @@
 import { hkdfSync } from 'node:crypto';
+import { resolve } from 'node:path';
 import { urlToHttpOptions } from 'node:url';
+import { resolveAcmeConfig, type AcmeConfig } from './acme-config';
 import { parseSettings, type Environment } from './parse-settings';
 import type { Settings } from './settings-schema';
 import manifest from '../../../package.json' with { type: 'json' };
@@ -28,6 +30,8 @@ export interface Config {
   isMqttPublicHostExplicit: boolean;
   mqttPublicPort: number;
   tlsFiles: { certificatePath: string; keyPath: string } | null;
+  acme: AcmeConfig | null;
+  backupDirectory: string | null;
   mail: { smtpUrl: string; from: string } | null;
   /** Lower-case addresses and `@domains`; null admits everybody. */
   signupAllowlist: string[] | null;
@@ -75,6 +79,8 @@ export function loadConfig(environment: Environment): Config {
     isMqttPublicHostExplicit: settings.MQTT_PUBLIC_HOST !== undefined,
     mqttPublicPort: settings.MQTT_PUBLIC_PORT ?? settings.HTTPS_PORT ?? settings.MQTT_PORT,
     tlsFiles: certificatePath && keyPath ? { certificatePath, keyPath } : null,
+    acme: resolveAcmeConfig(settings, publicHost),
+    backupDirectory: settings.BACKUP_DIRECTORY ? resolve(settings.BACKUP_DIRECTORY) : null,
     mail: smtpUrl && from ? { smtpUrl, from } : null,
     signupAllowlist: settings.SIGNUP_ALLOWLIST ?? null,
     redisUrl: settings.REDIS_URL ?? null,

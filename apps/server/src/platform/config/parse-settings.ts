@@ -12,6 +12,10 @@ const DEPENDENT_SETTINGS = [
   ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
   ['TLS_KEY_FILE', 'TLS_CERT_FILE'],
   ['SMTP_URL', 'MAIL_FROM'],
+  ['ACME_EMAIL', 'PUBLIC_URL'],
+  ['ACME_DNS_PROVIDER', 'ACME_EMAIL'],
+  ['ACME_DNS_PROVIDER', 'ACME_DNS_TOKEN'],
+  ['ACME_DNS_TOKEN', 'ACME_DNS_PROVIDER'],
 ] as const;
 
 function findMissingDependencies(environment: Environment): string[] {

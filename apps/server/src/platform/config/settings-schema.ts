@@ -1,7 +1,9 @@
+import { isIP } from 'node:net';
 import { emailSchema, normalizeEmail } from '@sdc/contracts';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+const LETS_ENCRYPT_DIRECTORY_URL = 'https://acme-v02.api.letsencrypt.org/directory';
 
 function splitList(text: string): string[] {
   return text.split(/[\s,;]+/).filter((entry) => entry !== '');
@@ -66,6 +68,14 @@ const allowlistSchema = z
     'must be a list of e-mail addresses and @domains',
   );
 
+const resolverListSchema = z
+  .string()
+  .transform(splitList)
+  .refine(
+    (entries) => entries.every((entry) => isIP(entry.replace(/^([\d.]+):[1-9]\d{0,4}$/, '$1'))),
+    'must be a list of IP addresses; an IPv4 address may have a port',
+  );
+
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 export const settingsSchema = z.object({
@@ -87,6 +97,20 @@ export const settingsSchema = z.object({
   MQTT_PUBLIC_PORT: portSchema.optional(),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
+  ACME_EMAIL: z.email('must be an e-mail address').optional(),
+  ACME_DIRECTORY_URL: defineUrlSchema('https').default(LETS_ENCRYPT_DIRECTORY_URL),
+  ACME_DNS_PROVIDER: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['duckdns', 'cloudflare'], 'must be duckdns or cloudflare'))
+    .optional(),
+  ACME_DNS_TOKEN: z
+    .string()
+    .regex(/^[!-~]+$/, 'must be ASCII text without spaces')
+    .optional(),
+  ACME_DNS_API_URL: originSchema.optional(),
+  ACME_DNS_RESOLVERS: resolverListSchema.optional(),
+  BACKUP_DIRECTORY: z.string().optional(),
   SMTP_URL: defineUrlSchema('smtp', 'smtps').optional(),
   MAIL_FROM: z.string().includes('@', 'must contain an e-mail address').optional(),
   SIGNUP_ALLOWLIST: allowlistSchema.optional(),

@@ -4,6 +4,7 @@ import type { AccountTables } from './tables/account-tables';
 import type { HistoryTables } from './tables/history-tables';
 import type { IdentityTables } from './tables/identity-tables';
 import type { NodeTables } from './tables/node-tables';
+import type { OperationTables } from './tables/operation-tables';
 import type { PlatformTables } from './tables/platform-tables';
 import type { RuleTables } from './tables/rule-tables';
 import type { SceneTables } from './tables/scene-tables';
@@ -13,6 +14,7 @@ export type Tables = PlatformTables &
   AccountTables &
   IdentityTables &
   NodeTables &
+  OperationTables &
   HistoryTables &
   RuleTables &
   SceneTables &

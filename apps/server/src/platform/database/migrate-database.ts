@@ -23,6 +23,7 @@ import * as formerOwners from './migrations/019-former-owners';
 import * as alertFingerprints from './migrations/020-alert-fingerprints';
 import * as rules from './migrations/021-rules';
 import * as administrators from './migrations/022-administrators';
+import * as maintenance from './migrations/023-maintenance';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -48,6 +49,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['020-alert-fingerprints', alertFingerprints],
   ['021-rules', rules],
   ['022-administrators', administrators],
+  ['023-maintenance', maintenance],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

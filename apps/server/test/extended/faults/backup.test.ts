@@ -20,9 +20,17 @@ async function startServerWithOwnDatabase() {
 /** Runs the documented commands, and starts a server on the restored database. */
 async function startRestoredServer({ settings }) {
   const { url } = await createEmptyDatabase();
-  const env = { DATABASE_URL: settings.DATABASE_URL, NEW_DATABASE_URL: url };
-  const script = await readDocumentedCode('pg_restore');
-  await execa({ cwd: await createTemporaryDirectory(), env })`sh -e -c ${script}`;
+  const backupSettings = {
+    ...settings,
+    PATH: process.env.PATH,
+    BACKUP_DIRECTORY: await createTemporaryDirectory(),
+  };
+  const { stdout: path } = await bundle.runBundle(
+    ['dist/cli.js', 'backup', 'create'],
+    backupSettings,
+  );
+  const script = await readDocumentedCode('pg_restore', 'docs/backups.md');
+  await execa({ env: { BACKUP_FILE: path, NEW_DATABASE_URL: url } })`sh -e -c ${script}`;
   return startServerProcess(bundle, { ...settings, DATABASE_URL: url });
 }
 

@@ -31,7 +31,7 @@ async function startNginx(server, directory: string) {
   const temporaryPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
     (name) => `${name}_temp_path ${directory}/${name};`,
   );
-  const config = (await readDocumentedCode('ssl_preread'))
+  const config = (await readDocumentedCode('ssl_preread', 'docs/certificates.md'))
     .replace('listen 443', `listen 127.0.0.1:${port}`)
     .replaceAll(':8443', `:${httpsPort}`)
     .replaceAll(':8884', `:${mqttPort}`)
@@ -82,7 +82,7 @@ it('serves nodes and users through the documented nginx configuration, also afte
   const RENEWED_LINEAGE = join(directory, 'lineage');
   await mkdir(RENEWED_LINEAGE);
   const renewedCertificate = await writeCertificateFiles(RENEWED_LINEAGE);
-  const deployHook = (await readDocumentedCode('RENEWED_LINEAGE'))
+  const deployHook = (await readDocumentedCode('RENEWED_LINEAGE', 'docs/certificates.md'))
     .replace('-o sdc', `-o ${userInfo().username}`)
     .replaceAll(/\/etc\/smart-device-control|\/run\b/g, directory)
     .replace('nginx -s', `${nginxCommand} -s`);

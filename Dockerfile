@@ -1,19 +1,19 @@
-FROM node:24-bookworm-slim AS source
-WORKDIR /app
+# The archive is the same for every architecture.
+FROM --platform=$BUILDPLATFORM node:24-bookworm-slim AS build
+WORKDIR /source
 COPY . .
+RUN npm ci && npm run package -- --output-file /release.tar.gz \
+  && tar --extract --file /release.tar.gz --directory /
 
-FROM source AS build
-RUN npm ci && npm run build
-
-FROM source AS runtime-dependencies
-RUN npm ci --omit=dev --ignore-scripts --workspace=@sdc/server
-
+# Bookworm's pg_dump has version 15, as the database in compose.yaml.
 FROM node:24-bookworm-slim
+RUN apt-get update && apt-get install --yes --no-install-recommends postgresql-client \
+  && rm -r /var/lib/apt/lists/* \
+  && install --directory --owner node --mode 700 /var/lib/backups /var/lib/connector
 WORKDIR /app
 ENV NODE_ENV=production
-COPY --from=runtime-dependencies /app/node_modules node_modules
-COPY --from=build /app/apps/server/dist apps/server/dist
-COPY --from=build /app/apps/mobile/dist apps/mobile/dist
+COPY --from=build /smart-device-control .
+RUN npm ci && npm cache clean --force
 USER node
 EXPOSE 8080 8443 8883
 # With HTTPS_PORT, PORT only redirects, and the certificate does not name the loopback address.

@@ -6,6 +6,7 @@ services:
     restart: unless-stopped
     env_file: .env
     environment:
+      BACKUP_DIRECTORY: /var/lib/backups
       DATABASE_URL: postgres://postgres:${POSTGRES_PASSWORD:?set it in .env}@database/smart_device_control
       HOST: 0.0.0.0
       PORT: 8080
@@ -18,6 +19,7 @@ services:
       - '8883:8883'
     volumes:
       - /etc/smart-device-control:/etc/smart-device-control:ro
+      - backups:/var/lib/backups
     depends_on:
       database:
         condition: service_healthy
@@ -36,4 +38,5 @@ services:
       retries: 12
 
 volumes:
+  backups:
   database:

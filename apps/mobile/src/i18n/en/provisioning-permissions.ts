@@ -38,7 +38,7 @@ export const permissions = {
   insecureOrigin: {
     title: "This page isn't secure",
     message:
-      "Browsers allow the camera and Bluetooth only over HTTPS. Open your server's https:// address, or use the phone app.",
+      "Browsers allow the camera and Bluetooth only over HTTPS. Open your server's https:// address. If it has none, whoever runs it can set HTTPS_PORT, also without a domain name.",
   },
   bluetoothOff: { title: 'Bluetooth is off', message: 'Turn on Bluetooth to find your device.' },
   wifiOff: { title: 'Wi-Fi is off', message: "Turn on Wi-Fi to join the device's hotspot." },

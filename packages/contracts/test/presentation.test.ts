@@ -212,6 +212,16 @@ describe('kinds', () => {
     },
   );
 
+  it.each(['switch', 'garage-door', 'other'])(
+    'presents a %s whose only param is a lock state as a lock',
+    (typeName) => {
+      const params = [buildSetting('Bolt', 'bool', { type: PARAM_TYPES.lockState })];
+      const device = buildDevice(typeName, params);
+      expect(presentDevice(device)).toMatchObject({ kind: 'lock', roles: { lock: 'Bolt' } });
+      expect(getAllOffParamName(presentDevice(device, { kind: 'switch' }))).toBeUndefined();
+    },
+  );
+
   it('gives no other param the role of one that a reflash removed', () => {
     const overrides = { kind: 'lock', roles: { lock: 'Bolt' } };
     expect(presentDevice(buildDevice('switch', [POWER]), overrides).kind).toBe('other');

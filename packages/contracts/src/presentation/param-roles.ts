@@ -33,6 +33,11 @@ function isNumericReading(param: ParamDefinition): boolean {
   return isReadable(param) && isNumericParam(param);
 }
 
+/** "Off" and "Close" write false or 0, which would unlock a lock's state. */
+function isNonLockSetting(param: ParamDefinition): boolean {
+  return isSetting(param) && param.type !== PARAM_TYPES.lockState;
+}
+
 const STATE_TYPES: (string | null)[] = [
   PARAM_TYPES.contactState,
   PARAM_TYPES.motionState,
@@ -41,7 +46,7 @@ const STATE_TYPES: (string | null)[] = [
 
 const ROLES: Record<ParamRole, RoleDefinition> = {
   power: {
-    canPlay: (param) => isSetting(param) && param.dataType === 'bool',
+    canPlay: (param) => isNonLockSetting(param) && param.dataType === 'bool',
     types: [PARAM_TYPES.power],
     namePattern: /^(power|pump)$/,
   },
@@ -61,7 +66,8 @@ const ROLES: Record<ParamRole, RoleDefinition> = {
     namePattern: /^(un)?lock(ed| ?state)?$/,
   },
   position: {
-    canPlay: (param) => isSetting(param) && (param.dataType === 'bool' || isNumericParam(param)),
+    canPlay: (param) =>
+      isNonLockSetting(param) && (param.dataType === 'bool' || isNumericParam(param)),
     types: [PARAM_TYPES.blindsPosition, PARAM_TYPES.garagePosition],
     namePattern: /^((blinds?|garage|door) )?position$/,
   },

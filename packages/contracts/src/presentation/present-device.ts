@@ -11,7 +11,7 @@ import { PARAM_TYPES } from '../rules/standard-types';
 import { inferMeasurement, type DeviceDefinition } from './default-units';
 import { findStateIcon, findTypeIcon, type DeviceIcon } from './device-icons';
 import { DEVICE_KINDS, listKindRoles } from './device-kinds';
-import { findDeclaredParam, listRoleCandidates } from './param-roles';
+import { canPlayRole, findDeclaredParam, listRoleCandidates } from './param-roles';
 import { presentParam } from './present-param';
 import { splitWords } from './quantities';
 import { isTemperatureUnit } from './value-format';
@@ -33,8 +33,12 @@ function listDefaultKinds(device: Definition): DeviceKind[] {
   const typeKinds = deviceKindSchema.options.filter((kind) =>
     DEVICE_KINDS[kind].typePattern?.test(typeName),
   );
+  const leadingParam = findLeadingParam(device);
+  // Under any other kind, the tile would unlock such a device with one tap.
+  if (leadingParam?.type === PARAM_TYPES.lockState && canPlayRole(leadingParam, 'lock'))
+    return typeKinds.includes('garageDoor') ? ['garageDoor', 'lock'] : ['lock'];
   if (typeKinds.length > 0 && !typeKinds.includes('sensor')) return typeKinds;
-  if (findStateIcon(findLeadingParam(device))) return ['binarySensor'];
+  if (findStateIcon(leadingParam)) return ['binarySensor'];
   const names = [device.displayName, device.name].map((name) => splitWords(name).join(' ')).join();
   return deviceKindSchema.options.filter(
     (kind) => typeKinds.includes(kind) || DEVICE_KINDS[kind].namePattern?.test(names),

@@ -4,11 +4,11 @@ import {
   buildSharedFields,
   DEFAULT_NODE_ID,
 } from '@sdc/dev/fakes/node-builders';
-import { buildReadOnlyParam } from '@sdc/dev/fakes/param-builders';
+import { buildPowerParam, buildReadOnlyParam } from '@sdc/dev/fakes/param-builders';
 import { screen } from '@testing-library/react-native';
 import { CustomiseButton } from '../../src/features/devices/customise/customise-sheet';
 import { renderWithServices } from '../support/render-with-services';
-import { fillFields, pressButton } from '../support/user-actions';
+import { fillFields, pressButton, pressControl } from '../support/user-actions';
 
 function renderButton(nodeFields = {}) {
   const device = buildDevice('Probe', {
@@ -54,4 +54,25 @@ it('resets stored and unsaved overrides, but not the room', async () => {
   await pressButton('Reset');
   await pressButton('Save');
   expect(account.getNode(DEFAULT_NODE_ID).devices[0].overrides).toEqual({ room: 'Shed' });
+});
+
+it('saves the direction of the preview after a return to the stored kind', async () => {
+  const overrides = { kind: 'lock', isInverted: true };
+  const node = buildNode({
+    devices: [buildDevice('Door', { params: [buildPowerParam(true)], overrides })],
+  });
+  const { gateway } = await renderWithServices(<CustomiseButton device={node.devices[0]} />, {
+    nodes: [node],
+  });
+  const updateNode = jest.spyOn(gateway.api, 'updateNode');
+  await pressButton('Customise');
+  for (const kindName of ['Garage door or gate', 'Lock']) {
+    await pressButton(/^Show as/);
+    await pressControl('radio', kindName);
+  }
+  expect(screen.getByLabelText('Preview')).toHaveTextContent(/Locked/);
+  await pressButton('Save');
+  expect(updateNode.mock.calls[0][0].body.devices).toMatchObject([
+    { kind: 'lock', isInverted: null },
+  ]);
 });

@@ -43,8 +43,9 @@ export function KindFields({ preview, onEdit }: CustomisationProps) {
         options={kinds.map((kind) => ({ value: kind, label: t(`customise.kinds.${kind}`) }))}
         value={preview.kind}
         onValueChange={(kind) => {
-          if (kind !== preview.kind)
-            onEdit({ kind, icon: null, roles: presentDevice(preview, { kind, params }).roles });
+          if (kind === preview.kind) return;
+          const { roles } = presentDevice(preview, { kind, params });
+          onEdit({ kind, roles, icon: null, isInverted: null });
         }}
       />
       {listKindRoles(preview.kind).map((role) => (

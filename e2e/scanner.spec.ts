@@ -29,3 +29,19 @@ test('the scanner asks for a high resolution, and stops a camera that starts aft
     .poll(() => page.evaluate(() => window.cameraRequest.stream.getTracks()[0].readyState))
     .toBe('ended');
 });
+
+test('the scanner asks for continuous autofocus', async ({ user, openSignedInPage }) => {
+  const page = await openSignedInPage(user);
+  await page.context().grantPermissions(['camera']);
+  await page.evaluate(() => {
+    MediaStreamTrack.prototype.applyConstraints = async ({ advanced }) => {
+      window.cameraConstraints = advanced;
+    };
+  });
+
+  await openScanner(page);
+
+  await expect
+    .poll(() => page.evaluate(() => window.cameraConstraints ?? []))
+    .toContainEqual({ focusMode: 'continuous' });
+});

@@ -1,7 +1,7 @@
 import { buildLightNode, DEFAULT_NODE_ID } from '@sdc/dev/fakes/node-builders';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/render-with-services';
-import { pressButton } from '../support/user-actions';
+import { fillFields, pressButton } from '../support/user-actions';
 
 it.each([
   [true, /schedules, scenes and names are also erased/],
@@ -13,4 +13,23 @@ it.each([
   expect(
     screen.getByText(/keeps your Wi-Fi password and any code for local control/),
   ).toBeOnTheScreen();
+});
+
+it('says what a transfer deletes and what stays on the board', async () => {
+  await renderApp({ initialUrl: `/nodes/${DEFAULT_NODE_ID}/sharing`, nodes: [buildLightNode()] });
+  await pressButton(/^Transfer ownership/);
+  await fillFields({ 'New owner': 'buyer@example.com' });
+  await pressButton('Continue');
+  for (const expectedText of [
+    /node name, room, history and activity are deleted/,
+    /device names and schedules stay on it, and the schedules keep running/,
+    /code for local control stays the same/,
+  ]) {
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  }
+});
+
+it('says what stays on the boards of a deleted account', async () => {
+  await renderApp({ initialUrl: '/settings/delete-account', nodes: [buildLightNode()] });
+  expect(screen.getByText(/schedules keep running.*keeps your Wi-Fi password/)).toBeOnTheScreen();
 });

@@ -22,6 +22,10 @@ const config = {
       POWER,
       buildParam('Brightness', 'int', { type: 'esp.param.brightness' }),
     ]),
+    buildDevice('Garage', 'garage-door', [
+      buildParam('Position', 'int', { type: 'esp.param.garage-position' }),
+      buildParam('Bolt', 'int', { type: 'esp.param.lockstate' }),
+    ]),
   ],
 };
 const GARAGE_DOOR = { name: 'Relay', kind: 'garageDoor', icon: 'gate', isInverted: true };
@@ -93,7 +97,7 @@ describe('overrides', () => {
       { name: 'Humidity', room: ' YARD' },
       { name: 'Light', room: 'cellar' },
     );
-    expect(devices.map(({ room }) => room)).toEqual(['Yard', 'Yard', 'Cellar', 'Cellar']);
+    expect(devices.map(({ room }) => room)).toEqual(['Yard', 'Yard', 'Cellar', 'Cellar', 'Cellar']);
     expect((await updateDevices({ name: 'Relay', room: null }))[0].room).toBe('Cellar');
   });
 
@@ -122,6 +126,7 @@ describe('overrides', () => {
 it.each([
   [{ 'Input 2': { Open: true } }, 'Back door is open'],
   [{ Relay: { Power: true } }, 'Gate is closed'],
+  [{ Garage: { Position: 40, Bolt: 2 } }, 'Garage is 40% open, Garage is jammed'],
   [{ Humidity: { Temperature: 63.4 } }, 'Humidity is 63.4%'],
   [
     { Light: { Power: true, Brightness: 5, Other: [] } },

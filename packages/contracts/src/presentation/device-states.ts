@@ -1,6 +1,7 @@
 import type { Param, ParamValue } from '../api/params';
 import type { DevicePresentation } from '../api/presentation';
 import { snapToBounds } from '../rules/param-value';
+import { PARAM_TYPES } from '../rules/standard-types';
 import { PERCENT_BOUNDS } from './present-param';
 
 // Each reader takes the value as an argument, so that it also serves pending and past values.
@@ -101,4 +102,43 @@ export function readLevelPercent(
 ): number | null {
   const range = unit === '%' ? PERCENT_BOUNDS : bounds;
   return typeof value === 'number' && range !== null ? toPercent(value, range) : null;
+}
+
+/** Returns the direction of `param` if it is a lock's state. A garage door may have one too. */
+export function getLockDirection(device: DevicePresentation, param: Param): Direction | null {
+  if (param.name === device.roles.lock) return device;
+  const isStateCode = param.dataType === 'bool' || param.dataType === 'int';
+  return param.type === PARAM_TYPES.lockState && isStateCode ? { isInverted: false } : null;
+}
+
+const SENSOR_STATES = {
+  opening: { active: 'open', inactive: 'closed' },
+  motion: { active: 'motion', inactive: 'noMotion' },
+  leak: { active: 'leak', inactive: 'dry' },
+  smoke: { active: 'smoke', inactive: 'noSmoke' },
+  doorbell: { active: 'ringing', inactive: 'notRinging' },
+} as const;
+
+type SensorState = (typeof SENSOR_STATES)[keyof typeof SENSOR_STATES]['active' | 'inactive'];
+export type StateName = LockState | SensorState | 'partlyOpen';
+
+/** Returns the state that `value` means for the device's kind, or null if the kind has none. */
+export function readNamedState(
+  device: DevicePresentation,
+  param: Param,
+  value: ParamValue,
+): { name: StateName; percent?: number } | null {
+  if (param.name === device.roles.position) {
+    const percent = readOpenPercent(device, param, value);
+    if (percent === null) return null;
+    if (percent === 0) return { name: 'closed' };
+    return { name: percent === 100 ? 'open' : 'partlyOpen', percent };
+  }
+  const lockDirection = getLockDirection(device, param);
+  const lockState = lockDirection && readLockState(lockDirection, value);
+  if (lockState) return { name: lockState };
+  const isActive = param.name === device.roles.state ? readBinaryState(device, value) : null;
+  const sensorClass = getBinarySensorClass(device);
+  if (isActive === null || sensorClass === 'generic') return null;
+  return { name: SENSOR_STATES[sensorClass][isActive ? 'active' : 'inactive'] };
 }

@@ -1,4 +1,5 @@
 import {
+  getLockDirection,
   getLockValue,
   normalizeParamValue,
   PARAM_TYPES,
@@ -9,7 +10,7 @@ import {
   type ParamValues,
 } from '@sdc/contracts';
 import { findByName, type DeviceAddress } from '../../services';
-import { canWriteUnlock, getLockDirection, listWritableParams } from '../controls';
+import { canWriteUnlock, listWritableParams } from '../controls';
 
 export interface Setting {
   /** The param's name. */

@@ -1,4 +1,10 @@
-import type { Device, Param, ParamValue, UiType } from '@sdc/contracts';
+import {
+  getLockDirection,
+  type Device,
+  type Param,
+  type ParamValue,
+  type UiType,
+} from '@sdc/contracts';
 import { useState, type ComponentType } from 'react';
 import { useDeviceAppearance } from '../../ui';
 import { PushButtonControl, ToggleControl, TriggerControl } from './boolean-controls';
@@ -12,7 +18,6 @@ import { TextControl } from './text-control';
 import { canWriteUnlock, UnlockDialog } from './unlock-confirmation';
 import { useParamControl } from './use-param-control';
 import { useValueFormat } from './use-value-format';
-import { getLockDirection } from './value-wording';
 
 function LabelControl(props: ControlProps) {
   return <ControlRow param={props.param} valueText={formatControlValue(props)} />;

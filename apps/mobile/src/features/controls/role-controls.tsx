@@ -1,4 +1,5 @@
 import {
+  getLockDirection,
   getLockValue,
   getPositionValue,
   PERCENT_BOUNDS,
@@ -14,7 +15,7 @@ import { ControlStack } from './control-row';
 import { formatControlValue } from './last-known';
 import { isWriteOnly } from './param-selection';
 import { SliderControl } from './range-controls';
-import { getLockDirection, getValueWording } from './value-wording';
+import { getValueWording } from './value-wording';
 
 type RoleControlProps = ControlProps & { device: Device };
 

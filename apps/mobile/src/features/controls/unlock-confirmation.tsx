@@ -1,4 +1,5 @@
 import {
+  getLockDirection,
   PARAM_TYPES,
   readLockState,
   type Device,
@@ -7,7 +8,6 @@ import {
 } from '@sdc/contracts';
 import { t } from '../../i18n';
 import { ConfirmationDialog } from '../../ui';
-import { getLockDirection } from './value-wording';
 
 const UNLOCK_NAME_PATTERN = /\block|unlock|open|latch|release|bolt|buzz/i;
 

@@ -1,46 +1,39 @@
 import {
   formatQuantity,
-  getBinarySensorClass,
   normalizeLabel,
   readBinaryState,
-  readLockState,
-  readOpenPercent,
-  type BinarySensorClass,
+  readNamedState,
   type Device,
   type Param,
   type ParamValue,
   type ParamValues,
+  type StateName,
 } from '@sdc/contracts';
 
 const MAX_ALERT_LENGTH = 200;
 
-const SENSOR_PHRASES: Record<BinarySensorClass, { active: string; inactive: string } | null> = {
-  opening: { active: 'is open', inactive: 'is closed' },
-  motion: { active: 'detects motion', inactive: 'detects no motion' },
-  leak: { active: 'detects water', inactive: 'is dry' },
-  smoke: { active: 'detects smoke', inactive: 'detects no smoke' },
-  doorbell: { active: 'is ringing', inactive: 'is not ringing' },
-  generic: null,
+const STATE_PHRASES: Record<Exclude<StateName, 'partlyOpen'>, string> = {
+  locked: 'is locked',
+  unlocked: 'is unlocked',
+  jammed: 'is jammed',
+  open: 'is open',
+  closed: 'is closed',
+  motion: 'detects motion',
+  noMotion: 'detects no motion',
+  leak: 'detects water',
+  dry: 'is dry',
+  smoke: 'detects smoke',
+  noSmoke: 'detects no smoke',
+  ringing: 'is ringing',
+  notRinging: 'is not ringing',
 };
 
 /** Returns a predicate such as "is jammed", if the device's kind has its own words for `value`. */
 function describeState(device: Device, param: Param, value: ParamValue): string | undefined {
-  if (typeof value !== 'boolean' && typeof value !== 'number') return undefined;
-  switch (param.name) {
-    case device.roles.lock:
-      return `is ${String(readLockState(device, value))}`;
-    case device.roles.position: {
-      const percent = readOpenPercent(device, param, value);
-      if (percent === 0) return 'is closed';
-      return percent === 100 ? 'is open' : `is ${String(percent)}% open`;
-    }
-    case device.roles.state:
-      return SENSOR_PHRASES[getBinarySensorClass(device)]?.[
-        readBinaryState(device, value) ? 'active' : 'inactive'
-      ];
-    default:
-      return undefined;
-  }
+  const state = readNamedState(device, param, value);
+  if (state === null) return undefined;
+  const { name, percent = 0 } = state;
+  return name === 'partlyOpen' ? `is ${percent}% open` : STATE_PHRASES[name];
 }
 
 function describeValue(device: Device, param: Param | undefined, value: ParamValue): string {

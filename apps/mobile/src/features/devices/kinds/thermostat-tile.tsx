@@ -32,7 +32,7 @@ export function ThermostatTile({ frame, ...props }: KindTileProps) {
   }
 
   const stepper = (
-    <>
+    <View style={styles.stepper}>
       <View style={[styles.pill, isActive && styles.pillOnTint]}>
         <Text aria-live="polite" variant="labelLarge" maxFontSizeMultiplier={1.2}>
           {targetText}
@@ -51,7 +51,7 @@ export function ThermostatTile({ frame, ...props }: KindTileProps) {
           <Icon name={icon} size={18} color="onSurface" />
         </Touchable>
       ))}
-    </>
+    </View>
   );
 
   return (
@@ -70,6 +70,7 @@ export function ThermostatTile({ frame, ...props }: KindTileProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  stepper: { flexDirection: 'row', marginBottom: -TARGET_OFFSET },
   pill: {
     position: 'absolute',
     inset: 0,
@@ -81,11 +82,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pillOnTint: { backgroundColor: colors.surface },
   target: {
-    top: TARGET_OFFSET,
     width: STEPPER_WIDTH / 2,
     height: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: 7,
+    paddingBottom: 2 * TARGET_OFFSET,
     borderRadius: radii.full,
     outlineOffset: -2,
   },

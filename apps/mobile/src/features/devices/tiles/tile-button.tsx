@@ -61,7 +61,12 @@ export function TileButton({ label, icon, isAlert, ...touchableProps }: TileButt
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { top: TARGET_OFFSET, minWidth: 50, borderRadius: radii.full, outlineOffset: -2 },
+  target: {
+    minWidth: 50,
+    marginBottom: -TARGET_OFFSET,
+    borderRadius: radii.full,
+    outlineOffset: -2,
+  },
   disabled: { opacity: opacities.disabled },
   pill: {
     ...PILL_INSET,

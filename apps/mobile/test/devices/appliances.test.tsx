@@ -7,7 +7,7 @@ import {
   buildSliderParam,
 } from '@sdc/dev/fakes/param-builders';
 import { act, screen } from '@testing-library/react-native';
-import { describeKindChange } from '../../src/features/controls';
+import { describeKindChange, getStateIcon } from '../../src/features/controls';
 import { advanceTimers } from '../support/advance-timers';
 import { buildLock, buildLockParam, renderAppliance } from '../support/appliances';
 import { fillFields, pressButton, pressControl } from '../support/user-actions';
@@ -122,4 +122,14 @@ it.each([
   [undefined, buildDevice('Switch'), true, 'You'],
 ])('words a change as "%s"', (expectedText, device, value, actor) => {
   expect(describeKindChange(device, device.params[0], value, actor)).toBe(expectedText);
+});
+
+it.each([
+  [1, 'lock'],
+  [0, 'lock-open-variant'],
+  [2, 'lock-alert'],
+  [null, 'lock-question'],
+])('draws a lock with the value %s as %s', (value, expectedIcon) => {
+  const device = buildLock(buildLockParam(1));
+  expect(getStateIcon(device, device.params[0], value)).toBe(expectedIcon);
 });

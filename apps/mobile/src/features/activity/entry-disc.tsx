@@ -1,6 +1,7 @@
 import { SERVICE_TYPES, type ActivityDetail, type ActivityEntry } from '@sdc/contracts';
 import { findByName, useDevice, useNodeStore } from '../../services';
 import { DeviceDisc, IconDisc, useTheme, type ColorName, type IconName } from '../../ui';
+import { getStateIcon, getValueWording } from '../controls';
 import type { ParamChange } from './device-sentence';
 
 const ICON_BY_SERVICE_TYPE = new Map<string, IconName>([
@@ -44,10 +45,13 @@ function ChangeDisc({ nodeId, change }: { nodeId: string; change: ParamChange })
   const serviceType = useNodeStore(
     (state) => findByName(state.nodesById.get(nodeId)?.services, deviceName)?.type,
   );
-  return serviceType === undefined ? (
-    <DeviceDisc device={device} isTinted={value !== false} />
+  if (serviceType !== undefined)
+    return <EventDisc type={type} icon={ICON_BY_SERVICE_TYPE.get(serviceType) ?? 'cog'} />;
+  const param = findByName(device?.params, change.param);
+  return device && param && getValueWording(device, param, value) ? (
+    <DeviceDisc device={device} icon={getStateIcon(device, param, value)} />
   ) : (
-    <EventDisc type={type} icon={ICON_BY_SERVICE_TYPE.get(serviceType) ?? 'cog'} />
+    <DeviceDisc device={device} isTinted={value !== false} />
   );
 }
 

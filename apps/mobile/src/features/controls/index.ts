@@ -15,4 +15,4 @@ export { canWriteUnlock, UnlockDialog } from './unlock-confirmation';
 export { useParamControl, type ParamBinding } from './use-param-control';
 export { useValueFormat, type ValueFormat } from './use-value-format';
 export { ValueGrid } from './value-grid';
-export { describeKindChange, getValueWording } from './value-wording';
+export { describeKindChange, getStateIcon, getValueWording } from './value-wording';

@@ -1,12 +1,15 @@
 import {
+  getDeviceIcon,
   readNamedState,
   type Device,
+  type DeviceIcon,
   type Param,
   type ParamValue,
   type StateName,
 } from '@sdc/contracts';
 import { t } from '../../i18n';
 import { writableStates } from '../../i18n/en/device-states';
+import type { IconName } from '../../ui';
 
 type WritableStateName = keyof typeof writableStates;
 
@@ -21,6 +24,19 @@ export interface ValueWording {
 }
 
 const ATTENTION_STATES = new Set<StateName>(['unlocked', 'jammed', 'leak', 'smoke']);
+
+const ICON_VARIANTS: Partial<Record<DeviceIcon, Partial<Record<StateName | 'unknown', IconName>>>> =
+  {
+    lock: { unlocked: 'lock-open-variant', jammed: 'lock-alert', unknown: 'lock-question' },
+    garage: { open: 'garage-open', partlyOpen: 'garage-open' },
+  };
+
+/** Returns the device's icon, or its variant for `value`. A null `value` is unknown. */
+export function getStateIcon(device: Device, param: Param, value: ParamValue): IconName {
+  const icon = getDeviceIcon(device);
+  const name = value === null ? 'unknown' : readNamedState(device, param, value)?.name;
+  return (name && ICON_VARIANTS[icon]?.[name]) ?? icon;
+}
 
 function isWritableState(name: StateName): name is WritableStateName {
   return name in writableStates;

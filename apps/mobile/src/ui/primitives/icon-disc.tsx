@@ -47,10 +47,12 @@ const styles = StyleSheet.create({
 interface DeviceDiscProps {
   /** Undefined for a node that has not reported its devices. */
   device: AppearanceSource | undefined;
+  /** Defaults to the device's icon. */
+  icon?: IconName;
   isTinted?: boolean;
 }
 
-export function DeviceDisc({ device, isTinted = true }: DeviceDiscProps) {
-  const { icon, fillColor } = useDeviceAppearance(device);
-  return <IconDisc icon={icon} backgroundColor={isTinted ? fillColor : undefined} />;
+export function DeviceDisc({ device, icon, isTinted = true }: DeviceDiscProps) {
+  const { icon: deviceIcon, fillColor } = useDeviceAppearance(device);
+  return <IconDisc icon={icon ?? deviceIcon} backgroundColor={isTinted ? fillColor : undefined} />;
 }

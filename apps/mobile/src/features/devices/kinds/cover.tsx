@@ -1,7 +1,7 @@
-import { getDeviceIcon, getPositionValue, readOpenPercent } from '@sdc/contracts';
+import { getPositionValue, readOpenPercent } from '@sdc/contracts';
 import { t } from '../../../i18n';
-import { Button, ButtonRow, Card, Spinner, type IconName } from '../../../ui';
-import { ConnectedParamControl } from '../../controls';
+import { Button, ButtonRow, Card, Spinner } from '../../../ui';
+import { ConnectedParamControl, getStateIcon } from '../../controls';
 import { HeroCard, HeroState } from '../detail/hero-card';
 import { LastUpdate } from '../detail/last-update';
 import { Tile } from '../tiles/tile';
@@ -21,8 +21,7 @@ const MOVEMENTS = [
 function useCover({ device, param }: KindProps) {
   const { binding, isLastKnown, text } = useReportedState({ device, param });
   const percent = readOpenPercent(device, param, param.value) ?? 0;
-  const deviceIcon = getDeviceIcon(device);
-  const icon: IconName = deviceIcon === 'garage' && percent > 0 ? 'garage-open' : deviceIcon;
+  const icon = getStateIcon(device, param, param.value);
   return {
     text,
     percent,

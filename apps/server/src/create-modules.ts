@@ -32,7 +32,7 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   const nodes = createNodesModule(platform, { accounts, identities, parseConfig });
   const state = createStateModule(platform, { nodes });
   createSetupModule(platform, { nodes, state });
-  const notifications = createNotificationsModule(platform, { accounts, notifier });
+  const notifications = createNotificationsModule(platform, { accounts, nodes, notifier });
   const operations = createOperationsModule(platform, { identities, notifications });
   const sharing = createSharingModule(platform, { accounts, nodes, state, notifications });
   const history = createHistoryModule(platform, { nodes, state, notifications });

@@ -5,6 +5,7 @@ export * from './api/admin-actions';
 export * from './api/api-tokens';
 export * from './api/associations';
 export * from './api/auth';
+export * from './api/channels';
 export * from './api/claims';
 export * from './api/endpoint';
 export * from './api/endpoints';

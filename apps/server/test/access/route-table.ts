@@ -89,6 +89,11 @@ async function addressApiToken({ users }: Scenario) {
   return { params: { id } };
 }
 
+async function addressChannel({ users }: Scenario) {
+  const { id } = await users.primary.api.createChannel({ body: { type: 'email' } });
+  return { params: { id } };
+}
+
 function buildScene({ nodeId }: Scenario) {
   return { body: { name: 'Evening', actions: [{ nodeId, ...POWER_WRITE }] } };
 }
@@ -326,5 +331,15 @@ export const ROUTE_TABLE: RouteRow[] = [
 
   defineRow(endpoints.listNotifications, USER_ROLES),
   defineRow(endpoints.markNotificationsRead, USER_ROLES, { body: { ids: [] } }),
+  defineRow(endpoints.listChannels, USER_ROLES),
+  defineRow(endpoints.createChannel, USER_ROLES, { body: { type: 'email' } }),
+  defineRow(endpoints.getChannel, PRIMARY_ONLY, addressChannel),
+  defineRow(endpoints.updateChannel, PRIMARY_ONLY, async (scenario) => ({
+    ...(await addressChannel(scenario)),
+    body: { isEnabled: false },
+  })),
+  defineRow(endpoints.deleteChannel, PRIMARY_ONLY, addressChannel),
+  defineRow(endpoints.testChannel, PRIMARY_ONLY, addressChannel),
+  defineRow(endpoints.getWebPushKey, USER_ROLES),
   defineRow(endpoints.setOfflineAlert, READING_ROLES, { body: { isEnabled: true } }),
 ];

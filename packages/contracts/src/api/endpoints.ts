@@ -3,6 +3,7 @@ import { activityEndpoints } from './activity';
 import { apiTokenEndpoints } from './api-tokens';
 import { associationEndpoints } from './associations';
 import { authEndpoints } from './auth';
+import { channelEndpoints } from './channels';
 import { claimEndpoints } from './claims';
 import { historyEndpoints } from './history';
 import { nodeEndpoints } from './nodes';
@@ -31,6 +32,7 @@ export const endpoints = {
   ...historyEndpoints,
   ...sharingEndpoints,
   ...notificationEndpoints,
+  ...channelEndpoints,
   ...activityEndpoints,
 };
 

@@ -35,6 +35,7 @@ export function buildOfflineNotification(nodes: NamedNode[]): NotificationConten
       ? `It has been offline for ${duration}. Check its power and Wi-Fi.`
       : `${nameList} have been offline for ${duration}. Check their power and Wi-Fi.`,
     nodeId,
+    nodeIds: nodes.map(({ id }) => id),
     shareRequestId: null,
   };
 }

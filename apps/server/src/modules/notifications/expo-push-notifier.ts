@@ -15,12 +15,12 @@ interface ExpoPushNotifierOptions {
 }
 
 function buildExpoMessage({ pushToken, notification }: PushMessage): ExpoPushMessage {
-  const { id, type, title, body, nodeId, shareRequestId } = notification;
+  const { id, type, title, body, nodeId, shareRequestId, ruleId } = notification;
   return {
     to: pushToken,
     title,
     body,
-    data: { id, type, nodeId, shareRequestId },
+    data: { id, type, nodeId, shareRequestId, ruleId },
     sound: 'default',
     priority: 'high',
     // The Android channel that the app creates.

@@ -1,11 +1,20 @@
 import { endpoints } from '@sdc/contracts';
 import { registerEndpoint } from '../../platform/http/register-endpoint';
+import { OutboundHttpClient } from '../../platform/outbound/outbound-http-client';
 import type { Platform } from '../../platform/platform';
 import type { AccountsModule } from '../accounts';
+import type { NodesModule } from '../nodes';
+import { ChannelDeliveryService } from './channels/channel-delivery.service';
+import { registerChannelRoutes } from './channels/channels.routes';
+import { ChannelService } from './channels/channels.service';
+import { DestinationCodec } from './channels/destinations';
 import { ExpoPushNotifier } from './expo-push-notifier';
+import { MailDeliveryService } from './mail/mail-delivery.service';
 import { NotificationService } from './notifications.service';
 import type { Notifier } from './notifier';
 import { PushService } from './push.service';
+import { ChannelSender } from './senders/channel-sender';
+import { WebPushEncoder } from './senders/web-push-encoder';
 
 export { describeNodes } from './notification-text';
 export {
@@ -15,28 +24,64 @@ export {
 } from './notifications.service';
 export type { NotificationService, Notifier };
 
+interface NotificationsModuleDependencies {
+  accounts: AccountsModule;
+  nodes: NodesModule;
+  notifier?: Notifier;
+}
+
 export type NotificationsModule = ReturnType<typeof createNotificationsModule>;
 
-/** The notification feed and its delivery to phones. */
+/** The notification feed and its delivery to phones and channels. */
 export function createNotificationsModule(
-  { clock, config, database, eventBus, jobQueue, lifecycle, logger }: Platform,
+  { clock, config, createRateLimiter, database, eventBus, jobQueue, lifecycle, logger }: Platform,
   {
     accounts,
+    nodes: { nodeAccessService },
     notifier = new ExpoPushNotifier({ ...config.expo, logger }),
-  }: { accounts: AccountsModule; notifier?: Notifier },
+  }: NotificationsModuleDependencies,
 ) {
   const pushService = new PushService({
     clock,
     database,
     jobQueue,
+    nodeAccessService,
     notifier,
     sessionService: accounts.sessionService,
+  });
+  const destinationCodec = new DestinationCodec(config.appSecret);
+  const webPushEncoder = new WebPushEncoder({ config, database });
+  const channelService = new ChannelService(database, destinationCodec);
+  const channelSender = new ChannelSender({
+    clock,
+    config,
+    database,
+    destinationCodec,
+    httpClient: new OutboundHttpClient(config.outboundAllowedNetworks, clock),
+    logger,
+    mailService: accounts.mailService,
+    webPushEncoder,
+  });
+  const mailDeliveryService = new MailDeliveryService({
+    channelSender,
+    clock,
+    config,
+    database,
+    jobQueue,
+    nodeAccessService,
+  });
+  const channelDeliveryService = new ChannelDeliveryService({
+    channelSender,
+    database,
+    jobQueue,
+    mailDeliveryService,
+    nodeAccessService,
   });
   const notificationService = new NotificationService({
     clock,
     database,
     eventBus,
-    pushService,
+    deliveryServices: [pushService, channelDeliveryService, mailDeliveryService],
   });
 
   lifecycle.addRoutes((app) => {
@@ -46,6 +91,12 @@ export function createNotificationsModule(
     registerEndpoint(app, endpoints.markNotificationsRead, ({ userId, body }) =>
       notificationService.markNotificationsRead(userId, body.ids),
     );
+    registerChannelRoutes(app, {
+      channelSender,
+      channelService,
+      createRateLimiter,
+      webPushEncoder,
+    });
   });
   // Stops before the push jobs, so that no request delays the shutdown.
   lifecycle.addComponent({ stop: () => notifier.close?.() });
@@ -53,5 +104,6 @@ export function createNotificationsModule(
     notificationService.deleteExpiredNotifications(time),
   );
   lifecycle.addRetentionTask('push tickets', (time) => pushService.processReceipts(time));
+  lifecycle.addRetentionTask('mails', (time) => mailDeliveryService.deleteExpiredRows(time));
   return { notificationService };
 }

@@ -4,9 +4,9 @@ import { DAY_MS } from '../../platform/clock';
 import type { TransactionScope } from '../../platform/database/transaction';
 import { defineChannel } from '../../platform/events/event-bus';
 import type { Platform } from '../../platform/platform';
+import type { Delivery } from './delivery';
 import { formatNotificationText } from './notification-text';
 import { NotificationRepository } from './notifications.repository';
-import type { PushService } from './push.service';
 
 export const NOTIFICATION_RETENTION_MS = 90 * DAY_MS;
 
@@ -29,10 +29,17 @@ export const userEventChannel = defineChannel<{ userIds: string[]; event: UserEv
   'user-event',
 );
 
-export type NotificationContent = Omit<Notification, 'id' | 'createdAt' | 'isRead'>;
+export interface NotificationContent extends Omit<Notification, 'id' | 'createdAt' | 'isRead'> {
+  /** No channel gets the notification after access to one of these has ended. Default: `nodeId`. */
+  nodeIds?: string[];
+}
+
+interface DeliveryService {
+  enqueueDeliveries(scope: TransactionScope, deliveries: Delivery[]): Promise<void>;
+}
 
 interface NotificationDependencies extends Pick<Platform, 'database' | 'eventBus' | 'clock'> {
-  pushService: PushService;
+  deliveryServices: DeliveryService[];
 }
 
 export class NotificationService {
@@ -49,8 +56,9 @@ export class NotificationService {
     content: NotificationContent,
   ): Promise<void> {
     if (userIds.length === 0) return;
+    const { nodeIds = content.nodeId === null ? [] : [content.nodeId], ...feedContent } = content;
     const fields = {
-      ...content,
+      ...feedContent,
       title: formatNotificationText(content.title, MAX_TITLE_LENGTH),
       body: formatNotificationText(content.body, MAX_BODY_LENGTH),
       createdAt: this.dependencies.clock.getDate().toISOString(),
@@ -58,11 +66,14 @@ export class NotificationService {
     };
     const notifications = userIds.map((userId) => ({
       userId,
+      nodeIds,
       notification: { id: randomUUID(), ...fields },
     }));
     const repository = new NotificationRepository(scope.transaction);
     await repository.insertNotifications(notifications);
-    await this.dependencies.pushService.enqueueNotifications(scope, notifications);
+    for (const deliveryService of this.dependencies.deliveryServices) {
+      await deliveryService.enqueueDeliveries(scope, notifications);
+    }
     scope.addCommitCallback(() => {
       for (const { userId, notification } of notifications) {
         this.publishEvent(userId, { type: 'notification.created', notification });

@@ -1,31 +1,23 @@
-import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
+import { MINUTE_MS } from '../../platform/clock';
 import type { TransactionScope } from '../../platform/database/transaction';
 import type { JobEnqueuer } from '../../platform/jobs/job-queue';
 import type { Platform } from '../../platform/platform';
 import type { SessionService } from '../accounts';
-import type { AddressedNotification } from './notifications.repository';
+import type { NodeAccessService } from '../nodes';
+import { isDeliveryPermitted, RETRY_DELAYS_MS, type Delivery } from './delivery';
 import type { Notifier, PushMessage } from './notifier';
 import { PushRepository } from './push.repository';
 
 /** Expo recommends this delay between a message and the request for its receipt. */
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 
-const RETRY_DELAYS_MS = [
-  2000,
-  10_000,
-  MINUTE_MS,
-  5 * MINUTE_MS,
-  15 * MINUTE_MS,
-  40 * MINUTE_MS,
-  HOUR_MS,
-  2 * HOUR_MS,
-];
 /** The limit of Expo's SDK. */
 const CONCURRENT_REQUEST_COUNT = 6;
 
-type PushJob = AddressedNotification & PushMessage;
+type PushJob = Delivery & PushMessage;
 
 interface PushDependencies extends Pick<Platform, 'database' | 'clock' | 'jobQueue'> {
+  nodeAccessService: NodeAccessService;
   sessionService: SessionService;
   notifier: Notifier;
 }
@@ -46,13 +38,13 @@ export class PushService {
   }
 
   /** Stores one job per phone, so that a failure affects no other phone. */
-  async enqueueNotifications(scope: TransactionScope, notifications: AddressedNotification[]) {
-    const userIds = notifications.map(({ userId }) => userId);
+  async enqueueDeliveries(scope: TransactionScope, deliveries: Delivery[]): Promise<void> {
+    const userIds = deliveries.map(({ userId }) => userId);
     const sessions = await new PushRepository(scope.transaction).listPushTokens(userIds);
-    const jobs = notifications.flatMap(({ userId, notification }) =>
+    const jobs = deliveries.flatMap((delivery) =>
       sessions
-        .filter((session) => session.userId === userId)
-        .map((session) => ({ ...session, notification })),
+        .filter((session) => session.userId === delivery.userId)
+        .map(({ pushToken }) => ({ ...delivery, pushToken })),
     );
     await this.enqueueJobs(scope, jobs);
   }
@@ -68,11 +60,13 @@ export class PushService {
     await this.repository.deleteTickets(createdBefore);
   }
 
-  private async sendMessage({ userId, pushToken, notification }: PushJob): Promise<void> {
-    const { sessionService, notifier, clock } = this.dependencies;
+  private async sendMessage({ pushToken, ...delivery }: PushJob): Promise<void> {
+    const { sessionService, nodeAccessService, notifier, clock } = this.dependencies;
+    const { userId, notification } = delivery;
     // The user may have signed out of the phone since the job was stored.
     const sessions = await this.repository.listPushTokens([userId]);
     if (!sessions.some((session) => session.pushToken === pushToken)) return;
+    if (!(await isDeliveryPermitted(nodeAccessService, delivery))) return;
 
     const result = await notifier.sendMessage({ pushToken, notification });
     if (result.status === 'unregistered') await sessionService.removePushTokens([pushToken]);

@@ -39,6 +39,8 @@ export interface Config {
   history: { rawRetentionDays: number; hourlyRetentionDays: number | null };
   analytics: { posthogKey: string; posthogHost: string } | null;
   expo: { baseUrl: string; accessToken: string | null };
+  /** CIDR ranges. */
+  outboundAllowedNetworks: string[];
   metricsToken: string | null;
   logLevel: string;
   webAppDirectory: string | null;
@@ -90,6 +92,7 @@ export function loadConfig(environment: Environment): Config {
     },
     analytics: posthogKey ? { posthogKey, posthogHost } : null,
     expo: { baseUrl: settings.EXPO_BASE_URL, accessToken: settings.EXPO_ACCESS_TOKEN ?? null },
+    outboundAllowedNetworks: settings.OUTBOUND_ALLOWED_NETWORKS,
     metricsToken: settings.METRICS_TOKEN ?? null,
     logLevel: settings.LOG_LEVEL,
     webAppDirectory: settings.WEB_APP_DIRECTORY ?? null,

@@ -76,6 +76,19 @@ const resolverListSchema = z
     'must be a list of IP addresses; an IPv4 address may have a port',
   );
 
+/** An address without a prefix length is a network of one address. */
+function addPrefixLength(entry: string): string {
+  return entry.includes('/') ? entry : `${entry}/${entry.includes(':') ? 128 : 32}`;
+}
+
+const networksSchema = z
+  .string()
+  .transform((text) => splitList(text).map(addPrefixLength))
+  .refine(
+    (networks) => z.array(z.union([z.cidrv4(), z.cidrv6()])).safeParse(networks).success,
+    'must be a list of IP addresses and CIDR ranges, such as 192.168.1.0/24',
+  );
+
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 export const settingsSchema = z.object({
@@ -121,6 +134,7 @@ export const settingsSchema = z.object({
   POSTHOG_HOST: defineUrlSchema('http', 'https').default('https://us.i.posthog.com'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   EXPO_BASE_URL: originSchema.default('https://exp.host'),
+  OUTBOUND_ALLOWED_NETWORKS: networksSchema.default([]),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   LOG_LEVEL: z
     .string()

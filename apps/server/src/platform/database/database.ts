@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
 import type { AccountTables } from './tables/account-tables';
+import type { ChannelTables } from './tables/channel-tables';
 import type { HistoryTables } from './tables/history-tables';
 import type { IdentityTables } from './tables/identity-tables';
 import type { NodeTables } from './tables/node-tables';
@@ -12,6 +13,7 @@ import type { SharingTables } from './tables/sharing-tables';
 
 export type Tables = PlatformTables &
   AccountTables &
+  ChannelTables &
   IdentityTables &
   NodeTables &
   OperationTables &

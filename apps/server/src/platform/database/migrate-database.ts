@@ -24,6 +24,7 @@ import * as alertFingerprints from './migrations/020-alert-fingerprints';
 import * as rules from './migrations/021-rules';
 import * as administrators from './migrations/022-administrators';
 import * as maintenance from './migrations/023-maintenance';
+import * as notificationChannels from './migrations/024-notification-channels';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -50,6 +51,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['021-rules', rules],
   ['022-administrators', administrators],
   ['023-maintenance', maintenance],
+  ['024-notification-channels', notificationChannels],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -42,7 +42,8 @@ export class JobQueue {
     // The epoch precedes the clock of every process, also one that is corrected backwards.
     return async (scope, payloads, { dueAt = new Date(0) } = {}) => {
       if (payloads.length === 0) return;
-      await new JobRepository(scope.transaction).insertJobs(type, payloads, dueAt);
+      const groupKeys = payloads.map((payload) => definition.getGroupKey?.(payload) ?? null);
+      await new JobRepository(scope.transaction).insertJobs({ type, payloads, groupKeys, dueAt });
       scope.addCommitCallback(() => eventBus.publishMessage(jobsAddedChannel, { type }));
     };
   }

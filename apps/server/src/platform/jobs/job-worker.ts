@@ -17,6 +17,8 @@ export interface JobDefinition<Payload> {
   concurrency: number;
   /** The delays after the first, second and later failures. After one more, the job is dropped. */
   retryDelaysMs: readonly number[];
+  /** Jobs with the same key run one at a time, so that a slow group delays no other. */
+  getGroupKey?(payload: Payload): string;
   /** Runs again if the process dies before the job is deleted. `stopSignal` aborts at shutdown. */
   runJob(payload: Payload, stopSignal: AbortSignal): Promise<void>;
 }

@@ -3,6 +3,13 @@ import type { Database, Tables } from '../database/database';
 
 export type ClaimedJob = Pick<Selectable<Tables['jobs']>, 'id' | 'payload' | 'attemptCount'>;
 
+interface NewJobs {
+  type: string;
+  payloads: unknown[];
+  groupKeys: (string | null)[];
+  dueAt: Date;
+}
+
 interface ClaimRequest {
   type: string;
   processId: number;
@@ -12,14 +19,22 @@ interface ClaimRequest {
   maxRetryTime: Date;
 }
 
+/** Of a group, only the first job can be claimed, so two processes cannot each claim one. */
+const IS_NEXT_IN_GROUP_SQL = sql<boolean>`(group_key is null or not exists (
+  select from jobs as other
+  where other.group_key = jobs.group_key and other.type = jobs.type
+    and (other.process_id is not null or (other.due_at, other.id) < (jobs.due_at, jobs.id))
+))`;
+
 /** A claim names a process instead of holding a row lock, so a slow job occupies no connection. */
 export class JobRepository {
   constructor(private readonly database: Database) {}
 
-  async insertJobs(type: string, payloads: unknown[], dueAt: Date): Promise<void> {
+  async insertJobs({ type, payloads, groupKeys, dueAt }: NewJobs): Promise<void> {
     await sql`
-      insert into jobs (type, payload, due_at)
-      select ${type}, json_array_elements(${JSON.stringify(payloads)}), ${dueAt}
+      insert into jobs (type, payload, group_key, due_at)
+      select ${type}, json_array_elements(${JSON.stringify(payloads)}),
+        unnest(${groupKeys}::text[]), ${dueAt}
     `.execute(this.database);
   }
 
@@ -28,7 +43,7 @@ export class JobRepository {
       update jobs set process_id = ${claim.processId}, attempt_count = attempt_count + 1
       where id = any(array(
         select id from jobs
-        where type = ${claim.type} and process_id is null
+        where type = ${claim.type} and process_id is null and ${IS_NEXT_IN_GROUP_SQL}
           and (due_at <= ${claim.currentTime} or attempt_count > 0 and due_at > ${claim.maxRetryTime})
         order by due_at, id limit ${claim.limit} for update skip locked
       ))
@@ -43,6 +58,7 @@ export class JobRepository {
       .select('dueAt')
       .where('type', '=', type)
       .where('processId', 'is', null)
+      .where(IS_NEXT_IN_GROUP_SQL)
       .orderBy('dueAt')
       .limit(1)
       .executeTakeFirst();

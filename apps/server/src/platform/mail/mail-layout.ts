@@ -5,7 +5,10 @@ export interface MailContent {
   subject: string;
   introduction: string;
   code?: string;
+  link?: { label: string; url: string };
   conclusion: string;
+  /** The page on which the recipient stops such mails. */
+  unsubscribeUrl?: string;
 }
 
 const STYLES = {
@@ -16,8 +19,14 @@ const STYLES = {
   footer: 'margin-top:32px;padding-top:16px;border-top:1px solid #8886;font-size:14px',
 };
 
-export function renderMail({ subject, introduction, code, conclusion }: MailContent) {
-  const paragraphs = [introduction, code, conclusion, PRODUCT_NAME];
+function renderLink(label: string, url: string): string {
+  return `<p><a href="${escapeHtml(url)}">${escapeHtml(label)}</a></p>`;
+}
+
+export function renderMail(content: MailContent) {
+  const { subject, introduction, code, link, conclusion, unsubscribeUrl } = content;
+  const linkText = link && `${link.label}: ${link.url}`;
+  const paragraphs = [introduction, code, linkText, conclusion, unsubscribeUrl, PRODUCT_NAME];
   const text = paragraphs.filter((paragraph) => paragraph !== undefined).join('\n\n');
   const html = `<!doctype html>
 <html lang="en">
@@ -29,12 +38,15 @@ export function renderMail({ subject, introduction, code, conclusion }: MailCont
   <body style="${STYLES.body}">
     <div style="${STYLES.column}">
       <h1 style="${STYLES.heading}">${escapeHtml(subject)}</h1>
-      <p>${escapeHtml(introduction)}</p>
+      <p>${escapeHtml(introduction).replaceAll('\n', '<br>')}</p>
       ${code === undefined ? '' : `<p style="${STYLES.code}">${escapeHtml(code)}</p>`}
+      ${link === undefined ? '' : renderLink(link.label, link.url)}
       <p>${escapeHtml(conclusion)}</p>
+      ${unsubscribeUrl === undefined ? '' : renderLink('Stop these e-mails', unsubscribeUrl)}
       <p style="${STYLES.footer}">${PRODUCT_NAME}</p>
     </div>
   </body>
 </html>`;
-  return { subject, text, html };
+  const list = unsubscribeUrl === undefined ? undefined : { unsubscribe: unsubscribeUrl };
+  return { subject, text, html, list };
 }

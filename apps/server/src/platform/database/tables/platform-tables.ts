@@ -4,6 +4,7 @@ interface JobsTable {
   id: Generated<number>;
   type: string;
   payload: ColumnType<unknown, string, never>;
+  groupKey: string | null;
   dueAt: Date;
   attemptCount: Generated<number>;
   /** The server process that is running the job. */

@@ -1,0 +1,90 @@
+import { lookup } from 'node:dns';
+import { setMaxListeners } from 'node:events';
+import { request as requestHttp } from 'node:http';
+import { request as requestHttps } from 'node:https';
+import { isIP, type LookupFunction } from 'node:net';
+import { urlToHttpOptions } from 'node:url';
+import { PRODUCT_ID } from '@sdc/contracts';
+import type { Clock } from '../clock';
+import { SERVER_VERSION } from '../config/config';
+import { isAddressAllowed } from './address-policy';
+
+/** Shorter than the app's request timeout, so that a user who waits learns the cause. */
+export const OUTBOUND_TIMEOUT_MS = 10_000;
+
+export class OutboundError extends Error {
+  override readonly name = 'OutboundError';
+
+  constructor(
+    readonly code: 'address_not_allowed' | 'response_timeout',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface OutboundRequest {
+  url: string;
+  headers: Record<string, string>;
+  body: string | Buffer;
+}
+
+function createAddressError(host: string): OutboundError {
+  const message = `Host has no address that is public or in OUTBOUND_ALLOWED_NETWORKS: host=${host}`;
+  return new OutboundError('address_not_allowed', message);
+}
+
+/** The only client for URLs that users supply. It follows no redirect and reads no response body. */
+export class OutboundHttpClient {
+  constructor(
+    private readonly allowedNetworks: readonly string[],
+    private readonly clock: Clock,
+  ) {}
+
+  /** Resolves to the response's status. Credentials in `url` are sent as Basic authentication. */
+  async postRequest({ url, headers, body }: OutboundRequest, signal?: AbortSignal) {
+    const target = urlToHttpOptions(new URL(url));
+    const host = String(target.hostname);
+    // Node calls `lookup` only for a name.
+    if (isIP(host) && !isAddressAllowed(host, this.allowedNetworks)) throw createAddressError(host);
+    // Any number of concurrent requests may share `signal`.
+    if (signal) setMaxListeners(0, signal);
+    const request = (target.protocol === 'https:' ? requestHttps : requestHttp)({
+      ...target,
+      method: 'POST',
+      headers: { 'user-agent': `${PRODUCT_ID}/${SERVER_VERSION}`, ...headers },
+      agent: false,
+      lookup: this.lookUpAllowedAddresses,
+      signal,
+    });
+    return new Promise<number>((resolve, reject) => {
+      const timer = this.clock.startTimeout(OUTBOUND_TIMEOUT_MS, () => {
+        const message = `No response: host=${host}, timeoutMs=${OUTBOUND_TIMEOUT_MS}`;
+        reject(new OutboundError('response_timeout', message));
+      });
+      request.on('response', ({ statusCode = 0 }) => resolve(statusCode));
+      request.on('error', reject);
+      request.on('close', () => {
+        timer.cancel();
+        reject(new Error(`Connection closed without a response: host=${host}`));
+      });
+      request.end(body);
+    }).finally(() => request.destroy());
+  }
+
+  /** The socket connects to the addresses checked here, so a second DNS answer has no effect. */
+  private readonly lookUpAllowedAddresses: LookupFunction = (host, options, callback) => {
+    lookup(host, { ...options, all: true }, (error, records) => {
+      if (error) {
+        callback(error, []);
+        return;
+      }
+      const allowedRecords = records.filter(({ address }) =>
+        isAddressAllowed(address, this.allowedNetworks),
+      );
+      const [firstRecord] = allowedRecords;
+      if (firstRecord === undefined) callback(createAddressError(host), []);
+      else callback(null, options.all ? allowedRecords : firstRecord.address, firstRecord.family);
+    });
+  };
+}

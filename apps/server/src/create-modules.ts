@@ -41,7 +41,13 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   const scenes = createScenesModule(platform, { nodes, state });
   createRulesModule(platform, { accounts, nodes, state, notifications, alerts, scenes });
   const preferences = createPreferencesModule(platform, { nodes });
-  const admin = createAdminModule(platform, { accounts, notifications });
+  const admin = createAdminModule(platform, {
+    accounts,
+    identities,
+    nodes,
+    notifications,
+    operations,
+  });
   return {
     accounts,
     admin,

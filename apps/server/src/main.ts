@@ -16,6 +16,11 @@ try {
   const logger = createLogger(config.logLevel);
   await prepareDatabase(config.database.url, logger);
   const server = await startServer(config, { logger });
+  if (server.firstRunUrl !== null) {
+    // The child's level keeps LOG_LEVEL from hiding the link.
+    const linkLogger = logger.child({}, { level: 'info' });
+    linkLogger.info(`Open ${server.firstRunUrl} to create the administrator`);
+  }
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     logger[err ? 'fatal' : 'info']({ err, signal }, 'Server stopping');
     await server.stop();

@@ -23,6 +23,8 @@ export interface RunningServer extends BoundPorts {
   httpUrl: string;
   caCertificatePem: string;
   routes: RouteAddress[];
+  /** Null if the server had an administrator when it started. */
+  firstRunUrl: string | null;
   stop: () => Promise<void>;
 }
 
@@ -54,7 +56,8 @@ async function startServices(
     handleNodeConnection: (tlsSocket, tcpSocket) => bridge.handleConnection(tlsSocket, tcpSocket),
   });
   lifecycle.handlePortsOpened();
-  return { ...ports, httpUrl: app.listeningOrigin, caCertificatePem, routes };
+  const firstRunUrl = await modules.admin.firstRunService.getLinkUrl();
+  return { ...ports, httpUrl: app.listeningOrigin, caCertificatePem, routes, firstRunUrl };
 }
 
 /** Migrates the database and serves HTTP and MQTT. A failed start leaves nothing open. */

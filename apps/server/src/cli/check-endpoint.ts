@@ -1,7 +1,7 @@
 import type { StockFirmwareProblem } from '@sdc/contracts';
+import { probeEndpoint, type ProbeStep } from '../modules/admin';
 import { findStockFirmwareProblems } from '../modules/identities';
 import { CommandError, type CommandContext } from './command-context';
-import { probeEndpoint, type ProbeStep } from './probe-endpoint';
 
 const MESSAGE_BY_FAILED_STEP: Record<ProbeStep, string> = {
   tcp: 'No TCP connection. Check that the server runs, and check DNS, firewall and port forwarding.',

@@ -1,8 +1,8 @@
 import { InvalidArgumentError, type Command } from 'commander';
-import { CommandError, type CommandContext, type OperationRunner } from './command-context';
+import type { CommandContext, OperationRunner } from './command-context';
 import { CONFIRMATION_OPTION, requireConfirmation, type ConfirmationOptions } from './confirmation';
 import type { CredentialOptions } from './create-credentials';
-import { formatTable } from './format-table';
+import { addNodeListCommand } from './list-nodes';
 
 const MAX_CREDENTIAL_COUNT = 10_000;
 
@@ -20,19 +20,6 @@ function normalizeNodeId(value: string): string {
   return value.trim().toLowerCase();
 }
 
-async function listNodes({ modules, printLine }: CommandContext): Promise<void> {
-  const summaries = await modules.state.nodeViewService.listNodeSummaries();
-  const summaryByNodeId = new Map(summaries.map((summary) => [summary.nodeId, summary]));
-  const identities = await modules.identities.identityService.listIdentities();
-  const rows = identities.map(({ id, macAddress, revokedAt }) => {
-    const summary = summaryByNodeId.get(id);
-    const presence = summary?.online ? 'online' : 'offline';
-    const status = revokedAt ? 'revoked' : presence;
-    return [id, macAddress ?? '-', status, summary?.primaryEmail ?? '-', summary?.name ?? ''];
-  });
-  printLine(formatTable(['NODE ID', 'MAC ADDRESS', 'STATUS', 'OWNER', 'NAME'], rows));
-}
-
 async function releaseNode(context: CommandContext, nodeId: string, options: ConfirmationOptions) {
   const { modules, printLine } = context;
   await requireConfirmation(
@@ -40,9 +27,7 @@ async function releaseNode(context: CommandContext, nodeId: string, options: Con
     options,
     `Release ${nodeId} and delete its shares and history?`,
   );
-  if (!(await modules.nodes.ownershipService.releaseNode(nodeId))) {
-    throw new CommandError(`Node is unknown or has no owner: nodeId=${nodeId}`);
-  }
+  await modules.admin.fleetService.releaseNode(null, nodeId);
   printLine(`Released ${nodeId}`);
 }
 
@@ -53,9 +38,7 @@ async function revokeNode(context: CommandContext, nodeId: string, options: Revo
     options,
     `Revoke ${nodeId}? It will need a cable to connect again.`,
   );
-  if (!(await modules.identities.identityService.revokeIdentity(nodeId, options))) {
-    throw new CommandError(`Node is unknown: nodeId=${nodeId}`);
-  }
+  await modules.admin.fleetService.revokeNode(null, nodeId, options);
   printLine(`Revoked ${nodeId}`);
 }
 
@@ -63,10 +46,7 @@ export function addNodeCommands(program: Command, runOperation: OperationRunner)
   const group = program
     .command('node')
     .description('list, release and revoke nodes, create credentials');
-  group
-    .command('list')
-    .description('list all nodes')
-    .action(() => runOperation(listNodes));
+  addNodeListCommand(group, runOperation);
   group
     .command('release')
     .description("remove a node from its owner's account, so that another user can add it")

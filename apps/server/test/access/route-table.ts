@@ -11,6 +11,7 @@ import {
   type Scenario,
   type TokenScope,
 } from './access-scenario';
+import { ADMIN_ROUTE_TABLE } from './admin-route-table';
 
 interface RequestInput {
   /** `nodeId` is always supplied. */
@@ -148,6 +149,7 @@ function createChallenge({ users }: Scenario) {
 }
 
 export const ROUTE_TABLE: RouteRow[] = [
+  ...ADMIN_ROUTE_TABLE,
   defineRow(endpoints.getHealth, ALL_ROLES),
   defineRow(endpoints.getServerInfo, ALL_ROLES),
   defineRow(defineGetRoute('/api/openapi.json'), ALL_ROLES),

@@ -60,6 +60,21 @@ describe('user', () => {
     );
   });
 
+  it('appoints and removes administrators, except the last one', async () => {
+    const user = await server.createUser();
+    await runCommand(['user', 'create', 'admin@example.com', '--admin']);
+    expect(await runCommand(['user', 'delete', 'admin@example.com'])).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining('last administrator'),
+    });
+
+    await runCommand(['user', 'grant-admin', user.email]);
+    expect((await runCommand(['user', 'revoke-admin', 'admin@example.com'])).exitCode).toBe(0);
+    expect((await runCommand(['user', 'revoke-admin', user.email])).exitCode).toBe(1);
+    const { actions } = await user.api.listAdminActions({ query: { limit: 1 } });
+    expect(actions).toMatchObject([{ type: 'user.adminRevoked', adminEmail: null }]);
+  });
+
   it('resets a password and closes the open WebSockets of the running server', async () => {
     const user = await server.createUser();
     const eventClient = await connectEventClient(server, user);
@@ -107,6 +122,12 @@ describe('node', () => {
     const eventClient = await connectEventClient(server, user);
     const listNodes = async () => (await runCommand(['node', 'list'])).stdout.replace(/ +/g, ' ');
     expect(await listNodes()).toContain(`${nodeId} AABBCCDDEEFF offline ${user.email} Porch`);
+    const listJson = async (...args) =>
+      JSON.parse(
+        (await runCommand(['node', 'list', '--json', '--search', 'PORCH', ...args])).stdout,
+      );
+    expect(await listJson('--offline')).toMatchObject([{ id: nodeId, ownerEmail: user.email }]);
+    expect(await listJson('--online')).toEqual([]);
 
     await runCommand(['node', 'release', nodeId.toUpperCase()]);
     expect(await eventClient.waitForEvent('node.removed')).toMatchObject({ nodeId });

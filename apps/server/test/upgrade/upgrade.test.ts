@@ -4,6 +4,7 @@ import { Simulator } from '@sdc/dev/simulator/simulator';
 import { readdirSync, readFileSync } from 'node:fs';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { insertAdmin } from '../support/admin-fixtures';
 import { createManualClock } from '../support/manual-clock';
 import { generateSchemaName, TEST_DATABASE_URL } from '../support/test-database';
 import { startTestServer } from '../support/test-server';
@@ -62,6 +63,15 @@ describe.each(readdirSync(RELEASES_URL))('a database of release %s', (version) =
     expect(await readAccount(createApi(account), Date.parse(time))).toMatchObject(
       account.responses,
     );
+  });
+
+  it('offers the first-run link and lists the existing nodes in the fleet', async () => {
+    expect(server.firstRunUrl).toContain('/first-run#');
+    const { api } = await insertAdmin(server);
+    for (const { id, model, fwVersion, primaryEmail: ownerEmail } of owner.responses.nodes) {
+      const { nodes } = await api.listFleetNodes({ query: { search: `${id} ${ownerEmail}` } });
+      expect(nodes).toMatchObject([{ id, model, fwVersion, ownerEmail }]);
+    }
   });
 
   it('lists the scenes of the offline nodes, those with one id as one scene', async () => {

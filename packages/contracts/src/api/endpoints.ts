@@ -1,5 +1,9 @@
 import { accountEndpoints } from './account';
 import { activityEndpoints } from './activity';
+import { adminActionEndpoints } from './admin-actions';
+import { adminFleetEndpoints } from './admin-fleet';
+import { adminServerEndpoints } from './admin-server';
+import { adminUserEndpoints } from './admin-users';
 import { apiTokenEndpoints } from './api-tokens';
 import { associationEndpoints } from './associations';
 import { authEndpoints } from './auth';
@@ -34,6 +38,10 @@ export const endpoints = {
   ...notificationEndpoints,
   ...channelEndpoints,
   ...activityEndpoints,
+  ...adminServerEndpoints,
+  ...adminFleetEndpoints,
+  ...adminUserEndpoints,
+  ...adminActionEndpoints,
 };
 
 export type Endpoints = typeof endpoints;

@@ -13,7 +13,14 @@ const HEADER = [
 /** A formula, or text that a spreadsheet converts to a number or date: `1.10`, `007`, `12E4`. */
 const CONVERTIBLE_TEXT_PATTERN = /^\s*[=+\-@]|^[\t\r]|^[\d.,:/\s-]+(e[+-]?\d+)?%?$/i;
 
-/** A leading apostrophe keeps a cell as text. Rows hold no PoP or password. */
+/** A leading apostrophe keeps a cell as text. */
+export function formatCsv(rows: unknown[][]): string {
+  // Quotes keep a cell whole in a spreadsheet that also splits on semicolons or tabs.
+  const options = { quotes: true, escapeFormulae: CONVERTIBLE_TEXT_PATTERN };
+  return `${Papa.unparse(rows, options)}\r\n`;
+}
+
+/** Rows hold no PoP or password. */
 export function formatBatchResults(rows: BatchRowSnapshot[]): string {
   const data = rows.map((row) => [
     row.nodeName ?? row.deviceName,
@@ -24,7 +31,5 @@ export function formatBatchResults(rows: BatchRowSnapshot[]): string {
     row.durationMs === null ? null : Math.round(row.durationMs / 1000),
     row.deviceName,
   ]);
-  // Quotes keep a cell whole in a spreadsheet that also splits on semicolons or tabs.
-  const options = { quotes: true, escapeFormulae: CONVERTIBLE_TEXT_PATTERN };
-  return `${Papa.unparse([HEADER, ...data], options)}\r\n`;
+  return formatCsv([HEADER, ...data]);
 }

@@ -128,17 +128,6 @@ export class IdentityRepository {
     return identity?.certificatePem ?? null;
   }
 
-  /** Omits unfinished claims. */
-  listIdentities() {
-    return this.database
-      .selectFrom('nodeIdentities')
-      .select(['id', 'macAddress', 'revokedAt'])
-      .where((builder) => builder('certificatePem', 'is not', null).or('revokedAt', 'is not', null))
-      .orderBy('claimedAt')
-      .orderBy('id')
-      .execute();
-  }
-
   async deleteIdentity(nodeId: string): Promise<void> {
     await this.database.deleteFrom('nodeIdentities').where('id', '=', nodeId).execute();
   }

@@ -122,10 +122,6 @@ export class IdentityService {
     );
   }
 
-  listIdentities(): Promise<{ id: string; macAddress: string | null; revokedAt: Date | null }[]> {
-    return this.identityRepository.listIdentities();
-  }
-
   deleteUnfinishedClaims(now: Date): Promise<void> {
     const cutoffTime = new Date(now.getTime() - UNFINISHED_CLAIM_RETENTION_MS);
     return this.identityRepository.deleteUnfinishedClaims(cutoffTime);

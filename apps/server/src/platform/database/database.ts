@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Pool } from 'pg';
 import type { AccountTables } from './tables/account-tables';
 import type { ChannelTables } from './tables/channel-tables';
+import type { FleetTables } from './tables/fleet-tables';
 import type { HistoryTables } from './tables/history-tables';
 import type { IdentityTables } from './tables/identity-tables';
 import type { NodeTables } from './tables/node-tables';
@@ -17,6 +18,7 @@ export type Tables = PlatformTables &
   IdentityTables &
   NodeTables &
   OperationTables &
+  FleetTables &
   HistoryTables &
   RuleTables &
   SceneTables &

@@ -25,6 +25,7 @@ import * as rules from './migrations/021-rules';
 import * as administrators from './migrations/022-administrators';
 import * as maintenance from './migrations/023-maintenance';
 import * as notificationChannels from './migrations/024-notification-channels';
+import * as fleet from './migrations/025-fleet';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -52,6 +53,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['022-administrators', administrators],
   ['023-maintenance', maintenance],
   ['024-notification-channels', notificationChannels],
+  ['025-fleet', fleet],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -29,18 +29,6 @@ export type UserNodeRow = Awaited<ReturnType<NodeViewRepository['listUserNodes']
 export class NodeViewRepository {
   constructor(private readonly database: Database) {}
 
-  /** Lists every node identity, also those that have never connected or have no owner. */
-  listAllNodes() {
-    return this.database
-      .selectFrom('nodeIdentities')
-      .leftJoin('nodeStates', 'nodeStates.nodeId', 'nodeIdentities.id')
-      .leftJoin('ownerships', 'ownerships.id', 'nodeStates.ownershipId')
-      .leftJoin('users', 'users.id', 'ownerships.primaryUserId')
-      .select(['nodeIdentities.id as nodeId', 'users.email as primaryEmail', 'isOnline'])
-      .orderBy('nodeIdentities.id')
-      .execute();
-  }
-
   listOwnedNodes(nodeIds?: string[]) {
     return this.selectOwnedNodes(nodeIds).execute();
   }

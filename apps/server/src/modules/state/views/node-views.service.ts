@@ -19,13 +19,6 @@ interface NodeLabel {
   deviceNames: string[];
 }
 
-interface NodeSummary {
-  nodeId: string;
-  name: string;
-  primaryEmail: string | null;
-  online: boolean;
-}
-
 interface NodeViewDependencies {
   database: Database;
   clock: Clock;
@@ -71,18 +64,6 @@ export class NodeViewService {
     const [view] = await this.loadNodeViews(request, [nodeId]);
     if (view) return view.node;
     throw new ServiceError('forbidden', `Node is not readable: userId=${userId}, nodeId=${nodeId}`);
-  }
-
-  /** Lists all nodes for the operator. */
-  async listNodeSummaries(): Promise<NodeSummary[]> {
-    const rows = await this.repository.listAllNodes();
-    const labels = await this.loadNodeLabels(rows.map(({ nodeId }) => nodeId));
-    return rows.map(({ nodeId, primaryEmail, isOnline }) => ({
-      nodeId,
-      name: labels.get(nodeId)?.name ?? '',
-      primaryEmail,
-      online: isOnline === true,
-    }));
   }
 
   /** Returns the display names of the owned nodes among `nodeIds`, with no access check. */

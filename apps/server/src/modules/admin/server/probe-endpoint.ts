@@ -3,18 +3,23 @@ import { once } from 'node:events';
 import { isIP } from 'node:net';
 import { connect, type TLSSocket } from 'node:tls';
 import { generate } from 'mqtt-packet';
-import type { NodeCredentials } from '../modules/identities';
-import { getErrorMessage } from '../platform/errors';
-import { STOCK_FIRMWARE_ALPN_PROTOCOL } from '../platform/tls/tls-acceptor';
+import type { NodeCredentials } from '../../identities';
+import { getErrorMessage } from '../../../platform/errors';
+import { STOCK_FIRMWARE_ALPN_PROTOCOL } from '../../../platform/tls/tls-acceptor';
 
 const PROBE_TIMEOUT_MS = 10_000;
 
 export type ProbeStep = 'tcp' | 'tls' | 'mqtt';
 
+export interface ProbeFailure {
+  step: ProbeStep;
+  reason: string;
+}
+
 interface ProbeResult {
   /** Leaf first; empty if the handshake did not complete. */
   chain: X509Certificate[];
-  failure: { step: ProbeStep; reason: string } | null;
+  failure: ProbeFailure | null;
 }
 
 function listChain(certificate: X509Certificate | undefined): X509Certificate[] {

@@ -172,6 +172,12 @@ describe('a run', () => {
     expect(rule.listRuns()).toMatchObject([{ status: 'failed', reason: 'too_late' }]);
   });
 
+  it('skips a write whose delay ended during a downtime, although the activation lasts', () => {
+    const rule = simulateRule({ actions: [buildDelay(30), turnOn] }, { level: 5 });
+    rule.restartServer(91)();
+    expect([rule.powerValues, rule.countNotices('writeFailure')]).toEqual([[], 1]);
+  });
+
   it('keeps the length of a delay across a restart and a clock that is set back', () => {
     const rule = simulateRule({ actions: [buildDelay(300), NOTIFY] }, { level: 5 });
     rule.restartServer(100)();

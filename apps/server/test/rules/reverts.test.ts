@@ -96,6 +96,17 @@ describe('a revert', () => {
     expect(rule.powerValues).toEqual([false]);
   });
 
+  it('does not hide the report of a first write whose acknowledgement was lost', () => {
+    const rule = simulateRule();
+    rule.network = 'losesWrites';
+    rule.reportLevels(5);
+    rule.network = 'reliable';
+    for (const value of [true, false]) rule.storeValue({ ...createTankParts().power, value });
+    rule.evaluate();
+    rule.advanceSeconds(60);
+    expect(rule.powerValues).toEqual([]);
+  });
+
   it('waits for an offline node until that has a new owner', () => {
     const rule = startFilling();
     rule.setPresence('pump', { isOnline: false });

@@ -58,6 +58,8 @@ export interface NodeWrite extends Delivery {
   attemptCount: number;
   /** The write has waited during its activation, and so ends with it. */
   hasWaited?: boolean;
+  /** The node has reported the written values since `sentAtMs`. */
+  isReported?: boolean;
 }
 
 export interface PendingRevert extends Delivery {

@@ -6,7 +6,8 @@ import { checkDueTime, setProgress, type Evaluation, type RuleInput } from './ev
 import { advanceReverts } from './reverts';
 import { listPendingReverts, type ActiveRun, type Firing, type LoggedRun } from './rule-state';
 import { describeRun, formatTime } from './run-log';
-import { attemptWrites, confirmWrites } from './writes';
+import { confirmWrites } from './write-confirmations';
+import { attemptWrites } from './writes';
 
 /** Bounds the effect of a clock step, and of a change that reached no input. */
 const RUN_CHECK_INTERVAL_MS = 30_000;
@@ -20,7 +21,7 @@ function logRun({ state, effects }: Evaluation, loggedRun: LoggedRun): void {
 /** Must be called at most once per evaluation, since it would take its own writes for lost. */
 export function advanceRun(evaluation: Evaluation, run: ActiveRun, inputs: RuleInput[]): void {
   const { state, context } = evaluation;
-  confirmWrites(evaluation, run);
+  confirmWrites(evaluation, run, inputs);
   advanceReverts(evaluation, run, inputs);
   startDueActions(evaluation, run);
   attemptWrites(evaluation, run);

@@ -1,10 +1,4 @@
-import {
-  areParamValuesEqual,
-  type Assignment,
-  type Revert,
-  type RuleReason,
-  type Target,
-} from '@sdc/contracts';
+import type { Assignment, Revert, RuleReason, Target } from '@sdc/contracts';
 import { arePreconditionsMet } from './conditions';
 import {
   addWrite,
@@ -21,7 +15,6 @@ import {
   findParam,
   getNode,
   getPresenceKnownTimeMs,
-  getReading,
   hasAccess,
   normalizeAssignment,
   type RuleContext,
@@ -29,8 +22,6 @@ import {
 
 /** A node that has reconnected repeats its unacknowledged reports within this time. */
 const RETRANSMISSION_PERIOD_MS = 3000;
-/** Ends the repetition of a write that crashes the firmware. */
-const MAX_ATTEMPT_COUNT = 5;
 
 export function includesTarget(targets: Target[], { nodeId, deviceName, param }: Target): boolean {
   return targets.some(
@@ -56,7 +47,7 @@ export function findBlockingReason(context: RuleContext, nodeId: string, revert?
   );
 }
 
-function abandonWrite(
+export function abandonWrite(
   evaluation: Evaluation,
   write: NodeWrite,
   status: 'failed' | 'skipped',
@@ -65,41 +56,6 @@ function abandonWrite(
   const [target] = write.assignments;
   if (target) evaluation.effects.notices.push({ type: 'writeFailure', target, reason });
   setProgress(evaluation, write, status, reason);
-}
-
-/** A crash can lose an acknowledgement, but the node repeats its report of the written value. */
-function confirmWrite(evaluation: Evaluation, write: NodeWrite, sentAtMs: number): void {
-  const { context } = evaluation;
-  const storedWrite = context.writesById.get(write.writeId ?? '');
-  if (storedWrite?.isDelivered) {
-    setProgress(evaluation, write, 'succeeded');
-    return;
-  }
-  if (storedWrite?.status === 'pending') {
-    checkDueTime(evaluation, context.timeMs + DELIVERY_CHECK_INTERVAL_MS);
-    return;
-  }
-  const isReported = write.assignments.every((assignment) => {
-    const { value, updatedAtMs } = getReading(context, assignment);
-    return updatedAtMs >= sentAtMs && areParamValuesEqual(assignment.value, value);
-  });
-  // Each write to a button acts again, whatever its value.
-  const isRepeatable = write.assignments.every((assignment) => {
-    const uiType = findParam(context, assignment)?.definition.uiType;
-    return uiType !== 'trigger' && uiType !== 'pushButton';
-  });
-  if (isReported) setProgress(evaluation, write, 'succeeded');
-  else if (!isRepeatable || write.attemptCount >= MAX_ATTEMPT_COUNT) {
-    abandonWrite(evaluation, write, 'failed', 'not_acknowledged');
-  } else if (write.status === 'running') {
-    setProgress(evaluation, write, 'waiting', 'not_acknowledged');
-  }
-}
-
-export function confirmWrites(evaluation: Evaluation, run: ActiveRun): void {
-  for (const write of run.writes.filter(isUnfinished)) {
-    if (write.sentAtMs !== undefined) confirmWrite(evaluation, write, write.sentAtMs);
-  }
 }
 
 /** A param has one message in flight at a time, which keeps the order of its writes. */
@@ -176,12 +132,9 @@ function attemptWrite(
 
   const isPresenceKnown = getPresenceKnownTimeMs(getNode(context, nodeId)) <= context.timeMs;
   const isLate = checkDueTime(evaluation, write.dueAtMs + MAX_LATENESS_MS + 1);
-  if (isLate && write.reason === null) {
-    abandonWrite(evaluation, write, 'skipped', 'too_late');
-    return;
-  }
-  if (write.reason !== null && (isLate || write.hasWaited) && !canWait()) {
-    abandonWrite(evaluation, write, 'skipped', write.reason);
+  // Only a write that began to wait in time may be sent late.
+  if ((isLate || write.hasWaited) && (write.reason === null || !canWait())) {
+    abandonWrite(evaluation, write, 'skipped', write.reason ?? 'too_late');
     return;
   }
   const action = run.actions[actionIndex]?.action;
@@ -191,7 +144,9 @@ function attemptWrite(
     action?.type === 'write' ? action.revert : undefined,
   );
   if (blockingReason === 'stop_condition_met') {
-    abandonWrite(evaluation, write, 'skipped', blockingReason);
+    // Until then, a repeated report can still confirm the earlier attempt.
+    if (canRepeatWrite(evaluation, write))
+      abandonWrite(evaluation, write, 'skipped', blockingReason);
   } else if (blockingReason) {
     write.hasWaited ||= isPresenceKnown && canWait();
     setProgress(evaluation, write, 'waiting', blockingReason);

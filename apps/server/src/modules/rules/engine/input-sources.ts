@@ -39,7 +39,7 @@ export function addIndexedSources(
   state.events.writesDelivered.addHandler((writes) => {
     for (const { write, source, confirmation } of writes) {
       const watches = ruleIndex.findWatches(write.nodeId)?.get(confirmation.paramKey) ?? [];
-      const ruleIds = [...watches].flatMap(({ ruleId, comparison }) => (comparison ? [] : ruleId));
+      const ruleIds = [...watches].flatMap((watch) => (watch.isRevertTarget ? watch.ruleId : []));
       if (source?.type === 'rule' || source?.type === 'timedWrite') ruleIds.push(source.id);
       ruleEngine.requestEvaluation(ruleIds);
     }

@@ -1,4 +1,4 @@
-import { evaluateComparison, type ParamValue } from '@sdc/contracts';
+import type { ParamValue } from '@sdc/contracts';
 import type { PendingReport, ReportCommitPart } from '../../state';
 import type { RuleEngine } from './rule-engine';
 import type { RuleIndex } from './rule-index';
@@ -44,10 +44,8 @@ export class ReportInputRecorder implements ReportCommitPart {
         const watches = isChanged ? watchesByKey?.get(paramKey) : undefined;
         if (watches === undefined) continue;
         const previousValue = JSON.parse(previousJson) as ParamValue;
-        for (const { ruleId, comparison } of watches) {
-          if (comparison === undefined) continue;
-          const outcome = evaluateComparison(comparison, value);
-          if (outcome === evaluateComparison(comparison, previousValue)) continue;
+        for (const { ruleId, getOutcome } of watches) {
+          if (getOutcome(value) === getOutcome(previousValue)) continue;
           ruleIds.push(ruleId);
           ordinalities.push(ordinality);
         }

@@ -1,4 +1,10 @@
-import type { Comparison, RuleDefinition, Target } from '@sdc/contracts';
+import {
+  areParamValuesEqual,
+  evaluateComparison,
+  type ParamValue,
+  type RuleDefinition,
+  type Target,
+} from '@sdc/contracts';
 import type { Database } from '../../../platform/database/database';
 import { defineChannel } from '../../../platform/events/event-bus';
 import { computeParamKey } from '../../nodes';
@@ -12,8 +18,10 @@ interface Watch {
   ruleId: string;
   nodeId: string;
   paramKey: number;
-  /** Undefined for the target of a revert, which a write can cancel. */
-  comparison?: Pick<Comparison, 'operator' | 'value'>;
+  /** A write to the target of a revert can cancel it. */
+  isRevertTarget: boolean;
+  /** A report concerns the rule if it changes this result. */
+  getOutcome: (value: ParamValue) => boolean | null;
 }
 
 interface IndexedRule {
@@ -23,19 +31,26 @@ interface IndexedRule {
 }
 
 function listWatches({ id: ruleId, isEnabled, definition }: IndexedRule): Watch[] {
-  const buildWatch = ({ nodeId, deviceName, param }: Target, comparison?: Watch['comparison']) => ({
+  const addressParam = ({ nodeId, deviceName, param }: Target) => ({
     ruleId,
     nodeId,
     paramKey: computeParamKey(deviceName, param),
-    comparison,
   });
   // A disabled rule can still be run by hand.
   const parts = isEnabled ? [...definition.triggers, ...definition.conditions] : [];
+  const comparisons = parts.filter((part) => part.type === 'param');
+  const revertedWrites = listWriteActions(definition).filter(({ revert }) => revert);
   return [
-    ...[...parts.filter((part) => part.type === 'param'), ...listStopConditions(definition)].map(
-      ({ operator, value, ...target }) => buildWatch(target, { operator, value }),
-    ),
-    ...listWriteActions(definition).flatMap((action) => (action.revert ? buildWatch(action) : [])),
+    ...[...comparisons, ...listStopConditions(definition)].map((comparison): Watch => ({
+      ...addressParam(comparison),
+      isRevertTarget: false,
+      getOutcome: (value) => evaluateComparison(comparison, value),
+    })),
+    ...revertedWrites.map((write): Watch => ({
+      ...addressParam(write),
+      isRevertTarget: true,
+      getOutcome: (value) => areParamValuesEqual(write.value, value),
+    })),
   ];
 }
 

@@ -148,7 +148,7 @@ describe('settlement', () => {
       (event) => event.write.id === write.id,
     );
     const reportEvent = events.listEvents('params.reported')[1];
-    expect(writeEvent.write).toEqual({ ...write, status: 'applied' });
+    expect(writeEvent.write).toEqual({ ...write, status: 'applied', isDelivered: true });
     expect(events.events.indexOf(reportEvent)).toBeLessThan(events.events.indexOf(writeEvent));
   });
 

@@ -61,6 +61,7 @@ export async function startServerProcess(
     if (!Object.hasOwn(overrides, 'DATABASE_SCHEMA')) await dropSchema(schema);
   });
   let subprocess: ReturnType<typeof runBundle>;
+  let isRunning = false;
 
   const server = {
     ...createTestClients((path, init) => fetch(server.httpUrl + path, init), mailbox),
@@ -80,10 +81,13 @@ export async function startServerProcess(
       subprocess = startedProcess;
       onTestFailed(() => printProblems(startedProcess));
       Object.assign(server, await readBoundPorts(startedProcess));
+      isRunning = true;
     },
     getProcessId: () => subprocess.pid,
+    isRunning: () => isRunning,
     /** Resolves to the exit code and the output of the process. */
     async stopProcess(signal: NodeJS.Signals) {
+      isRunning = false;
       subprocess.kill(signal);
       return await subprocess;
     },

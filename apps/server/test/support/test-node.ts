@@ -24,6 +24,7 @@ export async function claimTestNode(server, claimant, keyAlgorithm?) {
     const payload = message.payload.toString();
     if (payload !== '{}') {
       node.receivedWrites.push(JSON.parse(payload));
+      node.onWrite?.(JSON.parse(payload));
       if (node.isEchoEnabled) node.publishMessage('params/local', payload).catch(() => undefined);
     }
     client.acknowledgeMessage(message);
@@ -36,6 +37,8 @@ export async function claimTestNode(server, claimant, keyAlgorithm?) {
     /** The payloads of the writes, without probes. */
     receivedWrites: [] as unknown[],
     isEchoEnabled: true,
+    /** Called before the node echoes and acknowledges a write. */
+    onWrite: undefined as ((write) => void) | undefined,
 
     /** Connects and subscribes, after which the node is online and answers writes and probes. */
     async connect(targetServer = server) {

@@ -1,4 +1,6 @@
 import { ApiError } from '@sdc/contracts';
+import { secondsInMinute } from 'date-fns/constants';
+import { TANK } from '../simulator/models/maker-devices';
 import { BOARD_MODELS, type ModelName } from '../simulator/models/models';
 import type { BoardOptions } from '../simulator/simulator';
 import { provisionBoard } from '../stack/provision-board';
@@ -63,6 +65,26 @@ async function openAccount(stack: Stack, credentials: UserCredentials): Promise<
   });
 }
 
+/** The tank starts at 64% and drains, so the rule first runs after a few minutes. */
+async function addTankRule({ api }: UserSession, nodeId: string, timeZone: string) {
+  const { rules } = await api.listNodeRules({ params: { nodeId } });
+  if (rules.length > 0) return;
+  const level = { nodeId, deviceName: TANK.name, param: 'Level' };
+  const stopCondition = { ...level, operator: 'gte', value: 90 } as const;
+  const revert = { value: false, timeoutSeconds: 20 * secondsInMinute, stopCondition };
+  await api.createRule({
+    body: {
+      name: 'Refill the tank',
+      timeZone,
+      triggers: [{ type: 'param', ...level, operator: 'lt', value: 60 }],
+      actions: [
+        { type: 'write', ...level, param: 'Pump', value: true, revert },
+        { type: 'notify', message: 'The water tank is below 60%' },
+      ],
+    },
+  });
+}
+
 async function addDemoNode(
   stack: Stack,
   owner: UserSession,
@@ -82,6 +104,7 @@ async function addDemoNode(
   board.node.applyWrite(JSON.stringify({ Time: { 'TZ-POSIX': 'UTC0' } }));
   board.node.applyWrite(JSON.stringify({ Time: { TZ: timeZone } }));
   publishSampleHistory(board);
+  if (model === 'tank') await addTankRule(owner, node.id, timeZone);
 
   if (!isShared || node.secondaryUserIds.includes(guest.id)) return;
   const { incoming } = await guest.api.listShareRequests();

@@ -28,6 +28,18 @@ async function countPointsOlderThanSixDays({ api }, nodeId) {
   return (await api.getHistory({ params: { nodeId }, query })).points.length;
 }
 
+async function expectTankRefill({ simulator }, { api }) {
+  const tank = simulator.listBoards().find(({ flash }) => flash.model === 'tank');
+  const isPumping = () => tank.getParamValue('Water Tank', 'Pump');
+  tank.node.reportValue('Water Tank', 'Level', 12);
+  await expect.poll(isPumping, POLL_OPTIONS).toBe(true);
+  tank.node.reportValue('Water Tank', 'Level', 90);
+  await expect
+    .poll(() => api.listRules(), POLL_OPTIONS)
+    .toMatchObject({ rules: [{ lastRun: { status: 'succeeded' } }] });
+  expect(isPumping()).toBe(false);
+}
+
 /** Runs the stack as `npm run dev` does, checks the demo data, and returns the owner's node ids. */
 async function runDevelopmentSession(schemaName, cacheDirectory) {
   const stack = await startStack({ schemaName });
@@ -41,6 +53,7 @@ async function runDevelopmentSession(schemaName, cacheDirectory) {
       .poll(() => countPointsOlderThanSixDays(owner, sharedNodeIds[0]), POLL_OPTIONS)
       .toBeGreaterThan(20);
     expect(stack.simulator.listBoards()).toHaveLength(16);
+    await expectTankRefill(stack, owner);
     saveBoards();
     return await listOnlineNodeIds(owner);
   } finally {

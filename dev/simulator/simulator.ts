@@ -1,14 +1,24 @@
 import { BoardClock } from './board/board-clock';
 import { ZERO_DELAYS, type BoardDelays } from './board/delays';
-import { createFlash, type Flash, type FlashOptions, type NodeCredentials } from './board/flash';
+import {
+  createFlash,
+  flashSchema,
+  type Flash,
+  type FlashOptions,
+  type NodeCredentials,
+} from './board/flash';
 import { createForeignCredentials } from './board/node-keys';
 import { getProvisioningName } from './board/qr-payload';
 import { SimulatedBoard } from './board/simulated-board';
 import { DEFAULT_NETWORKS, type SimulatedNetwork } from './board/wifi-networks';
 import type { SocketOpener } from './mqtt/broker-socket';
+import type { DownloadOpener } from './update/download-client';
+
+const refuseDownload: DownloadOpener = () => Promise.reject(new Error('openDownload is not set'));
 
 interface SimulatorOptions {
   openSocket: SocketOpener;
+  openDownload?: DownloadOpener;
   /** Issues the credentials that a maker flashes onto a board that cannot be claimed in the app. */
   issueCredentials: (flash: Flash) => Promise<NodeCredentials>;
   delays?: BoardDelays;
@@ -45,14 +55,15 @@ export class Simulator {
     return this.startBoard(flash, options);
   }
 
-  /** Adds a powered board whose flash exists already. */
+  /** Adds a powered board whose flash exists already, perhaps without the newer fields. */
   startBoard(flash: Flash, environment: BoardEnvironment = {}): SimulatedBoard {
     const board = new SimulatedBoard({
-      flash,
+      flash: flashSchema.parse(flash),
       clock: environment.clock ?? new BoardClock(),
       delays: { ...(this.options.delays ?? ZERO_DELAYS), ...environment.delays },
       networks: environment.networks ?? DEFAULT_NETWORKS,
       openSocket: this.options.openSocket,
+      openDownload: this.options.openDownload ?? refuseDownload,
     });
     if (this.boardByName.has(board.name))
       throw new Error(`Duplicate board: boardName=${board.name}`);

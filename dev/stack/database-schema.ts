@@ -24,3 +24,9 @@ export function dropDatabase(databaseUrl: string, databaseName: string): Promise
     `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
   );
 }
+
+export function grantAdminRole(databaseUrl: string, schemaName: string, userId: string) {
+  const table = `${pg.escapeIdentifier(schemaName)}.users`;
+  const statement = `update ${table} set is_admin = true where id = ${pg.escapeLiteral(userId)}`;
+  return executeStatement(databaseUrl, statement);
+}

@@ -26,7 +26,7 @@ export async function startMailInbox(webHost: string, webPort?: number) {
   const apiPort = api?.getPort();
   const forwarder =
     apiPort && webPort
-      ? await startPortForwarder({ host: webHost, port: webPort }, apiPort)
+      ? await startPortForwarder({ host: webHost, port: webPort }, () => apiPort)
       : undefined;
   const readMailIds = new Set<string>();
 

@@ -3,13 +3,21 @@ import { CleanupStack } from '@sdc/server/platform/cleanup-stack';
 import { startServer, type ServerDependencies } from '@sdc/server/start-server';
 import { randomBytes } from 'node:crypto';
 import type { BoardDelays } from '../simulator/board/delays';
+import { createServerCredentials } from '../simulator/board/node-keys';
 import { SIMULATOR_PATH } from '../simulator/http/simulator-contract';
 import { createSocketOpener } from '../simulator/mqtt/broker-socket';
 import { Simulator } from '../simulator/simulator';
-import { createDatabaseIfMissing, dropSchema, getDatabaseUrl } from './database-schema';
+import { createDownloadOpener } from '../simulator/update/download-client';
+import {
+  createDatabaseIfMissing,
+  dropSchema,
+  getDatabaseUrl,
+  grantAdminRole,
+} from './database-schema';
 import { findFreePort } from './free-port';
 import { startGateway } from './gateway';
 import { startMailInbox } from './mail-inbox';
+import { startPortForwarder } from './port-forwarder';
 import { claimCredentials } from './provision-board';
 import { createUserSessionFactory, type UserCredentials, type UserSession } from './user-session';
 
@@ -56,12 +64,21 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
 
   const port = options.port ?? (await findFreePort());
   const url = `http://${publicHost}:${port}`;
+  // The app uses plain HTTP here, but boards download firmware over TLS.
+  const tls = await createServerCredentials(LOOPBACK_ADDRESS);
+  const downloadProxy = await startPortForwarder(
+    { host: LOOPBACK_ADDRESS, port: 0, tls },
+    (): number => firstServer.httpPort,
+  );
+  cleanupStack.addCleanup(() => downloadProxy.stop());
+  const downloadUrl = `https://${LOOPBACK_ADDRESS}:${downloadProxy.port}`;
   const launchServer = (ports: { httpPort: number; mqttPort: number }) => {
     const config = loadConfig({
       DATABASE_URL: databaseUrl,
       DATABASE_SCHEMA: schemaName,
       APP_SECRET: 'secret-for-development-and-tests-only',
       PUBLIC_URL: url,
+      FIRMWARE_DOWNLOAD_URL: downloadUrl,
       HOST: LOOPBACK_ADDRESS,
       PORT: String(ports.httpPort),
       MQTT_PORT: String(ports.mqttPort),
@@ -101,6 +118,7 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
       port: mqttPort,
       caCertificatePem,
     }),
+    openDownload: createDownloadOpener(downloadUrl, tls.cert),
     issueCredentials: async (flash) =>
       claimCredentials((await (manufacturer ??= createUser())).api, flash),
   });
@@ -128,6 +146,11 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
     schemaName,
     simulator,
     createUser,
+    async createAdmin() {
+      const user = await createUser();
+      await grantAdminRole(databaseUrl, schemaName, user.id);
+      return user;
+    },
     signInUser,
     mailPagePort: mailInbox.pagePort,
     readMailedCode: mailInbox.readMailedCode,

@@ -1,5 +1,7 @@
 import type { SocketOpener } from '../mqtt/broker-socket';
 import type { FaultInjector } from '../provisioning/fault-injector';
+import type { DownloadOpener } from '../update/download-client';
+import type { UpdatePartition } from '../update/update-partition';
 import type { BoardClock } from './board-clock';
 import type { BoardDelays } from './delays';
 import type { Flash } from './flash';
@@ -12,5 +14,7 @@ export interface BoardContext {
   delays: BoardDelays;
   faults: FaultInjector;
   networks: SimulatedNetwork[];
+  updatePartition: UpdatePartition;
   openSocket: SocketOpener;
+  openDownload: DownloadOpener;
 }

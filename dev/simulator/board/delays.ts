@@ -10,6 +10,8 @@ export const REALISTIC_DELAYS = {
   mqttConnectMs: 3000,
   mqttReconnectMs: 10_000,
   systemActionMs: 2000,
+  downloadKibMs: 20,
+  updateRebootMs: 10_000,
 };
 
 export type BoardDelays = typeof REALISTIC_DELAYS;
@@ -26,4 +28,6 @@ export const ZERO_DELAYS: BoardDelays = {
   // With 0, a board that the broker refuses would reconnect in a busy loop.
   mqttReconnectMs: 250,
   systemActionMs: 0,
+  downloadKibMs: 0,
+  updateRebootMs: 0,
 };

@@ -34,6 +34,14 @@ export const firmwareSchema = z.object({
   projectName: z.string().nullable(),
   /** The sketch applies a write to one of its devices without reporting the new value. */
   omitsWriteReports: z.boolean(),
+  /** `mqtt` is topics mode with the download over MQTT. */
+  updateMode: z.enum(['topics', 'params', 'mqtt', 'none']).default('topics'),
+  hasRollback: z.boolean().default(true),
+  checksImageVersion: z.boolean().default(true),
+  /** Since RainMaker 1.7.2, a download has three attempts and resumes. */
+  retriesDownloads: z.boolean().default(true),
+  /** Before RainMaker 1.16.1, an offer just before the reboot overwrites the new image. */
+  guardsInstalledImage: z.boolean().default(true),
 });
 export type Firmware = z.infer<typeof firmwareSchema>;
 
@@ -58,6 +66,11 @@ const ESP_IDF: Firmware = {
   repeatsTimers: false,
   projectName: null,
   omitsWriteReports: false,
+  updateMode: 'topics',
+  hasRollback: true,
+  checksImageVersion: true,
+  retriesDownloads: true,
+  guardsInstalledImage: true,
 };
 
 const ARDUINO: Firmware = {
@@ -73,6 +86,9 @@ const ARDUINO: Firmware = {
   provisioningStopDelayMs: 10_000,
   hasLenientJson: true,
   projectName: 'arduino-lib-builder',
+  checksImageVersion: false,
+  retriesDownloads: false,
+  guardsInstalledImage: false,
 };
 
 export const profileNameSchema = z.enum(['esp-idf', 'arduino', 'esp-idf-4']);

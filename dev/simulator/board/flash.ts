@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import { modelNameSchema, type ModelName } from '../models/models';
+import { applicationDefectSchema } from '../update/application-image';
 import {
   FIRMWARE_PROFILES,
   firmwareSchema,
@@ -27,6 +28,14 @@ const nvsSchema = z.object({
   params: z.record(z.string(), z.union([z.boolean(), z.number(), z.string()])),
 });
 
+const INITIAL_APPLICATION = { version: '1.0' };
+const applicationSchema = z.object({
+  version: z.string(),
+  /** Of the image, if an update has installed the application. */
+  sha256: z.string().optional(),
+  defect: applicationDefectSchema.optional(),
+});
+
 /** Everything that a board keeps without power. */
 export const flashSchema = z.object({
   model: modelNameSchema,
@@ -38,6 +47,15 @@ export const flashSchema = z.object({
   /** The `fctry` partition, which a factory reset keeps. */
   credentials: credentialsSchema.optional(),
   nvs: nvsSchema,
+  application: applicationSchema.default(INITIAL_APPLICATION),
+  /** An update whose result the firmware has not yet reported. */
+  update: z
+    .object({
+      state: z.enum(['installed', 'unverified', 'rolledBack']),
+      jobId: z.string().optional(),
+      otherApplication: applicationSchema,
+    })
+    .optional(),
 });
 export type Flash = z.infer<typeof flashSchema>;
 
@@ -72,5 +90,6 @@ export function createFlash({
     pop: hasPop ? pop : null,
     credentials,
     nvs: { params: {} },
+    application: INITIAL_APPLICATION,
   };
 }

@@ -1,5 +1,9 @@
 import 'reflect-metadata';
-import { Pkcs10CertificateRequestGenerator, X509CertificateGenerator } from '@peculiar/x509';
+import {
+  Pkcs10CertificateRequestGenerator,
+  SubjectAlternativeNameExtension,
+  X509CertificateGenerator,
+} from '@peculiar/x509';
 import { constants, KeyObject, randomBytes, sign, webcrypto } from 'node:crypto';
 import type { Firmware } from './firmware-profiles';
 import type { NodeCredentials } from './flash';
@@ -14,12 +18,12 @@ const KEY_ALGORITHMS = {
   },
 };
 
-async function generateSubject(nodeId: string, keyType: Firmware['keyType']) {
+async function generateSubject(commonName: string, keyType: Firmware['keyType']) {
   const signingAlgorithm = KEY_ALGORITHMS[keyType];
   const keys = await webcrypto.subtle.generateKey(signingAlgorithm, true, ['sign', 'verify']);
   const privateKey = KeyObject.from(keys.privateKey).export({ type: 'pkcs8', format: 'pem' });
   return {
-    subject: { name: [{ CN: [nodeId] }], keys, signingAlgorithm },
+    subject: { name: [{ CN: [commonName] }], keys, signingAlgorithm },
     privateKeyPem: privateKey.toString(),
   };
 }
@@ -37,6 +41,14 @@ export async function createForeignCredentials(): Promise<NodeCredentials> {
   const certificate = await X509CertificateGenerator.createSelfSigned(subject);
   const certificatePem = certificate.toString('pem');
   return { nodeId, mqttHost: 'mqtt.other-server.invalid', certificatePem, privateKeyPem };
+}
+
+/** Creates the self-signed credentials of a TLS server. */
+export async function createServerCredentials(ipAddress: string) {
+  const { subject, privateKeyPem } = await generateSubject(ipAddress, 'ec');
+  const extensions = [new SubjectAlternativeNameExtension([{ type: 'ip', value: ipAddress }])];
+  const certificate = await X509CertificateGenerator.createSelfSigned({ ...subject, extensions });
+  return { cert: certificate.toString('pem'), key: privateKeyPem };
 }
 
 /** Signs with ECDSA in DER or with RSA-PSS, according to the key. */

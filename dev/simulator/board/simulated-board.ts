@@ -2,12 +2,12 @@ import { addAbortSignal } from 'node:stream';
 import { BOARD_MODELS } from '../models/models';
 import type { FirmwareValue } from '../node/definitions';
 import type { RainMakerNode } from '../node/rainmaker-node';
-import type { SystemActions } from '../node/services/system-service';
 import { FaultInjector } from '../provisioning/fault-injector';
 import type { RadioConnection } from '../provisioning/radio-connection';
+import { UpdatePartition } from '../update/update-partition';
 import type { BoardClock } from './board-clock';
 import type { BoardContext } from './board-context';
-import { FirmwareRuntime } from './firmware-runtime';
+import { FirmwareRuntime, type BoardActions } from './firmware-runtime';
 import type { Flash } from './flash';
 import { formatQrPayload, getProvisioningName } from './qr-payload';
 
@@ -21,26 +21,33 @@ type BoardStatus =
   | 'online';
 
 /** One board: its flash, its power switch and its buttons. */
-export class SimulatedBoard implements SystemActions {
+export class SimulatedBoard implements BoardActions {
   readonly name: string;
   readonly qrPayload: string;
   readonly flash: Flash;
   readonly clock: BoardClock;
   readonly faults = new FaultInjector();
+  readonly updatePartition: UpdatePartition;
   private readonly context: BoardContext;
   private readonly disposal = new AbortController();
   private runtime?: FirmwareRuntime;
   private isPowered = false;
   private isInternetAvailable = true;
 
-  constructor(options: Omit<BoardContext, 'faults'>) {
+  constructor(options: Omit<BoardContext, 'faults' | 'updatePartition'>) {
     this.flash = options.flash;
     this.clock = options.clock;
     this.name = getProvisioningName(this.flash);
     this.qrPayload = formatQrPayload(this.flash);
+    this.updatePartition = new UpdatePartition(this.flash);
     this.context = {
       ...options,
       faults: this.faults,
+      updatePartition: this.updatePartition,
+      openDownload: async (url, request) => {
+        if (!this.isInternetAvailable) throw new Error(`No internet: boardName=${this.name}`);
+        return options.openDownload(url, request);
+      },
       openSocket: (credentials) => {
         const socket = this.isInternetAvailable ? options.openSocket(credentials) : undefined;
         return socket && addAbortSignal(this.disposal.signal, socket);
@@ -132,13 +139,14 @@ export class SimulatedBoard implements SystemActions {
     this.clock.setTimer(this.context.delays.systemActionMs, () => this.writeFlash({ nvs }));
   }
 
-  private resetProcessor(): void {
+  resetProcessor(): void {
     this.clock.clearTimers();
     this.runtime?.haltFirmware();
     this.runtime = undefined;
     if (!this.isPowered) return;
 
     const bootFirmware = () => {
+      this.updatePartition.selectApplication();
       this.runtime = new FirmwareRuntime(this.context, this);
     };
     // Without a delay the boot is synchronous, so that a test can use the board at once.

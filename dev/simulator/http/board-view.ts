@@ -5,7 +5,7 @@ export type BoardView = ReturnType<typeof describeBoard>;
 
 /** What the web page shows of a board. Values are null while the firmware is not running. */
 export function describeBoard(board: SimulatedBoard) {
-  const { model, profile, transport, pop, credentials } = board.flash;
+  const { model, profile, transport, pop, credentials, application } = board.flash;
   const status = board.getStatus();
   const isRunning = status !== 'poweredOff' && status !== 'booting';
   return {
@@ -13,6 +13,7 @@ export function describeBoard(board: SimulatedBoard) {
     qrPayload: board.qrPayload,
     model,
     profile,
+    version: application.version,
     transport,
     pop,
     status,

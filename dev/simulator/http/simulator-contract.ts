@@ -1,6 +1,7 @@
 // The HTTP interface of the simulator, shared with its web page and with the app's dev entry.
 
 export const SIMULATOR_PATH = '/simulator';
+export const SAMPLE_IMAGE_PATH = `${SIMULATOR_PATH}/firmware`;
 export const MAX_NEW_BOARD_COUNT = 50;
 
 /**

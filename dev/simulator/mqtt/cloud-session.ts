@@ -1,7 +1,7 @@
 import type { BoardContext } from '../board/board-context';
 import type { NodeCredentials } from '../board/flash';
-import { FIRMWARE_VERSION } from '../node/node-config';
 import type { RainMakerNode } from '../node/rainmaker-node';
+import type { FirmwareUpdater } from '../update/firmware-updater';
 import { MqttClient } from './mqtt-client';
 import { PublishBudget } from './publish-budget';
 import { formatBasicIngestTopic, formatTopic, type TopicSuffix } from './topics';
@@ -15,11 +15,11 @@ const RESET_MAPPING: UserMapping = { userId: 'esp-rmaker', secretKey: 'failed' }
 const MAX_MAPPING_BYTES = 199;
 /** A TLV request for pending commands. */
 const COMMAND_POLL = Buffer.of(1, 0, 3, 1, 0, 5, 2, 0, 0);
-const OTA_FETCH_DELAY_MS = 5000;
 
 /** The firmware's MQTT traffic during one boot. */
 export class CloudSession {
   readonly client: MqttClient;
+  unacknowledgedCount = 0;
   private readonly nodeId: string;
   private readonly budget: PublishBudget;
   private hasReportedConfig = false;
@@ -27,6 +27,7 @@ export class CloudSession {
   constructor(
     private readonly context: BoardContext,
     private readonly node: RainMakerNode,
+    private readonly updater: FirmwareUpdater,
     credentials: NodeCredentials,
     private readonly pendingMapping: UserMapping | undefined,
   ) {
@@ -40,6 +41,7 @@ export class CloudSession {
       onConnect: () => this.handleConnect(),
       onMessage: (topic, payload) => {
         if (topic === formatTopic(this.nodeId, 'params/remote')) node.applyWrite(payload);
+        if (topic === formatTopic(this.nodeId, 'otaurl')) updater.handleOffer(payload);
       },
     });
     this.client.subscribeToTopic(formatTopic(this.nodeId, 'to-node'));
@@ -50,7 +52,11 @@ export class CloudSession {
     const topic = this.context.flash.firmware.usesBasicIngest
       ? formatBasicIngestTopic(this.nodeId, suffix)
       : formatTopic(this.nodeId, suffix);
-    this.client.publishMessage(topic, payload, onAcknowledged);
+    this.unacknowledgedCount++;
+    this.client.publishMessage(topic, payload, () => {
+      this.unacknowledgedCount--;
+      onAcknowledged?.();
+    });
   }
 
   reportFactoryReset(): void {
@@ -59,6 +65,7 @@ export class CloudSession {
 
   /** A reconnect repeats only the poll: the config and the values are sent once per boot. */
   private handleConnect(): void {
+    if (!this.hasReportedConfig) this.updater.handleFirstConnection();
     this.publishMessage('from-node', COMMAND_POLL);
     if (this.hasReportedConfig) return;
     this.hasReportedConfig = true;
@@ -82,11 +89,9 @@ export class CloudSession {
   private startParamService(): void {
     this.client.subscribeToTopic(formatTopic(this.nodeId, 'params/remote'));
     this.node.reportInitialState();
+    if (['params', 'none'].includes(this.context.flash.firmware.updateMode)) return;
     this.client.subscribeToTopic(formatTopic(this.nodeId, 'otaurl'));
-    this.context.clock.setTimer(OTA_FETCH_DELAY_MS, () => {
-      const request = { node_id: this.nodeId, fw_version: FIRMWARE_VERSION };
-      this.publishMessage('otafetch', JSON.stringify(request));
-    });
+    this.updater.scheduleFetch();
   }
 
   private publishMapping(

@@ -7,6 +7,7 @@ const INGEST_RULES = {
   tsdata: 'esp_ts_ingest',
   simple_tsdata: 'esp_simple_ts_ingest',
   otafetch: 'esp_node_otafetch',
+  otastatus: 'esp_node_otastatus',
   'from-node': 'esp_cmd_resp',
 };
 

@@ -1,7 +1,5 @@
 import type { BoardModel, DeviceDefinition } from './definitions';
 
-export const FIRMWARE_VERSION = '1.0';
-
 function listAttributes(attributes: Record<string, string>) {
   return Object.entries(attributes).map(([name, value]) => ({ name, value }));
 }
@@ -26,7 +24,7 @@ function describeDevice({ name, type, attributes, primary, params }: DeviceDefin
 
 export function formatNodeConfig(
   nodeId: string,
-  model: BoardModel,
+  model: BoardModel & { version: string },
   services: DeviceDefinition[],
 ): string {
   return JSON.stringify({
@@ -34,7 +32,7 @@ export function formatNodeConfig(
     config_version: '2020-03-20',
     info: {
       name: 'ESP RainMaker Device',
-      fw_version: FIRMWARE_VERSION,
+      fw_version: model.version,
       type: model.nodeType,
       model: model.projectName,
       project_name: model.projectName,

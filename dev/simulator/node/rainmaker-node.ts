@@ -63,7 +63,11 @@ export class RainMakerNode {
   reportConfig(nodeId: string): void {
     const { flash, model, services, publishMessage } = this.options;
     const projectName = flash.firmware.projectName ?? model.projectName;
-    publishMessage('config', formatNodeConfig(nodeId, { ...model, projectName }, services));
+    const { version } = flash.application;
+    publishMessage(
+      'config',
+      formatNodeConfig(nodeId, { ...model, projectName, version }, services),
+    );
   }
 
   reportInitialState(): void {

@@ -71,7 +71,9 @@ export const BoardCard = memo(function BoardCard({ board }: { board: BoardView }
           <dt>Code</dt>
           <dd className="selectable">{board.pop ?? 'None'}</dd>
           <dt>Firmware</dt>
-          <dd>{PROFILE_LABELS[board.profile]}</dd>
+          <dd>
+            {PROFILE_LABELS[board.profile]} · version {board.version}
+          </dd>
         </dl>
       </div>
       <div className="payload">

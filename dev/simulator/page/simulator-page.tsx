@@ -4,6 +4,7 @@ import { BoardCard } from './board-card';
 import { useBoards } from './board-queries';
 import { CopyButton, Icon } from './controls';
 import { NetworkList } from './network-list';
+import { SampleImageList } from './sample-image-list';
 
 export function SimulatorPage() {
   const { data: boards = [], isError, isSuccess } = useBoards();
@@ -33,6 +34,7 @@ export function SimulatorPage() {
       <aside>
         <NetworkList />
         <AddBoardsForm />
+        <SampleImageList />
       </aside>
       <main>
         <h2 className="visually-hidden">Boards</h2>

@@ -36,6 +36,7 @@ export function createServices(
   model: BoardModel,
   firmware: Firmware,
   systemActions: SystemActions,
+  updateServices: DeviceDefinition[],
 ): DeviceDefinition[] {
   const factories = {
     time: createTimeService,
@@ -44,5 +45,5 @@ export function createServices(
     system: () => createSystemService(systemActions),
   };
   const services = model.services.map((name) => factories[name]());
-  return [...services, createLocalControlService()];
+  return [...services, ...updateServices, createLocalControlService()];
 }

@@ -10,10 +10,15 @@ export const NODE_ID = 'NODE_ID';
 const credentials = { ...(await createForeignCredentials()), nodeId: NODE_ID };
 
 /** Adds a board whose clock moves only through `advanceTime`. The default time is a Monday. */
-export async function createTestBoard({ startTime = '2027-03-01T00:00:00Z', ...options } = {}) {
+export async function createTestBoard({
+  startTime = '2027-03-01T00:00:00Z',
+  openDownload,
+  ...options
+} = {}) {
   const broker = new RecordingBroker();
   const simulator = new Simulator({
     openSocket: broker.openSocket,
+    openDownload,
     issueCredentials: async () => credentials,
   });
   onTestFinished(() => simulator.removeBoards());

@@ -57,8 +57,9 @@ export class Simulator {
 
   /** Adds a powered board whose flash exists already, perhaps without the newer fields. */
   startBoard(flash: Flash, environment: BoardEnvironment = {}): SimulatedBoard {
+    const defaults = createFlash(flash);
     const board = new SimulatedBoard({
-      flash: flashSchema.parse(flash),
+      flash: { ...defaults, ...flash, firmware: defaults.firmware },
       clock: environment.clock ?? new BoardClock(),
       delays: { ...(this.options.delays ?? ZERO_DELAYS), ...environment.delays },
       networks: environment.networks ?? DEFAULT_NETWORKS,

@@ -32,6 +32,8 @@ async function bundleServer(outputDirectory: string): Promise<void> {
       'undici',
       // It calls import() for a CommonJS package, whose chunk would have no named exports.
       '@fastify/cookie',
+      // Its version of @peculiar/x509 and the server's break each other if they share one tsyringe.
+      'acme-client',
     ],
     // The bundled CommonJS packages call require() for Node's own modules.
     banner: {

@@ -143,6 +143,7 @@ test('a scene across three nodes shows the result of each, with one offline', as
   const { wifi } = relay.flash.nvs;
   const restoreWifi = () => relay.writeFlash({ nvs: { ...relay.flash.nvs, wifi } });
   const page = await openSignedInPage(user);
+  await page.getByRole('tab', { name: 'Automations' }).click();
   await page.getByRole('tab', { name: 'Scenes' }).click();
   await getButton(page, 'New scene').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Evening');

@@ -12,6 +12,7 @@ test('scenes and schedules are accessible', async ({ page, user, addNode }) => {
   ]);
   const nameField = page.getByRole('textbox', { name: 'Name' });
 
+  await openTab(page, 'Automations');
   await openTab(page, 'Scenes');
   await pressButton(page, 'New scene');
   await nameField.fill('Movie night');

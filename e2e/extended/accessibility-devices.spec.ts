@@ -102,6 +102,7 @@ test('the empty states are accessible', async ({ page, user }) => {
   await auditScreen(page, 'notifications-empty', 'No notifications');
   await page.goBack();
   await page.goBack();
+  await openTab(page, 'Automations');
   await openTab(page, 'Scenes');
   await auditScreen(page, 'scenes-empty', 'No scenes yet');
   await openTab(page, 'Activity');
@@ -122,6 +123,7 @@ test('the loading and error states are accessible', async ({ page, user, console
   await page.route('/api/**', (route) => route.abort());
   await page.context().setOffline(true);
   await auditScreen(page, 'devices-error', 'load your devices');
+  await openTab(page, 'Automations');
   await openTab(page, 'Scenes');
   await auditScreen(page, 'scenes-error', 'Retry');
   await openTab(page, 'Activity');

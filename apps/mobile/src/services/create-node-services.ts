@@ -1,9 +1,10 @@
-import { resolveRoomName, type ActivityEntry } from '@sdc/contracts';
+import { resolveRoomName, type ActivityEntry, type ServerEvent } from '@sdc/contracts';
 import type { NodeStateStore } from './nodes/node-state';
 import type { WriteFailureEvent } from './nodes/node-store';
 import { startNodeSynchronizer, type NodeSynchronizer } from './nodes/node-synchronizer';
 import { createEmitter, type Subscribe } from './observable';
 import type { LifecycleEvent } from './platform/app-platform';
+import { createRuleService } from './rules/rule-service';
 import { createSceneService } from './scenes/scene-service';
 import type { Services } from './services';
 import { createSessionScope, type SessionScope } from './session/session-scope';
@@ -12,6 +13,7 @@ import { createSharingService } from './sharing/create-sharing-service';
 type NodeServices = Pick<
   Services,
   | 'nodeStore'
+  | 'ruleService'
   | 'sceneService'
   | 'sharingService'
   | 'notificationService'
@@ -27,6 +29,7 @@ export function createNodeServices(
 ): NodeServices {
   const writeFailures = createEmitter<WriteFailureEvent>();
   const activityEntries = createEmitter<ActivityEntry | null>();
+  const serverEvents = createEmitter<ServerEvent>();
   const synchronizerScope = createSessionScope<NodeSynchronizer>();
   // A command keeps the synchronizer that it started with, so that a late response cannot reach
   // the next user's state.
@@ -38,6 +41,7 @@ export function createNodeServices(
       subscribeToLifecycle,
       onWriteFailure: writeFailures.emit,
       onActivity: activityEntries.emit,
+      onEvent: serverEvents.emit,
     });
     synchronizerScope.setSession(synchronizer);
     return () => {
@@ -74,6 +78,7 @@ export function createNodeServices(
         await reloadNode(nodeId);
       },
     },
+    ruleService: createRuleService(() => requireSynchronizer().api, serverEvents.subscribe),
     sceneService: createSceneService(store, requireSynchronizer),
     sharingService: createSharingService(requireSynchronizer),
     notificationService: {

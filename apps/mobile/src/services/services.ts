@@ -26,6 +26,7 @@ import type { WakeLockStore } from './preferences/wake-lock-store';
 import type { SearchPrefixStore } from './provisioning/search-prefix-store';
 import type { WifiCredentialStore } from './provisioning/wifi-credential-store';
 import type { PushService } from './push/push-service';
+import type { RuleService } from './rules/rule-service';
 import type { SceneService } from './scenes/scene-service';
 import type { ServerService } from './server/server-service';
 import type { SharingService } from './sharing/sharing-service';
@@ -61,6 +62,7 @@ export interface Services {
   authService: AuthService;
   pendingCodeStore: PendingCodeStore;
   nodeStore: NodeStore;
+  ruleService: RuleService;
   sceneService: SceneService;
   sharingService: SharingService;
   notificationService: NotificationService;

@@ -45,6 +45,7 @@ export { useZodForm } from './inputs/use-zod-form';
 export { ButtonRow } from './layout/button-row';
 export { Card, ListCard } from './layout/card';
 export { CardList, type CardListSection } from './layout/card-list';
+export { CardStack } from './layout/card-stack';
 export { DetailLine } from './layout/detail-line';
 export { FormScrollView } from './layout/form-scroll-view';
 export { ListRow } from './layout/list-row';

@@ -130,17 +130,16 @@ export const writeActionSchema = z.strictObject({
 });
 export type WriteAction = z.infer<typeof writeActionSchema>;
 
+export const ruleMessageSchema = z
+  .string()
+  .overwrite(normalizeLabel)
+  .min(1, 'Enter a message')
+  .max(RULE_LIMITS.maxMessageLength, `Use at most ${RULE_LIMITS.maxMessageLength} characters`);
+
 export const ruleActionSchema = z.discriminatedUnion('type', [
   writeActionSchema,
   z.strictObject({ type: z.literal('scene'), sceneId: idSchema }),
-  z.strictObject({
-    type: z.literal('notify'),
-    message: z
-      .string()
-      .overwrite(normalizeLabel)
-      .min(1, 'Enter a message')
-      .max(RULE_LIMITS.maxMessageLength, `Use at most ${RULE_LIMITS.maxMessageLength} characters`),
-  }),
+  z.strictObject({ type: z.literal('notify'), message: ruleMessageSchema }),
   z.strictObject({ type: z.literal('delay'), durationSeconds: positiveSecondsSchema }),
 ]);
 export type RuleAction = z.infer<typeof ruleActionSchema>;

@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import {
   Button,
+  ButtonRow,
   FormDialog,
   getErrorMessage,
   IconButton,
@@ -15,7 +17,7 @@ import {
   useSnackbar,
 } from '../../ui';
 
-type EditorKind = 'scene' | 'schedule';
+export type EditorKind = 'rule' | 'scene' | 'schedule';
 
 /** Resolves with the reason for a failure, as text for the user, or with null. */
 type Command<Input> = (input: Input) => Promise<string | null>;
@@ -33,6 +35,10 @@ interface EditorScreenProps<Input extends FieldValues, Output> {
   conflictNotice?: ReactElement;
   /** The last save got no confirmation, but may have worked. */
   isSaveUnconfirmed?: boolean;
+  /** Shown before Delete. */
+  headerAction?: ReactElement;
+  /** Shown beside Save. */
+  footerAction?: ReactElement;
   onSave: Command<Output>;
   onDelete: Command<undefined>;
 }
@@ -76,7 +82,7 @@ function DeleteDialog({ kind, name, onDelete, onFinish, onCancel }: DeleteDialog
   );
 }
 
-/** The frame of the scene and schedule forms: saving, deleting and their failures. */
+/** The frame of the rule, scene and schedule forms: saving, deleting and their failures. */
 export function EditorScreen<Input extends FieldValues, Output>({
   kind,
   storedName,
@@ -86,6 +92,8 @@ export function EditorScreen<Input extends FieldValues, Output>({
   formError,
   conflictNotice,
   isSaveUnconfirmed,
+  headerAction,
+  footerAction,
   onSave,
   onDelete,
   children,
@@ -119,24 +127,30 @@ export function EditorScreen<Input extends FieldValues, Output>({
       parentHref={parentHref}
       actions={
         storedName !== undefined && (
-          <IconButton
-            icon="delete-outline"
-            label={t(`automations.delete.labels.${kind}`)}
-            disabled={saving.isPending}
-            onPress={() => setPhase('deleting')}
-          />
+          <View style={styles.headerActions}>
+            {headerAction}
+            <IconButton
+              icon="delete-outline"
+              label={t(`automations.delete.labels.${kind}`)}
+              disabled={saving.isPending}
+              onPress={() => setPhase('deleting')}
+            />
+          </View>
         )
       }
       footer={
         <>
           {hasConflict && conflictNotice}
           <Notice tone="error" message={formError ?? null} />
-          <Button
-            label={t('common.save')}
-            disabled={hasConflict}
-            isLoading={saving.isPending}
-            onPress={saveEntry}
-          />
+          <ButtonRow>
+            {footerAction}
+            <Button
+              label={t('common.save')}
+              disabled={hasConflict}
+              isLoading={saving.isPending}
+              onPress={saveEntry}
+            />
+          </ButtonRow>
         </>
       }
     >
@@ -173,3 +187,5 @@ export function EditorScreen<Input extends FieldValues, Output>({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ headerActions: { flexDirection: 'row' } });

@@ -1,9 +1,11 @@
 export { ActionEditor } from './action-editor';
 export { useActionSummary } from './action-summary';
+export { CreateButton } from './create-button';
 export {
   buildNodeAction,
   captureDeviceState,
   capturePrimarySetting,
+  captureSetting,
   findPowerOffSetting,
   getDeviceKey,
   groupAssignments,
@@ -15,4 +17,5 @@ export { EditConflictNotice } from './edit-conflict-notice';
 export { EditorScreen } from './editor-screen';
 export { actionsFieldSchema } from './form-fields';
 export { useFirstLiveValue } from './use-first-live-value';
+export { useIdempotencyKey } from './use-idempotency-key';
 export { describeFailure, getOutcomeFailure } from './write-failure';

@@ -10,16 +10,15 @@ export function getActorName(
 ): string {
   const isViewer = actor?.userId === viewerId;
   const user = actor?.email ?? t('activity.actors.deleted');
-  if (detail.type === 'param.changed' && detail.source?.type === 'apiToken') {
-    const { name } = detail.source;
-    return isViewer
-      ? t('activity.actors.ownToken', { name })
-      : t('activity.actors.token', { user, name });
+  const source = detail.type === 'param.changed' ? detail.source : undefined;
+  if (source && source.type !== 'scene') {
+    const { type, name } = source;
+    return t(`activity.actors.${type}.${isViewer ? 'own' : 'other'}`, { user, name });
   }
   return isViewer ? t('activity.actors.self') : user;
 }
 
-/** Returns the user, token or schedule that caused `entry`, or null for the device itself. */
+/** Returns the user, token, rule or schedule that caused `entry`, or null for the device itself. */
 export function getCauseName(entry: ActivityEntry, viewerId: string | undefined): string | null {
   const { actor, detail } = entry;
   return detail.type === 'param.changed' && detail.scheduleName !== undefined

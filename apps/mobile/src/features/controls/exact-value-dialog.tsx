@@ -1,4 +1,5 @@
 import { formatQuantity, getDisplayUnit, type Param, type ParamValue } from '@sdc/contracts';
+import type { PropsWithChildren } from 'react';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { FormDialog, FormTextField, useZodForm } from '../../ui';
@@ -7,25 +8,35 @@ import { NUMBER_KEYBOARD } from './text-control';
 import { useValueFormat } from './use-value-format';
 
 interface ExactValueDialogProps {
+  title?: string;
   param: Param;
   value: ParamValue;
   onChange: (value: ParamValue) => void;
   onClose: () => void;
 }
 
-/** Takes a typed number for a slider or dial, on which a finger cannot reach every value. */
-export function ExactValueDialog({ param, value, onChange, onClose }: ExactValueDialogProps) {
+/** Takes a typed number in the user's unit, under the controls in `children`. */
+export function ExactValueDialog({
+  param,
+  title = param.label,
+  value,
+  onChange,
+  onClose,
+  children,
+}: PropsWithChildren<ExactValueDialogProps>) {
   const { temperatureUnit } = useValueFormat();
+  const initialText = formatParamInput(toInputValue(param, value, temperatureUnit));
   const form = useZodForm({
     schema: z.object({
       number: z.string().transform((text, context) => {
         const result = parseBoundedInput(param, text, temperatureUnit);
-        if (result.isValid) return result.value;
+        // Converting the rounded text back would move a value that the user has not touched.
+        if (result.isValid) return text === initialText ? value : result.value;
         context.addIssue(result.message);
         return z.NEVER;
       }),
     }),
-    defaultValues: { number: formatParamInput(toInputValue(param, value, temperatureUnit)) },
+    defaultValues: { number: initialText },
     onSubmit: ({ number }) => {
       onChange(number);
       onClose();
@@ -39,7 +50,8 @@ export function ExactValueDialog({ param, value, onChange, onClose }: ExactValue
     });
 
   return (
-    <FormDialog title={param.label} form={form} confirmLabel={t('controls.set')} onClose={onClose}>
+    <FormDialog title={title} form={form} confirmLabel={t('controls.set')} onClose={onClose}>
+      {children}
       <FormTextField
         {...NUMBER_KEYBOARD}
         control={form.control}

@@ -1,3 +1,4 @@
 export { MaintenanceSection } from './maintenance-section';
-export { describeNodeTimeZone } from './time-zone-options';
+export { TimeZoneDialog } from './time-zone-dialog';
+export { describeNodeTimeZone, formatZoneName } from './time-zone-options';
 export { TimeZoneSection } from './time-zone-section';

@@ -5,6 +5,7 @@ import { isNodeActionAllowed } from '../../services';
 import { ListCard, Notice, Screen, Section, spacing } from '../../ui';
 import { MaintenanceSection, TimeZoneSection } from '../maintenance';
 import { NodeGuard } from '../loading-states';
+import { NodeRulesSection } from '../rules';
 import { ChangeWifiRow } from './change-wifi-row';
 import { EndAccessRow, type EndAccessRowProps } from './end-access-row';
 import { NameRow } from './name-row';
@@ -28,6 +29,7 @@ function NodeDetail({ node, onCloseMessageChange }: EndAccessRowProps) {
       )}
       <NodeLinks node={node} />
       <NodeDevices devices={node.devices} />
+      {canManage && <NodeRulesSection node={node} />}
       {node.access.role === 'secondary' && <AccessTerms node={node} />}
       <Section title={t('nodes.sections.settings')}>
         <ListCard dividerInset="icon">

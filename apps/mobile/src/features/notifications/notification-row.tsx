@@ -56,7 +56,7 @@ export function NotificationRow({ notification, onRelease }: NotificationRowProp
     markRead();
     const href = getNotificationHref(notification, node);
     if (href === null) showSnackbar(t('nodes.unavailable'));
-    else if (node) router.navigate(href);
+    else if (notification.ruleId || node) router.navigate(href);
     // Devices and Sharing requests are under this screen in the stack.
     else router.dismissTo(href);
   }

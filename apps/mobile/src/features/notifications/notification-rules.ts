@@ -1,6 +1,6 @@
 import type { Notification } from '@sdc/contracts';
 import type { DirectoryEntry, NodeStoreState } from '../../services';
-import { getDeviceHref, getNodeHref } from '../device-links';
+import { getDeviceHref, getNodeHref, getRuleHref } from '../device-links';
 
 type FeedState = Pick<NodeStoreState, 'notifications' | 'shareRequests'>;
 
@@ -14,10 +14,11 @@ export function selectBadgeCount({ notifications, shareRequests }: FeedState): n
 
 /** `node` is undefined if the notification is about several nodes, or one that is inaccessible. */
 export function getNotificationHref(
-  { type, nodeId }: Notification,
+  { type, nodeId, ruleId }: Notification,
   node: Pick<DirectoryEntry, 'devices'> | undefined,
 ): string | null {
   if (type === 'shareRequest.received') return '/sharing-requests';
+  if (ruleId !== undefined) return getRuleHref(ruleId);
   if (nodeId === null) return '/';
   if (node === undefined) return null;
 

@@ -13,12 +13,13 @@ import {
   useActionSummary,
   useFirstLiveValue,
 } from '../action-editor';
+import { getAutomationsHref } from '../device-links';
 import { NodePlaceholder } from '../loading-states';
 import { SceneIconPicker } from './scene-icons';
 import { useCanEditScene, useScenes } from './scene-list';
 import { useSceneForm } from './use-scene-form';
 
-const SCENES_HREF = '/scenes';
+const SCENES_HREF = getAutomationsHref('scenes');
 
 function SceneForm({ scene }: { scene: Scene | undefined }) {
   const { getState } = useServices().nodeStore.state;

@@ -1,14 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { hex } from '@scure/base';
 import { labelSchema, MAX_WRITE_GROUP_SIZE, sceneSchema, type Scene } from '@sdc/contracts';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../i18n';
 import { useNodeStore, useServices } from '../../services';
-import { actionsFieldSchema, groupAssignments, listAssignments } from '../action-editor';
-
-const IDEMPOTENCY_KEY_BYTE_COUNT = 16;
+import {
+  actionsFieldSchema,
+  groupAssignments,
+  listAssignments,
+  useIdempotencyKey,
+} from '../action-editor';
 
 const sceneFormSchema = z.object({
   name: labelSchema,
@@ -30,9 +32,8 @@ function getFormValues(scene: Scene | undefined): SceneValues {
 
 /** Saves only over a version of the scene that the user has seen. */
 export function useSceneForm(initialScene: Scene | undefined) {
-  const { sceneService, getRandomBytes } = useServices();
-  // Saving again after a lost response must not create a second scene.
-  const [idempotencyKey] = useState(() => hex.encode(getRandomBytes(IDEMPOTENCY_KEY_BYTE_COUNT)));
+  const { sceneService } = useServices();
+  const idempotencyKey = useIdempotencyKey();
   const [version, setVersion] = useState(initialScene?.version);
   const scene = useNodeStore(({ scenes }) => scenes.find(({ id }) => id === initialScene?.id));
   const form = useForm({

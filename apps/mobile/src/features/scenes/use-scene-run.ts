@@ -12,6 +12,7 @@ import {
 } from '../../services';
 import { getErrorMessage, useSnackbar } from '../../ui';
 import { getDeviceKey, getOutcomeFailure } from '../action-editor';
+import { getAutomationsHref } from '../device-links';
 import { useIsAllowedOnAllNodes } from './scene-list';
 
 export interface DeviceResult extends DeviceAddress {
@@ -59,7 +60,7 @@ export function useSceneRun(scene: Scene, { showsResults = false } = {}) {
     } else if (!showsResults) {
       showSnackbar(summarizeResults(listDeviceResults(scene, newOutcomes)), {
         label: t('scenes.run.details'),
-        onPress: () => router.navigate('/scenes'),
+        onPress: () => router.navigate(getAutomationsHref('scenes')),
       });
     }
   }

@@ -1,4 +1,5 @@
 import {
+  isRevertTimer,
   PARAM_TYPES,
   paramValuesSchema,
   scheduleSchema,
@@ -23,6 +24,7 @@ export type ScheduleEntry = z.infer<typeof entrySchema>;
 
 export interface ScheduleList {
   address: ParamAddress;
+  /** Without the timers of pending reverts, which the server manages. */
   entries: ScheduleEntry[];
   /** Reported items without an id, which no operation can address. */
   unreadableCount: number;
@@ -42,7 +44,7 @@ export function findScheduleList(node: Node): ScheduleList | undefined {
     const entries = items.flatMap((item) => entrySchema.safeParse(item).data ?? []);
     listsByParam.set(param, {
       address,
-      entries,
+      entries: entries.filter((entry) => !isRevertTimer(entry)),
       unreadableCount: items.length - entries.length,
       reachedLimit: items.length >= (param.maxItemCount ?? Infinity) ? param.maxItemCount : null,
     });

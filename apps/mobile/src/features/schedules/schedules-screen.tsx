@@ -1,16 +1,13 @@
 import type { Node } from '@sdc/contracts';
-import { router } from 'expo-router';
 import { t } from '../../i18n';
-import { useIsServerReachable, useNodeTimeZone } from '../../services';
-import { Button, EmptyState, ListCard, Notice, Screen, Text } from '../../ui';
+import { useIsServerReachable } from '../../services';
+import { Button, EmptyState, Notice, Screen, Text } from '../../ui';
 import { TimeZoneSection } from '../maintenance';
 import { getNodeHref } from '../device-links';
 import { NodeGuard } from '../loading-states';
-import { findScheduleFault } from './schedule-faults';
+import { openScheduleEditor, ScheduleEntries } from './schedule-entries';
 import { findScheduleList, type ScheduleList } from './schedule-list';
-import { FaultNotice, UnsetClockNotice } from './schedule-notices';
-import { ScheduleRow } from './schedule-row';
-import { canHaveSchedules, describeAccessRestriction, isClockUnset } from './schedule-rules';
+import { canHaveSchedules, describeAccessRestriction } from './schedule-rules';
 
 /** Returns why no schedule can be added now, or null if one can. */
 function describeRestriction(node: Node, { reachedLimit }: ScheduleList): string | null {
@@ -21,7 +18,6 @@ function describeRestriction(node: Node, { reachedLimit }: ScheduleList): string
 }
 
 function NodeSchedules({ node }: { node: Node }) {
-  const timeZone = useNodeTimeZone(node);
   const isReachable = useIsServerReachable() && node.online;
   const list = findScheduleList(node);
   const screenProps = {
@@ -43,10 +39,6 @@ function NodeSchedules({ node }: { node: Node }) {
   }
 
   const restriction = describeRestriction(node, list);
-  const canEdit = describeAccessRestriction(node) === null;
-  const canWrite = canEdit && isReachable;
-  const openEditor = (id?: string) =>
-    router.push({ pathname: `${getNodeHref(node.id, 'schedules')}/edit`, params: { id } });
 
   return (
     <Screen
@@ -57,27 +49,12 @@ function NodeSchedules({ node }: { node: Node }) {
             icon="plus"
             label={t('automations.create.schedule')}
             disabled={!isReachable}
-            onPress={openEditor}
+            onPress={() => openScheduleEditor(node.id)}
           />
         )
       }
     >
       <Notice message={restriction} />
-      {isClockUnset(list.entries) && <UnsetClockNotice list={list} canWrite={canWrite} />}
-      {list.entries.map((entry) => {
-        const fault = findScheduleFault(entry, node, timeZone);
-        return (
-          fault && (
-            <FaultNotice
-              key={entry.id}
-              nodeId={node.id}
-              entry={entry}
-              fault={fault}
-              canWrite={canWrite}
-            />
-          )
-        );
-      })}
       {list.entries.length === 0 ? (
         <EmptyState
           illustration="icon"
@@ -87,18 +64,7 @@ function NodeSchedules({ node }: { node: Node }) {
         />
       ) : (
         <>
-          <ListCard dividerInset="disc">
-            {list.entries.map((entry) => (
-              <ScheduleRow
-                key={entry.id}
-                nodeId={node.id}
-                entry={entry}
-                timeZone={timeZone}
-                isReachable={isReachable}
-                onEdit={canEdit ? () => openEditor(entry.id) : undefined}
-              />
-            ))}
-          </ListCard>
+          <ScheduleEntries node={node} list={list} />
           <Text variant="bodyMedium" color="onSurfaceVariant">
             {t('schedules.introduction')}
           </Text>

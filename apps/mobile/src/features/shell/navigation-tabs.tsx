@@ -11,7 +11,7 @@ const DEVICES_TAB = {
 } as const;
 
 const OTHER_TABS = [
-  { name: 'scenes', href: '/scenes', icon: 'creation-outline', activeIcon: 'creation' },
+  { name: 'automations', href: '/automations', icon: 'creation-outline', activeIcon: 'creation' },
   { name: 'activity', href: '/activity', icon: 'history', activeIcon: 'history' },
   { name: 'settings', href: '/settings', icon: 'cog-outline', activeIcon: 'cog' },
 ] as const;
@@ -20,7 +20,8 @@ const INDICATOR_SIZE = { width: 60, height: 32 };
 
 export function NavigationTabs({ tabStyle }: { tabStyle?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
-  const pathname = usePathname();
+  // The editors of rules and scenes belong to Automations.
+  const pathname = usePathname().replace(/^\/(rules|scenes)\b/, '/automations');
   const activeTab = OTHER_TABS.find(({ href }) => pathname.startsWith(href)) ?? DEVICES_TAB;
   const segments: string[] = useSegments();
 

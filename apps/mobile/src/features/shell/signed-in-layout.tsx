@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAuthState, useServices } from '../../services';
 import { ScreenBannerContext, useWakeLock, useWindowLayout } from '../../ui';
+import { useRuleEvents } from '../rules';
 import { ConnectionBanner } from './connection-banner';
 import { ConsumedInset } from './consumed-inset';
 import { NavigationRail } from './navigation-bars';
@@ -21,6 +22,7 @@ function SignedInNavigator() {
   const { isCompact } = useWindowLayout();
   const wakeLock = useStore(useServices().wakeLockStore.state);
   usePushNavigation();
+  useRuleEvents();
   useWriteFailureSnackbar();
 
   return (

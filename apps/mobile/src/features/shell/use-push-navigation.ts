@@ -1,8 +1,10 @@
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { useServices, type PushTarget } from '../../services';
+import { getRuleHref } from '../device-links';
 
-function getPushHref({ type }: PushTarget): Href {
+function getPushHref({ type, ruleId }: PushTarget): Href {
+  if (ruleId !== undefined) return getRuleHref(ruleId);
   return type === 'shareRequest.received' ? '/sharing-requests' : '/notifications';
 }
 

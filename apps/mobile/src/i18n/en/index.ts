@@ -13,6 +13,7 @@ import { maintenance } from './maintenance';
 import { nodes } from './nodes';
 import { notifications } from './notifications';
 import { provisioning } from './provisioning';
+import { rules } from './rules';
 import { scenes } from './scenes';
 import { schedules } from './schedules';
 import { settings } from './settings';
@@ -35,6 +36,7 @@ export const en = {
   nodes,
   notifications,
   provisioning,
+  rules,
   scenes,
   schedules,
   settings,

@@ -1,7 +1,7 @@
 export const shell = {
   tabs: {
     devices: 'Devices',
-    scenes: 'Scenes',
+    automations: 'Automations',
     activity: 'Activity',
     settings: 'Settings',
   },

@@ -21,6 +21,8 @@ interface NodeSynchronizerOptions {
   subscribeToLifecycle: Subscribe<LifecycleEvent>;
   onWriteFailure: (event: WriteFailureEvent) => void;
   onActivity: (entry: ActivityEntry | null) => void;
+  /** Receives every other event, after the store has. */
+  onEvent: (event: ServerEvent) => void;
 }
 
 /** Keeps the store equal to the server's state for the duration of one session. */
@@ -40,7 +42,7 @@ export interface NodeSynchronizer extends Pick<
 
 export function startNodeSynchronizer(
   { userId, gateway }: UserSession,
-  { store, subscribeToLifecycle, onWriteFailure, onActivity }: NodeSynchronizerOptions,
+  { store, subscribeToLifecycle, onWriteFailure, onActivity, onEvent }: NodeSynchronizerOptions,
 ): NodeSynchronizer {
   const { api } = gateway;
   const processor = createEventProcessor(store, userId);
@@ -82,6 +84,7 @@ export function startNodeSynchronizer(
       onActivity(null);
       finishRefreshes();
     }
+    onEvent(event);
   }
 
   function markDataStale() {

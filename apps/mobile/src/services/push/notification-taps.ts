@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../observable';
 import type { SystemNotifications } from '../platform/app-platform';
 import type { PushTarget } from './push-service';
 
-const pushTargetSchema = notificationSchema.pick({ type: true }).extend({
+const pushTargetSchema = notificationSchema.pick({ type: true, ruleId: true }).extend({
   // A push transport may drop null fields.
   nodeId: notificationSchema.shape.nodeId.default(null),
   shareRequestId: notificationSchema.shape.shareRequestId.default(null),

@@ -10,7 +10,7 @@ export type PushStatus =
   | 'blocked'
   | 'enabled';
 
-export type PushTarget = Pick<Notification, 'type' | 'nodeId' | 'shareRequestId'>;
+export type PushTarget = Pick<Notification, 'type' | 'nodeId' | 'shareRequestId' | 'ruleId'>;
 
 export interface PushService {
   state: ReadonlyStore<{ status: PushStatus }>;

@@ -62,6 +62,7 @@ import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import devices from '@iconify-icons/mdi/devices';
 import door from '@iconify-icons/mdi/door';
 import dotsHorizontal from '@iconify-icons/mdi/dots-horizontal';
+import dotsVertical from '@iconify-icons/mdi/dots-vertical';
 import earth from '@iconify-icons/mdi/earth';
 import emailOffOutline from '@iconify-icons/mdi/email-off-outline';
 import emailOutline from '@iconify-icons/mdi/email-outline';
@@ -71,8 +72,11 @@ import exitToApp from '@iconify-icons/mdi/exit-to-app';
 import eyeOffOutline from '@iconify-icons/mdi/eye-off-outline';
 import eyeOutline from '@iconify-icons/mdi/eye-outline';
 import fan from '@iconify-icons/mdi/fan';
+import filterOutline from '@iconify-icons/mdi/filter-outline';
+import flashOutline from '@iconify-icons/mdi/flash-outline';
 import flashlight from '@iconify-icons/mdi/flashlight';
 import flashlightOff from '@iconify-icons/mdi/flashlight-off';
+import flaskOutline from '@iconify-icons/mdi/flask-outline';
 import formatListBulleted from '@iconify-icons/mdi/format-list-bulleted';
 import garage from '@iconify-icons/mdi/garage';
 import gauge from '@iconify-icons/mdi/gauge';
@@ -97,6 +101,7 @@ import magnify from '@iconify-icons/mdi/magnify';
 import mapClockOutline from '@iconify-icons/mdi/map-clock-outline';
 import minus from '@iconify-icons/mdi/minus';
 import minusBox from '@iconify-icons/mdi/minus-box';
+import minusCircleOutline from '@iconify-icons/mdi/minus-circle-outline';
 import motionSensor from '@iconify-icons/mdi/motion-sensor';
 import movieOpen from '@iconify-icons/mdi/movie-open';
 import numeric1CircleOutline from '@iconify-icons/mdi/numeric-1-circle-outline';
@@ -105,6 +110,8 @@ import numeric3CircleOutline from '@iconify-icons/mdi/numeric-3-circle-outline';
 import partyPopper from '@iconify-icons/mdi/party-popper';
 import pencilOutline from '@iconify-icons/mdi/pencil-outline';
 import play from '@iconify-icons/mdi/play';
+import playCircle from '@iconify-icons/mdi/play-circle';
+import playOutline from '@iconify-icons/mdi/play-outline';
 import playlistPlus from '@iconify-icons/mdi/playlist-plus';
 import plus from '@iconify-icons/mdi/plus';
 import power from '@iconify-icons/mdi/power';
@@ -218,6 +225,7 @@ export const ICONS = {
   devices,
   door,
   'dots-horizontal': dotsHorizontal,
+  'dots-vertical': dotsVertical,
   earth,
   'email-off-outline': emailOffOutline,
   'email-outline': emailOutline,
@@ -227,8 +235,11 @@ export const ICONS = {
   'eye-off-outline': eyeOffOutline,
   'eye-outline': eyeOutline,
   fan,
+  'filter-outline': filterOutline,
+  'flash-outline': flashOutline,
   flashlight,
   'flashlight-off': flashlightOff,
+  'flask-outline': flaskOutline,
   'format-list-bulleted': formatListBulleted,
   garage,
   gauge,
@@ -253,6 +264,7 @@ export const ICONS = {
   'map-clock-outline': mapClockOutline,
   minus,
   'minus-box': minusBox,
+  'minus-circle-outline': minusCircleOutline,
   'motion-sensor': motionSensor,
   'movie-open': movieOpen,
   'numeric-1-circle-outline': numeric1CircleOutline,
@@ -261,6 +273,8 @@ export const ICONS = {
   'party-popper': partyPopper,
   'pencil-outline': pencilOutline,
   play,
+  'play-circle': playCircle,
+  'play-outline': playOutline,
   'playlist-plus': playlistPlus,
   plus,
   power,

@@ -9,6 +9,7 @@ const COLORS_BY_TONE = {
   /** For a tinted tile. */
   surface: { container: 'surface', content: 'onPrimaryContainer' },
   neutral: { container: 'surfaceVariant', content: 'onSurfaceVariant' },
+  success: { container: 'successContainer', content: 'success' },
   error: { container: 'errorContainer', content: 'error' },
 } satisfies Record<string, { container: ColorName; content: ColorName }>;
 

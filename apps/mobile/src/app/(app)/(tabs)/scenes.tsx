@@ -1,1 +1,1 @@
-export { ScenesScreen as default } from '../../../features/scenes';
+export { ScenesRedirect as default } from '../../../features/automations';

@@ -7,6 +7,7 @@ import { RecentActivityCard } from '../../activity';
 import { ConnectedParamControl, ValueGrid } from '../../controls';
 import { HistoryCard, useUsageToday } from '../../history';
 import { NameRow, RoomRow, SchedulesRow } from '../../nodes';
+import { DeviceTimers } from '../../rules';
 import { canHaveSchedules } from '../../schedules';
 import { DefaultHero } from '../kinds/default-hero';
 import { findKindView } from '../kinds/kind-views';
@@ -30,6 +31,7 @@ export function DeviceDetail({ node, device }: { node: Node; device: Device }) {
       ) : (
         <DefaultHero device={device} param={heroParam} />
       )}
+      <DeviceTimers node={node} device={device} />
       {controlParams.length > 0 && (
         <Card style={styles.controls}>
           {controlParams.map((param) => (

@@ -1,0 +1,1 @@
+export { RunLogScreen as default } from '../../../../features/rules';

@@ -1,0 +1,1 @@
+export { AutomationsScreen, ScenesRedirect } from './automations-screen';

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { useColumnStyle } from './use-column-style';
+import { VirtualList } from './virtual-list';
+
+interface CardStackProps<Item> {
+  items: readonly Item[];
+  renderCard: (item: Item) => ReactNode;
+  typicalCardHeight: number;
+}
+
+/** A virtualized list with one card per item, for a non-scrollable `Screen`. */
+export function CardStack<Item extends { id: string }>({
+  items,
+  renderCard,
+  typicalCardHeight,
+}: CardStackProps<Item>) {
+  const columnStyle = useColumnStyle();
+  return (
+    <VirtualList
+      // Lets a keyboard scroll cards that have no controls.
+      tabIndex={Platform.select({ web: 0 as const })}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
+      typicalRowHeight={typicalCardHeight}
+      contentContainerStyle={columnStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });

@@ -62,6 +62,10 @@ it('confirms a tap on the hold button, and offers no one-tap retry', async () =>
   expect(screen.queryByText('Retry')).toBeNull();
 });
 
+const UNTYPED_LOCK = buildDevice('Door', {
+  type: 'esp.device.other',
+  params: [buildLockParam(true, { dataType: 'bool', uiType: 'toggle', bounds: null })],
+});
 const GARAGE_DOOR = buildDevice('Door', {
   type: 'esp.device.garage-door',
   params: [buildSliderParam('Position'), buildLockParam(1)],
@@ -77,6 +81,7 @@ it.each([
   ],
   ['button', 'Buzzer', 'Send', buildLock(buildParam('Buzzer', { uiType: 'trigger' }))],
   ['radio', 'Unlock', 'Unlock', GARAGE_DOOR],
+  ['radio', 'Unlock', 'Unlock', UNTYPED_LOCK],
 ])('confirms the %s "%s", which may unlock', async (role, name, confirmLabel, device) => {
   const { listWrites } = await renderAppliance(device);
   await pressButton(/^Door/);

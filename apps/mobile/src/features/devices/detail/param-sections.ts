@@ -1,7 +1,7 @@
 import type { Device, Param, ParamRole } from '@sdc/contracts';
-import { isSwitchParam, listReadOnlyParams, listWritableParams } from '../../controls';
+import { listReadOnlyParams, listWritableParams } from '../../controls';
 import { findKindView } from '../kinds/kind-views';
-import { findMainParam } from '../main-param';
+import { canToggleParam, findMainParam } from '../main-param';
 
 interface ParamSections {
   heroParam: Param | undefined;
@@ -24,7 +24,8 @@ export function groupParamsBySection(device: Device): ParamSections {
     heroParam,
     controlParams: listWritableParams(device).filter(
       (param) =>
-        !hasRole(param, view?.controlledRoles) && (param !== heroParam || !isSwitchParam(param)),
+        !hasRole(param, view?.controlledRoles) &&
+        (param !== heroParam || !canToggleParam(device, param)),
     ),
     valueParams: listReadOnlyParams(device).filter(
       (param) => !hasRole(param, view?.displayedRoles) && param !== heroParam,

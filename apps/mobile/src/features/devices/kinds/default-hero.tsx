@@ -5,7 +5,6 @@ import { Gauge, sizes, Text, useDeviceAppearance, useTheme, useWindowLayout } fr
 import {
   formatControlValue,
   getValueWording,
-  isSwitchParam,
   LastKnownAge,
   OnOffButtons,
   PowerButton,
@@ -13,6 +12,7 @@ import {
 } from '../../controls';
 import { HeroCard, HeroState } from '../detail/hero-card';
 import { LastUpdate } from '../detail/last-update';
+import { canToggleParam } from '../main-param';
 import { Reading } from '../reading';
 import type { KindProps } from './kind-props';
 
@@ -61,8 +61,10 @@ function ValueHero({ device, param }: KindProps) {
   const { colors } = useTheme();
   const { accentColor } = useDeviceAppearance(device);
   const isOnline = useIsNodeOnline(device.nodeId);
-  const { value, isLastKnown } = useParamControl(device, param);
-  const wording = getValueWording(device, param, value);
+  const binding = useParamControl(device, param);
+  const wording = getValueWording(device, param, param.value);
+  const { value } = wording ? param : binding;
+  const isLastKnown = wording ? binding.isUnconfirmed : binding.isLastKnown;
   const isAlert = wording?.needsAttention;
   const percent = param.name === device.roles.level ? readLevelPercent(param, value) : null;
   const gaugeColor = isOnline && !isLastKnown ? accentColor : colors.outline;
@@ -104,7 +106,7 @@ export function DefaultHero({ device, param }: { device: Device; param: Param | 
       </HeroCard>
     );
   }
-  return isSwitchParam(param) ? (
+  return canToggleParam(device, param) ? (
     <SwitchHero device={device} param={param} />
   ) : (
     <ValueHero device={device} param={param} />

@@ -1,14 +1,8 @@
 import { readLevelPercent, type Device, type Param } from '@sdc/contracts';
 import { StyleSheet, View } from 'react-native';
 import { Gauge, spacing, Text, useTheme } from '../../../ui';
-import {
-  getValueWording,
-  isSwitchParam,
-  LastKnownAge,
-  useParamControl,
-  useValueFormat,
-} from '../../controls';
-import { findMainParam } from '../main-param';
+import { getValueWording, LastKnownAge, useParamControl, useValueFormat } from '../../controls';
+import { canToggleParam, findMainParam } from '../main-param';
 import { Reading } from '../reading';
 import { Tile, type TileFrame } from '../tiles/tile';
 import { LabeledValue, TileState } from '../tiles/tile-texts';
@@ -47,7 +41,7 @@ function ValueTile(props: KindTileProps) {
   const { device, param, frame } = props;
   const { formatValue } = useValueFormat();
   const { value, isLastKnown } = useParamControl(device, param);
-  const wording = getValueWording(device, param, value);
+  const wording = getValueWording(device, param, param.value);
   const isAlert = wording?.needsAttention === true;
 
   function renderValue() {
@@ -73,7 +67,7 @@ export function DefaultTile({ device, frame }: { device: Device; frame: TileFram
   const param = findMainParam(device);
   if (param === undefined) return <Tile {...frame} tone="resting" />;
   const props = { device, param, frame };
-  return isSwitchParam(param) ? <SwitchTile {...props} /> : <ValueTile {...props} />;
+  return canToggleParam(device, param) ? <SwitchTile {...props} /> : <ValueTile {...props} />;
 }
 
 const styles = StyleSheet.create({

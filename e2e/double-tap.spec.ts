@@ -1,6 +1,8 @@
+import { HOME_NETWORK } from '@sdc/dev/simulator/board/wifi-networks';
+import { connectBoard, getNetworkRow } from './support/add-device-steps';
 import { getTile, openNodeDetail } from './support/device-steps';
 import { expect } from './support/fixtures';
-import { getButton, pressButton } from './support/page-steps';
+import { getButton, getTextField, pressButton } from './support/page-steps';
 import { test } from './support/sharing-fixtures';
 import { getRequestCard, openSharingRequests } from './support/sharing-steps';
 
@@ -9,6 +11,8 @@ const TAP_INTERVAL_MS = 400;
 /** Taps twice at the centre of `control`. The page's clock advances only between the taps. */
 async function tapTwice(control, waitForFirstResult) {
   const page = control.page();
+  // The fake clock cannot cancel the removal timer of an earlier tap's guard.
+  await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
   await control.tap({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
   await page.clock.install();
@@ -47,6 +51,23 @@ test('a double tap accepts only one sharing request', async ({ household, addNod
 
   await pressButton(cards, /^Decline/);
   await expect(guestPage.getByRole('alert')).toContainText(/declined/i);
+});
+
+test('a double tap on Connect does not cancel the set-up', async ({
+  user,
+  openSignedInPage,
+  addBoard,
+}) => {
+  const [page, board] = await Promise.all([openSignedInPage(user), addBoard()]);
+  board.faults.injectFault({ step: 'credentials', type: 'noResponse' });
+  await connectBoard(page, board);
+  await getNetworkRow(page, HOME_NETWORK.ssid).click();
+  await getTextField(page, 'Wi-Fi password').fill(HOME_NETWORK.password);
+  const cancelButton = getButton(page, 'Cancel');
+
+  await tapTwice(getButton(page, 'Connect'), () => expect(cancelButton).toBeVisible());
+
+  await expect(cancelButton).toBeVisible();
 });
 
 test('a switch takes both taps of a double tap', async ({ household }) => {

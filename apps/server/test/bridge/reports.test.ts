@@ -38,7 +38,7 @@ describe('reports', () => {
     await client.query('set plan_cache_mode = force_generic_plan');
     await client.query({ ...statement, values: statement.values.map(() => '{}'), callback: null });
     const parameters = statement.values.map(() => `'{}'`).join();
-    const { rows } = await client.query(`explain execute "commit-report-group"(${parameters})`);
+    const { rows } = await client.query(`explain execute "${statement.name}"(${parameters})`);
     const plan = rows.map((row) => row['QUERY PLAN']).join('\n');
     expect(plan).toContain('param_writes_pkey');
     expect(plan).not.toContain('Seq Scan');

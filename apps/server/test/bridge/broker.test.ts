@@ -39,7 +39,11 @@ describe('identity', () => {
 
   it('disconnects a revoked node within an hour if the announcement was lost', async () => {
     const [{ node, nodeId }, other] = [await fixture.addNode(), await fixture.addNode()];
-    const revocation = { certificateFingerprint: null, certificatePem: null };
+    const revocation = {
+      revokedAt: new Date(),
+      certificateFingerprint: null,
+      certificatePem: null,
+    };
     await fixture.server.database
       .updateTable('nodeIdentities')
       .set(revocation)

@@ -57,7 +57,7 @@ export class Simulator {
 
   /** Adds a powered board whose flash exists already, perhaps without the newer fields. */
   startBoard(flash: Flash, environment: BoardEnvironment = {}): SimulatedBoard {
-    const defaults = createFlash(flash);
+    const defaults = createFlash({ profile: flash.profile, firmware: flash.firmware });
     const board = new SimulatedBoard({
       flash: { ...defaults, ...flash, firmware: defaults.firmware },
       clock: environment.clock ?? new BoardClock(),

@@ -2,6 +2,7 @@ import { createAccountsModule } from './modules/accounts';
 import { createActivityModule } from './modules/activity';
 import { createAdminModule } from './modules/admin';
 import { createAlertsModule } from './modules/alerts';
+import { createFirmwareModule } from './modules/firmware';
 import { createHistoryModule } from './modules/history';
 import { createIdentitiesModule } from './modules/identities';
 import { createNodesModule, type ConfigParser } from './modules/nodes';
@@ -36,10 +37,17 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
   const operations = createOperationsModule(platform, { identities, notifications });
   const sharing = createSharingModule(platform, { accounts, nodes, state, notifications });
   const history = createHistoryModule(platform, { nodes, state, notifications });
-  createActivityModule(platform, { nodes, state, sharing });
+  const activity = createActivityModule(platform, { nodes, state, sharing });
   const alerts = createAlertsModule(platform, { nodes, state, notifications });
   const scenes = createScenesModule(platform, { nodes, state });
   createRulesModule(platform, { accounts, nodes, state, notifications, alerts, scenes });
+  const firmware = createFirmwareModule(platform, {
+    accounts,
+    nodes,
+    state,
+    notifications,
+    activity,
+  });
   const preferences = createPreferencesModule(platform, { nodes });
   const admin = createAdminModule(platform, {
     accounts,
@@ -60,6 +68,7 @@ export function createModules(platform: Platform, { parseConfig, notifier }: Mod
     history,
     alerts,
     scenes,
+    firmware,
     preferences,
   };
 }

@@ -31,7 +31,11 @@ export interface ApiRequest {
   endpoint: Endpoint;
   /** Path and query, relative to the server's URL. */
   path: string;
-  init: { method: string; headers: Record<string, string>; body?: string };
+  init: {
+    method: string;
+    headers: Record<string, string>;
+    body?: string | Uint8Array<ArrayBuffer>;
+  };
 }
 
 interface RequestInput {
@@ -59,14 +63,15 @@ export function buildApiRequest(endpoint: Endpoint, input: RequestInput = {}): A
     if (value !== undefined) searchParams.append(name, String(value));
   }
   const search = searchParams.toString();
-  const { method } = endpoint;
+  const { method, contentType = 'application/json' } = endpoint;
+  const content = endpoint.contentType ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body);
   return {
     endpoint,
     path: search === '' ? pathname : `${pathname}?${search}`,
     init:
       body === undefined
         ? { method, headers: {} }
-        : { method, headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) },
+        : { method, headers: { 'content-type': contentType }, body: content },
   };
 }
 

@@ -2,6 +2,7 @@ import type { Socket } from 'node:net';
 import type { TLSSocket } from 'node:tls';
 import { Gauge } from 'prom-client';
 import type { Modules } from '../create-modules';
+import { updatesOfferedChannel } from '../modules/firmware';
 import { certificateRevocationChannel, type IdentityService } from '../modules/identities';
 import { nodeReleasedChannel, nodesConnectedChannel, type WriteDispatcher } from '../modules/state';
 import { HOUR_MS } from '../platform/clock';
@@ -69,6 +70,11 @@ class DeviceBridge {
       eventBus.addListener(nodeReleasedChannel, (release) => {
         connectionRegistry.findConnection(release.nodeId)?.handleRelease(release);
       }),
+      eventBus.addListener(updatesOfferedChannel, (offers) => {
+        for (const offer of offers) {
+          connectionRegistry.findConnection(offer.nodeId)?.updateLink?.sendOffer(offer);
+        }
+      }),
       eventBus.addListener(nodesConnectedChannel, ({ processId, nodeIds }) => {
         if (processId !== processLock.processId) nodeIds.forEach(closeConnection);
       }),
@@ -133,7 +139,7 @@ class DeviceBridge {
 
 export function createDeviceBridge(
   { clock, eventBus, lifecycle, logger, metrics, processLock }: Platform,
-  { identities, nodes, state, history, alerts }: Modules,
+  { identities, nodes, state, history, alerts, firmware }: Modules,
 ): DeviceBridge {
   const bridge = new DeviceBridge({
     clock,
@@ -150,6 +156,7 @@ export function createDeviceBridge(
     writeDispatcher: state.writeDispatcher,
     sampleRecorder: history.sampleRecorder,
     nodeAlertService: alerts.nodeAlertService,
+    updateTracker: firmware.updateTracker,
   });
   lifecycle.addComponent(bridge);
   return bridge;

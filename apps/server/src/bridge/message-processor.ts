@@ -2,7 +2,7 @@ import type { IPublishPacket } from 'mqtt-packet';
 import type { NodeAlertService } from '../modules/alerts';
 import type { SampleRecorder } from '../modules/history';
 import type { AssociationService } from '../modules/nodes';
-import type { ReportedState, ReportService } from '../modules/state';
+import type { Report, ReportedState, ReportService } from '../modules/state';
 import { MINUTE_MS } from '../platform/clock';
 import type { Platform } from '../platform/platform';
 import type { CompletionCallback } from '../platform/tasks/batch-queue';
@@ -13,7 +13,9 @@ import { decodePayload, InvalidPayloadError } from './payloads/firmware-json';
 import { parseMapping } from './payloads/mapping-payload';
 import { parseNodeReport } from './payloads/params-payload';
 import { parseTimeSeries } from './payloads/time-series-payload';
+import { parseUpdateStatus } from './payloads/update-payloads';
 import type { MessageKind } from './topics';
+import type { UpdateLink } from './update-link';
 
 /** Keeps a node that sends only invalid payloads from filling the log. */
 const LOG_INTERVAL_MS = MINUTE_MS;
@@ -31,6 +33,7 @@ export class MessageProcessor {
 
   constructor(
     private readonly state: ReportedState,
+    private readonly updateLink: UpdateLink,
     private readonly dependencies: ProcessorDependencies,
   ) {}
 
@@ -40,23 +43,43 @@ export class MessageProcessor {
       if (kind === 'report' || kind === 'bootReport') {
         // Reports are most of the traffic, so their path creates no promise.
         const values = parseNodeReport(decodePayload(packet.payload), this.state.config);
-        const report = { values, isBootReport: kind === 'bootReport' };
-        this.dependencies.reportService.submitReport(this.state, report, callback);
+        this.submitReport({ values, isBootReport: kind === 'bootReport' }, callback);
       } else if (kind === 'ignored') {
         callback();
       } else {
-        this.processPacket(kind, packet).then(
-          () => callback(),
-          (error: unknown) => callback(this.handleFailure(kind, error)),
-        );
+        this.settleMessage(kind, this.processPacket(kind, packet), callback);
       }
     } catch (error) {
       callback(this.handleFailure(kind, error));
     }
   }
 
+  private submitReport(report: Report, callback: CompletionCallback): void {
+    const { reportService } = this.dependencies;
+    const signal = this.updateLink.readSignal(report);
+    if (signal === null) {
+      reportService.submitReport(this.state, report, callback);
+      return;
+    }
+    reportService.submitReport(this.state, report, (error) => {
+      if (error) callback(error);
+      else this.settleMessage('report', this.updateLink.recordSignal(signal), callback);
+    });
+  }
+
+  private settleMessage(
+    kind: MessageKind,
+    task: Promise<void>,
+    callback: CompletionCallback,
+  ): void {
+    task.then(
+      () => callback(),
+      (error: unknown) => callback(this.handleFailure(kind, error)),
+    );
+  }
+
   private async processPacket(
-    kind: 'config' | 'timeSeries' | 'mapping' | 'alert',
+    kind: Exclude<MessageKind, 'report' | 'bootReport' | 'ignored'>,
     packet: IPublishPacket,
   ) {
     const { reportService, sampleRecorder, associationService, nodeAlertService } =
@@ -65,7 +88,12 @@ export class MessageProcessor {
     const text = decodePayload(packet.payload);
     switch (kind) {
       case 'config':
-        return reportService.replaceConfig(this.state, parseConfig(text));
+        await reportService.replaceConfig(this.state, parseConfig(text));
+        return this.updateLink.handleConfig();
+      case 'updateFetch':
+        return this.updateLink.recordSignal({ type: 'idle' });
+      case 'updateStatus':
+        return this.updateLink.recordSignal(parseUpdateStatus(text));
       case 'timeSeries':
         return sampleRecorder.recordTimeSeries(this.state, parseTimeSeries(text, config));
       case 'mapping': {

@@ -1,5 +1,6 @@
 import type { WriteRequest } from '@sdc/contracts';
 import type { IPublishPacket, ISubscribePacket, IUnsubscribePacket, Packet } from 'mqtt-packet';
+import type { UpdateTracker } from '../modules/firmware';
 import {
   listErasingWrites,
   type NodeRelease,
@@ -16,6 +17,7 @@ import type { MqttSocket, SocketListener } from './mqtt-socket';
 import { PROBE_PAYLOAD, serializeWrites } from './payloads/params-payload';
 import { PresenceMonitor, type MonitoredConnection } from './presence-monitor';
 import { NodeTopics } from './topics';
+import { UpdateLink } from './update-link';
 
 const MAX_MESSAGE_ID = 65_535;
 /** Granted whatever the node asks for: at QoS 0 it would acknowledge neither writes nor probes. */
@@ -27,6 +29,7 @@ const REFRESH_DELAY_MS = 2000;
 export interface ConnectionDependencies extends ProcessorDependencies {
   presenceService: PresenceService;
   reportGapDetector: ReportGapDetector;
+  updateTracker: UpdateTracker;
 }
 
 interface UnacknowledgedWrite {
@@ -36,6 +39,7 @@ interface UnacknowledgedWrite {
 
 /** The MQTT session of an authenticated node. No message is retained or routed to another node. */
 export class NodeConnection implements MonitoredConnection, SocketListener {
+  updateLink?: UpdateLink;
   private readonly topics: NodeTopics;
   private readonly presenceMonitor: PresenceMonitor;
   private readonly writesByMessageId = new Map<Packet['messageId'], UnacknowledgedWrite>();
@@ -55,13 +59,15 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   }
 
   async open(duplicateFilter: DuplicateFilter, onClosed: () => void): Promise<void> {
-    const { presenceService, reportService, clock } = this.dependencies;
-    const { nodeId, socket } = this;
+    const { presenceService, reportService, updateTracker, clock } = this.dependencies;
+    const { nodeId, socket, topics } = this;
     try {
       await presenceService.registerConnection(nodeId);
       this.state = await reportService.loadState(nodeId);
       this.state.correctionSender = { clock, sendWrites: (writes) => this.sendOwnWrites(writes) };
-      const processor = new MessageProcessor(this.state, this.dependencies);
+      const sendMessage = (payload: string, topic: string) => this.sendMessage(payload, topic);
+      this.updateLink = new UpdateLink({ state: this.state, topics, updateTracker, sendMessage });
+      const processor = new MessageProcessor(this.state, this.updateLink, this.dependencies);
       this.messageQueue = new MessageQueue({ clock, socket, processor, duplicateFilter });
       this.presenceMonitor.start();
     } finally {
@@ -163,10 +169,19 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
       );
       await this.socket.suspendDuringTask(this.presenceMonitor.handleSubscription());
     }
+    if (subscriptions.some(({ topic }) => topic === this.topics.offerTopic)) {
+      const record = this.dependencies.updateTracker
+        .recordSignal(this.nodeId, { type: 'subscription' })
+        .catch((cause: unknown) =>
+          this.socket.close(new Error('Subscription was not saved', { cause })),
+        );
+      await this.socket.suspendDuringTask(record);
+    }
     const granted = subscriptions.map(({ topic }) =>
       this.topics.canSubscribe(topic) ? DELIVERY_QOS : SUBSCRIPTION_FAILURE_CODE,
     );
     this.socket.sendPacket({ cmd: 'suback', messageId, granted });
+    this.updateLink?.handleSubscriptions(subscriptions.map(({ topic }) => topic));
   }
 
   private removeSubscriptions({ messageId, unsubscriptions }: IUnsubscribePacket): void {
@@ -176,11 +191,11 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   }
 
   /** Returns the message id. */
-  private sendMessage(payload: string): number {
+  private sendMessage(payload: string, topic = this.topics.writeTopic): number {
     this.lastMessageId = (this.lastMessageId % MAX_MESSAGE_ID) + 1;
     this.socket.sendPacket({
       cmd: 'publish',
-      topic: this.topics.writeTopic,
+      topic,
       payload,
       messageId: this.lastMessageId,
       qos: DELIVERY_QOS,

@@ -1,5 +1,13 @@
 export type MessageKind =
-  'config' | 'report' | 'bootReport' | 'alert' | 'mapping' | 'timeSeries' | 'ignored';
+  | 'config'
+  | 'report'
+  | 'bootReport'
+  | 'alert'
+  | 'mapping'
+  | 'timeSeries'
+  | 'updateFetch'
+  | 'updateStatus'
+  | 'ignored';
 
 const WRITE_SUFFIX = 'params/remote';
 /** Firmware built with AWS basic ingest puts this and a rule name before each published topic. */
@@ -15,6 +23,8 @@ const KIND_BY_SUFFIX = new Map<string, MessageKind>([
   ['user/mapping', 'mapping'],
   ['tsdata', 'timeSeries'],
   ['simple_tsdata', 'timeSeries'],
+  ['otafetch', 'updateFetch'],
+  ['otastatus', 'updateStatus'],
 ]);
 
 /** The topics that one node may use. */
@@ -25,6 +35,10 @@ export class NodeTopics {
   constructor(nodeId: string) {
     this.prefix = `node/${nodeId}/`;
     this.writeTopic = this.prefix + WRITE_SUFFIX;
+  }
+
+  get offerTopic(): string {
+    return `${this.prefix}otaurl`;
   }
 
   /**

@@ -4,6 +4,7 @@ import { ConfigError } from '../platform/config/config-error';
 import { ServiceError } from '../platform/errors';
 import { addBackupCommands } from './backup-commands';
 import { CommandError, type OperationRunner, type ProcessContext } from './command-context';
+import { addFirmwareCommands } from './firmware-commands';
 import { addNodeCommands } from './node-commands';
 import { addTlsCommands } from './tls-commands';
 import { addUserCommands } from './user-commands';
@@ -24,6 +25,7 @@ function createProgram(processContext: ProcessContext): Command {
   addUserCommands(program, runOperation);
   addNodeCommands(program, runOperation);
   addBackupCommands(program, runOperation);
+  addFirmwareCommands(program, runOperation);
   addTlsCommands(program, runOperation);
   return program;
 }

@@ -20,6 +20,7 @@ const USER_MESSAGE_BY_CODE: Record<ErrorCode, string> = {
   last_administrator: 'The server needs an administrator. Make someone else one first.',
   user_exists: 'This e-mail address already has an account',
   version_conflict: 'This was changed elsewhere in the meantime',
+  update_in_progress: 'The update has already started',
   payload_too_large: 'That is too much data to send at once',
   unsupported_media_type: 'The server accepts only JSON',
   rate_limited: 'Too many attempts. Try again in a moment.',

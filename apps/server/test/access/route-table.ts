@@ -11,6 +11,7 @@ import {
   type Scenario,
   type TokenScope,
 } from './access-scenario';
+import { FIRMWARE_ROUTE_ROWS } from './firmware-rows';
 import { ADMIN_ROUTE_TABLE } from './admin-route-table';
 
 interface RequestInput {
@@ -344,4 +345,6 @@ export const ROUTE_TABLE: RouteRow[] = [
   defineRow(endpoints.testChannel, PRIMARY_ONLY, addressChannel),
   defineRow(endpoints.getWebPushKey, USER_ROLES),
   defineRow(endpoints.setOfflineAlert, READING_ROLES, { body: { isEnabled: true } }),
+
+  ...FIRMWARE_ROUTE_ROWS,
 ];

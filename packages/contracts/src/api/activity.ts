@@ -41,6 +41,15 @@ const activityDetailSchema = z.discriminatedUnion('type', [
     ]),
     email: z.string().describe('The party other than the current primary user.'),
   }),
+  z.object({
+    type: z.enum([
+      'firmware.approved',
+      'firmware.started',
+      'firmware.succeeded',
+      'firmware.failed',
+    ]),
+    firmwareName: z.string().describe('The new version, or the label of an Arduino image.'),
+  }),
 ]);
 export type ActivityDetail = z.infer<typeof activityDetailSchema>;
 

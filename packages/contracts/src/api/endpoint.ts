@@ -14,6 +14,8 @@ export interface Endpoint {
   tokenScope?: ApiTokenScope;
   params?: z.ZodType;
   query?: z.ZodType;
+  /** Makes `body` a file instead of JSON. */
+  contentType?: 'application/octet-stream';
   body?: z.ZodType;
   successStatus: 200 | 201 | 202 | 204;
   response?: z.ZodType;

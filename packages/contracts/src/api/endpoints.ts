@@ -9,10 +9,13 @@ import { associationEndpoints } from './associations';
 import { authEndpoints } from './auth';
 import { channelEndpoints } from './channels';
 import { claimEndpoints } from './claims';
+import { firmwareImageEndpoints } from './firmware-images';
+import { firmwareUpdateEndpoints } from './firmware-updates';
 import { historyEndpoints } from './history';
 import { nodeEndpoints } from './nodes';
 import { notificationEndpoints } from './notifications';
 import { preferenceEndpoints } from './preferences';
+import { rolloutEndpoints } from './rollouts';
 import { ruleEndpoints } from './rules';
 import { sceneEndpoints } from './scenes';
 import { serverInfoEndpoints } from './server-info';
@@ -38,6 +41,9 @@ export const endpoints = {
   ...notificationEndpoints,
   ...channelEndpoints,
   ...activityEndpoints,
+  ...firmwareUpdateEndpoints,
+  ...firmwareImageEndpoints,
+  ...rolloutEndpoints,
   ...adminServerEndpoints,
   ...adminFleetEndpoints,
   ...adminUserEndpoints,

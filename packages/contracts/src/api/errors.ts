@@ -20,6 +20,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   last_administrator: 409,
   user_exists: 409,
   version_conflict: 409,
+  update_in_progress: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

@@ -53,6 +53,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('rule.updated'), rule: ruleSchema }),
   z.object({ type: z.literal('rule.removed'), ruleId: idSchema }),
   z.object({ type: z.literal('timedWrites.changed'), nodeId: idSchema }),
+  z.object({ type: z.literal('firmware.changed'), nodeId: idSchema }),
   z.object({ type: z.literal('shareRequest.updated'), shareRequest: shareRequestSchema }),
   z.object({ type: z.literal('notification.created'), notification: notificationSchema }),
   z.object({ type: z.literal('notifications.read'), ids: z.array(idSchema) }),

@@ -22,7 +22,7 @@ const secondsSchema = z
   .max(RULE_LIMITS.maxDurationSeconds, 'Choose at most 30 days');
 const positiveSecondsSchema = secondsSchema.min(1, 'Choose at least 1 second');
 
-const localTimeSchema = z
+export const localTimeSchema = z
   .string()
   .overwrite((time) => time.trim().replace(/^\d:/, '0$&'))
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time such as 06:30')

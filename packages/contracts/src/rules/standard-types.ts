@@ -4,6 +4,7 @@ export const SERVICE_TYPES = {
   schedule: 'esp.service.schedule',
   scenes: 'esp.service.scenes',
   system: 'esp.service.system',
+  update: 'esp.service.ota',
 } as const;
 
 /** RainMaker param types with product behaviour. */
@@ -34,4 +35,7 @@ export const PARAM_TYPES = {
   reboot: 'esp.param.reboot',
   wifiReset: 'esp.param.wifi-reset',
   factoryReset: 'esp.param.factory-reset',
+  updateUrl: 'esp.param.ota_url',
+  updateStatus: 'esp.param.ota_status',
+  updateInfo: 'esp.param.ota_info',
 } as const;

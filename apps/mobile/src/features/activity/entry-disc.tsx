@@ -14,6 +14,10 @@ const ICON_BY_ENTRY_TYPE: Record<Exclude<ActivityDetail['type'], 'param.changed'
   'node.added': 'plus',
   'node.online': 'cloud-check-outline',
   'node.offline': 'cloud-off-outline',
+  'firmware.approved': 'chip',
+  'firmware.started': 'chip',
+  'firmware.succeeded': 'chip',
+  'firmware.failed': 'chip',
   'share.requested': 'account-plus',
   'share.accepted': 'account-check',
   'share.updated': 'account-edit',
@@ -28,8 +32,10 @@ const ICON_BY_ENTRY_TYPE: Record<Exclude<ActivityDetail['type'], 'param.changed'
 };
 
 function getDiscColors(type: ActivityDetail['type']): { container: ColorName; content: ColorName } {
-  if (type === 'node.online') return { container: 'successContainer', content: 'success' };
-  if (type === 'node.offline') return { container: 'errorContainer', content: 'error' };
+  if (type === 'node.online' || type === 'firmware.succeeded')
+    return { container: 'successContainer', content: 'success' };
+  if (type === 'node.offline' || type === 'firmware.failed')
+    return { container: 'errorContainer', content: 'error' };
   return { container: 'primaryContainer', content: 'onPrimaryContainer' };
 }
 

@@ -36,7 +36,7 @@ export function describeEntry(
   const { detail } = entry;
   const names = { actor: getActorName(entry, viewerId), node: node.name };
   if (detail.type !== 'param.changed') {
-    return t(`activity.${detail.type}`, { ...names, email: 'email' in detail ? detail.email : '' });
+    return t(`activity.${detail.type}`, { email: '', firmwareName: '', ...detail, ...names });
   }
 
   const service = findByName(node.services, detail.deviceName);

@@ -26,10 +26,11 @@ export function describeGroup(
   const actor = getActorName(entry, viewerId);
   const number = isPartial ? t('activity.groups.orMore', { number: group.length }) : group.length;
   if (detail.type !== 'param.changed') {
-    const email = 'email' in detail ? detail.email : '';
     return t(`activity.${detail.type}`, {
+      email: '',
+      firmwareName: '',
+      ...detail,
       actor,
-      email,
       node: t('activity.groups.nodes', { number }),
     });
   }

@@ -30,6 +30,9 @@ const APPEARANCE_BY_TYPE: Record<Notification['type'], { icon: IconName; palette
   'server.problem': { icon: 'server-outline', palette: 'coral' },
   'rule.message': { icon: 'bell-outline', palette: 'blue' },
   'rule.problem': { icon: 'alert-circle', palette: 'coral' },
+  'firmware.available': { icon: 'chip', palette: 'blue' },
+  'firmware.scheduled': { icon: 'chip', palette: 'blue' },
+  'firmware.failed': { icon: 'chip', palette: 'coral' },
   'node.alert': { icon: 'alert', palette: 'amber' },
   'node.offline': { icon: 'cloud-off-outline', palette: 'coral' },
 };

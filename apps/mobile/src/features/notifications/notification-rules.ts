@@ -28,6 +28,9 @@ export function getNotificationHref(
     case 'shareRequest.declined':
       return getNodeHref(nodeId, 'sharing');
     case 'node.associationConflict':
+    case 'firmware.available':
+    case 'firmware.scheduled':
+    case 'firmware.failed':
       return getNodeHref(nodeId);
     default:
       return device && otherDevices.length === 0

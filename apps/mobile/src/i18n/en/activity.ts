@@ -109,6 +109,12 @@ export const activity = {
     online: '{{node}} came online',
     offline: '{{node}} went offline',
   },
+  firmware: {
+    approved: '{{actor}} approved the update of {{node}} to {{firmwareName}}',
+    started: '{{node}} started updating to {{firmwareName}}',
+    succeeded: '{{node}} finished updating to {{firmwareName}}',
+    failed: "The update of {{node}} to {{firmwareName}} didn't finish",
+  },
   share: {
     requested: '{{actor}} invited {{email}} to {{node}}',
     accepted: '{{actor}} accepted the invitation to {{node}}',

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { isJsonObject } from '@sdc/contracts';
+import { ARDUINO_PROJECT_NAME, isJsonObject, PARAM_TYPES, SERVICE_TYPES } from '@sdc/contracts';
 import { z } from 'zod';
 import { computeParamKey, type DeviceConfig, type ParsedConfig } from '../../modules/nodes';
 import {
@@ -12,8 +12,6 @@ import { paramDefinitionSchema } from './param-definition';
 
 /** The examples of ESP-IDF and Arduino name every node "ESP RainMaker Device" or the like. */
 const STOCK_NODE_NAME_PATTERN = /^ESP RainMaker\b/i;
-/** Every Arduino core has this project name, and a RainMaker version before 2.0.0. */
-const ARDUINO_PROJECT_NAME = 'arduino-lib-builder';
 
 const textSchema = z.string().default('').catch('');
 
@@ -38,6 +36,7 @@ const infoSchema = z.object({
   model: textSchema,
   fw_version: textSchema,
   project_name: textSchema,
+  platform: textSchema,
 });
 
 const configSchema = z.object({
@@ -62,6 +61,12 @@ function buildDeviceConfig(
   return { name, type, isService, primaryParam, attributes, params };
 }
 
+function findUpdateUrlParam(services: z.infer<typeof deviceSchema>[]) {
+  const service = services.find(({ type }) => type === SERVICE_TYPES.update);
+  const param = service?.params.find(({ type }) => type === PARAM_TYPES.updateUrl);
+  return service && param ? { deviceName: service.name, param: param.name } : null;
+}
+
 export function parseConfig(document: string): ParsedConfig {
   const json = parseFirmwareJson(document);
   if (!isJsonObject(json))
@@ -83,7 +88,11 @@ export function parseConfig(document: string): ParsedConfig {
       type: info.type,
       model: info.model,
       fwVersion: info.fw_version,
+      projectName: info.project_name,
+      chip: info.platform,
+      updateUrlParam: findUpdateUrlParam(services),
       configVersion: config_version,
+      // Every Arduino core has a RainMaker version before 2.0.0.
       hasRawStrings: (info.project_name || info.model) === ARDUINO_PROJECT_NAME,
       attributes,
       devices: new Map(deviceConfigs.map((device) => [device.name, device])),

@@ -12,6 +12,9 @@ import { ParamActivityRecorder } from './param-activity-recorder';
 
 export { activityUpdatedChannel } from './activity-log';
 export type { ActivityUpdate } from './activity.repository';
+export type { ActivityLog };
+
+export type ActivityModule = ReturnType<typeof createActivityModule>;
 
 interface ActivityModuleDependencies {
   nodes: NodesModule;
@@ -23,7 +26,7 @@ interface ActivityModuleDependencies {
 export function createActivityModule(
   { clock, database, eventBus, lifecycle }: Platform,
   { nodes, state, sharing }: ActivityModuleDependencies,
-): void {
+) {
   const { nodeAccessService } = nodes;
   const activityLog = new ActivityLog({ clock, eventBus });
   const updateThrottle = new ActivityUpdateThrottle(activityLog, clock);
@@ -44,4 +47,5 @@ export function createActivityModule(
   });
   lifecycle.addComponent(updateThrottle);
   lifecycle.addRetentionTask('activity', (time) => activityService.deleteExpiredEntries(time));
+  return { activityLog };
 }

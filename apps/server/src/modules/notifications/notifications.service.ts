@@ -22,6 +22,7 @@ export type UserEvent = ServerEventOfType<
   | 'rule.updated'
   | 'rule.removed'
   | 'timedWrites.changed'
+  | 'firmware.changed'
 >;
 
 /** Carries the events whose recipients do not depend on access to a node. */

@@ -20,6 +20,7 @@ export { listErasingWrites, nodeReleasedChannel, type NodeRelease } from './form
 export type { PendingReport, ReportCommitPart } from './reports/report-commit';
 export type { ParamChange } from './reports/reported-changes';
 export type { ReportedParam, ReportedState } from './reports/reported-state';
+export type { Report } from './reports/reports.service';
 export {
   nodesConnectedChannel,
   reportsCommittedChannel,

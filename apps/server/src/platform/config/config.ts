@@ -21,6 +21,8 @@ export interface Config {
   /** An origin, without a trailing slash. */
   publicUrl: string;
   publicHost: string;
+  /** The origin from which nodes download firmware. */
+  firmwareDownloadUrl: string;
   host: string;
   port: number;
   httpsPort: number | null;
@@ -72,6 +74,7 @@ export function loadConfig(environment: Environment): Config {
     appSecret: settings.APP_SECRET,
     publicUrl,
     publicHost,
+    firmwareDownloadUrl: new URL(settings.FIRMWARE_DOWNLOAD_URL ?? publicUrl).origin,
     host: settings.HOST,
     port: settings.PORT,
     httpsPort: settings.HTTPS_PORT ?? null,

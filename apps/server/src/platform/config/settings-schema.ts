@@ -101,6 +101,7 @@ export const settingsSchema = z.object({
     .string('is required; generate one with `openssl rand -hex 32`')
     .min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
   PUBLIC_URL: originSchema.optional(),
+  FIRMWARE_DOWNLOAD_URL: originSchema.optional(),
   HOST: hostSchema.default('0.0.0.0'),
   PORT: portSchema.default(8080),
   HTTPS_PORT: portSchema.optional(),

@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 import type { AccountTables } from './tables/account-tables';
 import type { ChannelTables } from './tables/channel-tables';
 import type { FleetTables } from './tables/fleet-tables';
+import type { FirmwareTables } from './tables/firmware-tables';
 import type { HistoryTables } from './tables/history-tables';
 import type { IdentityTables } from './tables/identity-tables';
 import type { NodeTables } from './tables/node-tables';
@@ -20,6 +21,7 @@ export type Tables = PlatformTables &
   OperationTables &
   FleetTables &
   HistoryTables &
+  FirmwareTables &
   RuleTables &
   SceneTables &
   SharingTables;

@@ -26,6 +26,7 @@ import * as administrators from './migrations/022-administrators';
 import * as maintenance from './migrations/023-maintenance';
 import * as notificationChannels from './migrations/024-notification-channels';
 import * as fleet from './migrations/025-fleet';
+import * as firmware from './migrations/026-firmware';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -54,6 +55,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['023-maintenance', maintenance],
   ['024-notification-channels', notificationChannels],
   ['025-fleet', fleet],
+  ['026-firmware', firmware],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -30,6 +30,7 @@ function describeEndpoint(operationId: string, endpoint: Endpoint): FastifySchem
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
+    ...(endpoint.contentType && { consumes: [endpoint.contentType] }),
     response: {
       [successStatus]: response ?? z.undefined().describe('No content'),
       default: errorResponseSchema.describe('Refusal or failure'),

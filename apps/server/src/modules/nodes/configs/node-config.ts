@@ -28,6 +28,11 @@ export interface NodeConfig {
   type: string;
   model: string;
   fwVersion: string;
+  /** Empty, like `chip`, if the firmware does not report it. */
+  projectName: string;
+  chip: string;
+  /** The param that starts a firmware update in params mode. */
+  updateUrlParam: { deviceName: string; param: string } | null;
   configVersion: string;
   /** The firmware is known to neither escape nor unescape JSON strings. */
   hasRawStrings: boolean;
@@ -41,6 +46,9 @@ export const EMPTY_NODE_CONFIG: NodeConfig = {
   type: '',
   model: '',
   fwVersion: '',
+  projectName: '',
+  chip: '',
+  updateUrlParam: null,
   configVersion: '',
   hasRawStrings: false,
   attributes: [],

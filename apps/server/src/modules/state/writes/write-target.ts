@@ -76,9 +76,11 @@ export function requireValidValue(
 }
 
 export function buildConfirmation({ key, definition }: ParamConfig): WriteConfirmation {
-  // A Wi-Fi reset disconnects the node before it can echo.
+  // A Wi-Fi reset disconnects the node before it can echo, and an update's URL is never echoed.
   const isAppliedOnDelivery =
-    definition.uiType === 'trigger' || definition.type === PARAM_TYPES.wifiReset;
+    definition.uiType === 'trigger' ||
+    definition.type === PARAM_TYPES.wifiReset ||
+    definition.type === PARAM_TYPES.updateUrl;
   return { paramKey: key, isAppliedOnDelivery, resultParamKeys: [key] };
 }
 

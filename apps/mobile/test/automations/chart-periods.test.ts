@@ -103,3 +103,13 @@ it("summarizes a lock in its kind's words", () => {
   expect(summarizeValues([1, 0, 1])).toEqual(['Locked for 2 h']);
   expect(summarizeValues([1, 2])).toEqual(['Locked', 'Jammed']);
 });
+
+it.each([
+  [[0, 0], 'Closed'],
+  [[0, 40], 'Between Closed and 40% open'],
+])('summarizes the positions %j as "%s"', (values, expectedText) => {
+  const params = [buildParam('Position', { dataType: 'int' })];
+  const device = buildDevice('Gate', { type: 'esp.device.garage-door', params });
+  const series = createHourlySeries(values, true);
+  expect(summarizeSeries(series, device.params[0], { device })).toEqual([expectedText]);
+});

@@ -63,12 +63,13 @@ function summarizeValues(series: Series, param: Param, context: FormatContext): 
     ];
   }
   const [min, max] = getValueExtent(series);
-  return hasKindWording(param, context)
-    ? [t('history.summary.between', { min: formatValue(min), max: formatValue(max) })]
-    : [
-        t('history.summary.lowest', { value: formatValue(min) }),
-        t('history.summary.highest', { value: formatValue(max) }),
-      ];
+  const extent = { min: formatValue(min), max: formatValue(max) };
+  if (hasKindWording(param, context))
+    return [extent.min === extent.max ? extent.min : t('history.summary.between', extent)];
+  return [
+    t('history.summary.lowest', { value: extent.min }),
+    t('history.summary.highest', { value: extent.max }),
+  ];
 }
 
 /** Returns the summary texts of a series with at least one point. */

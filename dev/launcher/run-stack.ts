@@ -5,6 +5,7 @@ import createPrettyStream from 'pino-pretty';
 import { REALISTIC_DELAYS } from '../simulator/board/delays';
 import type { Metro } from '../stack/expo-cli';
 import { startStack, type Stack } from '../stack/start-stack';
+import { ADMIN_ACCOUNT, createDemoAdmin } from './demo-admin';
 import { GUEST_ACCOUNT, OWNER_ACCOUNT } from './demo-data';
 import { restoreBoards } from './flash-cache';
 
@@ -20,6 +21,7 @@ function printAddresses(stack: Stack, mailUrl: string): void {
 
   Demo account   ${OWNER_ACCOUNT.email}  ${OWNER_ACCOUNT.password}
   Its guest      ${GUEST_ACCOUNT.email}  ${GUEST_ACCOUNT.password}
+  Administrator  ${ADMIN_ACCOUNT.email}  ${ADMIN_ACCOUNT.password}
 
   The app's page stays blank while it is bundled, the first time for a minute or more.
   Press Ctrl-C to stop.
@@ -48,6 +50,7 @@ export async function runStack(addresses: Addresses, metro: Metro, signal: Abort
     serverDependencies: { logger },
   });
   try {
+    await createDemoAdmin(stack);
     const saveBoards = await restoreBoards(stack, CACHE_DIRECTORY);
     const saveTimer = setInterval(saveBoards, SAVE_INTERVAL_MS);
     try {

@@ -143,6 +143,7 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
     serverUrl,
     mqttPort,
     caCertificatePem,
+    firstRunUrl: firstServer.firstRunUrl,
     schemaName,
     simulator,
     createUser,

@@ -37,6 +37,25 @@ services:
       interval: 5s
       retries: 12
 
+  # Optional; see docs/connector.md.
+  connector:
+    profiles: [connector]
+    build: .
+    command: [node, --max-semi-space-size=1, /app/apps/connector/dist/main.js]
+    working_dir: /var/lib/connector
+    restart: unless-stopped
+    env_file:
+      - path: connector.env
+        required: false
+    # Matter needs the home network's multicast and IPv6.
+    network_mode: host
+    volumes:
+      - connector:/var/lib/connector
+    # The image's check is for the server.
+    healthcheck:
+      disable: true
+
 volumes:
   backups:
+  connector:
   database:

@@ -64,6 +64,14 @@ function restrictServerModule(name, index, names) {
   );
 }
 
+function restrictConnectorImports(glob, pattern) {
+  const appImports = {
+    regex: '^@sdc/(server|mobile)|^(\\.\\./)+(server|mobile)/',
+    message: 'The connector knows the server only through its public API.',
+  };
+  return restrictImports([`apps/connector/src/${glob}`], appImports, pattern);
+}
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -116,7 +124,7 @@ export default defineConfig(
     },
   },
   restrictImports(['packages/*/src/**'], {
-    regex: '^(@sdc/(server|mobile)|react|expo|node:)|/apps/',
+    regex: '^(@sdc/(server|mobile|connector)|react|expo|node:)|/apps/',
     message: 'A package must not import an app, React or a platform API.',
   }),
   restrictServerImports('', {
@@ -128,6 +136,23 @@ export default defineConfig(
     message: 'The platform has no domain knowledge; pass what it needs as an argument.',
   }),
   readServerModuleNames().map(restrictServerModule),
+  restrictConnectorImports('**', {
+    regex: '^@matter/|/matter/',
+    allowTypeImports: true,
+    message: 'matter.js is loaded on demand, so only src/matter may import it statically.',
+  }),
+  restrictConnectorImports('{model,home}/**', {
+    regex: '^(@matter/|mqtt)|/(matter|home-assistant)/',
+    message: 'The device model and the home must not import an adapter.',
+  }),
+  restrictConnectorImports('matter/**', {
+    regex: '/home-assistant/',
+    message: 'One adapter must not import the other.',
+  }),
+  {
+    files: ['apps/connector/src/{main,run-connector}.ts'],
+    rules: { 'no-restricted-syntax': ['error', restrictImportCalls(TOOLING_IMPORTS)] },
+  },
   restrictImports(['apps/mobile/index.ts', 'apps/mobile/src/**'], {
     regex: '^@sdc/server|/features/[^/]+/.',
     message: 'Use a feature only through its index, and do not import the server.',

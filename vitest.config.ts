@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-const TEST_DIRECTORIES = '{packages/*,apps/server,dev,bench}/test';
+const TEST_DIRECTORIES = '{packages/*,apps/server,apps/connector,dev,bench}/test';
 
 function defineSuite(name, options) {
   return {
@@ -33,7 +33,7 @@ export default defineConfig({
       defineSuite('conformance', { include: [`${TEST_DIRECTORIES}/conformance/**/*.test.ts`] }),
     ],
     coverage: {
-      include: ['{packages/*,apps/server}/src/**/*.ts'],
+      include: ['{packages/*,apps/server,apps/connector}/src/**/*.ts'],
       exclude: ['**/*_pb.ts'],
       reporter: ['text-summary', 'html'],
       thresholds: { 'apps/server/src/**': { lines: 90 }, 'packages/*/src/**': { lines: 90 } },

@@ -31,6 +31,8 @@ async function buildRelease(directory: string, webAppDirectory?: string): Promis
   });
   const serverDirectory = join(directory, 'apps/server/dist');
   await runCommand`tsx apps/server/build.ts --output-directory ${serverDirectory} --web-app-directory ${webDirectory}`;
+  const connectorDirectory = join(directory, 'apps/connector/dist');
+  await runCommand`tsx apps/connector/build.ts --output-directory ${connectorDirectory}`;
 
   const metafilePath = join(serverDirectory, 'metafile.json');
   const { manifest, lockfile } = await buildRuntimeManifest(PROJECT_DIRECTORY, metafilePath);

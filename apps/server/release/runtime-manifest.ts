@@ -91,7 +91,11 @@ export async function buildRuntimeManifest(projectDirectory: string, metafilePat
       private: true,
       type: 'module',
       engines,
-      scripts: { start: scripts.start, cli: 'node apps/server/dist/cli.js' },
+      scripts: {
+        start: scripts.start,
+        cli: 'node apps/server/dist/cli.js',
+        connector: scripts.connector,
+      },
       dependencies,
     },
     lockfile: {

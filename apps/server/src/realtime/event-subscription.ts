@@ -162,6 +162,7 @@ export class EventSubscription implements Subscriber {
       shareRequests,
       notifications,
       preferences,
+      userId: apiToken ? userId : undefined,
     };
     return { fields, batches };
   }
@@ -239,12 +240,18 @@ export class EventSubscription implements Subscriber {
     this.nodeWatcher.watchExpiry(view.node);
   }
 
-  /** These events concern the account, which is closed to API tokens. */
+  /** These events concern the account, of which an API token gets only its nodes' alerts. */
   private sendUserEvent(event: UserEvent): void {
     const { actor, socket } = this.client;
     const isInSnapshot =
       event.type === 'notification.created' &&
       this.snapshotNotificationIds.has(event.notification.id);
-    if (!actor.apiToken && !isInSnapshot) socket.sendEvent(event);
+    if (actor.apiToken ? this.isReadableAlert(event) : !isInSnapshot) socket.sendEvent(event);
+  }
+
+  private isReadableAlert(event: UserEvent): boolean {
+    if (event.type !== 'notification.created') return false;
+    const { type, nodeId } = event.notification;
+    return type === 'node.alert' && nodeId !== null && this.nodeFilter.canReadNode(nodeId);
   }
 }

@@ -47,6 +47,11 @@ export class NodeEventFilter {
     if (this.nodesById.delete(nodeId)) this.socket.sendEvent({ type: 'node.removed', nodeId });
   }
 
+  canReadNode(nodeId: string): boolean {
+    const access = this.nodesById.get(nodeId)?.access ?? null;
+    return canPerformNodeAction(access, 'read', this.clock.getTimeMs());
+  }
+
   /** True if `report` overtook the message of an earlier change, which may be a loss of access. */
   hasVersionGap({ nodeId, stateVersion }: CommittedReport): boolean {
     const node = this.nodesById.get(nodeId);

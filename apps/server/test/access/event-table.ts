@@ -60,6 +60,12 @@ export const TOKEN_EVENT_TABLE: EventRow[] = [
   ['write.updated', "a secondary user's write", ['secondary'], writeAsSecondaryUser],
   ['scene.updated', 'a new scene', READING_ROLES, (scenario) => addressScene(scenario)],
   ['scene.removed', 'a deleted scene', READING_ROLES, deleteAnnouncedScene],
+  [
+    'notification.created',
+    'an alert',
+    READING_ROLES,
+    ({ node }) => node.publishMessage('alert', { 'esp.alert.str': 'Smoke' }),
+  ],
 ];
 
 export const EVENT_TABLE: EventRow[] = [
@@ -81,12 +87,6 @@ export const EVENT_TABLE: EventRow[] = [
   ['activity.updated', 'a declined request', ['primary'], declineShareRequest],
   ['shareRequest.updated', 'a cancelled request', ['invited', 'primary'], cancelShareRequest],
   ['notification.created', 'a declined request', ['primary'], declineShareRequest],
-  [
-    'notification.created',
-    'an alert',
-    READING_ROLES,
-    ({ node }) => node.publishMessage('alert', { 'esp.alert.str': 'Smoke' }),
-  ],
   ['rule.updated', "a secondary user's rule", ['secondary'], addressRule],
   [
     'rule.removed',

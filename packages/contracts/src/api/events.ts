@@ -37,6 +37,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
     shareRequests: pendingShareRequestsSchema,
     notifications: z.array(notificationSchema),
     preferences: preferencesSchema.optional().describe('Absent for an API token.'),
+    userId: idSchema.optional().describe('For an API token: the user for whom it acts.'),
   }),
   z.object({
     type: z.literal('params.reported'),

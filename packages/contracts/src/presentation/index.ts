@@ -7,4 +7,4 @@ export * from './param-roles';
 export * from './present-device';
 export * from './present-param';
 export * from './value-format';
-export { COMMON_UNITS } from './quantities';
+export { COMMON_UNITS, parseName } from './quantities';

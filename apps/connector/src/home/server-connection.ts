@@ -1,0 +1,81 @@
+import { createServerClient, openWebSocketEventStream } from '@sdc/client';
+import { EVENTS_PATH } from '@sdc/contracts';
+import { EventEmitter, once } from 'node:events';
+import NodeWebSocket from 'ws';
+import { describeError, SettingError } from '../errors';
+import { omitRepeatedLines, type Logger } from '../logger';
+import { Home } from './home';
+
+const COMMAND_TIMEOUT_MS = 5000;
+
+interface ServerConnection {
+  /** Resolves at the first snapshot. */
+  home: Promise<Home>;
+  /** Resolves at `close`, or rejects when the server refuses the token. */
+  closure: Promise<undefined>;
+  close: () => void;
+}
+
+/** Follows the server's events, and reconnects for as long as the token is valid. */
+export function connectToServer(
+  serverUrl: string,
+  accessToken: string,
+  logger: Logger,
+): ServerConnection {
+  const statusLogger = omitRepeatedLines(logger);
+  const api = createServerClient({ fetch, serverUrl, accessToken, timeoutMs: COMMAND_TIMEOUT_MS });
+  const lifecycle = new EventEmitter<{ ready: [Home]; close: [SettingError?] }>();
+  let home: Home | undefined;
+  let socketError: unknown;
+  let isTokenRefused = false;
+
+  const stream = openWebSocketEventStream(
+    {
+      createSocket() {
+        const socket = new NodeWebSocket(serverUrl.replace(/^http/, 'ws') + EVENTS_PATH);
+        // It implements the part of the standard interface that the event stream uses.
+        return socket.on('error', (error) => (socketError = error)) as unknown as WebSocket;
+      },
+      tokenProvider: {
+        getAccessToken: () => Promise.resolve(accessToken),
+        invalidateAccessToken() {
+          isTokenRefused = true;
+          const message = `The server at ${serverUrl} refused API_TOKEN: it is mistyped, expired or revoked.`;
+          lifecycle.emit('close', new SettingError(message));
+        },
+      },
+    },
+    {
+      onConnecting: () => (socketError = undefined),
+      onEvent(event) {
+        if (event.type === 'snapshot') {
+          statusLogger.info(`Connected to the server at ${serverUrl}`);
+          if (event.userId === undefined) {
+            const message = "API_TOKEN is a session's access token instead of an API token.";
+            lifecycle.emit('close', new SettingError(message));
+            return;
+          }
+          home ??= new Home(event.userId, api);
+          lifecycle.emit('ready', home);
+        }
+        home?.applyEvent(event);
+      },
+      onUnreachable() {
+        if (isTokenRefused) return;
+        const cause = describeError(socketError ?? 'no response');
+        statusLogger.error(`Cannot reach SERVER_URL=${serverUrl}: ${cause}. Retrying.`);
+        home?.markUnreachable();
+      },
+    },
+  );
+
+  return {
+    home: once(lifecycle, 'ready').then(([readyHome]) => readyHome as Home),
+    closure: once(lifecycle, 'close').then(([error]) => {
+      stream.close();
+      if (error instanceof SettingError) throw error;
+      return undefined;
+    }),
+    close: () => void lifecycle.emit('close'),
+  };
+}

@@ -19,6 +19,7 @@ import { createFakeAuthService } from './fake-auth-service';
 import { createFakeGateway } from './fake-gateway';
 import { createFakeProvisioning } from './fake-provisioning';
 import { createFakePushService } from './fake-push-service';
+import { rejectServerRequest } from './fake-request';
 import { createFakeServerService, type FakeServerOptions } from './fake-server-service';
 import { FakeWrites, type OperationReportBuilder } from './fake-writes';
 import { createMemoryStorage } from './memory-storage';
@@ -65,6 +66,13 @@ export function createFakeServices({
     authService,
     pendingCodeStore: createPendingCodeStore(createMemoryStorage(), sessionScope),
     pushService: createFakePushService(),
+    channelService: {
+      listChannels: () => account.runRequest(() => []),
+      createChannel: rejectServerRequest,
+      updateChannel: rejectServerRequest,
+      deleteChannel: rejectServerRequest,
+      testChannel: rejectServerRequest,
+    },
     fileService: {
       pickTextFile: () => Promise.resolve({ status: 'cancelled' }),
       saveCsvFile: () => Promise.resolve(),

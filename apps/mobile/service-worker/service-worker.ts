@@ -2,6 +2,7 @@ import { clientsClaim, type WorkboxPlugin } from 'workbox-core';
 import { precacheAndRoute, PrecacheFallbackPlugin, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly } from 'workbox-strategies';
+import { handlePushMessages } from './push-messages';
 
 declare const self: ServiceWorkerGlobalScope;
 /** The files of the exported app. Nothing else is cached. */
@@ -25,6 +26,7 @@ const pageStrategy = new NetworkOnly({
 });
 registerRoute(new NavigationRoute(pageStrategy, { denylist: [SERVER_PATH_PATTERN] }));
 precacheAndRoute(PRECACHE_ENTRIES);
+handlePushMessages();
 
 // Each open page decides for itself when to reload.
 void self.skipWaiting();

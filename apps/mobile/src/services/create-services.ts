@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { resumePendingAssociations } from '@sdc/provisioning/machine/resume-associations';
+import { createChannelService } from './channels/channel-service';
 import { createServerServices } from './create-server-services';
 import { createDeviceConnector } from './device-connector/create-device-connector';
 import { createFileService } from './files/create-file-service';
@@ -12,7 +13,7 @@ import { ignoreError } from './promises';
 import { buildProvisioningDependencies } from './provisioning/provisioning-dependencies';
 import { createSearchPrefixStore } from './provisioning/search-prefix-store';
 import { createPushService } from './push/create-push-service';
-import { createUnavailablePushService } from './push/push-service';
+import { createWebPushService } from './push/create-web-push-service';
 import { getRandomBytes } from './random-bytes';
 import type { Services } from './services';
 
@@ -32,7 +33,8 @@ export function createServices(): Services {
     ...serverServices,
     pushService: hostEnvironment.notifications
       ? createPushService(hostEnvironment.notifications, sessionScope, subscribeToLifecycle)
-      : createUnavailablePushService(),
+      : createWebPushService(sessionScope, subscribeToLifecycle),
+    channelService: createChannelService(() => sessionScope.requireSession().gateway.api),
     fileService: createFileService(),
     searchPrefixStore: createSearchPrefixStore(AsyncStorage),
     wakeLockStore: createWakeLockStore(AsyncStorage),

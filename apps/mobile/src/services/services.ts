@@ -18,6 +18,7 @@ import { createContext, use } from 'react';
 import type { Analytics } from './analytics/posthog-analytics';
 import type { AuthService } from './auth/auth-service';
 import type { PendingCodeStore } from './auth/pending-code-store';
+import type { ChannelService } from './channels/channel-service';
 import type { FileService } from './files/file-service';
 import type { NodeStore } from './nodes/node-store';
 import type { Subscribe } from './observable';
@@ -69,6 +70,7 @@ export interface Services {
   activityService: ActivityService;
   historyService: HistoryService;
   pushService: PushService;
+  channelService: ChannelService;
   fileService: FileService;
   analytics: Analytics;
   provisioningBackend: ProvisioningBackend;

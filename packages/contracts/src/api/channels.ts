@@ -13,8 +13,9 @@ export type ChannelMessage = Omit<Notification, 'type'> & {
 };
 
 /** Returns the app's screen on which the user can act on a delivered message. */
-export function getMessagePath({ type }: Pick<ChannelMessage, 'type'>): string {
+export function getMessagePath({ type, ruleId }: Pick<ChannelMessage, 'type' | 'ruleId'>): string {
   if (type === 'channel.test') return CHANNELS_SCREEN_PATH;
+  if (ruleId !== undefined) return `/rules/${encodeURIComponent(ruleId)}`;
   return type === 'shareRequest.received' ? '/sharing-requests' : '/notifications';
 }
 

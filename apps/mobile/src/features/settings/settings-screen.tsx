@@ -17,9 +17,9 @@ import {
   Text,
   useSnackbar,
 } from '../../ui';
+import { ChannelsRow } from '../channels';
 import { ShareDevicesRow } from '../sharing';
 import { HomeSection } from './home-section';
-import { PushSection } from './push-section';
 import { ServerRow } from './server-row';
 import { TemperatureSection } from './temperature-section';
 
@@ -51,7 +51,11 @@ export function SettingsScreen() {
           <ShareDevicesRow />
         </ListCard>
       </Section>
-      <PushSection />
+      <Section title={t('channels.section')}>
+        <ListCard>
+          <ChannelsRow />
+        </ListCard>
+      </Section>
       <TemperatureSection />
       <Section title={t('settings.account')}>
         <ListCard dividerInset="icon">

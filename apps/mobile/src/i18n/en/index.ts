@@ -3,6 +3,7 @@ import { apiTokens } from './api-tokens';
 import { auth } from './auth';
 import { automations } from './automations';
 import { batch } from './batch';
+import { channels } from './channels';
 import { common } from './common';
 import { controls } from './controls';
 import { customise } from './customise';
@@ -26,6 +27,7 @@ export const en = {
   auth,
   automations,
   batch,
+  channels,
   common,
   controls,
   customise,

@@ -11,14 +11,6 @@ export const settings = {
     instructions: "On that phone's sign-in screen, choose the server and scan this code.",
     codeLabel: 'QR code of the server address',
   },
-  push: {
-    section: 'Notifications',
-    label: 'Push notifications',
-    description: 'Sharing requests and alerts from your devices',
-    blocked: "Turned off in your phone's settings",
-    openSettings: 'Open settings',
-    failed: "Couldn't change push notifications. Try again.",
-  },
   password: {
     title: 'Change password',
     introduction:

@@ -99,6 +99,7 @@ import lockOutline from '@iconify-icons/mdi/lock-outline';
 import logout from '@iconify-icons/mdi/logout';
 import magnify from '@iconify-icons/mdi/magnify';
 import mapClockOutline from '@iconify-icons/mdi/map-clock-outline';
+import messageBadgeOutline from '@iconify-icons/mdi/message-badge-outline';
 import minus from '@iconify-icons/mdi/minus';
 import minusBox from '@iconify-icons/mdi/minus-box';
 import minusCircleOutline from '@iconify-icons/mdi/minus-circle-outline';
@@ -149,6 +150,7 @@ import waterPercent from '@iconify-icons/mdi/water-percent';
 import weatherNight from '@iconify-icons/mdi/weather-night';
 import weatherSunsetDown from '@iconify-icons/mdi/weather-sunset-down';
 import weatherSunsetUp from '@iconify-icons/mdi/weather-sunset-up';
+import webhook from '@iconify-icons/mdi/webhook';
 import whiteBalanceSunny from '@iconify-icons/mdi/white-balance-sunny';
 import wifi from '@iconify-icons/mdi/wifi';
 import wifiCog from '@iconify-icons/mdi/wifi-cog';
@@ -262,6 +264,7 @@ export const ICONS = {
   logout,
   magnify,
   'map-clock-outline': mapClockOutline,
+  'message-badge-outline': messageBadgeOutline,
   minus,
   'minus-box': minusBox,
   'minus-circle-outline': minusCircleOutline,
@@ -312,6 +315,7 @@ export const ICONS = {
   'weather-night': weatherNight,
   'weather-sunset-down': weatherSunsetDown,
   'weather-sunset-up': weatherSunsetUp,
+  webhook,
   'white-balance-sunny': whiteBalanceSunny,
   wifi,
   'wifi-cog': wifiCog,

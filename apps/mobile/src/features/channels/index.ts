@@ -1,0 +1,1 @@
+export { ChannelsRow, ChannelsScreen } from './channels-screen';

@@ -46,8 +46,10 @@ export function createNodeEvents() {
     /** Ends each transaction that `nodesChangedChannel` announces. */
     nodesChanged: new DomainEvent<[TransactionScope, nodeIds: string[]]>(),
     ownershipStarted: new DomainEvent<[TransactionScope, StartedOwnership]>(),
-    /** The ownerships are still current while the handlers run. */
-    ownershipsEnding: new DomainEvent<[TransactionScope, Ownership[], OwnershipEndReason]>(),
+    /** The ownerships are still current while the handlers run. A transfer has `nextUserId`. */
+    ownershipsEnding: new DomainEvent<
+      [TransactionScope, Ownership[], OwnershipEndReason, nextUserId?: string]
+    >(),
     /** Follows `ownershipsEnding`, except at a transfer. Also the reset of a node without an owner. */
     nodesReleased: new DomainEvent<[TransactionScope, nodeIds: string[], 'removal' | 'reset']>(),
     /** For rows without a foreign key to the ownership. */
@@ -58,7 +60,11 @@ export function createNodeEvents() {
     setupSettingsAccepted: new DomainEvent<[TransactionScope, nodeId: string, SetupSettings]>(),
     configReplaced: new DomainEvent<[TransactionScope, nodeId: string, NodeConfig]>(),
     shareUpdated: new DomainEvent<
-      [TransactionScope, ShareReference, { terms: ShareTerms; actorUserId: string }]
+      [
+        TransactionScope,
+        ShareReference,
+        { previousTerms: ShareTerms; terms: ShareTerms; actorUserId: string },
+      ]
     >(),
     sharesRemoved: new DomainEvent<[TransactionScope, ShareReference[], ShareRemoval]>(),
   };

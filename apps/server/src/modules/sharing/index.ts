@@ -3,6 +3,7 @@ import type { AccountsModule } from '../accounts';
 import type { NodesModule } from '../nodes';
 import type { NotificationsModule } from '../notifications';
 import type { StateModule } from '../state';
+import { addAccessNotifications } from './access-notifications';
 import { ShareDecisionService } from './share-decisions.service';
 import { ShareRequestCleanupService } from './share-request-cleanup.service';
 import { ShareRequestPublisher } from './share-request-publisher';
@@ -53,6 +54,7 @@ export function createSharingModule(
   });
   const cleanupService = new ShareRequestCleanupService({ database, shareRequestPublisher });
 
+  addAccessNotifications(nodes, nodeViewService, notificationService);
   userService.deletionEvent.addHandler((userId) => cleanupService.cancelIncomingRequests(userId));
   nodes.events.ownershipsEnding.addHandler((scope, ownerships) => {
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);

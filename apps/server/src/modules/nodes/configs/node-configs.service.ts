@@ -40,8 +40,9 @@ export class NodeConfigService {
   /** Adds to each row the config that it references. */
   async attachConfigs<Row extends ConfigReference>(
     rows: Row[],
+    database = this.dependencies.database,
   ): Promise<(Row & { config: NodeConfig })[]> {
-    const { database, parseConfig } = this.dependencies;
+    const { parseConfig } = this.dependencies;
     const cachedConfigs = rows.map(({ configHash }) => this.findCachedConfig(configHash));
     const uncachedNodeIds = rows.flatMap((row, index) => (cachedConfigs[index] ? [] : row.nodeId));
     const loadedConfigs = new Map<string, NodeConfig>();

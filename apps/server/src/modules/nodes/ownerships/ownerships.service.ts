@@ -54,9 +54,10 @@ export class OwnershipService {
     nodeTransaction: NodeTransaction,
     ownerships: Ownership[],
     reason: OwnershipEndReason,
+    nextUserId?: string,
   ): Promise<void> {
     const { clockGuard, events, ownershipCleanup } = this.dependencies;
-    await events.ownershipsEnding.runHandlers(nodeTransaction, ownerships, reason);
+    await events.ownershipsEnding.runHandlers(nodeTransaction, ownerships, reason, nextUserId);
     // The epoch precedes the clock of every server process, so none of them can restore these.
     const retainedUntil = new Date(
       reason === 'reset' ? clockGuard.getLatestDate().getTime() + RESTORE_PERIOD_MS : 0,
@@ -80,7 +81,7 @@ export class OwnershipService {
     ownerships: Ownership[],
     newUserId: string,
   ): Promise<Ownership[]> {
-    await this.endOwnerships(nodeTransaction, ownerships, 'transfer');
+    await this.endOwnerships(nodeTransaction, ownerships, 'transfer', newUserId);
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);
     const createdAt = this.dependencies.clock.getDate();
     const repository = new OwnershipRepository(nodeTransaction.transaction);

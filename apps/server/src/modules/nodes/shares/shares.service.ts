@@ -47,6 +47,10 @@ export class ShareService {
     return shares.map(({ nodeId }) => nodeId);
   }
 
+  listNodeShares(transaction: Database, nodeIds: string[]): Promise<ShareReference[]> {
+    return new ShareRepository(transaction).listShares({ nodeIds });
+  }
+
   updateShare(address: ShareAddress, changes: Partial<ShareTerms>): Promise<Share> {
     const { clock, events, nodeTransactionRunner } = this.dependencies;
     return nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
@@ -60,7 +64,7 @@ export class ShareService {
         const repository = new ShareRepository(nodeTransaction.transaction);
         await repository.saveShares([ownershipId], userId, terms);
         nodeTransaction.markNodesChanged([nodeId], [userId]);
-        const update = { terms, actorUserId: address.userId };
+        const update = { previousTerms: share.access, terms, actorUserId: address.userId };
         await events.shareUpdated.runHandlers(nodeTransaction, share, update);
       }
       return { userId, email, ...terms };

@@ -67,8 +67,8 @@ export class NodeViewService {
   }
 
   /** Returns the display names of the owned nodes among `nodeIds`, with no access check. */
-  async loadNodeLabels(nodeIds: string[]): Promise<Map<string, NodeLabel>> {
-    const nodes = await this.loadNodeContents(nodeIds);
+  async loadNodeLabels(nodeIds: string[], transaction?: Database): Promise<Map<string, NodeLabel>> {
+    const nodes = await this.loadNodeContents(nodeIds, transaction);
     return new Map(
       nodes.map(({ nodeId, name, devices }) => [
         nodeId,
@@ -82,9 +82,9 @@ export class NodeViewService {
     return (await this.loadNodeContents(nodeIds)).flatMap(({ devices }) => devices);
   }
 
-  private async loadNodeContents(nodeIds: string[]) {
-    const rows = await this.repository.listOwnedNodes(nodeIds);
-    const nodes = await this.dependencies.nodeConfigService.attachConfigs(rows);
+  private async loadNodeContents(nodeIds: string[], database = this.dependencies.database) {
+    const rows = await new NodeViewRepository(database).listOwnedNodes(nodeIds);
+    const nodes = await this.dependencies.nodeConfigService.attachConfigs(rows, database);
     return nodes.map((node) => ({
       nodeId: node.nodeId,
       ...buildNodeContent(node, { canManage: false }),

@@ -31,6 +31,10 @@ interface FakeServicesOptions extends AccountData {
   buildOperationReports?: OperationReportBuilder;
 }
 
+function refuseAdminApi(): never {
+  throw new Error('The admin area requires a server');
+}
+
 /**
  * Builds in-memory services and the controls that tests use. The `NodeStore` is the app's own,
  * over an in-memory gateway, and has its snapshot when this function returns.
@@ -64,6 +68,7 @@ export function createFakeServices({
     ...createFakeProvisioning(account),
     serverService: createFakeServerService(server),
     authService,
+    adminService: { getApi: refuseAdminApi, getFirstRunApi: refuseAdminApi },
     pendingCodeStore: createPendingCodeStore(createMemoryStorage(), sessionScope),
     pushService: createFakePushService(),
     channelService: {

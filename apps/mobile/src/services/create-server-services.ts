@@ -1,3 +1,4 @@
+import { createAdminService } from './admin/create-admin-service';
 import { createPostHogAnalytics } from './analytics/posthog-analytics';
 import { createHttpAuthService } from './auth/http-auth-service';
 import { createPendingCodeStore } from './auth/pending-code-store';
@@ -33,6 +34,7 @@ export function createServerServices(platform: AppPlatform) {
       pendingCodeStore,
     ),
     pendingCodeStore,
+    adminService: createAdminService(platform, serverService.state, sessionScope),
     analytics: createPostHogAnalytics(platform, serverService.state, sessionScope),
     provisioningBackend: createProvisioningBackend(sessionScope),
     associationStore: createAssociationStore(sessionScope),

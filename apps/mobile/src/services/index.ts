@@ -1,4 +1,5 @@
 // Only interfaces, selectors and hooks are exported here, so importing them loads no native module.
+export type * from './admin/admin-service';
 export type * from './analytics/posthog-analytics';
 export type * from './auth/auth-service';
 export type * from './files/file-service';

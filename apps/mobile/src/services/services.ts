@@ -15,6 +15,7 @@ import type {
   RandomBytesGenerator,
 } from '@sdc/provisioning';
 import { createContext, use } from 'react';
+import type { AdminService } from './admin/admin-service';
 import type { Analytics } from './analytics/posthog-analytics';
 import type { AuthService } from './auth/auth-service';
 import type { PendingCodeStore } from './auth/pending-code-store';
@@ -61,6 +62,7 @@ export interface ActivityService {
 export interface Services {
   serverService: ServerService;
   authService: AuthService;
+  adminService: AdminService;
   pendingCodeStore: PendingCodeStore;
   nodeStore: NodeStore;
   ruleService: RuleService;

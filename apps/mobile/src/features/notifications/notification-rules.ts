@@ -19,6 +19,8 @@ export function getNotificationHref(
 ): string | null {
   if (type === 'shareRequest.received') return '/sharing-requests';
   if (ruleId !== undefined) return getRuleHref(ruleId);
+  if (type === 'server.problem') return '/admin?section=server';
+  if (type === 'account.passwordReset') return '/settings/password';
   if (nodeId === null) return '/';
   if (node === undefined) return null;
 

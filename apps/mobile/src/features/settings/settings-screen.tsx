@@ -17,6 +17,7 @@ import {
   Text,
   useSnackbar,
 } from '../../ui';
+import { AdminRow } from '../admin';
 import { ChannelsRow } from '../channels';
 import { ShareDevicesRow } from '../sharing';
 import { HomeSection } from './home-section';
@@ -45,6 +46,7 @@ export function SettingsScreen() {
           <Text variant="titleMedium">{user.email}</Text>
         </View>
       </Card>
+      <AdminRow />
       <HomeSection />
       <Section title={t('sharing.title')}>
         <ListCard>

@@ -1,7 +1,16 @@
 import { router, usePathname, useSegments } from 'expo-router';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { t } from '../../i18n';
-import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../../ui';
+import {
+  createThemedStyles,
+  Icon,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+  useWindowLayout,
+} from '../../ui';
+import { useIsAdmin } from '../admin';
 
 const DEVICES_TAB = {
   name: 'devices',
@@ -16,13 +25,23 @@ const OTHER_TABS = [
   { name: 'settings', href: '/settings', icon: 'cog-outline', activeIcon: 'cog' },
 ] as const;
 
+/** Only in the rail. On a phone, Settings leads there. */
+const ADMIN_TAB = {
+  name: 'admin',
+  href: '/admin',
+  icon: 'shield-account-outline',
+  activeIcon: 'shield-account',
+} as const;
+
 const INDICATOR_SIZE = { width: 60, height: 32 };
 
 export function NavigationTabs({ tabStyle }: { tabStyle?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   // The editors of rules and scenes belong to Automations.
   const pathname = usePathname().replace(/^\/(rules|scenes)\b/, '/automations');
-  const activeTab = OTHER_TABS.find(({ href }) => pathname.startsWith(href)) ?? DEVICES_TAB;
+  const { isCompact } = useWindowLayout();
+  const otherTabs = useIsAdmin() && !isCompact ? [...OTHER_TABS, ADMIN_TAB] : OTHER_TABS;
+  const activeTab = otherTabs.find(({ href }) => pathname.startsWith(href)) ?? DEVICES_TAB;
   const segments: string[] = useSegments();
 
   // The rail is also visible beside screens that are stacked on the tabs.
@@ -31,7 +50,7 @@ export function NavigationTabs({ tabStyle }: { tabStyle?: StyleProp<ViewStyle> }
     else router.dismissTo(href);
   }
 
-  return [DEVICES_TAB, ...OTHER_TABS].map((tab) => {
+  return [DEVICES_TAB, ...otherTabs].map((tab) => {
     const isActive = tab === activeTab;
     return (
       <Touchable

@@ -26,7 +26,8 @@ export const auth = {
     repeatPassword: 'The one that you chose for this account',
     wrongCodeOrPassword: "The code is wrong or has expired, or this isn't the password you chose.",
     restart: 'Start again with a new code',
-    mailUnavailable: 'Ask the person who runs it to create an account for you.',
+    mailUnavailable:
+      "Ask the person who runs it to create an account for you. If that's you, open the link that the server printed when it started.",
   },
   reset: {
     title: 'Forgot password',

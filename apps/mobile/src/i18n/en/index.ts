@@ -1,4 +1,5 @@
 import { activity } from './activity';
+import { admin } from './admin';
 import { apiTokens } from './api-tokens';
 import { auth } from './auth';
 import { automations } from './automations';
@@ -23,6 +24,7 @@ import { shell } from './shell';
 
 export const en = {
   activity,
+  admin,
   apiTokens,
   auth,
   automations,

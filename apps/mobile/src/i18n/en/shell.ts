@@ -4,6 +4,7 @@ export const shell = {
     automations: 'Automations',
     activity: 'Activity',
     settings: 'Settings',
+    admin: 'Admin',
   },
   noConnection: {
     title: 'No connection',

@@ -124,6 +124,8 @@ import radioboxMarked from '@iconify-icons/mdi/radiobox-marked';
 import refresh from '@iconify-icons/mdi/refresh';
 import restart from '@iconify-icons/mdi/restart';
 import serverOutline from '@iconify-icons/mdi/server-outline';
+import shieldAccount from '@iconify-icons/mdi/shield-account';
+import shieldAccountOutline from '@iconify-icons/mdi/shield-account-outline';
 import shieldAlert from '@iconify-icons/mdi/shield-alert';
 import shieldAlertOutline from '@iconify-icons/mdi/shield-alert-outline';
 import shieldCheckOutline from '@iconify-icons/mdi/shield-check-outline';
@@ -289,6 +291,8 @@ export const ICONS = {
   refresh,
   restart,
   'server-outline': serverOutline,
+  'shield-account': shieldAccount,
+  'shield-account-outline': shieldAccountOutline,
   'shield-alert': shieldAlert,
   'shield-alert-outline': shieldAlertOutline,
   'shield-check-outline': shieldCheckOutline,

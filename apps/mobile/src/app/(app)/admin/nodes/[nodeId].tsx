@@ -1,0 +1,1 @@
+export { FleetNodeScreen as default } from '../../../../features/admin';

@@ -1,5 +1,6 @@
 import type { ServerEvent } from '@sdc/contracts';
 import { READING_ROLES, USER_ROLES, type Role, type Scenario } from './access-scenario';
+import { createScenarioRollout } from './firmware-rows';
 import {
   addressRule,
   addressScene,
@@ -95,6 +96,7 @@ export const EVENT_TABLE: EventRow[] = [
     async (scenario) => scenario.users.secondary.api.deleteRule(await addressRule(scenario)),
   ],
   ['timedWrites.changed', 'a timed write', READING_ROLES, addressTimedWrite],
+  ['firmware.changed', 'an available update', ['primary'], createScenarioRollout],
   ['notifications.read', 'a read invitation', ['invited'], readInvitation],
   [
     'preferences.updated',

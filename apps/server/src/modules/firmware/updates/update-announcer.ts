@@ -111,11 +111,17 @@ export class UpdateAnnouncer {
     const { nodeViewService, notificationService } = this.dependencies;
     for (const userId of new Set(updates.flatMap(({ node }) => node.primaryUserId ?? []))) {
       const ownerUpdates = updates.filter(({ node }) => node.primaryUserId === userId);
-      const labels = await nodeViewService.loadNodeLabels(ownerUpdates.map(({ nodeId }) => nodeId));
+      const nodeIds = ownerUpdates.map(({ nodeId }) => nodeId);
+      const labels = await nodeViewService.loadNodeLabels(nodeIds, scope.transaction);
       const { nodeId, nameList } = describeNodes(
         [...labels].map(([id, { name }]) => ({ id, name })),
       );
-      const content = { ...buildText(nameList, ownerUpdates), nodeId, shareRequestId: null };
+      const content = {
+        ...buildText(nameList, ownerUpdates),
+        nodeId,
+        nodeIds,
+        shareRequestId: null,
+      };
       await notificationService.notifyUsers(scope, [userId], content);
     }
   }

@@ -10,6 +10,7 @@ interface Manifest {
   description: string;
   engines: Record<string, string>;
   scripts: Record<string, string>;
+  overrides: Dependencies;
 }
 
 interface LockedPackage {
@@ -68,7 +69,7 @@ function selectPackages(packages: PackagesByPath, names: string[]) {
  * imports, in the versions of the project's lockfile, so packaging needs no registry.
  */
 export async function buildRuntimeManifest(projectDirectory: string, metafilePath: string) {
-  const { name, version, description, engines, scripts } = await readJson<Manifest>(
+  const { name, version, description, engines, scripts, overrides } = await readJson<Manifest>(
     join(projectDirectory, 'package.json'),
   );
   const { packages } = await readJson<{ packages: PackagesByPath }>(
@@ -97,6 +98,7 @@ export async function buildRuntimeManifest(projectDirectory: string, metafilePat
         connector: scripts.connector,
       },
       dependencies,
+      overrides,
     },
     lockfile: {
       name,

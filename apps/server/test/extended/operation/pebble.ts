@@ -63,7 +63,7 @@ export async function startPebble({ validitySeconds = 90 * 86_400 } = {}) {
   const configPath = join(directory, 'pebble.json');
   await writeFile(configPath, JSON.stringify({ pebble }));
   await startListeningProgram(apiPort, 'env', [
-    ...['PEBBLE_VA_NOSLEEP=1', 'PEBBLE_ALTERNATE_ROOTS=1'],
+    ...['PEBBLE_VA_NOSLEEP=1', 'PEBBLE_ALTERNATE_ROOTS=1', 'PEBBLE_AUTHZREUSE=0'],
     ...['pebble', '-strict', `-config=${configPath}`, `-dnsserver=${dnsServer.address}`],
   ]);
   const sendManagementRequest = createHttpsSender(managementPort, 'localhost', apiCertificatePem);

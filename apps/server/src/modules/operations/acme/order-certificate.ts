@@ -26,7 +26,7 @@ function installTransport(signal: AbortSignal): void {
   acme.axios.defaults.adapter = async (config) => {
     const { status, headers, text } = await sendRequest(new URL(config.url ?? ''), {
       method: config.method,
-      headers: config.headers.toJSON(true) as Record<string, string>,
+      headers: config.headers.toJSON(true),
       body: config.data as string | undefined,
       signal,
     });

@@ -5,6 +5,7 @@ import NodeWebSocket from 'ws';
 import { describeError, SettingError } from '../errors';
 import { omitRepeatedLines, type Logger } from '../logger';
 import { Home } from './home';
+import { sendHttpRequest } from './http-request';
 
 const COMMAND_TIMEOUT_MS = 5000;
 
@@ -23,7 +24,12 @@ export function connectToServer(
   logger: Logger,
 ): ServerConnection {
   const statusLogger = omitRepeatedLines(logger);
-  const api = createServerClient({ fetch, serverUrl, accessToken, timeoutMs: COMMAND_TIMEOUT_MS });
+  const api = createServerClient({
+    fetch: sendHttpRequest,
+    serverUrl,
+    accessToken,
+    timeoutMs: COMMAND_TIMEOUT_MS,
+  });
   const lifecycle = new EventEmitter<{ ready: [Home]; close: [SettingError?] }>();
   let home: Home | undefined;
   let socketError: unknown;

@@ -7,6 +7,7 @@ import type { Logger } from '../logger';
 import type { Command } from '../model/controls';
 import { STABLE_ID_LENGTH, type Capability } from '../model/device-model';
 
+type BehaviorAddress = Pick<Behavior, 'endpoint' | 'type'>;
 type CapabilityType = Capability['type'];
 type CommandBuilder<Type extends CapabilityType> = (
   capability: Extract<Capability, { type: Type }>,
@@ -64,7 +65,7 @@ export class CommandRouter {
 
 /** Returns the functions with which a behavior commands a capability of one of `types`. */
 export function defineCommands<Type extends CapabilityType>(...types: Type[]) {
-  const sendCommand = ({ endpoint }: Behavior, buildCommand: CommandBuilder<Type>) =>
+  const sendCommand = ({ endpoint }: BehaviorAddress, buildCommand: CommandBuilder<Type>) =>
     endpoint.env.get(CommandRouter).sendCommand(endpoint, types, buildCommand);
 
   /**
@@ -72,7 +73,7 @@ export function defineCommands<Type extends CapabilityType>(...types: Type[]) {
    * the write is refused while the device is offline, and undone if the command fails.
    */
   function forwardWrites(
-    { endpoint, type }: Behavior,
+    { endpoint, type }: BehaviorAddress,
     attribute: string,
     buildCommand: (...input: [...Parameters<CommandBuilder<Type>>, number]) => Command | undefined,
   ): void {

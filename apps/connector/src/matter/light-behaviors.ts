@@ -22,6 +22,10 @@ export class BridgedLevelServer extends LevelControlServer.with('OnOff', 'Lighti
       return brightness && [...powerCommand, ...brightness.buildCommand(percent)];
     });
   }
+
+  override handleOnOffChange() {
+    // The default would show `onLevel`, which the device does not know.
+  }
 }
 
 function toDegrees(hue: number): number {

@@ -1,6 +1,7 @@
-import type { CreatedApiToken } from '@sdc/contracts';
 import { setStringAsync as copyText } from 'expo-clipboard';
-import { useState } from 'react';
+import type { Href } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { t } from '../../i18n';
 import {
   Button,
@@ -16,14 +17,24 @@ import {
   useSnackbar,
 } from '../../ui';
 
+interface CreatedTokenScreenProps {
+  name: string;
+  /** The token, alone or within settings. */
+  secretText: string;
+  usage: string;
+  parentHref: Href;
+  children?: ReactNode;
+}
+
 /** The only time that the secret of a token is shown. */
-export function CreatedTokenScreen({ token: { name, token } }: { token: CreatedApiToken }) {
+export function CreatedTokenScreen(props: CreatedTokenScreenProps) {
+  const { name, secretText, usage, parentHref, children } = props;
   const styles = useStyles();
   const showSnackbar = useSnackbar();
   const [isCopied, setIsCopied] = useState(false);
 
   async function copyToken() {
-    const hasSucceeded = await copyText(token).catch(() => false);
+    const hasSucceeded = await copyText(secretText).catch(() => false);
     setIsCopied(hasSucceeded);
     showSnackbar(hasSucceeded ? t('apiTokens.created.copied') : t('apiTokens.created.copyFailed'));
   }
@@ -33,7 +44,7 @@ export function CreatedTokenScreen({ token: { name, token } }: { token: CreatedA
       title={t('apiTokens.created.title')}
       subtitle={name}
       width="form"
-      parentHref="/settings/tokens"
+      parentHref={parentHref}
     >
       <Notice
         icon="shield-key-outline"
@@ -41,19 +52,20 @@ export function CreatedTokenScreen({ token: { name, token } }: { token: CreatedA
         message={t('apiTokens.created.warning')}
       />
       <Card>
-        <Text selectable weight="medium" style={styles.secret}>
-          {token}
-        </Text>
+        <View style={styles.secret}>
+          {secretText.split('\n').map((line) => (
+            <Text key={line} selectable weight="medium" style={styles.secretLine}>
+              {line}
+            </Text>
+          ))}
+        </View>
         <Button label={t('apiTokens.created.copy')} onPress={() => void copyToken()} />
         <Text variant="bodyMedium" color="onSurfaceVariant">
-          {t('apiTokens.created.usage')}
+          {usage}
         </Text>
       </Card>
-      <Button
-        variant="tonal"
-        label={t('common.done')}
-        onPress={() => navigateBack('/settings/tokens')}
-      />
+      {children}
+      <Button variant="tonal" label={t('common.done')} onPress={() => navigateBack(parentHref)} />
       <LeaveGuard
         isActive={!isCopied}
         title={t('apiTokens.created.leaveTitle')}
@@ -70,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.md,
     borderRadius: radii.field,
     backgroundColor: colors.surfaceVariant,
-    fontVariant: ['tabular-nums'],
+    gap: spacing.md,
   },
+  secretLine: { fontVariant: ['tabular-nums'] },
 }));

@@ -93,7 +93,14 @@ function RevokeButton({ token: { id, name } }: { token: ApiToken }) {
   );
 }
 
-export function TokenCard({ token, currentTimeMs }: { token: ApiToken; currentTimeMs: number }) {
+interface TokenCardProps {
+  token: ApiToken;
+  currentTimeMs: number;
+  /** The part of the catalog that words the last use. */
+  catalogKey: 'apiTokens' | 'connector';
+}
+
+export function TokenCard({ token, currentTimeMs, catalogKey }: TokenCardProps) {
   const { name, createdAt, lastUsedAt, expiresAt } = token;
   const timeAgo = useTimeAgo(lastUsedAt ?? createdAt);
   const isExpired = expiresAt !== undefined && Date.parse(expiresAt) <= currentTimeMs;
@@ -106,7 +113,9 @@ export function TokenCard({ token, currentTimeMs }: { token: ApiToken; currentTi
             {name}
           </Text>
           <Text variant="bodyMedium" color="onSurfaceVariant">
-            {lastUsedAt === null ? t('apiTokens.unused') : t('apiTokens.lastUse', { timeAgo })}
+            {lastUsedAt === null
+              ? t(`${catalogKey}.unused`)
+              : t(`${catalogKey}.lastUse`, { timeAgo })}
           </Text>
           {isExpired && <Tag tone="error" label={t('apiTokens.expired')} />}
         </View>

@@ -1,9 +1,8 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { t } from '../../i18n';
-import type { DirectoryEntry } from '../../services';
 import { FormTextField, ListCard, RadioRow, Section, Select } from '../../ui';
-import { formatNameList, listDeviceNames } from '../sharing';
+import { NodeScopeField, type NodeScopeFieldProps } from './node-scope-field';
 import { DEVICE_SCOPES, UNLIMITED_LIFETIME, type TokenForm } from './use-token-form';
 
 const LIFETIME_OPTIONS = [
@@ -14,17 +13,11 @@ const LIFETIME_OPTIONS = [
   })),
 ];
 
-interface TokenFieldsProps {
+interface TokenFieldsProps extends NodeScopeFieldProps {
   form: TokenForm;
-  /** Null for all nodes. */
-  nodes: DirectoryEntry[] | null;
-  canPickNodes: boolean;
-  onSelectAllNodes: () => void;
-  onPickNodes: () => void;
 }
 
-export function TokenFields(props: TokenFieldsProps) {
-  const { form, nodes, canPickNodes, onSelectAllNodes, onPickNodes } = props;
+export function TokenFields({ form, ...scopeProps }: TokenFieldsProps) {
   const { control } = form;
   const { value: selectedScope, onChange: selectScope } = useController({
     control,
@@ -58,24 +51,7 @@ export function TokenFields(props: TokenFieldsProps) {
           </ListCard>
         </View>
       </Section>
-      <Section title={t('apiTokens.form.devices')}>
-        <View role="radiogroup" aria-label={t('apiTokens.form.devices')}>
-          <ListCard>
-            <RadioRow
-              title={t('apiTokens.allDevices')}
-              isSelected={nodes === null}
-              onPress={onSelectAllNodes}
-            />
-            <RadioRow
-              title={t('apiTokens.form.someDevices')}
-              subtitle={nodes === null ? undefined : formatNameList(listDeviceNames(nodes))}
-              isSelected={nodes !== null}
-              disabled={!canPickNodes}
-              onPress={onPickNodes}
-            />
-          </ListCard>
-        </View>
-      </Section>
+      <NodeScopeField {...scopeProps} />
       <Select
         label={t('apiTokens.form.lifetime')}
         options={LIFETIME_OPTIONS}

@@ -25,19 +25,25 @@ function NewTokenButton(buttonProps: Pick<ComponentProps<typeof Button>, 'varian
   );
 }
 
-function TokenList({ query }: { query: ReturnType<typeof useTokensQuery> }) {
-  const { data: tokens, dataUpdatedAt, error, isPending, refetch } = query;
-  const serverUrl = useServerState().url ?? '';
+interface TokensQueryProps {
+  query: ReturnType<typeof useTokensQuery>;
+}
+
+export function TokensPlaceholder({ query: { isPending, error, refetch } }: TokensQueryProps) {
   if (isPending) return <ListSkeleton />;
-  if (tokens === undefined) {
-    return (
-      <ErrorState
-        title={t('apiTokens.loadFailed')}
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
-      />
-    );
-  }
+  return (
+    <ErrorState
+      title={t('apiTokens.loadFailed')}
+      message={getErrorMessage(error)}
+      onRetry={() => void refetch()}
+    />
+  );
+}
+
+function TokenList({ query }: TokensQueryProps) {
+  const { data: tokens, dataUpdatedAt } = query;
+  const serverUrl = useServerState().url ?? '';
+  if (tokens === undefined) return <TokensPlaceholder query={query} />;
   if (tokens.length === 0) {
     return (
       <EmptyState
@@ -53,7 +59,12 @@ function TokenList({ query }: { query: ReturnType<typeof useTokensQuery> }) {
   return (
     <>
       {tokens.map((token) => (
-        <TokenCard key={token.id} token={token} currentTimeMs={dataUpdatedAt} />
+        <TokenCard
+          key={token.id}
+          token={token}
+          currentTimeMs={dataUpdatedAt}
+          catalogKey="apiTokens"
+        />
       ))}
       <Text selectable variant="bodyMedium" color="onSurfaceVariant">
         {t('apiTokens.usage', { serverUrl })}

@@ -17,6 +17,7 @@ import {
   Text,
   useSnackbar,
 } from '../../ui';
+import { ConnectorSection } from '../connector';
 import { AdminRow } from '../admin';
 import { ChannelsRow } from '../channels';
 import { ShareDevicesRow } from '../sharing';
@@ -59,6 +60,7 @@ export function SettingsScreen() {
         </ListCard>
       </Section>
       <TemperatureSection />
+      <ConnectorSection />
       <Section title={t('settings.account')}>
         <ListCard dividerInset="icon">
           <ListRow

@@ -6,6 +6,7 @@ import { automations } from './automations';
 import { batch } from './batch';
 import { channels } from './channels';
 import { common } from './common';
+import { connector } from './connector';
 import { controls } from './controls';
 import { customise } from './customise';
 import { devices } from './devices';
@@ -31,6 +32,7 @@ export const en = {
   batch,
   channels,
   common,
+  connector,
   controls,
   customise,
   devices,

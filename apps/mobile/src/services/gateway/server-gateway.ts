@@ -1,5 +1,5 @@
 import type { EventStream, EventStreamListener } from '@sdc/client';
-import type { ApiClient, HistoryQuery, ServerEvent } from '@sdc/contracts';
+import type { ApiClient, HistoryQuery } from '@sdc/contracts';
 
 export type NodeApi = Pick<
   ApiClient,

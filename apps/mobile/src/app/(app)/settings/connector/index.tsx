@@ -1,0 +1,1 @@
+export { ConnectorScreen as default } from '../../../../features/connector';

@@ -1,0 +1,1 @@
+export { NewConnectorScreen as default } from '../../../../features/connector';

@@ -1,0 +1,2 @@
+export { ConnectorScreen, ConnectorSection } from './connector-screen';
+export { NewConnectorScreen } from './new-connector-screen';

@@ -6,9 +6,9 @@ import type { ByteRange } from './byte-range';
 import type { JobReference } from './download-urls';
 
 /** A connection holds one encrypted chunk at a time, however slowly the node reads. */
-const CHUNK_SIZE = 64 * 1024;
+const CHUNK_SIZE = 32 * 1024;
 /** Bounds the time for which downloads delay other work in an iteration of the event loop. */
-const CHUNKS_PER_ITERATION = 2;
+const CHUNKS_PER_ITERATION = 4;
 const PROGRESS_INTERVAL_MS = 1000;
 /** The firmware waits for the rest of a body forever, and runs no schedule meanwhile. */
 const STALL_TIMEOUT_MS = MINUTE_MS;
@@ -63,10 +63,8 @@ export class DownloadSender {
     response.once('close', () => {
       if (this.downloadsByNodeId.get(nodeId) === download) this.downloadsByNodeId.delete(nodeId);
     });
-    this.queueWrite(download);
-  }
-
-  private queueWrite(download: Download): void {
+    // The firmware waits only 5 s for the headers.
+    response.flushHeaders();
     this.writableDownloads.push(download);
     this.scheduleWrites();
   }
@@ -90,7 +88,9 @@ export class DownloadSender {
       if (error || response.destroyed) return;
       download.offset += chunk.length;
       if (download.offset < endOffset) {
-        this.queueWrite(download);
+        // Continuing a download until its socket is full costs less than alternating among all.
+        this.writableDownloads.unshift(download);
+        this.scheduleWrites();
       } else {
         response.end();
         this.recordProgress(download);

@@ -63,6 +63,8 @@ export function registerDownloadRoute(app: HttpApp, dependencies: DownloadDepend
       'content-length': endOffset - startOffset,
       ...(requestedRange && { 'content-range': `bytes ${startOffset}-${endOffset - 1}/${size}` }),
       'accept-ranges': 'bytes',
+      // The firmware sends one request, and an open connection would keep its TLS buffers.
+      connection: 'close',
       'cache-control': 'no-store, no-transform',
       // nginx would otherwise read the whole body at once, and hide the progress.
       'x-accel-buffering': 'no',

@@ -4,7 +4,7 @@ import { CommandSender, MAX_COMMAND_DELAY_MS } from '../src/home/command-sender'
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-/** Sends `changes` at once, each as a command, to a server that answers after `delayMs`. */
+/** Sends `changes` 1 ms apart, each as a command, to a server that answers after `delayMs`. */
 async function sendBurst(changes, { delayMs, results = [] }) {
   const sentValues = [];
   const sender = new CommandSender({
@@ -15,7 +15,10 @@ async function sendBurst(changes, { delayMs, results = [] }) {
   });
   const device = { id: 'a', nodeId: 'n', deviceName: 'Light' };
   const outcomes = Promise.allSettled(
-    changes.map(([param, value]) => sender.sendCommand(device, [{ param, value }])),
+    changes.map(async ([param, value], index) => {
+      await new Promise((resolve) => setTimeout(resolve, index));
+      await sender.sendCommand(device, [{ param, value }]);
+    }),
   );
   await vi.runAllTimersAsync();
   return { sentValues, errors: (await outcomes).flatMap(({ reason }) => reason?.message ?? []) };

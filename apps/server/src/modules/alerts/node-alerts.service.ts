@@ -1,6 +1,6 @@
 import type { ParamValues } from '@sdc/contracts';
 import { HOUR_MS, MINUTE_MS } from '../../platform/clock';
-import { runTransaction, type TransactionScope } from '../../platform/database/transaction';
+import type { TransactionScope } from '../../platform/database/transaction';
 import { DomainEvent } from '../../platform/events/domain-event';
 import { defineChannel } from '../../platform/events/event-bus';
 import type { Platform } from '../../platform/platform';
@@ -86,17 +86,11 @@ export class NodeAlertService {
     );
     // A node without an owner has no devices to describe.
     if (text === '') return;
-    await runTransaction(this.dependencies.database, (scope) =>
-      this.alertEvent.runHandlers(scope, { nodeId, text }),
-    );
     await this.firmwareThrottle.throttleAlert(nodeId, text, {
       sendAlert: () =>
         this.notifyReaders(nodeId, async (node, nodeTransaction) => {
           await nodeTransaction.lockNodes([nodeId]);
-          await new AlertSummaryRepository(nodeTransaction.transaction).recordFingerprint(
-            nodeId,
-            fingerprint,
-          );
+          await this.recordAlert(nodeTransaction, alert, text);
           return buildFirmwareNotification(node, text);
         }),
       deferAlert: () => this.deferAlert(alert, text),
@@ -140,15 +134,23 @@ export class NodeAlertService {
     );
   }
 
-  private deferAlert({ nodeId, fingerprint }: FirmwareAlert, text: string): Promise<void> {
+  private deferAlert(alert: FirmwareAlert, text: string): Promise<void> {
+    const { nodeId } = alert;
     return this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
       const [node] = await nodeTransaction.lockNodes([nodeId]);
       if (!node?.primaryUserId) return;
       const repository = new AlertSummaryRepository(nodeTransaction.transaction);
       const summary = await repository.findSummary(nodeId);
       await repository.saveSummary(nodeId, extendSummary(summary, text));
-      await repository.recordFingerprint(nodeId, fingerprint);
+      await this.recordAlert(nodeTransaction, alert, text);
     });
+  }
+
+  /** The event commits with the fingerprint, so a retransmission does not repeat it. */
+  private async recordAlert(scope: TransactionScope, alert: FirmwareAlert, text: string) {
+    const { nodeId, fingerprint } = alert;
+    await new AlertSummaryRepository(scope.transaction).recordFingerprint(nodeId, fingerprint);
+    await this.alertEvent.runHandlers(scope, { nodeId, text });
   }
 
   private async notifyReaders(nodeId: string, buildContent: ContentBuilder): Promise<boolean> {

@@ -38,7 +38,7 @@ export function createRulesModule(platform: Platform, modules: RulesModuleDepend
     database,
     logger,
     notificationService: modules.notifications.notificationService,
-    pool,
+    pool: platform.genericPlanPool,
     publishBudget,
     ruleAnnouncer: new RuleAnnouncer({ clock, database, eventBus }),
     contextBuilder,

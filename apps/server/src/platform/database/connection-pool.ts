@@ -28,14 +28,14 @@ function discardReadOnlySessions(pool: pg.Pool): void {
   });
 }
 
-function prepareSession(client: pg.ClientBase, schema: string): Promise<void> {
+function prepareSession(client: pg.ClientBase, settings: Record<string, string>): Promise<void> {
   // A connection in use reports its failure to the running query and also emits it, which would
   // end the process if the event had no listener.
   client.on('error', () => undefined);
   return applySessionSettings(client, {
     ...REQUIRED_DEFAULT_SETTINGS,
     ...KEEPALIVE_SETTINGS,
-    search_path: schema,
+    ...settings,
     // JIT compilation takes longer than any of the queries that it would accelerate.
     jit: 'off',
     statement_timeout: STATEMENT_TIMEOUT_MS,
@@ -43,13 +43,18 @@ function prepareSession(client: pg.ClientBase, schema: string): Promise<void> {
   });
 }
 
-export function createConnectionPool({ url, schema }: DatabaseConfig, logger: Logger): pg.Pool {
+export function createConnectionPool(
+  { url, schema }: DatabaseConfig,
+  logger: Logger,
+  sessionSettings: Record<string, string> = {},
+): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     connectionString: url,
     // The pool awaits the result, which its type declares as void.
-    onConnect: (client): unknown => prepareSession(client, schema),
+    onConnect: (client): unknown =>
+      prepareSession(client, { ...sessionSettings, search_path: schema }),
     application_name: 'smart-device-control',
     types,
     // The first report after a pause then needs no new connection.

@@ -39,9 +39,12 @@ export function addIndexedSources(
   state.events.writesDelivered.addHandler((writes) => {
     for (const { write, source, confirmation } of writes) {
       const watches = ruleIndex.findWatches(write.nodeId)?.get(confirmation.paramKey) ?? [];
-      const ruleIds = [...watches].flatMap((watch) => (watch.isRevertTarget ? watch.ruleId : []));
-      if (source?.type === 'rule' || source?.type === 'timedWrite') ruleIds.push(source.id);
-      ruleEngine.requestEvaluation(ruleIds);
+      for (const { ruleId, isRevertTarget } of watches) {
+        if (isRevertTarget) ruleEngine.deferEvaluation(ruleId);
+      }
+      if (source?.type === 'rule' || source?.type === 'timedWrite') {
+        ruleEngine.deferEvaluation(source.id);
+      }
     }
     return Promise.resolve();
   });

@@ -1,10 +1,10 @@
 import { runTransaction } from '../../../platform/database/transaction';
 import type { Platform } from '../../../platform/platform';
-import { BatchQueue } from '../../../platform/tasks/batch-queue';
 import { PeriodicTask } from '../../../platform/tasks/periodic-task';
 import type { NotificationService } from '../../notifications';
 import type { WriteService } from '../../state';
 import { RuleRepository } from '../rules.repository';
+import { EvaluationQueue } from './evaluation-queue';
 import type { PublishBudget } from './publish-budget';
 import type { RuleAnnouncer } from './rule-announcer';
 import { RuleEvaluator, type RuleResult } from './rule-evaluator';
@@ -13,8 +13,11 @@ import { SnapshotRepository } from './snapshots.repository';
 import type { ContextBuilder } from './context-builder';
 
 const MAX_BATCH_SIZE = 100;
+const MAX_BULK_BATCH_SIZE = 5;
+const MAX_NOTIFICATIONS_PER_USER_IN_BATCH = 20;
 /** Bounds the delay of a rule whose process died before its evaluation. */
 const RECOVERY_INTERVAL_MS = 5000;
+const DEFERRAL_MS = 50;
 
 interface EngineDependencies extends Pick<Platform, 'clock' | 'database' | 'logger' | 'pool'> {
   notificationService: NotificationService;
@@ -31,13 +34,10 @@ interface EngineDependencies extends Pick<Platform, 'clock' | 'database' | 'logg
 export class RuleEngine {
   private readonly states: RuleStateRepository;
   private readonly dueTask: PeriodicTask;
-  private readonly queuedIds = new Set<string>();
-  private readonly queue = new BatchQueue<string>(MAX_BATCH_SIZE, (ruleIds) =>
-    this.evaluateBatch([...new Set(ruleIds)]).catch((error: unknown) => {
-      this.dependencies.logger.warn({ err: error }, 'Rules were not evaluated');
-      throw error;
-    }),
-  );
+  private readonly deferredIds = new Set<string>();
+  private readonly queue = this.createQueue(MAX_BATCH_SIZE, MAX_NOTIFICATIONS_PER_USER_IN_BATCH);
+  /** For the rules of users with many notifications, which would delay the others' reverts. */
+  private readonly bulkQueue = this.createQueue(MAX_BULK_BATCH_SIZE, Infinity);
   private isRunning = false;
 
   constructor(private readonly dependencies: EngineDependencies) {
@@ -61,33 +61,53 @@ export class RuleEngine {
     this.isRunning = false;
     await this.dueTask.stop();
     await this.queue.waitUntilIdle();
+    await this.bulkQueue.waitUntilIdle();
   }
 
   /** Saves the wait for the next search for due rules, which also covers a failure. */
   requestEvaluation(ruleIds: Iterable<string>): void {
-    for (const ruleId of this.isRunning ? ruleIds : []) {
-      if (this.queuedIds.has(ruleId)) continue;
-      this.queuedIds.add(ruleId);
-      this.queue.addItem(ruleId, () => undefined);
+    for (const ruleId of ruleIds) void this.queue.addRule(ruleId);
+  }
+
+  /** For an event that rarely causes a write. Its rules share a batch with those that follow. */
+  deferEvaluation(ruleId: string): void {
+    if (this.deferredIds.size === 0) {
+      setTimeout(() => {
+        this.requestEvaluation(this.deferredIds);
+        this.deferredIds.clear();
+      }, DEFERRAL_MS).unref();
     }
+    this.deferredIds.add(ruleId);
   }
 
   /** Evaluates what was committed before the call. The CLI leaves that to a server process. */
   async evaluateRule(ruleId: string): Promise<void> {
-    if (this.isRunning) await this.queue.processItem(ruleId);
+    if (this.isRunning) await this.evaluateBatch([ruleId], Infinity);
+  }
+
+  private createQueue(maxBatchSize: number, maxNotificationCount: number): EvaluationQueue {
+    return new EvaluationQueue(maxBatchSize, async (ruleIds) => {
+      try {
+        if (this.isRunning) await this.evaluateBatch(ruleIds, maxNotificationCount);
+      } catch (error) {
+        this.dependencies.logger.warn({ err: error }, 'Rules were not evaluated');
+      }
+    });
   }
 
   private async evaluateDueRules(): Promise<void> {
     const { clock } = this.dependencies;
     const { ruleIds, nextDueAtMs } = await this.states.findDueRules(clock.getTimeMs());
-    await Promise.all(ruleIds.map((ruleId) => this.evaluateRule(ruleId)));
+    await Promise.all(ruleIds.map((ruleId) => this.queue.addRule(ruleId)));
     this.dueTask.scheduleRun(nextDueAtMs - clock.getTimeMs());
   }
 
-  private async evaluateBatch(ruleIds: string[]): Promise<void> {
+  private async evaluateBatch(ruleIds: string[], maxNotificationCount: number): Promise<void> {
     const { clock, ruleAnnouncer, writeService } = this.dependencies;
-    for (const ruleId of ruleIds) this.queuedIds.delete(ruleId);
-    const results = await this.computeResults(ruleIds);
+    const results = this.divertBulkResults(
+      await this.computeResults(ruleIds),
+      maxNotificationCount,
+    );
     const savedResults = results.length > 0 ? await this.saveResults(results) : [];
     // The writes of two rules may address one param, and so cannot share a message.
     for (const { requestedWrites } of savedResults) writeService.dispatchWrites(requestedWrites);
@@ -97,8 +117,22 @@ export class RuleEngine {
 
     const staleResults = results.filter((result) => !savedResults.includes(result));
     if (staleResults.length > 0) {
-      await this.evaluateBatch(staleResults.map(({ snapshot }) => snapshot.id));
+      await this.evaluateBatch(
+        staleResults.map(({ snapshot }) => snapshot.id),
+        maxNotificationCount,
+      );
     }
+  }
+
+  /** Returns the results that stay within `maxNotificationCount` per user. */
+  private divertBulkResults(results: RuleResult[], maxNotificationCount: number): RuleResult[] {
+    const countsByUserId = new Map<string, number>();
+    return results.filter(({ snapshot: { id, creatorId }, notifications }) => {
+      const count = (countsByUserId.get(creatorId) ?? 0) + notifications.length;
+      if (count > maxNotificationCount) void this.bulkQueue.addRule(id);
+      else countsByUserId.set(creatorId, count);
+      return count <= maxNotificationCount;
+    });
   }
 
   private async computeResults(ruleIds: string[]): Promise<RuleResult[]> {

@@ -19,11 +19,12 @@ const RETAINED_SEQUENCE_RANGE = 2 * RULE_LIMITS.maxLoggedRunCount;
 
 // Only a rule whose state is still that of the snapshot is saved, with all of its effects.
 // Its log is trimmed at every 16th sequence number.
+// A result without a write or notice can be computed again, so its commit needs no flush.
 const SAVE_RESULTS_SQL = `
   with results as (
     select results.* from (
       select * from unnest(
-        (select $1::text[]), $2::bigint[], $3::json[], $4::bigint[], $5::bigint[], $6::text[],
+        $1::text[], $2::bigint[], $3::json[], $4::bigint[], $5::bigint[], $6::text[],
         $7::text[], $8::boolean[]
       ) as results (
         id, expected_version, state, evaluated_at_ms, due_at_ms, node_ids, write_ids, is_finished
@@ -64,7 +65,7 @@ const SAVE_RESULTS_SQL = `
   inserted_writes as (
     ${buildWriteInsertSql('$14')} where "sourceId" in (select id from saved)
   )
-  select id from saved`;
+  select id, case when $15 then set_config('synchronous_commit', 'off', true) end from saved`;
 
 /** A deleted rule and a timed write are kept until their last revert has ended. */
 export function isRuleFinished({ snapshot, state }: EvaluationResult): boolean {
@@ -105,7 +106,10 @@ function buildParameters(results: EvaluationResult[]): string[] {
     runs.map(({ run }) => JSON.stringify(run)),
   ];
   const writes = results.flatMap(({ requestedWrites }) => requestedWrites);
-  return [...arrays.map(formatArray), serializeWriteRows(writes)];
+  const isRepeatable = results.every(
+    ({ effects }) => effects.writes.length + effects.notices.length === 0,
+  );
+  return [...arrays.map(formatArray), serializeWriteRows(writes), String(isRepeatable)];
 }
 
 export class RuleStateRepository {

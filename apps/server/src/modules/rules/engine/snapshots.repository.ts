@@ -51,16 +51,14 @@ function buildContextColumnsSql(nodeIdsSql: string): string {
     ) nodes) as nodes`;
 }
 
-// The subqueries hide the length of $1, for which PostgreSQL would plan each execution anew.
 const SNAPSHOTS_SQL = `
-  with inputs as materialized (
-    select rule_id, json_agg(json_build_array(id, input) order by id) as inputs
-    from rule_inputs where rule_id = any((select $1::text[])::text[]) group by rule_id
-  )
   select rules.id, creator_id as "creatorId", name, definition, version,
     saved_at_ms as "savedAtMs", is_timed_write as "isTimedWrite", has_creator as "hasCreator",
     is_enabled and has_creator as "isEnabled", is_deleted or not has_creator as "isDeleted",
-    state, state_version as "stateVersion", coalesce(inputs, '[]') as inputs,
+    state, state_version as "stateVersion",
+    (select coalesce(json_agg(json_build_array(id, input) order by id), '[]')
+      from rule_inputs where rule_id = requested_id
+    ) as inputs,
     ${buildContextColumnsSql('rules.node_ids || run_node_ids')},
     (select json_agg(json_build_array(writes.id, json_build_object(
         'status', status, 'isDelivered', is_delivered, 'overrideStatus', (
@@ -73,13 +71,12 @@ const SNAPSHOTS_SQL = `
       from unnest(write_ids) as write_id,
         lateral (select * from param_writes where id = write_id limit 1) writes
     ) as writes
-  from unnest((select $1::text[])::text[]) as requested_id
+  from unnest($1::text[]) as requested_id
   cross join lateral (
     select *, exists (select from users where users.id = creator_id offset 0) as has_creator
     from rules where id = requested_id limit 1
   ) rules
-  cross join lateral (select * from rule_states where rule_id = requested_id limit 1) rule_states
-  left join inputs using (rule_id)`;
+  cross join lateral (select * from rule_states where rule_id = requested_id limit 1) rule_states`;
 
 const CONTEXT_SQL = `
   select ${buildContextColumnsSql('$3::text[]')}

@@ -35,7 +35,7 @@ test('a threshold in °F sends an alert that opens its rule', async ({ page, use
   await page.getByRole('radio', { name: '°F' }).click();
   await openTemplate(page, 'Too warm or too cold');
   await expect(page.getByText(/^Now 77(\.0)? °F/)).toBeVisible();
-  await editPhrase(page, /above 87/, { Value: '104 °f' });
+  await editPhrase(page, /, above 87 °F$/, { Value: '104 °f' });
   const card = await saveRule(page, 'Watch Temperature Sensor');
   expect((await user.api.listRules()).rules[0].triggers[0].value).toBe(40);
 

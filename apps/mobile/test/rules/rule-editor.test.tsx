@@ -22,9 +22,10 @@ const RULE = {
   lastRun: null,
 };
 
-async function renderEditor({ nodes = [buildLightNode()] } = {}) {
+async function renderEditor({ nodes = [buildLightNode()], rule = RULE } = {}) {
   const api = {
-    listRules: jest.fn().mockResolvedValue([RULE]),
+    listRules: jest.fn().mockResolvedValue([rule]),
+    testRule: jest.fn(),
     createRule: jest.fn().mockResolvedValue(RULE),
     updateRule: jest.fn().mockResolvedValue(RULE),
   };
@@ -116,6 +117,17 @@ it.each([
   expect(updateRule.mock.lastCall[1].actions).toEqual([
     { type: 'write', ...POWER, value: false, revert: expectedRevert },
   ]);
+});
+
+it('does not claim in a test that a rule which is off would run', async () => {
+  const { testRule } = await renderEditor({ rule: { ...RULE, isEnabled: false } });
+  const check = { isMet: true, reason: null };
+  const actions = [{ ...check, protection: 'no_clock' }];
+  testRule.mockResolvedValue({ wouldRun: true, triggers: [check], conditions: [], actions });
+  await pressButton('Test');
+  await advanceTimers(10);
+  expect(screen.getByText('It would run if it were on')).toBeVisible();
+  expect(screen.getByText(/the device's clock isn't set/)).toBeVisible();
 });
 
 it('says that a device is gone and does not save', async () => {

@@ -6,6 +6,7 @@ export { formatParamValue, type FormatContext } from './param-format';
 export {
   findPrimaryParam,
   findVisibleRoleParam,
+  hasState,
   isSwitchParam,
   listReadOnlyParams,
   listWritableParams,

@@ -2,7 +2,7 @@ import type { Device, Node, TimedWrite } from '@sdc/contracts';
 import { useMutation } from '@tanstack/react-query';
 import { isToday } from 'date-fns/isToday';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { isNodeActionAllowed, useIsServerReachable, useServices } from '../../services';
 import {
@@ -79,17 +79,18 @@ function RunningTimerRow({ timer, canEnd }: { timer: TimedWrite; canEnd: boolean
       label={t(`rules.timer.${timer.revert.value === false ? 'turnOff' : 'end'}`)}
       isLoading={isPending}
       onPress={() => mutate(timer.id, { onError: (error) => showSnackbar(getErrorMessage(error)) })}
-      style={styles.endButton}
     />
   );
   return (
-    <ListRow
-      icon="timer-sand"
-      title={title}
-      subtitle={subtitle}
-      minBodyWidth={MIN_TEXT_WIDTH}
-      action={canEnd && !timer.isReverting ? endButton : undefined}
-    />
+    <View style={styles.runningTimer}>
+      <ListRow
+        icon="timer-sand"
+        title={title}
+        subtitle={subtitle}
+        minBodyWidth={MIN_TEXT_WIDTH}
+        action={canEnd && !timer.isReverting ? endButton : undefined}
+      />
+    </View>
   );
 }
 
@@ -150,4 +151,6 @@ export function DeviceTimers({ node, device }: { node: Node; device: Device }) {
   );
 }
 
-const styles = StyleSheet.create({ endButton: { marginRight: spacing.sm } });
+const styles = StyleSheet.create({
+  runningTimer: { paddingRight: spacing.md, paddingVertical: spacing.xs },
+});

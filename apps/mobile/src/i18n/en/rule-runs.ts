@@ -78,6 +78,7 @@ export const ruleRuns = {
     failed: "Couldn't test the rule",
     wouldRun: 'It would run right now',
     wouldRunLater: 'It would run if this lasts',
+    wouldRunIfEnabled: 'It would run if it were on',
     wouldNotRun: 'It would not run right now',
     explanation: 'Checked with live values. Nothing was switched.',
     saveFirst: 'Save the rule to run its actions by hand.',

@@ -103,7 +103,8 @@ export function RuleForm({ initialDraft, rule, isDeleted }: RuleFormProps) {
       {isTesting && (
         <TestDialog
           draft={draft}
-          savedRuleId={editor.isSaved ? rule?.id : undefined}
+          rule={rule}
+          isSaved={editor.isSaved}
           onClose={() => setIsTesting(false)}
         />
       )}

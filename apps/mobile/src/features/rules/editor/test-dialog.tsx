@@ -1,5 +1,6 @@
 import {
   RULE_SECTIONS,
+  type Rule,
   type RuleCheck,
   type RulePart,
   type RuleSection,
@@ -37,8 +38,9 @@ interface CheckRowProps {
 }
 
 /** A trigger that is met has `dueAt` until its duration has passed. */
-function getVerdict({ wouldRun, triggers }: RuleTestResult): string {
+function getVerdict({ wouldRun, triggers }: RuleTestResult, rule: Rule | undefined): string {
   if (!wouldRun) return t('rules.runs.test.wouldNotRun');
+  if (rule?.isEnabled === false) return t('rules.runs.test.wouldRunIfEnabled');
   const isDue = triggers.some(({ isMet, dueAt }) => isMet && dueAt === undefined);
   return t(`rules.runs.test.${isDue ? 'wouldRun' : 'wouldRunLater'}`);
 }
@@ -79,12 +81,13 @@ function CheckRow(props: CheckRowProps) {
 
 interface TestDialogProps {
   draft: RuleDraft;
-  /** Undefined while `draft` differs from the stored rule, which a run by hand would use. */
-  savedRuleId: string | undefined;
+  rule: Rule | undefined;
+  /** False while `draft` differs from `rule`, which a run by hand would use. */
+  isSaved: boolean;
   onClose: () => void;
 }
 
-export function TestDialog({ draft, savedRuleId, onClose }: TestDialogProps) {
+export function TestDialog({ draft, rule, isSaved, onClose }: TestDialogProps) {
   const styles = useStyles();
   const { ruleService } = useServices();
   const query = useQuery({
@@ -100,10 +103,11 @@ export function TestDialog({ draft, savedRuleId, onClose }: TestDialogProps) {
     },
   });
   const result = query.data;
+  const savedRuleId = isSaved ? rule?.id : undefined;
 
   return (
     <Dialog
-      title={result ? getVerdict(result) : t('rules.runs.test.action')}
+      title={result ? getVerdict(result, rule) : t('rules.runs.test.action')}
       onClose={onClose}
       actions={
         <>

@@ -2,6 +2,7 @@ import {
   DEVICE_KINDS,
   findTargetParam,
   getBinaryValue,
+  getLockDirection,
   getLockValue,
   getPositionValue,
   listOperators,
@@ -13,7 +14,7 @@ import {
 } from '@sdc/contracts';
 import { t } from '../../../i18n';
 import { isNodeActionAllowed } from '../../../services';
-import { getValueWording, listReadOnlyParams, listWritableParams } from '../../controls';
+import { getValueWording, hasState, listReadOnlyParams, listWritableParams } from '../../controls';
 import type { RuleContext } from './rule-context';
 
 type NodeSource = Pick<RuleContext, 'nodesById'>;
@@ -32,17 +33,13 @@ export function findDeviceParam(target: Target, { nodesById }: NodeSource) {
   return device && param && { device, param };
 }
 
-function isComparable({ properties, uiType, dataType }: Param): boolean {
-  return properties.includes('read') && uiType !== 'trigger' && listOperators(dataType).length > 0;
-}
-
 /** Lists the params that a comparison can read. */
 export function listSources({ nodesById }: NodeSource): DeviceParam[] {
   return [...nodesById.values()]
     .flatMap(({ devices }) => devices)
     .flatMap((device) =>
       [...listReadOnlyParams(device), ...listWritableParams(device)]
-        .filter(isComparable)
+        .filter((param) => hasState(param) && listOperators(param.dataType).length > 0)
         .map((param) => ({ device, param })),
     );
 }
@@ -92,9 +89,10 @@ export function describeValue(target: Target, value: ParamValue, context: RuleCo
 
 /** Returns the values that have names, or undefined for a number or text that is typed. */
 export function listNamedValues({ device, param }: DeviceParam): Comparison['value'][] | undefined {
-  if (device.roles.lock === param.name) {
+  const lockDirection = getLockDirection(device, param);
+  if (lockDirection) {
     const states = ['locked', 'unlocked'] as const;
-    return states.map((state) => getLockValue(device, param, state));
+    return states.map((state) => getLockValue(lockDirection, param, state));
   }
   if (device.roles.position === param.name) {
     return [100, 0].map((openPercent) => getPositionValue(device, param, openPercent));

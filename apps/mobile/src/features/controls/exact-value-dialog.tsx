@@ -33,7 +33,7 @@ export function ExactValueDialog({
         // Converting the rounded text back would move a value that the user has not touched.
         if (result.isValid) return text === initialText ? value : result.value;
         context.addIssue(result.message);
-        return z.NEVER;
+        return null;
       }),
     }),
     defaultValues: { number: initialText },

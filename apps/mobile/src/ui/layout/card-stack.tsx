@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { useColumnStyle } from './use-column-style';
@@ -8,6 +8,7 @@ interface CardStackProps<Item> {
   items: readonly Item[];
   renderCard: (item: Item) => ReactNode;
   typicalCardHeight: number;
+  footer?: ReactElement;
 }
 
 /** A virtualized list with one card per item, for a non-scrollable `Screen`. */
@@ -15,6 +16,7 @@ export function CardStack<Item extends { id: string }>({
   items,
   renderCard,
   typicalCardHeight,
+  footer,
 }: CardStackProps<Item>) {
   const columnStyle = useColumnStyle();
   return (
@@ -25,6 +27,7 @@ export function CardStack<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
       typicalRowHeight={typicalCardHeight}
+      ListFooterComponent={footer}
       contentContainerStyle={columnStyle}
     />
   );

@@ -1,8 +1,9 @@
 import type { Rule } from '@sdc/contracts';
 import { router } from 'expo-router';
 import { t } from '../../../i18n';
-import { CardStack, EmptyState, ScrollColumn } from '../../../ui';
+import { CardStack, EmptyState, ListCard, ScrollColumn } from '../../../ui';
 import { CreateButton } from '../../action-editor';
+import { ChannelsRow } from '../../channels';
 import { needsAttention } from '../log/run-text';
 import { QueryPlaceholder } from '../rule-placeholder';
 import { useRulesQuery } from '../rule-queries';
@@ -42,6 +43,11 @@ export function RuleList() {
         items={[...rules.filter(needsAttention), ...rules.filter((rule) => !needsAttention(rule))]}
         renderCard={(rule) => <RuleCard rule={rule} />}
         typicalCardHeight={TYPICAL_CARD_HEIGHT}
+        footer={
+          <ListCard>
+            <ChannelsRow />
+          </ListCard>
+        }
       />
     );
   }

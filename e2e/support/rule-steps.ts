@@ -11,7 +11,7 @@ export async function openTemplate(page, title) {
 export async function editPhrase(page, chipName, textByLabel) {
   await pressButton(page, chipName);
   await fillFields(page.getByRole('dialog'), textByLabel);
-  await pressButton(page, 'Done');
+  await pressButton(page, /^(Done|Set)$/);
 }
 
 export async function choosePhrase(page, chipName, optionName) {

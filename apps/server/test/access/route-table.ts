@@ -12,6 +12,7 @@ import {
   type TokenScope,
 } from './access-scenario';
 import { FIRMWARE_ROUTE_ROWS } from './firmware-rows';
+import { MEMBER_ROUTE_ROWS } from './member-rows';
 import { ADMIN_ROUTE_TABLE } from './admin-route-table';
 
 interface RequestInput {
@@ -347,4 +348,5 @@ export const ROUTE_TABLE: RouteRow[] = [
   defineRow(endpoints.setOfflineAlert, READING_ROLES, { body: { isEnabled: true } }),
 
   ...FIRMWARE_ROUTE_ROWS,
+  ...MEMBER_ROUTE_ROWS,
 ];

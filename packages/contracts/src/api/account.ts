@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { currentPasswordSchema, newPasswordSchema } from '../rules/credentials';
+import { displayNameSchema } from '../rules/display-names';
 import { userSchema } from './auth';
 import type { EndpointTable } from './endpoint';
 import { idPathSchema, idSchema, timestampSchema } from './fields';
@@ -25,6 +26,14 @@ export const accountEndpoints = {
     method: 'GET',
     path: '/api/account',
     summary: 'Get the signed-in user',
+    successStatus: 200,
+    response: userSchema,
+  },
+  updateAccount: {
+    method: 'PATCH',
+    path: '/api/account',
+    summary: 'Set or clear the display name',
+    body: z.object({ displayName: displayNameSchema.nullable() }),
     successStatus: 200,
     response: userSchema,
   },

@@ -25,7 +25,7 @@ const activityDetailSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.enum(['node.added', 'node.online', 'node.offline', 'share.left']) }),
   z.object({
-    type: z.enum(['share.requested', 'share.accepted', 'share.updated']),
+    type: z.enum(['share.requested', 'share.accepted', 'share.granted', 'share.updated']),
     email: z.string().describe('The secondary user.'),
     terms: shareTermsSchema,
   }),
@@ -58,10 +58,18 @@ export const activityEntrySchema = z.object({
   nodeId: idSchema,
   createdAt: timestampSchema,
   actor: z
-    .object({ userId: idSchema, email: z.string().nullable().describe('Null once deleted.') })
+    .object({
+      userId: idSchema,
+      email: z.string().nullable().describe('Null once deleted.'),
+      displayName: z.string().optional(),
+    })
     .nullable()
     .describe('Null for a change at the device or by the server.'),
   detail: activityDetailSchema,
+  subjectName: z
+    .string()
+    .optional()
+    .describe('The display name of a `detail.email` that has had access.'),
 });
 export type ActivityEntry = z.infer<typeof activityEntrySchema>;
 

@@ -5,12 +5,12 @@ import {
   newPasswordSchema,
   verificationCodeSchema,
 } from '../rules/credentials';
+import { personSchema } from '../rules/display-names';
 import type { EndpointTable } from './endpoint';
 import { idSchema, labelSchema, timestampSchema } from './fields';
 
-export const userSchema = z.object({
+export const userSchema = personSchema.extend({
   id: idSchema,
-  email: z.string(),
   createdAt: timestampSchema,
   isAdmin: z.boolean().optional().describe('Present for an administrator.'),
   pushToken: z.string().nullable().describe('Push token of the current session.'),
@@ -21,6 +21,14 @@ export const signupPolicySchema = z
   .enum(['invitedOnly', 'open'])
   .describe('`SIGNUP_ALLOWLIST` restricts `open` further.');
 export type SignupPolicy = z.infer<typeof signupPolicySchema>;
+
+export const invitationTokenSchema = z.string().trim().max(1024);
+
+const admissionShape = {
+  invitationToken: invitationTokenSchema
+    .optional()
+    .describe("An administrator's invitation admits an account where sign-up is closed."),
+};
 
 export const signUpRequestSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
@@ -50,7 +58,7 @@ export const authEndpoints = {
     path: '/auth/signup',
     summary: 'Send a sign-up code',
     isPublic: true,
-    body: signUpRequestSchema,
+    body: signUpRequestSchema.extend(admissionShape),
     successStatus: 202,
   },
   verifySignUp: {
@@ -58,7 +66,7 @@ export const authEndpoints = {
     path: '/auth/verify',
     summary: 'Confirm a sign-up code and start a session',
     isPublic: true,
-    body: verifyRequestSchema,
+    body: verifyRequestSchema.extend(admissionShape),
     successStatus: 200,
     response: signInResponseSchema,
   },

@@ -12,6 +12,8 @@ import { claimEndpoints } from './claims';
 import { firmwareImageEndpoints } from './firmware-images';
 import { firmwareUpdateEndpoints } from './firmware-updates';
 import { historyEndpoints } from './history';
+import { invitationEndpoints } from './invitations';
+import { memberEndpoints } from './members';
 import { nodeEndpoints } from './nodes';
 import { notificationEndpoints } from './notifications';
 import { preferenceEndpoints } from './preferences';
@@ -38,6 +40,8 @@ export const endpoints = {
   ...timedWriteEndpoints,
   ...historyEndpoints,
   ...sharingEndpoints,
+  ...invitationEndpoints,
+  ...memberEndpoints,
   ...notificationEndpoints,
   ...channelEndpoints,
   ...activityEndpoints,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { personSchema } from '../rules/display-names';
 import { apiTokenScopesSchema } from './api-tokens';
 import type { EndpointTable } from './endpoint';
 import { idSchema, labelSchema, nodePathSchema, timestampSchema } from './fields';
@@ -47,7 +48,7 @@ const nodeAccessSchema = shareTermsSchema.extend({
 });
 export type NodeAccess = z.infer<typeof nodeAccessSchema>;
 
-export const shareSchema = shareTermsSchema.extend({ userId: idSchema, email: z.string() });
+export const shareSchema = shareTermsSchema.extend({ userId: idSchema, ...personSchema.shape });
 export type Share = z.infer<typeof shareSchema>;
 
 export const nodeSchema = z.object({

@@ -12,6 +12,7 @@ export const notificationSchema = z.object({
     'shareRequest.received',
     'shareRequest.accepted',
     'shareRequest.declined',
+    'invitation.accepted',
     'access.removed',
     'access.reduced',
     'access.expired',

@@ -18,6 +18,7 @@ export const shareRequestSchema = shareTermsSchema.extend({
   nodes: z.array(z.object({ id: idSchema, name: z.string(), deviceNames: z.array(z.string()) })),
   fromUserId: idSchema,
   fromEmail: z.string(),
+  fromDisplayName: z.string().optional(),
   toEmail: z.string(),
   status: z.enum(['pending', 'accepted', 'declined', 'cancelled', 'expired']),
   createdAt: timestampSchema,
@@ -31,11 +32,12 @@ export const pendingShareRequestsSchema = z.object({
 });
 export type PendingShareRequests = z.infer<typeof pendingShareRequestsSchema>;
 
+export const nodeSelectionSchema = z
+  .array(idSchema)
+  .max(MAX_NODES_PER_SHARE_REQUEST, `Choose at most ${MAX_NODES_PER_SHARE_REQUEST} devices`);
+
 export const newShareRequestSchema = z.object({
-  nodeIds: z
-    .array(idSchema)
-    .min(1, 'Choose at least one device')
-    .max(MAX_NODES_PER_SHARE_REQUEST, `Choose at most ${MAX_NODES_PER_SHARE_REQUEST} devices`),
+  nodeIds: nodeSelectionSchema.min(1, 'Choose at least one device'),
   toEmail: emailSchema,
   kind: shareRequestKindSchema.default('share'),
   accessLevel: accessLevelSchema.default('control'),

@@ -20,6 +20,7 @@ const ICON_BY_ENTRY_TYPE: Record<Exclude<ActivityDetail['type'], 'param.changed'
   'firmware.failed': 'chip',
   'share.requested': 'account-plus',
   'share.accepted': 'account-check',
+  'share.granted': 'account-plus',
   'share.updated': 'account-edit',
   'share.declined': 'account-remove',
   'share.cancelled': 'account-remove',

@@ -24,6 +24,7 @@ const APPEARANCE_BY_TYPE: Record<Notification['type'], { icon: IconName; palette
   'shareRequest.received': { icon: 'account-plus', palette: 'blue' },
   'shareRequest.accepted': { icon: 'account-check', palette: 'teal' },
   'shareRequest.declined': { icon: 'account-remove', palette: 'violet' },
+  'invitation.accepted': { icon: 'account-check', palette: 'teal' },
   'access.removed': { icon: 'account-minus', palette: 'violet' },
   'access.reduced': { icon: 'account-edit', palette: 'violet' },
   'access.expired': { icon: 'account-clock', palette: 'violet' },

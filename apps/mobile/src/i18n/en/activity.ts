@@ -118,6 +118,7 @@ export const activity = {
   share: {
     requested: '{{actor}} invited {{email}} to {{node}}',
     accepted: '{{actor}} accepted the invitation to {{node}}',
+    granted: '{{actor}} shared {{node}} with {{email}}',
     declined: '{{actor}} declined the request for {{node}}',
     cancelled: '{{actor}} cancelled the request to {{email}} for {{node}}',
     unanswered: 'The request to {{email}} for {{node}} ended without an answer',

@@ -13,6 +13,10 @@ export function registerAccountRoutes(
     accountService.getAccount({ userId, sessionId }),
   );
 
+  registerEndpoint(app, endpoints.updateAccount, ({ userId, sessionId, body }) =>
+    accountService.updateAccount({ userId, sessionId }, body),
+  );
+
   registerEndpoint(app, endpoints.changePassword, ({ userId, sessionId, body, request }) =>
     accountService.changePassword({
       userId,

@@ -22,6 +22,11 @@ export class AccountService {
     return formatUser(user, await this.sessionService.getPushToken(sessionId));
   }
 
+  async updateAccount(principal: Principal, changes: { displayName: string | null }) {
+    await this.userService.setDisplayName(principal.userId, changes.displayName);
+    return this.getAccount(principal);
+  }
+
   async changePassword(request: PasswordConfirmation & Principal & { newPassword: string }) {
     await this.requirePassword(request);
     await this.userService.changePassword(request, request.newPassword);

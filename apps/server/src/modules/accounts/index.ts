@@ -19,6 +19,7 @@ import { UserService } from './users/users.service';
 
 export type { NewAdminAction } from './administration/admin-action-log';
 export { listAdminIds, lockAdminIds } from './administration/admin-roles';
+export type { Admission } from './administration/signup-policy.service';
 export { credentialRevocationChannel, getCredentialId } from './credentials';
 export type { AdminActionLog, Authenticator, SessionService, SignupPolicyService, UserService };
 

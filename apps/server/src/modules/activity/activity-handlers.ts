@@ -34,11 +34,14 @@ export function addNodeHandlers({ events }: NodesModule, activityLog: ActivityLo
   events.configReplaced.addHandler(({ transaction }, nodeId, config) =>
     new ActivityRepository(transaction).closeEntries([nodeId], listParamKeys(config)),
   );
-  events.shareUpdated.addHandler((scope, { ownershipId, email }, { actorUserId, terms }) =>
-    activityLog.addEntries(scope, [
-      { ownershipId, actorUserId, detail: { type: 'share.updated', email, terms } },
-    ]),
-  );
+  events.sharesUpdated.addHandler((scope, updates, actorUserId) => {
+    const entries = updates.map(({ ownershipId, email, terms }): NewActivityEntry => ({
+      ownershipId,
+      actorUserId,
+      detail: { type: 'share.updated', email, terms },
+    }));
+    return activityLog.addEntries(scope, entries);
+  });
   events.sharesRemoved.addHandler((scope, shares, { actorUserId, reason }) => {
     const entries = shares.map(({ ownershipId, email }): NewActivityEntry => ({
       ownershipId,
@@ -71,6 +74,15 @@ export function addStateHandlers({ events }: StateModule, activityLog: ActivityL
 }
 
 export function addSharingHandlers(sharing: SharingModule, activityLog: ActivityLog): void {
+  sharing.grantEvent.addHandler((scope, ownerships, { actorUserId, user, terms }) => {
+    const detail: ActivityDetail = {
+      type: actorUserId === user.id ? 'share.accepted' : 'share.granted',
+      email: user.email,
+      terms: { accessLevel: terms.accessLevel, accessExpiresAt: terms.accessExpiresAt },
+    };
+    const entries = ownerships.map(({ ownershipId }) => ({ ownershipId, actorUserId, detail }));
+    return activityLog.addEntries(scope, entries);
+  });
   sharing.requestStatusEvent.addHandler((scope, request, { actorUserId, ownerships }) => {
     const detail = buildRequestDetail(request, actorUserId);
     const entries = ownerships.map(({ ownershipId }) => ({ ownershipId, actorUserId, detail }));

@@ -28,6 +28,8 @@ export interface ActivityRow {
   createdAt: Date | string;
   actorUserId: string | null;
   email: string | null;
+  actorName: string | null;
+  subjectName: string | null;
   detail: ActivityDetail;
 }
 
@@ -35,7 +37,12 @@ export interface ActivityRow {
 export const ACTIVITY_COLUMNS_SQL = `
   id, ownership_id as "ownershipId", created_at as "createdAt", actor_user_id as "actorUserId",
   (select node_id from ownerships where ownerships.id = ownership_id) as "nodeId",
-  (select email from users where users.id = actor_user_id) as email`;
+  (select email from users where users.id = actor_user_id) as email,
+  (select display_name from users where users.id = actor_user_id and entry_type <> 'share.declined')
+    as "actorName",
+  case when entry_type in ('share.granted', 'share.updated', 'share.removed', 'share.expired')
+    then (select display_name from users where users.email = detail ->> 'email')
+  end as "subjectName"`;
 
 /** The limit prevents a hash join, which would read all ownerships for each batch of entries. */
 export const CURRENT_OWNERSHIP_SQL = `
@@ -52,10 +59,14 @@ const currentDetail = sql`coalesce((
 ), detail)`;
 
 export function buildActivityUpdate(row: ActivityRow): ActivityUpdate {
-  const { id, ownershipId, nodeId, actorUserId, email, detail } = row;
-  const actor = actorUserId === null ? null : { userId: actorUserId, email };
+  const { id, ownershipId, nodeId, actorUserId, email, actorName, subjectName, detail } = row;
+  const actor =
+    actorUserId === null
+      ? null
+      : { userId: actorUserId, email, ...(actorName !== null && { displayName: actorName }) };
   const createdAt = new Date(row.createdAt).toISOString();
-  return { ownershipId, entry: { id: String(id), nodeId, createdAt, actor, detail } };
+  const entry = { id: String(id), nodeId, createdAt, actor, detail };
+  return { ownershipId, entry: subjectName === null ? entry : { ...entry, subjectName } };
 }
 
 export class ActivityRepository {

@@ -24,6 +24,8 @@ export type { ConfigParser, ParsedConfig } from './configs/node-configs.service'
 export {
   nodesChangedChannel,
   type AssociationConflict,
+  type NodeChangeScope,
+  type ShareUpdate,
   type StartedOwnership,
 } from './node-events';
 export {

@@ -14,6 +14,11 @@ interface NodesChangedMessage {
 /** Announces every committed change of a node other than a report. */
 export const nodesChangedChannel = defineChannel<NodesChangedMessage>('nodes-changed');
 
+export interface NodeChangeScope extends TransactionScope {
+  /** `nodeIds` must be locked. `userIds` are the users whose access began, changed or ended. */
+  markNodesChanged(nodeIds: string[], userIds?: string[]): void;
+}
+
 export interface StartedOwnership extends Ownership {
   userId: string;
   /** The time of the reset that had ended this ownership. Null for a new one. */
@@ -34,6 +39,11 @@ export interface ShareReference extends Ownership {
   email: string;
 }
 
+export interface ShareUpdate extends ShareReference {
+  previousTerms: ShareTerms;
+  terms: ShareTerms;
+}
+
 export interface ShareRemoval {
   reason: 'left' | 'removed' | 'expired';
   actorUserId: string | null;
@@ -46,6 +56,8 @@ export function createNodeEvents() {
     /** Ends each transaction that `nodesChangedChannel` announces. */
     nodesChanged: new DomainEvent<[TransactionScope, nodeIds: string[]]>(),
     ownershipStarted: new DomainEvent<[TransactionScope, StartedOwnership]>(),
+    /** Follows `ownershipStarted` and each transfer. */
+    nodesAcquired: new DomainEvent<[NodeChangeScope, Ownership[], primaryUserId: string]>(),
     /** The ownerships are still current while the handlers run. A transfer has `nextUserId`. */
     ownershipsEnding: new DomainEvent<
       [TransactionScope, Ownership[], OwnershipEndReason, nextUserId?: string]
@@ -59,13 +71,8 @@ export function createNodeEvents() {
     /** Follows an association with settings, whose name and room are already stored. */
     setupSettingsAccepted: new DomainEvent<[TransactionScope, nodeId: string, SetupSettings]>(),
     configReplaced: new DomainEvent<[TransactionScope, nodeId: string, NodeConfig]>(),
-    shareUpdated: new DomainEvent<
-      [
-        TransactionScope,
-        ShareReference,
-        { previousTerms: ShareTerms; terms: ShareTerms; actorUserId: string },
-      ]
-    >(),
+    /** The shares belong to one user, and have had the same change. */
+    sharesUpdated: new DomainEvent<[TransactionScope, ShareUpdate[], actorUserId: string]>(),
     sharesRemoved: new DomainEvent<[TransactionScope, ShareReference[], ShareRemoval]>(),
   };
 }

@@ -1,10 +1,10 @@
-import { runTransaction, type TransactionScope } from '../../platform/database/transaction';
+import { runTransaction } from '../../platform/database/transaction';
 import type { Platform } from '../../platform/platform';
-import { nodesChangedChannel, type NodeEvents } from './node-events';
+import { nodesChangedChannel, type NodeChangeScope, type NodeEvents } from './node-events';
 import { NodeStateRepository, type LockedNode } from './node-states.repository';
 
 /** A database transaction that changes nodes. It announces them only if it commits. */
-export interface NodeTransaction extends TransactionScope {
+export interface NodeTransaction extends NodeChangeScope {
   /** The only writer of `node_states`. */
   nodeStates: NodeStateRepository;
   /**
@@ -12,8 +12,6 @@ export interface NodeTransaction extends TransactionScope {
    * transaction ends.
    */
   lockNodes(nodeIds: string[]): Promise<LockedNode[]>;
-  /** `nodeIds` must be locked. `userIds` are the users whose access began, changed or ended. */
-  markNodesChanged(nodeIds: string[], userIds?: string[]): void;
 }
 
 export class NodeTransactionRunner {

@@ -1,6 +1,6 @@
 import type { ShareTerms } from '@sdc/contracts';
 import type { TransactionScope } from '../../platform/database/transaction';
-import type { NodesModule } from '../nodes';
+import type { NodesModule, ShareUpdate } from '../nodes';
 import { describeNodes, type NotificationService } from '../notifications';
 import type { NodeViewService } from '../state';
 
@@ -14,23 +14,22 @@ interface ShareAddress {
   nodeId: string;
 }
 
-function getEndTimeMs({ accessExpiresAt }: ShareTerms): number {
+export function getEndTimeMs({ accessExpiresAt }: ShareTerms): number {
   return accessExpiresAt === null ? Infinity : Date.parse(accessExpiresAt);
 }
 
-/** Returns one sentence for each way in which `terms` allow less than `previousTerms`. */
-function describeReductions(name: string, previousTerms: ShareTerms, terms: ShareTerms): string[] {
-  const sentences = [];
-  if (previousTerms.accessLevel === 'control' && terms.accessLevel === 'view') {
-    sentences.push(`You can still view ${name}, but no longer control it.`);
-  }
-  if (getEndTimeMs(terms) < getEndTimeMs(previousTerms)) {
-    // The server does not know the user's time zone.
-    const format = { dateStyle: 'long', timeStyle: 'short', timeZone: 'UTC' } as const;
-    const time = new Date(getEndTimeMs(terms)).toLocaleString('en-GB', format);
-    sentences.push(`Your access to ${name} now ends on ${time} UTC.`);
-  }
-  return sentences;
+function losesControl({ previousTerms, terms }: ShareUpdate): boolean {
+  return previousTerms.accessLevel === 'control' && terms.accessLevel === 'view';
+}
+
+function endsEarlier({ previousTerms, terms }: ShareUpdate): boolean {
+  return getEndTimeMs(terms) < getEndTimeMs(previousTerms);
+}
+
+/** The server does not know the user's time zone. */
+function formatEndTime(terms: ShareTerms): string {
+  const format = { dateStyle: 'long', timeStyle: 'short', timeZone: 'UTC' } as const;
+  return `${new Date(getEndTimeMs(terms)).toLocaleString('en-GB', format)} UTC`;
 }
 
 /** Tells secondary users when their access is removed, reduced or over. */
@@ -69,11 +68,30 @@ export function addAccessNotifications(
     const endingShares = shares.filter(({ userId }) => userId !== nextUserId);
     await notifyOfEnd(scope, endingShares, 'removed');
   });
-  events.shareUpdated.addHandler(async (scope, share, { previousTerms, terms }) => {
-    const { nodeId, nameList } = describeNodes(await loadNodes(scope, [share]));
-    const sentences = describeReductions(nameList, previousTerms, terms);
-    if (sentences.length === 0) return;
-    await notificationService.notifyUsers(scope, [share.userId], {
+  events.sharesUpdated.addHandler(async (scope, updates) => {
+    const reductions = updates.filter((update) => losesControl(update) || endsEarlier(update));
+    if (reductions[0] === undefined) return;
+    const nodes = await loadNodes(scope, reductions);
+    function listNames(isMatch: (update: ShareUpdate) => boolean) {
+      const nodeIds = new Set(reductions.filter(isMatch).map((update) => update.nodeId));
+      return describeNodes(nodes.filter(({ id }) => nodeIds.has(id))).nameList;
+    }
+
+    const sentences = [];
+    const viewOnlyCount = reductions.filter(losesControl).length;
+    if (viewOnlyCount > 0) {
+      const pronoun = viewOnlyCount === 1 ? 'it' : 'them';
+      sentences.push(
+        `You can still view ${listNames(losesControl)}, but no longer control ${pronoun}.`,
+      );
+    }
+    const shortenedShare = reductions.find(endsEarlier);
+    if (shortenedShare) {
+      const endTime = formatEndTime(shortenedShare.terms);
+      sentences.push(`Your access to ${listNames(endsEarlier)} now ends on ${endTime}.`);
+    }
+    const { nodeId } = describeNodes(nodes);
+    await notificationService.notifyUsers(scope, [reductions[0].userId], {
       type: 'access.reduced',
       title: 'Access changed',
       body: sentences.join(' '),

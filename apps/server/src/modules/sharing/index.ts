@@ -1,9 +1,6 @@
 import type { Platform } from '../../platform/platform';
-import type { AccountsModule } from '../accounts';
-import type { NodesModule } from '../nodes';
-import type { NotificationsModule } from '../notifications';
-import type { StateModule } from '../state';
 import { addAccessNotifications } from './access-notifications';
+import { registerMembers, type SharingModuleDependencies } from './register-members';
 import { ShareDecisionService } from './share-decisions.service';
 import { ShareRequestCleanupService } from './share-request-cleanup.service';
 import { ShareRequestPublisher } from './share-request-publisher';
@@ -14,20 +11,12 @@ export type { ShareRequestService };
 
 const REQUEST_EXPIRY_INTERVAL_MS = 10_000;
 
-interface SharingModuleDependencies {
-  accounts: AccountsModule;
-  nodes: NodesModule;
-  state: StateModule;
-  notifications: NotificationsModule;
-}
-
 export type SharingModule = ReturnType<typeof createSharingModule>;
 
-/** Requests to share or transfer nodes. */
-export function createSharingModule(
-  { clock, clockGuard, createRateLimiter, database, eventBus, lifecycle }: Platform,
-  { accounts, nodes, state, notifications }: SharingModuleDependencies,
-) {
+/** Requests to share or transfer nodes, invitations and members. */
+export function createSharingModule(platform: Platform, modules: SharingModuleDependencies) {
+  const { clock, clockGuard, createRateLimiter, database, eventBus, lifecycle } = platform;
+  const { accounts, nodes, state, notifications } = modules;
   const { userService } = accounts;
   const { nodeAccessService, nodeTransactionRunner, ownershipService, shareService } = nodes;
   const { nodeViewService } = state;
@@ -53,6 +42,7 @@ export function createSharingModule(
     shareService,
   });
   const cleanupService = new ShareRequestCleanupService({ database, shareRequestPublisher });
+  const { grantEvent } = registerMembers(platform, modules, cleanupService);
 
   addAccessNotifications(nodes, nodeViewService, notificationService);
   userService.deletionEvent.addHandler((userId) => cleanupService.cancelIncomingRequests(userId));
@@ -69,5 +59,5 @@ export function createSharingModule(
     runTask: () => cleanupService.closeExpiredRequests(clockGuard.getEarliestDate()),
   });
   lifecycle.addRetentionTask('share requests', (time) => cleanupService.deleteOldRequests(time));
-  return { requestStatusEvent: shareRequestPublisher.statusEvent, shareRequestService };
+  return { grantEvent, requestStatusEvent: shareRequestPublisher.statusEvent, shareRequestService };
 }

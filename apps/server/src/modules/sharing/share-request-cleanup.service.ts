@@ -28,7 +28,19 @@ export class ShareRequestCleanupService {
   }
 
   cancelIncomingRequests(userId: string): Promise<void> {
-    return this.closeRequests('cancelled', (repository) => repository.lockIncomingRequests(userId));
+    return this.closeRequests('cancelled', (repository) =>
+      repository.lockPendingRequests({ toUserId: userId }),
+    );
+  }
+
+  /** Returns the number of cancelled requests. `scope` must have locked the sender's nodes. */
+  async cancelSentRequests(scope: TransactionScope, fromUserId: string, toUserId: string) {
+    const repository = new ShareRequestRepository(scope.transaction);
+    const requests = await repository.lockPendingRequests({ fromUserId, toUserId });
+    for (const request of requests) {
+      await this.saveClosedRequest(scope, { ...request, status: 'cancelled' }, fromUserId);
+    }
+    return requests.length;
   }
 
   /** Updates open screens and the activity. Reads and decisions check `expiresAt` themselves. */
@@ -47,15 +59,21 @@ export class ShareRequestCleanupService {
     status: 'cancelled' | 'expired',
     lockRequests: (repository: ShareRequestRepository) => Promise<StoredShareRequest[]>,
   ): Promise<void> {
-    const { database, shareRequestPublisher } = this.dependencies;
-    return runTransaction(database, async (scope) => {
-      const repository = new ShareRequestRepository(scope.transaction);
-      for (const openRequest of await lockRequests(repository)) {
-        const request = { ...openRequest, status };
-        const change = { actorUserId: null, ownerships: await repository.listOwnerships(request) };
-        await repository.updateRequest(request);
-        await shareRequestPublisher.publishStatus(scope, request, change);
+    return runTransaction(this.dependencies.database, async (scope) => {
+      for (const request of await lockRequests(new ShareRequestRepository(scope.transaction))) {
+        await this.saveClosedRequest(scope, { ...request, status }, null);
       }
     });
+  }
+
+  private async saveClosedRequest(
+    scope: TransactionScope,
+    request: StoredShareRequest,
+    actorUserId: string | null,
+  ): Promise<void> {
+    const repository = new ShareRequestRepository(scope.transaction);
+    const change = { actorUserId, ownerships: await repository.listOwnerships(request) };
+    await repository.updateRequest(request);
+    await this.dependencies.shareRequestPublisher.publishStatus(scope, request, change);
   }
 }

@@ -1,4 +1,4 @@
-import type { ShareRequest } from '@sdc/contracts';
+import { formatNameWithEmail, type ShareRequest } from '@sdc/contracts';
 import type { TransactionScope } from '../../platform/database/transaction';
 import { DomainEvent } from '../../platform/events/domain-event';
 import type { EventBus } from '../../platform/events/event-bus';
@@ -10,7 +10,11 @@ import {
 } from '../notifications';
 import type { StoredShareRequest } from './share-requests.repository';
 
-export function formatShareRequest({ toUserId, ...request }: StoredShareRequest): ShareRequest {
+export function formatShareRequest({
+  toUserId,
+  toDisplayName,
+  ...request
+}: StoredShareRequest): ShareRequest {
   return { ...request, nodeIds: request.nodes.map(({ id }) => id) };
 }
 
@@ -22,19 +26,27 @@ function buildNotification(request: StoredShareRequest): NotificationContent | n
     case 'pending': {
       const offer =
         kind === 'transfer' ? `make you the owner of ${nameList}` : `share ${nameList} with you`;
-      const body = `${fromEmail} wants to ${offer}.`;
+      const sender = formatNameWithEmail({
+        email: fromEmail,
+        displayName: request.fromDisplayName,
+      });
+      const body = `${sender} wants to ${offer}.`;
       return { type: 'shareRequest.received', title: subject, body, nodeId: null, shareRequestId };
     }
     case 'accepted':
-    case 'declined':
+    case 'declined': {
+      // Declining reveals nothing to the sender, who may be a stranger.
+      const displayName = status === 'accepted' ? request.toDisplayName : null;
+      const recipient = formatNameWithEmail({ email: toEmail, displayName });
       return {
         type: `shareRequest.${status}`,
         title: `${subject} ${status}`,
-        body: `${toEmail} ${status} ${kind === 'transfer' ? 'ownership of' : 'access to'} ${nameList}.`,
+        body: `${recipient} ${status} ${kind === 'transfer' ? 'ownership of' : 'access to'} ${nameList}.`,
         // The sender of an accepted transfer can no longer open the node.
         nodeId: kind === 'transfer' && status === 'accepted' ? null : nodeId,
         shareRequestId,
       };
+    }
     default:
       return null;
   }

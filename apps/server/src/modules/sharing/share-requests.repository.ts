@@ -2,9 +2,10 @@ import type { ShareRequest } from '@sdc/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 
-/** A request with the id of its recipient, which the public `ShareRequest` does not reveal. */
+/** A request with the id and name of its recipient, which the public `ShareRequest` does not reveal. */
 export interface StoredShareRequest extends Omit<ShareRequest, 'nodeIds'> {
   toUserId: string;
+  toDisplayName: string | null;
 }
 
 interface RequestFilter {
@@ -18,6 +19,7 @@ async function readRequests(query: RequestQuery): Promise<StoredShareRequest[]> 
   const rows = await query.execute();
   return rows.map((row) => ({
     ...row,
+    fromDisplayName: row.fromDisplayName ?? undefined,
     accessExpiresAt: row.accessExpiresAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
@@ -32,7 +34,7 @@ export class ShareRequestRepository {
   constructor(private readonly database: Database) {}
 
   async insertRequest(request: StoredShareRequest): Promise<void> {
-    const { fromEmail, toEmail, nodes, ...columns } = request;
+    const { fromEmail, fromDisplayName, toEmail, toDisplayName, nodes, ...columns } = request;
     await this.database
       .insertInto('shareRequests')
       .values({ ...columns, ...buildNodeColumns(nodes) })
@@ -69,8 +71,9 @@ export class ShareRequestRepository {
     return readRequests(query.forUpdate());
   }
 
-  lockIncomingRequests(userId: string): Promise<StoredShareRequest[]> {
-    return readRequests(this.selectPendingRequests().where('toUserId', '=', userId).forUpdate());
+  lockPendingRequests(filter: RequestFilter): Promise<StoredShareRequest[]> {
+    const query = this.selectPendingRequests().where((builder) => builder.and(filter));
+    return readRequests(query.forUpdate());
   }
 
   /** Skips the requests that another transaction is changing. */
@@ -111,6 +114,12 @@ export class ShareRequestRepository {
       .select([
         sql<string>`(select email from users where id = from_user_id)`.as('fromEmail'),
         sql<string>`(select email from users where id = to_user_id)`.as('toEmail'),
+        sql<string | null>`(select display_name from users where id = from_user_id)`.as(
+          'fromDisplayName',
+        ),
+        sql<string | null>`(select display_name from users where id = to_user_id)`.as(
+          'toDisplayName',
+        ),
       ])
       .orderBy('sequenceNumber', 'desc');
   }

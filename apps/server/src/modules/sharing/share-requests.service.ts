@@ -124,8 +124,10 @@ export class ShareRequestService {
         ...fields,
         fromUserId: sender.id,
         fromEmail: sender.email,
+        fromDisplayName: sender.displayName ?? undefined,
         toUserId: recipient.id,
         toEmail: recipient.email,
+        toDisplayName: recipient.displayName,
         nodes: nodeIds.map((id) => ({ id, name: id, deviceNames: [], ...labels.get(id) })),
       };
       await this.refuseDuplicate(nodeTransaction.transaction, request);

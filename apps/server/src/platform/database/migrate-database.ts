@@ -27,6 +27,7 @@ import * as maintenance from './migrations/023-maintenance';
 import * as notificationChannels from './migrations/024-notification-channels';
 import * as fleet from './migrations/025-fleet';
 import * as firmware from './migrations/026-firmware';
+import * as members from './migrations/027-members';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -56,6 +57,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['024-notification-channels', notificationChannels],
   ['025-fleet', fleet],
   ['026-firmware', firmware],
+  ['027-members', members],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { SignInResponse } from '@sdc/contracts';
 import { ServiceError } from '../../../platform/errors';
 import type { MailService } from '../../../platform/mail/mail.service';
-import type { SignupPolicyService } from '../administration/signup-policy.service';
+import type { Applicant, SignupPolicyService } from '../administration/signup-policy.service';
 import type { SessionService } from '../sessions/sessions.service';
 import { formatUser, type UserCredentials, type UserService } from '../users/users.service';
 import { buildPasswordResetMail, buildSignUpMail, EXISTING_ACCOUNT_MAIL } from './auth-mails';
@@ -29,19 +29,21 @@ export class AuthService {
   ) {}
 
   /** Stores only a code, so that a sign-up with somebody else's address cannot block it. */
-  async signUp({ email, password }: Credentials): Promise<void> {
-    await this.signupPolicyService.requireAllowedEmail(email);
+  async signUp(request: Credentials & Applicant): Promise<void> {
+    const { email, password } = request;
+    await this.signupPolicyService.requireAllowedApplicant(request);
     await this.codeService.issueCode({ purpose: 'signUp', email, password }, async (code) => {
       const user = await this.userService.findUserByEmail(email);
       await this.mailService.sendMail(email, user ? EXISTING_ACCOUNT_MAIL : buildSignUpMail(code));
     });
   }
 
-  async verifySignUp(request: SessionRequest & { code: string }): Promise<NewSession> {
+  async verifySignUp(request: SessionRequest & Applicant & { code: string }): Promise<NewSession> {
     const { email, password, code, clientName } = request;
     await this.codeService.consumeCode({ purpose: 'signUp', email, password }, code);
-    await this.signupPolicyService.requireAllowedEmail(email);
-    const user = await this.userService.createUser(email, password);
+    const user = await this.signupPolicyService.admitApplicant(request, (transaction) =>
+      this.userService.createUser(email, password, transaction),
+    );
     if (user === undefined) throw createInvalidCodeError();
     return this.startSession(user, clientName);
   }

@@ -5,6 +5,7 @@ import { preserveLastAdmin } from '../administration/admin-roles';
 export interface UserRecord {
   id: string;
   email: string;
+  displayName: string | null;
   isAdmin: boolean;
   isDisabled: boolean;
   createdAt: Date;
@@ -16,7 +17,7 @@ export interface UserCredentials extends UserRecord {
   passwordHash: string;
 }
 
-const USER_COLUMNS = ['id', 'email', 'isAdmin', 'isDisabled', 'createdAt'] as const;
+const USER_COLUMNS = ['id', 'email', 'displayName', 'isAdmin', 'isDisabled', 'createdAt'] as const;
 
 export class UserRepository {
   constructor(private readonly database: Database) {}
@@ -52,6 +53,14 @@ export class UserRepository {
 
   listUsers(): Promise<UserRecord[]> {
     return this.database.selectFrom('users').select(USER_COLUMNS).orderBy('email').execute();
+  }
+
+  async updateDisplayName(userId: string, displayName: string | null): Promise<void> {
+    await this.database
+      .updateTable('users')
+      .set({ displayName })
+      .where('id', '=', userId)
+      .execute();
   }
 
   async updatePasswordHash(transaction: Database, userId: string, passwordHash: string) {

@@ -31,8 +31,15 @@ function getFailureKey({ email, ipAddress }: AttemptSource): string {
 }
 
 export function formatUser(user: UserRecord, pushToken: string | null): User {
-  const { id, email, isAdmin, createdAt } = user;
-  return { id, email, createdAt: createdAt.toISOString(), pushToken, ...(isAdmin && { isAdmin }) };
+  const { id, email, displayName, isAdmin, createdAt } = user;
+  return {
+    id,
+    email,
+    createdAt: createdAt.toISOString(),
+    pushToken,
+    ...(displayName !== null && { displayName }),
+    ...(isAdmin && { isAdmin }),
+  };
 }
 
 /** Verified accounts. E-mail addresses and passwords arrive normalized by the contract's schemas. */
@@ -72,6 +79,10 @@ export class UserService {
 
   findUserByEmail(email: string): Promise<UserRecord | undefined> {
     return this.userRepository.findUser('email', email);
+  }
+
+  setDisplayName(userId: string, displayName: string | null): Promise<void> {
+    return this.userRepository.updateDisplayName(userId, displayName);
   }
 
   listUsers(): Promise<UserRecord[]> {

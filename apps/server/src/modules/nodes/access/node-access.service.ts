@@ -71,8 +71,13 @@ export class NodeAccessService {
   }
 
   /** Throws `forbidden` unless `actor` may perform `action` on all nodes. */
-  requireGrants(actor: Actor, nodeIds: string[], action: NodeAction): Promise<NodeGrant[]> {
-    return this.loadRequiredGrants(this.database, { ...actor, nodeIds, action });
+  requireGrants(
+    actor: Actor,
+    nodeIds: string[],
+    action: NodeAction,
+    database = this.database,
+  ): Promise<NodeGrant[]> {
+    return this.loadRequiredGrants(database, { ...actor, nodeIds, action });
   }
 
   /** Locks the nodes before the check, so that the access holds until the transaction ends. */

@@ -44,6 +44,7 @@ export class OwnershipService {
       const ownership = { nodeId, ownershipId, userId, resetAt };
       await events.ownershipStarted.runHandlers(nodeTransaction, ownership);
     }
+    await events.nodesAcquired.runHandlers(nodeTransaction, ownerships, userId);
   }
 
   /**
@@ -81,13 +82,15 @@ export class OwnershipService {
     ownerships: Ownership[],
     newUserId: string,
   ): Promise<Ownership[]> {
+    const { clock, events } = this.dependencies;
     await this.endOwnerships(nodeTransaction, ownerships, 'transfer', newUserId);
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);
-    const createdAt = this.dependencies.clock.getDate();
+    const createdAt = clock.getDate();
     const repository = new OwnershipRepository(nodeTransaction.transaction);
     const newOwnerships = await repository.insertOwnerships(nodeIds, newUserId, createdAt);
     await repository.copyDeviceLabels(ownerships.map(({ ownershipId }) => ownershipId));
     await this.recordOwner(nodeTransaction, nodeIds, newUserId);
+    await events.nodesAcquired.runHandlers(nodeTransaction, newOwnerships, newUserId);
     return newOwnerships;
   }
 

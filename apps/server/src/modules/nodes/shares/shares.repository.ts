@@ -25,11 +25,17 @@ export class ShareRepository {
     return query.execute();
   }
 
-  async saveShares(ownershipIds: number[], userId: string, terms: ShareTerms): Promise<void> {
+  async saveShares(
+    userId: string,
+    shares: { ownershipId: number; terms: ShareTerms }[],
+  ): Promise<void> {
     await sql`
-      insert into shares (ownership_id, user_id, access_level, access_expires_at)
-      select unnest(${ownershipIds}::integer[]), ${userId},
-        ${terms.accessLevel}, ${terms.accessExpiresAt}
+      insert into shares (user_id, ownership_id, access_level, access_expires_at)
+      select ${userId}, * from unnest(
+        ${shares.map(({ ownershipId }) => ownershipId)}::integer[],
+        ${shares.map(({ terms }) => terms.accessLevel)}::text[],
+        ${shares.map(({ terms }) => terms.accessExpiresAt)}::timestamptz[]
+      )
       on conflict (ownership_id, user_id) do update
       set access_level = excluded.access_level, access_expires_at = excluded.access_expires_at
     `.execute(this.database);

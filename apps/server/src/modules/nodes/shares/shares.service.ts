@@ -4,7 +4,7 @@ import { parseEndTime } from '../../../platform/end-time';
 import { ServiceError } from '../../../platform/errors';
 import type { Platform } from '../../../platform/platform';
 import type { NodeAccessService, NodeRequest } from '../access/node-access.service';
-import type { NodeEvents, ShareReference, ShareRemoval } from '../node-events';
+import type { NodeChangeScope, NodeEvents, ShareReference, ShareRemoval } from '../node-events';
 import type { NodeTransaction, NodeTransactionRunner } from '../node-transaction';
 import type { Ownership } from '../ownerships/ownerships.repository';
 import { ShareRepository, type ShareFilter } from './shares.repository';
@@ -12,6 +12,9 @@ import { ShareRepository, type ShareFilter } from './shares.repository';
 interface ShareAddress extends NodeRequest {
   secondaryUserId: string;
 }
+
+/** The transaction must have locked `nodeIds`. */
+type LockedShareFilter = ShareFilter & { nodeIds: string[] };
 
 interface ShareDependencies extends Pick<Platform, 'database' | 'clock'> {
   events: NodeEvents;
@@ -31,12 +34,12 @@ export class ShareService {
 
   /** `nodeTransaction` must have locked the nodes of `ownerships`. */
   async addShares(
-    nodeTransaction: NodeTransaction,
+    nodeTransaction: NodeChangeScope,
     ownerships: Ownership[],
     { userId, terms }: { userId: string; terms: ShareTerms },
   ): Promise<void> {
-    const ownershipIds = ownerships.map(({ ownershipId }) => ownershipId);
-    await new ShareRepository(nodeTransaction.transaction).saveShares(ownershipIds, userId, terms);
+    const shares = ownerships.map(({ ownershipId }) => ({ ownershipId, terms }));
+    await new ShareRepository(nodeTransaction.transaction).saveShares(userId, shares);
     const nodeIds = ownerships.map(({ nodeId }) => nodeId);
     nodeTransaction.markNodesChanged(nodeIds, [userId]);
   }
@@ -52,23 +55,47 @@ export class ShareService {
   }
 
   updateShare(address: ShareAddress, changes: Partial<ShareTerms>): Promise<Share> {
-    const { clock, events, nodeTransactionRunner } = this.dependencies;
-    return nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
-      const share = await this.lockShare(nodeTransaction, address, 'manage');
-      const { nodeId, ownershipId, userId, email } = share;
-      const terms = normalizeShareTerms({ ...share.access, ...changes }, clock.getTimeMs());
-      const hasChanged =
-        terms.accessLevel !== share.access.accessLevel ||
-        terms.accessExpiresAt !== share.access.accessExpiresAt;
-      if (hasChanged) {
-        const repository = new ShareRepository(nodeTransaction.transaction);
-        await repository.saveShares([ownershipId], userId, terms);
-        nodeTransaction.markNodesChanged([nodeId], [userId]);
-        const update = { previousTerms: share.access, terms, actorUserId: address.userId };
-        await events.shareUpdated.runHandlers(nodeTransaction, share, update);
-      }
+    return this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
+      const { nodeId, userId, email, access } = await this.lockShare(
+        nodeTransaction,
+        address,
+        'manage',
+      );
+      const terms = this.mergeTerms(access, changes);
+      await this.updateLockedShares(
+        nodeTransaction,
+        { userId, nodeIds: [nodeId] },
+        terms,
+        address.userId,
+      );
       return { userId, email, ...terms };
     });
+  }
+
+  async updateLockedShares(
+    nodeTransaction: NodeTransaction,
+    filter: LockedShareFilter & { userId: string },
+    changes: Partial<ShareTerms>,
+    actorUserId: string,
+  ): Promise<void> {
+    const { events, nodeAccessService } = this.dependencies;
+    const repository = new ShareRepository(nodeTransaction.transaction);
+    const shares = nodeAccessService.selectPermittedRows(
+      await repository.listShares(filter),
+      'read',
+    );
+    const updates = shares.flatMap(({ access: previousTerms, ...share }) => {
+      const terms = this.mergeTerms(previousTerms, changes);
+      const hasChanged =
+        terms.accessLevel !== previousTerms.accessLevel ||
+        terms.accessExpiresAt !== previousTerms.accessExpiresAt;
+      return hasChanged ? { ...share, previousTerms, terms } : [];
+    });
+    if (updates.length === 0) return;
+    await repository.saveShares(filter.userId, updates);
+    const nodeIds = updates.map(({ nodeId }) => nodeId);
+    nodeTransaction.markNodesChanged(nodeIds, [filter.userId]);
+    await events.sharesUpdated.runHandlers(nodeTransaction, updates, actorUserId);
   }
 
   /** The primary user removes any share; a secondary user can only leave. */
@@ -81,6 +108,15 @@ export class ShareService {
     });
   }
 
+  async removeLockedShares(
+    nodeTransaction: NodeTransaction,
+    filter: LockedShareFilter,
+    removal: ShareRemoval,
+  ): Promise<void> {
+    const shares = await new ShareRepository(nodeTransaction.transaction).listShares(filter);
+    if (shares.length > 0) await this.deleteShares(nodeTransaction, shares, removal);
+  }
+
   removeUserShares(userId: string): Promise<void> {
     return this.removeMatchingShares({ userId }, { reason: 'left', actorUserId: userId });
   }
@@ -88,6 +124,10 @@ export class ShareService {
   /** Announces the expiry. Access has already ended at `accessExpiresAt`. */
   removeExpiredShares(expiredAt: Date): Promise<void> {
     return this.removeMatchingShares({ expiredAt }, { reason: 'expired', actorUserId: null });
+  }
+
+  private mergeTerms(terms: ShareTerms, changes: Partial<ShareTerms>): ShareTerms {
+    return normalizeShareTerms({ ...terms, ...changes }, this.dependencies.clock.getTimeMs());
   }
 
   private async removeMatchingShares(filter: ShareFilter, removal: ShareRemoval): Promise<void> {
@@ -98,9 +138,7 @@ export class ShareService {
     await nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
       await nodeTransaction.lockNodes(nodeIds);
       // Read again, because a share can change until its node is locked.
-      const repository = new ShareRepository(nodeTransaction.transaction);
-      const shares = await repository.listShares({ ...filter, nodeIds });
-      await this.deleteShares(nodeTransaction, shares, removal);
+      await this.removeLockedShares(nodeTransaction, { ...filter, nodeIds }, removal);
     });
   }
 

@@ -101,9 +101,10 @@ export function buildNodeContent(node: OwnedNode, { canManage }: { canManage: bo
 
 function listCurrentShares(node: UserNode, currentTimeMs: number): Share[] {
   return node.shares
-    .map(([userId, email, accessLevel, expiresAt]) => ({
+    .map(([userId, email, accessLevel, expiresAt, displayName]) => ({
       userId,
       email,
+      ...(displayName !== null && { displayName }),
       accessLevel,
       accessExpiresAt: expiresAt === null ? null : new Date(expiresAt).toISOString(),
     }))

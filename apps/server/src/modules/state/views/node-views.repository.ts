@@ -9,7 +9,13 @@ type StoredValue = [
   updatedAtMs: number,
   isUnconfirmed: boolean,
 ];
-type StoredShare = [userId: string, email: string, level: AccessLevel, expiresAt: string | null];
+type StoredShare = [
+  userId: string,
+  email: string,
+  level: AccessLevel,
+  expiresAt: string | null,
+  displayName: string | null,
+];
 
 const storedValues = sql<StoredValue[]>`(
   select coalesce(json_agg(json_build_array(param_key, value, updated_at_ms, is_unconfirmed)), '[]')
@@ -17,7 +23,7 @@ const storedValues = sql<StoredValue[]>`(
 
 const storedShares = sql<StoredShare[]>`(
   select coalesce(json_agg(json_build_array(
-    shares.user_id, users.email, shares.access_level, shares.access_expires_at
+    shares.user_id, users.email, shares.access_level, shares.access_expires_at, users.display_name
   ) order by users.email), '[]')
   from shares join users on users.id = shares.user_id
   where shares.ownership_id = ownerships.id)`;

@@ -7,6 +7,7 @@ export interface AccountTables {
   users: {
     id: Generated<string>;
     email: string;
+    displayName: string | null;
     passwordHash: string;
     isAdmin: Generated<boolean>;
     isDisabled: Generated<boolean>;

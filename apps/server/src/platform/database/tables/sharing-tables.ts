@@ -1,5 +1,5 @@
 import type { AccessLevel, Notification, ShareRequest } from '@sdc/contracts';
-import type { ColumnType, GeneratedAlways } from 'kysely';
+import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
 interface ShareRequestsTable {
   id: string;
@@ -17,6 +17,31 @@ interface ShareRequestsTable {
   status: ShareRequest['status'];
   createdAt: ColumnType<Date, string, never>;
   expiresAt: ColumnType<Date, string, never>;
+}
+
+interface InvitationsTable {
+  id: string;
+  sequenceNumber: GeneratedAlways<number>;
+  tokenHash: Buffer;
+  inviterId: string;
+  /** Null for all nodes of the inviter. */
+  nodeIds: string[] | null;
+  excludedNodeIds: string[];
+  accessLevel: AccessLevel;
+  accessExpiresAt: ColumnType<Date | null, string | null, never>;
+  label: string | null;
+  email: string | null;
+  hasAdmittedUser: Generated<boolean>;
+  createdAt: Date;
+  expiresAt: Date;
+}
+
+/** The terms on which the future nodes of an owner are shared with a member. */
+interface MembershipsTable {
+  ownerId: string;
+  memberId: string;
+  accessLevel: AccessLevel;
+  accessExpiresAt: ColumnType<Date | null, string | null, string | null>;
 }
 
 interface NotificationsTable extends Omit<Notification, 'createdAt' | 'ruleId'> {
@@ -48,6 +73,8 @@ interface AlertSummariesTable {
 
 export interface SharingTables {
   shareRequests: ShareRequestsTable;
+  invitations: InvitationsTable;
+  memberships: MembershipsTable;
   notifications: NotificationsTable;
   pushTickets: PushTicketsTable;
   alertSummaries: AlertSummariesTable;

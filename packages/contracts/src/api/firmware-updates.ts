@@ -49,7 +49,7 @@ export const updateTimeWindowSchema = z
   .object({ startTime: localTimeSchema, endTime: localTimeSchema, timeZone: ruleTimeZoneSchema })
   .refine(({ startTime, endTime }) => startTime !== endTime, {
     path: ['endTime'],
-    message: 'Choose an end that differs from the start',
+    error: 'Choose an end that differs from the start',
   })
   .describe('Updates start only in this daily period, which may span midnight.');
 export type UpdateTimeWindow = z.infer<typeof updateTimeWindowSchema>;

@@ -12,7 +12,9 @@ import { keepNodeConnected } from './reconnecting-node';
 const KILL_COUNT = 20;
 /** Each kill interrupts rules of its own, so that the next need not wait for their recovery. */
 const RULES_PER_KILL = 2;
-const POLL_OPTIONS = { ...RECOVERY_POLL_OPTIONS, interval: 20 };
+const TEST_TIMEOUT_MS = 400_000;
+/** A lost write is repeated once its node has stayed connected, which can take until the last kill. */
+const POLL_OPTIONS = { timeout: TEST_TIMEOUT_MS, interval: 20 };
 /** A kill follows one of these events at once, or after a few milliseconds. */
 const KILL_EVENTS = ['lowReportSent', 'lowReportStored', 'pumpOn', 'fullReportStored', 'pumpOff'];
 const bundle = useServerBundle();
@@ -51,7 +53,7 @@ async function runActivation(rule, onEvent: (event: string) => void) {
 
 it(
   'loses no activation, repeats no write and sends every revert in 20 kills',
-  { timeout: 300_000 },
+  { timeout: TEST_TIMEOUT_MS },
   async () => {
     const redisPort = await findFreePort();
     await startRedisServer(redisPort);

@@ -48,9 +48,23 @@ function buildValidFields() {
     settings: { name: 'a', room: 'a', timeZone: 'UTC' },
     actions: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     idempotencyKey: 'a',
+    ...{ type: 'email', imageId: 'a', token: 'a', signupPolicy: 'open' },
     writes: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     ...{ boundaries: '2027-01-01T00:00:00Z,2027-01-02T00:00:00Z', actorUserId: 'a' },
     ...{ startTime: '2027-01-01T00:00:00Z', endTime: '2027-01-02T00:00:00Z' },
+  };
+}
+
+function buildRuleFields() {
+  const assignment = { nodeId: node.nodeId, deviceName: 'Panel', param: 'Text', value: 'a' };
+  const comparison = { ...assignment, operator: 'eq' };
+  const revert = { value: 'a', timeoutSeconds: 60 };
+  return {
+    ...{ timeZone: 'UTC', revert, triggers: [{ type: 'param', ...comparison }] },
+    actions: [
+      { type: 'write', ...assignment, revert: { ...revert, stopCondition: comparison } },
+      { type: 'notify', message: 'a' },
+    ],
   };
 }
 
@@ -71,8 +85,14 @@ it.each([
   const failures = [];
   for (const [name, endpoint] of Object.entries(endpoints)) {
     const parts = ['params', 'query', 'body'].filter((part) => part in endpoint);
+    const fields = { ...buildValidFields(), ...(/Rule|Timed/.test(name) && buildRuleFields()) };
+    const values = {
+      params: fields,
+      query: fields,
+      body: name === 'uploadFirmwareImage' ? new Uint8Array(1) : fields,
+    };
     const validInput = Object.fromEntries(
-      parts.map((part) => [part, endpoint[part].parse(buildValidFields())]),
+      parts.map((part) => [part, endpoint[part].parse(values[part])]),
     );
     for (const input of listVariants(validInput, suffix)) {
       const result = await user.api[name](input).catch((error) => error);

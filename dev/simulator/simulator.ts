@@ -51,7 +51,8 @@ export class Simulator {
 
     // A name has 24 random bits, so names collide among thousands of boards.
     const isNameTaken = this.boardByName.has(getProvisioningName(flash));
-    if (isNameTaken && !options.macAddress) return this.addBoard(options);
+    if (isNameTaken && !options.macAddress && !flash.provisioningName)
+      return this.addBoard(options);
     return this.startBoard(flash, options);
   }
 

@@ -46,6 +46,11 @@ interface StackOptions {
   serverDependencies?: ServerDependencies;
 }
 
+interface ServerPorts {
+  httpPort: number;
+  mqttPort: number;
+}
+
 export type Stack = Awaited<ReturnType<typeof startStack>>;
 
 function createRandomName(prefix: string): string {
@@ -72,26 +77,25 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
   );
   cleanupStack.addCleanup(() => downloadProxy.stop());
   const downloadUrl = `https://${LOOPBACK_ADDRESS}:${downloadProxy.port}`;
-  const launchServer = (ports: { httpPort: number; mqttPort: number }) => {
-    const config = loadConfig({
-      DATABASE_URL: databaseUrl,
-      DATABASE_SCHEMA: schemaName,
-      APP_SECRET: 'secret-for-development-and-tests-only',
-      PUBLIC_URL: url,
-      FIRMWARE_DOWNLOAD_URL: downloadUrl,
-      HOST: LOOPBACK_ADDRESS,
-      PORT: String(ports.httpPort),
-      MQTT_PORT: String(ports.mqttPort),
-      MQTT_PUBLIC_HOST: MQTT_HOST,
-      SMTP_URL: mailInbox.smtpUrl,
-      MAIL_FROM: 'Smart Device Control <server@example.com>',
-      WEB_APP_DIRECTORY: options.webAppDirectory,
-      TRUST_PROXY: 'loopback',
-      LOG_LEVEL: 'error',
-      ...options.environment,
-    });
-    return startServer(config, options.serverDependencies);
-  };
+  const buildSettings = (ports: ServerPorts) => ({
+    DATABASE_URL: databaseUrl,
+    DATABASE_SCHEMA: schemaName,
+    APP_SECRET: 'secret-for-development-and-tests-only',
+    PUBLIC_URL: url,
+    FIRMWARE_DOWNLOAD_URL: downloadUrl,
+    HOST: LOOPBACK_ADDRESS,
+    PORT: String(ports.httpPort),
+    MQTT_PORT: String(ports.mqttPort),
+    MQTT_PUBLIC_HOST: MQTT_HOST,
+    SMTP_URL: mailInbox.smtpUrl,
+    MAIL_FROM: 'Smart Device Control <server@example.com>',
+    WEB_APP_DIRECTORY: options.webAppDirectory,
+    TRUST_PROXY: 'loopback',
+    LOG_LEVEL: 'error',
+    ...options.environment,
+  });
+  const launchServer = (ports: ServerPorts) =>
+    startServer(loadConfig(buildSettings(ports)), options.serverDependencies);
   const firstServer = await launchServer({ httpPort: 0, mqttPort: options.mqttPort ?? 0 });
   const { httpUrl: serverUrl, mqttPort, caCertificatePem } = firstServer;
   let server: typeof firstServer | undefined = firstServer;
@@ -145,6 +149,8 @@ async function startComponents(options: StackOptions, cleanupStack: CleanupStack
     caCertificatePem,
     firstRunUrl: firstServer.firstRunUrl,
     schemaName,
+    /** The server's environment, with which the CLI reaches the same data. */
+    settings: buildSettings(firstServer),
     simulator,
     createUser,
     async createAdmin() {

@@ -8,6 +8,8 @@ export const firmwareSchema = z.object({
   /** ESP-IDF 4 omits `sec_ver` from `proto-ver`. */
   reportsSecurityVersion: z.boolean(),
   hasPop: z.boolean(),
+  /** Takes name and PoP from a flashed `fctry` image. Arduino's examples have them in the sketch. */
+  readsFactoryRandom: z.boolean().default(true),
   hasWifiScan: z.boolean(),
   hasProvCtrl: z.boolean(),
   qrFormat: z.enum(['json', 'compact']),
@@ -50,6 +52,7 @@ const ESP_IDF: Firmware = {
   securityPatchVersion: 1,
   reportsSecurityVersion: true,
   hasPop: true,
+  readsFactoryRandom: true,
   hasWifiScan: true,
   hasProvCtrl: true,
   qrFormat: 'json',
@@ -77,6 +80,7 @@ const ARDUINO: Firmware = {
   ...ESP_IDF,
   securityVersion: 1,
   securityPatchVersion: 0,
+  readsFactoryRandom: false,
   associationMethod: 'secret',
   keyType: 'rsa',
   wifiAttemptCount: 1,
@@ -100,6 +104,7 @@ export const FIRMWARE_PROFILES: Record<ProfileName, Firmware> = {
   'esp-idf-4': {
     ...ARDUINO,
     reportsSecurityVersion: false,
+    readsFactoryRandom: true,
     hasProvCtrl: false,
     usesBasicIngest: false,
     hasScheduleValidity: false,

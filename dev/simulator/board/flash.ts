@@ -9,6 +9,7 @@ import {
   type Firmware,
   type ProfileName,
 } from './firmware-profiles';
+import { readNvsBlobs } from './nvs-reader';
 
 export const transportSchema = z.enum(['ble', 'softap']);
 
@@ -43,6 +44,8 @@ export const flashSchema = z.object({
   firmware: firmwareSchema,
   transport: transportSchema,
   macAddress: z.string(),
+  /** Default: derived from `macAddress`. */
+  provisioningName: z.string().optional(),
   pop: z.string().nullable(),
   /** The `fctry` partition, which a factory reset keeps. */
   credentials: credentialsSchema.optional(),
@@ -68,6 +71,21 @@ export interface FlashOptions {
   macAddress?: string;
   pop?: string;
   credentials?: NodeCredentials;
+  /** An image of the `fctry` partition, which takes precedence over `credentials` and `pop`. */
+  factoryImage?: Buffer;
+}
+
+function readFactoryImage(image: Buffer, { readsFactoryRandom }: Firmware) {
+  const blobs = readNvsBlobs(image, 'rmaker_creds');
+  const credentials = credentialsSchema.parse({
+    nodeId: blobs.get('node_id')?.toString(),
+    mqttHost: blobs.get('mqtt_host')?.toString(),
+    certificatePem: blobs.get('client_cert')?.toString(),
+    privateKeyPem: blobs.get('client_key')?.toString(),
+  });
+  const randomHex = readsFactoryRandom ? blobs.get('random')?.toString('hex') : undefined;
+  const provisioningName = randomHex && `PROV_${randomHex.slice(-6)}`;
+  return { credentials, provisioningName, pop: randomHex?.slice(0, 8) };
 }
 
 export function createFlash({
@@ -78,8 +96,10 @@ export function createFlash({
   macAddress = `02${randomBytes(5).toString('hex').toUpperCase()}`,
   pop = randomBytes(4).toString('hex'),
   credentials,
+  factoryImage,
 }: FlashOptions = {}): Flash {
   const firmware = { ...FIRMWARE_PROFILES[profile], ...firmwareOverrides };
+  const factoryData = factoryImage && readFactoryImage(factoryImage, firmware);
   const hasPop = firmware.hasPop && firmware.securityVersion !== 0;
   return {
     model,
@@ -87,8 +107,9 @@ export function createFlash({
     firmware,
     transport,
     macAddress,
-    pop: hasPop ? pop : null,
-    credentials,
+    provisioningName: factoryData?.provisioningName,
+    pop: hasPop ? (factoryData?.pop ?? pop) : null,
+    credentials: factoryData?.credentials ?? credentials,
     nvs: { params: {} },
     application: INITIAL_APPLICATION,
   };

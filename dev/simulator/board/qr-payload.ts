@@ -3,8 +3,8 @@ import type { Flash } from './flash';
 export const SECURITY_2_USERNAME = 'wifiprov';
 
 /** The Bluetooth name or hotspot SSID. */
-export function getProvisioningName({ macAddress }: Flash): string {
-  return `PROV_${macAddress.slice(-6).toLowerCase()}`;
+export function getProvisioningName({ provisioningName, macAddress }: Flash): string {
+  return provisioningName ?? `PROV_${macAddress.slice(-6).toLowerCase()}`;
 }
 
 export function formatQrPayload(flash: Flash): string {

@@ -1,7 +1,7 @@
-import { InvalidArgumentError, type Command } from 'commander';
+import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { CommandContext, OperationRunner } from './command-context';
 import { CONFIRMATION_OPTION, requireConfirmation, type ConfirmationOptions } from './confirmation';
-import type { CredentialOptions } from './create-credentials';
+import type { CredentialOptions } from './factory/create-credentials';
 import { addNodeListCommand } from './list-nodes';
 
 const MAX_CREDENTIAL_COUNT = 10_000;
@@ -66,13 +66,26 @@ export function addNodeCommands(program: Command, runOperation: OperationRunner)
     );
   group
     .command('create-credentials')
-    .description("issue identities as input for Espressif's NVS partition generator")
+    .description('issue identities as partition images, with a manifest and QR labels')
     .option('--count <number>', 'number of identities', parseCount, 1)
-    .requiredOption('--output-directory <path>', 'receives one directory per node')
+    .requiredOption(
+      '--output-directory <path>',
+      'receives one directory per node, the manifest and the labels',
+    )
+    .addOption(
+      new Option('--transport <name>', "the firmware's set-up transport, for the labels")
+        .choices(['ble', 'softap'])
+        .default('ble'),
+    )
+    .addOption(
+      new Option('--security <version>', "the firmware's security version; Arduino has 1")
+        .choices(['1', '2'])
+        .default('2'),
+    )
     .action((options: CredentialOptions) =>
       // Imported here, so that help does not wait for the server's modules.
       runOperation(async (context) =>
-        (await import('./create-credentials')).createCredentials(context, options),
+        (await import('./factory/create-credentials')).createCredentials(context, options),
       ),
     );
 }

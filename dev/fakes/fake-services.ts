@@ -1,4 +1,5 @@
 import { createPendingCodeStore } from '@sdc/mobile/src/services/auth/pending-code-store';
+import { createPendingInvitationStore } from '@sdc/mobile/src/services/auth/pending-invitation-store';
 import { createNodeServices } from '@sdc/mobile/src/services/create-node-services';
 import { createNodeStateStore } from '@sdc/mobile/src/services/nodes/node-state';
 import { createEmitter } from '@sdc/mobile/src/services/observable';
@@ -17,6 +18,7 @@ import type { ProvisioningAnalyticsEvent } from '@sdc/provisioning';
 import { FakeAccount, type AccountData } from './fake-account';
 import { createFakeAuthService } from './fake-auth-service';
 import { createFakeGateway } from './fake-gateway';
+import { createFakePeopleService } from './fake-people-service';
 import { createFakeProvisioning } from './fake-provisioning';
 import { createFakePushService } from './fake-push-service';
 import { rejectServerRequest } from './fake-request';
@@ -49,6 +51,7 @@ export function createFakeServices({
   const writes = new FakeWrites(account, buildOperationReports);
   const gateway = createFakeGateway(account, writes);
   const authService = createFakeAuthService(account.runRequest, { isSignedIn });
+  const serverService = createFakeServerService(server);
   const lifecycle = createEmitter<LifecycleEvent>();
   const trackedEvents: ProvisioningAnalyticsEvent[] = [];
   const permission = createFixedPermission('available');
@@ -66,10 +69,15 @@ export function createFakeServices({
   const services = {
     ...createNodeServices(createNodeStateStore(), sessionScope, lifecycle.subscribe),
     ...createFakeProvisioning(account),
-    serverService: createFakeServerService(server),
+    serverService,
     authService,
     adminService: { getApi: refuseAdminApi, getFirstRunApi: refuseAdminApi },
     pendingCodeStore: createPendingCodeStore(createMemoryStorage(), sessionScope),
+    pendingInvitationStore: createPendingInvitationStore(
+      createMemoryStorage(),
+      () => serverService.state.getState().url,
+    ),
+    peopleService: createFakePeopleService(account.runRequest),
     pushService: createFakePushService(),
     channelService: {
       listChannels: () => account.runRequest(() => []),

@@ -13,6 +13,8 @@ export * from './provisioning/provisioning-dependencies';
 export type * from './provisioning/search-prefix-store';
 export type * from './provisioning/wifi-credential-store';
 export type * from './push/push-service';
+export { createQueryClient } from './query-client';
+export { parseServerAddress } from './server/server-address';
 export * from './server/server-service';
 export * from './service-hooks';
 export * from './services';

@@ -74,6 +74,7 @@ export { Icon } from './primitives/icon';
 export type { IconName } from './primitives/icons';
 export { IconButton } from './primitives/icon-button';
 export { DeviceDisc, IconDisc } from './primitives/icon-disc';
+export { QrCode } from './primitives/qr-code';
 export { Spinner } from './primitives/spinner';
 export { StatusBadge } from './primitives/status-badge';
 export { Tag } from './primitives/tag';

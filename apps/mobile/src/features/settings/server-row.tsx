@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { t } from '../../i18n';
-import { Dialog, Icon, ListRow, Text } from '../../ui';
-import { QrCode } from './qr-code';
+import { Dialog, Icon, ListRow, QrCode, Text } from '../../ui';
 
 /** Shows the server's address, and the QR code that the sign-in screen of a phone scans. */
 export function ServerRow({ serverUrl }: { serverUrl: string }) {

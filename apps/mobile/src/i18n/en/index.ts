@@ -15,6 +15,7 @@ import { home } from './home';
 import { maintenance } from './maintenance';
 import { nodes } from './nodes';
 import { notifications } from './notifications';
+import { invitations, people } from './people';
 import { provisioning } from './provisioning';
 import { rules } from './rules';
 import { scenes } from './scenes';
@@ -38,9 +39,11 @@ export const en = {
   devices,
   history,
   home,
+  invitations,
   maintenance,
   nodes,
   notifications,
+  people,
   provisioning,
   rules,
   scenes,

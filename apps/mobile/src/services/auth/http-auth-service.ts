@@ -3,9 +3,11 @@ import type { ApiClient, SignInResponse } from '@sdc/contracts';
 import { createCommandRunner, hasErrorCode } from '../gateway/lost-responses';
 import type { ReadonlyStore } from '../observable';
 import type { AppPlatform } from '../platform/app-platform';
+import { createPublicApi, requireServerUrl } from '../server/public-api';
 import type { ServerState } from '../server/server-service';
 import type { AuthService, Credentials } from './auth-service';
 import type { PendingCodeStore } from './pending-code-store';
+import type { PendingInvitationStore } from './pending-invitation-store';
 import { createRevocationQueue } from './revocation-queue';
 import type { SessionManager } from './session-manager';
 
@@ -19,6 +21,7 @@ export function createHttpAuthService(
   serverState: ReadonlyStore<ServerState>,
   sessionManager: SessionManager,
   pendingCodeStore: PendingCodeStore,
+  pendingInvitationStore: PendingInvitationStore,
 ): AuthService {
   const { fetch, getClientName } = platform;
   const useCookie = platform.secureStorage === null;
@@ -26,18 +29,12 @@ export function createHttpAuthService(
   const revocationQueue = createRevocationQueue(platform);
   void revocationQueue.processRevocations();
 
-  function requireServerUrl(): string {
-    const { url } = serverState.getState();
-    if (url === null) throw new Error('No server is selected: call selectServer first');
-    return url;
-  }
-
-  const getPublicApi = () => createServerClient({ fetch, serverUrl: requireServerUrl() });
+  const getPublicApi = () => createPublicApi(platform, serverState);
   const getSessionApi = () => sessionManager.sessionScope.requireSession().gateway.api;
   const isCodeRestored = () => pendingCodeStore.state.getState().pendingCode?.isRestored;
 
   async function createSession(requestSession: (api: ApiClient) => Promise<SignInResponse>) {
-    const serverUrl = requireServerUrl();
+    const serverUrl = requireServerUrl(serverState);
     const sendRequest = () => requestSession(createServerClient({ fetch, serverUrl }));
     const response = await (useCookie ? revocationQueue.replaceCookie(sendRequest) : sendRequest());
     await sessionManager.startSession(serverUrl, response);
@@ -51,14 +48,29 @@ export function createHttpAuthService(
   /** Signs in without keeping the session. */
   async function verifyCredentials({ email, password }: Credentials) {
     const { accessToken } = await getPublicApi().signIn({ body: { email, password } });
-    await createServerClient({ fetch, serverUrl: requireServerUrl(), accessToken }).signOut();
+    await createServerClient({
+      fetch,
+      serverUrl: requireServerUrl(serverState),
+      accessToken,
+    }).signOut();
   }
 
   return {
     state: sessionManager.state,
-    signUp: async ({ email, password }) => getPublicApi().signUp({ body: { email, password } }),
-    verifySignUp({ email, password, code }) {
-      const body = { email, password, code, useCookie, clientName: getClientName() };
+    async signUp({ email, password }) {
+      const invitationToken = await pendingInvitationStore.loadToken();
+      await getPublicApi().signUp({ body: { email, password, invitationToken } });
+    },
+    async verifySignUp({ email, password, code }) {
+      const invitationToken = await pendingInvitationStore.loadToken();
+      const body = {
+        email,
+        password,
+        code,
+        invitationToken,
+        useCookie,
+        clientName: getClientName(),
+      };
       return runCommand({
         key: `verifySignUp ${email}`,
         sendCommand: () => createSession((api) => api.verifySignUp({ body })),

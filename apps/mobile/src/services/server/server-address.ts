@@ -49,3 +49,12 @@ export function normalizeServerAddress(address: string): string {
   }
   return url.origin;
 }
+
+/** Returns null for an address that cannot be selected. */
+export function parseServerAddress(address: string): string | null {
+  try {
+    return normalizeServerAddress(address);
+  } catch {
+    return null;
+  }
+}

@@ -46,9 +46,10 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
       await onSubmit(values);
     } catch (error) {
       const message = describeError(error);
-      const fieldName = error instanceof ApiError ? fieldByErrorCode?.[error.code] : undefined;
+      const code = error instanceof ApiError ? error.code : undefined;
+      const fieldName = code && fieldByErrorCode?.[code];
       if (fieldName === undefined) setSubmitError(message);
-      else form.setError(fieldName, { message }, { shouldFocus: true });
+      else form.setError(fieldName, { type: code, message }, { shouldFocus: true });
     }
   }
 

@@ -124,6 +124,7 @@ import radioboxMarked from '@iconify-icons/mdi/radiobox-marked';
 import refresh from '@iconify-icons/mdi/refresh';
 import restart from '@iconify-icons/mdi/restart';
 import serverOutline from '@iconify-icons/mdi/server-outline';
+import shareVariant from '@iconify-icons/mdi/share-variant';
 import shieldAccount from '@iconify-icons/mdi/shield-account';
 import shieldAccountOutline from '@iconify-icons/mdi/shield-account-outline';
 import shieldAlert from '@iconify-icons/mdi/shield-alert';
@@ -291,6 +292,7 @@ export const ICONS = {
   refresh,
   restart,
   'server-outline': serverOutline,
+  'share-variant': shareVariant,
   'shield-account': shieldAccount,
   'shield-account-outline': shieldAccountOutline,
   'shield-alert': shieldAlert,

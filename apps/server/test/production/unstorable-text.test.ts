@@ -48,6 +48,7 @@ function buildValidFields() {
     settings: { name: 'a', room: 'a', timeZone: 'UTC' },
     actions: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     idempotencyKey: 'a',
+    ...{ displayName: 'a', label: 'a', invitationToken: 'a' },
     ...{ type: 'email', imageId: 'a', token: 'a', signupPolicy: 'open' },
     writes: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     ...{ boundaries: '2027-01-01T00:00:00Z,2027-01-02T00:00:00Z', actorUserId: 'a' },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@sdc/contracts';
 import { buildImage } from '@sdc/dev/simulator/update/application-image';
-import { ALL_ROLES } from './access-scenario';
+import { ALL_ROLES, USER_ROLES } from './access-scenario';
 
 const buildUniqueImage = () =>
   buildImage({ projectName: 'lamp', version: randomUUID(), size: 1024 });
@@ -47,6 +47,10 @@ export const FIRMWARE_ROUTE_ROWS = [
   defineAdminRow(endpoints.listFirmwareImages),
   defineAdminRow(endpoints.uploadFirmwareImage, { body: buildUniqueImage() }),
   defineAdminRow(endpoints.getFirmwareImage, addressImage),
+  defineAdminRow(endpoints.renameFirmwareImage, async (scenario) => ({
+    ...(await addressImage(scenario)),
+    body: { label: 'Lamp' },
+  })),
   defineAdminRow(endpoints.deleteFirmwareImage, addressImage),
   defineAdminRow(endpoints.checkFirmwareCompatibility, async (scenario) => ({
     ...(await addressImage(scenario)),
@@ -57,6 +61,7 @@ export const FIRMWARE_ROUTE_ROWS = [
   defineAdminRow(endpoints.getRollout, addressRollout),
   defineAdminRow(endpoints.stopRollout, addressRollout),
   defineAdminRow(endpoints.retryRollout, addressRollout),
+  { route: endpoints.listFirmwareUpdates, roles: USER_ROLES },
   { route: endpoints.getNodeFirmware, roles: ['primary'] },
   { route: endpoints.changeFirmwareUpdate, roles: ['primary'], input: addressUpdate },
   { route: endpoints.retryFirmwareUpdate, roles: ['primary'], input: addressUpdate },

@@ -43,9 +43,16 @@ describe('upload', () => {
     expect(await api.listFirmwareImages()).toEqual({ firmwareImages: [image] });
   });
 
-  it('tells Arduino sketches apart by their hash', async () => {
-    const { label, sha256 } = await fixture.uploadImage({ projectName: ARDUINO }, { label: '' });
+  it('tells Arduino sketches apart by their hash, or by a label given later', async () => {
+    const { id, label, sha256 } = await fixture.uploadImage(
+      { projectName: ARDUINO },
+      { label: '' },
+    );
     expect(label).toBe(`Sketch ${sha256.slice(0, 8)}`);
+
+    await fixture.admin.api.renameFirmwareImage({ params: { id }, body: { label: ' Gate  v2' } });
+
+    expect(await fixture.uploadImage({ projectName: ARDUINO })).toMatchObject({ label: 'Gate v2' });
   });
 
   it.for([
@@ -120,6 +127,20 @@ describe('download', () => {
 
     await rollout.expectStates(['succeeded']);
     expect((await node.requestImage()).status).toBe(403);
+  });
+
+  it('closes an open download when its job ends', async () => {
+    const { node, rollout } = await startUpdate({ size: 12_000_000 });
+    const [response] = await once(get(fixture.server.httpUrl + node.getDownloadPath()), 'response');
+    const closure = once(response, 'end');
+
+    await node.reportStatus('rejected', 'Chip revision mismatch');
+    await rollout.expectStates(['chip_revision_mismatch']);
+    await fixture.server.clock.advanceTime(1000);
+    await rollout.stop();
+
+    response.resume();
+    await expect(closure).rejects.toThrow('aborted');
   });
 
   it('shows the progress of a stalled download, and closes it', async () => {

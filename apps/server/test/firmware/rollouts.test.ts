@@ -209,3 +209,31 @@ it('does not let the owner continue a stopped rollout', async () => {
   expect(update.canRetry).toBe(false);
   await expect(api.retryFirmwareUpdate({ params: update })).rejects.toMatchObject({ status: 403 });
 });
+
+it('does not wait for a node that is revoked before or during the rollout', async () => {
+  const nodes = await fixture.addNodes(2);
+  const revokeNode = ({ nodeId }) => fixture.admin.api.revokeFleetNode({ params: { nodeId } });
+  await revokeNode(nodes[0]);
+  const rollout = await fixture.startRollout(nodes, { requiresApproval: true });
+  await rollout.expectStates(['node_revoked', 'approval_required']);
+
+  await revokeNode(nodes[1]);
+  jumpTime(MINUTE_MS);
+
+  await rollout.expectStates(['node_revoked', 'node_revoked'], { status: 'completed' });
+});
+
+it('lists the current update of each node to its owner only', async () => {
+  const node = await fixture.addNode();
+  await fixture.startRollout([node], { requiresApproval: true });
+  await fixture.startRollout([node], { requiresApproval: true, image: { version: '2.1' } });
+
+  const { updates } = await fixture.owner.api.listFirmwareUpdates();
+
+  expect(updates.filter(({ nodeId }) => nodeId === node.nodeId)).toMatchObject([
+    { firmwareName: '2.1' },
+  ]);
+  expect(await fixture.admin.api.listFirmwareUpdates()).toEqual({ updates: [] });
+  await fixture.owner.api.removeNode({ params: { nodeId: node.nodeId } });
+  expect((await fixture.owner.api.listFirmwareUpdates()).updates).toHaveLength(updates.length - 1);
+});

@@ -49,7 +49,7 @@ function buildValidFields() {
     actions: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     idempotencyKey: 'a',
     ...{ displayName: 'a', label: 'a', invitationToken: 'a' },
-    ...{ type: 'email', imageId: 'a', token: 'a', signupPolicy: 'open' },
+    ...{ type: 'email', imageId: 'a', label: 'a', token: 'a', signupPolicy: 'open' },
     writes: [{ nodeId, deviceName: 'Panel', param: 'Text', value: 'a' }],
     ...{ boundaries: '2027-01-01T00:00:00Z,2027-01-02T00:00:00Z', actorUserId: 'a' },
     ...{ startTime: '2027-01-01T00:00:00Z', endTime: '2027-01-02T00:00:00Z' },

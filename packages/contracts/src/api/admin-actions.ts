@@ -16,6 +16,7 @@ export const adminActionSchema = z.object({
     'node.revoked',
     'signupPolicy.changed',
     'firmwareImage.uploaded',
+    'firmwareImage.renamed',
     'firmwareImage.deleted',
     'rollout.started',
     'rollout.stopped',

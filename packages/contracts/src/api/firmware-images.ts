@@ -25,6 +25,8 @@ export const firmwareImageSchema = z.object({
 });
 export type FirmwareImage = z.infer<typeof firmwareImageSchema>;
 
+export const firmwareImageChangesSchema = z.object({ label: labelSchema });
+
 /** Returns what tells `image` from others for a person: its version, or the label of a sketch. */
 export function getFirmwareName(image: Pick<FirmwareImage, 'isArduino' | 'label' | 'version'>) {
   return image.isArduino || image.version === '' ? image.label : image.version;
@@ -78,6 +80,16 @@ export const firmwareImageEndpoints = {
     summary: 'Get a firmware image',
     ...FIRMWARE_ADMIN_ACCESS,
     params: idPathSchema,
+    successStatus: 200,
+    response: firmwareImageSchema,
+  },
+  renameFirmwareImage: {
+    method: 'PATCH',
+    path: '/api/firmware-images/:id',
+    summary: 'Change the label of a firmware image',
+    ...FIRMWARE_ADMIN_ACCESS,
+    params: idPathSchema,
+    body: firmwareImageChangesSchema,
     successStatus: 200,
     response: firmwareImageSchema,
   },

@@ -16,6 +16,7 @@ export type UpdateWaitReason = (typeof UPDATE_WAIT_REASONS)[number];
 
 export const UPDATE_END_REASONS = [
   'never_connected',
+  'node_revoked',
   'updates_unsupported',
   'mqtt_download_required',
   'chip_mismatch',
@@ -101,6 +102,13 @@ const updateChangesSchema = firmwareUpdateSchema
 export type FirmwareUpdateChanges = z.infer<typeof updateChangesSchema>;
 
 export const firmwareUpdateEndpoints = {
+  listFirmwareUpdates: {
+    method: 'GET',
+    path: '/api/firmware-updates',
+    summary: 'List the current firmware update of each node that the user owns',
+    successStatus: 200,
+    response: z.object({ updates: z.array(firmwareUpdateSchema) }),
+  },
   getNodeFirmware: {
     method: 'GET',
     path: '/api/nodes/:nodeId/firmware',

@@ -71,6 +71,7 @@ export const adminLog = {
     signupPolicy: { changed: 'Set who may create accounts: {{target}}' },
     firmwareImage: {
       uploaded: 'Uploaded firmware {{target}}',
+      renamed: 'Renamed firmware to {{target}}',
       deleted: 'Deleted firmware {{target}}',
     },
     rollout: {

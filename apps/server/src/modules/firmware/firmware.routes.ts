@@ -36,6 +36,9 @@ export async function registerImageRoutes(app: HttpApp, imageService: ImageServi
   registerEndpoint(app, endpoints.getFirmwareImage, ({ params }) =>
     imageService.getImage(params.id),
   );
+  registerEndpoint(app, endpoints.renameFirmwareImage, ({ actor, params, body }) =>
+    imageService.renameImage(actor, params.id, body.label),
+  );
   registerEndpoint(app, endpoints.deleteFirmwareImage, ({ actor, params }) =>
     imageService.deleteImage(actor, params.id),
   );
@@ -67,6 +70,9 @@ export function registerRolloutRoutes(
 }
 
 export function registerNodeFirmwareRoutes(app: HttpApp, service: NodeFirmwareService): void {
+  registerEndpoint(app, endpoints.listFirmwareUpdates, async ({ actor }) => ({
+    updates: await service.listUpdates(actor.userId),
+  }));
   registerEndpoint(app, endpoints.getNodeFirmware, ({ actor, params: { nodeId } }) =>
     service.getNodeFirmware({ ...actor, nodeId }),
   );

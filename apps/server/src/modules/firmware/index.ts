@@ -67,7 +67,7 @@ export function createFirmwareModule(
   const scheduler = new RolloutScheduler({ clock, database, logger, updateStore });
   const { requestRun: requestScheduling, advanceRollouts: runScheduler } = scheduler;
   const updateTracker = new UpdateTracker({ database, requestScheduling, updateStore });
-  const downloadSender = new DownloadSender({ clock, logger, updateTracker });
+  const downloadSender = new DownloadSender({ clock, database, logger, updateTracker });
 
   events.presenceChanged.addHandler((scope, transitions) => {
     if (transitions.some(({ isOnline }) => isOnline)) scope.addCommitCallback(requestScheduling);

@@ -1,6 +1,7 @@
 import type { ServerResponse } from 'node:http';
 import { MINUTE_MS, type Timer } from '../../../platform/clock';
 import type { Platform } from '../../../platform/platform';
+import { ImageRepository } from '../images/images.repository';
 import type { UpdateTracker } from '../updates/update-tracker';
 import type { ByteRange } from './byte-range';
 import type { JobReference } from './download-urls';
@@ -23,7 +24,7 @@ interface Download extends JobReference {
   stallDurationMs: number;
 }
 
-interface SenderDependencies extends Pick<Platform, 'clock' | 'logger'> {
+interface SenderDependencies extends Pick<Platform, 'clock' | 'database' | 'logger'> {
   updateTracker: UpdateTracker;
 }
 
@@ -103,6 +104,21 @@ export class DownloadSender {
       download.stallDurationMs += PROGRESS_INTERVAL_MS;
       if (download.offset !== download.recordedOffset) this.recordProgress(download);
       else if (download.stallDurationMs >= STALL_TIMEOUT_MS) download.response.destroy();
+    }
+    this.closeDownloadsOfEndedJobs().catch((error: unknown) =>
+      this.dependencies.logger.warn({ err: error }, 'The jobs of open downloads were not checked'),
+    );
+  }
+
+  /** Any process can end a job, so the database is asked. */
+  private async closeDownloadsOfEndedJobs(): Promise<void> {
+    const downloads = [...this.downloadsByNodeId.values()];
+    if (downloads.length === 0) return;
+    const repository = new ImageRepository(this.dependencies.database);
+    const images = await repository.listImagesOfRunningJobs(downloads.map(({ nodeId }) => nodeId));
+    const runningJobIds = new Set(images.map(({ jobId }) => jobId));
+    for (const { jobId, response } of downloads) {
+      if (!runningJobIds.has(jobId) && !response.writableEnded) response.destroy();
     }
   }
 

@@ -87,6 +87,14 @@ export class ImageRepository {
     return rows.length > 0;
   }
 
+  async setLabel(imageId: string, label: string): Promise<void> {
+    await this.database
+      .updateTable('firmwareImages')
+      .set({ label })
+      .where('id', '=', imageId)
+      .execute();
+  }
+
   async deleteContent(imageId: string): Promise<void> {
     await this.database
       .updateTable('firmwareImages')

@@ -91,6 +91,19 @@ export class ImageService {
     return buildImageView(await requireStoredImage(this.dependencies.database, imageId));
   }
 
+  renameImage({ userId }: Actor, imageId: string, label: string): Promise<FirmwareImage> {
+    const { adminActionLog, database } = this.dependencies;
+    return database.transaction().execute(async (transaction) => {
+      const image = await requireStoredImage(transaction, imageId);
+      await new ImageRepository(transaction).setLabel(imageId, label);
+      await adminActionLog.recordAction(
+        { adminUserId: userId, type: 'firmwareImage.renamed', target: label },
+        transaction,
+      );
+      return buildImageView({ ...image, label });
+    });
+  }
+
   deleteImage({ userId }: Actor, imageId: string): Promise<void> {
     const { adminActionLog, updateStore } = this.dependencies;
     return updateStore.runTransaction(async ({ transaction }) => {

@@ -154,7 +154,7 @@ export class RolloutScheduler {
     while (slotCount > 0 && afterId !== undefined) {
       const page = { afterId, limit: PAGE_SIZE };
       const updates: NodeUpdate[] = await updateStore.loadUpdates(scope.transaction, (repository) =>
-        repository.listOnlineWaitingUpdates(rollout.id, page),
+        repository.listDecidableUpdates(rollout.id, page),
       );
       const changes: [NodeUpdate, UpdateChange][] = [];
       for (const update of updates) {

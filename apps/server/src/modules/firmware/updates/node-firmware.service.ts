@@ -19,6 +19,7 @@ import {
   type UpdateChange,
 } from './node-update';
 import type { UpdateStore } from './update-store';
+import { UpdateRepository } from './updates.repository';
 
 interface NodeFirmwareDependencies extends Pick<Platform, 'clock' | 'database'> {
   nodeAccessService: NodeAccessService;
@@ -46,20 +47,38 @@ function buildUpdateView(update: NodeUpdate, currentTimeMs: number): FirmwareUpd
   };
 }
 
+/** `updates` are those of one node, and the one that changed last is last. */
+function findCurrentUpdate(updates: NodeUpdate[]): NodeUpdate | undefined {
+  const findUpdate = (status: NodeUpdate['status']) =>
+    updates.findLast((update) => update.status === status);
+  return findUpdate('updating') ?? findUpdate('waiting') ?? updates.at(-1);
+}
+
 /** A node's updates as its primary user sees and controls them. */
 export class NodeFirmwareService {
   constructor(private readonly dependencies: NodeFirmwareDependencies) {}
 
+  async listUpdates(userId: string): Promise<FirmwareUpdate[]> {
+    const { clock, database } = this.dependencies;
+    const nodeIds = await new UpdateRepository(database).listOwnedNodeIds(userId);
+    const updatesByNodeId = new Map<string, NodeUpdate[]>(nodeIds.map((nodeId) => [nodeId, []]));
+    for (const update of await this.listVisibleUpdates(database, nodeIds)) {
+      updatesByNodeId.get(update.nodeId)?.push(update);
+    }
+    return [...updatesByNodeId.values()]
+      .flatMap((updates) => findCurrentUpdate(updates) ?? [])
+      .map((update) => buildUpdateView(update, clock.getTimeMs()));
+  }
+
   async getNodeFirmware(request: NodeRequest): Promise<NodeFirmware> {
     const { clock, database, nodeAccessService } = this.dependencies;
     await nodeAccessService.requireAccess({ ...request, action: 'manage' });
-    const updates = await this.listVisibleUpdates(database, request.nodeId);
-    const findUpdate = (status: NodeUpdate['status']) =>
-      updates.findLast((update) => update.status === status);
-    const update = findUpdate('updating') ?? findUpdate('waiting') ?? updates.at(-1);
+    const updates = await this.listVisibleUpdates(database, [request.nodeId]);
+    const update = findCurrentUpdate(updates);
+    const lastSuccess = updates.findLast(({ status }) => status === 'succeeded');
     return {
       update: update ? buildUpdateView(update, clock.getTimeMs()) : null,
-      lastUpdatedAt: findUpdate('succeeded')?.changedAt.toISOString() ?? null,
+      lastUpdatedAt: lastSuccess?.changedAt.toISOString() ?? null,
     };
   }
 
@@ -96,9 +115,9 @@ export class NodeFirmwareService {
   }
 
   /** Omits the updates that ended without an offer. The one that changed last is last. */
-  private async listVisibleUpdates(database: Database, nodeId: string): Promise<NodeUpdate[]> {
+  private async listVisibleUpdates(database: Database, nodeIds: string[]): Promise<NodeUpdate[]> {
     const updates = await this.dependencies.updateStore.loadUpdates(database, (repository) =>
-      repository.listNodeUpdates([nodeId], ['waiting', 'updating', 'succeeded', 'failed']),
+      repository.listNodeUpdates(nodeIds, ['waiting', 'updating', 'succeeded', 'failed']),
     );
     return updates
       .filter(({ status, job }) => status === 'waiting' || job !== null)
@@ -116,7 +135,7 @@ export class NodeFirmwareService {
     const { nodeAccessService, runScheduler, updateStore } = this.dependencies;
     const { ownershipId } = await nodeAccessService.requireAccess({ ...request, action: 'manage' });
     await updateStore.runTransaction(async (scope) => {
-      const updates = await this.listVisibleUpdates(scope.transaction, request.nodeId);
+      const updates = await this.listVisibleUpdates(scope.transaction, [request.nodeId]);
       const update = updates.find(({ id }) => String(id) === updateId);
       if (update?.node.ownershipId !== ownershipId) {
         throw new ServiceError('forbidden', `Update does not exist: updateId=${updateId}`, {

@@ -14,6 +14,7 @@ interface TargetNodeRow {
   configHash: string | null;
   ownershipId: number | null;
   primaryUserId: string | null;
+  isRevoked: boolean;
   isOnline: boolean;
   onlineChangedAt: Date | null;
   connectedAt: Date | null;
@@ -39,6 +40,7 @@ export async function loadTargetNodes(
 ): Promise<Map<string, TargetNode>> {
   const { rows } = await sql<TargetNodeRow>`
     select identities.id as node_id, config_hash, states.ownership_id, primary_user_id,
+      identities.revoked_at is not null as is_revoked,
       coalesce(is_online, false) as is_online, online_changed_at, states.connected_at,
       case when subscriptions.connected_at = states.connected_at then 'current'
         when subscriptions.node_id is not null then 'former' end as subscription,
@@ -75,6 +77,7 @@ export function findIncompatibility(
   currentTimeMs: number,
 ): UpdateEndReason | null {
   const { hash, chip, projectName, fwVersion } = node.config;
+  if (node.isRevoked) return 'node_revoked';
   if (hash === null) return 'never_connected';
   if (lacksUpdateSupport(node, currentTimeMs)) return 'updates_unsupported';
   if (chip !== '' && chip !== image.chip) return 'chip_mismatch';

@@ -11,6 +11,8 @@ const TEXT_BY_REASON: Record<UpdateReason, string> = {
   canaries_pending: 'It starts when the first devices have shown that the update works.',
   queued: 'It starts shortly.',
   never_connected: 'This device has never connected. Set it up first.',
+  node_revoked:
+    "This device's certificate was revoked, so it can't connect. It needs a cable and a new setup.",
   updates_unsupported:
     "This device's firmware doesn't support updates. Flash a build with OTA enabled by cable once.",
   mqtt_download_required:
@@ -48,6 +50,7 @@ const TEXT_BY_REASON: Record<UpdateReason, string> = {
 
 /** The same image would fail on the same node again. */
 const PERMANENT_REASONS = new Set<UpdateEndReason | null>([
+  'node_revoked',
   'updates_unsupported',
   'mqtt_download_required',
   'chip_mismatch',

@@ -54,6 +54,14 @@ export class UpdateRepository {
     ).execute();
   }
 
+  async listOwnedNodeIds(userId: string): Promise<string[]> {
+    const { rows } = await sql<{ nodeId: string }>`
+      select node_id from ownerships
+      where primary_user_id = ${userId} and retained_until is null order by id
+    `.execute(this.database);
+    return rows.map(({ nodeId }) => nodeId);
+  }
+
   listRunningUpdates(changedBefore: Date) {
     return this.selectUpdates(
       sql`status = 'updating' and changed_at <= ${changedBefore}`,
@@ -84,11 +92,13 @@ export class UpdateRepository {
     ).execute();
   }
 
-  /** Returns one page of the waiting updates whose nodes are online. */
-  listOnlineWaitingUpdates(rolloutId: string, page: { afterId: number; limit: number }) {
+  /** Returns one page of the waiting updates whose nodes are online or will never be again. */
+  listDecidableUpdates(rolloutId: string, page: { afterId: number; limit: number }) {
     return this.selectUpdates(
       sql`rollout_id = ${rolloutId} and status = 'waiting' and id > ${page.afterId}
-        and (select is_online from node_states where node_id = firmware_updates.node_id)`,
+        and ((select is_online from node_states where node_id = firmware_updates.node_id)
+          or (select revoked_at is not null from node_identities
+            where node_identities.id = firmware_updates.node_id))`,
     )
       .limit(page.limit)
       .execute();

@@ -154,16 +154,16 @@ export default defineConfig(
     rules: { 'no-restricted-syntax': ['error', restrictImportCalls(TOOLING_IMPORTS)] },
   },
   restrictImports(['apps/mobile/index.ts', 'apps/mobile/src/**'], {
-    regex: '^@sdc/server|/features/[^/]+/.',
-    message: 'Use a feature only through its index, and do not import the server.',
+    regex: '^@sdc/server|/features/[^/]+/(?!eager$).',
+    message: 'Use a feature only through index.ts or eager.ts, and do not import the server.',
   }),
   restrictImports(['apps/mobile/src/features/*/*'], {
-    regex: '^@sdc/server|^\\.\\./[^./][^/]*/.',
-    message: 'Use another feature only through its index, and do not import the server.',
+    regex: '^@sdc/server|^\\.\\./[^./][^/]*/(?!eager$).',
+    message: 'Use another feature only through index.ts or eager.ts, and do not import the server.',
   }),
   restrictImports(['apps/mobile/src/features/*/*/*'], {
-    regex: '^@sdc/server|^\\.\\./\\.\\./[^./][^/]*/.',
-    message: 'Use another feature only through its index, and do not import the server.',
+    regex: '^@sdc/server|^\\.\\./\\.\\./[^./][^/]*/(?!eager$).',
+    message: 'Use another feature only through index.ts or eager.ts, and do not import the server.',
   }),
   restrictImports(['apps/mobile/src/{services,ui}/**'], {
     regex: '^@sdc/server|/features/',

@@ -1,4 +1,5 @@
 import { registerApp } from '@sdc/mobile/src/register-app';
+import { loadDeferredModules } from '@sdc/mobile/src/deferred';
 import type { Services } from '@sdc/mobile/src/services';
 import { createServices } from '@sdc/mobile/src/services/create-services';
 import { createFixedPermission } from '@sdc/mobile/src/services/permissions/permission';
@@ -7,7 +8,7 @@ import { createSimulatorConnector } from './radio/simulator-connector';
 
 /** The production services, with the radio replaced by the simulator's. */
 function createDevelopmentServices(): Services {
-  const services = createServices();
+  const services = createServices(loadDeferredModules);
   const permission = createFixedPermission('available');
   return {
     ...services,

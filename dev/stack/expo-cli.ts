@@ -54,7 +54,8 @@ async function launchMetro(port: number, { isLanEnabled, environment, signal }: 
     EXPO_CLI_PATH,
     ['start', isLanEnabled ? '--lan' : '--localhost', '--port', String(port)],
     {
-      env: { ...environment },
+      // Otherwise the first deferred screen would wait for a second bundle of nearly the whole app.
+      env: { EXPO_NO_METRO_LAZY: '1', ...environment },
       // Piped: on a TTY the CLI prints an Expo Go QR code and key commands, and neither works here.
       stdout: [omitBanner, 'inherit'],
       stderr: 'inherit',

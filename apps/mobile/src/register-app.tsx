@@ -3,7 +3,9 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { loadDeferredModules, waitForFirstScreen } from './deferred';
 import { ServicesContext, type Services } from './services';
+import { ignoreError } from './services/promises';
 
 const routes = require.context('./app');
 
@@ -15,4 +17,5 @@ export function registerApp(services: Services): void {
       <ExpoRoot context={routes} />
     </ServicesContext>
   ));
+  waitForFirstScreen(services.nodeStore.state).then(loadDeferredModules).catch(ignoreError);
 }

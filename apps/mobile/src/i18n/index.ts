@@ -1,5 +1,4 @@
-// Hermes lacks Intl.PluralRules, which i18next uses to select `_one` and `_other` keys.
-import 'intl-pluralrules';
+import './plural-rules';
 import { createInstance } from 'i18next';
 import { en } from './en';
 

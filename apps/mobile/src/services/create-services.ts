@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { resumePendingAssociations } from '@sdc/provisioning/machine/resume-associations';
 import { createChannelService } from './channels/channel-service';
 import { createServerServices } from './create-server-services';
 import { createDeviceConnector } from './device-connector/create-device-connector';
@@ -11,13 +10,14 @@ import { observeLifecycle } from './platform/observe-lifecycle';
 import { createWakeLockStore } from './preferences/wake-lock-store';
 import { ignoreError } from './promises';
 import { buildProvisioningDependencies } from './provisioning/provisioning-dependencies';
+import type { ProvisioningLoader } from './provisioning/provisioning-loader';
 import { createSearchPrefixStore } from './provisioning/search-prefix-store';
 import { createPushService } from './push/create-push-service';
 import { createWebPushService } from './push/create-web-push-service';
 import { getRandomBytes } from './random-bytes';
 import type { Services } from './services';
 
-export function createServices(): Services {
+export function createServices(loadProvisioning: ProvisioningLoader): Services {
   const hostEnvironment = getHostEnvironment();
   const subscribeToLifecycle = observeLifecycle();
   const { services: serverServices, sessionScope } = createServerServices({
@@ -39,15 +39,21 @@ export function createServices(): Services {
     searchPrefixStore: createSearchPrefixStore(AsyncStorage),
     wakeLockStore: createWakeLockStore(AsyncStorage),
     getRandomBytes,
-    deviceConnector: createDeviceConnector(),
+    deviceConnector: createDeviceConnector(loadProvisioning),
     transportPermissions: createTransportPermissions(),
     cameraPermission: createCameraPermission(),
   };
 
+  async function resumeAssociations(userId: string, signal: AbortSignal) {
+    const dependencies = buildProvisioningDependencies(services, userId);
+    if ((await dependencies.associationStore.listAssociations()).length === 0) return;
+    const { resumePendingAssociations } = await loadProvisioning();
+    if (!signal.aborted) await resumePendingAssociations(dependencies, signal);
+  }
+
   sessionScope.addEffect(({ userId }) => {
     const lifetime = new AbortController();
-    const dependencies = buildProvisioningDependencies(services, userId);
-    resumePendingAssociations(dependencies, lifetime.signal).catch(ignoreError);
+    resumeAssociations(userId, lifetime.signal).catch(ignoreError);
     return () => lifetime.abort();
   });
 

@@ -20,22 +20,15 @@ export { matchesSearchQuery } from './formatting/search-query';
 
 export { Chip } from './inputs/chip';
 export { DateTimeField } from './inputs/date-time-field';
-export { Dial } from './inputs/dial';
 export { Form, SubmitButton, UsernameHint } from './inputs/form';
 export { FormFields } from './inputs/form-fields';
 export { FormTextField } from './inputs/form-text-field';
 export { HoldButton } from './inputs/hold-button';
-export {
-  bindStepActions,
-  createHorizontalPan,
-  DRAG_THRESHOLD,
-} from './inputs/horizontal-adjustment';
 export { SearchField } from './inputs/search-field';
 export { SegmentedControl } from './inputs/segmented-control';
 export { Select } from './inputs/select';
 export { SelectChip } from './inputs/select-chip';
 export { CheckboxRow, RadioRow, SwitchRow } from './inputs/selection-rows';
-export { Slider } from './inputs/slider';
 export { addSteps, convertValueToRatio } from './inputs/slider-math';
 export { Stepper } from './inputs/stepper';
 export { Switch } from './inputs/switch';
@@ -75,6 +68,7 @@ export type { IconName } from './primitives/icons';
 export { IconButton } from './primitives/icon-button';
 export { DeviceDisc, IconDisc } from './primitives/icon-disc';
 export { QrCode } from './primitives/qr-code';
+export { GestureRootView, KeyboardProvider } from './primitives/native-views';
 export { Spinner } from './primitives/spinner';
 export { StatusBadge } from './primitives/status-badge';
 export { Tag } from './primitives/tag';

@@ -1,3 +1,4 @@
+import * as provisioning from '@sdc/provisioning';
 import { createDeviceConnector } from '../../src/services/device-connector/create-device-connector.web';
 import { createPrefixFilters } from '../../src/services/device-connector/web-bluetooth/device-chooser';
 import { fc } from '../support/fast-check';
@@ -40,7 +41,7 @@ function createFixture() {
     configurable: true,
     value: { bluetooth: { requestDevice } },
   });
-  const connector = createDeviceConnector();
+  const connector = createDeviceConnector(async () => provisioning);
   const controller = new AbortController();
   return {
     connector,

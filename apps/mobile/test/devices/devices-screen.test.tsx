@@ -8,7 +8,7 @@ import {
 import { buildParam, buildReadOnlyParam } from '@sdc/dev/fakes/param-builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, RefreshControl } from 'react-native';
-import { DevicesScreen } from '../../src/features/devices';
+import DevicesRoute from '../../src/app/(app)/(tabs)/index';
 import * as gridLayoutModule from '../../src/features/devices/list/grid-layout';
 import * as gridRowModule from '../../src/features/devices/list/grid-row-view';
 import * as tileModule from '../../src/features/devices/tiles/tile';
@@ -19,7 +19,7 @@ import { fillFields, pressButton, pressControl } from '../support/user-actions';
 
 async function renderDevices(nodes, { width = 390, fontScale = 1, ...options } = {}) {
   Dimensions.set({ window: { width, height: 844, scale: 1, fontScale } });
-  const fakes = await renderWithServices(<DevicesScreen />, { nodes, ...options });
+  const fakes = await renderWithServices(<DevicesRoute />, { nodes, ...options });
   await measureLists();
   return fakes;
 }

@@ -8,7 +8,8 @@ import {
 } from '@sdc/dev/fakes/node-builders';
 import { buildPowerParam } from '@sdc/dev/fakes/param-builders';
 import { act, screen } from '@testing-library/react-native';
-import { DevicesScreen, HomeEditorScreen } from '../../src/features/devices';
+import DevicesRoute from '../../src/app/(app)/(tabs)/index';
+import { HomeEditorScreen } from '../../src/features/devices';
 import { measureLists } from '../support/measure-lists';
 import { renderWithServices } from '../support/render-with-services';
 import { pressButton, pressControl } from '../support/user-actions';
@@ -33,7 +34,7 @@ describe('All off', () => {
       buildRelay('Freezer'),
     ];
     const nodes = [buildNode({ room: 'Hall', devices }), buildLight('Dark', { power: false })];
-    const { gateway, account } = await renderScreen(<DevicesScreen />, nodes);
+    const { gateway, account } = await renderScreen(<DevicesRoute />, nodes);
     const freezer = { nodeId: 'node-1', deviceName: 'Freezer' };
     act(
       () =>
@@ -53,7 +54,7 @@ describe('All off', () => {
   });
 
   it('names the devices that stay on', async () => {
-    await renderScreen(<DevicesScreen />, [
+    await renderScreen(<DevicesRoute />, [
       buildLight('Lamp'),
       buildLight('Porch', { online: false }),
       buildLight('Spot', buildSharedFields({ accessLevel: 'view' })),
@@ -67,7 +68,7 @@ describe('All off', () => {
   });
 
   it('reverts the tiles if the request fails', async () => {
-    const { gateway } = await renderScreen(<DevicesScreen />, [buildLight('Lamp')]);
+    const { gateway } = await renderScreen(<DevicesRoute />, [buildLight('Lamp')]);
     jest
       .spyOn(gateway.api, 'createWriteGroup')
       .mockRejectedValue(createApiError('server_unreachable'));
@@ -79,7 +80,7 @@ describe('All off', () => {
 
 it('opens the room of the URL, in any letter case', async () => {
   const nodes = [buildLight('Lamp'), buildLight('Spot', { room: 'Shed' })];
-  await renderScreen(<DevicesScreen />, nodes, { initialUrl: '/?room=shed' });
+  await renderScreen(<DevicesRoute />, nodes, { initialUrl: '/?room=shed' });
   expect(screen.getByRole('radio', { name: 'Shed' })).toBeChecked();
   expect(screen.queryByText('Lamp')).toBeNull();
 });

@@ -9,6 +9,7 @@ import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { loadDeferredModules } from '../../src/deferred';
 import { ServerDialog } from '../../src/features/auth/server-dialog';
 import { usePushNavigation } from '../../src/features/shell/use-push-navigation';
 import { createServices } from '../../src/services/create-services';
@@ -74,7 +75,7 @@ beforeEach(async () => {
 });
 
 async function launchApp() {
-  const services = createServices();
+  const services = createServices(loadDeferredModules);
   await advanceTimers(0);
   return services;
 }

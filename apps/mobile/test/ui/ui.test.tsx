@@ -2,14 +2,8 @@ import { snapToBounds } from '@sdc/contracts';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { Keyboard } from 'react-native';
-import {
-  ConfirmationDialog,
-  Dialog,
-  matchesSearchQuery,
-  Slider,
-  Text,
-  useTimeAgo,
-} from '../../src/ui';
+import { ConfirmationDialog, Dialog, matchesSearchQuery, Text, useTimeAgo } from '../../src/ui';
+import { Slider } from '../../src/ui/gestures';
 import { formatTimeAgo, formatTimeUntil } from '../../src/ui/formatting/relative-time';
 import { addSteps, convertRatioToValue } from '../../src/ui/inputs/slider-math';
 import { advanceTimers } from '../support/advance-timers';

@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '../../features/notifications';
+import { deferComponent } from '../../deferred';
+
+export default deferComponent(({ notifications }) => notifications.NotificationsScreen);

@@ -10,7 +10,7 @@ import {
   type ParamValues,
 } from '@sdc/contracts';
 import { findByName, type DeviceAddress } from '../../services';
-import { canWriteUnlock, listWritableParams } from '../controls';
+import { canWriteUnlock, listWritableParams } from '../controls/eager';
 
 export interface Setting {
   /** The param's name. */

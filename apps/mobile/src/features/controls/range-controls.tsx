@@ -1,7 +1,8 @@
 import { PARAM_TYPES } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../i18n';
-import { IconButton, Slider, Stepper, type IconName } from '../../ui';
+import { IconButton, Stepper, type IconName } from '../../ui';
+import { Slider } from '../../ui/gestures';
 import type { ControlProps } from './control-props';
 import { ControlRow, ControlStack } from './control-row';
 import { DropdownControl } from './dropdown-control';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
+import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DeviceAddress } from '../../services';
 import { useWindowLayout } from '../../ui';
 import { escapeDeviceName, getDeviceHref } from '../device-links';
-import { DevicePane } from './detail/device-pane';
 import { DeviceList } from './list/device-list';
 import { useRouteDeviceAddress } from './use-route-device-address';
 
@@ -19,7 +19,12 @@ function closeDevicePane() {
   router.setParams({ nodeId: undefined, deviceName: undefined });
 }
 
-export function DevicesScreen() {
+interface DevicesScreenProps {
+  /** The route passes it in, so that controls and charts stay out of the first load. */
+  DevicePane: ComponentType<{ address: DeviceAddress; onClose: () => void }>;
+}
+
+export function DevicesScreen({ DevicePane }: DevicesScreenProps) {
   const { isExpanded } = useWindowLayout();
   const routeAddress = useRouteDeviceAddress();
   const selectedAddress = isExpanded ? routeAddress : undefined;

@@ -1,5 +1,10 @@
 import { DEVICE_KINDS, type Device, type Param } from '@sdc/contracts';
-import { canWriteUnlock, findPrimaryParam, findVisibleRoleParam, isSwitchParam } from '../controls';
+import {
+  canWriteUnlock,
+  findPrimaryParam,
+  findVisibleRoleParam,
+  isSwitchParam,
+} from '../controls/eager';
 
 export function findMainRoleParam(device: Device): Param | undefined {
   const { mainRole } = DEVICE_KINDS[device.kind];

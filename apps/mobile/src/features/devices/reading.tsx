@@ -1,6 +1,6 @@
 import { formatMagnitude, getDisplayUnit, toDisplayValue, type Param } from '@sdc/contracts';
 import { Text, useWindowLayout, type TextVariant } from '../../ui';
-import { useValueFormat } from '../controls';
+import { useValueFormat } from '../controls/eager';
 
 /** A longer number is set in the next smaller size. */
 const MAX_SHORT_TEXT_LENGTH = 5;

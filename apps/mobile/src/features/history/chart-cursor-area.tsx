@@ -1,13 +1,8 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import {
-  bindStepActions,
-  createHorizontalPan,
-  createThemedStyles,
-  DRAG_THRESHOLD,
-  spacing,
-} from '../../ui';
+import { createThemedStyles, spacing } from '../../ui';
+import { bindStepActions, createHorizontalPan, DRAG_THRESHOLD } from '../../ui/gestures';
 import type { Interval } from './intervals';
 
 const TAP_CURSOR_DURATION_MS = 4000;

@@ -6,7 +6,7 @@ import {
   useNodeStore,
   type NodeStoreState,
 } from '../../services';
-import { hasSettings } from '../action-editor';
+import { hasSettings } from '../action-editor/eager';
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 

@@ -11,7 +11,7 @@ import {
   type WriteOutcome,
 } from '../../services';
 import { getErrorMessage, useSnackbar } from '../../ui';
-import { getDeviceKey, getOutcomeFailure } from '../action-editor';
+import { getDeviceKey, getOutcomeFailure } from '../action-editor/eager';
 import { getAutomationsHref } from '../device-links';
 import { useIsAllowedOnAllNodes } from './scene-list';
 

@@ -1,15 +1,13 @@
 import type { PropsWithChildren } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { DoubleTapGuard, ThemeProvider } from '../../ui';
+import { DoubleTapGuard, GestureRootView, KeyboardProvider, ThemeProvider } from '../../ui';
 
 export function AppProviders({ children }: PropsWithChildren) {
   return (
-    <GestureHandlerRootView>
+    <GestureRootView>
       <KeyboardProvider>
         <ThemeProvider>{children}</ThemeProvider>
       </KeyboardProvider>
       <DoubleTapGuard />
-    </GestureHandlerRootView>
+    </GestureRootView>
   );
 }

@@ -10,7 +10,7 @@ import {
   Touchable,
   useWindowLayout,
 } from '../../ui';
-import { useIsAdmin } from '../admin';
+import { useIsAdmin } from '../admin/eager';
 
 const DEVICES_TAB = {
   name: 'devices',

@@ -9,7 +9,7 @@ import {
   type WriteFailureEvent,
 } from '../../services';
 import { useSnackbar } from '../../ui';
-import { canWriteUnlock, getValueWording } from '../controls';
+import { canWriteUnlock, getValueWording } from '../controls/eager';
 
 function describeWriteFailure(
   state: NodeStoreState,

@@ -36,6 +36,11 @@ export const shell = {
     message: 'The link may be incomplete or out of date.',
     action: 'Go to Devices',
   },
+  screenLoadFailed: {
+    title: "Can't load this screen",
+    message:
+      'Check your connection, then retry. If the app was updated, Retry opens the new version.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'This screen stopped working. Your devices are not affected.',

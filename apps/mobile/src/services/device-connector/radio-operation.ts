@@ -1,9 +1,9 @@
 import {
   ProvisioningError,
-  TIMEOUTS_MS,
   toProvisioningError,
   type ProvisioningErrorCode,
-} from '@sdc/provisioning';
+} from '@sdc/provisioning/provisioning-error';
+import { TIMEOUTS_MS } from '@sdc/provisioning/timing';
 
 export interface CallOptions {
   timeoutMs?: number;

@@ -26,8 +26,14 @@ async function isPageOutdated(bundlePaths: string[]): Promise<boolean> {
   return response.ok && !bundlePaths.every((path) => html.includes(path));
 }
 
-/** Registers the service worker, and loads a new version of the app once that loses nothing. */
-export async function startWebAppUpdates(store: NodeStore['state']): Promise<void> {
+/**
+ * Registers the service worker, and loads a new version of the app once that loses nothing. A new
+ * worker downloads the whole app, so the registration waits for `firstScreen`.
+ */
+export async function startWebAppUpdates(
+  store: NodeStore['state'],
+  firstScreen: Promise<void>,
+): Promise<void> {
   const bundlePaths = Array.from(
     document.querySelectorAll<HTMLScriptElement>('script[defer][src^="/"]'),
     ({ src }) => new URL(src).pathname,
@@ -50,6 +56,7 @@ export async function startWebAppUpdates(store: NodeStore['state']): Promise<voi
     }, ignoreError);
   });
 
+  await firstScreen;
   const registration = await navigator.serviceWorker.register('/service-worker.js');
   const checkForUpdate = () => void registration.update().catch(ignoreError);
   setInterval(checkForUpdate, UPDATE_CHECK_INTERVAL_MS);

@@ -1,7 +1,4 @@
-import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
-import { Asset } from 'expo-asset';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import decoderModule from 'zxing-wasm/reader/zxing_reader.wasm';
 import type { CameraPreviewProps } from './camera-preview';
 
 declare global {
@@ -15,9 +12,6 @@ declare global {
 const SCAN_INTERVAL_MS = 200;
 /** The default of 640×480 does not resolve a small label at a distance that a phone can focus on. */
 const VIDEO_CONSTRAINTS = { facingMode: 'environment', width: 1920, height: 1080 };
-
-// By default the decoder comes from a CDN, which a network without internet access cannot reach.
-prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderModule).uri } });
 
 /** Opens the camera until `signal` aborts, which may happen before the camera has started. */
 async function openCamera(signal: AbortSignal): Promise<MediaStream> {
@@ -34,7 +28,8 @@ async function scanFrames(
   onScan: (text: string) => void,
   signal: AbortSignal,
 ) {
-  const detector = new BarcodeDetector({ formats: ['qr_code'] });
+  const { createQrDetector } = await import('./qr-decoder');
+  const detector = createQrDetector();
   while (!signal.aborted) {
     const codes = video.readyState < video.HAVE_CURRENT_DATA ? [] : await detector.detect(video);
     signal.throwIfAborted();

@@ -6,19 +6,14 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { t } from '../../i18n';
 import { ListCard } from '../layout/card';
 import { rowStyles } from '../layout/row-content';
+import { AnimatedView, createPulseStyle, useReducedMotion } from '../primitives/native-views';
 import { radii, sizes, spacing, useTheme } from '../theme';
 
 const LIST_ROW_COUNT = 3;
-const PULSE_ANIMATION = {
-  animationName: { to: { opacity: 0.55 } },
-  animationDuration: '900ms',
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-} satisfies CSSAnimationProperties;
+const PULSE_ANIMATION = createPulseStyle({ opacity: 0.55, durationMs: 900 });
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -43,14 +38,14 @@ export function SkeletonGroup({
 }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
   const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View
+    <AnimatedView
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[style, !isMotionReduced && PULSE_ANIMATION]}
     >
       {children}
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

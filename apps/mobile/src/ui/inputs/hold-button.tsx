@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { Icon } from '../primitives/icon';
 import type { IconName } from '../primitives/icons';
+import { AnimatedView } from '../primitives/native-views';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { opacities, radii, sizes, spacing, useTheme, type DevicePalette } from '../theme';
@@ -66,7 +66,7 @@ export function HoldButton({
           disabled && styles.disabled,
         ]}
       >
-        <Animated.View
+        <AnimatedView
           style={[
             styles.progress,
             {

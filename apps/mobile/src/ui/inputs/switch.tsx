@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { AnimatedView, useReducedMotion } from '../primitives/native-views';
 import { Spinner } from '../primitives/spinner';
 import { Touchable } from '../primitives/touchable';
 import { createThemedStyles, opacities, radii, sizes, useTheme } from '../theme';
@@ -32,7 +32,7 @@ export function SwitchTrack({ value, disabled, isBusy, accentColor }: SwitchTrac
         disabled && styles.disabled,
       ]}
     >
-      <Animated.View
+      <AnimatedView
         style={[
           styles.thumb,
           {
@@ -53,7 +53,7 @@ export function SwitchTrack({ value, disabled, isBusy, accentColor }: SwitchTrac
             <Spinner tintColor={value ? onColor : colors.surface} isDecorative />
           </View>
         )}
-      </Animated.View>
+      </AnimatedView>
     </View>
   );
 }

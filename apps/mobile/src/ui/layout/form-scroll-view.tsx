@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import type { ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from '../primitives/native-views';
 import { sizes } from '../theme';
 
 /** The height of the screen's footer, which stays above the keyboard. */

@@ -8,9 +8,9 @@ import {
   type ReactNode,
 } from 'react';
 import { Platform, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
+import { KeyboardStickyView } from '../primitives/native-views';
 import { createThemedStyles, spacing } from '../theme';
 import { FooterHeightContext, FormScrollView } from './form-scroll-view';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';

@@ -8,12 +8,11 @@ import {
   View,
   type GestureResponderEvent,
 } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { DoubleTapGuard, preventDoubleTap } from '../primitives/double-tap-guard';
 import { IconButton } from '../primitives/icon-button';
+import { GestureRootView, KeyboardAvoidingView } from '../primitives/native-views';
 import { Text } from '../primitives/text';
 import { createThemedStyles, radii, sizes, spacing, useWindowLayout } from '../theme';
 import { useFocusRestoration } from './use-focus-restoration';
@@ -64,7 +63,7 @@ export function Dialog({
       onRequestClose={onClose}
     >
       {/* A modal is a separate native window, with its own gesture root and insets. */}
-      <GestureHandlerRootView>
+      <GestureRootView>
         <SafeAreaProvider>
           <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
             <SafeAreaView
@@ -115,7 +114,7 @@ export function Dialog({
           </KeyboardAvoidingView>
         </SafeAreaProvider>
         <DoubleTapGuard />
-      </GestureHandlerRootView>
+      </GestureRootView>
     </Modal>
   );
 }

@@ -7,9 +7,9 @@ import {
   type PropsWithChildren,
 } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../feedback/use-announcement';
+import { useKeyboardHeight } from '../primitives/native-views';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { createThemedStyles, radii, sizes, spacing, useWindowLayout } from '../theme';
@@ -45,7 +45,7 @@ function Snackbar({ message, action, onDismiss }: SnackbarState & { onDismiss: (
   const styles = useStyles();
   const { isCompact } = useWindowLayout();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   // The offset clears the tab bar, or the keyboard and a footer that is pinned above it.
   const bottom = insets.bottom + keyboardHeight + sizes.tabBarHeight;
   useAnnouncement(message);

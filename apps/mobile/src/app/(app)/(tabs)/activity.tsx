@@ -1,1 +1,3 @@
-export { ActivityScreen as default } from '../../../features/activity';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ activity }) => activity.ActivityScreen);

@@ -1,1 +1,3 @@
-export { AutomationsScreen as default } from '../../../features/automations';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ automations }) => automations.AutomationsScreen);

@@ -1,1 +1,3 @@
-export { ManualScreen as default } from '../../../features/provisioning';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ provisioning }) => provisioning.ManualScreen);

@@ -1,1 +1,3 @@
-export { BatchScreen as default } from '../../../features/batch';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ batch }) => batch.BatchScreen);

@@ -1,1 +1,3 @@
-export { AdminScreen as default } from '../../../features/admin';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ admin }) => admin.AdminScreen);

@@ -1,1 +1,3 @@
-export { SceneEditorScreen as default } from '../../../features/scenes';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ scenes }) => scenes.SceneEditorScreen);

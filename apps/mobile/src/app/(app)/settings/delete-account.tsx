@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../../../features/settings';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ settings }) => settings.DeleteAccountScreen);

@@ -1,1 +1,3 @@
-export { ChannelsScreen as default } from '../../../features/channels';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ channels }) => channels.ChannelsScreen);

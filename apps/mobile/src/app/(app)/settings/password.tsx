@@ -1,1 +1,3 @@
-export { ChangePasswordScreen as default } from '../../../features/settings';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ settings }) => settings.ChangePasswordScreen);

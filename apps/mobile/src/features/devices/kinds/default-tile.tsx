@@ -1,7 +1,12 @@
 import { readLevelPercent, type Device, type Param } from '@sdc/contracts';
 import { StyleSheet, View } from 'react-native';
 import { Gauge, spacing, Text, useTheme } from '../../../ui';
-import { getValueWording, LastKnownAge, useParamControl, useValueFormat } from '../../controls';
+import {
+  getValueWording,
+  LastKnownAge,
+  useParamControl,
+  useValueFormat,
+} from '../../controls/eager';
 import { canToggleParam, findMainParam } from '../main-param';
 import { Reading } from '../reading';
 import { Tile, type TileFrame } from '../tiles/tile';

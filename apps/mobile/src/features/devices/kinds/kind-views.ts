@@ -1,15 +1,12 @@
 import type { Device, DeviceKind, Param, ParamRole } from '@sdc/contracts';
 import type { ComponentType } from 'react';
 import { findMainRoleParam } from '../main-param';
-import { CoverHero, CoverTile } from './cover';
-import type { KindProps, KindTileProps } from './kind-props';
+import { CoverHero } from './cover-hero';
+import type { KindProps } from './kind-props';
 import { LockHero, LockRows } from './lock-hero';
-import { LockTile } from './lock-tile';
 import { ThermostatHero } from './thermostat-hero';
-import { ThermostatTile } from './thermostat-tile';
 
 interface KindView {
-  Tile: ComponentType<KindTileProps>;
   /** The first cards of Device detail. */
   Hero: ComponentType<KindProps>;
   /** The roles that `Hero` operates. Every other writable param gets its ordinary control. */
@@ -21,12 +18,11 @@ interface KindView {
   Footer?: ComponentType<KindProps>;
 }
 
-const COVER_VIEW: KindView = { Tile: CoverTile, Hero: CoverHero, controlledRoles: ['position'] };
+const COVER_VIEW: KindView = { Hero: CoverHero, controlledRoles: ['position'] };
 
 /** Any other kind shows its main param as a switch or a value. */
 const VIEWS_BY_KIND: Partial<Record<DeviceKind, KindView>> = {
   lock: {
-    Tile: LockTile,
     Hero: LockHero,
     controlledRoles: ['lock'],
     hasRecentActivity: true,
@@ -35,7 +31,6 @@ const VIEWS_BY_KIND: Partial<Record<DeviceKind, KindView>> = {
   cover: COVER_VIEW,
   garageDoor: { ...COVER_VIEW, hasRecentActivity: true },
   thermostat: {
-    Tile: ThermostatTile,
     Hero: ThermostatHero,
     controlledRoles: ['targetTemperature', 'mode', 'power'],
     displayedRoles: ['currentTemperature'],

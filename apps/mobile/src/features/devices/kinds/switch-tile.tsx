@@ -8,7 +8,7 @@ import {
   OnOffButtons,
   useParamControl,
   type ParamBinding,
-} from '../../controls';
+} from '../../controls/eager';
 import { Tile } from '../tiles/tile';
 import { TileState } from '../tiles/tile-texts';
 import type { KindProps, KindTileProps } from './kind-props';

@@ -5,7 +5,6 @@ import { useIsDataStale, useIsNodeOnline } from '../../../services';
 import {
   Card,
   createThemedStyles,
-  Dial,
   IconButton,
   radii,
   spacing,
@@ -16,6 +15,7 @@ import {
   useDeviceAppearance,
   useTheme,
 } from '../../../ui';
+import { Dial } from '../../../ui/gestures';
 import { ExactValueDialog, useValueFormat } from '../../controls';
 import { LastUpdate } from '../detail/last-update';
 import type { KindProps } from './kind-props';

@@ -1,5 +1,5 @@
 import { getLockValue, readLockState, type LockState } from '@sdc/contracts';
-import { getStateIcon } from '../../controls';
+import { getStateIcon } from '../../controls/eager';
 import type { Tone } from '../use-tone-colors';
 import type { KindProps } from './kind-props';
 import { useReportedState } from './use-reported-state';

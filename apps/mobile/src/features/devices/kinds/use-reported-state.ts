@@ -1,5 +1,5 @@
 import { useNodeStore } from '../../../services';
-import { formatControlValue, getValueWording, useParamControl } from '../../controls';
+import { formatControlValue, getValueWording, useParamControl } from '../../controls/eager';
 import type { KindProps } from './kind-props';
 
 /** Binds a lock or door, whose state is never shown before the node reports it. */

@@ -9,7 +9,7 @@ import {
 } from '@sdc/contracts';
 import { t } from '../../../i18n';
 import { addSteps } from '../../../ui';
-import { findVisibleRoleParam, useParamControl, useValueFormat } from '../../controls';
+import { findVisibleRoleParam, useParamControl, useValueFormat } from '../../controls/eager';
 import type { KindProps } from './kind-props';
 
 const DEFAULT_STEP = 0.5;

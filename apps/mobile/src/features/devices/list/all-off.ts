@@ -10,7 +10,7 @@ import {
   type WriteFailure,
   type WriteOutcome,
 } from '../../../services';
-import { formatNameList } from '../../sharing';
+import { formatNameList } from '../../sharing/eager';
 
 const MAX_NAME_COUNT = 3;
 

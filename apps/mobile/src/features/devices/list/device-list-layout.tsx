@@ -4,7 +4,7 @@ import { t } from '../../../i18n';
 import { useNodeStore, type DeviceSummary } from '../../../services';
 import { IconButton, Screen, SearchField, useWindowLayout } from '../../../ui';
 import { AddDeviceButton } from '../../device-links';
-import { BellButton } from '../../notifications';
+import { BellButton } from '../../notifications/eager';
 
 /** A narrower header has no space for the search button, so the field is always shown under it. */
 const MIN_WIDTH_WITH_SEARCH_BUTTON = 372;

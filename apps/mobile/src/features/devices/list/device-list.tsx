@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { useServices } from '../../../services';
 import { spacing, useWindowLayout } from '../../../ui';
-import { InvitationCard } from '../../sharing';
+import { InvitationCard } from '../../sharing/eager';
 import { DeviceGrid } from './device-grid';
 import { DeviceListLayout } from './device-list-layout';
 import type { DeviceSelection } from './grid-row-view';

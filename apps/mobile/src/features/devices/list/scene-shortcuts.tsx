@@ -12,7 +12,7 @@ import {
   Touchable,
   useWindowLayout,
 } from '../../../ui';
-import { useSceneAppearance, useSceneRun, useScenes } from '../../scenes';
+import { useSceneAppearance, useSceneRun, useScenes } from '../../scenes/eager';
 
 function SceneChip({ scene }: { scene: Scene }) {
   const styles = useStyles();

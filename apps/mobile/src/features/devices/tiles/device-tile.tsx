@@ -3,7 +3,8 @@ import { memo } from 'react';
 import { useDevice, type DeviceAddress } from '../../../services';
 import { useDeviceAppearance } from '../../../ui';
 import { DefaultTile } from '../kinds/default-tile';
-import { findKindView } from '../kinds/kind-views';
+import { TILES_BY_KIND } from '../kinds/kind-tiles';
+import { findMainRoleParam } from '../main-param';
 import type { TileFrame } from './tile';
 import { useNodeStatus } from './use-node-status';
 
@@ -19,9 +20,10 @@ function KindTile({
   const { icon, ...palette } = useDeviceAppearance(device);
   const nodeStatus = useNodeStatus(device.nodeId);
   const frame = { ...frameProps, name: device.displayName, icon, palette, nodeStatus };
-  const view = findKindView(device);
-  return view ? (
-    <view.Tile device={device} param={view.param} frame={frame} />
+  const SpecificTile = TILES_BY_KIND[device.kind];
+  const param = SpecificTile && findMainRoleParam(device);
+  return param ? (
+    <SpecificTile device={device} param={param} frame={frame} />
   ) : (
     <DefaultTile device={device} frame={frame} />
   );

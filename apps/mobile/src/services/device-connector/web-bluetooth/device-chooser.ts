@@ -1,4 +1,7 @@
-import { toProvisioningError, type ProvisioningErrorCode } from '@sdc/provisioning';
+import {
+  toProvisioningError,
+  type ProvisioningErrorCode,
+} from '@sdc/provisioning/provisioning-error';
 
 import { PROVISIONING_SERVICE_UUIDS } from './gatt-transport';
 

@@ -1,8 +1,6 @@
-import {
-  getRequestTimeoutMs,
-  ProvisioningError,
-  type ProvisioningTransport,
-} from '@sdc/provisioning';
+import type { ProvisioningTransport } from '@sdc/provisioning';
+import { ProvisioningError } from '@sdc/provisioning/provisioning-error';
+import { getRequestTimeoutMs } from '@sdc/provisioning/timing';
 
 import type { RadioOperation } from '../radio-operation';
 

@@ -1,10 +1,8 @@
-import {
-  openSecureSession,
-  ProvisioningError,
-  TIMEOUTS_MS,
-  type DeviceConnector,
-} from '@sdc/provisioning';
+import type { DeviceConnector } from '@sdc/provisioning';
+import { ProvisioningError } from '@sdc/provisioning/provisioning-error';
+import { TIMEOUTS_MS } from '@sdc/provisioning/timing';
 
+import type { ProvisioningLoader } from '../../provisioning/provisioning-loader';
 import { ExclusiveRadio, type RadioOperation } from '../radio-operation';
 import { chooseDevice, createPrefixFilters } from './device-chooser';
 import { createGattTransport, discoverEndpoints } from './gatt-transport';
@@ -13,7 +11,7 @@ function getRandomBytes(byteCount: number): Uint8Array {
   return crypto.getRandomValues(new Uint8Array(byteCount));
 }
 
-export function createWebBluetoothConnector(): DeviceConnector {
+export function createWebBluetoothConnector(loadProvisioning: ProvisioningLoader): DeviceConnector {
   const radio = new ExclusiveRadio();
   const chosenDeviceByName = new Map<string, BluetoothDevice>();
 
@@ -67,6 +65,7 @@ export function createWebBluetoothConnector(): DeviceConnector {
       return operation.runAbortableTask(signal, async () => {
         await connectServer(name, server, operation);
         const endpoints = await discoverEndpoints(server, operation);
+        const { openSecureSession } = await loadProvisioning();
         return openSecureSession(createGattTransport(endpoints, operation), {
           target,
           getRandomBytes,

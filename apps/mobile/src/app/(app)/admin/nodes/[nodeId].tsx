@@ -1,1 +1,3 @@
-export { FleetNodeScreen as default } from '../../../../features/admin';
+import { deferComponent } from '../../../../deferred';
+
+export default deferComponent(({ admin }) => admin.FleetNodeScreen);

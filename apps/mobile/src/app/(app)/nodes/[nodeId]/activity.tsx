@@ -1,1 +1,3 @@
-export { NodeActivityScreen as default } from '../../../../features/activity';
+import { deferComponent } from '../../../../deferred';
+
+export default deferComponent(({ activity }) => activity.NodeActivityScreen);

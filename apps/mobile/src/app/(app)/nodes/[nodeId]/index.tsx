@@ -1,1 +1,3 @@
-export { NodeDetailScreen as default } from '../../../../features/nodes';
+import { deferComponent } from '../../../../deferred';
+
+export default deferComponent(({ nodes }) => nodes.NodeDetailScreen);

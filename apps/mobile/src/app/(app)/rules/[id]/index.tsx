@@ -1,1 +1,3 @@
-export { RuleScreen as default } from '../../../../features/rules';
+import { deferComponent } from '../../../../deferred';
+
+export default deferComponent(({ rules }) => rules.RuleScreen);

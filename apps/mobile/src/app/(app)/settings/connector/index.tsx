@@ -1,1 +1,3 @@
-export { ConnectorScreen as default } from '../../../../features/connector';
+import { deferComponent } from '../../../../deferred';
+
+export default deferComponent(({ connector }) => connector.ConnectorScreen);

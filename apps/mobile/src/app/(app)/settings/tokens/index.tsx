@@ -1,1 +1,3 @@
-export { TokensScreen as default } from '../../../../features/api-tokens';
+import { deferComponent } from '../../../../deferred';
+
+export default deferComponent(({ apiTokens }) => apiTokens.TokensScreen);

@@ -1,1 +1,3 @@
-export { NewTokenScreen as default } from '../../../../features/api-tokens';
+import { deferComponent } from '../../../../deferred';
+
+export default deferComponent(({ apiTokens }) => apiTokens.NewTokenScreen);

@@ -1,1 +1,3 @@
-export { DeviceDetailScreen as default } from '../../../../../features/devices';
+import { deferComponent } from '../../../../../deferred';
+
+export default deferComponent(({ devices }) => devices.DeviceDetailScreen);

@@ -1,1 +1,3 @@
-export { ScheduleEditorScreen as default } from '../../../../../features/schedules';
+import { deferComponent } from '../../../../../deferred';
+
+export default deferComponent(({ schedules }) => schedules.ScheduleEditorScreen);

@@ -1,1 +1,3 @@
-export { SchedulesScreen as default } from '../../../../../features/schedules';
+import { deferComponent } from '../../../../../deferred';
+
+export default deferComponent(({ schedules }) => schedules.SchedulesScreen);

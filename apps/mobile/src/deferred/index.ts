@@ -1,0 +1,3 @@
+export { deferComponent } from './defer-component';
+export { loadDeferredModules } from './module-loader';
+export { waitForFirstScreen } from './wait-for-first-screen';

@@ -1,0 +1,2 @@
+export { getDeviceKey, hasSettings } from './device-actions';
+export { getOutcomeFailure } from './write-failure';

@@ -1,0 +1,1 @@
+export { useRuleEvents } from './rule-queries';

@@ -1,0 +1,3 @@
+export { useSceneAppearance } from './scene-icons';
+export { useScenes } from './scene-list';
+export { useSceneRun } from './use-scene-run';

@@ -1,0 +1,2 @@
+export { InvitationCard } from './requests/invitation-card';
+export { formatNameList } from './share-format';

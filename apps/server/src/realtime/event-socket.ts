@@ -4,7 +4,7 @@ import type { ServerEvent } from '@sdc/contracts';
 
 export const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 export const HEARTBEAT_INTERVAL_MS = 30_000;
-export const CLIENT_FRAME_LIMIT = { limit: 200, windowMs: 1000 };
+export const CLIENT_FRAME_LIMIT = { limit: 200, windowMs: 10_000 };
 export const COMPRESSION_OPTIONS = {
   /** The snapshot of about 50 nodes. A socket keeps its zlib stream of 256 KB until it closes. */
   threshold: 64 * 1024,
@@ -83,6 +83,7 @@ export class EventSocket {
   }
 
   private countClientFrame(): void {
+    if (this.frameWindow.frameCount > CLIENT_FRAME_LIMIT.limit) return;
     this.hasPeerResponded = true;
     const nowMs = performance.now();
     const hasWindowElapsed = nowMs - this.frameWindow.startMs >= CLIENT_FRAME_LIMIT.windowMs;

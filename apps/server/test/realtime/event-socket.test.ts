@@ -135,27 +135,24 @@ it('sends an event only after the last fragment of a snapshot', async () => {
 it.each([
   ['send', 'message'],
   ['ping', 'ping'],
-])(
-  'terminates a client that calls %s more than 200 times in a second',
-  async (method, eventName) => {
-    vi.useFakeTimers({ toFake: ['performance'] });
-    const { client, webSocket } = await connectSocketPair();
-    async function sendFrames(count: number) {
-      for (let index = 0; index < count; index++) {
-        client[method]('');
-        await new Promise((resolve) => webSocket.once(eventName, resolve));
-      }
+])('terminates a client that calls %s more than 200 times in 10 s', async (method, eventName) => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  const { client, webSocket } = await connectSocketPair();
+  async function sendFrames(count: number) {
+    for (let index = 0; index < count; index++) {
+      client[method]('');
+      await new Promise((resolve) => webSocket.once(eventName, resolve));
     }
+  }
 
-    await sendFrames(CLIENT_FRAME_LIMIT.limit);
-    vi.advanceTimersByTime(CLIENT_FRAME_LIMIT.windowMs);
-    await sendFrames(CLIENT_FRAME_LIMIT.limit);
-    expect(webSocket.readyState).toBe(WebSocket.OPEN);
-    await sendFrames(1);
+  await sendFrames(CLIENT_FRAME_LIMIT.limit);
+  vi.advanceTimersByTime(CLIENT_FRAME_LIMIT.windowMs);
+  await sendFrames(CLIENT_FRAME_LIMIT.limit);
+  expect(webSocket.readyState).toBe(WebSocket.OPEN);
+  await sendFrames(1);
 
-    expect(webSocket.readyState).not.toBe(WebSocket.OPEN);
-  },
-);
+  expect(webSocket.readyState).not.toBe(WebSocket.OPEN);
+});
 
 it('keeps a client that answers the heartbeat', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });

@@ -14,6 +14,8 @@ const REQUESTS_PER_ITERATION = 2;
 /** These charges allow an address 250 requests or 50 WebSockets a second while it has to share. */
 const REQUEST_COST_MS = 0.8;
 const UPGRADE_COST_MS = 4;
+/** Parsing small WebSocket frames is slow, and ws parses all that it has read, also after a close. */
+const FRAME_BYTES_PER_MS = 4096;
 const BURST_MS = 20;
 
 /** Counts sockets per IP address. Those of a trusted proxy belong to many clients and are exempt. */
@@ -73,13 +75,22 @@ function interleaveClients(app: FastifyInstance): void {
     concurrencyPerClient: REQUESTS_PER_ITERATION,
   });
   const budget = new EventLoopBudget({ burstMs: BURST_MS });
+  const upgradedSockets = new WeakSet<Socket>();
   app.addHook('onRequest', (request, _reply, done) => {
     const address = getClientAddress(request);
+    const { socket, headers } = request;
     budget.recordRequest(address);
+    if (headers.upgrade && !upgradedSockets.has(socket)) {
+      upgradedSockets.add(socket);
+      const { bytesRead } = socket;
+      socket.once('close', () => {
+        budget.consumeTime(address, (socket.bytesRead - bytesRead) / FRAME_BYTES_PER_MS);
+      });
+    }
     void queue.runTask(address, async () => {
-      if (request.socket.destroyed) return;
+      if (socket.destroyed) return;
       done();
-      budget.consumeTime(address, request.headers.upgrade ? UPGRADE_COST_MS : REQUEST_COST_MS);
+      budget.consumeTime(address, headers.upgrade ? UPGRADE_COST_MS : REQUEST_COST_MS);
       const delayMs = budget.getDelayMs(address);
       await (delayMs > 0 ? waitForDelay(delayMs) : waitForImmediate());
     });

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { NOTIFICATION_FEED_SIZE } from '@sdc/contracts';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { MAX_BACKLOG_LENGTH } from '../../src/modules/notifications/delivery';
 import { formatNotificationText } from '../../src/modules/notifications/notification-text';
 import { NOTIFICATION_RETENTION_MS } from '../../src/modules/notifications/notifications.service';
 import { HOUR_MS } from '../../src/platform/clock';
@@ -87,7 +88,7 @@ describe('feed', () => {
     expect((await tabletEvents.waitForEvent('notifications.read')).ids).toEqual([id]);
   });
 
-  it('lists the newest 100 notifications and deletes them after 90 days', async () => {
+  it('lists the newest 100 notifications, deletes the others, and these after 90 days', async () => {
     await server.pool.query(
       `insert into notifications (id, user_id, type, title, body, created_at, is_read)
       select generate_series(1, $1), $2, 'node.alert', 'Cellar', 'Leak', $3, false`,
@@ -99,7 +100,14 @@ describe('feed', () => {
     expect(feed).toHaveLength(NOTIFICATION_FEED_SIZE);
     expect([feed[0].type, feed.at(-1)!.id]).toEqual(['shareRequest.received', '2']);
 
-    server.clock.jumpTime(NOTIFICATION_RETENTION_MS);
+    server.clock.jumpTime(HOUR_MS);
+    const unlistedQuery = server.database
+      .selectFrom('notifications')
+      .select('id')
+      .where('id', '=', '1');
+    await expect.poll(() => unlistedQuery.execute()).toEqual([]);
+    expect(await listFeed(guest)).toEqual(feed);
+    server.clock.jumpTime(NOTIFICATION_RETENTION_MS - HOUR_MS);
 
     await waitUntil(async () => expect(await listFeed(guest)).toEqual([feed[0]]));
   });
@@ -162,6 +170,39 @@ describe('push', () => {
       expect(await listFeed(guest)).toHaveLength(1);
     },
   );
+
+  it("bounds a user's backlog, and reaches other users meanwhile", async () => {
+    const slowTokens = [];
+    for (let count = 0; count < 25; count++) {
+      slowTokens.push(await registerPushToken(await insertSession(server, owner)));
+    }
+    const guestToken = await registerPushToken(guest);
+    const controller = new AbortController();
+    const abortion = once(controller.signal, 'abort');
+    onTestFinished(async () => {
+      await server.database.deleteFrom('jobs').where('type', '=', 'push').execute();
+      controller.abort();
+    });
+    const sendSpy = vi.spyOn(notifier, 'sendMessage').mockImplementation(async ({ pushToken }) => {
+      if (slowTokens.includes(pushToken)) await abortion;
+      return { status: 'refused' };
+    });
+    const { id } = await owner.api.createRule({
+      body: {
+        name: 'Flood',
+        timeZone: 'UTC',
+        triggers: [{ type: 'alert', nodeId: nodeIds[0] }],
+        actions: Array(50).fill({ type: 'notify', message: 'Again' }),
+      },
+    });
+
+    await owner.api.runRule({ params: { id } });
+    const { rowCount } = await server.pool.query(`select from jobs where type = 'push'`);
+    await requestShare(owner, guest, nodeIds);
+
+    expect(rowCount).toBe(MAX_BACKLOG_LENGTH);
+    await expect.poll(() => sendSpy.mock.lastCall?.[0].pushToken).toBe(guestToken);
+  });
 
   it('removes the tokens that a ticket or a receipt reports as unregistered', async () => {
     const [tablet, oldPhone] = [

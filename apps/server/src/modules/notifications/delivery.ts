@@ -10,6 +10,9 @@ export const RETRY_DELAYS_MS = [
   ...[1, 2, 4, 4, 4, 4, 4].map((hours) => hours * HOUR_MS),
 ];
 
+/** A queue with this many waiting deliveries gets no further ones. */
+export const MAX_BACKLOG_LENGTH = 1000;
+
 /** A notification on its way out of the server. */
 export interface Delivery extends AddressedNotification {
   /** The nodes that its text is about. */

@@ -46,7 +46,15 @@ export class NotificationRepository {
     return rows.map(({ id }) => id);
   }
 
-  async deleteNotificationsBefore(time: Date): Promise<void> {
-    await this.database.deleteFrom('notifications').where('createdAt', '<', time).execute();
+  /** Deletes those created before `cutoffTime`, and those that no feed lists any more. */
+  async deleteOldNotifications(cutoffTime: Date): Promise<void> {
+    await sql`
+      delete from notifications using (
+        select id, row_number() over (partition by user_id order by sequence_number desc)
+        from notifications
+      ) ranks
+      where notifications.id = ranks.id
+        and (created_at < ${cutoffTime} or row_number > ${NOTIFICATION_FEED_SIZE})
+    `.execute(this.database);
   }
 }

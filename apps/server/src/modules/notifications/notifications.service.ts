@@ -94,7 +94,7 @@ export class NotificationService {
 
   deleteExpiredNotifications(currentTime: Date): Promise<void> {
     const cutoffTime = new Date(currentTime.getTime() - NOTIFICATION_RETENTION_MS);
-    return this.repository.deleteNotificationsBefore(cutoffTime);
+    return this.repository.deleteOldNotifications(cutoffTime);
   }
 
   private publishEvent(userId: string, event: UserEvent): void {

@@ -4,7 +4,12 @@ import type { JobEnqueuer } from '../../platform/jobs/job-queue';
 import type { Platform } from '../../platform/platform';
 import type { SessionService } from '../accounts';
 import type { NodeAccessService } from '../nodes';
-import { isDeliveryPermitted, RETRY_DELAYS_MS, type Delivery } from './delivery';
+import {
+  isDeliveryPermitted,
+  MAX_BACKLOG_LENGTH,
+  RETRY_DELAYS_MS,
+  type Delivery,
+} from './delivery';
 import type { Notifier, PushMessage } from './notifier';
 import { PushRepository } from './push.repository';
 
@@ -33,6 +38,8 @@ export class PushService {
       type: 'push',
       concurrency: CONCURRENT_REQUEST_COUNT,
       retryDelaysMs: RETRY_DELAYS_MS,
+      getGroupKey: ({ userId }) => `push:${userId}`,
+      maxGroupLength: MAX_BACKLOG_LENGTH,
       runJob: (job) => this.sendMessage(job),
     });
   }

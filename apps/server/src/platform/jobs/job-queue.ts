@@ -32,7 +32,7 @@ export class JobQueue {
 
   defineJob<Payload>(definition: JobDefinition<Payload>): JobEnqueuer<Payload> {
     const { clock, database, eventBus, lifecycle, logger, processLock } = this.dependencies;
-    const { type } = definition;
+    const { type, maxGroupLength = null } = definition;
     const worker = new JobWorker(definition, { clock, database, logger, processLock });
     lifecycle.addComponent(worker);
     eventBus.addListener(jobsAddedChannel, (message) => {
@@ -43,7 +43,13 @@ export class JobQueue {
     return async (scope, payloads, { dueAt = new Date(0) } = {}) => {
       if (payloads.length === 0) return;
       const groupKeys = payloads.map((payload) => definition.getGroupKey?.(payload) ?? null);
-      await new JobRepository(scope.transaction).insertJobs({ type, payloads, groupKeys, dueAt });
+      await new JobRepository(scope.transaction).insertJobs({
+        type,
+        payloads,
+        groupKeys,
+        maxGroupLength,
+        dueAt,
+      });
       scope.addCommitCallback(() => eventBus.publishMessage(jobsAddedChannel, { type }));
     };
   }

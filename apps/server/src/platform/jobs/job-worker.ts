@@ -19,6 +19,8 @@ export interface JobDefinition<Payload> {
   retryDelaysMs: readonly number[];
   /** Jobs with the same key run one at a time, so that a slow group delays no other. */
   getGroupKey?(payload: Payload): string;
+  /** A group with this many jobs gets no further ones. */
+  maxGroupLength?: number;
   /** Runs again if the process dies before the job is deleted. `stopSignal` aborts at shutdown. */
   runJob(payload: Payload, stopSignal: AbortSignal): Promise<void>;
 }

@@ -7,6 +7,7 @@ interface NewJobs {
   type: string;
   payloads: unknown[];
   groupKeys: (string | null)[];
+  maxGroupLength: number | null;
   dueAt: Date;
 }
 
@@ -30,11 +31,14 @@ const IS_NEXT_IN_GROUP_SQL = sql<boolean>`(group_key is null or not exists (
 export class JobRepository {
   constructor(private readonly database: Database) {}
 
-  async insertJobs({ type, payloads, groupKeys, dueAt }: NewJobs): Promise<void> {
+  async insertJobs({ type, payloads, groupKeys, maxGroupLength, dueAt }: NewJobs): Promise<void> {
     await sql`
       insert into jobs (type, payload, group_key, due_at)
-      select ${type}, json_array_elements(${JSON.stringify(payloads)}),
-        unnest(${groupKeys}::text[]), ${dueAt}
+      select ${type}, payload, group_key, ${dueAt}
+      from rows from (json_array_elements(${JSON.stringify(payloads)}), unnest(${groupKeys}::text[]))
+        as new_jobs (payload, group_key)
+      where ${maxGroupLength}::integer is null
+        or (select count(*) from jobs where group_key = new_jobs.group_key) < ${maxGroupLength}
     `.execute(this.database);
   }
 

@@ -47,12 +47,16 @@ it('repeats only the failed messages, also after a crash', async () => {
 });
 
 it('stops during a request, and repeats no message for a phone that has signed out', async () => {
-  const scenario = await raiseAlert(['silence', 'silence']);
+  const scenario = await raiseAlert([503, 503]);
   const { server, pushServer, sessions, listRecipients, waitForJobCount } = scenario;
+  pushServer.failuresByToken.set(PUSH_TOKENS[1], 'silence');
+  pushServer.failedTokens.length = 0;
+  await expect.poll(() => pushServer.failedTokens).toContain(PUSH_TOKENS[1]);
 
   await sessions[0].api.signOut();
   expect(await server.stopProcess('SIGTERM')).toMatchObject({ exitCode: 0 });
   pushServer.failuresByToken.clear();
+  await server.pool.query('update jobs set due_at = now()');
   await server.startProcess();
 
   await waitForJobCount(0);

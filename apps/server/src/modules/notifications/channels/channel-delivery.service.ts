@@ -2,15 +2,18 @@ import { runTransaction, type TransactionScope } from '../../../platform/databas
 import type { JobEnqueuer } from '../../../platform/jobs/job-queue';
 import type { Platform } from '../../../platform/platform';
 import type { NodeAccessService } from '../../nodes';
-import { isDeliveryPermitted, RETRY_DELAYS_MS, type Delivery } from '../delivery';
+import {
+  isDeliveryPermitted,
+  MAX_BACKLOG_LENGTH,
+  RETRY_DELAYS_MS,
+  type Delivery,
+} from '../delivery';
 import type { MailDeliveryService } from '../mail/mail-delivery.service';
 import type { ChannelSender } from '../senders/channel-sender';
 import { ChannelRepository } from './channels.repository';
 
 /** A channel has one request at a time, and a request that waits costs only its socket. */
 const CONCURRENT_CHANNEL_COUNT = 250;
-/** A channel with this many waiting deliveries gets no further ones. */
-const MAX_BACKLOG_LENGTH = 1000;
 
 type ChannelJob = Delivery & { channelId: string };
 
@@ -30,6 +33,7 @@ export class ChannelDeliveryService {
       concurrency: CONCURRENT_CHANNEL_COUNT,
       retryDelaysMs: RETRY_DELAYS_MS,
       getGroupKey: ({ channelId }) => channelId,
+      maxGroupLength: MAX_BACKLOG_LENGTH,
       runJob: (job, stopSignal) => this.sendDelivery(job, stopSignal),
     });
   }
@@ -37,7 +41,6 @@ export class ChannelDeliveryService {
   async enqueueDeliveries(scope: TransactionScope, deliveries: Delivery[]): Promise<void> {
     const channels = await new ChannelRepository(scope.transaction).listReceivingChannels(
       deliveries.map(({ userId }) => userId),
-      MAX_BACKLOG_LENGTH,
     );
     const jobs = deliveries.flatMap((delivery) =>
       channels

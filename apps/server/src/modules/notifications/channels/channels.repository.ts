@@ -33,14 +33,13 @@ export class ChannelRepository {
   }
 
   /** Lists the enabled channels with a URL that have fewer than `maxJobCount` waiting deliveries. */
-  listReceivingChannels(userIds: string[], maxJobCount: number) {
+  listReceivingChannels(userIds: string[]) {
     return this.database
       .selectFrom('notificationChannels as channels')
       .select(['id', 'userId'])
       .where('userId', '=', sql<string>`any(${userIds})`)
       .where('type', '!=', 'email')
       .where('isEnabled', '=', true)
-      .where(sql`(select count(*) from jobs where group_key = channels.id)`, '<', maxJobCount)
       .execute();
   }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
-import type { Delivery } from '../delivery';
+import { MAX_BACKLOG_LENGTH, type Delivery } from '../delivery';
 
 const HAS_WORKING_PUSH_SQL = sql<boolean>`
   exists (select from sessions where user_id = users.id and push_token is not null)
@@ -11,10 +11,16 @@ const HAS_WORKING_PUSH_SQL = sql<boolean>`
       and last_result ->> 'isDelivered' is distinct from 'false'
   )`;
 
+const UNSENT_COUNT_SQL = sql<number>`
+  (select count(*) from notification_mails where user_id = users.id and sent_at is null)`;
+
 export class NotificationMailRepository {
   constructor(private readonly database: Database) {}
 
-  /** `isEnabled` and `isFallback` are null for a user without an e-mail channel. */
+  /**
+   * Omits a user whose backlog is full. `isEnabled` and `isFallback` are null for a user without an
+   * e-mail channel.
+   */
   listMailSettings(userIds: string[]) {
     return this.database
       .selectFrom('users')
@@ -23,6 +29,7 @@ export class NotificationMailRepository {
       )
       .select(['users.id as userId', 'isEnabled', 'isFallback', HAS_WORKING_PUSH_SQL.as('hasPush')])
       .where('users.id', '=', sql<string>`any(${userIds})`)
+      .where(UNSENT_COUNT_SQL, '<', MAX_BACKLOG_LENGTH)
       .execute();
   }
 

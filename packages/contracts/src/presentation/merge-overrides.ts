@@ -5,14 +5,14 @@ export function mergeOverrides(
   current: DeviceOverrides,
   { isReset, ...changes }: OverrideChanges,
 ): DeviceOverrides {
-  const base: DeviceOverrides = isReset ? { room: current.room } : current;
-  const merged = { ...base, ...changes };
+  const previous: DeviceOverrides = isReset ? { room: current.room } : current;
+  const merged = { ...previous, ...changes };
   // A relay that is inverted as a lock must not stay inverted as a garage door.
-  if ((merged.kind ?? null) !== (base.kind ?? null))
+  if ((merged.kind ?? null) !== (previous.kind ?? null))
     Object.assign(merged, { roles: changes.roles, isInverted: changes.isInverted });
-  else if (changes.roles) merged.roles = { ...base.roles, ...changes.roles };
+  else if (changes.roles) merged.roles = { ...previous.roles, ...changes.roles };
   if (changes.params) {
-    const paramsByName = new Map(base.params?.map((param) => [param.name, param]));
+    const paramsByName = new Map(previous.params?.map((param) => [param.name, param]));
     for (const param of changes.params) {
       paramsByName.set(param.name, { ...paramsByName.get(param.name), ...param });
     }

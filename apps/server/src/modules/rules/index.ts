@@ -21,11 +21,13 @@ interface RulesModuleDependencies extends SourceModules {
 
 /** Rules, their runs and timed writes. */
 export function createRulesModule(platform: Platform, modules: RulesModuleDependencies): void {
-  const { clock, clockGuard, database, eventBus, lifecycle, logger, pool } = platform;
+  const { bulkScheduler, clock, clockGuard, database, eventBus, lifecycle, logger, pool } =
+    platform;
   const { nodeAccessService, nodeConfigService } = modules.nodes;
   const { nodeViewService, writeService } = modules.state;
   const publishBudget = new PublishBudget(clock);
   const contextBuilder = new ContextBuilder({
+    bulkScheduler,
     clock,
     clockGuard,
     nodeConfigService,
@@ -67,7 +69,9 @@ export function createRulesModule(platform: Platform, modules: RulesModuleDepend
     registerRuleRoutes(app, ruleService);
     registerTimedWriteRoutes(app, timedWriteService);
     registerEndpoint(app, endpoints.listNodeRules, async ({ userId, params }) => ({
-      rules: await listNodeRules({ database, nodeAccessService }, { userId, ...params }),
+      rules: await bulkScheduler.runStep(userId, () =>
+        listNodeRules({ database, nodeAccessService }, { userId, ...params }),
+      ),
     }));
   });
 }

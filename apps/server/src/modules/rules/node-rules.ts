@@ -1,4 +1,4 @@
-import type { Assignment, NodeRule } from '@sdc/contracts';
+import type { NodeRule } from '@sdc/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import type { NodeAccessService, NodeRequest } from '../nodes';
@@ -10,26 +10,35 @@ export async function listNodeRules(
   request: NodeRequest,
 ): Promise<NodeRule[]> {
   const { nodeId } = await nodeAccessService.requireAccess({ ...request, action: 'manage' });
-  const scenes = sql`scenes where id = any(rules.scene_ids) and ${nodeId} = any(node_ids)`;
-  const rows = await database
-    .selectFrom('nodeAccesses')
+  const nodeUsers = database.selectFrom('nodeAccesses').where('nodeId', '=', nodeId);
+  const scenes = await nodeUsers
+    .innerJoin('scenes', 'creatorId', 'userId')
+    .select(['id', 'actions'])
+    .where(sql<boolean>`${nodeId} = any(node_ids)`)
+    .execute();
+  const selectNodeActions = <Action extends { nodeId: string }>(actions: Action[]) =>
+    actions.filter((action) => action.nodeId === nodeId);
+  const actionsBySceneId = new Map(
+    scenes.map(({ id, actions }) => [id, selectNodeActions(actions)]),
+  );
+  const rows = await nodeUsers
     .innerJoin('rules', 'creatorId', 'userId')
     .innerJoin('users', 'users.id', 'creatorId')
     .select(['rules.id', 'rules.name', 'isEnabled', 'creatorId', 'email as creatorEmail'])
-    .select(['definition', 'role', 'accessLevel', 'accessExpiresAt'])
-    .select(
-      sql<Assignment[][] | null>`(select json_agg(actions) from ${scenes})`.as('sceneActions'),
+    .select(['definition', 'sceneIds', 'role', 'accessLevel', 'accessExpiresAt'])
+    .where((builder) => builder.and({ isDeleted: false, isTimedWrite: false }))
+    .where(
+      sql<boolean>`(${nodeId} = any(node_ids) or scene_ids && ${[...actionsBySceneId.keys()]})`,
     )
-    .where((builder) => builder.and({ nodeId, isDeleted: false, isTimedWrite: false }))
-    .where(sql<boolean>`(${nodeId} = any(node_ids) or exists (select from ${scenes}))`)
     .orderBy('sequenceNumber')
     .execute();
   return nodeAccessService
     .selectPermittedRows(rows, 'control')
-    .flatMap(({ definition, sceneActions, access, ...rule }) => {
-      const deviceNames = [...listWriteActions(definition), ...(sceneActions?.flat() ?? [])]
-        .filter((assignment) => assignment.nodeId === nodeId)
-        .map(({ deviceName }) => deviceName);
+    .flatMap(({ definition, sceneIds, access, ...rule }) => {
+      const deviceNames = [
+        ...selectNodeActions(listWriteActions(definition)),
+        ...[...new Set(sceneIds)].flatMap((sceneId) => actionsBySceneId.get(sceneId) ?? []),
+      ].map(({ deviceName }) => deviceName);
       return deviceNames.length > 0 ? { ...rule, deviceNames: [...new Set(deviceNames)] } : [];
     });
 }

@@ -7,7 +7,10 @@ import type { RuleEngine } from './engine/rule-engine';
 import { rulesChangedChannel } from './engine/rule-index';
 import { RuleInputRepository, type NodeInput } from './rule-inputs.repository';
 import type { StoredRule } from './rule-views';
-import { RuleRepository, type RuleRow } from './rules.repository';
+import { RuleRepository, type RuleRow, type RuleUsage } from './rules.repository';
+
+/** Bounds the rule index and a batch of evaluations. 500 rules of 50 writes take about 3 MB. */
+const MAX_DEFINITIONS_BYTE_COUNT = 8_000_000;
 
 interface StoreDependencies extends Pick<Platform, 'clock' | 'database' | 'eventBus'> {
   ruleEngine: RuleEngine;
@@ -16,16 +19,16 @@ interface StoreDependencies extends Pick<Platform, 'clock' | 'database' | 'event
 /** Gets the locked rule. A result of undefined leaves it as it is. */
 type RuleChange = (rule: StoredRule | undefined) => Omit<RuleRow, 'id' | 'version'> | undefined;
 
-function enforceQuota({ isTimedWrite }: RuleRow, count: number): void {
+function enforceQuota({ isTimedWrite }: RuleRow, { count, byteCount }: RuleUsage): void {
+  const subject = isTimedWrite ? 'running timers' : 'rules';
   const maxCount = isTimedWrite ? MAX_TIMED_WRITE_COUNT : RULE_LIMITS.maxRuleCount;
-  if (count <= maxCount) return;
-  throw new ServiceError(
-    'invalid_request',
-    `Quota exceeded: count=${count}, maxCount=${maxCount}`,
-    {
-      userMessage: `You can have at most ${maxCount} ${isTimedWrite ? 'running timers' : 'rules'}`,
-    },
-  );
+  if (count <= maxCount && byteCount <= MAX_DEFINITIONS_BYTE_COUNT) return;
+  const detail = `Quota exceeded: count=${count}, maxCount=${maxCount}, byteCount=${byteCount}, maxByteCount=${MAX_DEFINITIONS_BYTE_COUNT}`;
+  const userMessage =
+    count > maxCount
+      ? `You can have at most ${maxCount} ${subject}`
+      : `Your ${subject} take up all the space you have. Remove one first.`;
+  throw new ServiceError('invalid_request', detail, { userMessage });
 }
 
 /** Stores rules and their inputs, and has them evaluated. It checks no access. */
@@ -44,8 +47,7 @@ export class RuleStore {
       if (fields === undefined) return;
       const rule = { ...fields, id, version: (storedRule?.version ?? 0) + 1 };
       await repository.saveRule(rule, { revision, savedAtMs: clock.getTimeMs() });
-      if (storedRule?.isDeleted !== false)
-        enforceQuota(rule, await repository.countUserRules(rule));
+      if (!rule.isDeleted) enforceQuota(rule, await repository.getUsage(rule));
       for (const input of [{ type: 'change' } as const, ...inputs]) {
         await new RuleInputRepository(transaction).addRuleInput([id], input);
       }

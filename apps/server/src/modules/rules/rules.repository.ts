@@ -7,6 +7,11 @@ import type { StoredRule } from './rule-views';
 
 export type RuleRow = Omit<StoredRule, 'state' | 'stateVersion'>;
 
+export interface RuleUsage {
+  count: number;
+  byteCount: number;
+}
+
 export class RuleRepository {
   constructor(private readonly database: Database) {}
 
@@ -15,8 +20,19 @@ export class RuleRepository {
     return this.selectRules().where('id', '=', id).executeTakeFirst();
   }
 
-  listUserRules(creatorId: string): Promise<StoredRule[]> {
-    return this.selectRules().where('creatorId', '=', creatorId).execute();
+  listRules(ids: string[]): Promise<StoredRule[]> {
+    return this.selectRules()
+      .where('id', '=', sql<string>`any(${ids})`)
+      .execute();
+  }
+
+  listRuleSizes(creatorId: string) {
+    const byteCount = sql<number>`octet_length(definition::text) + octet_length(state::text)`;
+    return this.selectRules()
+      .clearSelect()
+      .select(['id', byteCount.as('byteCount')])
+      .where((builder) => builder.and({ creatorId, isTimedWrite: false, isDeleted: false }))
+      .execute();
   }
 
   /** Lists the rules whose run in progress uses one of the nodes. */
@@ -25,13 +41,13 @@ export class RuleRepository {
     return this.selectRules().where(isRunning).execute();
   }
 
-  async countUserRules({ creatorId, isTimedWrite }: RuleRow): Promise<number> {
-    const { count } = await this.database
+  getUsage({ creatorId, isTimedWrite }: RuleRow): Promise<RuleUsage> {
+    return this.database
       .selectFrom('rules')
       .select(sql<number>`count(*)`.as('count'))
+      .select(sql<number>`coalesce(sum(octet_length(definition::text)), 0)`.as('byteCount'))
       .where((builder) => builder.and({ creatorId, isTimedWrite, isDeleted: false }))
       .executeTakeFirstOrThrow();
-    return count;
   }
 
   async getRevision(): Promise<number> {
@@ -118,13 +134,17 @@ export class RuleRepository {
     return states.map(({ ruleId }) => ruleId);
   }
 
-  async listRuns(ruleId: string): Promise<RuleRun[]> {
-    const rows = await this.database
-      .selectFrom('ruleRuns')
-      .select('run')
-      .where('ruleId', '=', ruleId)
-      .orderBy('sequenceNumber', 'desc')
+  listRunSizes(ruleId: string) {
+    return this.selectRuns(ruleId)
+      .select(['id', sql<number>`octet_length(run::text)`.as('byteCount')])
       .limit(RULE_LIMITS.maxLoggedRunCount)
+      .execute();
+  }
+
+  async listRuns(ruleId: string, runIds: string[]): Promise<RuleRun[]> {
+    const rows = await this.selectRuns(ruleId)
+      .select('run')
+      .where('id', '=', sql<string>`any(${runIds})`)
       .execute();
     return rows.map(({ run }) => run);
   }
@@ -136,6 +156,13 @@ export class RuleRepository {
       .where('nodeId', '=', sql<string>`any(${nodeIds})`)
       .where(sql<boolean>`coalesce(access_expires_at > ${currentTime}, true)`)
       .execute();
+  }
+
+  private selectRuns(ruleId: string) {
+    return this.database
+      .selectFrom('ruleRuns')
+      .where('ruleId', '=', ruleId)
+      .orderBy('sequenceNumber', 'desc');
   }
 
   private selectRules() {

@@ -4,9 +4,7 @@ import type { RuleService } from './rules.service';
 import type { TimedWriteService } from './timed-writes.service';
 
 export function registerRuleRoutes(app: HttpApp, ruleService: RuleService): void {
-  registerEndpoint(app, endpoints.listRules, async ({ userId }) => ({
-    rules: await ruleService.listRules(userId),
-  }));
+  registerEndpoint(app, endpoints.listRules, ({ userId }) => ruleService.listRules(userId));
   registerEndpoint(app, endpoints.createRule, ({ userId, body }) =>
     ruleService.createRule(userId, body),
   );
@@ -28,9 +26,9 @@ export function registerRuleRoutes(app: HttpApp, ruleService: RuleService): void
   registerEndpoint(app, endpoints.runRule, ({ userId, params }) =>
     ruleService.runRule(userId, params.id),
   );
-  registerEndpoint(app, endpoints.listRuleRuns, async ({ userId, params }) => ({
-    runs: await ruleService.listRuns(userId, params.id),
-  }));
+  registerEndpoint(app, endpoints.listRuleRuns, ({ userId, params }) =>
+    ruleService.listRuns(userId, params.id),
+  );
 }
 
 export function registerTimedWriteRoutes(app: HttpApp, service: TimedWriteService): void {

@@ -1,13 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
-import type {
-  Rule,
-  RuleChanges,
-  RuleDefinition,
-  RuleFields,
-  RuleRun,
-  RuleTestResult,
-} from '@sdc/contracts';
+import type { Rule, RuleChanges, RuleDefinition, RuleFields, RuleTestResult } from '@sdc/contracts';
 import { ServiceError } from '../../platform/errors';
+import { buildListResponse, splitByByteCount } from '../../platform/json-chunks';
 import type { Platform } from '../../platform/platform';
 import { checkRule } from './core/check-rule';
 import type { ContextBuilder } from './engine/context-builder';
@@ -53,8 +47,11 @@ export class RuleService {
     this.repository = new RuleRepository(dependencies.database);
   }
 
-  async listRules(userId: string): Promise<Rule[]> {
-    return (await this.repository.listUserRules(userId)).filter(isListed).map(buildRuleView);
+  async listRules(userId: string) {
+    const batches = splitByByteCount(await this.repository.listRuleSizes(userId));
+    return buildListResponse('rules', batches, async (ids) =>
+      (await this.repository.listRules(ids)).filter(isListed).map(buildRuleView),
+    );
   }
 
   async getRule(userId: string, id: string): Promise<Rule> {
@@ -95,19 +92,20 @@ export class RuleService {
     return checkRule(definition, context, problems);
   }
 
-  async runRule(userId: string, id: string): Promise<RuleRun> {
+  async runRule(userId: string, id: string) {
     const { clock, ruleStore } = this.dependencies;
     const runId = randomUUID();
     await this.getRule(userId, id);
     await ruleStore.submitInput(id, { type: 'manualRun', runId, timeMs: clock.getTimeMs() });
-    const run = (await this.listRuns(userId, id)).find((entry) => entry.id === runId);
+    const [run] = await this.repository.listRuns(id, [runId]);
     if (run === undefined) throw new Error(`Run was not logged: ruleId=${id}, runId=${runId}`);
     return run;
   }
 
-  async listRuns(userId: string, id: string): Promise<RuleRun[]> {
+  async listRuns(userId: string, id: string) {
     await this.getRule(userId, id);
-    return this.repository.listRuns(id);
+    const batches = splitByByteCount(await this.repository.listRunSizes(id));
+    return buildListResponse('runs', batches, (runIds) => this.repository.listRuns(id, runIds));
   }
 
   /** Only the sections in `changes` must be valid, so a broken rule can be renamed or disabled. */

@@ -12,10 +12,7 @@ interface StateServices {
 
 export function registerStateRoutes(app: HttpApp, services: StateServices): void {
   const { nodeLabelService, nodeViewService, writeService } = services;
-  registerEndpoint(app, endpoints.listNodes, ({ actor, reply }) => {
-    reply.type('application/json; charset=utf-8');
-    return nodeViewService.listNodes(actor);
-  });
+  registerEndpoint(app, endpoints.listNodes, ({ actor }) => nodeViewService.listNodes(actor));
   registerEndpoint(app, endpoints.getNode, ({ actor, params: { nodeId } }) =>
     nodeViewService.getNode({ ...actor, nodeId }),
   );

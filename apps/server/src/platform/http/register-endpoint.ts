@@ -19,7 +19,7 @@ type EndpointContext<Target extends Endpoint> = ParsedEndpointInput<Target> &
     reply: FastifyReply;
   };
 
-/** A stream or chunks are sent as they are; their handler sets the content type. */
+/** Chunks are sent as JSON, unless the handler sets a content type, as it must for a stream. */
 type HandlerResult<Target extends Endpoint> =
   Awaited<EndpointResult<Target>> | Readable | ResponseChunks;
 

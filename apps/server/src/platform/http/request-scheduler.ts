@@ -85,6 +85,7 @@ export class RequestScheduler {
     if (!this.streamLimiter.admitResource(clientKey, reply.raw)) {
       throw createConcurrencyError(STREAM_LIMIT);
     }
+    if (!reply.hasHeader('content-type')) reply.type('application/json; charset=utf-8');
     const scheduledChunks = this.bulkScheduler.scheduleChunks(clientKey, chunks);
     return Readable.from(scheduledChunks, { objectMode: false });
   }

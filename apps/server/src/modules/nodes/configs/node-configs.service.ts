@@ -1,13 +1,12 @@
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../../platform/database/database';
+import { splitByByteCount } from '../../../platform/json-chunks';
 import type { NodeEvents } from '../node-events';
 import type { NodeTransactionRunner } from '../node-transaction';
 import { EMPTY_NODE_CONFIG, type NodeConfig } from './node-config';
 import { NodeConfigRepository } from './node-configs.repository';
 
 const MAX_CACHED_DOCUMENT_LENGTH = 16 * 1024 * 1024;
-/** The configs and values of about 50 ordinary nodes, or of one of the largest. */
-const BATCH_BYTE_COUNT = 100_000;
 
 /** A config together with the text that the node sent. */
 export interface ParsedConfig {
@@ -71,17 +70,7 @@ export class NodeConfigService {
     if (nodeIds.length <= 1) return [nodeIds];
     const rows = await new NodeConfigRepository(this.dependencies.database).listNodeSizes(nodeIds);
     const byteCounts = new Map(rows.map(({ nodeId, byteCount }) => [nodeId, byteCount]));
-    const batches: string[][] = [];
-    let batchByteCount = Infinity;
-    for (const nodeId of nodeIds) {
-      if (batchByteCount >= BATCH_BYTE_COUNT) {
-        batches.push([]);
-        batchByteCount = 0;
-      }
-      batches.at(-1)?.push(nodeId);
-      batchByteCount += byteCounts.get(nodeId) ?? 0;
-    }
-    return batches;
+    return splitByByteCount(nodeIds.map((id) => ({ id, byteCount: byteCounts.get(id) ?? 0 })));
   }
 
   /** Replaces the config of a node, and returns the instance that all equal nodes share. */

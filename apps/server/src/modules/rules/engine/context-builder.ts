@@ -10,7 +10,10 @@ import { SnapshotRepository, type ContextRow } from './snapshots.repository';
 
 export type NodeViews = ReadonlyMap<string, Node>;
 
-interface ContextDependencies extends Pick<Platform, 'clock' | 'clockGuard' | 'pool'> {
+interface ContextDependencies extends Pick<
+  Platform,
+  'bulkScheduler' | 'clock' | 'clockGuard' | 'pool'
+> {
   nodeConfigService: NodeConfigService;
   nodeViewService: NodeViewService;
   publishBudget: PublishBudget;
@@ -60,9 +63,19 @@ export class ContextBuilder {
 
   /** For a rule that need not be saved. */
   async inspectDefinition(userId: string, definition: RuleDefinition) {
+    const views = await this.loadViewsInSteps(userId, listReferences(definition).nodeIds);
     const row = await new SnapshotRepository(this.dependencies.pool).getContext(userId, definition);
     const context = await this.buildContext(row);
-    const views = await this.loadViews(userId, listReferences(definition).nodeIds);
     return { context, views, problems: listProblems(definition, context, views) };
+  }
+
+  private async loadViewsInSteps(userId: string, nodeIds: string[]): Promise<NodeViews> {
+    const { bulkScheduler, nodeConfigService } = this.dependencies;
+    const [firstBatch = [], ...batches] = await nodeConfigService.splitIntoBatches(nodeIds);
+    const entries = [...(await this.loadViews(userId, firstBatch))];
+    for (const batch of batches) {
+      entries.push(...(await bulkScheduler.runStep(userId, () => this.loadViews(userId, batch))));
+    }
+    return new Map(entries);
   }
 }

@@ -24,11 +24,17 @@ export interface RuleSnapshot extends EvaluatedRule, ContextRow {
   inputs: [id: number, RuleInput][];
 }
 
-/** Reads from `rules (creator_id, scene_ids)`. Subqueries keep the plan on the primary keys. */
-function buildContextColumnsSql(nodeIdsSql: string): string {
-  const scenesSql = 'scenes where id = any(rules.scene_ids) and creator_id = rules.creator_id';
-  return `
-    (select json_agg(json_build_array(id, actions)) from ${scenesSql}) as scenes,
+interface BatchRow {
+  rules:
+    (Omit<RuleSnapshot, 'nodes' | 'scenes'> & { nodeIds: string[]; sceneIds: string[] })[] | null;
+  contexts: (ContextRow & { creatorId: string })[] | null;
+}
+
+const SCENES_SQL = 'scenes where id = any(rules.scene_ids) and creator_id = rules.creator_id';
+
+/** Reads `rules (creator_id, scene_ids, node_ids)`. Subqueries keep the plan on the primary keys. */
+const CONTEXT_COLUMNS_SQL = `
+    (select json_agg(json_build_array(id, actions)) from ${SCENES_SQL}) as scenes,
     (select coalesce(json_agg(nodes), '[]') from (
       select node_id as "nodeId", ownership_id as "ownershipId", process_id as "processId",
         is_online as "isOnline", is_server_downtime as "isServerDowntime",
@@ -46,12 +52,11 @@ function buildContextColumnsSql(nodeIdsSql: string): string {
           from param_values where node_id = states.node_id
         ) as "readingsByKey"
       from (
-        select distinct unnest(${nodeIdsSql} || array(select unnest(node_ids) from ${scenesSql})) as id
+        select distinct unnest(rules.node_ids || array(select unnest(node_ids) from ${SCENES_SQL})) as id
       ) ids, lateral (select * from node_states where node_id = ids.id limit 1) states
     ) nodes) as nodes`;
-}
 
-const SNAPSHOTS_SQL = `
+const RULES_SQL = `
   select rules.id, creator_id as "creatorId", name, definition, version,
     saved_at_ms as "savedAtMs", is_timed_write as "isTimedWrite", has_creator as "hasCreator",
     is_enabled and has_creator as "isEnabled", is_deleted or not has_creator as "isDeleted",
@@ -59,7 +64,7 @@ const SNAPSHOTS_SQL = `
     (select coalesce(json_agg(json_build_array(id, input) order by id), '[]')
       from rule_inputs where rule_id = requested_id
     ) as inputs,
-    ${buildContextColumnsSql('rules.node_ids || run_node_ids')},
+    rules.node_ids || run_node_ids as "nodeIds", scene_ids as "sceneIds",
     (select json_agg(json_build_array(writes.id, json_build_object(
         'status', status, 'isDelivered', is_delivered, 'overrideStatus', (
           select status from param_writes
@@ -78,9 +83,42 @@ const SNAPSHOTS_SQL = `
   ) rules
   cross join lateral (select * from rule_states where rule_id = requested_id limit 1) rule_states`;
 
+/** A node or a scene is read once per creator, since hundreds of rules may refer to a large one. */
+const SNAPSHOTS_SQL = `
+  with batch as materialized (${RULES_SQL})
+  select (select json_agg(batch) from batch) as rules, (
+    select json_agg(contexts) from (
+      select creator_id as "creatorId", ${CONTEXT_COLUMNS_SQL}
+      from (
+        select "creatorId", array_agg(distinct scene_id), array_agg(node_id)
+        from (select "creatorId", unnest("sceneIds") as scene_id, unnest("nodeIds") as node_id from batch) ids
+        group by "creatorId"
+      ) rules (creator_id, scene_ids, node_ids)
+    ) contexts
+  ) as contexts`;
+
 const CONTEXT_SQL = `
-  select ${buildContextColumnsSql('$3::text[]')}
-  from (select $1::text as creator_id, $2::text[] as scene_ids) rules`;
+  select ${CONTEXT_COLUMNS_SQL}
+  from (values ($1::text, $2::text[], $3::text[])) rules (creator_id, scene_ids, node_ids)`;
+
+/** Gives each rule its part of its creator's context. */
+function buildSnapshots({ rules, contexts }: BatchRow): RuleSnapshot[] {
+  const contextsByCreatorId = new Map(
+    contexts?.map(({ creatorId, nodes, scenes }) => [
+      creatorId,
+      { nodesById: new Map(nodes.map((node) => [node.nodeId, node])), scenes },
+    ]),
+  );
+  return (rules ?? []).map(({ nodeIds, sceneIds, ...rule }) => {
+    const context = contextsByCreatorId.get(rule.creatorId);
+    const scenes = context?.scenes?.filter(([id]) => sceneIds.includes(id)) ?? [];
+    const sceneNodeIds = scenes.flatMap(([, actions]) => actions.map(({ nodeId }) => nodeId));
+    const nodes = [...new Set([...nodeIds, ...sceneNodeIds])].flatMap(
+      (nodeId) => context?.nodesById.get(nodeId) ?? [],
+    );
+    return { ...rule, nodes, scenes };
+  });
+}
 
 /** Reads a rule with its inputs and its context in one statement, so that they agree. */
 export class SnapshotRepository {
@@ -88,7 +126,7 @@ export class SnapshotRepository {
 
   async listSnapshots(ruleIds: string[]): Promise<RuleSnapshot[]> {
     const query = { name: 'list-rule-snapshots', text: SNAPSHOTS_SQL, values: [ruleIds] };
-    return (await this.pool.query<RuleSnapshot>(query)).rows;
+    return (await this.pool.query<BatchRow>(query)).rows.flatMap(buildSnapshots);
   }
 
   async getContext(creatorId: string, definition: RuleDefinition): Promise<ContextRow> {

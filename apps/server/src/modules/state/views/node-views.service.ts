@@ -3,7 +3,7 @@ import type { Actor } from '../../../platform/actor';
 import type { Clock } from '../../../platform/clock';
 import type { Database } from '../../../platform/database/database';
 import { ServiceError } from '../../../platform/errors';
-import { generateJsonChunks } from '../../../platform/json-chunks';
+import { buildListResponse } from '../../../platform/json-chunks';
 import type { NodeAccessService, NodeConfigService, NodeRequest } from '../../nodes';
 import type { UnsavedDisconnections } from '../unsaved-disconnections';
 import { buildNodeContent, buildNodeView } from './node-view';
@@ -46,17 +46,14 @@ export class NodeViewService {
     }));
   }
 
-  /** Returns `{ nodes }`, or the chunks of its JSON text if the nodes exceed one batch. */
   async listNodes(actor: Actor) {
     const { nodeAccessService, nodeConfigService } = this.dependencies;
     const batches = await nodeConfigService.splitIntoBatches(
       await nodeAccessService.listReadableNodeIds(actor),
     );
-    const loadNodes = async (nodeIds: string[]) =>
-      (await this.loadNodeViews(actor, nodeIds)).map(({ node }) => node);
-    return batches.length > 1
-      ? generateJsonChunks({ arrayKey: 'nodes' }, batches, loadNodes)
-      : { nodes: await loadNodes(batches.flat()) };
+    return buildListResponse('nodes', batches, async (nodeIds) =>
+      (await this.loadNodeViews(actor, nodeIds)).map(({ node }) => node),
+    );
   }
 
   async getNode(request: NodeRequest): Promise<Node> {

@@ -156,3 +156,14 @@ it("uses the kind's wording, the given label and the user's unit", () => {
   expect(describeValue('Power', false)).toBe('You unlocked Front door');
   expect(describeValue('Limit', 20)).toBe('You set Heater limit of Front door to 68 °F');
 });
+
+it.each([
+  ['Neighbour', 'Neighbour left Socket'],
+  ['you', 'you (guest@example.com) left Socket'],
+  ['Partner', 'Partner (guest@example.com) left Socket'],
+])('adds the address to the display name %s only if it is ambiguous', (displayName, expected) => {
+  const node = { ...NODE, shares: [{ email: 'partner@example.com', displayName: 'Partner' }] };
+  const actor = { ...OTHER_USER, displayName };
+  const entry = buildActivityEntry({ detail: { type: 'share.left' }, actor });
+  expect(describeEntry(entry, node, OWNER.id)).toBe(expected);
+});

@@ -1,4 +1,4 @@
-import { ACTIVITY_KINDS } from '@sdc/contracts';
+import { ACTIVITY_KINDS, formatNameWithEmail } from '@sdc/contracts';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { selectDevice, useAuthState, useNodeStore, useServices } from '../../services';
@@ -67,9 +67,11 @@ export function ActivityFilters({ scopeNodeId, selection, onChange }: ActivityFi
 
   function listPersonOptions(): FilterOption[] {
     const shares = listNodes().flatMap((node) => node.shares);
-    const emailsByUserId = new Map(shares.map(({ userId, email }) => [userId, email]));
-    const options = Array.from(emailsByUserId, ([userId, email]) =>
-      buildPersonOption(userId, email),
+    const labelsByUserId = new Map(
+      shares.map((share) => [share.userId, formatNameWithEmail(share)]),
+    );
+    const options = Array.from(labelsByUserId, ([userId, label]) =>
+      buildPersonOption(userId, label),
     );
     return [
       buildPersonOption(),

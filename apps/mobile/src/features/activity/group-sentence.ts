@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import { findByName } from '../../services';
 import { isPowerChange } from './device-sentence';
 import { getScene, type EntryGroup } from './entry-groups';
-import { getActorName, getCauseName } from './entry-sentence';
+import { getActorName, getCauseName, getSubjectName } from './entry-sentence';
 
 interface GroupContext {
   nodesById: ReadonlyMap<string, Node>;
@@ -23,13 +23,14 @@ export function describeGroup(
 ): string {
   const [entry] = group;
   const { detail } = entry;
-  const actor = getActorName(entry, viewerId);
+  const node = nodesById.get(entry.nodeId);
+  const actor = getActorName(entry, viewerId, node);
   const number = isPartial ? t('activity.groups.orMore', { number: group.length }) : group.length;
   if (detail.type !== 'param.changed') {
     return t(`activity.${detail.type}`, {
-      email: '',
       firmwareName: '',
       ...detail,
+      email: getSubjectName(entry, node),
       actor,
       node: t('activity.groups.nodes', { number }),
     });
@@ -43,7 +44,7 @@ export function describeGroup(
   });
   const powerAction = detail.value === true ? 'poweredOn' : 'poweredOff';
   const action = isPowerGroup ? powerAction : 'changed';
-  const cause = getCauseName(entry, viewerId);
+  const cause = getCauseName(entry, viewerId, node);
   return cause === null
     ? t(`activity.groups.atDevice.${action}`, { number })
     : t(`activity.groups.byUser.${action}`, { number, actor: cause });

@@ -4,7 +4,13 @@ import { daysInWeek } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { findByName, isNodeActionAllowed, useAuthState, useNodeStore } from '../../services';
+import {
+  findByName,
+  isNodeActionAllowed,
+  useAuthState,
+  useNodeStore,
+  useNode,
+} from '../../services';
 import {
   Button,
   Card,
@@ -38,7 +44,7 @@ function formatEntryTime(createdAt: string): string {
 function RecentEntry({ entry, device }: { entry: ActivityEntry; device: Device }) {
   const { detail, createdAt } = entry;
   const { temperatureUnit } = useValueFormat();
-  const actor = getCauseName(entry, useAuthState().user?.id);
+  const actor = getCauseName(entry, useAuthState().user?.id, useNode(entry.nodeId));
   if (detail.type !== 'param.changed') return null;
   const param = findByName(device.params, detail.param);
   const wording = param && getValueWording(device, param, detail.value);

@@ -1,8 +1,7 @@
 import { apiTokenRequestSchema } from '@sdc/contracts';
 import { t } from '../../i18n';
 import { useNodeStore, type DirectoryEntry } from '../../services';
-import { Button, Notice } from '../../ui';
-import { NodePickerScreen, useNodeSelection } from '../sharing';
+import { NodeSelectionStep } from '../sharing';
 
 interface NodeStepProps {
   initialNodes: DirectoryEntry[];
@@ -12,33 +11,14 @@ interface NodeStepProps {
 
 export function NodeStep({ initialNodes, onSelect, onClose }: NodeStepProps) {
   const directory = useNodeStore((state) => state.directory);
-  const picker = useNodeSelection(
-    directory,
-    initialNodes.map(({ id }) => id),
-  );
-  const nodes = picker.selectedNodes;
-  const { error } = apiTokenRequestSchema.shape.nodeIds.safeParse(nodes.map(({ id }) => id));
-
-  function confirmSelection() {
-    onSelect(nodes);
-    onClose();
-  }
-
   return (
-    <NodePickerScreen
+    <NodeSelectionStep
       title={t('apiTokens.form.pickerTitle')}
-      picker={picker}
-      onBack={onClose}
-      footer={
-        <>
-          {nodes.length > 0 && <Notice tone="error" message={error?.issues[0]?.message ?? null} />}
-          <Button
-            label={t('common.done')}
-            disabled={error !== undefined}
-            onPress={confirmSelection}
-          />
-        </>
-      }
+      nodes={directory}
+      initialNodeIds={initialNodes.map(({ id }) => id)}
+      schema={apiTokenRequestSchema.shape.nodeIds}
+      onSelect={onSelect}
+      onClose={onClose}
     />
   );
 }

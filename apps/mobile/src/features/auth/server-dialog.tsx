@@ -1,13 +1,10 @@
+import { findInvitationToken, INVITATION_PATH } from '@sdc/contracts';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { t } from '../../i18n';
-import {
-  retryAfterLocalNetworkPrompt,
-  ServerSelectionError,
-  useServerState,
-  useServices,
-} from '../../services';
+import { useServerState, useServices } from '../../services';
 import {
   Button,
   ButtonRow,
@@ -19,6 +16,7 @@ import {
   useZodForm,
 } from '../../ui';
 import { getAuthErrorMessage } from './auth-error-message';
+import { connectToServer } from './connect-to-server';
 
 const serverFormSchema = z.object({
   address: z.string().trim().min(1, t('auth.server.addressRequired')),
@@ -32,11 +30,10 @@ export function ServerDialog({ onClose }: { onClose: () => void }) {
     schema: serverFormSchema,
     defaultValues: { address: serverUrl ?? '' },
     onSubmit: async ({ address }) => {
-      await retryAfterLocalNetworkPrompt(
-        () => serverService.selectServer(address),
-        (error) => error instanceof ServerSelectionError && error.code === 'server_unreachable',
-      );
+      await connectToServer(serverService, address);
       onClose();
+      const token = findInvitationToken(address);
+      if (token !== null) router.navigate(`${INVITATION_PATH}#${token}`);
     },
     describeError: getAuthErrorMessage,
   });

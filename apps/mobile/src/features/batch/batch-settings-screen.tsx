@@ -3,6 +3,7 @@ import { formatNodeName } from '@sdc/provisioning';
 import { t } from '../../i18n';
 import { Button, Card, ListCard, RadioRow, Screen, Section, TextField } from '../../ui';
 import { RoomField, SCANNER_HREF, StepHeading } from '../provisioning';
+import { FutureSharesNote } from '../sharing';
 
 export interface SettingsDraft {
   networkSource: 'last' | 'listed' | 'typed';
@@ -88,6 +89,7 @@ export function BatchSettingsScreen({
           <RoomField value={draft.room} onChangeText={(room) => onChange({ room })} />
         </Card>
       </Section>
+      <FutureSharesNote />
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ export function getNotificationHref(
   node: Pick<DirectoryEntry, 'devices'> | undefined,
 ): string | null {
   if (type === 'shareRequest.received') return '/sharing-requests';
+  if (type === 'invitation.accepted') return '/people';
   if (ruleId !== undefined) return getRuleHref(ruleId);
   if (type === 'server.problem') return '/admin?section=server';
   if (type === 'account.passwordReset') return '/settings/password';

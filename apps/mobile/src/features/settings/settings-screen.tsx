@@ -20,7 +20,7 @@ import {
 import { ConnectorSection } from '../connector';
 import { AdminRow } from '../admin';
 import { ChannelsRow } from '../channels';
-import { ShareDevicesRow } from '../sharing';
+import { DisplayNameRow, PeopleRow, ShareDevicesRow } from '../sharing';
 import { HomeSection } from './home-section';
 import { ServerRow } from './server-row';
 import { TemperatureSection } from './temperature-section';
@@ -50,7 +50,8 @@ export function SettingsScreen() {
       <AdminRow />
       <HomeSection />
       <Section title={t('sharing.title')}>
-        <ListCard>
+        <ListCard dividerInset="icon">
+          <PeopleRow />
           <ShareDevicesRow />
         </ListCard>
       </Section>
@@ -63,6 +64,7 @@ export function SettingsScreen() {
       <ConnectorSection />
       <Section title={t('settings.account')}>
         <ListCard dividerInset="icon">
+          <DisplayNameRow />
           <ListRow
             icon="lock-outline"
             title={t('settings.password.title')}

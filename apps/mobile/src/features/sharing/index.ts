@@ -1,8 +1,13 @@
+export { InvitationScreen, usePendingInvitation } from './invitations/invitation-screen';
+export { NewInvitationScreen } from './invitations/new-invitation-screen';
 export { NodeSharingScreen } from './node/node-sharing-screen';
-export { NodePickerScreen } from './picker/node-picker-screen';
+export { DisplayNameRow } from './people/display-name';
+export { MemberScreen } from './people/member-screen';
+export { FutureSharesNote, NewSharesNote } from './people/new-device-notices';
+export { PeopleRow, PeopleScreen } from './people/people-screen';
+export { NodeSelectionStep } from './picker/node-selection-step';
 export { ShareDevicesRow } from './picker/share-devices-row';
 export { ShareDevicesScreen } from './picker/share-devices-screen';
-export { useNodeSelection } from './picker/use-node-selection';
 export { InvitationCard } from './requests/invitation-card';
 export { SharingRequestsScreen } from './requests/sharing-requests-screen';
 export { formatNameList, formatShareTerms, listDeviceNames } from './share-format';

@@ -1,8 +1,9 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { Form, FormTextField, Notice, spacing, Text } from '../../ui';
 import { NodeDisc } from '../device-links';
+import { LinkOffer } from './invitations/link-offer';
 import { formatNameList, listDeviceNames, type NamedNode } from './share-format';
 import { TermsFields } from './terms-fields';
 import type { ShareForm } from './use-share-form';
@@ -19,6 +20,7 @@ export function ShareFields({ form, nodes }: { form: ShareForm; nodes: readonly 
     field: { value: terms, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'terms' });
+  const { errors } = useFormState({ control: form.control, name: 'toEmail' });
   const names = formatNameList(listDeviceNames(nodes));
   const introduction = t(`sharing.introduction.${terms.accessLevel}`, { names });
   const namesIndex = introduction.lastIndexOf(names);
@@ -41,6 +43,14 @@ export function ShareFields({ form, nodes }: { form: ShareForm; nodes: readonly 
         enterKeyHint="send"
         onSubmitEditing={form.submitForm}
       />
+      {errors.toEmail?.type === 'user_not_found' && (
+        <LinkOffer
+          key={JSON.stringify(terms)}
+          email={form.getValues('toEmail')}
+          nodeIds={nodes.map(({ id }) => id)}
+          terms={terms}
+        />
+      )}
       <TermsFields terms={terms} error={fieldState.error?.message} onChange={onChange} />
       <Notice tone="error" message={form.submitError} />
     </Form>

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useAuthState, useServices } from '../../services';
 import { ScreenBannerContext, useWakeLock, useWindowLayout } from '../../ui';
 import { useRuleEvents } from '../rules';
+import { usePendingInvitation } from '../sharing';
 import { ConnectionBanner } from './connection-banner';
 import { ConsumedInset } from './consumed-inset';
 import { NavigationRail } from './navigation-bars';
@@ -21,6 +22,7 @@ function WakeLock() {
 function SignedInNavigator() {
   const { isCompact } = useWindowLayout();
   const wakeLock = useStore(useServices().wakeLockStore.state);
+  usePendingInvitation();
   usePushNavigation();
   useRuleEvents();
   useWriteFailureSnackbar();

@@ -1,5 +1,6 @@
 import { t } from '../../../i18n';
 import { Button } from '../../../ui';
+import { FutureSharesNote } from '../../sharing';
 import { useAddDeviceFlow } from '../flow-context';
 import { NetworkChooser } from '../wifi/network-chooser';
 import { useNetworkForm, type CredentialsPrompt } from '../wifi/use-network-form';
@@ -34,6 +35,7 @@ export function NetworkStep({ prompt, deviceName }: NetworkStepProps) {
         deviceName={deviceName}
         onRescan={() => actor.send({ type: 'rescan' })}
       />
+      <FutureSharesNote />
     </WizardScreen>
   );
 }

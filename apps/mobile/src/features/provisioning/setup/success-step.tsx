@@ -14,6 +14,7 @@ import {
   useSnackbar,
 } from '../../../ui';
 import { getDeviceHref, getNodeHref } from '../../device-links';
+import { NewSharesNote } from '../../sharing';
 import { closeFlow, returnToScanner } from '../flow-navigation';
 import { RoomField } from '../room-field';
 import { StepHeading } from '../step-heading';
@@ -105,6 +106,7 @@ export function SuccessStep({ nodeId, fetchedNode }: SuccessStepProps) {
             onChangeText={setName}
           />
           <RoomField placeholder={node.room ?? undefined} value={room} onChangeText={setRoom} />
+          <NewSharesNote node={node} />
         </Card>
       )}
       <ResultList />

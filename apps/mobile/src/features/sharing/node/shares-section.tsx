@@ -1,4 +1,4 @@
-import type { Node, Share, ShareTerms } from '@sdc/contracts';
+import { formatNameWithEmail, type Node, type Share, type ShareTerms } from '@sdc/contracts';
 import { useState } from 'react';
 import { t } from '../../../i18n';
 import { isNodeActionAllowed, useServices } from '../../../services';
@@ -35,17 +35,18 @@ function ShareRow({ node, share, onAccessReduced }: ShareRowProps) {
     onAccessReduced();
   }
 
-  function handleSavedTerms(terms: ShareTerms) {
-    const access = { ...terms, role: 'secondary' as const };
+  async function saveTerms(changes: Partial<ShareTerms>) {
+    await sharingService.updateShare({ nodeId: node.id, userId }, changes);
+    showSnackbar(t('sharing.people.changed', { email }));
+    const access = { ...share, ...changes, role: 'secondary' as const };
     if (!isNodeActionAllowed({ ...node, access }, 'schedule')) onAccessReduced();
-    closeDialog();
   }
 
   return (
     <>
       <ListRow
-        leading={<Avatar email={email} />}
-        title={email}
+        leading={<Avatar email={email} displayName={share.displayName} />}
+        title={formatNameWithEmail(share)}
         subtitle={formatShareTerms(share)}
         onPress={() => setOpenDialog('terms')}
         action={
@@ -59,12 +60,7 @@ function ShareRow({ node, share, onAccessReduced }: ShareRowProps) {
         }
       />
       {openDialog === 'terms' && (
-        <TermsDialog
-          nodeId={node.id}
-          share={share}
-          onSaved={handleSavedTerms}
-          onClose={closeDialog}
-        />
+        <TermsDialog share={share} onSave={saveTerms} onClose={closeDialog} />
       )}
       {openDialog === 'removal' && (
         <ConfirmationDialog

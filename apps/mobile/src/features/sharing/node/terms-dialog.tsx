@@ -1,9 +1,13 @@
-import { shareTermsSchema, type Share, type ShareTerms } from '@sdc/contracts';
+import {
+  formatNameWithEmail,
+  shareTermsSchema,
+  type Person,
+  type ShareTerms,
+} from '@sdc/contracts';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../../i18n';
-import { useServices } from '../../../services';
-import { FormDialog, Text, useSnackbar, useZodForm } from '../../../ui';
+import { FormDialog, Text, useZodForm } from '../../../ui';
 import { TermsFields } from '../terms-fields';
 
 // The form holds only the edited terms, so that saving cannot undo a change made elsewhere.
@@ -17,23 +21,19 @@ function getChangedTerms(currentTerms: ShareTerms, { accessLevel, accessExpiresA
 }
 
 interface TermsDialogProps {
-  nodeId: string;
-  share: Share;
-  onSaved: (terms: ShareTerms) => void;
+  share: Person & ShareTerms;
+  onSave: (changes: Partial<ShareTerms>) => Promise<void>;
   onClose: () => void;
 }
 
-export function TermsDialog({ nodeId, share, onSaved, onClose }: TermsDialogProps) {
-  const { userId, email, ...currentTerms } = share;
-  const { sharingService } = useServices();
-  const showSnackbar = useSnackbar();
+export function TermsDialog({ share, onSave, onClose }: TermsDialogProps) {
+  const currentTerms = { accessLevel: share.accessLevel, accessExpiresAt: share.accessExpiresAt };
   const form = useZodForm({
     schema: termsFormSchema,
     defaultValues: { changes: {} },
     onSubmit: async ({ changes }) => {
-      await sharingService.updateShare({ nodeId, userId }, changes);
-      showSnackbar(t('sharing.people.changed', { email }));
-      onSaved({ ...currentTerms, ...changes });
+      await onSave(changes);
+      onClose();
     },
     fieldByErrorCode: { invalid_request: 'changes' },
   });
@@ -44,7 +44,7 @@ export function TermsDialog({ nodeId, share, onSaved, onClose }: TermsDialogProp
 
   return (
     <FormDialog title={t('sharing.people.change')} form={form} onClose={onClose}>
-      <Text color="onSurfaceVariant">{email}</Text>
+      <Text color="onSurfaceVariant">{formatNameWithEmail(share)}</Text>
       <TermsFields
         terms={{ ...currentTerms, ...value }}
         error={fieldState.error?.message}

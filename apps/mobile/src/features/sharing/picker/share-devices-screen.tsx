@@ -1,15 +1,15 @@
 import { newShareRequestSchema } from '@sdc/contracts';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { t } from '../../../i18n';
-import { useNodeStore, type DirectoryEntry } from '../../../services';
+import type { DirectoryEntry } from '../../../services';
 import { Button, Dialog, EmptyState, Notice } from '../../../ui';
 import { AddDeviceButton } from '../../device-links';
 import { ShareFields } from '../share-fields';
 import { listDeviceNames } from '../share-format';
 import { useShareForm } from '../use-share-form';
 import { NodePickerScreen } from './node-picker-screen';
-import { useNodeSelection } from './use-node-selection';
+import { useNodeSelection, useOwnedNodes } from './use-node-selection';
 
 function ShareFooter({ nodes }: { nodes: DirectoryEntry[] }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -49,9 +49,7 @@ function ShareFooter({ nodes }: { nodes: DirectoryEntry[] }) {
 
 export function ShareDevicesScreen() {
   const { nodeId } = useLocalSearchParams<{ nodeId?: string }>();
-  const directory = useNodeStore((state) => state.directory);
-  const ownedNodes = useMemo(() => directory.filter(({ role }) => role === 'primary'), [directory]);
-  const picker = useNodeSelection(ownedNodes, nodeId === undefined ? [] : [nodeId]);
+  const picker = useNodeSelection(useOwnedNodes(), nodeId === undefined ? [] : [nodeId]);
 
   return (
     <NodePickerScreen

@@ -1,6 +1,11 @@
 import { useMemo, useState } from 'react';
-import type { DirectoryEntry } from '../../../services';
+import { useNodeStore, type DirectoryEntry } from '../../../services';
 import { searchNodes, toggleNodes, type NodeSelection } from './node-selection';
+
+export function useOwnedNodes(): DirectoryEntry[] {
+  const directory = useNodeStore((state) => state.directory);
+  return useMemo(() => directory.filter(({ role }) => role === 'primary'), [directory]);
+}
 
 /** A search hides nodes without deselecting them. A node that leaves `nodes` drops out. */
 export function useNodeSelection(nodes: readonly DirectoryEntry[], initialNodeIds: string[]) {

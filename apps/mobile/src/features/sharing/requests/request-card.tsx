@@ -1,4 +1,4 @@
-import type { PendingShareRequests, ShareRequest } from '@sdc/contracts';
+import { formatNameWithEmail, type PendingShareRequests, type ShareRequest } from '@sdc/contracts';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
@@ -83,12 +83,13 @@ interface RequestCardProps {
 
 export function RequestCard({ request, direction, onAccepted }: RequestCardProps) {
   const email = direction === 'incoming' ? request.fromEmail : request.toEmail;
+  const displayName = direction === 'incoming' ? request.fromDisplayName : undefined;
   return (
     <Card role="group" aria-label={email}>
       <View accessible style={styles.party}>
-        <Avatar email={email} />
+        <Avatar email={email} displayName={displayName} />
         <View style={styles.texts}>
-          <Text weight="medium">{email}</Text>
+          <Text weight="medium">{formatNameWithEmail({ email, displayName })}</Text>
           <Text variant="bodyMedium" color="onSurfaceVariant">
             {t(`sharing.requests.offers.${direction}.${request.kind}`)}
           </Text>

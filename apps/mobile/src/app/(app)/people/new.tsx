@@ -1,0 +1,1 @@
+export { NewInvitationScreen as default } from '../../../features/sharing';

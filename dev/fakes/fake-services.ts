@@ -71,7 +71,11 @@ export function createFakeServices({
     ...createFakeProvisioning(account),
     serverService,
     authService,
-    adminService: { getApi: refuseAdminApi, getFirstRunApi: refuseAdminApi },
+    adminService: {
+      uploadFirmwareImage: rejectServerRequest,
+      getApi: refuseAdminApi,
+      getFirstRunApi: refuseAdminApi,
+    },
     pendingCodeStore: createPendingCodeStore(createMemoryStorage(), sessionScope),
     pendingInvitationStore: createPendingInvitationStore(
       createMemoryStorage(),
@@ -87,6 +91,7 @@ export function createFakeServices({
       testChannel: rejectServerRequest,
     },
     fileService: {
+      pickBinaryFile: () => Promise.resolve({ status: 'cancelled' }),
       pickTextFile: () => Promise.resolve({ status: 'cancelled' }),
       saveCsvFile: () => Promise.resolve(),
     },

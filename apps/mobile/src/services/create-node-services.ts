@@ -1,4 +1,5 @@
 import { resolveRoomName, type ActivityEntry, type ServerEvent } from '@sdc/contracts';
+import { createFirmwareService } from './firmware/firmware-service';
 import type { NodeStateStore } from './nodes/node-state';
 import type { WriteFailureEvent } from './nodes/node-store';
 import { startNodeSynchronizer, type NodeSynchronizer } from './nodes/node-synchronizer';
@@ -14,6 +15,7 @@ type NodeServices = Pick<
   Services,
   | 'nodeStore'
   | 'ruleService'
+  | 'firmwareService'
   | 'sceneService'
   | 'sharingService'
   | 'notificationService'
@@ -79,6 +81,7 @@ export function createNodeServices(
       },
     },
     ruleService: createRuleService(() => requireSynchronizer().api, serverEvents.subscribe),
+    firmwareService: createFirmwareService(() => requireSynchronizer().api, serverEvents.subscribe),
     sceneService: createSceneService(store, requireSynchronizer),
     sharingService: createSharingService(requireSynchronizer),
     notificationService: {

@@ -22,6 +22,7 @@ import type { PendingCodeStore } from './auth/pending-code-store';
 import type { PendingInvitationStore } from './auth/pending-invitation-store';
 import type { ChannelService } from './channels/channel-service';
 import type { FileService } from './files/file-service';
+import type { FirmwareService } from './firmware/firmware-service';
 import type { NodeStore } from './nodes/node-store';
 import type { Subscribe } from './observable';
 import type { PeopleService } from './people/people-service';
@@ -69,6 +70,7 @@ export interface Services {
   pendingInvitationStore: PendingInvitationStore;
   nodeStore: NodeStore;
   ruleService: RuleService;
+  firmwareService: FirmwareService;
   sceneService: SceneService;
   sharingService: SharingService;
   peopleService: PeopleService;

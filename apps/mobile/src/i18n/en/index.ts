@@ -10,6 +10,7 @@ import { connector } from './connector';
 import { controls } from './controls';
 import { customise } from './customise';
 import { devices } from './devices';
+import { firmware } from './firmware';
 import { history } from './history';
 import { home } from './home';
 import { maintenance } from './maintenance';
@@ -17,6 +18,7 @@ import { nodes } from './nodes';
 import { notifications } from './notifications';
 import { invitations, people } from './people';
 import { provisioning } from './provisioning';
+import { rollouts } from './rollouts';
 import { rules } from './rules';
 import { scenes } from './scenes';
 import { schedules } from './schedules';
@@ -37,6 +39,7 @@ export const en = {
   controls,
   customise,
   devices,
+  firmware,
   history,
   home,
   invitations,
@@ -45,6 +48,7 @@ export const en = {
   notifications,
   people,
   provisioning,
+  rollouts,
   rules,
   scenes,
   schedules,

@@ -13,6 +13,10 @@ export function createAdminService(
 ): AdminService {
   return {
     getApi: () => sessionScope.requireSession().gateway.api,
+    async uploadFirmwareImage(body, onProgress) {
+      const api = sessionScope.requireSession().gateway.createUploadApi(onProgress);
+      return api.uploadFirmwareImage({ query: {}, body });
+    },
     getFirstRunApi: () => createPublicApi(platform, serverState),
   };
 }

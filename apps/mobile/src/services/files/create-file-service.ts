@@ -11,22 +11,30 @@ function sanitizeFileName(name: string): string {
   return name.replace(/[^\p{L}\p{N} ._-]+|^\.+/gu, '_');
 }
 
+const pickBinaryFile: FileService['pickBinaryFile'] = async ({ maxByteCount }) => {
+  // No type filter: file providers disagree on the media types of CSV and firmware files.
+  const { assets } = await getDocumentAsync({ base64: false, copyToCacheDirectory: true });
+  const asset = assets?.[0];
+  if (asset === undefined) return { status: 'cancelled' };
+  try {
+    const file = openPickedFile(asset);
+    if (file.size > maxByteCount) return { status: 'tooLarge' };
+    const bytes = new Uint8Array(await file.arrayBuffer());
+    return { status: 'picked', file: { name: asset.name, bytes } };
+  } finally {
+    deletePickedCopy(asset);
+  }
+};
+
 export function createFileService(): FileService {
   return {
-    async pickTextFile({ maxByteCount }) {
-      // No type filter: file providers disagree on the media type of a CSV file.
-      const { assets } = await getDocumentAsync({ base64: false, copyToCacheDirectory: true });
-      const asset = assets?.[0];
-      if (asset === undefined) return { status: 'cancelled' };
-      try {
-        const file = openPickedFile(asset);
-        if (file.size > maxByteCount) return { status: 'tooLarge' };
-        // Decodes what spreadsheets save: UTF-8, UTF-16 with a byte order mark, and Latin-1.
-        const text = ensureString(new Uint8Array(await file.arrayBuffer()));
-        return { status: 'picked', file: { name: asset.name, text } };
-      } finally {
-        deletePickedCopy(asset);
-      }
+    pickBinaryFile,
+    async pickTextFile(limits) {
+      const result = await pickBinaryFile(limits);
+      if (result.status !== 'picked') return result;
+      const { name, bytes } = result.file;
+      // Decodes what spreadsheets save: UTF-8, UTF-16 with a byte order mark, and Latin-1.
+      return { status: 'picked', file: { name, text: ensureString(bytes) } };
     },
     saveCsvFile: ({ name, text }) =>
       exportCsvFile({

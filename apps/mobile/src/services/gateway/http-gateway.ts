@@ -18,21 +18,24 @@ import type { AppPlatform } from '../platform/app-platform';
 import type { UserSession } from '../session/session-scope';
 import { acceptRepeatedDeletions } from './lost-responses';
 import type { ServerGateway } from './server-gateway';
+import { createUploadFetch } from './upload-fetch';
 
-const EXPORT_TIMEOUT_MS = 120_000;
+const FILE_TIMEOUT_MS = 120_000;
 
 interface HttpGateway extends ServerGateway {
   api: ApiClient;
+  /** Returns a client for large request bodies. */
+  createUploadApi: (onProgress: (sentRatio: number) => void) => ApiClient;
 }
 
 export type HttpSession = UserSession<HttpGateway>;
 
 export function createHttpGateway(
-  { fetch, createWebSocket }: AppPlatform,
+  { fetch: platformFetch, createWebSocket }: AppPlatform,
   serverUrl: string,
   tokenProvider: AccessTokenProvider,
 ): HttpGateway {
-  function createAuthenticatedSender(timeoutMs: number): RequestSender {
+  function createAuthenticatedSender(timeoutMs: number, fetch = platformFetch): RequestSender {
     return async (request) => {
       const sendWithToken = (accessToken: string) =>
         createRequestSender({ fetch, serverUrl, accessToken, timeoutMs })(request);
@@ -49,9 +52,11 @@ export function createHttpGateway(
 
   return {
     api: createApiClient(acceptRepeatedDeletions(createAuthenticatedSender(REQUEST_TIMEOUT_MS))),
+    createUploadApi: (onProgress) =>
+      createApiClient(createAuthenticatedSender(FILE_TIMEOUT_MS, createUploadFetch(onProgress))),
     getHistoryCsv: (nodeId, query) =>
       executeApiRequest(
-        createAuthenticatedSender(EXPORT_TIMEOUT_MS),
+        createAuthenticatedSender(FILE_TIMEOUT_MS),
         buildApiRequest(endpoints.getHistory, {
           params: { nodeId },
           query: { ...query, format: 'csv' },

@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { RowContent, rowStyles, type RowContentProps } from '../layout/row-content';
 import { Icon } from '../primitives/icon';
 import { Touchable } from '../primitives/touchable';
+import { radii, sizes } from '../theme';
 import { SwitchTrack } from './switch';
 
 interface SelectionRowProps extends Pick<
@@ -42,8 +44,37 @@ interface CheckboxRowProps extends Omit<ToggleRowProps, 'value'> {
   value: boolean | 'mixed';
 }
 
-export function CheckboxRow({ value, onValueChange, disabled, ...contentProps }: CheckboxRowProps) {
+function CheckboxIcon({ value }: Pick<CheckboxRowProps, 'value'>) {
   const checkedIcon = value === 'mixed' ? 'minus-box' : 'checkbox-marked';
+  return (
+    <Icon
+      name={value ? checkedIcon : 'checkbox-blank-outline'}
+      color={value ? 'primary' : 'outline'}
+    />
+  );
+}
+
+interface CheckboxProps extends Pick<CheckboxRowProps, 'value' | 'onValueChange'> {
+  /** The accessible name. */
+  label: string;
+}
+
+/** For a row whose own press does something else. */
+export function Checkbox({ label, value, onValueChange }: CheckboxProps) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onValueChange(value !== true)}
+      style={styles.checkbox}
+    >
+      <CheckboxIcon value={value} />
+    </Touchable>
+  );
+}
+
+export function CheckboxRow({ value, onValueChange, disabled, ...contentProps }: CheckboxRowProps) {
   return (
     <Touchable
       role="checkbox"
@@ -53,10 +84,7 @@ export function CheckboxRow({ value, onValueChange, disabled, ...contentProps }:
       style={[rowStyles.row, disabled && rowStyles.disabledRow]}
     >
       <RowContent {...contentProps} />
-      <Icon
-        name={value ? checkedIcon : 'checkbox-blank-outline'}
-        color={value ? 'primary' : 'outline'}
-      />
+      <CheckboxIcon value={value} />
     </Touchable>
   );
 }
@@ -83,3 +111,11 @@ export function RadioRow({ isSelected, onPress, disabled, ...contentProps }: Rad
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  checkbox: {
+    padding: (sizes.touchTarget - sizes.icon) / 2,
+    borderRadius: radii.full,
+    outlineOffset: -2,
+  },
+});

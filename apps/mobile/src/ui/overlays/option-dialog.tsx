@@ -7,6 +7,8 @@ import { ListDialog } from './list-dialog';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Shown under `label` in the list. */
+  description?: string;
 }
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 12;
@@ -43,6 +45,7 @@ export function OptionDialog<Value extends string | number>({
       renderRow={(option) => (
         <RadioRow
           title={option.label}
+          subtitle={option.description}
           isSelected={option.value === value}
           onPress={() => {
             onValueChange(option.value);

@@ -135,6 +135,7 @@ import shieldLockOutline from '@iconify-icons/mdi/shield-lock-outline';
 import silverwareForkKnife from '@iconify-icons/mdi/silverware-fork-knife';
 import star from '@iconify-icons/mdi/star';
 import starOutline from '@iconify-icons/mdi/star-outline';
+import stop from '@iconify-icons/mdi/stop';
 import sunThermometer from '@iconify-icons/mdi/sun-thermometer';
 import tablet from '@iconify-icons/mdi/tablet';
 import thermometer from '@iconify-icons/mdi/thermometer';
@@ -144,7 +145,9 @@ import timerSand from '@iconify-icons/mdi/timer-sand';
 import toggleSwitchOutline from '@iconify-icons/mdi/toggle-switch-outline';
 import trashCanOutline from '@iconify-icons/mdi/trash-can-outline';
 import trayArrowDown from '@iconify-icons/mdi/tray-arrow-down';
+import trayArrowUp from '@iconify-icons/mdi/tray-arrow-up';
 import tuneVariant from '@iconify-icons/mdi/tune-variant';
+import update from '@iconify-icons/mdi/update';
 import viewDashboardEditOutline from '@iconify-icons/mdi/view-dashboard-edit-outline';
 import viewGrid from '@iconify-icons/mdi/view-grid';
 import viewGridOutline from '@iconify-icons/mdi/view-grid-outline';
@@ -303,6 +306,7 @@ export const ICONS = {
   'silverware-fork-knife': silverwareForkKnife,
   star,
   'star-outline': starOutline,
+  stop,
   'sun-thermometer': sunThermometer,
   tablet,
   thermometer,
@@ -312,7 +316,9 @@ export const ICONS = {
   'toggle-switch-outline': toggleSwitchOutline,
   'trash-can-outline': trashCanOutline,
   'tray-arrow-down': trayArrowDown,
+  'tray-arrow-up': trayArrowUp,
   'tune-variant': tuneVariant,
+  update,
   'view-dashboard-edit-outline': viewDashboardEditOutline,
   'view-grid': viewGrid,
   'view-grid-outline': viewGridOutline,

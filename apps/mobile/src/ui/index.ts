@@ -28,7 +28,7 @@ export { SearchField } from './inputs/search-field';
 export { SegmentedControl } from './inputs/segmented-control';
 export { Select } from './inputs/select';
 export { SelectChip } from './inputs/select-chip';
-export { CheckboxRow, RadioRow, SwitchRow } from './inputs/selection-rows';
+export { Checkbox, CheckboxRow, RadioRow, SwitchRow } from './inputs/selection-rows';
 export { addSteps, convertValueToRatio } from './inputs/slider-math';
 export { Stepper } from './inputs/stepper';
 export { Switch } from './inputs/switch';

@@ -67,7 +67,6 @@ export { Icon } from './primitives/icon';
 export type { IconName } from './primitives/icons';
 export { IconButton } from './primitives/icon-button';
 export { DeviceDisc, IconDisc } from './primitives/icon-disc';
-export { QrCode } from './primitives/qr-code';
 export { GestureRootView, KeyboardProvider } from './primitives/native-views';
 export { Spinner } from './primitives/spinner';
 export { StatusBadge } from './primitives/status-badge';

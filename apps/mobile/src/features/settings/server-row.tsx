@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { t } from '../../i18n';
-import { Dialog, Icon, ListRow, QrCode, Text } from '../../ui';
+import { Dialog, Icon, ListRow, Text } from '../../ui';
+import { QrCode } from '../sharing';
 
 /** Shows the server's address, and the QR code that the sign-in screen of a phone scans. */
 export function ServerRow({ serverUrl }: { serverUrl: string }) {

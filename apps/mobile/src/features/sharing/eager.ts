@@ -1,2 +1,3 @@
+export { usePendingInvitation } from './invitations/use-pending-invitation';
 export { InvitationCard } from './requests/invitation-card';
 export { formatNameList } from './share-format';

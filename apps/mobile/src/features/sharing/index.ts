@@ -1,4 +1,4 @@
-export { InvitationScreen, usePendingInvitation } from './invitations/invitation-screen';
+export { InvitationScreen } from './invitations/invitation-screen';
 export { NewInvitationScreen } from './invitations/new-invitation-screen';
 export { NodeSharingScreen } from './node/node-sharing-screen';
 export { DisplayNameRow } from './people/display-name';
@@ -9,5 +9,6 @@ export { NodeSelectionStep } from './picker/node-selection-step';
 export { ShareDevicesRow } from './picker/share-devices-row';
 export { ShareDevicesScreen } from './picker/share-devices-screen';
 export { InvitationCard } from './requests/invitation-card';
+export { QrCode } from './qr-code';
 export { SharingRequestsScreen } from './requests/sharing-requests-screen';
 export { formatNameList, formatShareTerms, listDeviceNames } from './share-format';

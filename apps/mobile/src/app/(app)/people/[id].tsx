@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '../../../features/sharing';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ sharing }) => sharing.MemberScreen);

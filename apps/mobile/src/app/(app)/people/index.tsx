@@ -1,1 +1,3 @@
-export { PeopleScreen as default } from '../../../features/sharing';
+import { deferComponent } from '../../../deferred';
+
+export default deferComponent(({ sharing }) => sharing.PeopleScreen);

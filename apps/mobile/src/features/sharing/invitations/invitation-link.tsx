@@ -6,12 +6,12 @@ import {
   Button,
   createThemedStyles,
   DetailLine,
-  QrCode,
   radii,
   spacing,
   Text,
   useSnackbar,
 } from '../../../ui';
+import { QrCode } from '../qr-code';
 
 const QR_CODE_SIZE = 124;
 

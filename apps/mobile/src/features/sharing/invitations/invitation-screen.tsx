@@ -21,16 +21,6 @@ import { ServerStep } from './server-step';
 /** The `scheme` of app.json. A phone cannot associate the app with every server's own domain. */
 const APP_LINK_PREFIX = `smartdevicecontrol:/${INVITATION_PATH}`;
 
-/** After a sign-in, returns to the invitation that was opened before it. */
-export function usePendingInvitation(): void {
-  const { pendingInvitationStore } = useServices();
-  useEffect(() => {
-    void pendingInvitationStore.loadToken().then((token) => {
-      if (token !== undefined) router.navigate(`${INVITATION_PATH}#${token}`);
-    });
-  }, [pendingInvitationStore]);
-}
-
 function useHomeHref() {
   return useAuthState().user ? '/' : '/sign-in';
 }

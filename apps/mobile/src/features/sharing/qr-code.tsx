@@ -1,7 +1,7 @@
 import { create as createQrCode } from 'qrcode';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { radii } from '../theme';
+import { radii } from '../../ui';
 
 const QUIET_ZONE_MODULE_COUNT = 4;
 

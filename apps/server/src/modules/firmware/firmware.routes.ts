@@ -2,6 +2,7 @@ import { endpoints, MAX_FIRMWARE_IMAGE_SIZE } from '@sdc/contracts';
 import { errorCodes } from 'fastify';
 import { ServiceError } from '../../platform/errors';
 import { registerEndpoint, type HttpApp } from '../../platform/http/register-endpoint';
+import type { BulkScheduler } from '../../platform/tasks/bulk-scheduler';
 import type { ImageService } from './images/images.service';
 import type { RolloutViewService } from './rollouts/rollout-views.service';
 import type { RolloutService } from './rollouts/rollouts.service';
@@ -69,17 +70,22 @@ export function registerRolloutRoutes(
   });
 }
 
-export function registerNodeFirmwareRoutes(app: HttpApp, service: NodeFirmwareService): void {
+/** A change is a bulk step, because it runs the scheduler over all rollouts. */
+export function registerNodeFirmwareRoutes(
+  app: HttpApp,
+  bulkScheduler: BulkScheduler,
+  service: NodeFirmwareService,
+): void {
   registerEndpoint(app, endpoints.listFirmwareUpdates, async ({ actor }) => ({
-    updates: await service.listUpdates(actor.userId),
+    updates: await bulkScheduler.runStep(actor.userId, () => service.listUpdates(actor.userId)),
   }));
   registerEndpoint(app, endpoints.getNodeFirmware, ({ actor, params: { nodeId } }) =>
     service.getNodeFirmware({ ...actor, nodeId }),
   );
   registerEndpoint(app, endpoints.changeFirmwareUpdate, ({ actor, params: { nodeId, id }, body }) =>
-    service.changeUpdate({ ...actor, nodeId }, id, body),
+    bulkScheduler.runStep(actor.userId, () => service.changeUpdate({ ...actor, nodeId }, id, body)),
   );
   registerEndpoint(app, endpoints.retryFirmwareUpdate, ({ actor, params: { nodeId, id } }) =>
-    service.retryUpdate({ ...actor, nodeId }, id),
+    bulkScheduler.runStep(actor.userId, () => service.retryUpdate({ ...actor, nodeId }, id)),
   );
 }

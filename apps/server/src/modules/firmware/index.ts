@@ -39,7 +39,7 @@ interface FirmwareModuleDependencies {
 
 /** Firmware images, their rollouts and their download. */
 export function createFirmwareModule(
-  { clock, config, database, eventBus, lifecycle, logger }: Platform,
+  { bulkScheduler, clock, config, database, eventBus, lifecycle, logger }: Platform,
   {
     accounts: { adminActionLog },
     nodes: { nodeAccessService, nodeConfigService },
@@ -85,6 +85,7 @@ export function createFirmwareModule(
     );
     registerNodeFirmwareRoutes(
       app,
+      bulkScheduler,
       new NodeFirmwareService({ clock, database, nodeAccessService, runScheduler, updateStore }),
     );
     registerDownloadRoute(app, { database, downloadSender, downloadUrls });

@@ -41,7 +41,7 @@ export function InvitationLink({
   return (
     <>
       <View style={styles.link}>
-        <Text selectable variant="bodyMedium" style={styles.url}>
+        <Text selectable numberOfLines={1} variant="bodyMedium" style={styles.url}>
           {url}
         </Text>
         <Button
@@ -74,5 +74,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.field,
     backgroundColor: colors.background,
   },
-  url: { flex: 1, paddingVertical: spacing.sm },
+  url: { flex: 1 },
 }));

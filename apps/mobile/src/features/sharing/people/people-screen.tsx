@@ -12,6 +12,9 @@ import { PeoplePlaceholder } from './people-placeholder';
 import { useDisplayNameQuery, usePeopleQuery } from './people-queries';
 import { PersonRow } from './person-row';
 
+/** More members would push a link that has just been created off a phone's screen. */
+const MAX_MEMBER_COUNT_ABOVE_INVITATIONS = 3;
+
 type People = NonNullable<ReturnType<typeof usePeopleQuery>['data']>;
 
 export function PeopleRow() {
@@ -44,8 +47,18 @@ function SelfRow() {
 
 function PeopleList({ members, owners, invitations }: People) {
   const ownedNodes = useOwnedNodes();
+  const isListLong = members.length > MAX_MEMBER_COUNT_ABOVE_INVITATIONS;
+  const pendingSection = invitations.length > 0 && (
+    <Section title={t('invitations.pending.title', { count: invitations.length })}>
+      {invitations.map((invitation) => (
+        <PendingInvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+    </Section>
+  );
+
   return (
     <>
+      {isListLong && pendingSection}
       <ListCard dividerInset="disc">
         <SelfRow />
         {members.map((member) => (
@@ -61,13 +74,7 @@ function PeopleList({ members, owners, invitations }: People) {
       {members.length + invitations.length + owners.length === 0 && (
         <Text color="onSurfaceVariant">{t('people.introduction')}</Text>
       )}
-      {invitations.length > 0 && (
-        <Section title={t('invitations.pending.title', { count: invitations.length })}>
-          {invitations.map((invitation) => (
-            <PendingInvitationCard key={invitation.id} invitation={invitation} />
-          ))}
-        </Section>
-      )}
+      {!isListLong && pendingSection}
       {owners.length > 0 && (
         <Section title={t('people.owners.title')}>
           {owners.map((owner) => (

@@ -1,8 +1,11 @@
+import { createSocket } from 'node:dgram';
+import { once } from 'node:events';
 import { startHttpReceiver } from '@sdc/dev/stack/http-receiver';
 import fc from 'fast-check';
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { loadConfig } from '../../src/platform/config/config';
 import { isAddressAllowed } from '../../src/platform/outbound/address-policy';
+import { createDnsResolver } from '../../src/platform/outbound/host-resolution';
 import {
   OUTBOUND_TIMEOUT_MS,
   OutboundHttpClient,
@@ -46,15 +49,35 @@ describe('address policy', () => {
   });
 });
 
+/** Answers for `receiver.test` with 127.0.0.1, never for `silent.test`, and otherwise with no record. */
+async function startNameServer() {
+  const loopbackRecord = Buffer.from('c00c000100010000000000047f000001', 'hex');
+  const socket = createSocket('udp4', (query, { address, port }) => {
+    if (query.includes('silent')) return;
+    const nameEndIndex = query.indexOf(0, 12);
+    const hasRecord = query.includes('receiver') && query.readUInt16BE(nameEndIndex + 1) === 1;
+    const header = Buffer.from(`81800001000${Number(hasRecord)}00000000`, 'hex');
+    const parts = [query.subarray(0, 2), header, query.subarray(12, nameEndIndex + 5)];
+    socket.send(hasRecord ? [...parts, loopbackRecord] : parts, port, address);
+  });
+  await once(socket.bind(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void socket.close());
+  return function createResolver() {
+    const resolver = createDnsResolver();
+    resolver.setServers([`127.0.0.1:${socket.address().port}`]);
+    return resolver;
+  };
+}
+
 describe('client', () => {
   const clock = createManualClock();
   let receiver;
   beforeEach(async () => void (receiver = await startHttpReceiver()));
   afterEach(() => receiver.stop());
 
-  function postRequest(host, allowedNetworks = ['127.0.0.1/32']) {
+  function postRequest(host, allowedNetworks = ['127.0.0.1/32'], createResolver?) {
     const url = `${receiver.url.replace('127.0.0.1', host)}/hook`;
-    const client = new OutboundHttpClient(allowedNetworks, clock);
+    const client = new OutboundHttpClient(allowedNetworks, clock, createResolver);
     return client.postRequest({ url, headers: {}, body: 'text' });
   }
 
@@ -73,6 +96,19 @@ describe('client', () => {
     expect(receiver.requests).toMatchObject([
       { path: '/hook', headers: { authorization: `Basic ${btoa('user:p@ss')}` } },
     ]);
+  });
+
+  it('is not delayed by name servers that never answer', async () => {
+    const createResolver = await startNameServer();
+    const getOutcome = (host, allowedNetworks?) =>
+      postRequest(host, allowedNetworks, createResolver).catch(({ code }) => code);
+    const silentOutcomes = Array.from({ length: 20 }, () => getOutcome('silent.test'));
+
+    expect(await Promise.race([...silentOutcomes, getOutcome('receiver.test')])).toBe(200);
+    expect(await getOutcome('receiver.test', [])).toBe('address_not_allowed');
+    expect(await getOutcome('typo.test')).toBe('host_not_found');
+    await clock.advanceTime(OUTBOUND_TIMEOUT_MS);
+    expect(new Set(await Promise.all(silentOutcomes))).toEqual(new Set(['response_timeout']));
   });
 
   it('fails after the timeout', async () => {

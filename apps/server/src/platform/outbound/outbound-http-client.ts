@@ -1,13 +1,15 @@
-import { lookup } from 'node:dns';
+import type { LookupAddress } from 'node:dns';
+import type { Resolver } from 'node:dns/promises';
 import { setMaxListeners } from 'node:events';
-import { request as requestHttp } from 'node:http';
-import { request as requestHttps } from 'node:https';
+import http from 'node:http';
+import https from 'node:https';
 import { isIP, type LookupFunction } from 'node:net';
 import { urlToHttpOptions } from 'node:url';
 import { PRODUCT_ID } from '@sdc/contracts';
 import type { Clock } from '../clock';
 import { SERVER_VERSION } from '../config/config';
 import { isAddressAllowed } from './address-policy';
+import { createDnsResolver, isLocalName, resolveHost } from './host-resolution';
 
 /** Shorter than the app's request timeout, so that a user who waits learns the cause. */
 export const OUTBOUND_TIMEOUT_MS = 10_000;
@@ -16,7 +18,7 @@ export class OutboundError extends Error {
   override readonly name = 'OutboundError';
 
   constructor(
-    readonly code: 'address_not_allowed' | 'response_timeout',
+    readonly code: 'address_not_allowed' | 'host_not_found' | 'response_timeout',
     message: string,
   ) {
     super(message);
@@ -39,6 +41,7 @@ export class OutboundHttpClient {
   constructor(
     private readonly allowedNetworks: readonly string[],
     private readonly clock: Clock,
+    private readonly createResolver = createDnsResolver,
   ) {}
 
   /** Resolves to the response's status. Credentials in `url` are sent as Basic authentication. */
@@ -49,12 +52,21 @@ export class OutboundHttpClient {
     if (isIP(host) && !isAddressAllowed(host, this.allowedNetworks)) throw createAddressError(host);
     // Any number of concurrent requests may share `signal`.
     if (signal) setMaxListeners(0, signal);
-    const request = (target.protocol === 'https:' ? requestHttps : requestHttp)({
+    const resolver = this.createResolver();
+    // The socket connects to the addresses checked here, so a second DNS answer has no effect.
+    const lookup: LookupFunction = (_host, _options, callback) => {
+      this.listAllowedAddresses(host, resolver).then(
+        (addresses) => callback(null, addresses),
+        (error: unknown) => callback(error as Error, []),
+      );
+    };
+    const transport = target.protocol === 'https:' ? https : http;
+    const request = transport.request({
       ...target,
       method: 'POST',
       headers: { 'user-agent': `${PRODUCT_ID}/${SERVER_VERSION}`, ...headers },
-      agent: false,
-      lookup: this.lookUpAllowedAddresses,
+      agent: new transport.Agent({ autoSelectFamily: true }),
+      lookup,
       signal,
     });
     return new Promise<number>((resolve, reject) => {
@@ -69,22 +81,22 @@ export class OutboundHttpClient {
         reject(new Error(`Connection closed without a response: host=${host}`));
       });
       request.end(body);
-    }).finally(() => request.destroy());
+    }).finally(() => {
+      request.destroy();
+      resolver.cancel();
+    });
   }
 
-  /** The socket connects to the addresses checked here, so a second DNS answer has no effect. */
-  private readonly lookUpAllowedAddresses: LookupFunction = (host, options, callback) => {
-    lookup(host, { ...options, all: true }, (error, records) => {
-      if (error) {
-        callback(error, []);
-        return;
-      }
-      const allowedRecords = records.filter(({ address }) =>
-        isAddressAllowed(address, this.allowedNetworks),
-      );
-      const [firstRecord] = allowedRecords;
-      if (firstRecord === undefined) callback(createAddressError(host), []);
-      else callback(null, options.all ? allowedRecords : firstRecord.address, firstRecord.family);
-    });
-  };
+  private async listAllowedAddresses(host: string, resolver: Resolver): Promise<LookupAddress[]> {
+    if (isLocalName(host) && this.allowedNetworks.length === 0) throw createAddressError(host);
+    const addresses = await resolveHost(host, resolver);
+    if (addresses.length === 0) {
+      throw new OutboundError('host_not_found', `Host was not resolved: host=${host}`);
+    }
+    const allowedAddresses = addresses.filter((address) =>
+      isAddressAllowed(address, this.allowedNetworks),
+    );
+    if (allowedAddresses.length === 0) throw createAddressError(host);
+    return allowedAddresses.map((address) => ({ address, family: isIP(address) }));
+  }
 }

@@ -11,7 +11,7 @@ const TEXT_BY_CODE_PATTERN: [RegExp, string][] = [
     'The address is in a private network. The person who runs the server can allow it with OUTBOUND_ALLOWED_NETWORKS.',
   ],
   [/^response_timeout$/, `The address didn't answer within ${OUTBOUND_TIMEOUT_MS / 1000} seconds.`],
-  [/^(ENOTFOUND|EAI_AGAIN)$/, "The address wasn't found. Check it for typos."],
+  [/^host_not_found$/, "The address wasn't found. Check it for typos."],
   [/^ECONNREFUSED$/, 'Nothing is listening at the address. Check its port.'],
   [/CERT|SIGNATURE/, "The address's certificate isn't valid."],
   [/^EPROTO$|SSL/, "A secure connection wasn't possible. Check that the address supports https."],

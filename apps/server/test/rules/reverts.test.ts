@@ -107,6 +107,21 @@ describe('a revert', () => {
     expect(rule.powerValues).toEqual([]);
   });
 
+  it('follows a lost first write once the node has stayed connected long enough to report it', () => {
+    const rule = simulateRule();
+    rule.network = 'losesWrites';
+    rule.reportLevels(5);
+    rule.network = 'reliable';
+    for (let index = 0; index < 40; index++) {
+      rule.restartServer(0)();
+      rule.advanceSeconds(2);
+    }
+    expect(rule.powerValues).toEqual([]);
+    rule.advanceSeconds(1);
+    rule.reportLevels(95);
+    expect(rule.powerValues).toEqual([true, false]);
+  });
+
   it('waits for an offline node until that has a new owner', () => {
     const rule = startFilling();
     rule.setPresence('pump', { isOnline: false });
@@ -137,6 +152,21 @@ describe('a revert', () => {
     rule.writePower(true);
     rule.advanceSeconds(1800);
     expect(rule.powerValues).toEqual([true, true, false]);
+  });
+
+  it('turns off what was turned on, and never turns on what is off again', () => {
+    const rule = simulateRule({
+      triggers: [{ type: 'param', ...power, operator: 'eq', value: true }],
+      actions: [{ ...turnOn, revert: { value: false, timeoutSeconds: 1200 } }],
+    });
+    for (const value of [true, false]) rule.storeValue({ ...power, value });
+    rule.evaluate();
+    expect([rule.powerValues, rule.notices]).toEqual([[], []]);
+
+    rule.storeValue({ ...power, value: true });
+    rule.evaluate();
+    rule.advanceSeconds(1200);
+    expect(rule.powerValues).toEqual([true, false]);
   });
 
   it('precedes the new run that an edit gives an interrupted activation', () => {

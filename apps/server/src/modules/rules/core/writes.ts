@@ -1,4 +1,11 @@
-import type { Assignment, Revert, RuleReason, Target } from '@sdc/contracts';
+import {
+  evaluateComparison,
+  type Assignment,
+  type Revert,
+  type RuleAction,
+  type RuleReason,
+  type Target,
+} from '@sdc/contracts';
 import { arePreconditionsMet } from './conditions';
 import {
   addWrite,
@@ -15,6 +22,7 @@ import {
   findParam,
   getNode,
   getPresenceKnownTimeMs,
+  getReading,
   hasAccess,
   normalizeAssignment,
   type RuleContext,
@@ -72,6 +80,24 @@ function isTargetBusy({ writes, reverts }: ActiveRun, write: NodeWrite): boolean
   return write.assignments.some((assignment) => includesTarget(busyTargets, assignment));
 }
 
+/**
+ * A write of the value that triggered its run only starts a revert, as in "off 20 minutes after it
+ * was turned on". It must not switch on what has been switched off since.
+ */
+function isTriggerValueReplaced(
+  context: RuleContext,
+  { checks: [step] }: ActiveRun,
+  action: RuleAction | undefined,
+): boolean {
+  const trigger = step?.type === 'trigger' ? step.trigger : null;
+  if (trigger?.type !== 'param' || action?.type !== 'write' || !action.revert) return false;
+  return (
+    includesTarget([trigger], action) &&
+    evaluateComparison(trigger, action.value) === true &&
+    evaluateComparison(trigger, getReading(context, trigger).value) === false
+  );
+}
+
 function canRepeatWrite(evaluation: Evaluation, { nodeId, sentAtMs }: NodeWrite): boolean {
   if (sentAtMs === undefined) return true;
   const reportedAtMs = getNode(evaluation.context, nodeId).connectedAtMs + RETRANSMISSION_PERIOD_MS;
@@ -114,7 +140,8 @@ function attemptWrite(
     return;
   }
   const revert = run.reverts.find((entry) => entry.actionIndex === actionIndex);
-  if (revert?.cause === 'ended_by_user') {
+  const action = run.actions[actionIndex]?.action;
+  if (revert?.cause === 'ended_by_user' || isTriggerValueReplaced(context, run, action)) {
     setProgress(evaluation, write, 'skipped', 'superseded');
     return;
   }
@@ -137,7 +164,6 @@ function attemptWrite(
     abandonWrite(evaluation, write, 'skipped', write.reason ?? 'too_late');
     return;
   }
-  const action = run.actions[actionIndex]?.action;
   const blockingReason = findBlockingReason(
     context,
     nodeId,

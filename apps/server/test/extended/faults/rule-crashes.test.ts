@@ -1,4 +1,4 @@
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { EventEmitter } from 'node:events';
 import { findFreePort } from '@sdc/dev/stack/free-port';
 import { expect, it } from 'vitest';
 import { createTankParts, NOTIFY, PUMP_CONFIG, TANK_CONFIG } from '../../rules/tank-rule';
@@ -12,18 +12,16 @@ import { keepNodeConnected } from './reconnecting-node';
 const KILL_COUNT = 20;
 /** Each kill interrupts rules of its own, so that the next need not wait for their recovery. */
 const RULES_PER_KILL = 2;
-const TEST_TIMEOUT_MS = 400_000;
-/** A lost write is repeated once its node has stayed connected, which can take until the last kill. */
-const POLL_OPTIONS = { timeout: TEST_TIMEOUT_MS, interval: 20 };
+const TEST_TIMEOUT_MS = 300_000;
 /** A kill follows one of these events at once, or after a few milliseconds. */
 const KILL_EVENTS = ['lowReportSent', 'lowReportStored', 'pumpOn', 'fullReportStored', 'pumpOff'];
 const bundle = useServerBundle();
 
 /** The revert of a rule with an even index follows its stop condition, and otherwise its timeout. */
-async function createTankRule(servers, owner, ruleIndex: number) {
+async function createTankRule(server, owner, ruleIndex: number) {
   const [tank, pump] = await Promise.all([
-    createTestNode(servers[0], owner, { config: TANK_CONFIG, values: { Tank: { Level: 50 } } }),
-    createTestNode(servers[0], owner, { config: { devices: PUMP_CONFIG.devices }, values: {} }),
+    createTestNode(server, owner, { config: TANK_CONFIG, values: { Tank: { Level: 50 } } }),
+    createTestNode(server, owner, { config: { devices: PUMP_CONFIG.devices }, values: {} }),
   ]);
   const { definition, fill } = createTankParts({ tankId: tank.nodeId, pumpId: pump.nodeId });
   const usesStopCondition = ruleIndex % 2 === 0;
@@ -35,20 +33,22 @@ async function createTankRule(servers, owner, ruleIndex: number) {
   return { id, tank, pump, usesStopCondition, listPowerValues };
 }
 
-/** Resolves when the pump has been switched on and off. */
-async function runActivation(rule, onEvent: (event: string) => void) {
-  const { tank, pump, usesStopCondition, listPowerValues } = rule;
-  pump.onWrite = ({ Pump }) => onEvent(Pump.Power ? 'pumpOn' : 'pumpOff');
+/** Reports a low level, and a full tank once the pump runs. */
+async function runActivation({ tank, pump, usesStopCondition }, events: EventEmitter) {
+  const pumpStart = new Promise<void>((resolve) => {
+    pump.onWrite = ({ Pump }) => {
+      events.emit(Pump.Power ? 'pumpOn' : 'pumpOff');
+      if (Pump.Power) resolve();
+    };
+  });
   const lowReport = tank.reportValues({ Tank: { Level: 12 } });
-  onEvent('lowReportSent');
+  events.emit('lowReportSent');
   await lowReport;
-  onEvent('lowReportStored');
-  await expect.poll(listPowerValues, POLL_OPTIONS).toContain(true);
-  if (usesStopCondition) {
-    await tank.reportValues({ Tank: { Level: 95 } });
-    onEvent('fullReportStored');
-  }
-  await expect.poll(() => listPowerValues().at(-1), POLL_OPTIONS).toBe(false);
+  events.emit('lowReportStored');
+  if (!usesStopCondition) return;
+  await pumpStart;
+  await tank.reportValues({ Tank: { Level: 95 } });
+  events.emit('fullReportStored');
 }
 
 it(
@@ -62,46 +62,40 @@ it(
     });
     const servers = [firstServer, await startServerProcess(bundle, firstServer.settings)];
     const owner = await firstServer.createUser();
-    const rules = [];
-    const activations = [];
-
+    const rulesByKillIndex = [];
     for (let killIndex = 0; killIndex < KILL_COUNT; killIndex++) {
-      const killedServer = servers[killIndex % 2];
-      const [firstRule, secondRule] = await runInParallel(RULES_PER_KILL, (index) =>
-        createTankRule(servers, owner, rules.length + index),
+      rulesByKillIndex.push(
+        await runInParallel(RULES_PER_KILL, (index) => createTankRule(firstServer, owner, index)),
       );
-      rules.push(firstRule, secondRule);
-      const otherServer = servers[(killIndex + 1) % 2];
+    }
+
+    for (const [killIndex, killedRules] of rulesByKillIndex.entries()) {
+      const [killedServer, otherServer] = killIndex % 2 === 0 ? servers : servers.toReversed();
       // The kill hits the process of the pump, of the tank, or of both.
       const nodeServers = [killedServer, killedServer, otherServer];
-      const nodes = [firstRule.tank, firstRule.pump, secondRule.tank, secondRule.pump];
+      const nodes = killedRules.flatMap(({ tank, pump }) => [tank, pump]);
       await Promise.all(
         nodes.map((node, index) =>
           keepNodeConnected(node, nodeServers[(killIndex + index) % 3], servers),
         ),
       );
 
-      const killEvent = KILL_EVENTS[killIndex % KILL_EVENTS.length];
+      const events = new EventEmitter();
       const delayMs = 2 * Math.floor(killIndex / KILL_EVENTS.length);
-      const { signal } = await new Promise<{ signal?: string }>((resolve, reject) => {
-        let isKillStarted = false;
-        async function handleEvent(event: string) {
-          if (event !== killEvent || isKillStarted) return;
-          isKillStarted = true;
-          if (delayMs > 0) await waitForTimeout(delayMs);
-          resolve(killedServer.stopProcess('SIGKILL'));
-        }
-        for (const rule of [firstRule, secondRule]) {
-          const activation = runActivation(rule, (event) => void handleEvent(event));
-          activation.catch(reject);
-          activations.push(activation);
-        }
+      const exit = new Promise((resolve) => {
+        const killServer = () => resolve(killedServer.stopProcess('SIGKILL'));
+        events.once(KILL_EVENTS[killIndex % KILL_EVENTS.length], () =>
+          delayMs > 0 ? setTimeout(killServer, delayMs) : killServer(),
+        );
       });
-      expect(signal).toBe('SIGKILL');
+      for (const rule of killedRules) void runActivation(rule, events);
+      expect(await exit).toMatchObject({ signal: 'SIGKILL' });
       await killedServer.startProcess();
     }
 
-    await Promise.all(activations);
+    // Each survivor is killed next, so every node reconnects at every kill. A lost write waits for
+    // a stable connection, and so its timeout can start only here.
+    const rules = rulesByKillIndex.flat();
     for (const { id, listPowerValues } of rules) {
       await expect
         .poll(() => owner.api.listRuleRuns({ params: { id } }), RECOVERY_POLL_OPTIONS)

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { applyReportInputs } from '../../src/modules/rules/engine/snapshot-prefetcher';
 import { lockTable } from '../extended/faults/fault-fixtures';
 import { insertAdmin } from '../support/admin-fixtures';
 import { getOutcome, listActivityDetails, requestShare } from '../support/sharing-fixtures';
@@ -55,6 +56,38 @@ it('stores an input only for a report that changes the outcome of a comparison',
   );
   await reportLevel(30);
   await expectRuns(rule, [{ status: 'succeeded' }]);
+});
+
+it('reads a rule during the commit of a report, and acts only after that commit', async () => {
+  const { server, pump, createRule, reportLevel, ...fixture } = await createFixture();
+  const rule = await createRule();
+  await fixture.advanceSeconds(10);
+
+  const { waitForBlockedStatement, releaseLock } = await lockTable(server, 'param_values');
+  const report = reportLevel(10);
+  await waitForBlockedStatement();
+  const [runs, writeCount] = [await fixture.listRuns(rule), pump.receivedWrites.length];
+  releaseLock();
+  await report;
+
+  expect([runs, writeCount]).toEqual([[], 0]);
+  await fixture.expectRuns(rule, [{ steps: [{ value: 10 }, { status: 'succeeded' }, {}] }]);
+  await fixture.expectPowerValues([true]);
+});
+
+it('adds an input only to a snapshot that precedes its report', () => {
+  const input = { type: 'value', nodeId: 'tank', paramKey: 1, value: 10, timeMs: 2000 };
+  const buildSnapshot = (value, updatedAtMs, inputs = []) => ({
+    id: 'rule',
+    inputs,
+    nodes: [{ nodeId: 'tank', readingsByKey: { 1: { value, updatedAtMs } } }],
+  });
+  const applyInput = (snapshot) => applyReportInputs(snapshot, [['rule', 7, input]]);
+  const expectedSnapshot = buildSnapshot(10, 2000, [[7, input]]);
+
+  expect(applyInput(buildSnapshot(50, 1000))).toEqual(expectedSnapshot);
+  expect(applyInput(expectedSnapshot)).toEqual(expectedSnapshot);
+  expect(applyInput(buildSnapshot(10, 2000))).toBeUndefined();
 });
 
 it('keeps a duration and a revert across a restart, which is no presence change', async () => {

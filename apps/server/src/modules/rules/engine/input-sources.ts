@@ -35,7 +35,7 @@ export function addIndexedSources(
     refreshTask.requestRun();
   });
 
-  state.reportCommitter.addPart(new ReportInputRecorder(ruleIndex, ruleEngine));
+  state.reportCommitter.addPart(new ReportInputRecorder(ruleIndex, ruleEngine.prefetcher));
   state.events.writesDelivered.addHandler((writes) => {
     for (const { write, source, confirmation } of writes) {
       const watches = ruleIndex.findWatches(write.nodeId)?.get(confirmation.paramKey) ?? [];

@@ -1,7 +1,7 @@
 import type { ParamValue } from '@sdc/contracts';
 import type { PendingReport, ReportCommitPart } from '../../state';
-import type { RuleEngine } from './rule-engine';
 import type { RuleIndex } from './rule-index';
+import type { ReportInput, SnapshotPrefetcher } from './snapshot-prefetcher';
 
 /**
  * Commits a rule input with each report that changes the outcome of a comparison. A rule that is
@@ -24,13 +24,14 @@ export class ReportInputRecorder implements ReportCommitPart {
           and revision > (select ($3::bigint[])[1])
       ) changes join reported using (ordinality)
       order by ordinality
-      returning rule_id
+      returning rule_id, id, input
     )`;
-  readonly resultSql = '(select json_agg(rule_id) from added_rule_inputs)';
+  readonly resultSql =
+    '(select json_agg(json_build_array(rule_id, id, input)) from added_rule_inputs)';
 
   constructor(
     private readonly ruleIndex: RuleIndex,
-    private readonly ruleEngine: RuleEngine,
+    private readonly prefetcher: SnapshotPrefetcher,
   ) {}
 
   prepareGroup(reports: PendingReport[]) {
@@ -51,10 +52,10 @@ export class ReportInputRecorder implements ReportCommitPart {
         }
       }
     }
+    const evaluateRules = this.prefetcher.prefetchRules(ruleIds);
     return {
       parameters: [ruleIds, ordinalities, [this.ruleIndex.revision]],
-      handleCommit: (addedIds: string[] | null) =>
-        this.ruleEngine.requestEvaluation(addedIds ?? []),
+      handleCommit: (inputs: ReportInput[] | null) => evaluateRules(inputs ?? []),
     };
   }
 }

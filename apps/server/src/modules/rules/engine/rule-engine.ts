@@ -9,7 +9,8 @@ import type { PublishBudget } from './publish-budget';
 import type { RuleAnnouncer } from './rule-announcer';
 import { RuleEvaluator, type RuleResult } from './rule-evaluator';
 import { RuleStateRepository } from './rule-states.repository';
-import { SnapshotRepository } from './snapshots.repository';
+import { SnapshotPrefetcher } from './snapshot-prefetcher';
+import { SnapshotRepository, type RuleSnapshot } from './snapshots.repository';
 import type { ContextBuilder } from './context-builder';
 
 const MAX_BATCH_SIZE = 100;
@@ -32,6 +33,13 @@ interface EngineDependencies extends Pick<Platform, 'clock' | 'database' | 'logg
  * time: of two concurrent results, only the first is committed.
  */
 export class RuleEngine {
+  readonly prefetcher = new SnapshotPrefetcher({
+    listSnapshots: (ruleIds) => this.snapshots.listSnapshots(ruleIds),
+    evaluateSnapshots: (snapshots) =>
+      this.runBatch(() => this.evaluateSnapshots(snapshots, MAX_NOTIFICATIONS_PER_USER_IN_BATCH)),
+    requestEvaluation: (ruleIds) => this.requestEvaluation(ruleIds),
+  });
+  private readonly snapshots: SnapshotRepository;
   private readonly states: RuleStateRepository;
   private readonly dueTask: PeriodicTask;
   private readonly deferredIds = new Set<string>();
@@ -42,6 +50,7 @@ export class RuleEngine {
 
   constructor(private readonly dependencies: EngineDependencies) {
     const { clock, database, logger, pool } = dependencies;
+    this.snapshots = new SnapshotRepository(pool);
     this.states = new RuleStateRepository(database, pool);
     this.dueTask = new PeriodicTask({
       name: 'due rules',
@@ -60,6 +69,7 @@ export class RuleEngine {
   async stop(): Promise<void> {
     this.isRunning = false;
     await this.dueTask.stop();
+    await this.prefetcher.waitUntilIdle();
     await this.queue.waitUntilIdle();
     await this.bulkQueue.waitUntilIdle();
   }
@@ -86,13 +96,17 @@ export class RuleEngine {
   }
 
   private createQueue(maxBatchSize: number, maxNotificationCount: number): EvaluationQueue {
-    return new EvaluationQueue(maxBatchSize, async (ruleIds) => {
-      try {
-        if (this.isRunning) await this.evaluateBatch(ruleIds, maxNotificationCount);
-      } catch (error) {
-        this.dependencies.logger.warn({ err: error }, 'Rules were not evaluated');
-      }
-    });
+    return new EvaluationQueue(maxBatchSize, (ruleIds) =>
+      this.runBatch(() => this.evaluateBatch(ruleIds, maxNotificationCount)),
+    );
+  }
+
+  private async runBatch(evaluateRules: () => Promise<void>): Promise<void> {
+    try {
+      if (this.isRunning) await evaluateRules();
+    } catch (error) {
+      this.dependencies.logger.warn({ err: error }, 'Rules were not evaluated');
+    }
   }
 
   private async evaluateDueRules(): Promise<void> {
@@ -103,9 +117,16 @@ export class RuleEngine {
   }
 
   private async evaluateBatch(ruleIds: string[], maxNotificationCount: number): Promise<void> {
+    const snapshots = await this.snapshots.listSnapshots(ruleIds);
+    const deletedIds = ruleIds.filter((ruleId) => !snapshots.some(({ id }) => id === ruleId));
+    if (deletedIds.length > 0) await this.states.deleteInputs(deletedIds);
+    await this.evaluateSnapshots(snapshots, maxNotificationCount);
+  }
+
+  private async evaluateSnapshots(snapshots: RuleSnapshot[], maxNotificationCount: number) {
     const { clock, ruleAnnouncer, writeService } = this.dependencies;
     const results = this.divertBulkResults(
-      await this.computeResults(ruleIds),
+      await this.computeResults(snapshots),
       maxNotificationCount,
     );
     const savedResults = results.length > 0 ? await this.saveResults(results) : [];
@@ -135,12 +156,8 @@ export class RuleEngine {
     });
   }
 
-  private async computeResults(ruleIds: string[]): Promise<RuleResult[]> {
-    const { logger, pool, publishBudget, contextBuilder } = this.dependencies;
-    const snapshots = await new SnapshotRepository(pool).listSnapshots(ruleIds);
-    const deletedIds = ruleIds.filter((ruleId) => !snapshots.some(({ id }) => id === ruleId));
-    if (deletedIds.length > 0) await this.states.deleteInputs(deletedIds);
-
+  private async computeResults(snapshots: RuleSnapshot[]): Promise<RuleResult[]> {
+    const { logger, publishBudget, contextBuilder } = this.dependencies;
     const evaluator = new RuleEvaluator(snapshots, { publishBudget, contextBuilder });
     const results: RuleResult[] = [];
     for (const snapshot of snapshots) {

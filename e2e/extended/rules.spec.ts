@@ -62,6 +62,17 @@ test('a door that is left open sends an alert', async ({ page, user, addNode }) 
   await expect(getButton(page, /Contact Sensor was left open/)).toBeVisible();
 });
 
+test("a lock's screen creates its alert, and then opens it", async ({ page, user, addNode }) => {
+  const { node } = await addNode(user, { model: 'lock' });
+  await signInUser(page, user);
+  await openDevice(page, node.devices[0].displayName);
+  await pressButton(page, /^Alert if left unlocked.*Off/);
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Alert if left unlocked.*10 min/);
+  await expectHeading(page, 'Edit rule');
+  expect((await user.api.listRules()).rules).toMatchObject([{ triggers: [{ nodeId: node.id }] }]);
+});
+
 test('a fan turns off after a while', async ({ page, user, addNode }) => {
   const { board } = await addNode(user, { model: 'fan' });
   await addNode(user, { model: 'outlet' });

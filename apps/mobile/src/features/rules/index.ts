@@ -5,3 +5,4 @@ export { NodeRulesSection } from './node-rules-section';
 export { useRuleEvents } from './rule-queries';
 export { NewRuleScreen } from './templates/new-rule-screen';
 export { DeviceTimers } from './device-timers';
+export { UnlockedAlertRow } from './unlocked-alert-row';

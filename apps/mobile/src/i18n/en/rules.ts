@@ -59,6 +59,7 @@ export const rules = {
       requirement: 'Needs a door sensor or a lock',
       name: '{{name}} left open',
       message: '{{name}} was left open',
+      lockRow: 'Alert if left unlocked',
     },
     slots: { device: 'Which device?', tank: 'Which tank?', pump: 'What runs the pump?' },
   },

@@ -5,6 +5,7 @@ import { isNodeActionAllowed, useNode } from '../../../services';
 import { Button, HoldButton, ListCard, ListRow, useDeviceAppearance } from '../../../ui';
 import { UnlockDialog } from '../../controls';
 import { getNodeHref } from '../../device-links';
+import { UnlockedAlertRow } from '../../rules';
 import { HeroCard, HeroState } from '../detail/hero-card';
 import { LastUpdate } from '../detail/last-update';
 import type { KindProps } from './kind-props';
@@ -59,18 +60,21 @@ export function LockHero(props: KindProps) {
   );
 }
 
-export function LockRows({ device }: KindProps) {
+export function LockRows({ device, param }: KindProps) {
   const node = useNode(device.nodeId);
-  if (!node || !isNodeActionAllowed(node, 'manage')) return null;
+  if (!node) return null;
   const count = 1 + node.shares.filter(({ accessLevel }) => accessLevel !== 'view').length;
   return (
-    <ListCard>
-      <ListRow
-        icon="account-multiple-outline"
-        title={t('devices.kinds.lock.access')}
-        value={t('devices.kinds.lock.personCount', { count })}
-        onPress={() => router.navigate(getNodeHref(node.id, 'sharing'))}
-      />
+    <ListCard dividerInset="icon">
+      <UnlockedAlertRow device={device} param={param} />
+      {isNodeActionAllowed(node, 'manage') && (
+        <ListRow
+          icon="account-multiple-outline"
+          title={t('devices.kinds.lock.access')}
+          value={t('devices.kinds.lock.personCount', { count })}
+          onPress={() => router.navigate(getNodeHref(node.id, 'sharing'))}
+        />
+      )}
     </ListCard>
   );
 }

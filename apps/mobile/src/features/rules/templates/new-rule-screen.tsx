@@ -1,8 +1,9 @@
-import { MAX_LABEL_LENGTH } from '@sdc/contracts';
+import { MAX_LABEL_LENGTH, type Target } from '@sdc/contracts';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
-import { getViewerTimeZone, useNodeStore, useServices } from '../../../services';
+import { getViewerTimeZone, useNode, useNodeStore, useServices } from '../../../services';
 import { Screen, spacing, Text, useTheme } from '../../../ui';
 import { canWriteUnlock, useValueFormat } from '../../controls';
 import { getAutomationsHref } from '../../device-links';
@@ -68,11 +69,35 @@ function createDraft(name: string): RuleDraft {
   };
 }
 
+function useDraftBuilder() {
+  const { temperatureUnit } = useValueFormat();
+  const { data: rules = [] } = useRulesQuery();
+  return (template: Template, selections: [DeviceParam, ...DeviceParam[]]): RuleDraft => {
+    const options = { coordinates: findCoordinates(rules), temperatureUnit };
+    const { displayName } = selections[0].device;
+    const name = t(`rules.templates.${template.name}.name`, { name: displayName });
+    return { ...createDraft(name), ...template.buildParts(selections, options) };
+  };
+}
+
+/** Returns the draft for a link that names a template with one slot, and a target that fits it. */
+function useLinkedDraft(): RuleDraft | undefined {
+  const link = useLocalSearchParams<Partial<Target> & { template?: string }>();
+  const buildDraft = useDraftBuilder();
+  const node = useNode(link.nodeId ?? '');
+  const offers = node ? listOffers({ nodesById: new Map([[node.id, node]]) }) : [];
+  const offer = offers.find(({ template }) => template.name === link.template);
+  const selection = offer?.candidates[0]?.find(
+    ({ device, param }) => device.name === link.deviceName && param.name === link.param,
+  );
+  if (!selection || offer?.candidates.length !== 1) return undefined;
+  return buildDraft(offer.template, [selection]);
+}
+
 function TemplateGrid({ onChoose }: { onChoose: (draft: RuleDraft) => void }) {
   const { palettes } = useTheme();
   const { getState } = useServices().nodeStore.state;
-  const { temperatureUnit } = useValueFormat();
-  const { data: rules = [] } = useRulesQuery();
+  const buildDraft = useDraftBuilder();
   const [offers] = useState(() => listOffers(getState()));
   const [progress, setProgress] = useState<TemplateProgress>();
 
@@ -86,9 +111,7 @@ function TemplateGrid({ onChoose }: { onChoose: (draft: RuleDraft) => void }) {
     } else if (items || first === undefined) {
       setProgress({ template, candidates, selections });
     } else {
-      const options = { coordinates: findCoordinates(rules), temperatureUnit };
-      const name = t(`rules.templates.${template.name}.name`, { name: first.device.displayName });
-      onChoose({ ...createDraft(name), ...template.buildParts([first, ...others], options) });
+      onChoose(buildDraft(template, [first, ...others]));
     }
   }
 
@@ -131,6 +154,8 @@ function TemplateGrid({ onChoose }: { onChoose: (draft: RuleDraft) => void }) {
 export function NewRuleScreen() {
   const isLive = useNodeStore(({ dataStatus }) => dataStatus === 'live');
   const [draft, setDraft] = useState<RuleDraft>();
+  const linkedDraft = useLinkedDraft();
+  if (linkedDraft && !draft) setDraft(linkedDraft);
   if (draft) return <RuleForm initialDraft={draft} />;
 
   return (

@@ -208,7 +208,7 @@ it('paces the writes to a node once they have used most of its publish budget', 
   const budget = new PublishBudget({ getMonotonicTimeMs: () => timeMs });
   for (let index = 0; index < 191; index++) {
     timeMs += budget.getDelayMs('pump');
-    budget.recordWrite('pump');
+    budget.recordWrites([{ write: { nodeId: 'pump' }, source: { type: 'rule' } }]);
   }
   expect(timeMs).toBe(100 * 5000);
   expect(budget.getDelayMs('lamp')).toBe(0);

@@ -137,6 +137,27 @@ it('runs a scene as one message and notifies, for an alert', async () => {
   ]);
 });
 
+it('is paced, but not blocked, once scenes have used the publish budget', async () => {
+  const { owner, parts, createRule, reportLevel, ...fixture } = await createFixture();
+  const speed = { ...parts.power, param: 'Speed', value: 2 };
+  const actions = [
+    speed,
+    { ...speed, param: 'Prime', value: true },
+    { ...parts.power, value: false },
+  ];
+  const { id } = await owner.api.createScene({ body: { name: 'Prepare', actions } });
+  for (let index = 0; index < 32; index++) await owner.api.runScene({ params: { id } });
+  const rule = await createRule({ actions: [parts.turnOn] });
+
+  await reportLevel(10);
+  await fixture.expectRuns(rule, [{ status: 'succeeded' }]);
+  await reportLevel(50);
+  await reportLevel(10);
+  await fixture.expectRuns(rule, [{ status: 'running', reason: 'publish_budget' }, {}]);
+  await fixture.advanceSeconds(0);
+  await fixture.expectRuns(rule, [{ status: 'succeeded' }, {}]);
+});
+
 it('disables a rule that starts more than 30 runs in a minute', async () => {
   const { owner, createRule, reportLevel, listRuleNotifications } = await createFixture();
   const { id } = await createRule({ actions: [NOTIFY] });

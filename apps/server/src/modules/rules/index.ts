@@ -3,6 +3,7 @@ import { registerEndpoint } from '../../platform/http/register-endpoint';
 import type { Platform } from '../../platform/platform';
 import type { AccountsModule } from '../accounts';
 import type { NotificationsModule } from '../notifications';
+import { writesRequestedChannel } from '../state';
 import { addEventSources, addIndexedSources, type SourceModules } from './engine/input-sources';
 import { PublishBudget } from './engine/publish-budget';
 import { RuleAnnouncer } from './engine/rule-announcer';
@@ -56,6 +57,7 @@ export function createRulesModule(platform: Platform, modules: RulesModuleDepend
     contextBuilder,
   });
 
+  eventBus.addListener(writesRequestedChannel, (writes) => publishBudget.recordWrites(writes));
   addIndexedSources(platform, modules.state, ruleEngine);
   addEventSources(platform, modules, ruleStore);
   modules.accounts.userService.deletionEvent.addHandler((userId) =>

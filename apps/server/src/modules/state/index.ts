@@ -28,6 +28,7 @@ export {
 } from './state-events';
 export type { NodeView } from './views/node-views.service';
 export {
+  writesRequestedChannel,
   writesSettledChannel,
   type RequestedWrite,
   type SettledWrite,

@@ -57,7 +57,11 @@ export class RuleEvaluator {
     }
     const request = { rule: snapshot, state: snapshot.state, context, inputs, problems };
     const { state, effects } = evaluateRule(request);
-    for (const { nodeId } of effects.writes) publishBudget.recordWrite(nodeId);
+    const requestedWrites = effects.writes.map((write) =>
+      buildRequestedWrite(snapshot, context, write),
+    );
+    // The later rules of this batch are evaluated before these writes are dispatched.
+    publishBudget.recordWrites(requestedWrites);
 
     const notices = snapshot.hasCreator ? effects.notices : [];
     const hasTargets = notices.some((notice) => 'target' in notice);
@@ -66,7 +70,7 @@ export class RuleEvaluator {
       snapshot,
       state,
       effects,
-      requestedWrites: effects.writes.map((write) => buildRequestedWrite(snapshot, context, write)),
+      requestedWrites,
       notifications: buildNotifications(snapshot, notices, views),
     };
   }

@@ -93,11 +93,17 @@ it('lists the released nodes and shares before it deletes the account', async ()
   expect(view.getPathname()).toBe('/sign-in');
 });
 
-it('enables push notifications', async () => {
+it('enables push notifications and tests them', async () => {
   const { services } = await renderApp({ initialUrl: '/settings' });
   await pressControl('button', /^Notifications/);
   await screen.findByText('This phone');
   await pressControl('switch', 'This phone');
   expect(services.pushService.state.getState().status).toBe('enabled');
   expect(screen.getByRole('switch', { name: 'This phone' })).toBeChecked();
+
+  const result = { isDelivered: false, error: 'The push service refused it.' };
+  jest.spyOn(services.channelService, 'testPhone').mockResolvedValue(result);
+  await screen.findByRole('button', { name: 'Send test to This phone' });
+  await pressButton('Send test to This phone');
+  await screen.findByText(result.error);
 });

@@ -344,6 +344,8 @@ export const ROUTE_TABLE: RouteRow[] = [
   })),
   defineRow(endpoints.deleteChannel, PRIMARY_ONLY, addressChannel),
   defineRow(endpoints.testChannel, PRIMARY_ONLY, addressChannel),
+  defineRow(endpoints.getPhoneResult, USER_ROLES),
+  defineRow(endpoints.testPhone, USER_ROLES),
   defineRow(endpoints.getWebPushKey, USER_ROLES),
   defineRow(endpoints.setOfflineAlert, READING_ROLES, { body: { isEnabled: true } }),
 

@@ -4,7 +4,7 @@ import { insertNodes, insertUsers, shareNodes } from '../support/sharing-fixture
 import { startTestServer } from '../support/test-server';
 
 /** Gives each test a receiver on loopback, and a guest with whom an owner shares "Node 1". */
-export function useChannelScenario() {
+export function useChannelScenario(serverOptions = {}) {
   const selectJobs = () => scenario.server.database.selectFrom('jobs').where('groupKey', '!=', '');
   const getShareParams = () => ({ nodeId: scenario.nodeId, userId: scenario.guest.id });
   const scenario = {
@@ -35,7 +35,7 @@ export function useChannelScenario() {
 
   beforeAll(async () => {
     const settings = { OUTBOUND_ALLOWED_NETWORKS: '127.0.0.1', PUBLIC_URL: 'http://home.test' };
-    scenario.server = await startTestServer({ settings });
+    scenario.server = await startTestServer({ settings, ...serverOptions });
   });
   afterAll(() => scenario.server.stop());
   beforeEach(async () => {

@@ -2,6 +2,7 @@ import { MAX_CHANNEL_COUNT } from '@sdc/contracts';
 import { createPushSubscription } from '@sdc/dev/stack/push-subscription';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/platform/clock';
+import { insertAdmin } from '../support/admin-fixtures';
 import { getOutcome, insertSession } from '../support/sharing-fixtures';
 import { useChannelScenario } from './channel-scenario';
 
@@ -80,6 +81,24 @@ describe('delivery', () => {
     await expect.poll(() => listReceivedTypes('/fast')).toHaveLength(3);
     expect(listReceivedTypes('/slow')).toHaveLength(1);
     expect(listReceivedTypes('/disabled')).toEqual([]);
+  });
+
+  it('ends with a password reset, also that of a disabled account, and says so', async () => {
+    const { guest, receiver, server } = scenario;
+    const { api } = await insertAdmin(server);
+    const params = { id: guest.id };
+    await addChannel('webhook', '/hook');
+    await addChannel('ntfy', '/topic');
+
+    await api.updateUser({ params, body: { isDisabled: true } });
+    await api.resetUserPassword({ params, body: { password: 'Another-password-1' } });
+    await api.updateUser({ params, body: { isDisabled: false } });
+    await notifyGuest();
+    await waitForDeliveries();
+
+    expect(receiver.requests).toEqual([]);
+    const { notifications } = await (await insertSession(server, guest)).api.listNotifications();
+    expect(notifications.map(({ type }) => type)).toContain('account.channelsDisabled');
   });
 
   it('retries nothing about a node after the access to it has ended', async () => {

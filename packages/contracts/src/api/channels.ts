@@ -14,7 +14,7 @@ export type ChannelMessage = Omit<Notification, 'type'> & {
 
 /** Returns the app's screen on which the user can act on a delivered message. */
 export function getMessagePath({ type, ruleId }: Pick<ChannelMessage, 'type' | 'ruleId'>): string {
-  if (type === 'channel.test') return CHANNELS_SCREEN_PATH;
+  if (type === 'channel.test' || type === 'account.channelsDisabled') return CHANNELS_SCREEN_PATH;
   if (ruleId !== undefined) return `/rules/${encodeURIComponent(ruleId)}`;
   return type === 'shareRequest.received' ? '/sharing-requests' : '/notifications';
 }
@@ -76,6 +76,10 @@ const deliveryResultSchema = z.object({
 });
 export type DeliveryResult = z.infer<typeof deliveryResultSchema>;
 
+const lastResultSchema = deliveryResultSchema
+  .extend({ attemptedAt: timestampSchema, isTest: z.boolean() })
+  .nullable();
+
 const channelSchema = z.object({
   id: idSchema,
   type: z.enum(['email', 'webPush', 'ntfy', 'webhook']),
@@ -84,9 +88,7 @@ const channelSchema = z.object({
   isCurrent: z.boolean().optional().describe("Of `webPush`: it is the calling session's."),
   isEnabled: z.boolean(),
   isFallback: isFallbackSchema,
-  lastResult: deliveryResultSchema
-    .extend({ attemptedAt: timestampSchema, isTest: z.boolean() })
-    .nullable(),
+  lastResult: lastResultSchema,
   version: z.int(),
 });
 export type Channel = z.infer<typeof channelSchema>;
@@ -141,6 +143,20 @@ export const channelEndpoints = {
     path: '/api/account/channels/:id/test',
     summary: 'Send a test message once and wait for the result',
     params: idPathSchema,
+    successStatus: 200,
+    response: deliveryResultSchema,
+  },
+  getPhoneResult: {
+    method: 'GET',
+    path: '/api/account/push-token/result',
+    summary: "Get the result of the last message to the current session's push token",
+    successStatus: 200,
+    response: z.object({ lastResult: lastResultSchema }),
+  },
+  testPhone: {
+    method: 'POST',
+    path: '/api/account/push-token/test',
+    summary: "Send a test message to the current session's push token and wait for the result",
     successStatus: 200,
     response: deliveryResultSchema,
   },

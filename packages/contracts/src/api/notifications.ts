@@ -21,6 +21,7 @@ export const notificationSchema = z.object({
     'node.offline',
     'node.historyLimited',
     'account.passwordReset',
+    'account.channelsDisabled',
     'server.problem',
     'rule.message',
     'rule.problem',

@@ -15,6 +15,15 @@ export function useChannelsQuery() {
   });
 }
 
+export function usePhoneResultQuery() {
+  const { channelService } = useServices();
+  return useQuery({
+    queryKey: [...CHANNELS_QUERY_KEY, 'phone'],
+    queryFn: channelService.getPhoneResult,
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+}
+
 export function useChannelsReload() {
   const queryClient = useQueryClient();
   return () => queryClient.invalidateQueries({ queryKey: CHANNELS_QUERY_KEY });

@@ -1,27 +1,38 @@
-import { ApiError, type Channel } from '@sdc/contracts';
+import { ApiError, type Channel, type DeliveryResult } from '@sdc/contracts';
 import { Linking, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { t } from '../../i18n';
 import { useServices } from '../../services';
 import { Button, getErrorMessage, useSnackbar } from '../../ui';
 import { ChannelCard, ChannelSwitch } from './channel-card';
+import { usePhoneResultQuery } from './channel-queries';
 import { ChannelResult } from './channel-result';
 
 function describePushError(error: unknown): string {
   return error instanceof ApiError ? getErrorMessage(error) : t('channels.push.failed');
 }
 
+/** The server removes a subscription or token that has ended, and its result with it. */
+function usePushTest(sendTest: () => Promise<DeliveryResult>) {
+  const showSnackbar = useSnackbar();
+  return async () => {
+    const { error } = await sendTest();
+    if (error !== undefined) showSnackbar(error);
+  };
+}
+
 function BrowserResult({ name, channel }: { name: string; channel: Channel }) {
   const { channelService } = useServices();
-  const showSnackbar = useSnackbar();
-
-  async function sendTest() {
-    // The server removes a channel whose subscription has ended, and its result with it.
-    const { error } = await channelService.testChannel(channel.id);
-    if (error !== undefined) showSnackbar(error);
-  }
-
+  const sendTest = usePushTest(() => channelService.testChannel(channel.id));
   return <ChannelResult name={name} result={channel.lastResult} onTest={sendTest} />;
+}
+
+function PhoneResult({ name }: { name: string }) {
+  const { channelService } = useServices();
+  const { data: result } = usePhoneResultQuery();
+  const sendTest = usePushTest(() => channelService.testPhone());
+  if (result === undefined) return null;
+  return <ChannelResult name={name} result={result} onTest={sendTest} />;
 }
 
 /** Push to the browser or phone at hand. Only a browser has a `channel`. */
@@ -64,6 +75,7 @@ export function PushCard({ channel }: { channel: Channel | undefined }) {
         />
       )}
       {channel && <BrowserResult name={texts.title} channel={channel} />}
+      {status === 'enabled' && !isBrowser && <PhoneResult name={texts.title} />}
     </ChannelCard>
   );
 }

@@ -31,6 +31,7 @@ const APPEARANCE_BY_TYPE: Record<Notification['type'], { icon: IconName; palette
   'node.historyLimited': { icon: 'chart-line', palette: 'coral' },
   'node.associationConflict': { icon: 'shield-alert', palette: 'coral' },
   'account.passwordReset': { icon: 'shield-key-outline', palette: 'amber' },
+  'account.channelsDisabled': { icon: 'shield-key-outline', palette: 'amber' },
   'server.problem': { icon: 'server-outline', palette: 'coral' },
   'rule.message': { icon: 'bell-outline', palette: 'blue' },
   'rule.problem': { icon: 'alert-circle', palette: 'coral' },

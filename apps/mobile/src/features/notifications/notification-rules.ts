@@ -21,6 +21,7 @@ export function getNotificationHref(
   if (type === 'invitation.accepted') return '/people';
   if (ruleId !== undefined) return getRuleHref(ruleId);
   if (type === 'server.problem') return '/admin?section=server';
+  if (type === 'account.channelsDisabled') return '/settings/notifications';
   if (type === 'account.passwordReset') return '/settings/password';
   if (nodeId === null) return '/';
   if (node === undefined) return null;

@@ -11,5 +11,7 @@ export function createChannelService(getApi: () => ApiClient) {
       getApi().updateChannel({ params: { id }, body }),
     deleteChannel: async (id: string) => getApi().deleteChannel({ params: { id } }),
     testChannel: async (id: string) => getApi().testChannel({ params: { id } }),
+    getPhoneResult: async () => (await getApi().getPhoneResult()).lastResult,
+    testPhone: async () => getApi().testPhone(),
   };
 }

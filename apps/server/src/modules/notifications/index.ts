@@ -8,12 +8,14 @@ import { ChannelDeliveryService } from './channels/channel-delivery.service';
 import { registerChannelRoutes } from './channels/channels.routes';
 import { ChannelService } from './channels/channels.service';
 import { DestinationCodec } from './channels/destinations';
+import { disableUrlChannels } from './channels/password-reset';
 import { ExpoPushNotifier } from './expo-push-notifier';
 import { MailDeliveryService } from './mail/mail-delivery.service';
 import { NotificationService } from './notifications.service';
 import type { Notifier } from './notifier';
 import { PushService } from './push.service';
 import { ChannelSender } from './senders/channel-sender';
+import { PhoneSender } from './senders/phone-sender';
 import { WebPushEncoder } from './senders/web-push-encoder';
 
 export { describeNodes } from './notification-text';
@@ -41,14 +43,7 @@ export function createNotificationsModule(
     notifier = new ExpoPushNotifier({ ...config.expo, logger }),
   }: NotificationsModuleDependencies,
 ) {
-  const pushService = new PushService({
-    clock,
-    database,
-    jobQueue,
-    nodeAccessService,
-    notifier,
-    sessionService: accounts.sessionService,
-  });
+  const { sessionService, userService } = accounts;
   const destinationCodec = new DestinationCodec(config.appSecret);
   const webPushEncoder = new WebPushEncoder({ config, database });
   const channelService = new ChannelService(database, destinationCodec);
@@ -77,6 +72,16 @@ export function createNotificationsModule(
     mailDeliveryService,
     nodeAccessService,
   });
+  const phoneSender = new PhoneSender({ clock, database, logger, notifier, sessionService });
+  const pushService = new PushService({
+    database,
+    jobQueue,
+    mailDeliveryService,
+    nodeAccessService,
+    notifier,
+    phoneSender,
+    sessionService,
+  });
   const notificationService = new NotificationService({
     clock,
     database,
@@ -84,6 +89,9 @@ export function createNotificationsModule(
     deliveryServices: [pushService, channelDeliveryService, mailDeliveryService],
   });
 
+  userService.passwordResetEvent.addHandler((scope, userId) =>
+    disableUrlChannels(notificationService, scope, userId),
+  );
   lifecycle.addRoutes((app) => {
     registerEndpoint(app, endpoints.listNotifications, async ({ userId }) => ({
       notifications: await notificationService.listNotifications(userId),
@@ -95,6 +103,7 @@ export function createNotificationsModule(
       channelSender,
       channelService,
       createRateLimiter,
+      phoneSender,
       webPushEncoder,
     });
   });

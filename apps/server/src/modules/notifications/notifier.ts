@@ -1,8 +1,8 @@
-import type { Notification } from '@sdc/contracts';
+import type { ChannelMessage } from '@sdc/contracts';
 
 export interface PushMessage {
   pushToken: string;
-  notification: Notification;
+  notification: ChannelMessage;
 }
 
 /** A message that the push service accepted. Its receipt becomes available later. */

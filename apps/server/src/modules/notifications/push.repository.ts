@@ -1,3 +1,5 @@
+import type { Channel } from '@sdc/contracts';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import type { PushTicket } from './notifier';
 
@@ -12,6 +14,27 @@ export class PushRepository {
       .where('pushToken', 'is not', null)
       .$narrowType<{ pushToken: string }>()
       .execute();
+  }
+
+  async findResult(sessionId: string): Promise<Channel['lastResult']> {
+    const row = await this.database
+      .selectFrom('pushResults')
+      .innerJoin('sessions', 'id', 'sessionId')
+      .select('result')
+      .where('id', '=', sessionId)
+      .whereRef('pushResults.pushToken', '=', 'sessions.pushToken')
+      .executeTakeFirst();
+    return row?.result ?? null;
+  }
+
+  async saveResult(pushToken: string, result: Channel['lastResult']): Promise<void> {
+    await sql`
+      insert into push_results (session_id, push_token, result)
+      select id, push_token, ${JSON.stringify(result)}::json
+      from sessions where push_token = ${pushToken} for key share
+      on conflict (session_id) do update
+        set push_token = excluded.push_token, result = excluded.result
+    `.execute(this.database);
   }
 
   async insertTicket(ticket: PushTicket, createdAt: Date): Promise<void> {

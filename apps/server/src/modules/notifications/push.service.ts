@@ -10,8 +10,10 @@ import {
   RETRY_DELAYS_MS,
   type Delivery,
 } from './delivery';
-import type { Notifier, PushMessage } from './notifier';
+import type { MailDeliveryService } from './mail/mail-delivery.service';
+import type { Notifier } from './notifier';
 import { PushRepository } from './push.repository';
+import type { PhoneSender } from './senders/phone-sender';
 
 /** Expo recommends this delay between a message and the request for its receipt. */
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
@@ -19,10 +21,12 @@ const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 /** The limit of Expo's SDK. */
 const CONCURRENT_REQUEST_COUNT = 6;
 
-type PushJob = Delivery & PushMessage;
+type PushJob = Delivery & { pushToken: string };
 
-interface PushDependencies extends Pick<Platform, 'database' | 'clock' | 'jobQueue'> {
+interface PushDependencies extends Pick<Platform, 'database' | 'jobQueue'> {
+  mailDeliveryService: MailDeliveryService;
   nodeAccessService: NodeAccessService;
+  phoneSender: PhoneSender;
   sessionService: SessionService;
   notifier: Notifier;
 }
@@ -40,7 +44,7 @@ export class PushService {
       retryDelaysMs: RETRY_DELAYS_MS,
       getGroupKey: ({ userId }) => `push:${userId}`,
       maxGroupLength: MAX_BACKLOG_LENGTH,
-      runJob: (job) => this.sendMessage(job),
+      runJob: (job, stopSignal) => this.sendMessage(job, stopSignal),
     });
   }
 
@@ -67,18 +71,17 @@ export class PushService {
     await this.repository.deleteTickets(createdBefore);
   }
 
-  private async sendMessage({ pushToken, ...delivery }: PushJob): Promise<void> {
-    const { sessionService, nodeAccessService, notifier, clock } = this.dependencies;
+  private async sendMessage({ pushToken, ...delivery }: PushJob, stopSignal: AbortSignal) {
+    const { mailDeliveryService, nodeAccessService, phoneSender } = this.dependencies;
     const { userId, notification } = delivery;
     // The user may have signed out of the phone since the job was stored.
     const sessions = await this.repository.listPushTokens([userId]);
     if (!sessions.some((session) => session.pushToken === pushToken)) return;
     if (!(await isDeliveryPermitted(nodeAccessService, delivery))) return;
 
-    const result = await notifier.sendMessage({ pushToken, notification });
-    if (result.status === 'unregistered') await sessionService.removePushTokens([pushToken]);
-    if (result.status === 'accepted') {
-      await this.repository.insertTicket({ id: result.ticketId, pushToken }, clock.getDate());
-    }
+    const status = await phoneSender.sendMessage(pushToken, notification, stopSignal);
+    if (status === 'accepted') return;
+    await mailDeliveryService.handlePushFailure(delivery);
+    if (status === 'unavailable') throw new Error(`Push was not sent: id=${notification.id}`);
   }
 }

@@ -48,6 +48,8 @@ export class UserService {
   readonly deletionEvent = new DomainEvent<[userId: string]>();
   /** Runs in the transaction that disables a user. Its handlers end what acts for the user. */
   readonly disablingEvent = new DomainEvent<[scope: TransactionScope, userId: string]>();
+  /** Runs in the transaction of a reset. Its handlers end what the former password has set up. */
+  readonly passwordResetEvent = new DomainEvent<[scope: TransactionScope, userId: string]>();
   private readonly userRepository: UserRepository;
   private readonly failureLimiter: RateLimiter;
 
@@ -130,6 +132,7 @@ export class UserService {
     const passwordHash = await hashPassword(password, userId);
     await this.revokeCredentials(userId, async (scope) => {
       await this.userRepository.updatePasswordHash(scope.transaction, userId, passwordHash);
+      await this.passwordResetEvent.runHandlers(scope, userId);
       await recordChange?.(scope);
     });
   }

@@ -1,4 +1,4 @@
-import { runTransaction, type TransactionScope } from '../../../platform/database/transaction';
+import type { TransactionScope } from '../../../platform/database/transaction';
 import type { JobEnqueuer } from '../../../platform/jobs/job-queue';
 import type { Platform } from '../../../platform/platform';
 import type { NodeAccessService } from '../../nodes';
@@ -58,12 +58,7 @@ export class ChannelDeliveryService {
 
     const { error } = await channelSender.sendMessage(channel, notification, stopSignal);
     if (error === undefined) return;
-    if (channel.type === 'webPush') {
-      // The failure may have left the user without working push.
-      await runTransaction(database, (scope) =>
-        mailDeliveryService.enqueueDeliveries(scope, [delivery]),
-      );
-    }
+    if (channel.type === 'webPush') await mailDeliveryService.handlePushFailure(delivery);
     throw new Error(`Delivery failed: channelId=${id}, error=${error}`);
   }
 }

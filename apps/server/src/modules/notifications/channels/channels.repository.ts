@@ -88,6 +88,17 @@ export class ChannelRepository {
     return numUpdatedRows > 0;
   }
 
+  /** Returns false if the user has no enabled ntfy or webhook channel. */
+  async disableUrlChannels(userId: string): Promise<boolean> {
+    const { numUpdatedRows } = await this.database
+      .updateTable('notificationChannels')
+      .set({ isEnabled: false, version: sql`version + 1` })
+      .where((builder) => builder.and({ userId, isEnabled: true }))
+      .where('type', 'in', ['ntfy', 'webhook'])
+      .executeTakeFirst();
+    return numUpdatedRows > 0;
+  }
+
   /** Has no effect if the channel's destination has changed since `channel` was read. */
   async saveResult(channel: ChannelRow, result: Channel['lastResult']): Promise<void> {
     await this.database

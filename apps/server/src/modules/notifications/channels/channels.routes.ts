@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../../platform/clock';
 import { registerEndpoint, type HttpApp } from '../../../platform/http/register-endpoint';
 import type { RateLimiterFactory } from '../../../platform/rate-limiter';
 import type { ChannelSender } from '../senders/channel-sender';
+import type { PhoneSender } from '../senders/phone-sender';
 import type { WebPushEncoder } from '../senders/web-push-encoder';
 import type { ChannelService } from './channels.service';
 
@@ -12,12 +13,19 @@ interface ChannelRouteDependencies {
   channelSender: ChannelSender;
   channelService: ChannelService;
   createRateLimiter: RateLimiterFactory;
+  phoneSender: PhoneSender;
   webPushEncoder: WebPushEncoder;
 }
 
 export function registerChannelRoutes(
   app: HttpApp,
-  { channelSender, channelService, createRateLimiter, webPushEncoder }: ChannelRouteDependencies,
+  {
+    channelSender,
+    channelService,
+    createRateLimiter,
+    phoneSender,
+    webPushEncoder,
+  }: ChannelRouteDependencies,
 ): void {
   const testLimiter = createRateLimiter(TEST_RATE_LIMIT);
 
@@ -40,6 +48,13 @@ export function registerChannelRoutes(
     const channel = await channelService.requireChannel({ userId, id });
     await testLimiter.consumeQuota(userId);
     return channelSender.sendTest(channel);
+  });
+  registerEndpoint(app, endpoints.getPhoneResult, async ({ sessionId }) => ({
+    lastResult: await phoneSender.getLastResult(sessionId),
+  }));
+  registerEndpoint(app, endpoints.testPhone, async ({ userId, sessionId }) => {
+    await testLimiter.consumeQuota(userId);
+    return phoneSender.sendTest(sessionId);
   });
   registerEndpoint(app, endpoints.getWebPushKey, async () => ({
     publicKey: await webPushEncoder.getPublicKey(),

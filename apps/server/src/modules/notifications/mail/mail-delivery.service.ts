@@ -64,6 +64,12 @@ export class MailDeliveryService {
     await this.enqueueJobs(scope, await repository.insertDeliveries(mailedDeliveries));
   }
 
+  /** Mails `delivery` if the failure has left its user without working push. */
+  handlePushFailure(delivery: Delivery): Promise<void> {
+    const { database } = this.dependencies;
+    return runTransaction(database, (scope) => this.enqueueDeliveries(scope, [delivery]));
+  }
+
   deleteExpiredRows(currentTime: Date): Promise<void> {
     return this.repository.deleteRowsBefore(new Date(currentTime.getTime() - RETENTION_MS));
   }

@@ -4,7 +4,12 @@ import type { Database } from '../../../platform/database/database';
 import { MAX_BACKLOG_LENGTH, type Delivery } from '../delivery';
 
 const HAS_WORKING_PUSH_SQL = sql<boolean>`
-  exists (select from sessions where user_id = users.id and push_token is not null)
+  exists (
+    select from sessions
+    left join push_results on (session_id, push_results.push_token) = (id, sessions.push_token)
+    where user_id = users.id and sessions.push_token is not null
+      and result ->> 'isDelivered' is distinct from 'false'
+  )
   or exists (
     select from notification_channels
     where user_id = users.id and type = 'webPush' and is_enabled

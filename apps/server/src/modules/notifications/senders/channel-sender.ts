@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ChannelMessage, DeliveryResult } from '@sdc/contracts';
+import type { Clock } from '../../../platform/clock';
 import { PRODUCT_NAME } from '../../../platform/config/config';
 import type { MailService } from '../../../platform/mail/mail.service';
 import type { OutboundHttpClient } from '../../../platform/outbound/outbound-http-client';
@@ -22,6 +23,23 @@ interface ChannelSenderDependencies extends Pick<Platform, 'clock' | 'config' | 
   webPushEncoder: WebPushEncoder;
 }
 
+export function buildTestMessage(clock: Clock): ChannelMessage {
+  return {
+    id: randomUUID(),
+    type: 'channel.test',
+    title: 'Test notification',
+    body: `Notifications from ${PRODUCT_NAME} reach you here.`,
+    nodeId: null,
+    shareRequestId: null,
+    createdAt: clock.getDate().toISOString(),
+    isRead: false,
+  };
+}
+
+export function buildLastResult(clock: Clock, { type }: ChannelMessage, result: DeliveryResult) {
+  return { ...result, attemptedAt: clock.getDate().toISOString(), isTest: type === 'channel.test' };
+}
+
 /** Makes one attempt to deliver a message to a channel, and stores the result. */
 export class ChannelSender {
   private readonly repository: ChannelRepository;
@@ -31,16 +49,7 @@ export class ChannelSender {
   }
 
   sendTest(channel: ChannelRow): Promise<DeliveryResult> {
-    return this.sendMessage(channel, {
-      id: randomUUID(),
-      type: 'channel.test',
-      title: 'Test notification',
-      body: `Notifications from ${PRODUCT_NAME} reach you here.`,
-      nodeId: null,
-      shareRequestId: null,
-      createdAt: this.dependencies.clock.getDate().toISOString(),
-      isRead: false,
-    });
+    return this.sendMessage(channel, buildTestMessage(this.dependencies.clock));
   }
 
   async sendMessage(
@@ -57,11 +66,7 @@ export class ChannelSender {
       },
     );
     const result = { isDelivered: error === undefined, error };
-    await this.repository.saveResult(channel, {
-      ...result,
-      attemptedAt: clock.getDate().toISOString(),
-      isTest: message.type === 'channel.test',
-    });
+    await this.repository.saveResult(channel, buildLastResult(clock, message, result));
     return result;
   }
 

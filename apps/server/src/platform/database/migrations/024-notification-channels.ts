@@ -32,6 +32,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on notification_mails (user_id, sent_at, sequence_number);
 
+    create table push_results (
+      session_id text primary key references sessions on delete cascade,
+      push_token text not null,
+      result json not null
+    );
+
     create table web_push_keys (
       is_singleton boolean primary key default true check (is_singleton),
       public_key text not null,

@@ -30,6 +30,12 @@ export interface ChannelTables {
     /** Equal for the notifications of one summary. */
     mailId: string | null;
   };
+  /** A result applies while its session still has `pushToken`. */
+  pushResults: {
+    sessionId: string;
+    pushToken: string;
+    result: JSONColumnType<NonNullable<Channel['lastResult']>>;
+  };
   webPushKeys: {
     publicKey: string;
     encryptedPrivateKey: string;

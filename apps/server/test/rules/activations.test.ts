@@ -209,3 +209,23 @@ describe('a run', () => {
     expect(rule.sentWrites).toHaveLength(expectedCount);
   });
 });
+
+it('fails the scene that exceeds 2,000 unfinished writes, and continues', () => {
+  const { power, turnOn } = createTankParts();
+  const scene = { type: 'scene', sceneId: 'large' };
+  const rule = simulateRule({ actions: [scene, scene, scene, turnOn] });
+  rule.scenesById.set('large', Array(1000).fill({ ...power, param: 'Speed', value: 1 }));
+  rule.setPresence('pump', { isOnline: false });
+
+  rule.reportLevels(5);
+
+  const reasons = rule.listRuns()[0].steps.map(({ reason }) => reason);
+  expect(reasons).toEqual([
+    null,
+    'node_offline',
+    'node_offline',
+    'too_many_writes',
+    'node_offline',
+  ]);
+  expect(rule.notices).toMatchObject([{ reason: 'too_many_writes' }]);
+});

@@ -43,6 +43,8 @@ export const ruleReasonSchema = z.enum([
   'sensor_unavailable',
   'stop_condition_met',
   'publish_budget',
+  /** The scenes of the run's earlier actions have too many unfinished writes. */
+  'too_many_writes',
   'not_acknowledged',
   'too_late',
   /** A later write to the same param replaced this write, or cancelled this revert. */

@@ -53,6 +53,7 @@ export const ruleRuns = {
     sensor_unavailable: 'The sensor that stops it is offline or has no reading.',
     stop_condition_met: 'The value at which it stops was already reached.',
     publish_budget: 'The device was switched too often and needs a pause.',
+    too_many_writes: 'Too many changes at once. Add a wait between the scenes.',
     not_acknowledged: "The device didn't confirm.",
     too_late: 'Its time has passed.',
     superseded: 'A later change to the device replaced it.',

@@ -1,8 +1,15 @@
-import type { Assignment, RuleAction } from '@sdc/contracts';
+import { MAX_WRITE_GROUP_SIZE, type Assignment, type RuleAction } from '@sdc/contracts';
 import { checkDueTime, MAX_LATENESS_MS, setProgress, type Evaluation } from './evaluation';
-import type { ActiveRun, NodeWrite, StartedAction } from './rule-state';
+import { isUnfinished, type ActiveRun, type NodeWrite, type StartedAction } from './rule-state';
 import { hasAccess, normalizeAssignment } from './rule-context';
 import { includesTarget } from './writes';
+
+/** Bounds the state of a run, which copies the assignments of its scenes. */
+const MAX_UNFINISHED_ASSIGNMENT_COUNT = 2 * MAX_WRITE_GROUP_SIZE;
+
+function countUnfinishedAssignments({ writes }: ActiveRun): number {
+  return writes.filter(isUnfinished).reduce((sum, { assignments }) => sum + assignments.length, 0);
+}
 
 /** A write that is still held back must not follow a later one to the same param. */
 function supersedeWrites(evaluation: Evaluation, run: ActiveRun, assignments: Assignment[]): void {
@@ -66,6 +73,12 @@ function startAction(evaluation: Evaluation, run: ActiveRun, action: RuleAction)
   } else {
     const assignments = action.type === 'write' ? [action] : context.scenesById.get(action.sceneId);
     if (assignments === undefined) return { ...started, status: 'failed', reason: 'scene_missing' };
+    const [target] = assignments;
+    const assignmentCount = countUnfinishedAssignments(run) + assignments.length;
+    if (action.type === 'scene' && target && assignmentCount > MAX_UNFINISHED_ASSIGNMENT_COUNT) {
+      effects.notices.push({ type: 'writeFailure', target, reason: 'too_many_writes' });
+      return { ...started, status: 'failed', reason: 'too_many_writes' };
+    }
     addNodeWrites(evaluation, run, assignments);
   }
   return started;

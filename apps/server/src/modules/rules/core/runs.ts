@@ -4,7 +4,13 @@ import { startDueActions } from './actions';
 import { checkConditions } from './conditions';
 import { checkDueTime, setProgress, type Evaluation, type RuleInput } from './evaluation';
 import { advanceReverts } from './reverts';
-import { listPendingReverts, type ActiveRun, type Firing, type LoggedRun } from './rule-state';
+import {
+  isUnfinished,
+  listPendingReverts,
+  type ActiveRun,
+  type Firing,
+  type LoggedRun,
+} from './rule-state';
 import { describeRun, formatTime } from './run-log';
 import { confirmWrites } from './write-confirmations';
 import { attemptWrites } from './writes';
@@ -25,6 +31,8 @@ export function advanceRun(evaluation: Evaluation, run: ActiveRun, inputs: RuleI
   advanceReverts(evaluation, run, inputs);
   startDueActions(evaluation, run);
   attemptWrites(evaluation, run);
+  // Only a revert reads the assignment of a finished write, and such a write has one.
+  for (const write of run.writes) if (!isUnfinished(write)) write.assignments.splice(1);
   const description = describeRun(context, run);
   if (JSON.stringify(description) !== JSON.stringify(state.lastRun)) {
     logRun(evaluation, { sequenceNumber: run.sequenceNumber, run: description });

@@ -11,6 +11,7 @@ const EXPLANATION_BY_REASON: Partial<Record<RuleReason, string>> = {
   sensor_unavailable: 'The sensor that stops it was offline or had no reading.',
   stop_condition_met: 'The value at which it stops had already been reached.',
   publish_budget: 'It had been switched too often.',
+  too_many_writes: 'The rule makes too many changes at once.',
   not_acknowledged: "It didn't answer, so check it.",
   too_late: "The server wasn't running at the time.",
 };

@@ -89,6 +89,8 @@ export function createFakeServices({
       updateChannel: rejectServerRequest,
       deleteChannel: rejectServerRequest,
       testChannel: rejectServerRequest,
+      getPhoneResult: () => account.runRequest(() => null),
+      testPhone: rejectServerRequest,
     },
     fileService: {
       pickBinaryFile: () => Promise.resolve({ status: 'cancelled' }),

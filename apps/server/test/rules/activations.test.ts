@@ -211,7 +211,7 @@ describe('a run', () => {
 });
 
 it('fails the scene that exceeds 2,000 unfinished writes, and continues', () => {
-  const { power, turnOn } = createTankParts();
+  const { power } = createTankParts();
   const scene = { type: 'scene', sceneId: 'large' };
   const rule = simulateRule({ actions: [scene, scene, scene, turnOn] });
   rule.scenesById.set('large', Array(1000).fill({ ...power, param: 'Speed', value: 1 }));

@@ -1,8 +1,9 @@
-import { BatchQueue } from '../../../platform/tasks/batch-queue';
 import type { RuleInput } from '../core/evaluation';
 import type { RuleSnapshot } from './snapshots.repository';
 
+/** Beyond these limits, the engine's queue and its larger batches are more efficient. */
 const MAX_RULE_COUNT = 20;
+const MAX_CONCURRENT_GROUP_COUNT = 4;
 /** Bounds the time for which an evaluation can overlook a change of access or presence. */
 const MAX_SNAPSHOT_AGE_MS = 100;
 
@@ -47,55 +48,37 @@ export function applyReportInputs(snapshot: RuleSnapshot, reportInputs: ReportIn
 
 /** Reads the rules of a group of reports during its commit, which saves their writes a round trip. */
 export class SnapshotPrefetcher {
-  private isReading = false;
-  private readonly queuedIds = new Set<string>();
-  private readonly queue = new BatchQueue<{ snapshot: RuleSnapshot; expiresAtMs: number }>(
-    MAX_RULE_COUNT,
-    (items) => {
-      if (items.some(({ expiresAtMs }) => expiresAtMs < performance.now())) {
-        this.dependencies.requestEvaluation(items.map(({ snapshot }) => snapshot.id));
-        return Promise.resolve();
-      }
-      return this.dependencies.evaluateSnapshots(items.map(({ snapshot }) => snapshot));
-    },
-  );
+  private readonly evaluations = new Set<Promise<void>>();
 
   constructor(private readonly dependencies: PrefetcherDependencies) {}
 
   /** Returns the function that has the rules evaluated, for the inputs of a successful commit. */
   prefetchRules(ruleIds: string[]): (inputs: ReportInput[]) => void {
-    const canPrefetch = ruleIds.length > 0 && ruleIds.length <= MAX_RULE_COUNT && !this.isReading;
-    if (!canPrefetch) return (inputs) => this.requestRemainingRules(inputs, []);
-    const expiresAtMs = performance.now() + MAX_SNAPSHOT_AGE_MS;
-    this.isReading = true;
-    const snapshots = this.dependencies
-      .listSnapshots([...new Set(ruleIds)])
-      // The ordinary evaluation reads again, and logs a failure.
-      .catch(() => [])
-      .finally(() => (this.isReading = false));
-    return (inputs) =>
-      void snapshots.then((result) => this.enqueueSnapshots(result, inputs, expiresAtMs));
-  }
-
-  waitUntilIdle(): Promise<void> {
-    return this.queue.waitUntilIdle();
-  }
-
-  private enqueueSnapshots(snapshots: RuleSnapshot[], inputs: ReportInput[], expiresAtMs: number) {
-    const usableSnapshots = snapshots
-      .filter(({ id }) => !this.queuedIds.has(id) && this.queuedIds.size < MAX_RULE_COUNT)
-      .flatMap((snapshot) => applyReportInputs(snapshot, inputs) ?? []);
-    for (const snapshot of usableSnapshots) {
-      this.queuedIds.add(snapshot.id);
-      this.queue.addItem({ snapshot, expiresAtMs }, () => this.queuedIds.delete(snapshot.id));
+    const { listSnapshots, requestEvaluation } = this.dependencies;
+    const isBusy = this.evaluations.size >= MAX_CONCURRENT_GROUP_COUNT;
+    if (ruleIds.length === 0 || ruleIds.length > MAX_RULE_COUNT || isBusy) {
+      return (inputs) => requestEvaluation(inputs.map(([ruleId]) => ruleId));
     }
-    this.requestRemainingRules(inputs, usableSnapshots);
+    const expiresAtMs = performance.now() + MAX_SNAPSHOT_AGE_MS;
+    // After a failure, the queue reads again and logs its own.
+    const snapshots = listSnapshots([...new Set(ruleIds)]).catch(() => []);
+    return (inputs) => {
+      const evaluation = snapshots
+        .then((result) => this.evaluateRules(performance.now() < expiresAtMs ? result : [], inputs))
+        .finally(() => this.evaluations.delete(evaluation));
+      this.evaluations.add(evaluation);
+    };
   }
 
-  private requestRemainingRules(inputs: ReportInput[], queuedSnapshots: RuleSnapshot[]): void {
+  async waitUntilIdle(): Promise<void> {
+    await Promise.all(this.evaluations);
+  }
+
+  private evaluateRules(prefetchedSnapshots: RuleSnapshot[], inputs: ReportInput[]) {
+    const { evaluateSnapshots, requestEvaluation } = this.dependencies;
+    const snapshots = prefetchedSnapshots.flatMap((item) => applyReportInputs(item, inputs) ?? []);
     const ruleIds = inputs.map(([ruleId]) => ruleId);
-    this.dependencies.requestEvaluation(
-      ruleIds.filter((ruleId) => !queuedSnapshots.some(({ id }) => id === ruleId)),
-    );
+    requestEvaluation(ruleIds.filter((ruleId) => !snapshots.some(({ id }) => id === ruleId)));
+    return evaluateSnapshots(snapshots);
   }
 }

@@ -8,7 +8,8 @@ import type { ReportInput, SnapshotPrefetcher } from './snapshot-prefetcher';
  * newer than the index gets all reports of its nodes, so a stale index loses nothing.
  */
 export class ReportInputRecorder implements ReportCommitPart {
-  // The subqueries hide $3, for whose value PostgreSQL would plan each execution anew.
+  // The subquery hides $3, for whose value PostgreSQL would plan each execution anew.
+  // Without an upper bound, it would expect a third of all rules and scan the table.
   readonly expressionsSql = `
     added_rule_inputs as (
       insert into rule_inputs (rule_id, input)
@@ -20,8 +21,7 @@ export class ReportInputRecorder implements ReportCommitPart {
         select * from unnest($1::text[], $2::bigint[]) as changes (rule_id, ordinality)
         union all
         select id, ordinality from rules join reported on node_id = any(node_ids)
-        where (select revision from rule_revision) > (select ($3::bigint[])[1])
-          and revision > (select ($3::bigint[])[1])
+        where revision > (select ($3::bigint[])[1]) and revision < ${Number.MAX_SAFE_INTEGER}
       ) changes join reported using (ordinality)
       order by ordinality
       returning rule_id, id, input

@@ -1,9 +1,17 @@
 import 'reflect-metadata';
-import { createPublicKey, KeyObject, randomBytes, subtle, type X509Certificate } from 'node:crypto';
+import {
+  createPrivateKey,
+  createPublicKey,
+  KeyObject,
+  randomBytes,
+  subtle,
+  type X509Certificate,
+} from 'node:crypto';
 import { isIP } from 'node:net';
 import * as x509 from '@peculiar/x509';
 import { DAY_MS } from '../../platform/clock';
 import { PRODUCT_NAME } from '../../platform/config/config';
+import { encodeCertificate } from './certificate-encoder';
 import { generateSerialNumber, UNLIMITED_VALIDITY } from './certificate-order';
 
 const KEY_ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
@@ -81,32 +89,33 @@ function buildServerExtensions(serverHosts: string[]): x509.Extension[] {
 }
 
 /** Returns the certificate as PEM. */
-export type CertificateSigner = (subject: CertificateSubject) => Promise<string>;
+export type CertificateSigner = (subject: CertificateSubject) => string;
 
 export async function createCertificateSigner(
   authority: KeyAndCertificate,
 ): Promise<CertificateSigner> {
   const issuer = new x509.X509Certificate(authority.certificatePem);
-  const signingKey = await importSigningKey(authority);
+  const issuerName = Buffer.from(issuer.subjectName.toArrayBuffer());
+  const signingKey = createPrivateKey(authority.privateKeyPem);
   const commonExtensions = [
     new x509.BasicConstraintsExtension(false, undefined, true),
     new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
     await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
   ];
   const clientExtensions = [new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.clientAuth])];
-  return async ({ commonName, publicKey, serverHosts, previousCertificate }) => {
+  return ({ commonName, publicKey, serverHosts, previousCertificate }) => {
     const usageExtensions = serverHosts ? buildServerExtensions(serverHosts) : clientExtensions;
-    const certificate = await x509.X509CertificateGenerator.create({
-      subject: [{ CN: [commonName] }],
-      issuer: issuer.subjectName,
+    const fields = {
+      subject: Buffer.from(new x509.Name([{ CN: [commonName] }]).toArrayBuffer()),
+      issuer: issuerName,
       publicKey: publicKey.export({ type: 'spki', format: 'der' }),
-      signingKey,
-      signingAlgorithm: KEY_ALGORITHM,
       serialNumber: generateSerialNumber(previousCertificate),
       ...(serverHosts ? getServerValidity() : UNLIMITED_VALIDITY),
-      extensions: [...commonExtensions, ...usageExtensions],
-    });
-    return `${certificate.toString()}\n`;
+      extensions: [...commonExtensions, ...usageExtensions].map(({ rawData }) =>
+        Buffer.from(rawData),
+      ),
+    };
+    return `${x509.PemConverter.encode(encodeCertificate(fields, signingKey), 'CERTIFICATE')}\n`;
   };
 }
 

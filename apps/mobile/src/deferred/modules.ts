@@ -9,6 +9,7 @@ export * as batch from '../features/batch';
 export * as channels from '../features/channels';
 export * as connector from '../features/connector';
 export * as devices from '../features/devices';
+export * as firmware from '../features/firmware';
 export * as nodes from '../features/nodes';
 export * as notifications from '../features/notifications';
 export * as provisioning from '../features/provisioning';

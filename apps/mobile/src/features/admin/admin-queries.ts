@@ -11,7 +11,7 @@ import {
 const ADMIN_QUERY_KEY = 'admin';
 const REFETCH_INTERVAL_MS = 15_000;
 const TYPING_DELAY_MS = 200;
-const PAGE_SIZE = 25;
+export const PAGE_SIZE = 25;
 
 /** The stored session has the role as of the sign-in, so each connection confirms it. */
 export function useIsAdmin(): boolean {
@@ -27,16 +27,21 @@ export function useIsAdmin(): boolean {
   }).data;
 }
 
+interface PollingOptions<Data> {
+  /** False ends the polling, and undefined selects the default interval. */
+  getRefetchIntervalMs?: (data: Data | undefined) => number | false | undefined;
+}
+
 export function useAdminQuery<Data>(
   key: unknown[],
   loadData: (api: AdminApi) => Promise<Data>,
-  { isPolled = true } = {},
+  { getRefetchIntervalMs }: PollingOptions<Data> = {},
 ) {
   const { adminService } = useServices();
   return useQuery({
     queryKey: [ADMIN_QUERY_KEY, ...key],
     queryFn: () => loadData(adminService.getApi()),
-    refetchInterval: isPolled && REFETCH_INTERVAL_MS,
+    refetchInterval: ({ state }) => getRefetchIntervalMs?.(state.data) ?? REFETCH_INTERVAL_MS,
   });
 }
 
@@ -86,14 +91,18 @@ export function usePagedAdminQuery<
   return { query, paging };
 }
 
+export function useAdminReload() {
+  const queryClient = useQueryClient();
+  return () => void queryClient.invalidateQueries({ queryKey: [ADMIN_QUERY_KEY] });
+}
+
 /** Also reloads the admin area after a failure, which may be only a lost response. */
 export function useAdminCommand() {
   const { adminService } = useServices();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (runCommand: (api: AdminApi) => Promise<unknown>) =>
       runCommand(adminService.getApi()),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: [ADMIN_QUERY_KEY] }),
+    onSettled: useAdminReload(),
     // A command can hold a password.
     gcTime: 0,
   }).mutateAsync;

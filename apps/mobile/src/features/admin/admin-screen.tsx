@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import { EmptyState, Screen, SegmentedControl, useWindowLayout } from '../../ui';
 import { ActionLogSection } from './action-log-section';
 import { useIsAdmin } from './admin-queries';
+import { FirmwareSection } from './firmware/firmware-section';
 import { useFleetSummary } from './fleet/fleet-filters';
 import { FleetSection } from './fleet/fleet-section';
 import { ServerSection } from './server/server-section';
@@ -11,6 +12,7 @@ import { UsersSection } from './users/users-section';
 
 const SECTIONS = [
   { name: 'fleet', Content: FleetSection },
+  { name: 'firmware', Content: FirmwareSection },
   { name: 'users', Content: UsersSection },
   { name: 'server', Content: ServerSection },
   { name: 'log', Content: ActionLogSection },
@@ -42,6 +44,7 @@ function AdminSections() {
           }))}
           value={activeSection.name}
           onValueChange={(name) => router.setParams({ section: name })}
+          size={isCompact ? 'small' : 'regular'}
           style={styles.tabs}
         />
       }

@@ -19,7 +19,7 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-function Pager({ pageNumber, showPreviousPage, showNextPage }: Paging) {
+export function Pager({ pageNumber, showPreviousPage, showNextPage }: Paging) {
   if (!showPreviousPage && !showNextPage) return null;
   return (
     <View style={styles.pager}>

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { isNodeActionAllowed } from '../../services';
 import { ListCard, Notice, Screen, Section, spacing } from '../../ui';
+import { UpdateFirmwareRow } from '../admin';
+import { FirmwareUpdateCard } from '../firmware';
 import { MaintenanceSection, TimeZoneSection } from '../maintenance';
 import { NodeGuard } from '../loading-states';
 import { NodeRulesSection } from '../rules';
@@ -27,6 +29,7 @@ function NodeDetail({ node, onCloseMessageChange }: EndAccessRowProps) {
           message={t('nodes.setupUnfinished.message')}
         />
       )}
+      {canManage && <FirmwareUpdateCard node={node} />}
       <NodeLinks node={node} />
       <NodeDevices devices={node.devices} />
       {canManage && <NodeRulesSection node={node} />}
@@ -41,6 +44,7 @@ function NodeDetail({ node, onCloseMessageChange }: EndAccessRowProps) {
       </Section>
       <TimeZoneSection node={node} />
       <NodeProperties node={node} />
+      <UpdateFirmwareRow nodeId={node.id} />
       <MaintenanceSection node={node} />
       <ListCard style={styles.endAccess}>
         <EndAccessRow node={node} onCloseMessageChange={onCloseMessageChange} />

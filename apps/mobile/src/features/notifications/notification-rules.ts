@@ -23,7 +23,7 @@ export function getNotificationHref(
   if (type === 'server.problem') return '/admin?section=server';
   if (type === 'account.channelsDisabled') return '/settings/notifications';
   if (type === 'account.passwordReset') return '/settings/password';
-  if (nodeId === null) return '/';
+  if (nodeId === null) return type.startsWith('firmware.') ? '/updates' : '/';
   if (node === undefined) return null;
 
   const [device, ...otherDevices] = node.devices;

@@ -93,6 +93,11 @@ export function SettingsScreen() {
         <ListCard dividerInset="icon">
           <ServerRow serverUrl={serverUrl} />
           <ListRow
+            icon="update"
+            title={t('firmware.list.title')}
+            onPress={() => router.navigate('/updates')}
+          />
+          <ListRow
             icon="information-outline"
             title={t('settings.appVersion')}
             value={Constants.expoConfig?.version}

@@ -2,10 +2,10 @@ import { adminCommands, adminLog } from './admin-commands';
 
 export const admin = {
   title: 'Admin',
-  description: 'Fleet, users and server',
+  description: 'Fleet, firmware, users and server',
   summary_one: '{{count}} node · {{offlineCount}} offline',
   summary_other: '{{count}} nodes · {{offlineCount}} offline',
-  sections: { fleet: 'Fleet', users: 'Users', server: 'Server', log: 'Log' },
+  sections: { fleet: 'Fleet', firmware: 'Firmware', users: 'Users', server: 'Server', log: 'Log' },
   refusal: {
     title: 'For administrators only',
     message: 'Ask the person who runs this server if you need access.',

@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { t } from '../../../i18n';
 import { formatDateTime, formatDuration, ListCard, ListRow, Screen, Section } from '../../../ui';
-import { useAdminQuery } from '../admin-queries';
 import { CommandDialog, type CommandName } from '../command-dialog';
+import { UpdateFirmwareRow } from '../firmware/new-rollout-screen';
 import { QueryContent } from '../query-content';
-import { NodeStatus, useNodeTexts } from './node-status';
+import { NodeStatus, useFleetNodeQuery, useNodeTexts } from './node-status';
 
 const DETAIL_NAMES = ['owner', 'model', 'fwVersion', 'id', 'macAddress'] as const;
 
@@ -55,6 +55,7 @@ function NodeDetails({ node }: { node: FleetNodeDetail }) {
           <ListRow key={name} title={t(`admin.fleet.columns.${name}`)} value={texts[name]} />
         ))}
       </ListCard>
+      {!node.isRevoked && <UpdateFirmwareRow nodeId={node.id} />}
       <ListCard dividerInset="icon">
         {node.ownerEmail !== null && (
           <ListRow
@@ -83,7 +84,7 @@ function NodeDetails({ node }: { node: FleetNodeDetail }) {
 
 export function FleetNodeScreen() {
   const { nodeId } = useLocalSearchParams<{ nodeId: string }>();
-  const query = useAdminQuery(['node', nodeId], (api) => api.getFleetNode({ params: { nodeId } }));
+  const query = useFleetNodeQuery(nodeId);
   const name = query.data?.name ?? '';
   return (
     <Screen title={name || t('admin.node.title')} parentHref="/admin">

@@ -27,7 +27,7 @@ export function FleetSection() {
       <QueryContent {...pagedQuery}>
         {({ nodes }) =>
           nodes.length > 0 ? (
-            <FleetTable nodes={filter.search ? sortByName(nodes) : nodes} />
+            <FleetTable filter={filter} nodes={filter.search ? sortByName(nodes) : nodes} />
           ) : (
             <EmptyState
               illustration="icon"

@@ -1,9 +1,9 @@
-import type { FleetNode } from '@sdc/contracts';
-import { router } from 'expo-router';
+import type { FleetFilter, FleetNode } from '@sdc/contracts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
 import {
+  Checkbox,
   Icon,
   ListCard,
   ListRow,
@@ -11,9 +11,12 @@ import {
   spacing,
   Text,
   Touchable,
+  useTheme,
   useWindowLayout,
 } from '../../../ui';
-import { NodeStatus, useNodeTexts } from './node-status';
+import { useFleetSelection } from './fleet-selection';
+import { NodeStatus, openFleetNode, useNodeTexts } from './node-status';
+import { SelectionBar } from './selection-bar';
 
 const COLUMNS = [
   { name: 'name', flex: 4 },
@@ -35,9 +38,14 @@ function renderCells(renderCell: (name: ColumnName) => ReactNode) {
   ));
 }
 
-function NodeRow({ node, hasColumns }: { node: FleetNode; hasColumns: boolean }) {
+interface NodeRowProps {
+  node: FleetNode;
+  hasColumns: boolean;
+}
+
+function NodeLink({ node, hasColumns }: NodeRowProps) {
   const texts = useNodeTexts(node);
-  const openNode = () => router.navigate(`/admin/nodes/${encodeURIComponent(node.id)}`);
+  const openNode = () => openFleetNode(node.id);
   const status = <NodeStatus node={node} />;
   if (!hasColumns) {
     const build = `${node.model} ${node.fwVersion}`.trim() || node.id;
@@ -71,12 +79,31 @@ function NodeRow({ node, hasColumns }: { node: FleetNode; hasColumns: boolean })
   );
 }
 
+function NodeRow({ node, hasColumns }: NodeRowProps) {
+  const { colors } = useTheme();
+  const { selection, setNodesSelected } = useFleetSelection();
+  const isSelected = selection.has(node.id);
+  return (
+    <View style={[styles.selectableRow, isSelected && { backgroundColor: colors.nodeGroup }]}>
+      <Checkbox
+        label={t('rollouts.selection.node', { name: node.name || node.id })}
+        value={isSelected}
+        onValueChange={(value) => setNodesSelected([node], value)}
+      />
+      <View style={styles.link}>
+        <NodeLink node={node} hasColumns={hasColumns} />
+      </View>
+    </View>
+  );
+}
+
 /** A table in a wide window, and otherwise a list. */
-export function FleetTable({ nodes }: { nodes: FleetNode[] }) {
+export function FleetTable({ filter, nodes }: { filter: FleetFilter; nodes: FleetNode[] }) {
   const { isExpanded, isLargeText } = useWindowLayout();
   const hasColumns = isExpanded && !isLargeText;
   return (
     <ListCard>
+      <SelectionBar filter={filter} nodes={nodes} />
       {hasColumns && (
         <View aria-hidden style={[styles.row, styles.header]}>
           {renderCells((name) => (
@@ -99,8 +126,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingRight: spacing.lg,
   },
-  header: { paddingRight: spacing.lg + sizes.icon + spacing.md },
+  selectableRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
+  link: { flex: 1 },
+  header: {
+    paddingLeft: spacing.xs + sizes.touchTarget,
+    paddingRight: spacing.lg + sizes.icon + spacing.md,
+  },
   cell: { flexDirection: 'row' },
 });

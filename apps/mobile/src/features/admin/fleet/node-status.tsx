@@ -1,6 +1,16 @@
 import type { FleetNode } from '@sdc/contracts';
+import { router } from 'expo-router';
 import { t } from '../../../i18n';
 import { StatusBadge, Tag, useTimeAgo } from '../../../ui';
+import { useAdminQuery } from '../admin-queries';
+
+export function openFleetNode(nodeId: string): void {
+  router.navigate(`/admin/nodes/${encodeURIComponent(nodeId)}`);
+}
+
+export function useFleetNodeQuery(nodeId: string) {
+  return useAdminQuery(['node', nodeId], (api) => api.getFleetNode({ params: { nodeId } }));
+}
 
 export function NodeStatus({ node }: { node: FleetNode }) {
   if (node.isRevoked) return <Tag tone="error" label={t('admin.fleet.revoked')} />;

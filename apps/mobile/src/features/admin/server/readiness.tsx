@@ -33,7 +33,9 @@ function Verdict({ checks, checkedAtMs }: { checks: ServerCheck[]; checkedAtMs: 
 }
 
 export function Readiness() {
-  const query = useAdminQuery(['checks'], (api) => api.runServerChecks(), { isPolled: false });
+  const query = useAdminQuery(['checks'], (api) => api.runServerChecks(), {
+    getRefetchIntervalMs: () => false,
+  });
   return (
     <QueryContent query={query}>
       {({ checks }) => (

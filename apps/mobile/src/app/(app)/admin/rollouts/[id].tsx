@@ -1,0 +1,3 @@
+import { deferComponent } from '../../../../deferred';
+
+export default deferComponent(({ admin }) => admin.RolloutScreen);

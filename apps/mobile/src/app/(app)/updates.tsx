@@ -1,0 +1,3 @@
+import { deferComponent } from '../../deferred';
+
+export default deferComponent(({ firmware }) => firmware.UpdatesScreen);

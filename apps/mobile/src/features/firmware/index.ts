@@ -1,0 +1,2 @@
+export { FirmwareUpdateCard } from './firmware-update-card';
+export { UpdatesScreen } from './updates-screen';

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { getTile } from '../support/device-steps';
 import { test as base, expect, signInUser } from '../support/fixtures';
-import { pressButton } from '../support/page-steps';
+import { expectHeading, openTab, pressButton } from '../support/page-steps';
 
 const APP_DIRECTORY = join(import.meta.dirname, '../../apps/mobile');
 
@@ -56,6 +56,10 @@ test('the app opens while the server is down, and caches no API response', async
   await page.context().setOffline(true);
   await page.reload();
   await expect(page.getByRole('radio', { name: 'Hall' })).toBeChecked();
+  await openTab(page, 'Settings');
+  await expectHeading(page, 'Settings');
+  await page.goto('/');
+  await expect(page.getByText('No connection')).toBeVisible();
 
   await stack.resumeServer();
   await page.context().setOffline(false);

@@ -1,4 +1,4 @@
-import { normalizeParamValue } from '@sdc/contracts';
+import { canOpenDoor, normalizeParamValue } from '@sdc/contracts';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { listEntities } from '../src/home-assistant/device-entities';
@@ -16,9 +16,23 @@ function buildModel(...input) {
 const buildEntity = (...input) => listEntities(buildModel(...input))[0];
 const listValues = (command) => command.map(({ value }) => value);
 
-it.each(['reboot', 'wifi-reset', 'factory-reset'])('never exposes a %s param', (type) => {
-  const model = buildModel('switch', [buildParam(type, false)], { kind: 'switch' });
-  expect(model).toMatchObject({ capability: undefined, params: [] });
+it.each(['reboot', 'wifi-reset', 'factory-reset', 'ota_url'])(
+  'never exposes a %s param',
+  (type) => {
+    const model = buildModel('switch', [buildParam(type, false)], { kind: 'switch' });
+    expect(model).toMatchObject({ capability: undefined, params: [] });
+  },
+);
+
+it.each([
+  ['a relay shown as a lock', true, 'switch', [POWER], { kind: 'lock' }],
+  ['a lock shown as a switch', true, 'lock', [POWER], { kind: 'switch' }],
+  ['a garage door shown as a cover', true, 'garage-door', [POWER], { kind: 'cover' }],
+  ['a garage door with only a trigger', true, 'garage-door', [{ ...POWER, uiType: 'trigger' }], {}],
+  ['a light with a door opener', true, 'lightbulb', [POWER, buildParam('lockstate', 1)], {}],
+  ['blinds', false, 'blinds-internal', [buildParam('blinds-position', 0)], {}],
+])('counts %s as a door: %s', (_description, expectedResult, ...input) => {
+  expect(canOpenDoor(buildNode(...input).devices[0])).toBe(expectedResult);
 });
 
 it('reads back each fan speed that it sets, for any bounds', () => {

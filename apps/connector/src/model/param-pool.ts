@@ -13,6 +13,7 @@ const RESTRICTED_TYPES = new Set<string | null>([
   PARAM_TYPES.reboot,
   PARAM_TYPES.wifiReset,
   PARAM_TYPES.factoryReset,
+  PARAM_TYPES.updateUrl,
   PARAM_TYPES.timeZone,
   PARAM_TYPES.posixTimeZone,
 ]);

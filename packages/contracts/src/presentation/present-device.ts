@@ -20,11 +20,27 @@ type PresentedParam = ParamDefinition & ParamPresentation;
 type Definition = DeviceDefinition<PresentedParam>;
 type Roles = DevicePresentation['roles'];
 
+const DOOR_KINDS: DeviceKind[] = ['lock', 'garageDoor'];
+const DOOR_PARAM_TYPES: (string | null)[] = [PARAM_TYPES.lockState, PARAM_TYPES.garagePosition];
+
 function getTypeName({ type }: Definition): string {
   return type
     .slice(type.lastIndexOf('.') + 1)
     .toLowerCase()
     .replaceAll('_', '-');
+}
+
+/** Whether the owner or the firmware declares a lock or a garage door, whichever kind is shown. */
+export function canOpenDoor(device: Definition & Pick<DevicePresentation, 'kind'>): boolean {
+  const typeName = getTypeName(device);
+  return (
+    DOOR_KINDS.some(
+      (kind) => kind === device.kind || DEVICE_KINDS[kind].typePattern?.test(typeName),
+    ) ||
+    device.params.some(
+      ({ type, properties }) => DOOR_PARAM_TYPES.includes(type) && properties.includes('write'),
+    )
+  );
 }
 
 /** Returns the kinds that the device's type or, if that says little, its name suggests. */

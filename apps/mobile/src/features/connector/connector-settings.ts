@@ -1,5 +1,3 @@
-import type { DirectoryEntry } from '../../services';
-
 /** Identifies the connector's tokens among those of the account, so it is not in the catalog. */
 export const CONNECTOR_TOKEN_NAME = 'Home Assistant and voice';
 
@@ -14,8 +12,4 @@ const ADAPTER_SETTINGS: Record<Adapter, string> = {
 export function formatSettings(serverUrl: string, token: string, adapters: Adapter[]): string {
   const adapterLines = adapters.map((adapter) => ADAPTER_SETTINGS[adapter]);
   return [`SERVER_URL=${serverUrl}`, `API_TOKEN=${token}`, ...adapterLines].join('\n');
-}
-
-export function canOpenDoor({ devices }: DirectoryEntry): boolean {
-  return devices.some(({ kind }) => kind === 'lock' || kind === 'garageDoor');
 }

@@ -1,45 +1,57 @@
-import { apiTokenRequestSchema } from '@sdc/contracts';
+import { apiTokenRequestSchema, canOpenDoor } from '@sdc/contracts';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
+import { useShallow } from 'zustand/react/shallow';
 import { t } from '../../i18n';
 import { useNodeStore, useServices, type DirectoryEntry } from '../../services';
 import { CheckboxRow, ListCard, Notice, Screen, Section, SubmitButton, useZodForm } from '../../ui';
 import { NodeScopeField, NodeStep, useTokenCommand } from '../api-tokens';
 import { SnapshotGate } from '../loading-states';
 import { formatNameList, listDeviceNames } from '../sharing';
-import { ADAPTERS, canOpenDoor, CONNECTOR_TOKEN_NAME } from './connector-settings';
+import { ADAPTERS, CONNECTOR_TOKEN_NAME } from './connector-settings';
 import { CreatedConnectorScreen, type CreatedConnector } from './created-connector-screen';
 
 const formSchema = z.object({
   adapters: z.array(z.enum(ADAPTERS)).min(1, t('connector.form.noAdapter')),
 });
 
+function useDoorNodeIds(): string[] {
+  return useNodeStore(
+    useShallow(({ nodesById }) =>
+      [...nodesById.values()].flatMap(({ id, devices }) => (devices.some(canOpenDoor) ? id : [])),
+    ),
+  );
+}
+
 /** `nodes` is null for all nodes. */
 function DoorNotice({ nodes }: { nodes: DirectoryEntry[] | null }) {
-  const directory = useNodeStore((state) => state.directory);
+  const doorNodeIds = useDoorNodeIds();
   if (nodes === null)
     return (
       <Notice tone="error" icon="shield-alert-outline" message={t('connector.form.allDoors')} />
     );
-  const names = listDeviceNames(nodes.filter(canOpenDoor));
+  const names = listDeviceNames(nodes.filter(({ id }) => doorNodeIds.includes(id)));
   if (names.length > 0) {
     const message = t('connector.form.includedDoors', { names: formatNameList(names) });
     return <Notice tone="error" icon="shield-alert-outline" message={message} />;
   }
-  const hasDoors = directory.some(canOpenDoor);
+  const hasDoors = doorNodeIds.length > 0;
   return <Notice message={t(hasDoors ? 'connector.form.omittedDoors' : 'connector.form.access')} />;
 }
 
 export function NewConnectorScreen() {
   const directory = useNodeStore((state) => state.directory);
+  const doorNodeIds = useDoorNodeIds();
   const createToken = useTokenCommand(useServices().authService.createApiToken);
   // Undefined until the user chooses, and null for all nodes.
   const [chosenNodes, setChosenNodes] = useState<DirectoryEntry[] | null>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [connector, setConnector] = useState<CreatedConnector | null>(null);
   const nodes =
-    chosenNodes === undefined ? directory.filter((node) => !canOpenDoor(node)) : chosenNodes;
+    chosenNodes === undefined
+      ? directory.filter(({ id }) => !doorNodeIds.includes(id))
+      : chosenNodes;
   const nodeIds = nodes?.map(({ id }) => id);
   const nodeProblem = apiTokenRequestSchema.shape.nodeIds.safeParse(nodeIds).error?.issues[0];
   const form = useZodForm({

@@ -1,8 +1,10 @@
 import type { Environment } from '@matter/main';
 import type { Config } from './config';
+import { connectToBroker } from './home-assistant/broker-connection';
 import { HomeAssistantAdapter } from './home-assistant/home-assistant-adapter';
 import { connectToServer } from './home/server-connection';
 import type { Logger } from './logger';
+import { createStableId } from './model/device-model';
 
 interface ConnectorDependencies {
   logger: Logger;
@@ -21,7 +23,9 @@ export async function runConnector(
   if (signal.aborted) return;
   const connection = connectToServer(config.SERVER_URL.origin, config.API_TOKEN, logger);
   signal.addEventListener('abort', connection.close);
-  const adapters: { stop: () => Promise<void> }[] = [];
+  // The id needs no response from the server, so the entities become unavailable without one.
+  const broker = brokerUrl && connectToBroker(brokerUrl, createStableId(config.API_TOKEN), logger);
+  let matterBridge: { stop: () => Promise<void> } | undefined;
 
   try {
     // An adapter that started before the first snapshot would announce that all devices are gone.
@@ -29,15 +33,15 @@ export async function runConnector(
     if (!home) return;
     if (environment) {
       const { startMatterBridge } = await import('./matter/matter-bridge');
-      adapters.push(await startMatterBridge(home, environment, logger));
+      matterBridge = await startMatterBridge(home, environment, logger);
     }
-    if (brokerUrl) {
+    if (broker) {
       const discoveryPrefix = config.HOME_ASSISTANT_DISCOVERY_PREFIX;
-      adapters.push(new HomeAssistantAdapter(home, { brokerUrl, discoveryPrefix }, logger));
+      new HomeAssistantAdapter(home, broker, discoveryPrefix, logger).start();
     }
     await connection.closure;
   } finally {
     connection.close();
-    await Promise.all(adapters.map((adapter) => adapter.stop()));
+    await Promise.all([broker?.stop(), matterBridge?.stop()]);
   }
 }

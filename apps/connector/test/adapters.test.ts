@@ -1,9 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { useInstallation } from './support/installation';
-import { TRANSITION } from './support/kind-cases';
+import { REACHABLE, TRANSITION } from './support/kind-cases';
 import { checkAllKinds } from './support/kind-checks';
-
-const REACHABLE = 'bridgedDeviceBasicInformation.reachable';
 
 const installation = useInstallation();
 
@@ -58,12 +56,16 @@ describe('Matter bridge', () => {
     await expect.poll(() => household.devices[label].readValue(param)).toEqual(expectedValue);
   });
 
-  it('omits the garage door, and refuses to unlock for a time', async () => {
+  it('omits the garage door, and refuses to unlock or switch on for a time', async () => {
     const { controller } = installation;
     expect(controller.findEndpoint('Garage Door')).toBeUndefined();
     await expect(
       controller.sendRequest('Lock', 'doorLock.unlockWithTimeout', { timeout: 5 }),
     ).rejects.toThrow();
+    const request = { onOffControl: {}, onTime: 50, offWaitTime: 0 };
+    await expect(controller.sendRequest('Switch', 'onOff.onWithTimedOff', request)).rejects.toThrow(
+      /unsupported/i,
+    );
   });
 
   it('follows a rename and a removal, and keeps the endpoint numbers', async () => {

@@ -2,8 +2,7 @@ import { findFreePort } from '@sdc/dev/stack/free-port';
 import { provisionBoard } from '@sdc/dev/stack/provision-board';
 import { startStack } from '@sdc/dev/stack/start-stack';
 import { channel } from 'node:diagnostics_channel';
-import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
-import { MAX_SILENCE_MS } from '../src/home-assistant/broker-connection';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { connectHomeAssistant } from './support/home-assistant-client';
 import { startBroker } from './support/test-broker';
 import { startConnector } from './support/test-connector';
@@ -159,7 +158,7 @@ it('sends a light command as one write group, and shows no state without a repor
   expect(homeAssistant.readState('light.Light')).toContain('"brightness":25');
 });
 
-it('runs no retained, invalid or late command', async () => {
+it('runs no retained or invalid command', async () => {
   const { board, homeAssistant, launchConnector, expectState } =
     await createScenario('all-controls');
   const firstConnector = launchConnector();
@@ -175,17 +174,41 @@ it('runs no retained, invalid or late command', async () => {
     .poll(() => lines.error)
     .toEqual(['An MQTT message for "Irrigation" failed: payload must be a number']);
 
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + MAX_SILENCE_MS + 1 });
-  onTestFinished(() => void vi.useRealTimers());
-  await homeAssistant.sendCommand('number.Irrigation Cycles', '9');
-  await expectState('number.Irrigation Zone').toBeUndefined();
-  vi.useRealTimers();
-  await expectState('number.Irrigation Zone').toBe('1');
-
   // The commands of a device run in order, so the earlier ones would have arrived before this one.
   await homeAssistant.sendCommand('number.Irrigation Zone', '4');
   await expectState('number.Irrigation Zone').toBe('4');
   expect(board.getParamValue('Irrigation', 'Cycles')).toBe(2);
+});
+
+it('exposes neither a lock that its token omits nor a scene that unlocks it', async () => {
+  const { user, node, homeAssistant, launchConnector, expectState } = await createScenario();
+  const lock = await provisionBoard(user, await stack.simulator.addBoard({ model: 'lock' }));
+  const actions = [
+    { nodeId: node.id, deviceName: 'Switch', param: 'Power', value: true },
+    { nodeId: lock.id, deviceName: 'Lock', param: 'Lock State', value: 0 },
+  ];
+  await user.api.createScene({ body: { name: 'Arrival', actions } });
+  const body = { name: 'Selected', scopes: ['control'], nodeIds: [node.id] };
+  launchConnector({ API_TOKEN: (await user.api.createApiToken({ body })).token });
+  await expectState('switch.Switch').toBe('ON');
+  expect(homeAssistant.listEntities().map(({ id }) => id)).toEqual([
+    'switch.Switch',
+    'event.Switch Alert',
+  ]);
+});
+
+it('corrects a retained online status while the server is unreachable', async () => {
+  const { homeAssistant, launchConnector, expectState } = await createScenario();
+  const connector = launchConnector();
+  await expectState('switch.Switch').toBe('ON');
+  await connector.stop();
+  await expectState('switch.Switch').toBeUndefined();
+  const [topic] = [...homeAssistant.payloadsByTopic].find(([, payload]) => payload === 'offline');
+  await homeAssistant.client.publishAsync(topic, 'online', { retain: true });
+  await expectState('switch.Switch').toBe('ON');
+
+  launchConnector({ SERVER_URL: `http://127.0.0.1:${await findFreePort()}` });
+  await expect.poll(() => homeAssistant.findEntity('switch.Switch').isAvailable).toBe(false);
 });
 
 it('stops when its token is revoked, and leaves the entities unavailable', async () => {
@@ -208,6 +231,7 @@ it('gives one line for a wrong token, address or broker password', async () => {
   for (const [settings, pattern] of [
     [{ SERVER_URL: `http://127.0.0.1:${await findFreePort()}` }, /SERVER_URL.*ECONNREFUSED/],
     [{ HOME_ASSISTANT_MQTT_URL: `mqtt://user:secret@127.0.0.1:${port}` }, /name or password/],
+    [{ HOME_ASSISTANT_MQTT_URL: `mqtt://127.0.0.1:${stack.mqttPort}` }, /Cannot reach the broker/],
   ]) {
     const { lines, stop } = launchConnector(settings);
     await expect.poll(() => lines.error).toEqual([expect.stringMatching(pattern)]);

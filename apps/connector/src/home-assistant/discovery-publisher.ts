@@ -22,12 +22,15 @@ export class DiscoveryPublisher {
     if (discovery) this.discoveriesById.set(id, discovery);
     else this.discoveriesById.delete(id);
 
-    if (!isDeepStrictEqual(previous?.config, discovery?.config)) {
+    const hasNewConfig = !isDeepStrictEqual(previous?.config, discovery?.config);
+    if (hasNewConfig) {
       if (previous) this.removeObsoleteParts(id, previous.config);
       this.publishCurrentConfig(id);
     }
+    // A new config resets a light's colour mode, and may admit a state that the old one refused.
+    const knownPayloads = hasNewConfig ? undefined : previous?.payloadsByTopic;
     for (const [topic, payload] of discovery?.payloadsByTopic ?? []) {
-      if (previous?.payloadsByTopic.get(topic) !== payload) this.publishRetained(topic, payload);
+      if (knownPayloads?.get(topic) !== payload) this.publishRetained(topic, payload);
     }
   }
 

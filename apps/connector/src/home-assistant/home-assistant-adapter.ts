@@ -1,74 +1,66 @@
-import type { MqttClient } from 'mqtt';
 import { describeError } from '../errors';
 import type { DeviceEvent, Home } from '../home/home';
 import type { Logger } from '../logger';
-import { connectToBroker } from './broker-connection';
+import type { BrokerConnection } from './broker-connection';
 import { buildEventEntity } from './device-entities';
 import { describeDevice, describeScene } from './discovery';
 import { DiscoveryPublisher } from './discovery-publisher';
 import { createTopics, type Topics } from './topics';
 
-interface AdapterOptions {
-  brokerUrl: URL;
-  discoveryPrefix: string;
-}
-
 /** Presents a home to Home Assistant by MQTT discovery, and runs its commands. */
 export class HomeAssistantAdapter {
   private readonly topics: Topics;
-  private readonly client: MqttClient;
   private readonly publisher: DiscoveryPublisher;
+  private hasSubscribed = false;
 
   constructor(
     private readonly home: Home,
-    { brokerUrl, discoveryPrefix }: AdapterOptions,
+    private readonly broker: BrokerConnection,
+    discoveryPrefix: string,
     private readonly logger: Logger,
   ) {
-    this.topics = createTopics(discoveryPrefix, home.userId);
-    this.client = connectToBroker({
-      url: brokerUrl,
-      clientId: this.topics.clientId,
-      statusTopic: this.topics.connectorStatus,
-      logger,
-      onConnect: () => this.startSession(),
-      onMessage: ({ topic, payload, isRetained }) => {
-        this.handleMessage(topic, payload, isRetained).catch((error: unknown) => {
-          const name = this.publisher.discoveriesById.get(this.topics.parseId(topic))?.name;
-          const subject = JSON.stringify(name ?? topic);
-          logger.error(`An MQTT message for ${subject} failed: ${describeError(error)}`);
-        });
-      },
-    });
+    this.topics = createTopics(discoveryPrefix, home.userId, broker.connectorId);
     this.publisher = new DiscoveryPublisher(this.topics, (topic, payload) =>
       this.publishMessage(topic, payload, { retain: true }),
     );
+  }
 
+  /** Runs until the connection to the broker is stopped. */
+  start(): void {
+    const { home } = this;
     for (const id of home.devicesById.keys()) this.updateDevice(id);
     for (const id of home.scenesById.keys()) this.updateScene(id);
     home.on('deviceChanged', (id) => this.updateDevice(id));
     home.on('sceneChanged', (id) => this.updateScene(id));
     home.on('deviceEvent', (id, event) => this.publishEvent(id, event));
-  }
 
-  async stop(): Promise<void> {
-    // The broker sends no will after a clean disconnect.
-    this.publishMessage(this.topics.connectorStatus, 'offline', { retain: true });
-    await this.client.endAsync(!this.client.connected);
+    const { client } = this.broker;
+    client.on('message', (topic, payload, { retain }) => {
+      this.handleMessage(topic, payload.toString(), retain).catch((error: unknown) => {
+        const name = this.publisher.discoveriesById.get(this.topics.parseId(topic))?.name;
+        const subject = JSON.stringify(name ?? topic);
+        this.logger.error(`An MQTT message for ${subject} failed: ${describeError(error)}`);
+      });
+    });
+    client.on('connect', () => this.startSession());
+    if (client.connected) this.startSession();
   }
 
   /** Each connection starts by publishing the current state, so nothing is kept for it. */
   private publishMessage(topic: string, payload: string, options: { retain: boolean }): void {
-    const { client } = this;
-    if (client.connected && !client.disconnecting) client.publish(topic, payload, options);
+    const { client } = this.broker;
+    if (!this.hasSubscribed || !client.connected || client.disconnecting) return;
+    client.publish(topic, payload, options);
   }
 
   private startSession(): void {
     const { birth, configFilter, commandFilter } = this.topics;
     // Subscribing first makes the broker send the configs that are about to be overwritten.
-    this.client.subscribe([configFilter, commandFilter, birth], (error) => {
+    this.broker.client.subscribe([configFilter, commandFilter, birth], (error) => {
       if (error) this.logger.error(`The MQTT subscription failed: ${describeError(error)}`);
       else this.publisher.publishAll();
     });
+    this.hasSubscribed = true;
   }
 
   private updateDevice(id: string): void {
@@ -100,6 +92,7 @@ export class HomeAssistantAdapter {
     } else if (!isRetained) {
       const command = publisher.discoveriesById.get(id)?.parsersByTopic.get(topic)?.(payload);
       if (command === undefined) return;
+      this.broker.assertMessageIsRecent();
       await (home.scenesById.has(id) ? home.runScene(id) : home.sendCommand(id, command));
     }
   }

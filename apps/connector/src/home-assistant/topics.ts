@@ -6,26 +6,33 @@ export function getComponentKey({ platform, key = 'main' }: Entity): string {
   return `${platform}_${key}`;
 }
 
+export function getConnectorStatusTopic(connectorId: string): string {
+  return `sdc/${connectorId}/status`;
+}
+
 export type Topics = ReturnType<typeof createTopics>;
 
-/** The topics depend on the user, so they outlast a token, and several users can share a broker. */
-export function createTopics(discoveryPrefix: string, userId: string) {
+/**
+ * Ids, configs and states depend on the user, so they outlast a token, and several users can share
+ * a broker. Commands depend on the connector, so that a second one does not repeat them.
+ */
+export function createTopics(discoveryPrefix: string, userId: string, connectorId: string) {
   const instanceId = createStableId(userId);
   const root = `sdc/${instanceId}`;
   const getConfigTopic = (id: string) => `${discoveryPrefix}/device/sdc_${instanceId}/${id}/config`;
-  const getStateTopic = (id: string, entity: Entity, option: string) =>
-    `${root}/${id}/${getComponentKey(entity)}/${option.replace(/_topic$/, '')}`;
+  const commandRoot = `sdc/${connectorId}`;
+  const getOptionPath = (id: string, entity: Entity, option: string) =>
+    `${id}/${getComponentKey(entity)}/${option.replace(/_topic$/, '')}`;
   return {
-    /** Constant, so that a new connection ends a broken one before it publishes its status. */
-    clientId: `sdc_${instanceId}`,
     birth: `${discoveryPrefix}/status`,
-    connectorStatus: `${root}/status`,
+    connectorStatus: getConnectorStatusTopic(connectorId),
     configFilter: getConfigTopic('+'),
-    commandFilter: `${root}/+/+/+/set`,
+    commandFilter: `${commandRoot}/+/+/+/set`,
     getConfigTopic,
-    getStateTopic,
+    getStateTopic: (id: string, entity: Entity, option: string) =>
+      `${root}/${getOptionPath(id, entity, option)}`,
     getCommandTopic: (id: string, entity: Entity, option: string) =>
-      `${getStateTopic(id, entity, option)}/set`,
+      `${commandRoot}/${getOptionPath(id, entity, option)}/set`,
     getStatusTopic: (id: string) => `${root}/${id}/status`,
     getUniqueId: (id: string) => `sdc_${instanceId}_${id}`,
     isStateTopic: (id: string, text: unknown): text is string =>

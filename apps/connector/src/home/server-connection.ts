@@ -4,10 +4,13 @@ import { EventEmitter, once } from 'node:events';
 import NodeWebSocket from 'ws';
 import { describeError, SettingError } from '../errors';
 import { omitRepeatedLines, type Logger } from '../logger';
+import { MAX_COMMAND_DELAY_MS } from './command-sender';
 import { Home } from './home';
 import { sendHttpRequest } from './http-request';
 
 const COMMAND_TIMEOUT_MS = 5000;
+/** Commands share a ping, because the server limits the rate of a client's frames. */
+const MIN_PING_INTERVAL_MS = 10;
 
 interface ServerConnection {
   /** Resolves at the first snapshot. */
@@ -24,8 +27,23 @@ export function connectToServer(
   logger: Logger,
 ): ServerConnection {
   const statusLogger = omitRepeatedLines(logger);
+  let socket: NodeWebSocket;
+  let lastPing: { timeMs: number; response: Promise<unknown> } | undefined;
+
+  /** TCP would deliver a request even after its timeout, once a stalled server or route recovers. */
+  async function assertServerResponds() {
+    if (!lastPing || performance.now() - lastPing.timeMs > MIN_PING_INTERVAL_MS) {
+      socket.ping();
+      const response = once(socket, 'pong', { signal: AbortSignal.timeout(MAX_COMMAND_DELAY_MS) });
+      lastPing = { timeMs: performance.now(), response };
+    }
+    await lastPing.response.catch(() => {
+      throw new Error(`The server does not respond: timeoutMs=${MAX_COMMAND_DELAY_MS}`);
+    });
+  }
+
   const api = createServerClient({
-    fetch: sendHttpRequest,
+    fetch: (url, init) => assertServerResponds().then(() => sendHttpRequest(url, init)),
     serverUrl,
     accessToken,
     timeoutMs: COMMAND_TIMEOUT_MS,
@@ -38,7 +56,7 @@ export function connectToServer(
   const stream = openWebSocketEventStream(
     {
       createSocket() {
-        const socket = new NodeWebSocket(serverUrl.replace(/^http/, 'ws') + EVENTS_PATH);
+        socket = new NodeWebSocket(serverUrl.replace(/^http/, 'ws') + EVENTS_PATH);
         // It implements the part of the standard interface that the event stream uses.
         return socket.on('error', (error) => (socketError = error)) as unknown as WebSocket;
       },

@@ -1,7 +1,7 @@
 import { OnOffServer } from '@matter/main/behaviors/on-off';
 import { OnOffPlugInUnitDevice } from '@matter/main/devices/on-off-plug-in-unit';
 import type { Switch } from '../model/device-model';
-import { defineCommands } from './command-router';
+import { defineCommands, refuseCommand } from './command-router';
 import type { EndpointDescription } from './endpoint-description';
 
 const { sendCommand } = defineCommands('switch', 'light', 'fan');
@@ -13,6 +13,11 @@ export class BridgedOnOffServer extends OnOffServer.with('Lighting') {
 
   override off() {
     return sendCommand(this, ({ power }) => power.buildCommand(false));
+  }
+
+  /** A timer in this process could not guarantee that a pump or heater is switched off again. */
+  override onWithTimedOff() {
+    return refuseCommand();
   }
 }
 

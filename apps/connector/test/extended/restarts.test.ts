@@ -49,7 +49,10 @@ it.each(['connector', 'server', 'broker', 'homeAssistant', 'controller'])(
     await expect
       .poll(() => installation.homeAssistant.listEntities().every(({ isAvailable }) => isAvailable))
       .toBe(true);
-    await checkAllKinds(installation.household, installation);
+    // The last case checks Matter after these two restarts as well.
+    const isMqttParty = name === 'broker' || name === 'homeAssistant';
+    const { household, homeAssistant } = installation;
+    await checkAllKinds(household, isMqttParty ? { homeAssistant } : installation);
     expect(listIdentities()).toEqual(expectedIdentities);
     expect(installation.homeAssistant.removedUniqueIds).toEqual([]);
   },

@@ -10,7 +10,8 @@ export async function createHousehold(stack: Stack) {
   const user = await stack.createUser();
   const entries = await Promise.all(
     modelNameSchema.exclude([REPEATED_MODEL]).options.map(async (model) => {
-      const board = await stack.simulator.addBoard({ model });
+      // An RSA key takes far longer to generate.
+      const board = await stack.simulator.addBoard({ model, firmware: { keyType: 'ec' } });
       const changes = { devices: [{ name: 'Light', displayName: 'Dimmer' }] };
       const node = await provisionBoard(
         user,

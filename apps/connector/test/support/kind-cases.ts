@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 
+export const REACHABLE = 'bridgedDeviceBasicInformation.reachable';
 export const TRANSITION = { transitionTime: 0, optionsMask: {}, optionsOverride: {} };
 
 /**

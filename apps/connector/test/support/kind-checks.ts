@@ -1,5 +1,8 @@
 import { expect } from 'vitest';
-import { KIND_CASES } from './kind-cases';
+import { KIND_CASES, REACHABLE } from './kind-cases';
+
+/** Each request of the Matter controller listens to one AbortSignal, and Node warns above 10. */
+const CONCURRENT_DEVICE_COUNT = 6;
 
 function listAdapterViews(kindCase, { homeAssistant, controller }) {
   const { entity, options: [stateOption, option] = [], command, states } = kindCase.homeAssistant;
@@ -7,6 +10,7 @@ function listAdapterViews(kindCase, { homeAssistant, controller }) {
     {
       states,
       readState: () => homeAssistant.readState(entity, stateOption),
+      readAvailability: () => homeAssistant.findEntity(entity)?.isAvailable,
       sendCommand: command && (() => homeAssistant.sendCommand(entity, command, { option })),
     },
   ];
@@ -14,10 +18,8 @@ function listAdapterViews(kindCase, { homeAssistant, controller }) {
     const { label = kindCase.device, attribute, request, states } = kindCase.matter;
     views.push({
       states,
-      readState: async () =>
-        (await controller.readAttribute(label, 'bridgedDeviceBasicInformation.reachable'))
-          ? controller.readAttribute(label, attribute)
-          : undefined,
+      readState: () => controller.readAttribute(label, attribute),
+      readAvailability: () => controller.readAttribute(label, REACHABLE),
       sendCommand: request && (() => controller.sendRequest(label, ...request)),
     });
   }
@@ -28,31 +30,26 @@ async function checkCase(kindCase, device, clients) {
   const { param, values } = kindCase;
   const options = { message: `device=${kindCase.device}, param=${param}` };
   const views = listAdapterViews(kindCase, clients);
-
-  async function expectValue(index) {
-    await expect.poll(() => device.readValue(param), options).toBe(values[index]);
-    for (const { readState, states } of views) {
-      await expect.poll(readState, options).toEqual(states[index]);
-    }
-  }
-
-  const commands = views.flatMap(({ sendCommand }) => sendCommand ?? []);
-  const reportValue = () => device.reportValue(param, values[1]);
-  for (const changeValue of commands.length > 0 ? commands : [reportValue]) {
+  for (const { states, readState, readAvailability, sendCommand } of views) {
+    await expect.poll(readAvailability, options).toBe(true);
     device.reportValue(param, values[0]);
-    await expectValue(0);
-    await changeValue();
-    await expectValue(1);
+    await expect.poll(readState, options).toEqual(states[0]);
+    await (sendCommand ? sendCommand() : device.reportValue(param, values[1]));
+    await expect.poll(() => device.readValue(param), options).toBe(values[1]);
+    await expect.poll(readState, options).toEqual(states[1]);
   }
 }
 
 /** Checks reports and commands of every device, with Home Assistant and any Matter controller. */
 export async function checkAllKinds({ devices }, clients) {
+  const sharedIterator = Object.entries(devices).values();
   await Promise.all(
-    Object.entries(devices).map(async ([name, device]) => {
-      const cases = KIND_CASES.filter((kindCase) => kindCase.device === name);
-      expect(cases, `cases of device=${name}`).not.toEqual([]);
-      for (const kindCase of cases) await checkCase(kindCase, device, clients);
+    Array.from({ length: CONCURRENT_DEVICE_COUNT }, async () => {
+      for (const [name, device] of sharedIterator) {
+        const cases = KIND_CASES.filter((kindCase) => kindCase.device === name);
+        expect(cases, `cases of device=${name}`).not.toEqual([]);
+        for (const kindCase of cases) await checkCase(kindCase, device, clients);
+      }
     }),
   );
 }

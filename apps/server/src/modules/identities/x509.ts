@@ -1,17 +1,9 @@
 import 'reflect-metadata';
-import {
-  createPrivateKey,
-  createPublicKey,
-  KeyObject,
-  randomBytes,
-  subtle,
-  type X509Certificate,
-} from 'node:crypto';
+import { createPublicKey, KeyObject, randomBytes, subtle, type X509Certificate } from 'node:crypto';
 import { isIP } from 'node:net';
 import * as x509 from '@peculiar/x509';
 import { DAY_MS } from '../../platform/clock';
 import { PRODUCT_NAME } from '../../platform/config/config';
-import { encodeCertificate } from './certificate-encoder';
 import { generateSerialNumber, UNLIMITED_VALIDITY } from './certificate-order';
 
 const KEY_ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
@@ -89,33 +81,32 @@ function buildServerExtensions(serverHosts: string[]): x509.Extension[] {
 }
 
 /** Returns the certificate as PEM. */
-export type CertificateSigner = (subject: CertificateSubject) => string;
+export type CertificateSigner = (subject: CertificateSubject) => Promise<string>;
 
 export async function createCertificateSigner(
   authority: KeyAndCertificate,
 ): Promise<CertificateSigner> {
   const issuer = new x509.X509Certificate(authority.certificatePem);
-  const issuerName = Buffer.from(issuer.subjectName.toArrayBuffer());
-  const signingKey = createPrivateKey(authority.privateKeyPem);
+  const signingKey = await importSigningKey(authority);
   const commonExtensions = [
     new x509.BasicConstraintsExtension(false, undefined, true),
     new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
     await x509.AuthorityKeyIdentifierExtension.create(issuer.publicKey),
   ];
   const clientExtensions = [new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.clientAuth])];
-  return ({ commonName, publicKey, serverHosts, previousCertificate }) => {
+  return async ({ commonName, publicKey, serverHosts, previousCertificate }) => {
     const usageExtensions = serverHosts ? buildServerExtensions(serverHosts) : clientExtensions;
-    const fields = {
-      subject: Buffer.from(new x509.Name([{ CN: [commonName] }]).toArrayBuffer()),
-      issuer: issuerName,
+    const certificate = await x509.X509CertificateGenerator.create({
+      subject: [{ CN: [commonName] }],
+      issuer: issuer.subjectName,
       publicKey: publicKey.export({ type: 'spki', format: 'der' }),
+      signingKey,
+      signingAlgorithm: KEY_ALGORITHM,
       serialNumber: generateSerialNumber(previousCertificate),
       ...(serverHosts ? getServerValidity() : UNLIMITED_VALIDITY),
-      extensions: [...commonExtensions, ...usageExtensions].map(({ rawData }) =>
-        Buffer.from(rawData),
-      ),
-    };
-    return `${x509.PemConverter.encode(encodeCertificate(fields, signingKey), 'CERTIFICATE')}\n`;
+      extensions: [...commonExtensions, ...usageExtensions],
+    });
+    return `${certificate.toString()}\n`;
   };
 }
 

@@ -8,7 +8,8 @@ export const rollouts = {
     count: '{{count}} selected',
     all: 'Select all',
     allMatches: 'Select all matches',
-    clear: 'Clear selection',
+    clear: 'Clear',
+    clearSelection: 'Clear selection',
     tooMany: 'A rollout has at most {{count}} nodes. Narrow the filters.',
   },
   form: {

@@ -2,7 +2,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Option } from '../overlays/option-dialog';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
-import { createThemedStyles, radii, sizes, spacing } from '../theme';
+import { createThemedStyles, radii, sizes, spacing, useWindowLayout } from '../theme';
 
 const TRACK_PADDING = 3;
 
@@ -28,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const { isNarrow } = useWindowLayout();
   const trackInset = size === 'small' ? (sizes.touchTarget - sizes.chip) / 2 : 0;
   const segmentInset = { marginVertical: trackInset + TRACK_PADDING };
 
@@ -46,7 +47,14 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
             stateLayerStyle={segmentInset}
           >
-            <View style={[styles.segment, segmentInset, isSelected && styles.selectedSegment]}>
+            <View
+              style={[
+                styles.segment,
+                isNarrow && styles.narrowSegment,
+                segmentInset,
+                isSelected && styles.selectedSegment,
+              ]}
+            >
               <Text
                 variant={size === 'small' ? 'labelMedium' : 'labelLarge'}
                 weight={isSelected ? 'semibold' : 'medium'}
@@ -85,5 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
   },
+  narrowSegment: { paddingHorizontal: spacing.sm },
   selectedSegment: { backgroundColor: colors.surface },
 }));

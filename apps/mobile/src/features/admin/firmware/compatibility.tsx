@@ -5,11 +5,13 @@ import { useAdminQuery } from '../admin-queries';
 import type { SelectedNode } from '../fleet/fleet-selection';
 
 const MAX_NAME_COUNT = 3;
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
 export function formatNodeNames(nodes: SelectedNode[]): string {
   const names = nodes
-    .slice(0, MAX_NAME_COUNT)
     .map(({ id, name }) => name || id)
+    .sort(nameCollator.compare)
+    .slice(0, MAX_NAME_COUNT)
     .join(', ');
   const count = nodes.length - MAX_NAME_COUNT;
   return count > 0 ? t('rollouts.form.moreNames', { names, count }) : names;

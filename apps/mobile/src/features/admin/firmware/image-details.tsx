@@ -15,9 +15,12 @@ function formatChip(chip: string): string {
   return chip.toUpperCase().replace(/^ESP32(?=.)/, '$&-');
 }
 
-export function describeImage({ isArduino, projectName, version, chip, createdAt }: FirmwareImage) {
+export function describeImage(image: FirmwareImage): string {
+  const { isArduino, projectName, version, chip, createdAt } = image;
   const build = isArduino ? t('firmware.images.sketch') : `${projectName} ${version}`;
-  return [build, formatChip(chip), formatDateTime(createdAt)].join(' · ');
+  return [build, formatChip(chip), formatDateTime(createdAt)]
+    .filter((text) => text !== image.label)
+    .join(' · ');
 }
 
 export function ImageDetails({ image }: { image: FirmwareImage }) {

@@ -8,7 +8,7 @@ export const NODE_STATUSES = ['failed', 'updating', 'waiting', 'cancelled', 'suc
 export const APPEARANCE_BY_STATUS = {
   failed: { tone: 'error', icon: 'alert-circle', color: 'error' },
   updating: { tone: 'primary', icon: 'update', color: 'primary' },
-  waiting: { tone: 'neutral', icon: 'clock-outline', color: 'outlineVariant' },
+  waiting: { tone: 'neutral', icon: 'clock-outline', color: 'disabledFill' },
   cancelled: { tone: 'neutral', icon: 'minus-circle-outline', color: 'outline' },
   succeeded: { tone: 'success', icon: 'check-circle', color: 'success' },
 } as const satisfies Record<UpdateStatus, unknown>;

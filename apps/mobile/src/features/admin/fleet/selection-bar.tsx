@@ -83,6 +83,7 @@ export function SelectionBar({ filter, nodes }: { filter: FleetFilter; nodes: Fl
           variant="text"
           size="small"
           label={t('rollouts.selection.clear')}
+          aria-label={t('rollouts.selection.clearSelection')}
           disabled={count === 0}
           onPress={clearSelection}
         />

@@ -1,16 +1,17 @@
 import { BoardClock } from '@sdc/dev/simulator/board/board-clock';
 import { createSocketOpener } from '@sdc/dev/simulator/mqtt/broker-socket';
 import { Simulator } from '@sdc/dev/simulator/simulator';
-import { readdirSync, readFileSync } from 'node:fs';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { aggregateSamples, packHistory } from '../../src/modules/history/history-maintenance';
+import { HOUR_MS } from '../../src/platform/clock';
+import { countStoredSamples, listLegacyTableNames } from '../history/stored-history';
 import { insertAdmin } from '../support/admin-fixtures';
 import { createManualClock } from '../support/manual-clock';
 import { generateSchemaName, TEST_DATABASE_URL } from '../support/test-database';
 import { startTestServer } from '../support/test-server';
 import { readAccount } from './read-account';
-
-const RELEASES_URL = new URL('releases/', import.meta.url);
+import { listReleaseVersions, readReleaseFile } from './release-files';
 
 /** Restores `dump` as `schema`, and returns the names of its empty tables. */
 async function restoreDump(dump: string, schema: string) {
@@ -32,11 +33,9 @@ async function restoreDump(dump: string, schema: string) {
   }
 }
 
-describe.each(readdirSync(RELEASES_URL))('a database of release %s', (version) => {
-  const readReleaseFile = (name) =>
-    readFileSync(new URL(`${version}/${name}`, RELEASES_URL), 'utf8');
+describe.each(listReleaseVersions())('a database of release %s', (version) => {
   const { time, appSecret, accounts, resetCode, flash } = JSON.parse(
-    readReleaseFile('recording.json'),
+    readReleaseFile(version, 'recording.json'),
   );
   const [owner, guest, buyer] = accounts;
   const createApi = ({ accessToken }) => server.createApi(() => accessToken);
@@ -45,7 +44,7 @@ describe.each(readdirSync(RELEASES_URL))('a database of release %s', (version) =
 
   beforeAll(async () => {
     const schema = generateSchemaName();
-    emptyTableNames = await restoreDump(readReleaseFile('dump.sql'), schema);
+    emptyTableNames = await restoreDump(readReleaseFile(version, 'dump.sql'), schema);
     const clock = createManualClock();
     clock.shiftSystemTime(Date.parse(time) - clock.getTimeMs());
     server = await startTestServer({
@@ -63,6 +62,20 @@ describe.each(readdirSync(RELEASES_URL))('a database of release %s', (version) =
     expect(await readAccount(createApi(account), Date.parse(time))).toMatchObject(
       account.responses,
     );
+  });
+
+  it('converts the history in the background, and shows the same once all is packed', async () => {
+    const { database, pool } = server;
+    await expect.poll(() => listLegacyTableNames(pool)).toEqual([]);
+    const sampleCount = await countStoredSamples(pool);
+    const laterTimeMs = Date.parse(time) + 2 * HOUR_MS;
+    await aggregateSamples(database, laterTimeMs);
+    await packHistory(database, laterTimeMs);
+
+    expect((await pool.query('select from history_samples')).rowCount).toBe(0);
+    expect(await countStoredSamples(pool)).toBe(sampleCount);
+    const { histories } = await readAccount(createApi(owner), Date.parse(time));
+    expect(histories).toMatchObject(owner.responses.histories);
   });
 
   it('offers the first-run link and lists the existing nodes in the fleet', async () => {

@@ -2,7 +2,10 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { ceilToPeriod, floorToPeriod, HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregates';
 import { listReadings, USAGE_RESOLUTION_US, type CounterReading } from './counter-usage';
-import { HistoryRepository, matchSeries, type SeriesRange } from './history.repository';
+import { HistoryRepository, type SeriesRange } from './history.repository';
+import { matchSeries, MAX_TIME_US } from './storage/series-sql';
+import { selectAggregates } from './storage/stored-aggregates';
+import { selectSamples } from './storage/stored-samples';
 import { UnknownIntervalRepository } from './unknown-intervals.repository';
 
 /** Reads a counter from its aggregates, so the cost does not depend on the sample rate. */
@@ -42,9 +45,10 @@ export class CounterReadingRepository {
 
   /** Returns whole hours. */
   private async widenToReadings(range: SeriesRange): Promise<SeriesRange> {
+    const watermarkUs = sql`(select aggregated_until_us from history_watermark)`;
     const samples = sql`
-      history_samples where ${matchSeries(range)} and value > 0
-        and time_us >= (select aggregated_until_us from history_watermark)`;
+      ${selectSamples({ ...range, startUs: watermarkUs, endUs: MAX_TIME_US })} samples
+      where value > 0`;
     const hours = sql`
       history_aggregates where ${matchSeries(range)} and max_value > 0
         and period_us = ${HOURLY_PERIOD_US}`;
@@ -68,10 +72,9 @@ export class CounterReadingRepository {
 
   /** Later than `cutoffUs` if the retention was extended after samples had expired. */
   private async findShortPeriodStart(range: SeriesRange, cutoffUs: number): Promise<number> {
+    const retainedRange = { ...range, startUs: Math.max(range.startUs, cutoffUs) };
     const { rows } = await sql<{ timeUs: number | null }>`
-      select min(time_us) as time_us from history_aggregates
-      where ${matchSeries(range)} and period_us = ${SHORT_PERIOD_US}
-        and time_us >= ${Math.max(range.startUs, cutoffUs)} and time_us < ${range.endUs}
+      select min(time_us) as time_us from ${selectAggregates(retainedRange, SHORT_PERIOD_US)} periods
     `.execute(this.database);
     return floorToPeriod(rows[0]?.timeUs ?? range.endUs, HOURLY_PERIOD_US);
   }

@@ -6,6 +6,8 @@ import { floorToPeriod, HOURLY_PERIOD_US, SHORT_PERIOD_US } from './aggregates';
 import { HistoryStorageRepository } from './history-storage.repository';
 import { OfflineIntervalRepository } from './offline-intervals.repository';
 import { MIN_SAMPLE_TIME_MS } from './sample-recorder';
+import { dropLegacyTables } from './storage/legacy-tables';
+import { packCompletedHours } from './storage/packing';
 import { UnknownIntervalRepository } from './unknown-intervals.repository';
 
 /** A report is committed or has failed within this time, so none lands behind the watermark. */
@@ -30,6 +32,16 @@ export async function aggregateSamples(database: Database, currentTimeMs: number
     await repository.rewindWatermark(isLargeStep ? 0 : floorToPeriod(untilUs, HOURLY_PERIOD_US));
   }
   await repository.advanceWatermark(untilUs);
+}
+
+/** Changes only the form of storage, so it may stop at any time and run in several processes. */
+export async function packHistory(
+  database: Database,
+  currentTimeMs: number,
+  stopSignal?: AbortSignal,
+): Promise<void> {
+  await packCompletedHours(database, currentTimeMs * 1000, stopSignal);
+  await dropLegacyTables(database, stopSignal);
 }
 
 export async function deleteExpiredHistory(

@@ -2,12 +2,20 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import {
   aggregateColumns,
-  aggregateGroupColumns,
   HOURLY_PERIOD_US,
   sampleGroupColumns,
   SHORT_PERIOD_US,
 } from './aggregates';
 import type { Sample } from './sample-deduplicator';
+import {
+  forceIndexLookups,
+  MAX_TIME_US,
+  referenceSeries,
+  selectSeries,
+} from './storage/series-sql';
+import { addAggregates, selectAggregates, unpackAggregates } from './storage/stored-aggregates';
+import { selectSamples, selectSampleSeries } from './storage/stored-samples';
+import { disableStatementTimeout, runWithWatermark } from './storage/watermark-lock';
 
 export interface SampleChanges {
   samples: Sample[];
@@ -24,36 +32,41 @@ export interface OmittedSamples extends Pick<Sample, 'nodeId' | 'paramKey' | 'ti
   lastValue: number;
 }
 
-/** Lists the distinct series with one index lookup each, instead of reading every row. */
-function listSeries(table: 'history_samples' | 'history_aggregates') {
-  return sql`
-    with recursive series as (
-      (select ownership_id, param_key from ${sql.table(table)} order by 1, 2 limit 1)
-      union all
-      select next.* from series, lateral (
-        select ownership_id, param_key from ${sql.table(table)}
-        where (ownership_id, param_key) > (series.ownership_id, series.param_key)
-        order by 1, 2 limit 1
-      ) next
-    )`;
-}
+const periodLengths = sql`unnest(${[SHORT_PERIOD_US, HOURLY_PERIOD_US]}::bigint[]) as period_us`;
 
-/** Adds the rows of `additions`, none of which spans two short periods, to both periods. */
+/**
+ * Adds the rows of `additions`, none of which spans two short periods, to both periods. A row of a
+ * legacy table causes no conflict, so it is deleted and added as well.
+ */
 const addToAggregates = sql`
-  insert into history_aggregates as stored
-    (ownership_id, param_key, period_us, time_us, ${aggregateColumns}, has_omitted_samples)
-  select ownership_id, param_key, period_us, time_us / period_us * period_us,
-    ${aggregateGroupColumns}, bool_or(is_omitted)
-  from additions, unnest(${[SHORT_PERIOD_US, HOURLY_PERIOD_US]}::bigint[]) as period_us
-  group by 1, 2, 3, 4
-  order by 1, 2, 3, 4
-  on conflict (ownership_id, param_key, period_us, time_us) do update set
-    sample_count = stored.sample_count + excluded.sample_count,
-    value_sum = stored.value_sum + excluded.value_sum,
-    min_value = least(stored.min_value, excluded.min_value),
-    max_value = greatest(stored.max_value, excluded.max_value),
-    last_sample = greatest(stored.last_sample, excluded.last_sample),
-    has_omitted_samples = stored.has_omitted_samples or excluded.has_omitted_samples`;
+  period_additions as (
+    select ownership_id, param_key, period_us, time_us / period_us * period_us as time_us,
+      ${aggregateColumns}, is_omitted as has_omitted_samples
+    from additions, ${periodLengths}
+  ),
+  legacy_rows as (
+    delete from history_aggregates
+    where tableoid <> 'history_aggregates'::regclass and ctid = any(array(
+      select (
+        select ctid from history_aggregates
+        where tableoid <> 'history_aggregates'::regclass
+          and (ownership_id, param_key, period_us, time_us)
+            = (added.ownership_id, added.param_key, added.period_us, added.time_us)
+      ) from period_additions added
+    ))
+    returning *
+  )
+  ${addAggregates(sql`table period_additions`, sql`table legacy_rows`)}`;
+
+/** Summarizes the samples of every series by short period. */
+function selectSampleGroups(startUs: number, endUs: number) {
+  return sql`
+    select *, false as is_omitted from ${selectSampleSeries} series, lateral (
+      select min(time_us) as time_us, ${sampleGroupColumns}
+      from ${selectSamples({ ...referenceSeries('series'), startUs, endUs })} samples
+      group by time_us / ${SHORT_PERIOD_US}
+    ) periods`;
+}
 
 /** The lock keeps each ownership from being deleted before the transaction ends. */
 function selectOwnedSamples(samples: Sample[]) {
@@ -74,9 +87,6 @@ const isSameSample = sql`
   (stored.ownership_id, stored.param_key, stored.time_us)
     = (owned.ownership_id, owned.param_key, owned.time_us)`;
 
-/** A backlog that exceeded the statement timeout once would exceed it on every later run. */
-const disableStatementTimeout = sql`set local statement_timeout = 0`;
-
 /** Maintains the invariant that the aggregates count each sample before the watermark once. */
 export class HistoryStorageRepository {
   constructor(private readonly database: Database) {}
@@ -84,7 +94,9 @@ export class HistoryStorageRepository {
   /** Ignores a sample whose time is already stored, and aggregates a late one at once. */
   async saveTimeSeriesSamples({ samples, replacedSamples }: SampleChanges): Promise<void> {
     await this.database.transaction().execute(async (transaction) => {
-      const { aggregatedUntilUs } = await this.selectWatermark(transaction)
+      const { aggregatedUntilUs } = await transaction
+        .selectFrom('historyWatermark')
+        .selectAll()
         .forShare()
         .executeTakeFirstOrThrow();
       if (replacedSamples.length > 0) {
@@ -93,12 +105,17 @@ export class HistoryStorageRepository {
           delete from history_samples stored using owned where ${isSameSample}
         `.execute(transaction);
       }
+      const storedSamples = selectSamples({
+        ...referenceSeries('owned'),
+        startUs: sql`owned.time_us`,
+        endUs: sql`(owned.time_us + 1)`,
+      });
       await sql`
         with owned as (${selectOwnedSamples(samples)}),
         inserted as (
           insert into history_samples (ownership_id, param_key, time_us, value)
           select distinct on (1, 2, 3) ownership_id, param_key, time_us, value from owned
-          where not exists (select from history_samples stored where ${isSameSample})
+          where not exists ${storedSamples}
           returning *
         ),
         additions as (
@@ -106,15 +123,14 @@ export class HistoryStorageRepository {
             false as is_omitted
           from inserted where time_us < ${aggregatedUntilUs}
           group by 1, 2, time_us / ${SHORT_PERIOD_US}
-        )
+        ),
         ${addToAggregates}
       `.execute(transaction);
     });
   }
 
   async saveOmittedSamples(summaries: OmittedSamples[]): Promise<void> {
-    await this.runWithoutTimeout(async (transaction) => {
-      await this.selectWatermark(transaction).forShare().execute();
+    await runWithWatermark(this.database, 'share', async (transaction) => {
       await sql`
         with additions as (
           select ownerships.id as ownership_id, "paramKey" as param_key, "timeUs" as time_us,
@@ -126,7 +142,7 @@ export class HistoryStorageRepository {
           )
           join ownerships on node_id = "nodeId" and retained_until is null
           for key share of ownerships
-        )
+        ),
         ${addToAggregates}
       `.execute(transaction);
     });
@@ -134,17 +150,15 @@ export class HistoryStorageRepository {
 
   /** Counts the raw and omitted samples of each node between two whole hours. */
   async countNodeSamples(startUs: number, endUs: number) {
-    const isInSeries = sql`
-      ownership_id = ownerships.id and param_key = param_values.param_key
-      and time_us >= ${startUs} and time_us < ${endUs}`;
+    const series = { ownershipId: sql`ownerships.id`, paramKey: sql`param_values.param_key` };
+    const unaggregatedUs = sql`greatest(${startUs}, history_watermark.aggregated_until_us)`;
     const { rows } = await sql<{ nodeId: string; sampleCount: number }>`
       select node_id, sum(sample_count)::bigint as sample_count
       from ownerships join param_values using (node_id), history_watermark, lateral (
-        select sum(sample_count) as sample_count from history_aggregates
-        where ${isInSeries} and period_us = ${HOURLY_PERIOD_US}
+        select sum(sample_count) as sample_count
+        from ${selectAggregates({ ...series, startUs, endUs }, HOURLY_PERIOD_US)} hours
         union all
-        select count(*) from history_samples
-        where ${isInSeries} and time_us >= aggregated_until_us
+        select count(*) from ${selectSamples({ ...series, startUs: unaggregatedUs, endUs })} samples
       ) counts
       where sample_count > 0 group by node_id
     `.execute(this.database);
@@ -152,7 +166,8 @@ export class HistoryStorageRepository {
   }
 
   async getWatermarkUs(): Promise<number> {
-    return (await this.selectWatermark(this.database).executeTakeFirstOrThrow()).aggregatedUntilUs;
+    const query = this.database.selectFrom('historyWatermark').selectAll();
+    return (await query.executeTakeFirstOrThrow()).aggregatedUntilUs;
   }
 
   /**
@@ -160,40 +175,37 @@ export class HistoryStorageRepository {
    * reproduce is kept, at the cost of double weight in its mean for those that remain.
    */
   async rewindWatermark(timeUs: number): Promise<void> {
-    await this.runWithoutTimeout(async (transaction) => {
+    await runWithWatermark(this.database, 'update', async (transaction) => {
       await transaction
         .updateTable('historyWatermark')
         .set({ aggregatedUntilUs: sql`least(aggregated_until_us, ${timeUs})` })
         .execute();
       await sql`
-        delete from history_aggregates stored
-        where time_us >= ${timeUs} and not has_omitted_samples and sample_count <= (
-          select count(*) from history_samples
-          where ownership_id = stored.ownership_id and param_key = stored.param_key
-            and time_us >= stored.time_us and time_us < stored.time_us + period_us
+        with deleted as (
+          delete from history_packed_aggregates where hour_us >= ${timeUs} returning *
         )
+        ${addAggregates(unpackAggregates(sql`table deleted`))}
+      `.execute(transaction);
+      await sql`
+        delete from history_aggregates stored using (
+          select ownership_id, param_key, period_us, time_us / period_us * period_us as time_us,
+            sum(sample_count) as sample_count
+          from (${selectSampleGroups(timeUs, MAX_TIME_US)}) sample_groups, ${periodLengths}
+          group by 1, 2, 3, 4
+        ) raw
+        where (stored.ownership_id, stored.param_key, stored.period_us, stored.time_us)
+            = (raw.ownership_id, raw.param_key, raw.period_us, raw.time_us)
+          and not has_omitted_samples and stored.sample_count <= raw.sample_count
       `.execute(transaction);
     });
   }
 
   /** Aggregates the samples from the watermark to `untilUs`, which becomes the watermark. */
   async advanceWatermark(untilUs: number): Promise<void> {
-    await this.runWithoutTimeout(async (transaction) => {
-      const { aggregatedUntilUs } = await this.selectWatermark(transaction)
-        .forUpdate()
-        .executeTakeFirstOrThrow();
+    await runWithWatermark(this.database, 'update', async (transaction, aggregatedUntilUs) => {
       if (untilUs <= aggregatedUntilUs) return;
       await sql`
-        ${listSeries('history_samples')},
-        additions as (
-          select *, false as is_omitted from series, lateral (
-            select min(time_us) as time_us, ${sampleGroupColumns}
-            from history_samples
-            where ownership_id = series.ownership_id and param_key = series.param_key
-              and time_us >= ${aggregatedUntilUs} and time_us < ${untilUs}
-            group by time_us / ${SHORT_PERIOD_US}
-          ) periods
-        )
+        with additions as (${selectSampleGroups(aggregatedUntilUs, untilUs)}),
         ${addToAggregates}
       `.execute(transaction);
       await transaction
@@ -205,19 +217,23 @@ export class HistoryStorageRepository {
 
   /** Deletes the raw samples and the short aggregates before `cutoffUs`, a whole hour. */
   async deleteSamplesBefore(cutoffUs: number): Promise<void> {
-    const isExpired = sql`
-      (stored.ownership_id, stored.param_key) = (series.ownership_id, series.param_key)
-      and time_us < ${cutoffUs}`;
-    await this.runWithoutTimeout(async (transaction) => {
-      await sql`
-        ${listSeries('history_samples')}
-        delete from history_samples stored using series where ${isExpired}
-      `.execute(transaction);
-      await sql`
-        ${listSeries('history_aggregates')}
-        delete from history_aggregates stored using series
-        where period_us = ${SHORT_PERIOD_US} and ${isExpired}
-      `.execute(transaction);
+    const expiryConditionsByTable = {
+      history_samples: sql`time_us < ${cutoffUs}`,
+      history_packed_samples: sql`last_time_us < ${cutoffUs}`,
+      history_aggregates: sql`period_us = ${SHORT_PERIOD_US} and time_us < ${cutoffUs}`,
+      history_packed_aggregates: sql`hour_us < ${cutoffUs}`,
+    };
+    await runWithWatermark(this.database, 'share', async (transaction) => {
+      await forceIndexLookups.execute(transaction);
+      for (const [name, isExpired] of Object.entries(expiryConditionsByTable)) {
+        const table = sql.table(name);
+        const series = name === 'history_samples' ? selectSampleSeries : selectSeries(table);
+        await sql`
+          delete from ${table} stored using ${series} series
+          where (stored.ownership_id, stored.param_key) = (series.ownership_id, series.param_key)
+            and ${isExpired}
+        `.execute(transaction);
+      }
     });
   }
 
@@ -231,16 +247,5 @@ export class HistoryStorageRepository {
       .deleteFrom('historySamples')
       .where('ownershipId', '=', ownershipId)
       .execute();
-  }
-
-  private selectWatermark(transaction: Database) {
-    return transaction.selectFrom('historyWatermark').selectAll();
-  }
-
-  private runWithoutTimeout(execute: (transaction: Database) => Promise<void>): Promise<void> {
-    return this.database.transaction().execute(async (transaction) => {
-      await disableStatementTimeout.execute(transaction);
-      await execute(transaction);
-    });
   }
 }

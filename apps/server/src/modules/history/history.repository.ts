@@ -9,6 +9,9 @@ import {
   sampleGroupColumns,
   SHORT_PERIOD_US,
 } from './aggregates';
+import { matchSeries } from './storage/series-sql';
+import { selectAggregates } from './storage/stored-aggregates';
+import { selectFirstSamples, selectLastSample, selectSamples } from './storage/stored-samples';
 
 /** The samples of one param from `startUs` up to, but excluding, `endUs`. */
 export interface SeriesRange {
@@ -23,12 +26,19 @@ export type Bucket = Omit<
   'ownershipId' | 'paramKey' | 'periodUs' | 'hasOmittedSamples'
 >;
 
-export function matchSeries({ ownershipId, paramKey }: SeriesRange) {
-  return sql<boolean>`ownership_id = ${ownershipId} and param_key = ${paramKey}`;
-}
-
 function shrinkToWholePeriods({ startUs, endUs }: SeriesRange, periodUs: number) {
   return { startUs: ceilToPeriod(startUs, periodUs), endUs: floorToPeriod(endUs, periodUs) };
+}
+
+/** Sorts first, so that the rounding of a sum does not depend on the form of storage. */
+function groupByBucket(rows: Expression<unknown>, columns: Expression<unknown>, bucketUs: number) {
+  return sql<Bucket>`
+    select min(time_us) as time_us, ${columns}
+    from (
+      select *, time_us / ${bucketUs} as bucket_index from ${rows} unsorted
+      order by bucket_index, time_us
+    ) sorted
+    group by bucket_index`;
 }
 
 /**
@@ -36,16 +46,13 @@ function shrinkToWholePeriods({ startUs, endUs }: SeriesRange, periodUs: number)
  * edge also counts samples outside the range, so the edges are read at a finer resolution.
  */
 function selectBucketParts(range: SeriesRange, bucketUs: number, periodUs: number | null) {
-  const selectSamples = (startUs: number | Expression<unknown>, endUs: number) => sql`
-    select min(time_us) as time_us, ${sampleGroupColumns} from history_samples
-    where ${matchSeries(range)} and time_us >= ${startUs} and time_us < ${endUs}
-    group by time_us / ${bucketUs}`;
-  if (periodUs === null) return [selectSamples(range.startUs, range.endUs)];
+  const groupSamples = (startUs: number | Expression<unknown>, endUs: number) =>
+    groupByBucket(selectSamples({ ...range, startUs, endUs }), sampleGroupColumns, bucketUs);
+  if (periodUs === null) return [groupSamples(range.startUs, range.endUs)];
 
-  const selectAggregates = (aggregatePeriodUs: number, startUs: number, endUs: number) => sql`
-    select time_us, ${aggregateColumns} from history_aggregates
-    where ${matchSeries(range)} and period_us = ${aggregatePeriodUs}
-      and time_us >= ${startUs} and time_us < ${endUs}`;
+  const selectPeriods = (aggregatePeriodUs: number, startUs: number, endUs: number) => sql`
+    select time_us, ${aggregateColumns}
+    from ${selectAggregates({ ...range, startUs, endUs }, aggregatePeriodUs)} periods`;
   const outerRange = shrinkToWholePeriods(range, SHORT_PERIOD_US);
   const innerRange = shrinkToWholePeriods(range, periodUs);
   const aggregatedUntilUs = sql`greatest(
@@ -53,11 +60,11 @@ function selectBucketParts(range: SeriesRange, bucketUs: number, periodUs: numbe
     least(${outerRange.endUs}::bigint, (select aggregated_until_us from history_watermark))
   )`;
   return [
-    selectSamples(range.startUs, outerRange.startUs),
-    selectAggregates(SHORT_PERIOD_US, outerRange.startUs, innerRange.startUs),
-    selectAggregates(periodUs, innerRange.startUs, innerRange.endUs),
-    selectAggregates(SHORT_PERIOD_US, innerRange.endUs, outerRange.endUs),
-    selectSamples(aggregatedUntilUs, range.endUs),
+    groupSamples(range.startUs, outerRange.startUs),
+    selectPeriods(SHORT_PERIOD_US, outerRange.startUs, innerRange.startUs),
+    selectPeriods(periodUs, innerRange.startUs, innerRange.endUs),
+    selectPeriods(SHORT_PERIOD_US, innerRange.endUs, outerRange.endUs),
+    groupSamples(aggregatedUntilUs, range.endUs),
   ];
 }
 
@@ -65,16 +72,11 @@ export class HistoryRepository {
   constructor(private readonly database: Database) {}
 
   /** Exceeds `limit` only to include all samples that have the time of the last one. */
-  listSamples(range: SeriesRange, limit: number) {
-    return this.database
-      .selectFrom('historySamples')
-      .select(['timeUs', 'value'])
-      .where(matchSeries(range))
-      .where('timeUs', '>=', range.startUs)
-      .where('timeUs', '<', range.endUs)
-      .orderBy('timeUs')
-      .fetch(limit, 'with ties')
-      .execute();
+  async listSamples(range: SeriesRange, limit: number) {
+    const { rows } = await sql<{ timeUs: number; value: number }>`
+      select * from ${selectFirstSamples(range, limit)} samples order by time_us, value
+    `.execute(this.database);
+    return rows;
   }
 
   async hasHourlyAggregates(range: SeriesRange): Promise<boolean> {
@@ -88,10 +90,10 @@ export class HistoryRepository {
 
   /** Lists the hours that lack raw samples. Short aggregates expire together with those. */
   listIncompleteHours(range: SeriesRange): Promise<Bucket[]> {
+    const endUs = sql`(hours.time_us + ${HOURLY_PERIOD_US})`;
+    const hour = { ...range, startUs: sql`hours.time_us`, endUs };
     const isIncomplete = sql<boolean>`(has_omitted_samples or sample_count > (
-      select coalesce(sum(sample_count), 0) from history_aggregates
-      where ${matchSeries(range)} and period_us = ${SHORT_PERIOD_US}
-        and time_us >= hours.time_us and time_us < hours.time_us + ${HOURLY_PERIOD_US}
+      select coalesce(sum(sample_count), 0) from ${selectAggregates(hour, SHORT_PERIOD_US)} periods
     ))`;
     return this.selectOverlappingHours(range)
       .where(sql<boolean>`last_sample[1] >= ${range.startUs}`)
@@ -105,21 +107,17 @@ export class HistoryRepository {
    */
   async listBuckets(range: SeriesRange, bucketUs: number, periodUs: number | null) {
     const parts = sql.join(selectBucketParts(range, bucketUs, periodUs), sql` union all `);
-    const { rows } = await sql<Bucket>`
-      select min(time_us) as time_us, ${aggregateGroupColumns}
-      from (${parts}) parts
-      group by time_us / ${bucketUs}
-      order by 1
-    `.execute(this.database);
+    const buckets = groupByBucket(sql`(${parts})`, aggregateGroupColumns, bucketUs);
+    const { rows } = await sql<Bucket>`${buckets} order by bucket_index`.execute(this.database);
     return rows;
   }
 
   async findPreviousValue(range: SeriesRange): Promise<number | null> {
+    const lastSample = selectLastSample({ ...range, startUs: 0, endUs: range.startUs });
     const isBeforeRange = sql`${matchSeries(range)} and time_us < ${range.startUs}`;
     const { rows } = await sql<{ value: number | null }>`
       select (greatest(
-        (select array[time_us, value] from history_samples
-          where ${isBeforeRange} order by time_us desc limit 1),
+        (select array[time_us, value] from ${lastSample} sample),
         (select last_sample from history_aggregates
           where ${isBeforeRange} and period_us = ${HOURLY_PERIOD_US}
             and last_sample[1] < ${range.startUs}

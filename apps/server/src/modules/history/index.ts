@@ -6,7 +6,7 @@ import type { NodesModule } from '../nodes';
 import type { NotificationsModule } from '../notifications';
 import type { StateModule } from '../state';
 import { DroppedSampleCounter } from './dropped-sample-counter';
-import { aggregateSamples, deleteExpiredHistory } from './history-maintenance';
+import { aggregateSamples, deleteExpiredHistory, packHistory } from './history-maintenance';
 import { HistoryStorageRepository } from './history-storage.repository';
 import { HistoryService } from './history.service';
 import { OfflineIntervalRepository } from './offline-intervals.repository';
@@ -18,6 +18,7 @@ export type { TimeSeries } from './sample-recorder';
 export type { SampleRecorder };
 
 const SUMMARY_SAVE_INTERVAL_MS = 2000;
+const PACKING_INTERVAL_MS = 15 * MINUTE_MS;
 
 interface HistoryModuleDependencies {
   nodes: NodesModule;
@@ -90,6 +91,12 @@ export function createHistoryModule(
     name: 'history aggregation',
     intervalMs: MINUTE_MS,
     runTask: () => aggregateSamples(database, clockGuard.getEarliestDate().getTime()),
+  });
+  lifecycle.addPeriodicTask({
+    name: 'history packing',
+    intervalMs: PACKING_INTERVAL_MS,
+    runTask: (stopSignal) =>
+      packHistory(database, clockGuard.getEarliestDate().getTime(), stopSignal),
   });
   lifecycle.addRetentionTask('history', (time) =>
     deleteExpiredHistory(database, config.history, time.getTime()),

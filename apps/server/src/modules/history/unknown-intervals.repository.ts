@@ -2,16 +2,21 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { SHORT_PERIOD_US } from './aggregates';
 import type { SeriesRange } from './history.repository';
+import { MAX_TIME_US, referenceSeries } from './storage/series-sql';
+import { selectAggregates } from './storage/stored-aggregates';
+import { selectFirstSamples } from './storage/stored-samples';
 
-const isSameSeries = sql`ownership_id = stored.ownership_id and param_key = stored.param_key`;
+const series = { ...referenceSeries('stored'), endUs: MAX_TIME_US };
+const nextSamples = selectFirstSamples({ ...series, startUs: sql`(stored.start_us + 1)` }, 1);
+const laterPeriods = selectAggregates(
+  { ...series, startUs: sql`(stored.start_us - ${SHORT_PERIOD_US})` },
+  SHORT_PERIOD_US,
+);
 
 /** Null while the value is still unknown. Only an aggregate has the time of an omitted sample. */
 const intervalEndUs = sql`coalesce(end_us, least(
-  (select min(time_us) from history_samples where ${isSameSeries} and time_us > start_us),
-  (select last_sample[1]::bigint from history_aggregates
-    where ${isSameSeries} and period_us = ${SHORT_PERIOD_US}
-      and time_us > start_us - ${SHORT_PERIOD_US} and last_sample[1] > start_us
-    order by time_us limit 1)
+  (select min(time_us) from ${nextSamples} samples),
+  (select min(last_sample[1])::bigint from ${laterPeriods} periods where last_sample[1] > start_us)
 ))`;
 
 /** The periods in which a param had no valid value. The report commit inserts their starts. */

@@ -40,3 +40,7 @@ export function isCheckViolation(error: unknown): boolean {
 export function isForeignKeyViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === '23503';
 }
+
+export function isUndefinedTableError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '42P01';
+}

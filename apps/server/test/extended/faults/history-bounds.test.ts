@@ -2,6 +2,7 @@ import { execa } from 'execa';
 import { expect, it } from 'vitest';
 import { MAX_DAILY_SAMPLE_COUNT } from '../../../src/modules/history/sample-quota';
 import { DAY_MS, HOUR_MS } from '../../../src/platform/clock';
+import { countStoredSamples } from '../../history/stored-history';
 import { createNodeApi } from '../../nodes/node-fixture';
 import { buildParam } from '../../support/node-configs';
 import { useServerBundle } from '../../support/server-bundle';
@@ -81,7 +82,7 @@ it('stores 500,000 samples of one node in a day, also across a restart, then agg
   await node.connect();
   await node.reportValues({ Meter: { P0: 0 } });
 
-  expect(await countRows('history_samples')).toBe(MAX_DAILY_SAMPLE_COUNT);
+  expect(await countStoredSamples(server.pool)).toBe(MAX_DAILY_SAMPLE_COUNT);
   await waitUntil(async () => {
     const { points } = await ownerApi.getHistory(
       'P7',

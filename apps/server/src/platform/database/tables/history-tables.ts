@@ -1,12 +1,31 @@
 import type { ActivityDetail } from '@sdc/contracts';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
 
+/** The samples that are not packed yet. */
 interface HistorySamplesTable {
   ownershipId: number;
   paramKey: number;
   /** Microseconds since the Unix epoch. */
   timeUs: number;
   value: number;
+}
+
+/**
+ * Consecutive samples of one hour. The time of the sample at `index` is
+ * `baseTimeUs + index * stepUs + deviationsMs[index] * 1000 + remaindersUs[index]`.
+ */
+interface PackedSamplesTable {
+  ownershipId: number;
+  paramKey: number;
+  sampleCount: number;
+  /** The time of the first sample, rounded down to a millisecond. */
+  baseTimeUs: number;
+  lastTimeUs: number;
+  stepUs: number;
+  deviationsMs: number[];
+  /** Null if all are 0. */
+  remaindersUs: string[] | null;
+  sampleValues: number[];
 }
 
 /** Summary of the samples from `timeUs` to `timeUs + periodUs` that precede the watermark. */
@@ -23,6 +42,21 @@ interface HistoryAggregatesTable {
   lastSample: [timeUs: number, value: number];
   /** It also counts samples that exceeded the node's quota and were never stored. */
   hasOmittedSamples: Generated<boolean>;
+}
+
+/** The short aggregates of one hour, with one element of each array per period that has samples. */
+interface PackedAggregatesTable {
+  ownershipId: number;
+  paramKey: number;
+  hourUs: number;
+  sampleCounts: number[];
+  valueSums: number[];
+  minValues: number[];
+  maxValues: number[];
+  /** These also identify the periods. */
+  lastTimesUs: string[];
+  lastValues: number[];
+  omissionFlags: boolean[];
 }
 
 /** Periods from the report of an unknown value, such as `nan`, to the param's next sample. */
@@ -59,6 +93,8 @@ interface ActivityEntriesTable {
 export interface HistoryTables {
   historySamples: HistorySamplesTable;
   historyAggregates: HistoryAggregatesTable;
+  historyPackedSamples: PackedSamplesTable;
+  historyPackedAggregates: PackedAggregatesTable;
   historyWatermark: { aggregatedUntilUs: number };
   historyUnknownIntervals: UnknownIntervalsTable;
   offlineIntervals: OfflineIntervalsTable;

@@ -28,6 +28,7 @@ import * as notificationChannels from './migrations/024-notification-channels';
 import * as fleet from './migrations/025-fleet';
 import * as firmware from './migrations/026-firmware';
 import * as members from './migrations/027-members';
+import * as packedHistory from './migrations/028-packed-history';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -58,6 +59,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['025-fleet', fleet],
   ['026-firmware', firmware],
   ['027-members', members],
+  ['028-packed-history', packedHistory],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

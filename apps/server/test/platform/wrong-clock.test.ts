@@ -129,6 +129,7 @@ it('sends alerts and codes again after some were sent with the clock ahead', asy
 it('catches up after a real pause, also if no single run lasts a day', async () => {
   const { server, countRows } = await startHousehold();
   await server.restart();
+  const pauseTime = server.clock.getDate();
   server.clock.shiftSystemTime(ERROR_MS);
   await server.restart();
   for (const durationMs of [
@@ -144,9 +145,11 @@ it('catches up after a real pause, also if no single run lasts a day', async () 
     sessions: 0,
     shares: 0,
     shareRequests: 0,
-    notifications: 0,
     ownerships: 2,
   });
+  // The guest may have been told meanwhile that the access is over.
+  const notifications = await server.database.selectFrom('notifications').selectAll().execute();
+  expect(notifications.filter(({ createdAt }) => createdAt <= pauseTime)).toEqual([]);
 });
 
 it.each([HOUR_MS, ERROR_MS])(

@@ -1,12 +1,6 @@
 import { BoardClock } from './board/board-clock';
 import { ZERO_DELAYS, type BoardDelays } from './board/delays';
-import {
-  createFlash,
-  flashSchema,
-  type Flash,
-  type FlashOptions,
-  type NodeCredentials,
-} from './board/flash';
+import { createFlash, type Flash, type FlashOptions, type NodeCredentials } from './board/flash';
 import { createForeignCredentials } from './board/node-keys';
 import { getProvisioningName } from './board/qr-payload';
 import { SimulatedBoard } from './board/simulated-board';

@@ -5,7 +5,9 @@ import { WebSocketServer } from 'ws';
 import { connectToServer } from '../src/home/server-connection';
 
 it('sends no request to a stalled server, which would run it late', async () => {
-  const handleRequest = vi.fn((_request, response) => response.writeHead(202).end('{"results":[]}'));
+  const handleRequest = vi.fn((_request, response) =>
+    response.writeHead(202).end('{"results":[]}'),
+  );
   const server = createServer(handleRequest);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const socketServer = new WebSocketServer({ server, autoPong: false });

@@ -105,7 +105,7 @@ export function createClaimEndpoint(context: BoardContext): EndpointHandler {
   return createEndpointHandler(ClaimMessageSchema, async (request) => {
     const { status, fragment = {} } = await claim.handleMessage(request);
     return {
-      // eslint-disable-next-line @typescript-eslint/no-unsafe-enum-assignment -- the enum omits abort, which the app never sends
+      // oxlint-disable-next-line typescript/no-unsafe-enum-assignment -- the enum omits abort, which the app never sends
       type: request.type + 1,
       payload: { case: 'response' as const, value: { status, fragment } },
     };

@@ -1,12 +1,8 @@
 import { join } from 'node:path';
 import { ESLint } from 'eslint';
-import typescript from 'typescript-eslint';
 import { expect, it } from 'vitest';
 
-const eslint = new ESLint({
-  cwd: join(import.meta.dirname, '../../../..'),
-  overrideConfig: typescript.configs.disableTypeChecked,
-});
+const eslint = new ESLint({ cwd: join(import.meta.dirname, '../../../..') });
 
 it.each([
   ['modules/nodes/access', '../../accounts', 0],

@@ -30,18 +30,19 @@ export function evaluateComparison(
 ): boolean | null {
   if (reportedValue === null || typeof reportedValue !== typeof value) return null;
   const isEqual = areParamValuesEqual(value, reportedValue);
+  const difference = Number(reportedValue) - Number(value);
   switch (operator) {
     case 'eq':
       return isEqual;
     case 'ne':
       return !isEqual;
     case 'lt':
-      return !isEqual && reportedValue < value;
+      return !isEqual && difference < 0;
     case 'lte':
-      return isEqual || reportedValue < value;
+      return isEqual || difference < 0;
     case 'gt':
-      return !isEqual && reportedValue > value;
+      return !isEqual && difference > 0;
     case 'gte':
-      return isEqual || reportedValue > value;
+      return isEqual || difference > 0;
   }
 }

@@ -1,6 +1,6 @@
 import type { Bounds } from '@sdc/contracts';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { IconName } from '../primitives/icons';
 import { createThemedStyles, radii } from '../theme';

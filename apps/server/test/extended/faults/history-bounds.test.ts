@@ -59,7 +59,7 @@ it('stores 500,000 samples of one node in a day, also across a restart, then agg
   const params = paramNames.map((name) => buildParam(name, 'int', { properties: ['read'] }));
   // The quota starts again at midnight UTC, which must not fall within the test.
   const remainingDayMs = DAY_MS - (Date.now() % DAY_MS);
-  const { server, owner, node, ownerApi, countRows } = await startWithNode({
+  const { server, owner, node, ownerApi } = await startWithNode({
     config: { devices: [{ name: 'Meter', params }] },
   });
   if (remainingDayMs < HOUR_MS / 4) {

@@ -247,9 +247,11 @@ test('a firmware alert reaches everyone, and an offline alert those who asked', 
   serverClock.jumpTime(OFFLINE_ALERT_DELAY_MS + millisecondsInMinute);
   await expect(guestPage.getByRole('button', { name: 'Floor lamp is offline' })).toBeVisible();
 
+  await expect(ownerPage.getByRole('button', { name: 'too hot (2 times)' })).toBeVisible();
   await pressButton(ownerPage, 'Mark all read');
   await expect(ownerPage.getByText('New', { exact: true })).toHaveCount(0);
   expect((await owner.api.listNotifications()).notifications).toMatchObject([
+    { type: 'node.alert', isRead: true },
     { type: 'node.alert', isRead: true },
     { type: 'shareRequest.accepted', isRead: true },
   ]);

@@ -61,7 +61,7 @@ it.each([
 ])('lays out %j in %i columns', async (options, expectedColumnCount) => {
   const layoutSpy = jest.spyOn(gridLayoutModule, 'buildHomeRows');
   await renderDevices([buildLightNode()], options);
-  expect(layoutSpy).toHaveBeenLastCalledWith(expect.anything(), expectedColumnCount);
+  expect(layoutSpy.mock.lastCall[1].columnCount).toBe(expectedColumnCount);
 });
 
 it('switches a device from its tile, and names a slow write', async () => {

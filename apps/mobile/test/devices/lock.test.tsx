@@ -81,7 +81,7 @@ it.each([
   ],
   ['button', 'Buzzer', 'Send', buildLock(buildParam('Buzzer', { uiType: 'trigger' }))],
   ['radio', 'Unlock', 'Unlock', GARAGE_DOOR],
-  ['radio', 'Unlock', 'Unlock', UNTYPED_LOCK],
+  ['button', 'Hold to unlock', 'Unlock', UNTYPED_LOCK],
 ])('confirms the %s "%s", which may unlock', async (role, name, confirmLabel, device) => {
   const { listWrites } = await renderAppliance(device);
   await pressButton(/^Door/);

@@ -84,7 +84,7 @@ describe('permissions', () => {
     ['camera', 'blocked', /browser's settings/],
     ['camera', 'unsupported', /Paste/],
     ['ble', 'unsupported', /Chrome or Edge/],
-    ['ble', 'insecureOrigin', /HTTPS.*phone app/],
+    ['ble', 'insecureOrigin', /https:\/\/ address.*HTTPS_PORT/],
     ['softap', 'unsupported', /phone app/],
   ])('in a browser, %s %s says what to do without a button', (capability, status, pattern) => {
     expect(describePermission(capability, status, { canOpenSettings: false })).toMatchObject({

@@ -54,10 +54,10 @@ it('shows cached devices after an offline cold start', async () => {
 });
 
 it('restores the preferences and the favourites with the first page', async () => {
-  const { client, socket } = await launchConnectedApp(buildNodes(100));
+  const { client } = await launchConnectedApp(buildNodes(100));
   const favorites = [{ nodeId: 'node-1099', deviceName: 'Light' }];
   const preferences = { ...DEFAULT_PREFERENCES, version: 1, temperatureUnit: '°F', favorites };
-  socket.emitEvent({ type: 'preferences.updated', preferences });
+  client.getSocket().emitEvent({ type: 'preferences.updated', preferences });
   await advanceTime(100);
 
   const state = (await restartApp(client)).getNodeState();

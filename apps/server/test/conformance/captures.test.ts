@@ -33,6 +33,9 @@ async function replayCapture(captureName: string) {
   await node.associateUser(fixture.owner);
   const records = await readRecords(captureName, node.nodeId);
   const resetRecord = records.find(({ payload }) => payload?.includes('"esp-rmaker"'));
+  const finishedTimerRecord = records.find(({ payload }) =>
+    /"enabled":false.*"rsec"/.test(payload),
+  );
   const writes = [];
 
   for (const [index, record] of records.entries()) {
@@ -46,6 +49,13 @@ async function replayCapture(captureName: string) {
         ? listParams(payload)
         : []) {
         expect(await nodeApi.getValue(param, deviceName)).toEqual(value);
+      }
+      if (record === finishedTimerRecord) {
+        const message = await client.takeMessage();
+        expect(listParams(message.payload.toString())).toMatchObject([
+          { param: 'Schedules', value: [{ operation: 'disable' }] },
+        ]);
+        client.acknowledgeMessage(message);
       }
     } else if (
       records[index + 1]?.topic.endsWith('params/local') &&

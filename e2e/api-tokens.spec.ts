@@ -55,3 +55,17 @@ test('a token from Settings controls only its device, until it is revoked', asyn
   await page.goto('/activity');
   await expect(page.getByText(/^Your token “Node-RED” set Brightness of Floor lamp/)).toBeVisible();
 });
+
+test('an administrator creates a token for a build script', async ({ page, stack }) => {
+  const admin = await stack.createAdmin();
+  await signInUser(page, admin);
+  await page.goto('/settings/tokens');
+  await pressButton(page, 'New token');
+  await fillFields(page, { Name: 'Build' });
+  await page.getByRole('radio', { name: /^Can update firmware/ }).click();
+  await expect(page.getByRole('radio', { name: /^All my devices/ })).toBeHidden();
+  await pressButton(page, 'Create token');
+
+  await expect(page.getByText('Copy it now')).toBeVisible();
+  expect((await admin.api.listApiTokens()).tokens).toMatchObject([{ scopes: ['firmware'] }]);
+});

@@ -51,6 +51,7 @@ describe('creation', () => {
     ['an empty node list', { nodeIds: [] }, 'invalid_request'],
     ['an expiry in the past', { expiresAt: '2020-01-01T00:00:00Z' }, 'invalid_request'],
     ['the firmware scope of an ordinary user', { scopes: ['read', 'firmware'] }, 'forbidden'],
+    ['a node list for firmware', { scopes: ['firmware'], nodeIds: ['node'] }, 'invalid_request'],
     ['a node without access', { nodeIds: ['unknown'] }, 'forbidden'],
   ])('refuses %s', async (_description, fields, expectedCode) => {
     expect(await getOutcome(createToken(fields))).toBe(expectedCode);

@@ -152,6 +152,15 @@ it('gives a node one update at a time, and then the newest', async () => {
   expect(node.offers.map(({ fw_version }) => fw_version)).toEqual(['2.0', '2.2']);
 });
 
+it('cancels a waiting update when the version that the node has is rolled out', async () => {
+  const node = await fixture.addNode();
+  const faulty = await fixture.startRollout([node], { requiresApproval: true });
+  const reverting = await fixture.startRollout([node], { image: { version: '1.0' } });
+
+  await reverting.expectStates(['same_version']);
+  await faulty.expectStates(['superseded']);
+});
+
 it('lets the owner approve, follow and retry an update', async () => {
   const { api } = fixture.owner;
   const node = await fixture.addNode();

@@ -11,6 +11,7 @@ import {
 import { createTestNode, waitUntil } from '../support/test-node';
 import { startTestServer } from '../support/test-server';
 import {
+  acceptInvitation,
   addMember,
   ALL_NODES,
   createHousehold,
@@ -79,6 +80,17 @@ describe('a member with all nodes', () => {
 
     await owner.api.updateMember({ params, body: { addNodeIds: [nodeIds[0]] } });
     expect(await listNodeIds(guest)).toEqual(nodeIds);
+  });
+
+  it('gains nothing from a second link, which stays open for someone else', async () => {
+    const { owner, guest, otherUser, nodeIds } = await createHousehold(server);
+    await addMember(owner, guest, { ...ALL_NODES, excludedNodeIds: [nodeIds[0]] });
+    const invitation = await createInvitation(owner);
+
+    expect(await getOutcome(acceptInvitation(guest, invitation))).toBe('already_shared');
+    expect(await listNodeIds(guest)).toEqual([nodeIds[1]]);
+    await acceptInvitation(otherUser, invitation);
+    expect(await listNodeIds(otherUser)).toEqual(nodeIds);
   });
 
   it("loses a transferred node to the new owner's members", async () => {

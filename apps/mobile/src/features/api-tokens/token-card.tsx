@@ -25,7 +25,11 @@ const ICON_BY_SCOPE = {
   firmware: 'chip',
 } as const;
 
-function describeDevices({ nodeIds }: ApiToken, directory: readonly DirectoryEntry[]): string {
+function describeDevices(
+  { nodeIds, scopes }: ApiToken,
+  directory: readonly DirectoryEntry[],
+): string {
+  if (scopes.includes('firmware')) return t('apiTokens.allNodes');
   if (nodeIds === undefined) return t('apiTokens.allDevices');
   const listedIds = new Set(nodeIds);
   const nodes = directory.filter(({ id }) => listedIds.has(id));

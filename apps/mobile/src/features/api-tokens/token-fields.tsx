@@ -1,9 +1,10 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { t } from '../../i18n';
+import { useAuthState } from '../../services';
 import { FormTextField, ListCard, RadioRow, Section, Select } from '../../ui';
 import { NodeScopeField, type NodeScopeFieldProps } from './node-scope-field';
-import { DEVICE_SCOPES, UNLIMITED_LIFETIME, type TokenForm } from './use-token-form';
+import { ADMIN_SCOPES, DEVICE_SCOPES, UNLIMITED_LIFETIME, type TokenForm } from './use-token-form';
 
 const LIFETIME_OPTIONS = [
   { value: UNLIMITED_LIFETIME, label: t('apiTokens.form.unlimitedLifetime') },
@@ -19,6 +20,7 @@ interface TokenFieldsProps extends NodeScopeFieldProps {
 
 export function TokenFields({ form, ...scopeProps }: TokenFieldsProps) {
   const { control } = form;
+  const scopes = useAuthState().user?.isAdmin ? ADMIN_SCOPES : DEVICE_SCOPES;
   const { value: selectedScope, onChange: selectScope } = useController({
     control,
     name: 'scope',
@@ -39,7 +41,7 @@ export function TokenFields({ form, ...scopeProps }: TokenFieldsProps) {
       <Section title={t('apiTokens.form.access')}>
         <View role="radiogroup" aria-label={t('apiTokens.form.access')}>
           <ListCard>
-            {DEVICE_SCOPES.map((scope) => (
+            {scopes.map((scope) => (
               <RadioRow
                 key={scope}
                 title={t(`apiTokens.scopes.${scope}`)}
@@ -51,7 +53,7 @@ export function TokenFields({ form, ...scopeProps }: TokenFieldsProps) {
           </ListCard>
         </View>
       </Section>
-      <NodeScopeField {...scopeProps} />
+      {selectedScope !== 'firmware' && <NodeScopeField {...scopeProps} />}
       <Select
         label={t('apiTokens.form.lifetime')}
         options={LIFETIME_OPTIONS}

@@ -6,11 +6,12 @@ import { useZodForm } from '../../ui';
 import { useTokenCommand } from './token-queries';
 
 export const DEVICE_SCOPES = ['read', 'control'] as const;
+export const ADMIN_SCOPES = [...DEVICE_SCOPES, 'firmware'] as const;
 export const UNLIMITED_LIFETIME = 0;
 
 const tokenFormSchema = apiTokenRequestSchema
   .pick({ name: true })
-  .extend({ scope: z.enum(DEVICE_SCOPES), lifetimeDays: z.number() });
+  .extend({ scope: z.enum(ADMIN_SCOPES), lifetimeDays: z.number() });
 
 export type TokenForm = ReturnType<typeof useTokenForm>;
 
@@ -24,7 +25,7 @@ export function useTokenForm(
     schema: tokenFormSchema,
     defaultValues: { name: '', scope: 'read', lifetimeDays: UNLIMITED_LIFETIME },
     onSubmit: async ({ name, scope, lifetimeDays }) => {
-      const nodeIds = nodes?.map(({ id }) => id);
+      const nodeIds = scope === 'firmware' ? undefined : nodes?.map(({ id }) => id);
       const expiresAt =
         lifetimeDays === UNLIMITED_LIFETIME
           ? undefined

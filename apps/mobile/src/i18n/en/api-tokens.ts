@@ -10,6 +10,7 @@ export const apiTokens = {
   },
   scopes: { read: 'Can view', control: 'Can view and control', firmware: 'Can update firmware' },
   allDevices: 'All my devices, including new ones',
+  allNodes: 'Every node of this server',
   unavailableNodes_one: '{{count}} unavailable node',
   unavailableNodes_other: '{{count}} unavailable nodes',
   noExpiry: 'Never expires',
@@ -24,6 +25,7 @@ export const apiTokens = {
     scopeHints: {
       read: 'Values, history and scenes',
       control: 'Also changes values and runs scenes',
+      firmware: 'Uploads images and rolls them out to any node of this server',
     },
     devices: 'Devices',
     someDevices: 'Only selected devices',

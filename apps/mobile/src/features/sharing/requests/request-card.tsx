@@ -14,6 +14,7 @@ import {
   useTimeUntil,
 } from '../../../ui';
 import { DecisionButton } from '../decision-button';
+import { FutureSharesNote } from '../people/new-device-notices';
 import { formatNameList, listRequestedNames } from '../share-format';
 
 const COLLAPSED_NAME_COUNT = 6;
@@ -97,6 +98,7 @@ export function RequestCard({ request, direction, onAccepted }: RequestCardProps
       </View>
       <DeviceNames names={listRequestedNames(request.nodes)} />
       <RequestTerms request={request} />
+      {direction === 'incoming' && request.kind === 'transfer' && <FutureSharesNote />}
       {direction === 'incoming' ? (
         <ButtonRow>
           <DecisionButton request={request} decision="decline" variant="tonal" />

@@ -127,7 +127,13 @@ export class ApiTokenService {
 
   private async validateRequest(userId: string, request: ApiTokenRequest) {
     const { database } = this.dependencies;
-    if (request.scopes.includes('firmware') && !(await hasAdminRole(database, userId))) {
+    const hasFirmwareScope = request.scopes.includes('firmware');
+    if (hasFirmwareScope && request.nodeIds) {
+      throw new ServiceError('invalid_request', 'nodeIds does not apply to scope=firmware', {
+        userMessage: 'A token for firmware covers every node, so it cannot have a device list',
+      });
+    }
+    if (hasFirmwareScope && !(await hasAdminRole(database, userId))) {
       throw new ServiceError('forbidden', 'Scope requires an administrator: scope=firmware', {
         userMessage: 'Only an administrator can create a token for firmware',
       });

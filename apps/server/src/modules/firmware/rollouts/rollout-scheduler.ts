@@ -160,8 +160,8 @@ export class RolloutScheduler {
       for (const update of updates) {
         const { node, image } = update;
         const reason = findIncompatibility(node, image, currentTimeMs);
-        if (reason === 'same_version' && update.job !== null) {
-          // An earlier offer was installed after all.
+        if (reason === 'same_version') {
+          // The node got this version while it waited, as from an earlier offer.
           changes.push([update, { status: 'succeeded' }]);
         } else if (reason !== null) {
           changes.push([update, { status: 'failed', reason }]);

@@ -7,10 +7,11 @@ export type UpdateRow = UpdateColumns & {
   isSuperseded: boolean;
 };
 
+/** A later rollout of the version that a node has also replaces its earlier updates. */
 const IS_SUPERSEDED_SQL = sql<boolean>`exists (
   select from firmware_updates as later
   where later.node_id = firmware_updates.node_id and later.id > firmware_updates.id
-    and later.status in ('waiting', 'updating', 'succeeded'))`;
+    and (later.status in ('waiting', 'updating', 'succeeded') or later.reason = 'same_version'))`;
 
 export class UpdateRepository {
   constructor(private readonly database: Database) {}

@@ -31,6 +31,13 @@ function requireRecipient({ id, inviterId, email }: StoredInvitation, user: Memb
   }
 }
 
+/** Any node that such a member lacks was excluded, and a second link must not restore it. */
+function createMembershipError({ id }: StoredInvitation, userId: string): ServiceError {
+  return new ServiceError('already_shared', `User is a member: id=${id}, userId=${userId}`, {
+    userMessage: 'You have already joined. This link still works for someone else.',
+  });
+}
+
 /** Of several concurrent acceptances and a cancellation, exactly one succeeds. */
 export class InvitationAcceptanceService {
   constructor(private readonly dependencies: AcceptanceDependencies) {}
@@ -52,7 +59,8 @@ export class InvitationAcceptanceService {
       const nodeIds = offeredOwnerships.map(({ nodeId }) => nodeId);
       const member = await memberDirectory.findMember(address, scope.transaction);
 
-      if (offer.includesAllNodes && !member?.includesAllNodes) {
+      if (offer.includesAllNodes) {
+        if (member?.includesAllNodes) throw createMembershipError(invitation, userId);
         const repository = new MemberRepository(scope.transaction);
         await repository.startMembership(address, offer, invitation.excludedNodeIds);
       }

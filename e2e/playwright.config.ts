@@ -9,6 +9,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   use: {
     viewport: { width: 390, height: 844 },
+    actionTimeout: 60_000,
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',

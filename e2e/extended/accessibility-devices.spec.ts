@@ -1,6 +1,6 @@
 import { getTile, openDevice } from '../support/device-steps';
 import { expect, expectAccessiblePage, signInUser, test } from '../support/fixtures';
-import { openTab, pressButton } from '../support/page-steps';
+import { DEFERRED_SCRIPT_PATTERN, openTab, pressButton } from '../support/page-steps';
 import { auditDialog, auditScreen } from '../support/screen-audit';
 import { buildLightNames, shareNode } from '../support/sharing-steps';
 
@@ -116,10 +116,12 @@ test('the loading and error states are accessible', async ({ page, user, console
   consoleMonitor.allowError(NETWORK_ERROR_PATTERN);
   await page.route('/api/**', () => undefined);
   await page.routeWebSocket('/api/events', () => undefined);
+  const deferredScript = page.waitForResponse(DEFERRED_SCRIPT_PATTERN);
   await signInUser(page, user);
   await expect(page.getByRole('progressbar').first()).toBeVisible();
   await auditScreen(page, 'devices-loading', 'Devices');
 
+  await (await deferredScript).finished();
   await page.route('/api/**', (route) => route.abort());
   await page.context().setOffline(true);
   await auditScreen(page, 'devices-error', 'load your devices');

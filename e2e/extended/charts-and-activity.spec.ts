@@ -30,13 +30,15 @@ test('a meter shows its use per day across a reset, a gap and a daylight saving 
   const range = { startMs: Date.parse('2025-10-13T00:00+02:00'), hourCount: 16 * 24 };
   reportSeries(board, ['Energy Meter', 'Energy'], range, (hour) => {
     if (hour > 9.5 * 24 && hour < 10.5 * 24) return null;
-    return hour <= 200 ? 1000 + hour / 2 : (hour - 200) / 2;
+    return hour <= 349 ? 1000 + hour / 2 : (hour - 349) / 2;
   });
   await signInUser(page, user);
   await page.clock.setFixedTime('2025-10-28T12:00+01:00');
   await openDevice(page, 'Energy Meter');
   const card = page.getByRole('region', { name: 'History' });
   const chart = card.getByRole('slider');
+  // The reset on Monday lies in an hour whose samples have expired.
+  await expect(chart).toHaveAccessibleName(/27 Oct.*At least 18 kWh$/);
   await getButton(card, 'Previous week').click();
   await expect(chart).toHaveAccessibleName('History of Energy, 20 Oct – 26 Oct. 84.5 kWh');
   await card.scrollIntoViewIfNeeded();

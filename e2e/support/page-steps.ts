@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+export const DEFERRED_SCRIPT_PATTERN = '**/_expo/static/js/web/modules-*.js';
+
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }

@@ -122,7 +122,8 @@ function createConnectionServices(
 
 /** Reports, writes, presence and node views. */
 export function createStateModule(platform: Platform, { nodes }: { nodes: NodesModule }) {
-  const { clock, createRateLimiter, database, eventBus, lifecycle, logger, pool } = platform;
+  const { clock, createRateLimiter, database, eventBus, genericPlanPool, lifecycle, logger } =
+    platform;
   const { nodeAccessService, nodeConfigService, ownershipService } = nodes;
   const events = createStateEvents();
   const unsavedDisconnections = new UnsavedDisconnections(platform);
@@ -138,10 +139,10 @@ export function createStateModule(platform: Platform, { nodes }: { nodes: NodesM
     createRateLimiter,
     database,
     eventBus,
+    genericPlanPool,
     nodeAccessService,
     nodeConfigService,
     ownershipService,
-    pool,
   });
   const nodeLabelService = new NodeLabelService({
     logger,

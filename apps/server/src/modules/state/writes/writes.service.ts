@@ -43,7 +43,7 @@ const MAX_CACHED_GRANT_COUNT = 10_000;
 
 interface WriteDependencies extends Pick<
   Platform,
-  'clock' | 'createRateLimiter' | 'database' | 'eventBus' | 'pool'
+  'clock' | 'createRateLimiter' | 'database' | 'eventBus' | 'genericPlanPool'
 > {
   nodeAccessService: NodeAccessService;
   nodeConfigService: NodeConfigService;
@@ -69,7 +69,7 @@ export class WriteService {
   private readonly cachedGrants = new LRUCache<string, NodeGrant>({ max: MAX_CACHED_GRANT_COUNT });
 
   constructor(private readonly dependencies: WriteDependencies) {
-    this.repository = new WriteRepository(dependencies.database, dependencies.pool);
+    this.repository = new WriteRepository(dependencies.database, dependencies.genericPlanPool);
     this.rateLimiter = dependencies.createRateLimiter(WRITE_RATE_LIMIT);
     this.groupRateLimiter = dependencies.createRateLimiter(GROUP_RATE_LIMIT);
   }

@@ -55,17 +55,19 @@ export function selectSamples(range: RangeOperands) {
 /** Exceeds `limit` only to include all samples that have the time of the last one. */
 export function selectFirstSamples(range: RangeOperands, limit: number) {
   const takeFirst = sql`order by time_us fetch first ${sql.lit(limit)} rows with ties`;
+  // Only the first row can lack a sample of the range. The planner needs this bound to use the index.
+  const takeFirstRows = sql`order by last_time_us limit ${sql.lit(limit + 1)}`;
   const sufficientTimeUs = sql`(
     select last_time_us from (
       select last_time_us, sum(sample_count) over (order by last_time_us) as running_count
-      from (${selectPackedRows(range)} and base_time_us >= ${range.startUs}) packed
+      from (${selectPackedRows(range)} and base_time_us >= ${range.startUs} ${takeFirstRows}) packed
     ) counts
     where running_count >= ${limit} order by last_time_us limit 1
   )`;
   const samples = combineForms(
     sql`${selectRows(range)} ${takeFirst}`,
     sql`${selectPackedRows(range)} and last_time_us
-      <= coalesce(${sufficientTimeUs}, ${range.endUs}::bigint + ${HOURLY_PERIOD_US})`,
+      <= coalesce(${sufficientTimeUs}, ${range.endUs}::bigint + ${HOURLY_PERIOD_US}) ${takeFirstRows}`,
   );
   return sql`(${clipToRange(samples, range)} ${takeFirst})`;
 }

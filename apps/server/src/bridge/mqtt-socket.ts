@@ -14,6 +14,22 @@ const CHECKS_PER_SILENCE_TIMEOUT = 10;
 
 const parser = new PacketParser();
 
+/** Runs all tasks that are added before the first one is due in one callback of `schedule`. */
+function createTaskBatcher(schedule: (callback: () => void) => void) {
+  let tasks: (() => void)[] = [];
+  function runTasks(): void {
+    const dueTasks = tasks;
+    tasks = [];
+    for (const task of dueTasks) task();
+  }
+  return (task: () => void) => {
+    if (tasks.push(task) === 1) schedule(runTasks);
+  };
+}
+
+const deferChunk = createTaskBatcher(setImmediate);
+const deferAcknowledgement = createTaskBatcher((callback) => process.nextTick(callback));
+
 export interface SocketListener {
   /** Called whenever the node has sent something, even a part of a packet. */
   handleActivity(): void;
@@ -83,7 +99,7 @@ export class MqttSocket {
 
   sendAcknowledgement(messageId: Packet['messageId']): void {
     const bytes = generate({ cmd: 'puback', messageId });
-    process.nextTick(() => this.writeBytes(bytes));
+    deferAcknowledgement(() => this.writeBytes(bytes));
   }
 
   /** Closes the connection once the node has sent nothing for `timeoutMs`. */
@@ -140,7 +156,7 @@ export class MqttSocket {
   private receiveChunk(chunk: Buffer): void {
     this.silentCheckCount = 0;
     if (++this.pendingChunkCount > 1) this.updateFlow();
-    setImmediate(() => this.processChunk(chunk));
+    deferChunk(() => this.processChunk(chunk));
   }
 
   private processChunk(chunk: Buffer): void {

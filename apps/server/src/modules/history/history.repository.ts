@@ -9,7 +9,7 @@ import {
   sampleGroupColumns,
   SHORT_PERIOD_US,
 } from './aggregates';
-import { matchSeries } from './storage/series-sql';
+import { forceIndexLookups, matchSeries } from './storage/series-sql';
 import { selectAggregates } from './storage/stored-aggregates';
 import { selectFirstSamples, selectLastSample, selectSamples } from './storage/stored-samples';
 
@@ -73,9 +73,13 @@ export class HistoryRepository {
 
   /** Exceeds `limit` only to include all samples that have the time of the last one. */
   async listSamples(range: SeriesRange, limit: number) {
-    const { rows } = await sql<{ timeUs: number; value: number }>`
-      select * from ${selectFirstSamples(range, limit)} samples order by time_us, value
-    `.execute(this.database);
+    const { rows } = await this.database.transaction().execute(async (transaction) => {
+      // After a backlog, the planner would scan all the pages that packing has emptied.
+      await forceIndexLookups.execute(transaction);
+      return sql<{ timeUs: number; value: number }>`
+        select * from ${selectFirstSamples(range, limit)} samples order by time_us, value
+      `.execute(transaction);
+    });
     return rows;
   }
 

@@ -78,6 +78,14 @@ test('the settings are accessible', async ({ page, user, addNode }) => {
   await auditDialog(page, 'delete-account-confirmation', 'Delete account', 'Delete your account?');
 });
 
+test("an administrator's token form is accessible", async ({ page, stack }) => {
+  await signInUser(page, await stack.createAdmin());
+  await page.goto('/settings/tokens');
+  await pressButton(page, 'New token');
+  await page.getByRole('radio', { name: /^Can update firmware/ }).click();
+  await auditScreen(page, 'token-form-firmware', 'to any node of this server');
+});
+
 test('the API token screens are accessible', async ({ page, user, addNode }) => {
   await Promise.all([signInUser(page, user), addNode(user, {}, buildLightNames('Floor lamp'))]);
   await openTab(page, 'Settings');

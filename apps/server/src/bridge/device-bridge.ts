@@ -67,8 +67,8 @@ class DeviceBridge {
         this.invalidationCount++;
         this.certificateCheck.requestRun();
       }),
-      eventBus.addListener(nodeReleasedChannel, (release) => {
-        connectionRegistry.findConnection(release.nodeId)?.handleRelease(release);
+      eventBus.addListener(nodeReleasedChannel, ({ nodeId }) => {
+        connectionRegistry.findConnection(nodeId)?.handleRelease();
       }),
       eventBus.addListener(updatesOfferedChannel, (offers) => {
         for (const offer of offers) {

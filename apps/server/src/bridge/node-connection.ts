@@ -1,13 +1,11 @@
-import type { WriteRequest } from '@sdc/contracts';
+import { PARAM_WRITE_TIMEOUT_MS, type WriteRequest } from '@sdc/contracts';
 import type { IPublishPacket, ISubscribePacket, IUnsubscribePacket, Packet } from 'mqtt-packet';
 import type { UpdateTracker } from '../modules/firmware';
-import {
-  listErasingWrites,
-  type NodeRelease,
-  type PresenceService,
-  type ReportedState,
-  type ReportGapDetector,
-  type WriteDelivery,
+import type {
+  PresenceService,
+  ReportedState,
+  ReportGapDetector,
+  WriteDelivery,
 } from '../modules/state';
 import type { Timer } from '../platform/clock';
 import type { DuplicateFilter } from './duplicate-filter';
@@ -47,6 +45,7 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   private state?: ReportedState;
   private refreshTimer?: Timer;
   private lastMessageId = 0;
+  private isSubscribed = false;
   private isReplaced = false;
 
   constructor(
@@ -105,17 +104,19 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
 
   deliverWrites({ writes, timeoutMs, onDelivered }: WriteDelivery): boolean {
     if (!this.presenceMonitor.isOnline()) return false;
-    const timer = this.dependencies.clock.startTimeout(timeoutMs, () => this.close());
-    this.writesByMessageId.set(this.sendMessage(serializeWrites(writes)), { timer, onDelivered });
+    this.sendTrackedWrites(writes, timeoutMs, onDelivered);
     return true;
   }
 
-  handleRelease({ isReset }: NodeRelease): void {
-    if (this.state === undefined) return;
-    if (!isReset && this.presenceMonitor.isOnline()) {
-      this.sendOwnWrites(listErasingWrites(this.state));
-    }
-    this.state.clearValues();
+  handleRelease(): void {
+    this.state?.clearValues();
+    this.dependencies.reportService.loadState(this.nodeId).then(
+      ({ erasures }) => {
+        if (this.state) this.state.erasures = erasures;
+        this.sendErasures();
+      },
+      (cause: unknown) => this.socket.close(new Error('Erasures were not loaded', { cause })),
+    );
   }
 
   sendProbe(): void {
@@ -154,6 +155,25 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     if (writes.length > 0) this.sendMessage(serializeWrites(writes));
   }
 
+  /** An erasure stays stored until its PUBACK, so the next connection repeats a lost one. */
+  private sendErasures(): void {
+    if (!this.isSubscribed || this.socket.isClosed) return;
+    for (const { id, writes } of this.state?.erasures ?? []) {
+      this.sendTrackedWrites(writes, PARAM_WRITE_TIMEOUT_MS, () => {
+        this.dependencies.reportService
+          .deleteErasure(id)
+          .catch((cause: unknown) =>
+            this.socket.close(new Error(`Erasure was not deleted: id=${id}`, { cause })),
+          );
+      });
+    }
+  }
+
+  private sendTrackedWrites(writes: WriteRequest[], timeoutMs: number, onDelivered: () => void) {
+    const timer = this.dependencies.clock.startTimeout(timeoutMs, () => this.close());
+    this.writesByMessageId.set(this.sendMessage(serializeWrites(writes)), { timer, onDelivered });
+  }
+
   private handleAcknowledgement({ messageId }: Packet): void {
     const write = this.writesByMessageId.get(messageId);
     this.writesByMessageId.delete(messageId);
@@ -163,7 +183,8 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
 
   /** Stores the presence first, so a node that has its SUBACK is online in the API. */
   private async acceptSubscriptions({ messageId, subscriptions }: ISubscribePacket): Promise<void> {
-    if (subscriptions.some(({ topic }) => topic === this.topics.writeTopic)) {
+    const hasWriteTopic = subscriptions.some(({ topic }) => topic === this.topics.writeTopic);
+    if (hasWriteTopic) {
       this.refreshTimer ??= this.dependencies.clock.startTimeout(REFRESH_DELAY_MS, () =>
         this.sendOwnWrites(this.state?.listRefreshWrites() ?? []),
       );
@@ -181,6 +202,10 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
       this.topics.canSubscribe(topic) ? DELIVERY_QOS : SUBSCRIPTION_FAILURE_CODE,
     );
     this.socket.sendPacket({ cmd: 'suback', messageId, granted });
+    if (hasWriteTopic && !this.isSubscribed) {
+      this.isSubscribed = true;
+      this.sendErasures();
+    }
     this.updateLink?.handleSubscriptions(subscriptions.map(({ topic }) => topic));
   }
 

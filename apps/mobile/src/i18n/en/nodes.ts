@@ -70,7 +70,7 @@ export const nodes = {
       'Its names, history and activity are deleted, and everyone you shared it with loses access.',
     onlineEffect: 'Its schedules, scenes and names are also erased from the device.',
     offlineEffect:
-      "It's offline, so its schedules keep running, and its scenes and names stay on the device.",
+      "It's offline, so its schedules keep running until it next connects. They are then erased, with its scenes and names.",
     reset:
       'It keeps your Wi-Fi password and any code for local control. Before you add it again or pass it on, reset it to factory settings: on most devices, hold the button for more than 10 seconds.',
     confirm: 'Remove',

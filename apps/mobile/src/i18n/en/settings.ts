@@ -36,7 +36,7 @@ export const settings = {
     title: 'Delete account',
     warningTitle: "This can't be undone",
     warning:
-      'Your account is deleted with the names, rooms, history and activity of your devices. Schedules, scenes and names are erased from devices that are online; on the others, schedules keep running. Each device keeps your Wi-Fi password until you reset it to factory settings.',
+      'Your account is deleted with the names, rooms, history and activity of your devices. Schedules, scenes and names are erased from each device. On one that is offline, schedules keep running until it next connects. Each device keeps your Wi-Fi password until you reset it to factory settings.',
     ownedNodes_one: '{{count}} node will be released',
     ownedNodes_other: '{{count}} nodes will be released',
     sharedNodes_one: "You'll lose access to {{count}} shared node",

@@ -16,7 +16,7 @@ import { WriteDispatcher } from './writes/write-dispatcher';
 import { WriteSettlement } from './writes/write-settlement';
 import { WriteService } from './writes/writes.service';
 
-export { listErasingWrites, nodeReleasedChannel, type NodeRelease } from './former-owner-data';
+export { nodeReleasedChannel } from './former-owner-data';
 export type { PendingReport, ReportCommitPart } from './reports/report-commit';
 export type { ParamChange } from './reports/reported-changes';
 export type { ReportedParam, ReportedState } from './reports/reported-state';

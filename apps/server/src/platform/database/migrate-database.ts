@@ -29,6 +29,7 @@ import * as fleet from './migrations/025-fleet';
 import * as firmware from './migrations/026-firmware';
 import * as members from './migrations/027-members';
 import * as packedHistory from './migrations/028-packed-history';
+import * as pendingErasures from './migrations/029-pending-erasures';
 import { acquireAdvisoryLock } from './transaction';
 
 const MIGRATIONS = new Map<string, Migration>([
@@ -60,6 +61,7 @@ const MIGRATIONS = new Map<string, Migration>([
   ['026-firmware', firmware],
   ['027-members', members],
   ['028-packed-history', packedHistory],
+  ['029-pending-erasures', pendingErasures],
 ]);
 
 async function createMigrationTable(transaction: Database, schema: string): Promise<void> {

@@ -34,6 +34,12 @@ export interface ReportedParam {
   isChanged: boolean;
 }
 
+/** The writes that erase a former owner's data from the node. */
+export interface Erasure {
+  id: number;
+  writes: WriteRequest[];
+}
+
 /** Sends the writes that a report calls for because of a defect of the firmware. */
 interface CorrectionSender {
   clock: Clock;
@@ -71,6 +77,8 @@ export class ReportedState {
     readonly nodeId: string,
     public config: NodeConfig,
     storedValues: [paramKey: number, valueJson: string, isUnconfirmed: boolean][],
+    /** Those that the node had not acknowledged when the state was loaded. */
+    public erasures: Erasure[] = [],
   ) {
     const listKey = getServiceParamKeys(config).get(PARAM_TYPES.schedules);
     for (const [paramKey, valueJson, isUnconfirmed] of storedValues) {

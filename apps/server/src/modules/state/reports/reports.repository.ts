@@ -1,5 +1,7 @@
+import type { WriteRequest } from '@sdc/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
+import type { Erasure } from './reported-state';
 
 export class ReportRepository {
   constructor(private readonly database: Database) {}
@@ -8,10 +10,14 @@ export class ReportRepository {
     const storedValues = sql<[paramKey: number, valueJson: string, isUnconfirmed: boolean][]>`(
       select coalesce(json_agg(json_build_array(param_key, value::text, is_unconfirmed)), '[]')
       from param_values where param_values.node_id = node_states.node_id)`;
+    const erasures = sql<Erasure[]>`(
+      select coalesce(json_agg(json_build_object('id', id, 'writes', writes)), '[]')
+      from pending_erasures where pending_erasures.node_id = node_states.node_id)`;
     return this.database
       .selectFrom('nodeStates')
       .leftJoin('nodeConfigs', 'nodeConfigs.nodeId', 'nodeStates.nodeId')
       .select(['nodeStates.nodeId', 'configHash', storedValues.as('storedValues')])
+      .select(erasures.as('erasures'))
       .where('nodeStates.nodeId', '=', sql<string>`any(${nodeIds})`)
       .execute();
   }
@@ -25,6 +31,19 @@ export class ReportRepository {
       returning node_id
     `.execute(this.database);
     return rows.map(({ nodeId }) => nodeId);
+  }
+
+  async insertErasures(erasures: { nodeId: string; writes: WriteRequest[] }[]): Promise<void> {
+    const nodeIds = erasures.map(({ nodeId }) => nodeId);
+    const writeLists = erasures.map(({ writes }) => JSON.stringify(writes));
+    await sql`
+      insert into pending_erasures (node_id, writes)
+      select * from unnest(${nodeIds}::text[], ${writeLists}::json[])
+    `.execute(this.database);
+  }
+
+  async deleteErasure(id: number): Promise<void> {
+    await this.database.deleteFrom('pendingErasures').where('id', '=', id).execute();
   }
 
   async deleteValues(nodeIds: string[]): Promise<void> {

@@ -7,6 +7,7 @@ import { omitRestrictedValues, type NodeConfigService, type ParsedConfig } from 
 import { reportsCommittedChannel, type CommittedReport } from '../state-events';
 import type { WriteDispatcher } from '../writes/write-dispatcher';
 import type { WriteSettlement } from '../writes/write-settlement';
+import { eraseValues } from './erasures';
 import type { PendingReport, ReportCommitter } from './report-commit';
 import { listReportedChanges } from './reported-changes';
 import { ReportedState } from './reported-state';
@@ -71,6 +72,10 @@ export class ReportService {
   /** Calls `callback` after the commit. After an error, `state` is invalid and must be reloaded. */
   submitReport(state: ReportedState, report: Report, callback: CompletionCallback): void {
     const { clock, writeDispatcher } = this.dependencies;
+    // The firmware may build its boot report before it handles an erasure.
+    if (report.isBootReport) {
+      for (const { writes } of state.erasures) eraseValues(report.values, writes);
+    }
     const { params, values } = state.mergeValues(report.values);
     if (params.length === 0) {
       callback();
@@ -90,6 +95,11 @@ export class ReportService {
     this.queue.addItem({ state, timeUs, params, values, confirmedWrites, changes }, callback);
   }
 
+  /** Call it once the node has acknowledged the erasure. */
+  deleteErasure(id: number): Promise<void> {
+    return this.repository.deleteErasure(id);
+  }
+
   waitUntilIdle(): Promise<void> {
     return this.queue.waitUntilIdle();
   }
@@ -98,7 +108,8 @@ export class ReportService {
     const rows = await this.repository.listStoredStates(nodeIds);
     const states = new Map<string, ReportedState>();
     for (const row of await this.dependencies.nodeConfigService.attachConfigs(rows)) {
-      states.set(row.nodeId, new ReportedState(row.nodeId, row.config, row.storedValues));
+      const { nodeId, config, storedValues, erasures } = row;
+      states.set(nodeId, new ReportedState(nodeId, config, storedValues, erasures));
     }
     return nodeIds.map((id) => states.get(id) ?? new Error(`Node has no state: nodeId=${id}`));
   }

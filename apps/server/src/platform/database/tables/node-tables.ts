@@ -5,6 +5,7 @@ import type {
   ParamValue,
   ParamWrite,
   SetupSettings,
+  WriteRequest,
 } from '@sdc/contracts';
 import type { ColumnType, Generated } from 'kysely';
 
@@ -71,6 +72,13 @@ interface PendingSettingsTable {
   /** The ownership's `deviceNames` at the association. Null if no device is to be named. */
   formerDeviceNames: [deviceName: string, displayName: string][] | null;
   timeZone: string | null;
+}
+
+/** The writes that erase a former owner's data from a node, until it acknowledges them. */
+interface PendingErasuresTable {
+  id: Generated<number>;
+  nodeId: string;
+  writes: ColumnType<WriteRequest[], string, never>;
 }
 
 interface SharesTable {
@@ -152,6 +160,7 @@ export interface NodeTables {
   offlineAlerts: OfflineAlertsTable;
   associations: AssociationsTable;
   pendingSettings: PendingSettingsTable;
+  pendingErasures: PendingErasuresTable;
   reportedSecrets: ReportedSecretsTable;
   paramWrites: ParamWritesTable;
 }

@@ -91,6 +91,21 @@ it('follows a node through renaming, an outage, a transfer, release and revocati
   ]);
 });
 
+it('neither releases nor revokes a node if the log entry fails', async () => {
+  const [owner] = await insertUsers(server, 1);
+  const [nodeId] = await insertNodes(server, owner, 1);
+  const params = { nodeId };
+  await server.pool.query('alter table admin_actions add constraint fault check (false) not valid');
+  try {
+    await expect(admin.api.releaseFleetNode({ params })).rejects.toMatchObject({ status: 500 });
+    await expect(admin.api.revokeFleetNode({ params })).rejects.toMatchObject({ status: 500 });
+  } finally {
+    await server.pool.query('alter table admin_actions drop constraint fault');
+  }
+  const node = await admin.api.getFleetNode({ params });
+  expect(node).toMatchObject({ ownerEmail: owner.email, isRevoked: false });
+});
+
 it('returns each match of any search once, also beyond the texts that it scans', async () => {
   await insertNodes(server, admin, 1300);
   const nodes = await listNodes({ limit: 500 });

@@ -2,12 +2,13 @@ import { randomBytes, X509Certificate, type KeyObject } from 'node:crypto';
 import type { TLSSocket } from 'node:tls';
 import { DAY_MS, type Clock } from '../../platform/clock';
 import type { Database } from '../../platform/database/database';
+import type { TransactionScope } from '../../platform/database/transaction';
 import { ServiceError } from '../../platform/errors';
 import type { EventBus } from '../../platform/events/event-bus';
 import type { CertificateService, KeyAndCertificate } from './certificates.service';
 import {
   describeCertificate,
-  type IdentityRepository,
+  IdentityRepository,
   type OwnerAssignment,
 } from './identities.repository';
 import { certificateRevocationChannel, type NodeAuthenticator } from './node-authenticator';
@@ -101,14 +102,17 @@ export class IdentityService {
   }
 
   /** Permanently bars the node id from connecting. Returns false if it is unknown. */
-  async revokeIdentity(nodeId: string, { allowUnknown = false } = {}): Promise<boolean> {
+  async revokeIdentity(scope: TransactionScope, nodeId: string, { allowUnknown = false } = {}) {
+    const repository = new IdentityRepository(scope.transaction);
     const now = this.clock.getDate();
     if (allowUnknown) {
-      await this.identityRepository.insertIdentityIfMissing({ id: nodeId, claimedAt: now });
+      await repository.insertIdentityIfMissing({ id: nodeId, claimedAt: now });
     }
-    const isKnown = await this.identityRepository.revokeIdentity(nodeId, now);
-    if (isKnown) this.eventBus.publishMessage(certificateRevocationChannel, { nodeId });
-    return isKnown;
+    if (!(await repository.revokeIdentity(nodeId, now))) return false;
+    scope.addCommitCallback(() =>
+      this.eventBus.publishMessage(certificateRevocationChannel, { nodeId }),
+    );
+    return true;
   }
 
   /** The id differs in form from a node id, so a connection cannot restore the deleted identity. */

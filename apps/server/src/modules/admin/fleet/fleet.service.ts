@@ -7,10 +7,11 @@ import type {
 } from '@sdc/contracts';
 import { z } from 'zod';
 import type { Database } from '../../../platform/database/database';
+import { runTransaction } from '../../../platform/database/transaction';
 import { ServiceError } from '../../../platform/errors';
 import type { AdminActionLog } from '../../accounts';
 import type { IdentityService } from '../../identities';
-import type { NodeConfigService, OwnershipService } from '../../nodes';
+import type { NodeConfigService, NodeTransactionRunner, OwnershipService } from '../../nodes';
 import { parseCursor, splitPage } from '../page-cursor';
 import { copyEarlierConfigs } from './fleet-configs';
 import { FleetRepository, type FleetRow } from './fleet.repository';
@@ -24,6 +25,7 @@ interface FleetDependencies {
   adminActionLog: AdminActionLog;
   identityService: IdentityService;
   nodeConfigService: NodeConfigService;
+  nodeTransactionRunner: NodeTransactionRunner;
   ownershipService: OwnershipService;
 }
 
@@ -82,21 +84,28 @@ export class FleetService {
     return { ...formatNode(node), offlineIntervals };
   }
 
-  async releaseNode(adminUserId: string | null, nodeId: string): Promise<void> {
-    const { adminActionLog, ownershipService } = this.dependencies;
-    if (!(await ownershipService.releaseNode(nodeId))) {
-      throw new ServiceError('forbidden', `Node is unknown or has no owner: nodeId=${nodeId}`, {
-        userMessage: 'This node has no owner any more',
-      });
-    }
-    await adminActionLog.recordAction({ adminUserId, type: 'node.released', target: nodeId });
+  releaseNode(adminUserId: string | null, nodeId: string): Promise<void> {
+    const { adminActionLog, nodeTransactionRunner, ownershipService } = this.dependencies;
+    return nodeTransactionRunner.runTransaction(async (scope) => {
+      if (!(await ownershipService.releaseNode(scope, nodeId))) {
+        throw new ServiceError('forbidden', `Node is unknown or has no owner: nodeId=${nodeId}`, {
+          userMessage: 'This node has no owner any more',
+        });
+      }
+      const action = { adminUserId, type: 'node.released', target: nodeId } as const;
+      await adminActionLog.recordAction(action, scope.transaction);
+    });
   }
 
-  async revokeNode(adminUserId: string | null, nodeId: string, options?: { allowUnknown?: true }) {
-    const { adminActionLog, identityService } = this.dependencies;
-    if (!(await identityService.revokeIdentity(nodeId, options)))
-      throw createUnknownNodeError(nodeId);
-    await adminActionLog.recordAction({ adminUserId, type: 'node.revoked', target: nodeId });
+  revokeNode(adminUserId: string | null, nodeId: string, options?: { allowUnknown?: true }) {
+    const { adminActionLog, database, identityService } = this.dependencies;
+    return runTransaction(database, async (scope) => {
+      if (!(await identityService.revokeIdentity(scope, nodeId, options))) {
+        throw createUnknownNodeError(nodeId);
+      }
+      const action = { adminUserId, type: 'node.revoked', target: nodeId } as const;
+      await adminActionLog.recordAction(action, scope.transaction);
+    });
   }
 
   private async requireNode(nodeId: string): Promise<FleetRow> {

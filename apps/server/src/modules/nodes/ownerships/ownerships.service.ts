@@ -104,14 +104,12 @@ export class OwnershipService {
   }
 
   /** Removes a node from its owner for the operator. Returns false if it has no owner. */
-  releaseNode(nodeId: string): Promise<boolean> {
-    return this.dependencies.nodeTransactionRunner.runTransaction(async (nodeTransaction) => {
-      const [node] = await nodeTransaction.lockNodes([nodeId]);
-      const ownershipId = node?.ownershipId ?? null;
-      if (ownershipId === null) return false;
-      await this.endOwnerships(nodeTransaction, [{ nodeId, ownershipId }], 'removal');
-      return true;
-    });
+  async releaseNode(nodeTransaction: NodeTransaction, nodeId: string): Promise<boolean> {
+    const [node] = await nodeTransaction.lockNodes([nodeId]);
+    const ownershipId = node?.ownershipId ?? null;
+    if (ownershipId === null) return false;
+    await this.endOwnerships(nodeTransaction, [{ nodeId, ownershipId }], 'removal');
+    return true;
   }
 
   async removeUserOwnerships(userId: string): Promise<void> {

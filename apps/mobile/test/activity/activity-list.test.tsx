@@ -21,7 +21,7 @@ function buildBrightnessEntry(value, fields) {
 }
 
 /** Renders the Activity tab on a service whose requests and live entries the test controls. */
-async function renderActivity() {
+async function renderActivity(nodes = [buildLightNode()]) {
   const requests = [];
   const activityService = {
     listActivity: (query) =>
@@ -29,7 +29,7 @@ async function renderActivity() {
     subscribeToActivity: jest.fn(() => () => undefined),
   };
   const { account } = await renderWithServices(<ActivityScreen />, {
-    nodes: [buildLightNode()],
+    nodes,
     overrideServices: () => ({ activityService }),
   });
   const [publishEntry] = activityService.subscribeToActivity.mock.lastCall;
@@ -126,4 +126,15 @@ it('offers Retry after a failure, reloads after missed entries and drops a remov
   act(() => account.removeNode(DEFAULT_NODE_ID));
   await advanceTimers(10);
   expect(screen.getByText('No activity yet')).toBeOnTheScreen();
+});
+
+it('gives the terms of a change of access to several nodes', async () => {
+  const nodes = ['a', 'b', 'c'].map((id) => buildLightNode({ id }));
+  const { requests } = await renderActivity(nodes);
+  const terms = { accessLevel: 'view', accessExpiresAt: null };
+  const detail = { type: 'share.updated', email: 'guest@example.com', terms };
+  const entries = nodes.map(({ id }) => buildActivityEntry({ nodeId: id, detail }));
+  requests[0].resolve({ entries, nextCursor: null });
+  await listShownValues();
+  expect(screen.getByRole('button', { name: /access to 3 nodes/ })).toHaveTextContent(/View only/);
 });

@@ -27,8 +27,8 @@ function buildThermostat(targetFields = {}) {
   });
 }
 
-function buildSensor(type) {
-  const params = [buildReadOnlyParam('State', { dataType: 'bool' })];
+function buildSensor(type, paramFields?) {
+  const params = [buildReadOnlyParam('State', { dataType: 'bool', ...paramFields })];
   return buildDevice('Hall', { type: `esp.device.${type}-sensor`, params });
 }
 
@@ -132,4 +132,12 @@ it.each([
 ])('draws a lock with the value %s as %s', (value, expectedIcon) => {
   const device = buildLock(buildLockParam(1));
   expect(getStateIcon(device, device.params[0], value)).toBe(expectedIcon);
+});
+
+it('does not claim that an offline contact sensor is closed', async () => {
+  await renderAppliance(buildSensor('contact', { value: false }), { online: false });
+  expect(screen.queryByText('Closed')).toBeNull();
+  await pressButton(/^Hall/);
+  expect(screen.getByText('Last known: Closed')).toBeOnTheScreen();
+  expect(screen.queryByText('Closed')).toBeNull();
 });

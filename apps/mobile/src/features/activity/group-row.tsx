@@ -1,5 +1,6 @@
 import { useAuthState, useNodeStore } from '../../services';
 import { formatTime, Icon } from '../../ui';
+import { formatShareTerms } from '../sharing';
 import { EntryRowLayout } from './activity-row';
 import type { EntryGroup } from './entry-groups';
 import { describeGroup } from './group-sentence';
@@ -13,6 +14,8 @@ interface GroupRowProps {
 
 export function GroupRow({ group, isPartial, isExpanded, onPress }: GroupRowProps) {
   const [entry] = group;
+  const { createdAt, detail } = entry;
+  const captionParts = [formatTime(createdAt), 'terms' in detail && formatShareTerms(detail.terms)];
   const viewerId = useAuthState().user?.id;
   const sentence = useNodeStore(({ nodesById }) =>
     describeGroup(group, { nodesById, viewerId, isPartial }),
@@ -20,7 +23,7 @@ export function GroupRow({ group, isPartial, isExpanded, onPress }: GroupRowProp
   return (
     <EntryRowLayout
       {...{ entry, sentence, isExpanded, onPress }}
-      caption={formatTime(entry.createdAt)}
+      caption={captionParts.filter(Boolean).join(' · ')}
     >
       <Icon name={isExpanded ? 'chevron-down' : 'chevron-right'} />
     </EntryRowLayout>

@@ -15,6 +15,7 @@ import { LastUpdate } from '../detail/last-update';
 import { canToggleParam } from '../main-param';
 import { Reading } from '../reading';
 import type { KindProps } from './kind-props';
+import { useReportedState } from './use-reported-state';
 
 const NARROW_BUTTON_SIZE = 88;
 
@@ -61,10 +62,10 @@ function ValueHero({ device, param }: KindProps) {
   const { colors } = useTheme();
   const { accentColor } = useDeviceAppearance(device);
   const isOnline = useIsNodeOnline(device.nodeId);
-  const binding = useParamControl(device, param);
+  const { binding, isLastKnown: isStateLastKnown } = useReportedState({ device, param });
   const wording = getValueWording(device, param, param.value);
   const { value } = wording ? param : binding;
-  const isLastKnown = wording ? binding.isUnconfirmed : binding.isLastKnown;
+  const isLastKnown = wording ? isStateLastKnown : binding.isLastKnown;
   const isAlert = wording?.needsAttention;
   const percent = param.name === device.roles.level ? readLevelPercent(param, value) : null;
   const gaugeColor = isOnline && !isLastKnown ? accentColor : colors.outline;
@@ -87,7 +88,7 @@ function ValueHero({ device, param }: KindProps) {
           />
         )}
       </View>
-      {isLastKnown && param.updatedAt !== null ? (
+      {binding.isUnconfirmed && isLastKnown && param.updatedAt !== null ? (
         <Text variant="bodyMedium" color="onSurfaceVariant">
           <LastKnownAge updatedAt={param.updatedAt} />
         </Text>

@@ -1,18 +1,14 @@
 import { readLevelPercent, type Device, type Param } from '@sdc/contracts';
 import { StyleSheet, View } from 'react-native';
 import { Gauge, spacing, Text, useTheme } from '../../../ui';
-import {
-  getValueWording,
-  LastKnownAge,
-  useParamControl,
-  useValueFormat,
-} from '../../controls/eager';
+import { getValueWording, LastKnownAge, useValueFormat } from '../../controls/eager';
 import { canToggleParam, findMainParam } from '../main-param';
 import { Reading } from '../reading';
 import { Tile, type TileFrame } from '../tiles/tile';
 import { LabeledValue, TileState } from '../tiles/tile-texts';
 import type { KindTileProps } from './kind-props';
 import { SwitchTile } from './switch-tile';
+import { useReportedState } from './use-reported-state';
 
 /** The number, followed by a gauge or, if no unit says what it measures, by its label. */
 function NumberLine({ device, param, frame, value }: KindTileProps & { value: number }) {
@@ -45,12 +41,14 @@ function getDistinctLabel({ displayName }: Device, { label }: Param): string | u
 function ValueTile(props: KindTileProps) {
   const { device, param, frame } = props;
   const { formatValue } = useValueFormat();
-  const { value, isLastKnown } = useParamControl(device, param);
+  const { binding, text } = useReportedState(props);
+  const { value, isLastKnown } = binding;
   const wording = getValueWording(device, param, param.value);
   const isAlert = wording?.needsAttention === true;
 
   function renderValue() {
-    if (wording) return <TileState text={wording.state} isAlert={isAlert} />;
+    // The note already marks an unconfirmed value.
+    if (wording) return <TileState text={isLastKnown ? wording.state : text} isAlert={isAlert} />;
     if (typeof value === 'number') return <NumberLine {...props} value={value} />;
     return (
       <LabeledValue label={getDistinctLabel(device, param)} text={formatValue(param, value)} />

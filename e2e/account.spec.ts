@@ -7,7 +7,7 @@ import {
 } from './support/account-steps';
 import { getTile } from './support/device-steps';
 import { expect, test } from './support/fixtures';
-import { fillFields, pressButton } from './support/page-steps';
+import { dropNextResponse, fillFields, pressButton } from './support/page-steps';
 import { buildLightNames, shareNode } from './support/sharing-steps';
 
 async function openSetting(page, name) {
@@ -46,8 +46,7 @@ test('a sign-up outlasts a reload and a lost response', async ({
   const { email, password } = createCredentials();
   await startSignUp(page, { email, password });
   await page.reload();
-  const dropResponse = (route) => route.fetch().then(() => route.abort('connectionreset'));
-  await page.route('/auth/verify', dropResponse, { times: 1 });
+  await dropNextResponse(page, '/auth/verify');
 
   await fillFields(page, { 'Verification code': await readMailedCode(email), Password: password });
   await pressButton(page, 'Confirm');

@@ -105,6 +105,7 @@ export function createFakeServices({
     wakeLockStore: createWakeLockStore(createMemoryStorage()),
     getRandomBytes: (byteCount) =>
       Uint8Array.from({ length: byteCount }, () => Math.random() * 256),
+    getCoordinates: () => Promise.reject(new Error('Fake services have no location')),
     transportPermissions: { ble: permission, softap: permission, openWifiSettings: null },
     cameraPermission: permission,
   } satisfies Services;

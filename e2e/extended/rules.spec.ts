@@ -2,7 +2,13 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { systemClock } from '../../apps/server/src/platform/clock';
 import { openDevice, openNodeDetail } from '../support/device-steps';
 import { expect, signInUser, test } from '../support/fixtures';
-import { expectHeading, getButton, openTab, pressButton } from '../support/page-steps';
+import {
+  dropNextResponse,
+  expectHeading,
+  getButton,
+  openTab,
+  pressButton,
+} from '../support/page-steps';
 import {
   choosePhrase,
   editPhrase,
@@ -10,6 +16,7 @@ import {
   openTemplate,
   saveRule,
 } from '../support/rule-steps';
+import { auditScreen } from '../support/screen-audit';
 import { openNotifications, shareNode } from '../support/sharing-steps';
 
 let clockOffsetMs = 0;
@@ -171,9 +178,8 @@ test('a rule from scratch is saved once, tested, run by hand and loses its devic
   await choosePhrase(page, "A device's alert", node.name);
   await choosePhrase(page, 'Set a device', 'Outlet');
 
-  consoleMonitor.allowError(/net::ERR_FAILED/);
-  const loseResponse = (route) => route.fetch().then(() => route.abort());
-  await page.route('/api/rules', loseResponse, { times: 1 });
+  consoleMonitor.allowError(/ERR_CONNECTION_RESET/);
+  await dropNextResponse(page, '/api/rules');
   await pressButton(page, 'Save');
   await pressButton(page.getByRole('dialog'), 'Retry');
   await pressButton(page, 'Edit My rule');
@@ -196,4 +202,38 @@ test('a rule from scratch is saved once, tested, run by hand and loses its devic
 
   await page.goto('/scenes');
   await expect(page.getByText('No scenes yet')).toBeVisible();
+});
+
+test("a sun rule takes the browser's location, rounded, once that is allowed", async ({
+  page,
+  user,
+  addNode,
+}) => {
+  await addNode(user, { model: 'outlet' });
+  await signInUser(page, user);
+  await openTemplate(page, 'At sunset');
+  await pressButton(page, 'Set location');
+  await pressButton(page, 'Use my location');
+  await auditScreen(page, 'rule-location-denied', "Couldn't get your location");
+
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: 52.52437, longitude: 13.41053 });
+  await pressButton(page, 'Use my location');
+  await expect(page.getByLabel('Latitude and longitude')).toHaveValue(/^52\.52\D+13\.41\D*$/);
+  await pressButton(page, 'Done');
+  await saveRule(page, 'Outlet at sunset');
+  const [{ triggers }] = (await user.api.listRules()).rules;
+  expect(triggers).toMatchObject([{ latitude: 52.52, longitude: 13.41 }]);
+});
+
+test('the editor shows beside Save that its rule was deleted', async ({ page, user, addNode }) => {
+  await addNode(user, { model: 'tank' });
+  await signInUser(page, user);
+  await openTemplate(page, 'Fill a tank');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Edit /);
+  await getButton(page, /^Time zone/).scrollIntoViewIfNeeded();
+  const [{ id }] = (await user.api.listRules()).rules;
+  await user.api.deleteRule({ params: { id } });
+  await expect(page.getByText('This rule was deleted elsewhere')).toBeInViewport();
 });

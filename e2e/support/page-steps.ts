@@ -28,3 +28,14 @@ export function expectHeading(page, name, options) {
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
+
+/** The server handles the page's next `POST` to `path`, whose response is then lost. */
+export async function dropNextResponse(page, path) {
+  let isDropped = false;
+  await page.route(path, async (route) => {
+    if (isDropped || route.request().method() !== 'POST') return route.fallback();
+    isDropped = true;
+    await route.fetch();
+    return route.abort('connectionreset');
+  });
+}

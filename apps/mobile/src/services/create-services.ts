@@ -3,6 +3,7 @@ import { createChannelService } from './channels/channel-service';
 import { createServerServices } from './create-server-services';
 import { createDeviceConnector } from './device-connector/create-device-connector';
 import { createFileService } from './files/create-file-service';
+import { getCoordinates } from './location/get-coordinates';
 import { createCameraPermission } from './permissions/camera-permission';
 import { createTransportPermissions } from './permissions/transport-permissions';
 import { getHostEnvironment } from './platform/host-environment';
@@ -39,6 +40,7 @@ export function createServices(loadProvisioning: ProvisioningLoader): Services {
     searchPrefixStore: createSearchPrefixStore(AsyncStorage),
     wakeLockStore: createWakeLockStore(AsyncStorage),
     getRandomBytes,
+    getCoordinates,
     deviceConnector: createDeviceConnector(loadProvisioning),
     transportPermissions: createTransportPermissions(),
     cameraPermission: createCameraPermission(),

@@ -23,3 +23,4 @@ export { useNodeTimeZone, type NodeTimeZone } from './time-zone/node-time-zone';
 export { getViewerTimeZone } from '@sdc/contracts';
 export { writeTimeZone } from './time-zone/write-time-zone';
 export { waitForDelay } from './promises';
+export { useIdempotencyKey } from './use-idempotency-key';

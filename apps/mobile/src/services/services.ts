@@ -23,6 +23,7 @@ import type { PendingInvitationStore } from './auth/pending-invitation-store';
 import type { ChannelService } from './channels/channel-service';
 import type { FileService } from './files/file-service';
 import type { FirmwareService } from './firmware/firmware-service';
+import type { Locator } from './location/locator';
 import type { NodeStore } from './nodes/node-store';
 import type { Subscribe } from './observable';
 import type { PeopleService } from './people/people-service';
@@ -88,6 +89,7 @@ export interface Services {
   searchPrefixStore: SearchPrefixStore;
   wakeLockStore: WakeLockStore;
   getRandomBytes: RandomBytesGenerator;
+  getCoordinates: Locator;
   deviceConnector: DeviceConnector;
   transportPermissions: TransportPermissions;
   cameraPermission: Permission;

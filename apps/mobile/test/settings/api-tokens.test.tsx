@@ -44,7 +44,9 @@ it('creates a read token by default, and reports a refused copy', async () => {
 
   await fillFields({ Name: ' Grafana ' });
   await pressButton('Create token');
-  expect(createApiToken.mock.calls).toEqual([[{ name: 'Grafana', scopes: ['read'] }]]);
+  expect(createApiToken.mock.calls).toEqual([
+    [{ name: 'Grafana', scopes: ['read'], idempotencyKey: expect.any(String) }],
+  ]);
 
   setStringAsync.mockResolvedValue(false);
   await pressButton('Copy');

@@ -46,8 +46,7 @@ describe.each([
 
   it("admits nobody by another user's invitation", async () => {
     const invitation = await createInvitation((await insertUsers(server, 1))[0]);
-    // An allowlist still admits the addresses that it names.
-    expect(invitation.signupMethod).toBe(signupPolicy === 'open' ? 'code' : 'none');
+    expect(invitation.signupMethod).toBe(signupPolicy === 'open' ? 'allowlist' : 'none');
     expect(await getOutcome(startSignUp(invitation))).toBe('signup_not_allowed');
   });
 

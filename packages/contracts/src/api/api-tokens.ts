@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { API_TOKEN_SCOPES } from '../rules/token-scopes';
 import type { EndpointTable } from './endpoint';
-import { idPathSchema, idSchema, labelSchema, timestampSchema } from './fields';
+import {
+  idempotencyKeySchema,
+  idPathSchema,
+  idSchema,
+  labelSchema,
+  timestampSchema,
+} from './fields';
 
 export const MAX_API_TOKEN_COUNT = 100;
 const MAX_TOKEN_NODE_COUNT = 1000;
@@ -17,6 +23,7 @@ export const apiTokenRequestSchema = z.object({
     .max(MAX_TOKEN_NODE_COUNT, `Choose at most ${MAX_TOKEN_NODE_COUNT} devices, or all devices`)
     .nullish(),
   expiresAt: timestampSchema.nullish(),
+  idempotencyKey: idempotencyKeySchema,
 });
 export type ApiTokenRequest = z.infer<typeof apiTokenRequestSchema>;
 

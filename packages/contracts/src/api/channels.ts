@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
-import { idPathSchema, idSchema, timestampSchema } from './fields';
+import { idempotencyKeySchema, idPathSchema, idSchema, timestampSchema } from './fields';
 import type { Notification } from './notifications';
 
 export const MAX_CHANNEL_COUNT = 20;
@@ -57,8 +57,14 @@ const channelRequestSchema = z.discriminatedUnion('type', [
     type: z.literal('ntfy'),
     isEnabled: isEnabledSchema,
     url: URL_SCHEMA_BY_CHANNEL_TYPE.ntfy,
+    idempotencyKey: idempotencyKeySchema,
   }),
-  z.object({ type: z.literal('webhook'), isEnabled: isEnabledSchema, url: channelUrlSchema }),
+  z.object({
+    type: z.literal('webhook'),
+    isEnabled: isEnabledSchema,
+    url: channelUrlSchema,
+    idempotencyKey: idempotencyKeySchema,
+  }),
 ]);
 export type ChannelRequest = z.infer<typeof channelRequestSchema>;
 

@@ -61,3 +61,7 @@ export function resolveRoomName(
   const match = nodes.find((node) => node.id !== nodeId && getRoomKey(node.room ?? '') === roomKey);
   return match?.room ?? room;
 }
+
+export const idempotencyKeySchema = idSchema
+  .optional()
+  .describe('A request that repeats a key replaces what the earlier request created.');

@@ -3,7 +3,13 @@ import { emailSchema, newPasswordSchema } from '../rules/credentials';
 import { personSchema } from '../rules/display-names';
 import { invitationTokenSchema } from './auth';
 import type { EndpointTable } from './endpoint';
-import { idPathSchema, idSchema, labelSchema, timestampSchema } from './fields';
+import {
+  idempotencyKeySchema,
+  idPathSchema,
+  idSchema,
+  labelSchema,
+  timestampSchema,
+} from './fields';
 import { shareTermsSchema } from './nodes';
 import { newShareRequestSchema, nodeSelectionSchema, shareRequestSchema } from './sharing';
 
@@ -18,6 +24,7 @@ export const newInvitationSchema = newShareRequestSchema
     excludedNodeIds: nodeSelectionSchema.default([]).describe('Exceptions to `includesAllNodes`.'),
     label: labelSchema.optional().describe('Shown only to the inviter.'),
     email: emailSchema.optional().describe('Only the account with this address can accept.'),
+    idempotencyKey: idempotencyKeySchema,
   })
   .refine(({ nodeIds, includesAllNodes }) => includesAllNodes === (nodeIds === undefined), {
     path: ['nodeIds'],
@@ -35,8 +42,10 @@ const offerSchema = shareTermsSchema.extend({
   email: z.string().nullable(),
   expiresAt: timestampSchema,
   signupMethod: z
-    .enum(['code', 'password', 'none'])
-    .describe('How the holder gets an account: by sign-up, by choosing a password, or not at all.'),
+    .enum(['code', 'allowlist', 'password', 'none'])
+    .describe(
+      'How the holder gets an account: by sign-up, by sign-up with a listed address, by choosing a password, or not at all.',
+    ),
 });
 
 const invitationSchema = offerSchema.extend({

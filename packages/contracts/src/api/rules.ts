@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
-import { idPathSchema, idSchema, nodePathSchema } from './fields';
+import { idempotencyKeySchema, idPathSchema, idSchema, nodePathSchema } from './fields';
 import { ruleDefinitionSchema, ruleFieldsSchema } from './rule-definition';
 import { ruleProblemSchema, ruleRunSchema, ruleTestResultSchema } from './rule-runs';
 
@@ -21,9 +21,7 @@ const ruleDraftSchema = ruleDefinitionSchema.extend({
 const newRuleSchema = ruleDraftSchema.extend({
   name: ruleFieldsSchema.shape.name,
   isEnabled: z.boolean().default(true),
-  idempotencyKey: idSchema
-    .optional()
-    .describe('A request that repeats a key updates the rule of the first request.'),
+  idempotencyKey: idempotencyKeySchema,
 });
 export type NewRule = z.input<typeof newRuleSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { EndpointTable } from './endpoint';
-import { idPathSchema, idSchema, labelSchema } from './fields';
+import { idempotencyKeySchema, idPathSchema, idSchema, labelSchema } from './fields';
 import { assignmentSchema, MAX_WRITE_GROUP_SIZE, writeGroupResponseSchema } from './writes';
 
 export const SCENE_ICONS = [
@@ -36,11 +36,7 @@ const sceneFieldsSchema = z.object({
     .describe('Of several actions for one param, the last one is kept.'),
 });
 
-const newSceneSchema = sceneFieldsSchema.extend({
-  idempotencyKey: idSchema
-    .optional()
-    .describe('A request that repeats a key updates the scene of the first request.'),
-});
+const newSceneSchema = sceneFieldsSchema.extend({ idempotencyKey: idempotencyKeySchema });
 export type NewScene = z.infer<typeof newSceneSchema>;
 
 const versionSchema = z.int().optional().describe('Any version but the current one gets 409.');

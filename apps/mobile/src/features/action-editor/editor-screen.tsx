@@ -33,6 +33,8 @@ interface EditorScreenProps<Input extends FieldValues, Output> {
   formError: string | undefined;
   /** Prevents saving while the entry conflicts with a change that was made elsewhere. */
   conflictNotice?: ReactElement;
+  /** Shown above Save, which stays enabled. */
+  saveWarning?: string;
   /** The last save got no confirmation, but may have worked. */
   isSaveUnconfirmed?: boolean;
   /** Shown before Delete. */
@@ -91,6 +93,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   form,
   formError,
   conflictNotice,
+  saveWarning,
   isSaveUnconfirmed,
   headerAction,
   footerAction,
@@ -141,7 +144,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
       footer={
         <>
           {hasConflict && conflictNotice}
-          <Notice tone="error" message={formError ?? null} />
+          <Notice tone="error" message={formError ?? saveWarning ?? null} />
           <ButtonRow>
             {footerAction}
             <Button

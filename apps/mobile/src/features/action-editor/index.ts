@@ -17,5 +17,4 @@ export { EditConflictNotice } from './edit-conflict-notice';
 export { EditorScreen } from './editor-screen';
 export { actionsFieldSchema } from './form-fields';
 export { useFirstLiveValue } from './use-first-live-value';
-export { useIdempotencyKey } from './use-idempotency-key';
 export { describeFailure, getOutcomeFailure } from './write-failure';

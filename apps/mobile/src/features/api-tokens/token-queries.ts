@@ -1,5 +1,6 @@
+import type { ApiTokenRequest } from '@sdc/contracts';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useServices } from '../../services';
+import { useIdempotencyKey, useServices } from '../../services';
 
 const TOKENS_QUERY_KEY = ['apiTokens'];
 /** Keeps the last use and the expiry current on a screen that stays open. */
@@ -23,4 +24,12 @@ export function useTokenCommand<Input, Result>(runCommand: (input: Input) => Pro
     // The result can hold a token's secret.
     gcTime: 0,
   }).mutateAsync;
+}
+
+export function useTokenCreation() {
+  const { authService } = useServices();
+  const idempotencyKey = useIdempotencyKey();
+  return useTokenCommand((request: ApiTokenRequest) =>
+    authService.createApiToken({ ...request, idempotencyKey }),
+  );
 }

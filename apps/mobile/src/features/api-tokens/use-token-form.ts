@@ -1,9 +1,9 @@
 import { apiTokenRequestSchema, type CreatedApiToken } from '@sdc/contracts';
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
-import { useServices, type DirectoryEntry } from '../../services';
+import { type DirectoryEntry } from '../../services';
 import { useZodForm } from '../../ui';
-import { useTokenCommand } from './token-queries';
+import { useTokenCreation } from './token-queries';
 
 export const DEVICE_SCOPES = ['read', 'control'] as const;
 export const ADMIN_SCOPES = [...DEVICE_SCOPES, 'firmware'] as const;
@@ -20,7 +20,7 @@ export function useTokenForm(
   nodes: DirectoryEntry[] | null,
   onCreated: (token: CreatedApiToken) => void,
 ) {
-  const createToken = useTokenCommand(useServices().authService.createApiToken);
+  const createToken = useTokenCreation();
   return useZodForm({
     schema: tokenFormSchema,
     defaultValues: { name: '', scope: 'read', lifetimeDays: UNLIMITED_LIFETIME },

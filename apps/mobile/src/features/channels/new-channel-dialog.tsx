@@ -2,7 +2,7 @@ import type { UrlChannelType } from '@sdc/contracts';
 import { setStringAsync as copyText } from 'expo-clipboard';
 import { useState } from 'react';
 import { t } from '../../i18n';
-import { useServices } from '../../services';
+import { useIdempotencyKey, useServices } from '../../services';
 import { Button, ButtonRow, Dialog, Notice, SegmentedControl, Text } from '../../ui';
 import { AddressDialog } from './address-dialog';
 
@@ -41,6 +41,7 @@ function SecretDialog({ secret, onClose }: { secret: string; onClose: () => void
 
 export function NewChannelDialog({ onClose }: { onClose: () => void }) {
   const { channelService } = useServices();
+  const idempotencyKey = useIdempotencyKey();
   const [type, setType] = useState<UrlChannelType>('ntfy');
   const [secret, setSecret] = useState<string>();
   if (secret !== undefined) return <SecretDialog secret={secret} onClose={onClose} />;
@@ -63,7 +64,7 @@ export function NewChannelDialog({ onClose }: { onClose: () => void }) {
         />
       }
       onSave={async ({ url }) => {
-        const channel = await channelService.createChannel({ type, url });
+        const channel = await channelService.createChannel({ type, url, idempotencyKey });
         if (channel.secret === undefined) onClose();
         else setSecret(channel.secret);
       }}

@@ -4,9 +4,9 @@ import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { t } from '../../i18n';
-import { useNodeStore, useServices, type DirectoryEntry } from '../../services';
+import { useNodeStore, type DirectoryEntry } from '../../services';
 import { CheckboxRow, ListCard, Notice, Screen, Section, SubmitButton, useZodForm } from '../../ui';
-import { NodeScopeField, NodeStep, useTokenCommand } from '../api-tokens';
+import { NodeScopeField, NodeStep, useTokenCreation } from '../api-tokens';
 import { SnapshotGate } from '../loading-states';
 import { formatNameList, listDeviceNames } from '../sharing';
 import { ADAPTERS, CONNECTOR_TOKEN_NAME } from './connector-settings';
@@ -43,7 +43,7 @@ function DoorNotice({ nodes }: { nodes: DirectoryEntry[] | null }) {
 export function NewConnectorScreen() {
   const directory = useNodeStore((state) => state.directory);
   const doorNodeIds = useDoorNodeIds();
-  const createToken = useTokenCommand(useServices().authService.createApiToken);
+  const createToken = useTokenCreation();
   // Undefined until the user chooses, and null for all nodes.
   const [chosenNodes, setChosenNodes] = useState<DirectoryEntry[] | null>();
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -4,13 +4,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '../../i18n';
-import { useNodeStore, useServices } from '../../services';
-import {
-  actionsFieldSchema,
-  groupAssignments,
-  listAssignments,
-  useIdempotencyKey,
-} from '../action-editor';
+import { useIdempotencyKey, useNodeStore, useServices } from '../../services';
+import { actionsFieldSchema, groupAssignments, listAssignments } from '../action-editor';
 
 const sceneFormSchema = z.object({
   name: labelSchema,

@@ -88,6 +88,8 @@ export const invitations = {
     copyFailed: "Couldn't copy. Select the link and copy it by hand.",
     share: 'Share link',
     withSignup: 'Works once. They can sign up from the link.',
+    withListedSignup:
+      'Works once, for someone with an account or with an address that this server lets sign up.',
     withoutSignup:
       'Works once, for someone with an account. The person who runs this server can create one.',
   },

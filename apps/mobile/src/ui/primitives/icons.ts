@@ -58,6 +58,7 @@ import cogOutline from '@iconify-icons/mdi/cog-outline';
 import contentPaste from '@iconify-icons/mdi/content-paste';
 import creation from '@iconify-icons/mdi/creation';
 import creationOutline from '@iconify-icons/mdi/creation-outline';
+import crosshairsGps from '@iconify-icons/mdi/crosshairs-gps';
 import deleteOutline from '@iconify-icons/mdi/delete-outline';
 import devices from '@iconify-icons/mdi/devices';
 import door from '@iconify-icons/mdi/door';
@@ -229,6 +230,7 @@ export const ICONS = {
   'content-paste': contentPaste,
   creation,
   'creation-outline': creationOutline,
+  'crosshairs-gps': crosshairsGps,
   'delete-outline': deleteOutline,
   devices,
   door,

@@ -1,6 +1,7 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Rule, RuleChanges, RuleDefinition, RuleFields, RuleTestResult } from '@sdc/contracts';
 import { ServiceError } from '../../platform/errors';
+import { deriveObjectId } from '../../platform/idempotency';
 import { buildListResponse, splitByByteCount } from '../../platform/json-chunks';
 import type { Platform } from '../../platform/platform';
 import { checkRule } from './core/check-rule';
@@ -59,8 +60,8 @@ export class RuleService {
   }
 
   async createRule(userId: string, request: RuleFields & { idempotencyKey?: string }) {
-    const { idempotencyKey = randomUUID(), ...requestedFields } = request;
-    const id = createHash('sha256').update(`${userId}/${idempotencyKey}`).digest('hex').slice(-32);
+    const { idempotencyKey, ...requestedFields } = request;
+    const id = deriveObjectId(userId, idempotencyKey);
     const fields = await this.validateChanges(userId, requestedFields, requestedFields);
     await this.dependencies.ruleStore.changeRule(id, (rule) => buildChange(userId, fields, rule));
     return this.getRule(userId, id);

@@ -1,4 +1,3 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   getTargetKey,
@@ -10,6 +9,7 @@ import {
 import type { Actor } from '../../platform/actor';
 import type { Clock } from '../../platform/clock';
 import { ServiceError } from '../../platform/errors';
+import { deriveObjectId } from '../../platform/idempotency';
 import {
   createAccessError,
   type NodeAccessService,
@@ -54,10 +54,10 @@ function normalizeActions(
 export class SceneEditingService {
   constructor(private readonly dependencies: EditingDependencies) {}
 
-  createScene(actor: Actor, { idempotencyKey = randomUUID(), ...fields }: NewScene) {
+  createScene(actor: Actor, { idempotencyKey, ...fields }: NewScene) {
     const creatorId = actor.userId;
-    const id = createHash('sha256').update(`${creatorId}/${idempotencyKey}`).digest('hex');
-    const newScene = { id: id.slice(0, 32), creatorId, name: fields.name, icon: null, version: 0 };
+    const id = deriveObjectId(creatorId, idempotencyKey);
+    const newScene = { id, creatorId, name: fields.name, icon: null, version: 0 };
     return this.saveChanges(actor, fields, async ({ transaction }) => {
       const [scene] = await new SceneRepository(transaction).lockScenes([newScene.id]);
       return scene ?? { ...newScene, actions: [] };

@@ -4,7 +4,7 @@ import helmet from 'helmet';
 import type { Config } from '../config/config';
 
 /** Bluetooth is allowed for the own origin by default; browsers without it warn about its name. */
-const PERMISSIONS_POLICY = 'camera=(self), microphone=(), geolocation=()';
+const PERMISSIONS_POLICY = 'camera=(self), microphone=(), geolocation=(self)';
 
 export function createSecurityHeaderSetter(config: Config) {
   const isHttps = config.publicUrl.startsWith('https:');

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { t } from '../../../i18n';
+import { useIdempotencyKey } from '../../../services';
 import {
   Card,
   DetailLine,
@@ -10,7 +11,6 @@ import {
   Select,
   SubmitButton,
 } from '../../../ui';
-import { useIdempotencyKey } from '../../action-editor';
 import { useAdminCommand } from '../admin-queries';
 import type { SelectedNode } from '../fleet/fleet-selection';
 import { QueryContent } from '../query-content';

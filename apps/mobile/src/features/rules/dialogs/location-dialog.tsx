@@ -1,9 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { z } from 'zod';
 import { t } from '../../../i18n';
-import { FormDialog, FormFields, useZodForm } from '../../../ui';
+import { useServices } from '../../../services';
+import { Button, FormDialog, FormFields, Notice, useZodForm } from '../../../ui';
 import type { Coordinates } from '../sentence/phrase';
 import { formatCoordinates } from '../sentence/time-phrases';
-import { parseCoordinates } from './coordinates';
+import { parseCoordinates, roundCoordinates } from './coordinates';
 import type { ValueDialogProps } from './value-dialogs';
 
 const locationSchema = z.object({
@@ -19,8 +21,24 @@ export function LocationDialog({ title, value, onSubmit, onClose }: ValueDialogP
     defaultValues: { coordinates: formatCoordinates(value) },
     onSubmit: ({ coordinates }) => onSubmit(coordinates),
   });
+  const locating = useMutation({
+    mutationFn: useServices().getCoordinates,
+    onSuccess: (coordinates) =>
+      form.setValue('coordinates', formatCoordinates(roundCoordinates(coordinates)), {
+        shouldDirty: true,
+        shouldValidate: true,
+      }),
+  });
   return (
     <FormDialog title={title} form={form} confirmLabel={t('common.done')} onClose={onClose}>
+      <Button
+        variant="tonal"
+        icon="crosshairs-gps"
+        label={t('rules.fields.useLocation')}
+        isLoading={locating.isPending}
+        onPress={() => locating.mutate()}
+      />
+      <Notice tone="error" message={locating.isError ? t('rules.fields.errors.location') : null} />
       <FormFields
         form={form}
         fields={[

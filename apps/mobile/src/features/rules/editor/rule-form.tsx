@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { t } from '../../../i18n';
-import { Button, IconButton, Notice, spacing, Text, useColumnStyle } from '../../../ui';
+import { Button, IconButton, spacing, Text, useColumnStyle } from '../../../ui';
 import { EditConflictNotice, EditorScreen } from '../../action-editor';
 import { getAutomationsHref, getRuleHref } from '../../device-links';
 import { getRuleStatus } from '../log/run-text';
@@ -48,6 +48,7 @@ export function RuleForm({ initialDraft, rule, isDeleted }: RuleFormProps) {
       parentHref={getAutomationsHref('rules')}
       form={form}
       formError={editor.formError}
+      saveWarning={isDeleted ? t('rules.editor.deleted') : undefined}
       conflictNotice={
         conflictingDraft && (
           <EditConflictNotice
@@ -83,7 +84,6 @@ export function RuleForm({ initialDraft, rule, isDeleted }: RuleFormProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[columnStyle, styles.content]}
       >
-        {isDeleted && <Notice tone="error" message={t('rules.editor.deleted')} />}
         <Text variant="bodyMedium" color="onSurfaceVariant">
           {describeRule(draft, context)}
         </Text>

@@ -1,8 +1,7 @@
 import type { Rule } from '@sdc/contracts';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useServices } from '../../../services';
-import { useIdempotencyKey } from '../../action-editor';
+import { useIdempotencyKey, useServices } from '../../../services';
 import { useRuleCache } from '../rule-queries';
 import type { RuleContext } from '../sentence/rule-context';
 import { areDraftsEqual, getRuleDraft, listDraftProblems, type RuleDraft } from './rule-draft';

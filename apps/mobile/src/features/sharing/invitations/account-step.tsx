@@ -60,7 +60,7 @@ export function AccountStep({ token, preview: { email, signupMethod } }: Invitat
       {signupMethod === 'password' && email !== null && (
         <PasswordForm token={token} email={email} />
       )}
-      {signupMethod === 'code' && (
+      {(signupMethod === 'code' || signupMethod === 'allowlist') && (
         <Button label={t('invitations.received.signUp')} onPress={() => router.push('/sign-up')} />
       )}
       {signupMethod === 'none' && <Notice message={t('invitations.received.signupClosed')} />}

@@ -13,6 +13,13 @@ import {
 } from '../../../ui';
 import { QrCode } from '../qr-code';
 
+const NOTE_KEYS_BY_SIGNUP_METHOD = {
+  code: 'withSignup',
+  allowlist: 'withListedSignup',
+  password: 'withSignup',
+  none: 'withoutSignup',
+} as const;
+
 const QR_CODE_SIZE = 124;
 
 export function InvitationQrCode({ url }: { url: string }) {
@@ -60,7 +67,7 @@ export function InvitationLink({
       />
       <DetailLine
         icon="shield-check-outline"
-        text={t(`invitations.link.${signupMethod === 'none' ? 'withoutSignup' : 'withSignup'}`)}
+        text={t(`invitations.link.${NOTE_KEYS_BY_SIGNUP_METHOD[signupMethod]}`)}
       />
     </>
   );

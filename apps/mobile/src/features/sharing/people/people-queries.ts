@@ -1,7 +1,7 @@
 import type { NewInvitation } from '@sdc/contracts';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useServices } from '../../../services';
+import { useIdempotencyKey, useServices } from '../../../services';
 
 const PEOPLE_QUERY_KEY = 'people';
 /** No event announces that a member has left, or that an invitation has expired. */
@@ -71,8 +71,9 @@ export function useInvitationCreation() {
   const { peopleService } = useServices();
   const queryClient = useQueryClient();
   const links = useInvitationLinks();
+  const idempotencyKey = useIdempotencyKey();
   return usePeopleCommand(async (request: NewInvitation) => {
-    const invitation = await peopleService.createInvitation(request);
+    const invitation = await peopleService.createInvitation({ ...request, idempotencyKey });
     queryClient.setQueryData(LINKS_QUERY_KEY, { ...links, [invitation.id]: invitation.url });
     return invitation;
   });

@@ -9,6 +9,7 @@ import { parseEndTime } from '../../../platform/end-time';
 import { ServiceError } from '../../../platform/errors';
 import { DomainEvent } from '../../../platform/events/domain-event';
 import type { Principal, TokenCaller } from '../../../platform/http/authentication';
+import { deriveObjectId } from '../../../platform/idempotency';
 import type { Platform } from '../../../platform/platform';
 import { hasAdminRole } from '../administration/admin-roles';
 import { credentialRevocationChannel, isLastUseOutdated } from '../credentials';
@@ -55,17 +56,25 @@ export class ApiTokenService {
     const fields = await this.validateRequest(userId, request);
     const token = this.secrets.generateSecret();
     const tokenHash = this.secrets.hashSecret(token);
-    const row = await runTransaction(database, async ({ transaction }) => {
-      const repository = new ApiTokenRepository(transaction);
+    const id = deriveObjectId(userId, request.idempotencyKey);
+    const row = await runTransaction(database, async (scope) => {
+      const repository = new ApiTokenRepository(scope.transaction);
       if (!(await repository.lockUserOfSession(principal))) {
         throw new ServiceError('unauthenticated', `Session is revoked: sessionId=${sessionId}`);
       }
+      await this.revokeTokens(scope, { userId, id });
       if ((await repository.countTokens(userId)) >= MAX_API_TOKEN_COUNT) {
         const detail = `Too many API tokens: maxTokenCount=${MAX_API_TOKEN_COUNT}`;
         const userMessage = `You already have ${MAX_API_TOKEN_COUNT} tokens. Revoke one first.`;
         throw new ServiceError('invalid_request', detail, { userMessage });
       }
-      return repository.insertToken({ ...fields, userId, tokenHash, createdAt: clock.getDate() });
+      return repository.insertToken({
+        ...fields,
+        id,
+        userId,
+        tokenHash,
+        createdAt: clock.getDate(),
+      });
     });
     return { ...formatToken(row), token };
   }

@@ -13,6 +13,7 @@ import { acquireAdvisoryLock, runTransaction } from '../../../platform/database/
 import { ServiceError } from '../../../platform/errors';
 import type { Principal } from '../../../platform/http/authentication';
 import { parseRequestPart } from '../../../platform/http/request-validation';
+import { deriveObjectId } from '../../../platform/idempotency';
 import {
   buildMailChannel,
   ChannelRepository,
@@ -66,7 +67,9 @@ export class ChannelService {
       type,
       isEnabled,
       encryptedDestination: await this.codec.encryptDestination(destination),
-      ...(type === 'webPush' && { sessionId, destinationKey: hash('sha256', destination.url) }),
+      ...(request.type === 'webPush'
+        ? { sessionId, destinationKey: hash('sha256', destination.url) }
+        : { destinationKey: deriveObjectId(userId, request.idempotencyKey) }),
     });
     const secret = destination.type === 'webhook' ? destination.secret : undefined;
     return { ...(await this.getChannel(principal, id)), secret };

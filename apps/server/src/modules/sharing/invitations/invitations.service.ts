@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import {
   buildInvitationUrl,
   INVITATION_LIFETIME_MS,
@@ -10,6 +10,7 @@ import {
   type ParsedNewInvitation,
 } from '@sdc/contracts';
 import { ServiceError } from '../../../platform/errors';
+import { deriveObjectId } from '../../../platform/idempotency';
 import type { Platform } from '../../../platform/platform';
 import { normalizeShareTerms, type NodeAccessService } from '../../nodes';
 import type { NodeViewService } from '../../state';
@@ -71,7 +72,7 @@ export class InvitationService {
     );
     const row = {
       ...terms,
-      id: randomUUID(),
+      id: deriveObjectId(inviterId, input.idempotencyKey),
       inviterId,
       nodeIds: input.nodeIds && [...new Set(input.nodeIds)],
       excludedNodeIds: [...new Set(input.excludedNodeIds)],
@@ -86,6 +87,7 @@ export class InvitationService {
       const namedIds = row.nodeIds ?? row.excludedNodeIds;
       await nodeAccessService.requireGrants({ userId: inviterId }, namedIds, 'manage', transaction);
       const repository = new InvitationRepository(transaction);
+      await repository.deleteInvitation(row);
       const openInvitations = await repository.listOpenInvitations({ inviterId }, createdAt);
       if (openInvitations.length >= MAX_OPEN_INVITATION_COUNT) throw createQuotaError();
       await repository.insertInvitation(row, token);

@@ -25,8 +25,12 @@ export class InvitedAccountService {
     const { config, signupPolicyService } = this.dependencies;
     const isSignupOpen = (await signupPolicyService.getPolicy()) === 'open';
     return (invitation: StoredInvitation): Invitation['signupMethod'] => {
-      if (config.mail !== null) return isSignupOpen || canAdmitUser(invitation) ? 'code' : 'none';
-      return canAdmitUser(invitation) && invitation.email !== null ? 'password' : 'none';
+      if (config.mail === null) {
+        return canAdmitUser(invitation) && invitation.email !== null ? 'password' : 'none';
+      }
+      if (canAdmitUser(invitation)) return 'code';
+      if (!isSignupOpen) return 'none';
+      return config.signupAllowlist === null ? 'code' : 'allowlist';
     };
   }
 

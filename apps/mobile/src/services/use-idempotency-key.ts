@@ -1,6 +1,6 @@
 import { hex } from '@scure/base';
 import { useState } from 'react';
-import { useServices } from '../../services';
+import { useServices } from './services';
 
 const KEY_BYTE_COUNT = 16;
 

@@ -3,7 +3,10 @@ import Papa from 'papaparse';
 import { computeMean } from './aggregates';
 import type { Bucket, HistoryRepository, SeriesRange } from './history.repository';
 
-const PAGE_SIZE = 1000;
+/** A query's planning costs as much as reading a few thousand samples. */
+const PAGE_SIZE = 5000;
+/** Each chunk is one step of `BulkScheduler`. */
+const CHUNK_ROW_COUNT = 1000;
 /** Without the byte order mark, Excel reads the names in a legacy encoding. */
 const HEADER_CELLS = '\uFEFFtimestamp,device,param,value';
 const AGGREGATE_HEADER_CELLS = ',type,min,max,sample_count';
@@ -46,12 +49,15 @@ export async function* generateCsv(
     const samples = await repository.listSamples({ ...range, startUs }, PAGE_SIZE);
     const lastSample = samples.at(-1);
     if (lastSample === undefined) break;
-    yield samples
-      .map(
-        ({ timeUs, value }) =>
-          `${takeAggregateRows(timeUs)}${formatTimeUs(timeUs)},${nameCells},${value}${sampleRowEnd}`,
-      )
-      .join('');
+    for (let index = 0; index < samples.length; index += CHUNK_ROW_COUNT) {
+      yield samples
+        .slice(index, index + CHUNK_ROW_COUNT)
+        .map(
+          ({ timeUs, value }) =>
+            `${takeAggregateRows(timeUs)}${formatTimeUs(timeUs)},${nameCells},${value}${sampleRowEnd}`,
+        )
+        .join('');
+    }
     startUs = lastSample.timeUs + 1;
   }
   yield takeAggregateRows(Infinity);

@@ -5,7 +5,7 @@ import type { Bucket, HistoryRepository, SeriesRange } from './history.repositor
 
 /** A query's planning costs as much as reading a few thousand samples. */
 const PAGE_SIZE = 5000;
-/** Each chunk is one step of `BulkScheduler`. */
+/** Formatting a chunk blocks the event loop for about a millisecond. */
 const CHUNK_ROW_COUNT = 1000;
 /** Without the byte order mark, Excel reads the names in a legacy encoding. */
 const HEADER_CELLS = '\uFEFFtimestamp,device,param,value';

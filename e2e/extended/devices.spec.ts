@@ -4,8 +4,8 @@ import {
   getTile,
   openDevice,
   openNodeDetail,
-} from './support/device-steps';
-import { expect, test } from './support/fixtures';
+} from '../support/device-steps';
+import { expect, test } from '../support/fixtures';
 
 const NETWORK_ERROR_PATTERN = /Failed to load resource|WebSocket connection/;
 

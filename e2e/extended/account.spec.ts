@@ -4,11 +4,11 @@ import {
   expectSignInScreen,
   startSignUp,
   submitSignIn,
-} from './support/account-steps';
-import { getTile } from './support/device-steps';
-import { expect, test } from './support/fixtures';
-import { dropNextResponse, fillFields, pressButton } from './support/page-steps';
-import { buildLightNames, shareNode } from './support/sharing-steps';
+} from '../support/account-steps';
+import { getTile } from '../support/device-steps';
+import { expect, test } from '../support/fixtures';
+import { dropNextResponse, fillFields, pressButton } from '../support/page-steps';
+import { buildLightNames, shareNode } from '../support/sharing-steps';
 
 async function openSetting(page, name) {
   await page.getByRole('tab', { name: 'Settings' }).click();

@@ -1,6 +1,6 @@
-import { getTile, openDevice } from './support/device-steps';
-import { expect, signInUser, test } from './support/fixtures';
-import { fillFields, getButton, pressButton } from './support/page-steps';
+import { getTile, openDevice } from '../support/device-steps';
+import { expect, signInUser, test } from '../support/fixtures';
+import { fillFields, getButton, pressButton } from '../support/page-steps';
 
 function expectBoardValue(board, deviceName, paramName) {
   return expect.poll(() => board.getParamValue(deviceName, paramName));

@@ -1,10 +1,10 @@
 import { OFFLINE_ALERT_DELAY_MS } from '@sdc/contracts';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { createManualClock } from '../apps/server/test/support/manual-clock';
-import { getStoredValue, getTile, openDevice, openNodeDetail } from './support/device-steps';
-import { expect, provisionBoard } from './support/fixtures';
-import { fillFields, pressButton } from './support/page-steps';
-import { test } from './support/sharing-fixtures';
+import { createManualClock } from '../../apps/server/test/support/manual-clock';
+import { getStoredValue, getTile, openDevice, openNodeDetail } from '../support/device-steps';
+import { expect, provisionBoard } from '../support/fixtures';
+import { fillFields, pressButton } from '../support/page-steps';
+import { test } from '../support/sharing-fixtures';
 import {
   buildLightNames,
   getRequestCard,
@@ -13,7 +13,7 @@ import {
   openSharingRequests,
   shareNode,
   submitShareForm,
-} from './support/sharing-steps';
+} from '../support/sharing-steps';
 
 // This zone has an offset from UTC, and no daylight saving time that makes a local time ambiguous.
 const TIME_ZONE = 'Asia/Kolkata';

@@ -1,10 +1,10 @@
 import { HOME_NETWORK } from '@sdc/dev/simulator/board/wifi-networks';
-import { connectBoard, getNetworkRow } from './support/add-device-steps';
-import { getTile, openNodeDetail } from './support/device-steps';
-import { expect } from './support/fixtures';
-import { getButton, getTextField, pressButton } from './support/page-steps';
-import { test } from './support/sharing-fixtures';
-import { getRequestCard, openSharingRequests } from './support/sharing-steps';
+import { connectBoard, getNetworkRow } from '../support/add-device-steps';
+import { getTile, openNodeDetail } from '../support/device-steps';
+import { expect } from '../support/fixtures';
+import { getButton, getTextField, pressButton } from '../support/page-steps';
+import { test } from '../support/sharing-fixtures';
+import { getRequestCard, openSharingRequests } from '../support/sharing-steps';
 
 const TAP_INTERVAL_MS = 400;
 

@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { readFile } from 'node:fs/promises';
-import { openDevice, openNodeDetail } from './support/device-steps';
-import { expect, test } from './support/fixtures';
-import { getButton } from './support/page-steps';
+import { openDevice, openNodeDetail } from '../support/device-steps';
+import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/page-steps';
 
 function listStoredEntries(board, serviceName, paramName) {
   return JSON.parse(board.getParamValue(serviceName, paramName));

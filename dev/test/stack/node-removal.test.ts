@@ -4,9 +4,14 @@ import { startStack } from '../../stack/start-stack';
 
 const waitUntil = (assertion) => vi.waitFor(assertion, { timeout: 15_000 });
 
-it.each(['esp-idf', 'arduino'] as const)(
-  'erases a removed %s board, which its owner can then add again',
-  async (profile) => {
+it.each([
+  ['esp-idf', true],
+  ['arduino', true],
+  ['esp-idf', false],
+  ['arduino', false],
+] as const)(
+  'erases a removed %s board (hasPower=%s), which its owner can then add again',
+  async (profile, hasPower) => {
     const stack = await startStack();
     onTestFinished(() => stack.stop());
     const user = await stack.createUser();
@@ -24,9 +29,12 @@ it.each(['esp-idf', 'arduino'] as const)(
     });
     const getNodeText = async () => JSON.stringify(await user.api.getNode({ params }));
     await waitUntil(async () => expect(await getNodeText()).toContain('Wake'));
+    expect(board.getParamValue('Light', 'Name')).toBe('Porch');
 
+    if (!hasPower) await board.setPower(false);
     await user.api.removeNode({ params });
-    await waitUntil(() => expect(board.node.getDevice('Light').getValue('Name')).toBe('Light'));
+    if (!hasPower) await board.setPower(true);
+    await waitUntil(() => expect(board.getParamValue('Light', 'Name')).toBe('Light'));
     await board.resetWifi();
     await provisionBoard(user, board);
 

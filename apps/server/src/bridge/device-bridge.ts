@@ -27,17 +27,22 @@ class DeviceBridge {
   /** Counts the announced revocations, and the bus interruptions that may have hidden one. */
   private invalidationCount = 0;
   private removeListeners: (() => void)[] = [];
-  /** Covers a revocation whose message did not arrive. */
-  private readonly certificateCheck: PeriodicTask;
+  /** Covers a revocation or release whose message did not arrive. */
+  private readonly connectionCheck: PeriodicTask;
 
   constructor(private readonly dependencies: BridgeDependencies) {
     const { clock, logger, metrics, connectionRegistry } = dependencies;
-    this.certificateCheck = new PeriodicTask({
-      name: 'certificate check',
+    this.connectionCheck = new PeriodicTask({
+      name: 'connection check',
       intervalMs: HOUR_MS,
       clock,
       logger,
-      runTask: () => this.closeRevokedConnections(),
+      runTask: async () => {
+        await this.closeRevokedConnections();
+        for (const nodeId of await dependencies.reportService.listNodeIdsWithErasures()) {
+          connectionRegistry.findConnection(nodeId)?.handleRelease();
+        }
+      },
     });
     new Gauge({
       name: 'sdc_mqtt_connections',
@@ -53,7 +58,7 @@ class DeviceBridge {
     const { eventBus, processLock, connectionRegistry, writeDispatcher } = this.dependencies;
     const closeConnection = (nodeId: string) => connectionRegistry.findConnection(nodeId)?.close();
     this.isRunning = true;
-    this.certificateCheck.start();
+    this.connectionCheck.start();
     writeDispatcher.start(
       (delivery) =>
         connectionRegistry.findConnection(delivery.nodeId)?.deliverWrites(delivery) ?? false,
@@ -65,7 +70,7 @@ class DeviceBridge {
       }),
       eventBus.addListener(busInterruptionChannel, () => {
         this.invalidationCount++;
-        this.certificateCheck.requestRun();
+        this.connectionCheck.requestRun();
       }),
       eventBus.addListener(nodeReleasedChannel, ({ nodeId }) => {
         connectionRegistry.findConnection(nodeId)?.handleRelease();
@@ -98,7 +103,7 @@ class DeviceBridge {
     for (const removeListener of this.removeListeners) removeListener();
     for (const connection of connectionRegistry.listConnections()) connection.close();
     await Promise.all([
-      this.certificateCheck.stop(),
+      this.connectionCheck.stop(),
       writeDispatcher.stop(),
       reportService.waitUntilIdle(),
     ]);

@@ -7,6 +7,7 @@ import { MINUTE_MS } from '../platform/clock';
 import type { Platform } from '../platform/platform';
 import type { CompletionCallback } from '../platform/tasks/batch-queue';
 import { computeFingerprint } from './duplicate-filter';
+import type { ErasureLink } from './erasure-link';
 import { parseAlert } from './payloads/alert-payload';
 import { parseConfig } from './payloads/config-payload';
 import { decodePayload, InvalidPayloadError } from './payloads/firmware-json';
@@ -34,6 +35,7 @@ export class MessageProcessor {
   constructor(
     private readonly state: ReportedState,
     private readonly updateLink: UpdateLink,
+    private readonly erasureLink: ErasureLink,
     private readonly dependencies: ProcessorDependencies,
   ) {}
 
@@ -56,6 +58,7 @@ export class MessageProcessor {
 
   private submitReport(report: Report, callback: CompletionCallback): void {
     const { reportService } = this.dependencies;
+    this.erasureLink.filterReport(report);
     const signal = this.updateLink.readSignal(report);
     if (signal === null) {
       reportService.submitReport(this.state, report, callback);

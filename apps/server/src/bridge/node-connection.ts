@@ -9,6 +9,7 @@ import type {
 } from '../modules/state';
 import type { Timer } from '../platform/clock';
 import type { DuplicateFilter } from './duplicate-filter';
+import { ErasureLink } from './erasure-link';
 import { MessageProcessor, type ProcessorDependencies } from './message-processor';
 import { MessageQueue } from './message-queue';
 import type { MqttSocket, SocketListener } from './mqtt-socket';
@@ -41,11 +42,19 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   private readonly topics: NodeTopics;
   private readonly presenceMonitor: PresenceMonitor;
   private readonly writesByMessageId = new Map<Packet['messageId'], UnacknowledgedWrite>();
+  private readonly erasureLink = new ErasureLink({
+    sendWrites: (writes, onDelivered) =>
+      this.sendTrackedWrites({ writes, timeoutMs: PARAM_WRITE_TIMEOUT_MS, onDelivered }),
+    onDelivered: (id) =>
+      void this.closeOnFailure(
+        'Erasure was not deleted',
+        this.dependencies.reportService.deleteErasure(id),
+      ),
+  });
   private messageQueue?: MessageQueue;
   private state?: ReportedState;
   private refreshTimer?: Timer;
   private lastMessageId = 0;
-  private isSubscribed = false;
   private isReplaced = false;
 
   constructor(
@@ -64,9 +73,15 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
       await presenceService.registerConnection(nodeId);
       this.state = await reportService.loadState(nodeId);
       this.state.correctionSender = { clock, sendWrites: (writes) => this.sendOwnWrites(writes) };
+      this.erasureLink.addErasures(this.state.erasures);
       const sendMessage = (payload: string, topic: string) => this.sendMessage(payload, topic);
       this.updateLink = new UpdateLink({ state: this.state, topics, updateTracker, sendMessage });
-      const processor = new MessageProcessor(this.state, this.updateLink, this.dependencies);
+      const processor = new MessageProcessor(
+        this.state,
+        this.updateLink,
+        this.erasureLink,
+        this.dependencies,
+      );
       this.messageQueue = new MessageQueue({ clock, socket, processor, duplicateFilter });
       this.presenceMonitor.start();
     } finally {
@@ -102,21 +117,19 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     else this.socket.close(new Error(`Unexpected MQTT packet: type=${packet.cmd}`));
   }
 
-  deliverWrites({ writes, timeoutMs, onDelivered }: WriteDelivery): boolean {
+  deliverWrites(delivery: WriteDelivery): boolean {
     if (!this.presenceMonitor.isOnline()) return false;
-    this.sendTrackedWrites(writes, timeoutMs, onDelivered);
+    this.sendTrackedWrites(delivery);
     return true;
   }
 
   handleRelease(): void {
     this.state?.clearValues();
-    this.dependencies.reportService.loadState(this.nodeId).then(
-      ({ erasures }) => {
-        if (this.state) this.state.erasures = erasures;
-        this.sendErasures();
-      },
-      (cause: unknown) => this.socket.close(new Error('Erasures were not loaded', { cause })),
-    );
+    const task = this.dependencies.reportService
+      .loadState(this.nodeId)
+      .then(({ erasures }) => this.erasureLink.addErasures(erasures));
+    // A boot report follows the mapping that caused the release, and must wait for the erasure.
+    void this.socket.suspendDuringTask(this.closeOnFailure('Erasures were not loaded', task));
   }
 
   sendProbe(): void {
@@ -155,23 +168,14 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
     if (writes.length > 0) this.sendMessage(serializeWrites(writes));
   }
 
-  /** An erasure stays stored until its PUBACK, so the next connection repeats a lost one. */
-  private sendErasures(): void {
-    if (!this.isSubscribed || this.socket.isClosed) return;
-    for (const { id, writes } of this.state?.erasures ?? []) {
-      this.sendTrackedWrites(writes, PARAM_WRITE_TIMEOUT_MS, () => {
-        this.dependencies.reportService
-          .deleteErasure(id)
-          .catch((cause: unknown) =>
-            this.socket.close(new Error(`Erasure was not deleted: id=${id}`, { cause })),
-          );
-      });
-    }
-  }
-
-  private sendTrackedWrites(writes: WriteRequest[], timeoutMs: number, onDelivered: () => void) {
+  private sendTrackedWrites({ writes, timeoutMs, onDelivered }: Omit<WriteDelivery, 'nodeId'>) {
+    if (this.socket.isClosed) return;
     const timer = this.dependencies.clock.startTimeout(timeoutMs, () => this.close());
     this.writesByMessageId.set(this.sendMessage(serializeWrites(writes)), { timer, onDelivered });
+  }
+
+  private closeOnFailure(message: string, task: Promise<void>): Promise<void> {
+    return task.catch((cause: unknown) => this.socket.close(new Error(message, { cause })));
   }
 
   private handleAcknowledgement({ messageId }: Packet): void {
@@ -185,27 +189,23 @@ export class NodeConnection implements MonitoredConnection, SocketListener {
   private async acceptSubscriptions({ messageId, subscriptions }: ISubscribePacket): Promise<void> {
     const hasWriteTopic = subscriptions.some(({ topic }) => topic === this.topics.writeTopic);
     if (hasWriteTopic) {
-      this.refreshTimer ??= this.dependencies.clock.startTimeout(REFRESH_DELAY_MS, () =>
-        this.sendOwnWrites(this.state?.listRefreshWrites() ?? []),
-      );
+      this.refreshTimer ??= this.dependencies.clock.startTimeout(REFRESH_DELAY_MS, () => {
+        this.erasureLink.stopAwaitingBootReport();
+        this.sendOwnWrites(this.state?.listRefreshWrites() ?? []);
+      });
       await this.socket.suspendDuringTask(this.presenceMonitor.handleSubscription());
     }
     if (subscriptions.some(({ topic }) => topic === this.topics.offerTopic)) {
-      const record = this.dependencies.updateTracker
-        .recordSignal(this.nodeId, { type: 'subscription' })
-        .catch((cause: unknown) =>
-          this.socket.close(new Error('Subscription was not saved', { cause })),
-        );
-      await this.socket.suspendDuringTask(record);
+      const task = this.dependencies.updateTracker.recordSignal(this.nodeId, {
+        type: 'subscription',
+      });
+      await this.socket.suspendDuringTask(this.closeOnFailure('Subscription was not saved', task));
     }
     const granted = subscriptions.map(({ topic }) =>
       this.topics.canSubscribe(topic) ? DELIVERY_QOS : SUBSCRIPTION_FAILURE_CODE,
     );
     this.socket.sendPacket({ cmd: 'suback', messageId, granted });
-    if (hasWriteTopic && !this.isSubscribed) {
-      this.isSubscribed = true;
-      this.sendErasures();
-    }
+    if (hasWriteTopic) this.erasureLink.handleSubscription();
     this.updateLink?.handleSubscriptions(subscriptions.map(({ topic }) => topic));
   }
 

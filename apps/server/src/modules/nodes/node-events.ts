@@ -63,7 +63,7 @@ export function createNodeEvents() {
       [TransactionScope, Ownership[], OwnershipEndReason, nextUserId?: string]
     >(),
     /** Follows `ownershipsEnding`, except at a transfer. Also the reset of a node without an owner. */
-    nodesReleased: new DomainEvent<[TransactionScope, nodeIds: string[], 'removal' | 'reset']>(),
+    nodesReleased: new DomainEvent<[TransactionScope, nodeIds: string[]]>(),
     /** For rows without a foreign key to the ownership. */
     ownershipDeleted: new DomainEvent<[TransactionScope, ownershipId: number]>(),
     /** A user with access to the board was refused because it has an owner. */

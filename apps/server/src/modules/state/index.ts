@@ -17,6 +17,7 @@ import { WriteSettlement } from './writes/write-settlement';
 import { WriteService } from './writes/writes.service';
 
 export { nodeReleasedChannel } from './former-owner-data';
+export { eraseReportedValue, type Erasure } from './reports/erasures';
 export type { PendingReport, ReportCommitPart } from './reports/report-commit';
 export type { ParamChange } from './reports/reported-changes';
 export type { ReportedParam, ReportedState } from './reports/reported-state';

@@ -91,7 +91,7 @@ export class AssociationService {
       const { ownershipId, primaryUserId } = node;
       if (ownershipId === null && hasFormerOwner && !hasConnected) {
         // A board signs only after a reset, which it may not have reported.
-        await events.nodesReleased.runHandlers(nodeTransaction, [nodeId], 'reset');
+        await events.nodesReleased.runHandlers(nodeTransaction, [nodeId]);
       }
       if (wasSetupUnfinished && ownershipId !== null && primaryUserId !== userId) {
         // Over a hotspot the signature follows the boot report, whose values must be kept.
@@ -173,7 +173,7 @@ export class AssociationService {
       const node = await this.lockNode(nodeTransaction, nodeId);
       await this.releaseResetNode(nodeTransaction, node);
       if (node.ownershipId !== null) return;
-      await this.dependencies.events.nodesReleased.runHandlers(nodeTransaction, [nodeId], 'reset');
+      await this.dependencies.events.nodesReleased.runHandlers(nodeTransaction, [nodeId]);
     });
   }
 

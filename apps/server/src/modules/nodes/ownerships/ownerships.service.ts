@@ -71,7 +71,7 @@ export class OwnershipService {
     await nodeTransaction.nodeStates.updateOwnershipIds(nodeIds);
     nodeTransaction.markNodesChanged(nodeIds, userIds);
     if (reason !== 'transfer') {
-      await events.nodesReleased.runHandlers(nodeTransaction, nodeIds, reason);
+      await events.nodesReleased.runHandlers(nodeTransaction, nodeIds);
     }
     if (reason !== 'reset') nodeTransaction.addCommitCallback(() => ownershipCleanup.requestRun());
   }

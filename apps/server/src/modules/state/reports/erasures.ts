@@ -1,56 +1,75 @@
+import { hash } from 'node:crypto';
 import {
   isJsonObject,
   isRevertTimer,
   PARAM_TYPES,
-  type ParamValue,
   type ParamValues,
   type WriteRequest,
 } from '@sdc/contracts';
-import type { ParamConfig } from '../../nodes';
-import type { ReportedState } from './reported-state';
+import type { NodeConfig } from '../../nodes';
+
+/** A write of a name has `formerNameHash`; any other is a list of `remove` operations. */
+export type ErasingWrite = WriteRequest & { formerNameHash?: string };
+
+/** The writes that erase a former owner's data from a node. */
+export interface Erasure {
+  id: number;
+  writes: ErasingWrite[];
+}
 
 function getEntryId(entry: unknown): string | undefined {
   return isJsonObject(entry) && typeof entry.id === 'string' ? entry.id : undefined;
 }
 
-/** Returns undefined if the param holds nothing of the owner's. */
-function findErasingValue(
-  deviceName: string,
-  { type, properties }: ParamConfig['definition'],
-  value: unknown,
-): ParamValue | undefined {
-  if (!properties.includes('write')) return undefined;
-  if (type === PARAM_TYPES.name) return value === deviceName ? undefined : deviceName;
-  if (type !== PARAM_TYPES.schedules && type !== PARAM_TYPES.scenes) return undefined;
-  const ids = Array.isArray(value) ? value.map(getEntryId) : [];
-  // A revert's timer stays, because it may be all that stops a pump.
-  const operations = ids.flatMap((id) =>
-    id === undefined || isRevertTimer({ id }) ? [] : { id, operation: 'remove' },
-  );
-  return operations.length > 0 ? operations : undefined;
+function hashName(name: unknown): string {
+  return hash('sha256', JSON.stringify(name));
 }
 
-/** Returns the writes that erase the device names, schedules and scenes on a board. */
-export function listErasingWrites(state: ReportedState): WriteRequest[] {
-  return [...state.config.devices.values()].flatMap(({ name: deviceName, params }) =>
-    [...params.values()].flatMap(({ key, definition }) => {
-      const value = findErasingValue(deviceName, definition, state.getValue(key));
-      return value === undefined ? [] : { deviceName, param: definition.name, value };
+function listRemoveOperations(list: unknown) {
+  const ids = Array.isArray(list) ? list.map(getEntryId) : [];
+  // A revert's timer stays, because it may be all that stops a pump.
+  return ids.flatMap((id) =>
+    id === undefined || isRevertTimer({ id }) ? [] : { id, operation: 'remove' },
+  );
+}
+
+/** Returns the writes that erase a board's schedules and scenes, and the selected devices' names. */
+export function listErasingWrites(
+  config: NodeConfig,
+  valuesByKey: Map<number, unknown>,
+  shouldEraseName: (deviceName: string) => boolean,
+): ErasingWrite[] {
+  return [...config.devices.values()].flatMap(({ name: deviceName, params }) =>
+    [...params.values()].flatMap(({ key, definition }): ErasingWrite[] => {
+      const { name: param, type, properties } = definition;
+      const value = valuesByKey.get(key) ?? null;
+      if (value === null || !properties.includes('write')) return [];
+      if (type === PARAM_TYPES.name && value !== deviceName && shouldEraseName(deviceName)) {
+        return [{ deviceName, param, value: deviceName, formerNameHash: hashName(value) }];
+      }
+      if (type !== PARAM_TYPES.schedules && type !== PARAM_TYPES.scenes) return [];
+      const operations = listRemoveOperations(value);
+      return operations.length > 0 ? [{ deviceName, param, value: operations }] : [];
     }),
   );
 }
 
-/** Changes `values` in place to those that the board holds after `erasingWrites`. */
-export function eraseValues(values: ParamValues, erasingWrites: WriteRequest[]): void {
-  for (const { deviceName, param, value } of erasingWrites) {
-    const deviceValues = Object.hasOwn(values, deviceName) ? values[deviceName] : undefined;
-    if (deviceValues === undefined || !Object.hasOwn(deviceValues, param)) continue;
-    const reportedValue = deviceValues[param];
-    if (!Array.isArray(value)) {
-      deviceValues[param] = value;
-    } else if (Array.isArray(reportedValue)) {
-      const erasedIds = new Set(value.map(getEntryId));
-      deviceValues[param] = reportedValue.filter((entry) => !erasedIds.has(getEntryId(entry)));
-    }
+/**
+ * Removes from the reported `values`, in place, what `write` erases. Returns false if they show
+ * that the board no longer holds it, as after the write or a factory reset.
+ */
+export function eraseReportedValue(values: ParamValues, write: ErasingWrite): boolean {
+  const { deviceName, param, value, formerNameHash } = write;
+  const deviceValues = Object.hasOwn(values, deviceName) ? values[deviceName] : undefined;
+  if (deviceValues === undefined || !Object.hasOwn(deviceValues, param)) return true;
+  const reportedValue = deviceValues[param];
+  if (Array.isArray(value) && Array.isArray(reportedValue)) {
+    const erasedIds = new Set(value.map(getEntryId));
+    const entries = reportedValue.filter((entry) => !erasedIds.has(getEntryId(entry)));
+    deviceValues[param] = entries;
+    return entries.length < reportedValue.length;
   }
+  if (hashName(reportedValue) !== formerNameHash) return false;
+  deviceValues[param] = value;
+  return true;
 }

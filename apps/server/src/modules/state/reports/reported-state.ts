@@ -14,6 +14,7 @@ import {
   type NodeConfig,
   type ParamConfig,
 } from '../../nodes';
+import type { Erasure } from './erasures';
 import { listTimerStopOperations } from './schedule-list';
 
 /** Limit for the JSON text of all values of one node, in characters. */
@@ -32,12 +33,6 @@ export interface ReportedParam {
   valueJson: string;
   previousJson: string | undefined;
   isChanged: boolean;
-}
-
-/** The writes that erase a former owner's data from the node. */
-export interface Erasure {
-  id: number;
-  writes: WriteRequest[];
 }
 
 /** Sends the writes that a report calls for because of a defect of the firmware. */
@@ -78,7 +73,7 @@ export class ReportedState {
     public config: NodeConfig,
     storedValues: [paramKey: number, valueJson: string, isUnconfirmed: boolean][],
     /** Those that the node had not acknowledged when the state was loaded. */
-    public erasures: Erasure[] = [],
+    readonly erasures: Erasure[],
   ) {
     const listKey = getServiceParamKeys(config).get(PARAM_TYPES.schedules);
     for (const [paramKey, valueJson, isUnconfirmed] of storedValues) {

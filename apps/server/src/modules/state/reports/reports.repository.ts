@@ -1,7 +1,6 @@
-import type { WriteRequest } from '@sdc/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database/database';
-import type { Erasure } from './reported-state';
+import type { ErasingWrite, Erasure } from './erasures';
 
 export class ReportRepository {
   constructor(private readonly database: Database) {}
@@ -33,13 +32,18 @@ export class ReportRepository {
     return rows.map(({ nodeId }) => nodeId);
   }
 
-  async insertErasures(erasures: { nodeId: string; writes: WriteRequest[] }[]): Promise<void> {
+  async insertErasures(erasures: { nodeId: string; writes: ErasingWrite[] }[]): Promise<void> {
     const nodeIds = erasures.map(({ nodeId }) => nodeId);
     const writeLists = erasures.map(({ writes }) => JSON.stringify(writes));
     await sql`
       insert into pending_erasures (node_id, writes)
       select * from unnest(${nodeIds}::text[], ${writeLists}::json[])
     `.execute(this.database);
+  }
+
+  async listNodeIdsWithErasures(): Promise<string[]> {
+    const query = this.database.selectFrom('pendingErasures').select('nodeId').distinct();
+    return (await query.execute()).map(({ nodeId }) => nodeId);
   }
 
   async deleteErasure(id: number): Promise<void> {

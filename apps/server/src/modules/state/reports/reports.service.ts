@@ -7,7 +7,6 @@ import { omitRestrictedValues, type NodeConfigService, type ParsedConfig } from 
 import { reportsCommittedChannel, type CommittedReport } from '../state-events';
 import type { WriteDispatcher } from '../writes/write-dispatcher';
 import type { WriteSettlement } from '../writes/write-settlement';
-import { eraseValues } from './erasures';
 import type { PendingReport, ReportCommitter } from './report-commit';
 import { listReportedChanges } from './reported-changes';
 import { ReportedState } from './reported-state';
@@ -72,10 +71,6 @@ export class ReportService {
   /** Calls `callback` after the commit. After an error, `state` is invalid and must be reloaded. */
   submitReport(state: ReportedState, report: Report, callback: CompletionCallback): void {
     const { clock, writeDispatcher } = this.dependencies;
-    // The firmware may build its boot report before it handles an erasure.
-    if (report.isBootReport) {
-      for (const { writes } of state.erasures) eraseValues(report.values, writes);
-    }
     const { params, values } = state.mergeValues(report.values);
     if (params.length === 0) {
       callback();
@@ -93,6 +88,10 @@ export class ReportService {
       ? []
       : listReportedChanges(state, params, match, receivedAtMs);
     this.queue.addItem({ state, timeUs, params, values, confirmedWrites, changes }, callback);
+  }
+
+  listNodeIdsWithErasures(): Promise<string[]> {
+    return this.repository.listNodeIdsWithErasures();
   }
 
   /** Call it once the node has acknowledged the erasure. */

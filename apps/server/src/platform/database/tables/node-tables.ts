@@ -78,7 +78,7 @@ interface PendingSettingsTable {
 interface PendingErasuresTable {
   id: Generated<number>;
   nodeId: string;
-  writes: ColumnType<WriteRequest[], string, never>;
+  writes: ColumnType<(WriteRequest & { formerNameHash?: string })[], string, never>;
 }
 
 interface SharesTable {

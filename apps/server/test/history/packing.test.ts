@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import { HOURLY_PERIOD_US, SHORT_PERIOD_US } from '../../src/modules/history/aggregates';
 import { CounterReadingRepository } from '../../src/modules/history/counter-readings.repository';
@@ -269,4 +270,34 @@ it('deletes packed history by the hour when it expires, and with its ownership',
 
   await pool.query('update node_states set ownership_id = null; delete from ownerships');
   expect([await countStoredSamples(pool), await countPackedHours()]).toEqual([0, 0]);
+});
+
+it('reads one page of a series that the statistics underestimate, and not all its rows', async () => {
+  const { pool, database } = await upgradeDatabase([]);
+  const insertSeries = (ownershipCount) =>
+    pool.query(`
+      insert into history_samples (ownership_id, param_key, time_us, value)
+      select 1 + index % ${ownershipCount}, 1, ${START_US} + index * 1000 + ${ownershipCount}, 0
+      from generate_series(1, 50000) index`);
+  await pool.query('alter table history_samples set (autovacuum_enabled = false)');
+  await insertSeries(200);
+  await pool.query('analyze history_samples');
+  await insertSeries(1);
+
+  await database.transaction().execute(async (transaction) => {
+    const countFetchedRows = async () => {
+      const { rows } = await sql`
+        select idx_tup_fetch + seq_tup_read as row_count from pg_stat_xact_user_tables
+        where relid = 'history_samples'::regclass`.execute(transaction);
+      return Number(rows[0].rowCount);
+    };
+    // The statistics view covers only the current transaction.
+    const repository = new HistoryRepository({
+      transaction: () => ({ execute: (runQueries) => runQueries(transaction) }),
+    });
+    const initialRowCount = await countFetchedRows();
+    const samples = await repository.listSamples({ ...WHOLE_RANGE, paramKey: 1 }, 1000);
+    expect(samples).toHaveLength(1000);
+    expect((await countFetchedRows()) - initialRowCount).toBeLessThan(2000);
+  });
 });
